@@ -1,0 +1,5 @@
+import type { OperationTable } from '../operation';
+
+export type AccountRefusal = never;
+
+export const accountOperations = {} satisfies OperationTable;

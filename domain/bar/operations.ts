@@ -1,0 +1,5 @@
+import type { OperationTable } from '../operation';
+
+export type BarRefusal = never;
+
+export const barOperations = {} satisfies OperationTable;

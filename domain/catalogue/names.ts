@@ -1,0 +1,17 @@
+import { toRomaji } from 'wanakana';
+import type { Bilingual, Locale } from '../language';
+
+type Named = Bilingual<'name'> & { reading: string };
+
+const capitalise = (word: string): string => word.charAt(0).toUpperCase() + word.slice(1);
+
+/** With no English name, the romanised reading lets a visitor say it. */
+export const latinName = ({ nameEn, reading }: Named): string =>
+  nameEn || toRomaji(reading).split(' ').map(capitalise).join(' ');
+
+/** The name in the reader's language, and the other language's to show beneath it (perhaps empty). */
+export function namesOf(record: Named, locale: Locale): { primary: string; secondary: string } {
+  const latin = latinName(record);
+  const [first, second] = locale === 'ja' ? [record.nameJa, latin] : [latin, record.nameJa];
+  return { primary: first || second, secondary: first && first !== second ? second : '' };
+}

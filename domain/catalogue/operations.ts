@@ -1,0 +1,5 @@
+import type { OperationTable } from '../operation';
+
+export type CatalogueRefusal = never;
+
+export const catalogueOperations = {} satisfies OperationTable;

@@ -1,0 +1,3 @@
+import { defineQuery } from '../query';
+
+export const allCataloguePacks = defineQuery('catalogue', {});

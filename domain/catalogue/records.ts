@@ -1,0 +1,61 @@
+import type { SearchKey } from '../search/keys';
+import type { Prefecture, Region } from './places';
+import type { Designation, Food, MethodTag, Style, Temperature } from './vocabulary';
+
+interface Shelved {
+  id: string;
+  nameJa: string;
+  nameEn: string;
+  /** In kana; empty when unknown. */
+  reading: string;
+  /** The catalogue pack that carries this record to phones. */
+  packId: string;
+  searchKey: SearchKey;
+}
+
+/** What rarely changes. `onMenu` and stock are in the sake's Offer, `ratingAvg` and `ratingCount` in its Score. */
+export interface Sake extends Shelved {
+  qrToken: string;
+  breweryId: string;
+  designation: Designation | null;
+  style: Style;
+  rice: string | null;
+  polishingRatio: number | null;
+  abv: number | null;
+  /** 1 is sweet, 5 is dry; null when not recorded. */
+  sweetDry: number | null;
+  /** 1 is light, 5 is rich; null when not recorded. */
+  lightRich: number | null;
+  smv: number | null;
+  acidity: number | null;
+  tags: MethodTag[];
+  temperatures: Temperature[];
+  pairings: Food[];
+  notesJa: string;
+  notesEn: string;
+  photoId: string | null;
+  archived: boolean;
+}
+
+export interface Brewery extends Shelved {
+  /** Null when an imported sheet did not say. */
+  prefecture: Prefecture | null;
+  region: Region | null;
+  historyJa: string;
+  historyEn: string;
+  founded: number | null;
+}
+
+/** Phones read the catalogue in packs, because Firestore bills by the document. */
+export interface CataloguePack {
+  sakes: Record<string, Sake>;
+  breweries: Record<string, Brewery>;
+}
+
+export interface CatalogueCollections {
+  sakes: Sake;
+  breweries: Brewery;
+  catalogue: CataloguePack;
+  /** How many records have been given a place in a pack. */
+  catalogueSize: { records: number };
+}

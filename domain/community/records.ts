@@ -1,0 +1,3 @@
+export interface CommunityCollections {
+  wordFilter: { words: string[] };
+}

@@ -1,0 +1,107 @@
+import { hasRole, type Role } from './account/records';
+import { allCataloguePacks } from './catalogue/queries';
+import { CURRENT, type CollectionName, type RecordOf } from './collections';
+import { allScorePacks, historyOfGuest, notesOfGuest, ratingsOfGuest } from './journal/queries';
+import { wholeCellar } from './menu/queries';
+import { allNotices } from './notices/queries';
+import { returns, type OperationTable } from './operation';
+import { openOrders, ordersOfGuest } from './orders/queries';
+import type { Query } from './query';
+import { choice, instant, list, shape } from './schema';
+import type { Instant } from './time';
+import { visitsByEnd } from './visits/queries';
+
+export interface FeedReader {
+  userId: string;
+  now: Instant;
+}
+
+export type FeedSource = Query | { collection: CollectionName; id: string };
+
+export interface Feed {
+  role: Role;
+  /** `changes` fetches only what was written since the phone's cursor, so its documents are never deleted. */
+  fetch: 'whole' | 'changes';
+  /** Where the phone stores it: once for everyone, per account, or not at all. */
+  keep: 'shared' | 'personal' | 'never';
+  source: (reader: FeedReader) => FeedSource;
+}
+
+const current =
+  <Name extends CollectionName>(collection: Name) =>
+  () => ({ collection, id: CURRENT });
+const own =
+  <Name extends CollectionName>(collection: Name) =>
+  ({ userId }: FeedReader) => ({ collection, id: userId });
+
+const shared = { role: 'guest', keep: 'shared' } as const;
+const personal = { role: 'guest', keep: 'personal' } as const;
+const staff = { role: 'staff', keep: 'never' } as const;
+
+/** All that a phone watches. The listeners and the polling fallback both read this table. */
+export const FEEDS = {
+  settings: { ...shared, fetch: 'whole', source: current('settings') },
+  menu: { ...shared, fetch: 'whole', source: current('menu') },
+  badgeDefs: { ...shared, fetch: 'whole', source: current('badgeDefs') },
+  catalogue: { ...shared, fetch: 'changes', source: () => allCataloguePacks({}) },
+  scores: { ...shared, fetch: 'changes', source: () => allScorePacks({}) },
+  notices: { ...shared, fetch: 'changes', source: () => allNotices({}) },
+
+  profile: { ...personal, fetch: 'whole', source: own('users') },
+  visit: { ...personal, fetch: 'whole', source: own('visits') },
+  progress: { ...personal, fetch: 'whole', source: own('progress') },
+  lists: { ...personal, fetch: 'whole', source: own('lists') },
+  orders: { ...personal, fetch: 'changes', source: ({ userId }) => ordersOfGuest({ userId }) },
+  history: { ...personal, fetch: 'changes', source: ({ userId }) => historyOfGuest({ userId }) },
+  ratings: { ...personal, fetch: 'changes', source: ({ userId }) => ratingsOfGuest({ userId }) },
+  notes: { ...personal, fetch: 'changes', source: ({ userId }) => notesOfGuest({ userId }) },
+
+  board: { ...staff, fetch: 'whole', source: () => openOrders({ open: true }) },
+  floor: { ...staff, fetch: 'whole', source: ({ now }) => visitsByEnd({}, { after: [now] }) },
+  passcode: { ...staff, fetch: 'whole', source: current('passcode') },
+  cellar: { ...staff, keep: 'personal', fetch: 'changes', source: () => wholeCellar({}) },
+} satisfies Record<string, Feed>;
+
+export type FeedName = keyof typeof FEEDS;
+export type FeedRecord<Name extends FeedName> = RecordOf<
+  ReturnType<(typeof FEEDS)[Name]['source']>['collection']
+>;
+
+export const FEED_NAMES = Object.keys(FEEDS) as FeedName[];
+
+export const feedsFor = (role: Role): FeedName[] =>
+  FEED_NAMES.filter((name) => hasRole(role, FEEDS[name].role));
+
+/** How far a phone has read a feed: the time of the latest write that it holds. */
+export interface FeedPosition {
+  feed: FeedName;
+  cursor: Instant;
+}
+
+export interface FeedDelivery extends FeedPosition {
+  records: Record<string, object>;
+}
+
+export interface StoredDocument {
+  id: string;
+  changedAt: Instant;
+  record: object;
+}
+
+export function toDelivery({ feed, cursor }: FeedPosition, documents: StoredDocument[]): FeedDelivery {
+  return {
+    feed,
+    cursor: documents.reduce((latest, { changedAt }) => Math.max(latest, changedAt), cursor),
+    records: Object.fromEntries(documents.map(({ id, record }) => [id, record])),
+  };
+}
+
+export const feedOperations = {
+  poll: {
+    access: 'guest',
+    input: shape({
+      positions: list(shape({ feed: choice(FEED_NAMES), cursor: instant() }), 1, FEED_NAMES.length),
+    }),
+    result: returns<FeedDelivery[]>(),
+  },
+} satisfies OperationTable;

@@ -1,0 +1,5 @@
+import type { OperationTable } from '../operation';
+
+export type JournalRefusal = never;
+
+export const journalOperations = {} satisfies OperationTable;

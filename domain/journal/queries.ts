@@ -1,0 +1,6 @@
+import { defineQuery } from '../query';
+
+export const allScorePacks = defineQuery('scores', {});
+export const historyOfGuest = defineQuery('history', { match: ['userId'] });
+export const ratingsOfGuest = defineQuery('ratings', { match: ['userId'] });
+export const notesOfGuest = defineQuery('notes', { match: ['userId'] });

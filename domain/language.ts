@@ -1,0 +1,15 @@
+export const LOCALES = ['ja', 'en'] as const;
+export type Locale = (typeof LOCALES)[number];
+
+export type Bilingual<Field extends string> = Record<`${Field}Ja` | `${Field}En`, string>;
+
+/** Reads `nameJa` or `nameEn` and the like. An empty translation falls back to the other language. */
+export function localised<Field extends string>(
+  record: Bilingual<Field>,
+  field: Field,
+  locale: Locale,
+): string {
+  const ja: string = record[`${field}Ja`];
+  const en: string = record[`${field}En`];
+  return locale === 'ja' ? ja || en : en || ja;
+}

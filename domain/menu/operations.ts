@@ -1,0 +1,5 @@
+import type { OperationTable } from '../operation';
+
+export type MenuRefusal = never;
+
+export const menuOperations = {} satisfies OperationTable;

@@ -1,0 +1,4 @@
+import { defineQuery } from '../query';
+
+export const allNotices = defineQuery('notices', {});
+export const tokensOfGuest = defineQuery('deviceTokens', { match: ['userId'] });

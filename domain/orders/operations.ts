@@ -1,0 +1,5 @@
+import type { OperationTable } from '../operation';
+
+export type OrderRefusal = never;
+
+export const orderOperations = {} satisfies OperationTable;

@@ -1,0 +1,5 @@
+import type { OperationTable } from '../operation';
+
+export type VisitRefusal = never;
+
+export const visitOperations = {} satisfies OperationTable;
