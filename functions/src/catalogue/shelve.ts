@@ -1,0 +1,60 @@
+import { PLACES } from '../../../domain/catalogue/places';
+import type { Brewery, CataloguePack, Sake } from '../../../domain/catalogue/records';
+import { styleOf } from '../../../domain/catalogue/vocabulary';
+import { CURRENT } from '../../../domain/collections';
+import { brewerySearchKey, sakeSearchKey } from '../../../domain/search/keys';
+import type { Transaction } from '../database';
+
+export type SakeDraft = Omit<Sake, 'packId' | 'searchKey' | 'style'>;
+export type BreweryDraft = Omit<Brewery, 'packId' | 'searchKey' | 'region'>;
+
+/** Fifty records with every text at its limit still fit Firestore's 1 MiB document. */
+const PACK_SIZE = 50;
+
+/** Saves sakes and breweries together with the packs that carry them to phones. */
+export async function shelve(
+  tx: Transaction,
+  { sakes = [], breweries = [] }: { sakes?: readonly SakeDraft[]; breweries?: readonly BreweryDraft[] },
+): Promise<void> {
+  const [size, storedSakes, storedBreweries] = await Promise.all([
+    tx.get('catalogueSize', CURRENT),
+    Promise.all(sakes.map(({ id }) => tx.get('sakes', id))),
+    Promise.all(breweries.map(({ id }) => tx.get('breweries', id))),
+  ]);
+  let records = size?.records ?? 0;
+  const nextPackId = () => `pack-${Math.floor(records++ / PACK_SIZE)}`;
+
+  const shelvedBreweries = breweries.map((draft, index): Brewery => ({
+    ...draft,
+    region: draft.prefecture && PLACES[draft.prefecture].region,
+    searchKey: brewerySearchKey(draft),
+    packId: storedBreweries[index]?.packId ?? nextPackId(),
+  }));
+  const shelvedSakes = sakes.map((draft, index): Sake => ({
+    ...draft,
+    style: styleOf(draft.designation),
+    searchKey: sakeSearchKey(draft),
+    packId: storedSakes[index]?.packId ?? nextPackId(),
+  }));
+
+  shelvedBreweries.forEach((brewery) => tx.set('breweries', brewery.id, brewery));
+  shelvedSakes.forEach((sake) => tx.set('sakes', sake.id, sake));
+  if (records !== size?.records) tx.set('catalogueSize', CURRENT, { records });
+  await repack(tx, shelvedSakes, shelvedBreweries);
+}
+
+async function repack(tx: Transaction, sakes: Sake[], breweries: Brewery[]): Promise<void> {
+  const packIds = new Set([...sakes, ...breweries].map(({ packId }) => packId));
+  await Promise.all(
+    [...packIds].map(async (packId) => {
+      const inPack = <Item extends Sake | Brewery>(items: Item[]) =>
+        Object.fromEntries(items.filter((item) => item.packId === packId).map((item) => [item.id, item]));
+      const stored = await tx.get('catalogue', packId);
+      const pack: CataloguePack = {
+        sakes: { ...stored?.sakes, ...inPack(sakes) },
+        breweries: { ...stored?.breweries, ...inPack(breweries) },
+      };
+      tx.set('catalogue', packId, pack);
+    }),
+  );
+}

@@ -1,0 +1,57 @@
+import {
+  OPERATIONS,
+  type AccessOf,
+  type InputOf,
+  type OperationName,
+  type ResultOf,
+} from '../../../domain/operations';
+import type { Instant } from '../../../domain/time';
+import type { Transaction } from '../database';
+import { checkRecord, type Caller } from './access';
+import type { Services } from './services';
+
+type CallerOf<Name extends OperationName> = AccessOf<Name> extends 'anyone' ? Caller | null : Caller;
+
+type Handler<Name extends OperationName> = (
+  input: InputOf<Name>,
+  caller: CallerOf<Name>,
+  services: Services,
+) => Promise<ResultOf<Name>>;
+
+export type HandlerTable = { [Name in OperationName]: Handler<Name> };
+
+interface Context<Name extends OperationName> {
+  caller: CallerOf<Name>;
+  now: Instant;
+}
+
+/**
+ * An action that reads, decides and commits once. It may run more than once, so anything that reaches outside
+ * the transaction belongs in `tx.afterCommit`.
+ */
+export function atomic<Name extends OperationName>(
+  name: Name,
+  decide: (
+    input: InputOf<Name>,
+    context: Context<Name> & { tx: Transaction; services: Services },
+  ) => Promise<ResultOf<Name>> | ResultOf<Name>,
+): Handler<Name> {
+  return (input, caller, services) =>
+    services.db.atomically(async (tx) => {
+      const decision = (async () => decide(input, { tx, caller, services, now: services.clock() }))();
+      // The caller's record travels with the action's own reads, and its verdict comes first.
+      await Promise.all([checkRecord(tx, caller, OPERATIONS[name].access), Promise.allSettled([decision])]);
+      return decision;
+    });
+}
+
+/** An action that only reads, or that has steps outside Firestore. It runs once. */
+export function procedure<Name extends OperationName>(
+  name: Name,
+  perform: (input: InputOf<Name>, context: Context<Name> & Services) => Promise<ResultOf<Name>>,
+): Handler<Name> {
+  return async (input, caller, services) => {
+    await checkRecord(services.db, caller, OPERATIONS[name].access);
+    return perform(input, { ...services, caller, now: services.clock() });
+  };
+}

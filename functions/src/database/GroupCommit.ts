@@ -1,0 +1,129 @@
+import DataLoader from 'dataloader';
+import { FieldValue, type DocumentSnapshot, type Firestore, type Timestamp } from 'firebase-admin/firestore';
+import { freeze } from 'immer';
+import { CHANGED_AT, CURRENT, type CollectionName, type RecordOf } from '../../../domain/collections';
+import type { Query } from '../../../domain/query';
+import { recordIn, toFirestoreQuery } from './documents';
+import type { Transaction, Work } from './types';
+
+/** Every commit rewrites this document on condition that nobody else has, which puts all commits in one order. */
+const HEAD = `ledger/${CURRENT}`;
+
+interface Version {
+  record: object | undefined;
+  updateTime: Timestamp | undefined;
+}
+
+/** Records by document path; undefined deletes. */
+type Writes = Map<string, object | undefined>;
+
+export interface Staged<Result> {
+  result: Result;
+  effects: (() => Promise<unknown>)[];
+}
+
+const versionOf = (snapshot: DocumentSnapshot): Version => ({
+  record: freeze(recordIn(snapshot), true),
+  updateTime: snapshot.updateTime,
+});
+
+/** Several actions that share their reads and are stored by one conditional write. */
+export class GroupCommit {
+  private readonly firestore: Firestore;
+  private readonly loader = new DataLoader((paths: readonly string[]) => this.fetch(paths));
+  private readonly queried = new Map<string, Promise<string[]>>();
+  private readonly versions = new Map<string, Version>();
+  private readonly writes: Writes = new Map();
+
+  constructor(firestore: Firestore) {
+    this.firestore = firestore;
+  }
+
+  /** Runs the work and drops its writes, only to have its reads fetched alongside the others'. */
+  async rehearse(work: Work<unknown>): Promise<void> {
+    await work(this.transaction(new Map(), []));
+  }
+
+  /** Runs the work on top of what is staged so far. If it throws, it stages nothing. */
+  async stage<Result>(work: Work<Result>): Promise<Staged<Result>> {
+    const own: Writes = new Map();
+    const effects: Staged<Result>['effects'] = [];
+    const result = await work(this.transaction(own, effects));
+    own.forEach((record, path) => this.writes.set(path, record));
+    return { result, effects };
+  }
+
+  async commit(): Promise<void> {
+    if (this.writes.size === 0) return;
+    await this.loader.load(HEAD);
+    const batch = this.firestore.batch();
+    for (const [path, record] of new Map([[HEAD, {}], ...this.writes])) {
+      const reference = this.firestore.doc(path);
+      const seen = this.versions.get(path);
+      const data = { ...record, [CHANGED_AT]: FieldValue.serverTimestamp() };
+      // Owners write a few documents without passing the head, so each one read carries its own condition too.
+      if (!record) batch.delete(reference);
+      else if (!seen) batch.set(reference, data);
+      else if (!seen.updateTime) batch.create(reference, data);
+      else batch.update(reference, data, { lastUpdateTime: seen.updateTime });
+    }
+    await batch.commit();
+  }
+
+  private transaction(own: Writes, effects: Staged<unknown>['effects']): Transaction {
+    const read = async (path: string): Promise<object | undefined> => {
+      if (own.has(path)) return own.get(path);
+      if (this.writes.has(path)) return this.writes.get(path);
+      const [, version] = await Promise.all([this.loader.load(HEAD), this.loader.load(path)]);
+      return version.record;
+    };
+    return {
+      get: <Name extends CollectionName>(collection: Name, id: string) =>
+        read(`${collection}/${id}`) as Promise<RecordOf<Name> | undefined>,
+      list: async <Name extends CollectionName>(query: Query<Name>) => {
+        const stored = await this.pathsMatching(query);
+        const written = [...this.writes.keys(), ...own.keys()].filter((path) =>
+          path.startsWith(`${query.collection}/`),
+        );
+        const records = await Promise.all([...new Set([...stored, ...written])].map(read));
+        return records.filter((record) => record && matches(record, query)) as RecordOf<Name>[];
+      },
+      set: (collection, id, record) => own.set(`${collection}/${id}`, freeze(record, true)),
+      delete: (collection, id) => own.set(`${collection}/${id}`, undefined),
+      afterCommit: (effect) => effects.push(effect),
+    };
+  }
+
+  /** Nothing is read before the head, so a commit that the head allows saw no stale record. */
+  private async fetch(paths: readonly string[]): Promise<Version[]> {
+    if (!paths.includes(HEAD)) await this.loader.load(HEAD);
+    const snapshots = await this.firestore.getAll(...paths.map((path) => this.firestore.doc(path)));
+    return snapshots.map((snapshot) => this.remember(snapshot));
+  }
+
+  private pathsMatching(query: Query): Promise<string[]> {
+    if (Object.keys(query.sort).length > 0 || query.limit !== undefined) {
+      throw new Error(`A transaction cannot sort or limit ${query.collection}`);
+    }
+    const key = JSON.stringify(query);
+    const paths = this.queried.get(key) ?? this.runQuery(query);
+    this.queried.set(key, paths);
+    return paths;
+  }
+
+  private async runQuery(query: Query): Promise<string[]> {
+    await this.loader.load(HEAD);
+    const { docs } = await toFirestoreQuery(this.firestore, query).get();
+    docs.forEach((snapshot) => this.loader.prime(snapshot.ref.path, this.remember(snapshot)));
+    return docs.map((snapshot) => snapshot.ref.path);
+  }
+
+  private remember(snapshot: DocumentSnapshot): Version {
+    const version = this.versions.get(snapshot.ref.path) ?? versionOf(snapshot);
+    this.versions.set(snapshot.ref.path, version);
+    return version;
+  }
+}
+
+const matches = (record: object, query: Query): boolean =>
+  Object.entries(query.where).every(([field, value]) => Reflect.get(record, field) === value);

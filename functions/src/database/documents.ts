@@ -1,0 +1,26 @@
+import {
+  Timestamp,
+  type DocumentSnapshot,
+  type Firestore,
+  type Query as FirestoreQuery,
+} from 'firebase-admin/firestore';
+import { CHANGED_AT } from '../../../domain/collections';
+import type { StoredDocument } from '../../../domain/feeds';
+import type { Query } from '../../../domain/query';
+
+export function toFirestoreQuery(firestore: Firestore, query: Query): FirestoreQuery {
+  let built: FirestoreQuery = firestore.collection(query.collection);
+  for (const [field, value] of Object.entries(query.where)) built = built.where(field, '==', value);
+  for (const [field, direction] of Object.entries(query.sort)) built = built.orderBy(field, direction);
+  if (query.after) built = built.startAfter(...query.after);
+  if (query.until) built = built.endAt(...query.until);
+  return query.limit === undefined ? built : built.limit(query.limit);
+}
+
+export function toStoredDocument(snapshot: DocumentSnapshot): StoredDocument {
+  const { [CHANGED_AT]: stamp, ...record }: Record<string, unknown> = snapshot.data() ?? {};
+  return { id: snapshot.id, changedAt: stamp instanceof Timestamp ? stamp.toMillis() : 0, record };
+}
+
+export const recordIn = (snapshot: DocumentSnapshot): object | undefined =>
+  snapshot.exists ? toStoredDocument(snapshot).record : undefined;

@@ -1,0 +1,29 @@
+import type { CollectionName, RecordOf } from '../../../domain/collections';
+import type { FeedSource, StoredDocument } from '../../../domain/feeds';
+import type { Query } from '../../../domain/query';
+import type { Instant } from '../../../domain/time';
+
+export interface Reader {
+  get<Name extends CollectionName>(collection: Name, id: string): Promise<RecordOf<Name> | undefined>;
+  list<Name extends CollectionName>(query: Query<Name>): Promise<RecordOf<Name>[]>;
+}
+
+/**
+ * Reads see this transaction's own writes, and reads started together cost one round trip.
+ * Records are frozen: write changed copies. Queries may only match, not sort or limit.
+ */
+export interface Transaction extends Reader {
+  set<Name extends CollectionName>(collection: Name, id: string, record: RecordOf<Name>): void;
+  delete(collection: CollectionName, id: string): void;
+  /** Runs once the writes are stored. A failure is logged and never fails the action. */
+  afterCommit(effect: () => Promise<unknown>): void;
+}
+
+/** May run more than once, so it must touch nothing outside its transaction. */
+export type Work<Result> = (tx: Transaction) => Promise<Result> | Result;
+
+export interface Database extends Reader {
+  /** Stores all of the work's writes or none, as though nothing else ran at the same time. */
+  atomically<Result>(work: Work<Result>): Promise<Result>;
+  readFeed(source: FeedSource, changedAfter: Instant | null): Promise<StoredDocument[]>;
+}
