@@ -1,0 +1,87 @@
+import { StyleSheet } from 'react-native';
+import { colors, radius, space } from '../../theme';
+import type { Option } from './option';
+import { Row } from './Stack';
+import { Tappable, type TappableProps } from './Tappable';
+import { Text } from './Text';
+
+interface ChipProps extends Omit<TappableProps, 'children'> {
+  label: string;
+  detail?: string;
+  selected: boolean;
+}
+
+export function Chip({ label, detail, selected, role = 'radio', style, ...rest }: ChipProps) {
+  return (
+    <Tappable
+      role={role}
+      aria-checked={selected}
+      style={[styles.chip, selected && styles.selected, style]}
+      {...rest}
+    >
+      <Text variant={selected ? 'label' : 'body'} color={selected ? 'lavender' : 'body'} align="center">
+        {label}
+      </Text>
+      {detail ? (
+        <Text variant="caption" color={selected ? 'lavender' : 'dim'} align="center">
+          {detail}
+        </Text>
+      ) : null}
+    </Tappable>
+  );
+}
+
+interface GroupProps<Value, Held> {
+  options: readonly (Option<Value> & { detail?: string })[];
+  value: Held;
+}
+
+export function ChipChoice<Value>({
+  options,
+  value: chosen,
+  onChange,
+}: GroupProps<Value, Value | null> & { onChange: (value: Value) => void }) {
+  return (
+    <Row wrap gap="sm" align="stretch">
+      {options.map(({ value, ...text }) => (
+        <Chip key={text.label} {...text} selected={value === chosen} onPress={() => onChange(value)} />
+      ))}
+    </Row>
+  );
+}
+
+export function ChipChecklist<Value>({
+  options,
+  value: chosen,
+  onChange,
+}: GroupProps<Value, readonly Value[]> & { onChange: (value: Value[]) => void }) {
+  const toggle = (value: Value) =>
+    chosen.includes(value) ? chosen.filter((other) => other !== value) : [...chosen, value];
+  return (
+    <Row wrap gap="sm" align="stretch">
+      {options.map(({ value, ...text }) => (
+        <Chip
+          key={text.label}
+          role="checkbox"
+          {...text}
+          selected={chosen.includes(value)}
+          onPress={() => onChange(toggle(value))}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: 14,
+    paddingVertical: space.sm,
+    borderWidth: 1.5,
+    borderColor: colors.strongRule,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.accentText, backgroundColor: colors.plum },
+});

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Host, type HostPose } from '../../assets/art/Host';
+import { space } from '../../theme';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  hint?: string;
+  pose?: HostPose;
+  /** The buttons that lead onward. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ title, hint, pose = 'waiting', children }: Props) {
+  return (
+    <Stack align="center" justify="center" gap="sm" padding="xxl" style={styles.page}>
+      <Host pose={pose} size={160} />
+      <Text variant="heading" align="center">
+        {title}
+      </Text>
+      {hint ? (
+        <Text color="dim" align="center">
+          {hint}
+        </Text>
+      ) : null}
+      {children ? (
+        <Stack gap="md" style={styles.actions}>
+          {children}
+        </Stack>
+      ) : null}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1 },
+  actions: { width: '100%', maxWidth: 280, marginTop: space.lg },
+});

@@ -1,0 +1,61 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, COLUMN_WIDTH, space, type Color, type Space } from '../../theme';
+import { OfflineBanner } from './OfflineBanner';
+
+interface Props {
+  header?: ReactNode;
+  /** Pinned below the content and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+  /** Leave off when the content is a list that scrolls by itself. */
+  scroll?: boolean;
+  padding?: Space;
+  gap?: Space;
+  color?: Color;
+  /** Uses a tablet's whole width instead of one column. */
+  wide?: boolean;
+}
+
+/** The frame of every route: safe areas, the offline banner, the keyboard and a pinned footer. */
+export function Screen({ header, footer, children, scroll, padding, gap, color = 'page', wide }: Props) {
+  const insets = useSafeAreaInsets();
+  const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const frame = {
+    backgroundColor: colors[color],
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: aboveTabBar ? 0 : insets.bottom,
+  };
+  const content = { padding: padding && space[padding], gap: gap && space[gap] };
+  return (
+    <View style={[styles.fill, frame]}>
+      <OfflineBanner />
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, !wide && styles.column]}>
+        {header}
+        {scroll ? (
+          <ScrollView
+            contentContainerStyle={[styles.grow, content]}
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, content]}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  footer: { gap: space.sm, padding: space.lg, borderTopWidth: 1, borderTopColor: colors.rule },
+});

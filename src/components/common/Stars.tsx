@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import type { Score } from '../../../domain/journal/records';
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+export function Stars({ stars, size = 14 }: { stars: number; size?: number }) {
+  const { t } = useTranslation();
+  return (
+    <Row accessible role="img" aria-label={t('common.stars', { stars })}>
+      {[1, 2, 3, 4, 5].map((star) => (
+        <Icon
+          key={star}
+          name={star <= stars ? 'star' : 'star-outline'}
+          size={size}
+          color={star <= stars ? 'star' : 'outline'}
+        />
+      ))}
+    </Row>
+  );
+}
+
+/** A sake's average and how many ratings made it. Nothing until it has one. */
+export function AverageScore({ score }: { score: Score | undefined }) {
+  const { t } = useTranslation();
+  if (!score?.ratingCount) return null;
+  const stars = score.ratingAvg.toFixed(1);
+  return (
+    <Row accessible role="img" aria-label={`${t('common.stars', { stars })} (${score.ratingCount})`} gap="xs">
+      <Icon name="star" size={14} color="star" />
+      <Text variant="label">{stars}</Text>
+      <Text variant="small">({score.ratingCount})</Text>
+    </Row>
+  );
+}

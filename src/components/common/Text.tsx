@@ -1,0 +1,30 @@
+import { Text as NativeText, type TextProps } from 'react-native';
+import { colors, typography, type Color, type TextVariant } from '../../theme';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: Color;
+  align?: 'left' | 'center' | 'right';
+  /** Takes the room left in a row, and wraps inside it. */
+  fill?: boolean;
+}
+
+const DEFAULT_COLORS: Partial<Record<TextVariant, Color>> = {
+  prose: 'body',
+  body: 'body',
+  small: 'dim',
+  caption: 'dim',
+};
+
+export const MAX_FONT_SCALE = 2;
+
+export function Text({ variant = 'body', color, align, fill, style, ...rest }: Props) {
+  const look = { color: colors[color ?? DEFAULT_COLORS[variant] ?? 'heading'], textAlign: align };
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[typography[variant], look, fill ? { flex: 1 } : { flexShrink: 1 }, style]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { namesOf } from '../../../domain/catalogue/names';
+import { PLACES } from '../../../domain/catalogue/places';
+import type { Brewery, Sake } from '../../../domain/catalogue/records';
+import { localised } from '../../../domain/language';
+import { useLocale } from '../../i18n';
+import { colors, space } from '../../theme';
+import { Row, Stack, Tappable, Text } from '../common';
+import { DesignationTag } from './DesignationTag';
+import { SakeThumbnail } from './SakePicture';
+
+interface Props {
+  sake: Sake;
+  brewery?: Brewery;
+  /** Replaces the line of designation and origin. */
+  detail?: ReactNode;
+  /** Text at the right end, inside the row's own touch area. */
+  aside?: ReactNode;
+  /** A control of its own at the right end. */
+  action?: ReactNode;
+  /** Greyed, as for a sake that is sold out. */
+  muted?: boolean;
+  onPress?: () => void;
+}
+
+/** The one row for every list of sakes. */
+export function SakeRow({ sake, brewery, detail, aside, action, muted, onPress }: Props) {
+  const locale = useLocale();
+  const { primary, secondary } = namesOf(sake, locale);
+  const content = (
+    <>
+      <View style={muted && styles.muted}>
+        <SakeThumbnail sake={sake} />
+      </View>
+      <Stack fill gap="xxs">
+        <Text variant="strong" color={muted ? 'dim' : 'heading'} numberOfLines={2}>
+          {primary}
+        </Text>
+        {secondary ? (
+          <Text variant="small" numberOfLines={1}>
+            {secondary}
+          </Text>
+        ) : null}
+        {detail ?? (
+          <Row wrap gap="xs">
+            <DesignationTag designation={sake.designation} />
+            {brewery?.prefecture && (
+              <Text variant="caption">{localised(PLACES[brewery.prefecture], 'name', locale)}</Text>
+            )}
+          </Row>
+        )}
+      </Stack>
+      {aside}
+    </>
+  );
+  return (
+    <Row gap="sm" style={styles.row}>
+      {onPress ? (
+        <Tappable onPress={onPress} style={styles.main}>
+          {content}
+        </Tappable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: space.lg, borderBottomWidth: 1, borderBottomColor: colors.rule },
+  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: 14 },
+  muted: { opacity: 0.4 },
+});

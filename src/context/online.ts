@@ -1,0 +1,5 @@
+import { createContext, use } from 'react';
+
+export const OnlineContext = createContext(true);
+
+export const useOnline = (): boolean => use(OnlineContext);

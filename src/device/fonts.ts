@@ -1,0 +1,2 @@
+/** Both are bundled with the native projects. */
+export const FONTS = { regular: 'NotoSansJP-Regular', bold: 'NotoSansJP-Bold' };

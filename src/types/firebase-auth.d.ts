@@ -1,0 +1,6 @@
+import type { Persistence, ReactNativeAsyncStorage } from 'firebase/auth';
+
+// The package ships this function for React Native but leaves it out of its types.
+declare module 'firebase/auth' {
+  export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
+}

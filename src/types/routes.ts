@@ -1,0 +1,85 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+// Routes carry ids, never records, so that a tap, a scan and a notification all open the same live screen.
+
+export type TabRoutes = {
+  Home: undefined;
+  Menu: undefined;
+  Search: { focus?: boolean } | undefined;
+  Learn: undefined;
+  MySake: undefined;
+};
+
+export type Routes = {
+  Welcome: undefined;
+  SignIn: undefined;
+  SignUp: undefined;
+  ResetPassword: undefined;
+  CreateProfile: undefined;
+
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  CheckIn: undefined;
+  ChooseSeat: undefined;
+  Cart: undefined;
+  OrderStatus: { orderId: string };
+  Tonight: undefined;
+  Orders: undefined;
+  Receipt: { orderId: string };
+  Scan: undefined;
+  BottleLink: { qrToken: string };
+  SakeDetail: { sakeId: string };
+  WantToTry: undefined;
+  Rate: { sakeId: string };
+  History: undefined;
+  Badges: undefined;
+  Community: undefined;
+  Reviewer: { authorId: string };
+  BlockedReviewers: undefined;
+  Notice: { noticeId: string };
+  Lesson: { lessonId: string };
+  Glossary: undefined;
+  TasteFinder: undefined;
+  MyTaste: undefined;
+  Settings: undefined;
+  SignInMethods: undefined;
+  DeleteAccount: undefined;
+
+  Console: undefined;
+  OrderBoard: undefined;
+  Seats: undefined;
+  WalkInOrder: { seat?: string } | undefined;
+  Stock: undefined;
+  Passcode: undefined;
+  Closing: undefined;
+  DayOrders: { businessDay: string };
+  Sakes: undefined;
+  SakeEditor: { sakeId?: string } | undefined;
+  Breweries: undefined;
+  BreweryEditor: { breweryId?: string } | undefined;
+  BottleQr: { sakeId: string };
+  Labels: undefined;
+  Import: undefined;
+  Readings: undefined;
+  Moderation: undefined;
+  WordFilter: undefined;
+  Notices: undefined;
+  NoticeEditor: undefined;
+
+  BadgeEditor: undefined;
+  StaffAccounts: undefined;
+  BarSettings: undefined;
+
+  About: undefined;
+  Privacy: undefined;
+  Terms: undefined;
+  Licences: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  NativeStackScreenProps<Routes>
+>;
