@@ -1,0 +1,31 @@
+import { initializeApp } from 'firebase/app';
+import { initializeAuth, type Auth } from 'firebase/auth';
+import { getFirestore, type Firestore } from 'firebase/firestore';
+import { getFunctions, type Functions } from 'firebase/functions';
+import type { AppConfig } from '../types/config';
+import { authPersistence } from './authPersistence';
+
+export interface FirebaseClient {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+  functionsUrl: string;
+}
+
+let connected: FirebaseClient | undefined;
+
+export function connect({ firebase, functionsUrl }: AppConfig): FirebaseClient {
+  const app = initializeApp(firebase);
+  connected = {
+    auth: initializeAuth(app, { persistence: authPersistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app),
+    functionsUrl,
+  };
+  return connected;
+}
+
+export function client(): FirebaseClient {
+  if (!connected) throw new Error('connect() must run before anything uses Firebase');
+  return connected;
+}

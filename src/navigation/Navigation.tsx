@@ -1,0 +1,40 @@
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConfig } from '../context/config';
+import LaunchScreen from '../screens/LaunchScreen';
+import { useAppSelector } from '../store/hooks';
+import { selectRestored } from '../store/session';
+import { colors } from '../theme';
+import { AppStack } from './AppStack';
+import { linkingFor } from './linking';
+import { useRefusedEditAlerts } from './useRefusedEditAlerts';
+
+const THEME: Theme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.accentText,
+    background: colors.page,
+    card: colors.page,
+    border: colors.rule,
+  },
+};
+
+export function Navigation() {
+  const { t } = useTranslation();
+  const { siteUrl } = useConfig();
+  const linking = useMemo(() => linkingFor(siteUrl), [siteUrl]);
+  useRefusedEditAlerts();
+  if (!useAppSelector(selectRestored)) return <LaunchScreen />;
+  return (
+    <NavigationContainer
+      theme={THEME}
+      linking={linking}
+      fallback={<LaunchScreen />}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <AppStack />
+    </NavigationContainer>
+  );
+}

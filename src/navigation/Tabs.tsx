@@ -1,0 +1,46 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FlaskIcon } from '../assets/art/FlaskIcon';
+import { Icon } from '../components/common';
+import { colors, typography } from '../theme';
+import type { TabRoutes } from '../types/routes';
+import { AREAS } from './areas';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const BAR_HEIGHT = 58;
+const ORDER = ['Home', 'Menu', 'Search', 'Learn', 'MySake'] as const;
+const ICONS = { Home: 'home', Search: 'search', Learn: 'book', MySake: 'person' } as const;
+
+function TabIcon({ tab, focused }: { tab: keyof TabRoutes; focused: boolean }) {
+  const color = focused ? 'accentText' : 'dim';
+  if (tab === 'Menu') return <FlaskIcon size={24} color={colors[color]} filled={focused} />;
+  return <Icon name={focused ? ICONS[tab] : `${ICONS[tab]}-outline`} size={24} color={color} />;
+}
+
+export function Tabs() {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        title: t(`common.tabs.${route.name}`),
+        tabBarIcon: ({ focused }) => <TabIcon tab={route.name} focused={focused} />,
+        tabBarActiveTintColor: colors.accentText,
+        tabBarInactiveTintColor: colors.dim,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: typography.tag,
+        tabBarAllowFontScaling: false,
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+      })}
+    >
+      {ORDER.map((name) => {
+        const component = AREAS.find((area) => area.tabs?.[name])?.tabs?.[name] as ComponentType | undefined;
+        return component && <Tab.Screen key={name} name={name} component={component} />;
+      })}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,73 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { Routes } from '../types/routes';
+
+/** Every screen's address: what the browser shows, and what a bottle's QR or a notification opens. */
+export const PATHS = {
+  Welcome: 'welcome',
+  SignIn: 'sign-in',
+  SignUp: 'sign-up',
+  ResetPassword: 'reset-password',
+  CreateProfile: 'create-profile',
+
+  CheckIn: 'check-in',
+  ChooseSeat: 'seat',
+  Cart: 'cart',
+  OrderStatus: 'orders/:orderId',
+  Tonight: 'tonight',
+  Orders: 'orders',
+  Receipt: 'receipts/:orderId',
+  Scan: 'scan',
+  BottleLink: 's/:qrToken',
+  SakeDetail: 'sakes/:sakeId',
+  WantToTry: 'want-to-try',
+  Rate: 'sakes/:sakeId/rate',
+  History: 'history',
+  Badges: 'badges',
+  Community: 'community',
+  Reviewer: 'community/:authorId',
+  BlockedReviewers: 'settings/blocked',
+  Notice: 'notices/:noticeId',
+  Lesson: 'lessons/:lessonId',
+  Glossary: 'glossary',
+  TasteFinder: 'taste-finder',
+  MyTaste: 'my-taste',
+  Settings: 'settings',
+  SignInMethods: 'settings/sign-in',
+  DeleteAccount: 'delete-account',
+
+  Console: 'staff',
+  OrderBoard: 'staff/board',
+  Seats: 'staff/seats',
+  WalkInOrder: 'staff/walk-in',
+  Stock: 'staff/stock',
+  Passcode: 'staff/passcode',
+  Closing: 'staff/closing',
+  DayOrders: 'staff/closing/:businessDay',
+  Sakes: 'staff/sakes',
+  SakeEditor: 'staff/sakes/edit',
+  Breweries: 'staff/breweries',
+  BreweryEditor: 'staff/breweries/edit',
+  BottleQr: 'staff/qr/:sakeId',
+  Labels: 'staff/labels',
+  Import: 'staff/import',
+  Readings: 'staff/readings',
+  Moderation: 'staff/reviews',
+  WordFilter: 'staff/word-filter',
+  Notices: 'staff/notices',
+  NoticeEditor: 'staff/notices/new',
+  BadgeEditor: 'staff/badges',
+  StaffAccounts: 'staff/accounts',
+  BarSettings: 'staff/settings',
+
+  About: 'about',
+  Privacy: 'privacy',
+  Terms: 'terms',
+  Licences: 'licences',
+} satisfies Record<Exclude<keyof Routes, 'Tabs'>, string>;
+
+const TAB_PATHS = { Home: '', Menu: 'menu', Search: 'search', Learn: 'learn', MySake: 'my-sake' };
+
+export const linkingFor = (siteUrl: string): LinkingOptions<Routes> => ({
+  prefixes: [siteUrl, 'mokkiri://'],
+  config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: TAB_PATHS }, ...PATHS } },
+});

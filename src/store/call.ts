@@ -1,0 +1,19 @@
+import type { InputOf, OperationName, Outcome, ResultOf } from '../../domain/operations';
+import { renewIdentity } from '../api/identity';
+import { callOperation } from '../api/operations';
+import { clockMeasured, selectOnline } from './device';
+import type { AppThunk } from './types';
+
+export const call =
+  <Name extends OperationName>(
+    name: Name,
+    input: InputOf<Name>,
+  ): AppThunk<Promise<Outcome<ResultOf<Name>>>> =>
+  async (dispatch, getState) => {
+    if (!selectOnline(getState())) return { ok: false, refusal: { code: 'offline' } };
+    const reply = await callOperation(name, input);
+    if ('serverTime' in reply) dispatch(clockMeasured(reply.serverTime - Date.now()));
+    // The account may have been deleted on another phone; renewing then signs this one out.
+    if (!reply.ok && reply.refusal.code === 'no_profile') void renewIdentity();
+    return reply;
+  };

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const cartSlice = createSlice({ name: 'cart', initialState: {}, reducers: {} });

@@ -1,0 +1,38 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Locale } from '../../domain/language';
+import { SECOND } from '../../domain/time';
+import { deviceLocale } from '../i18n/deviceLocale';
+
+/** What belongs to the phone rather than to an account. */
+export interface DevicePreferences {
+  /** The language before sign-in. A member's is in their profile. */
+  locale: Locale;
+  /** Server time less this phone's time, as last measured. */
+  clockOffset: number;
+}
+
+// A measurement includes the reply's travel time, so small differences are noise.
+const OFFSET_TOLERANCE = 2 * SECOND;
+
+export const deviceSlice = createSlice({
+  name: 'device',
+  initialState: () => ({ online: true, preferences: { locale: deviceLocale(), clockOffset: 0 } }),
+  reducers: {
+    networkChanged(state, { payload }: PayloadAction<boolean>) {
+      state.online = payload;
+    },
+    preferencesChanged(state, { payload }: PayloadAction<Partial<DevicePreferences>>) {
+      Object.assign(state.preferences, payload);
+    },
+    clockMeasured({ preferences }, { payload }: PayloadAction<number>) {
+      if (Math.abs(payload - preferences.clockOffset) > OFFSET_TOLERANCE) preferences.clockOffset = payload;
+    },
+  },
+  selectors: {
+    selectOnline: (state) => state.online,
+    selectClockOffset: (state) => state.preferences.clockOffset,
+  },
+});
+
+export const { networkChanged, preferencesChanged, clockMeasured } = deviceSlice.actions;
+export const { selectOnline, selectClockOffset } = deviceSlice.selectors;

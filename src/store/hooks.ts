@@ -1,0 +1,71 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import type { FeedName } from '../../domain/feeds';
+import type { InputOf, OperationName, Outcome } from '../../domain/operations';
+import type { Refusal } from '../../domain/refusal';
+import type { Instant } from '../../domain/time';
+import type { Loading } from '../types/loading';
+import { selectClockOffset, selectOnline } from './device';
+import { pollFeeds } from './feeds/poll';
+import { selectLoadStatus } from './feeds/selectors';
+import { perform } from './perform';
+import type { RootState } from './reducer';
+import type { AppDispatch, AppThunk } from './types';
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<RootState>();
+
+/** Whether the feeds that a screen needs have arrived, for `<Loadable>`. */
+export function useFeedLoading(...feeds: FeedName[]): Loading {
+  const dispatch = useAppDispatch();
+  const status = useAppSelector((state) => selectLoadStatus(state, feeds));
+  return { status, retry: () => dispatch(pollFeeds(feeds)) };
+}
+
+/** The same for an RTK Query lookup. */
+export function useLookupLoading(lookup: {
+  currentData?: unknown;
+  isError: boolean;
+  refetch: () => PromiseLike<unknown>;
+}): Loading {
+  const online = useAppSelector(selectOnline);
+  const retry = async () => void (await lookup.refetch());
+  if (lookup.currentData !== undefined) return { status: 'ready', retry };
+  if (!online) return { status: 'offline', retry };
+  return { status: lookup.isError ? 'failed' : 'loading', retry };
+}
+
+/** Runs a thunk for a button: `busy` while it is under way, then its `refusal` if there was one. */
+export function useAction<Args extends unknown[], Result>(
+  action: (...args: Args) => AppThunk<Promise<Outcome<Result>>>,
+) {
+  const dispatch = useAppDispatch();
+  const [state, setState] = useState<{ busy: boolean; refusal: Refusal | null }>({
+    busy: false,
+    refusal: null,
+  });
+  const run = useCallback(
+    async (...args: Args): Promise<Outcome<Result>> => {
+      setState({ busy: true, refusal: null });
+      const outcome = await dispatch(action(...args));
+      setState({ busy: false, refusal: outcome.ok ? null : outcome.refusal });
+      return outcome;
+    },
+    [dispatch, action],
+  );
+  return { run, ...state };
+}
+
+export const useOperation = <Name extends OperationName>(name: Name) =>
+  useAction(useCallback((input: InputOf<Name>) => perform(name, input), [name]));
+
+/** The server's time, redrawn at the given interval. */
+export function useNow(intervalMs: number): Instant {
+  const offset = useAppSelector(selectClockOffset);
+  const [, setTick] = useState(0);
+  useEffect(() => {
+    const timer = setInterval(() => setTick((tick) => tick + 1), intervalMs);
+    return () => clearInterval(timer);
+  }, [intervalMs]);
+  return Date.now() + offset;
+}

@@ -1,0 +1,20 @@
+import { configureStore, type Middleware } from '@reduxjs/toolkit';
+import { lookups } from './lookups';
+import { rootReducer } from './reducer';
+import { accountChanged } from './session';
+
+// RTK Query keeps subscriptions outside the state, and drops them only for its own reset action.
+const resetLookups: Middleware = (store) => (next) => (action) => {
+  if (accountChanged.match(action)) store.dispatch(lookups.util.resetApiState());
+  return next(action);
+};
+
+export const createStore = () =>
+  configureStore({
+    reducer: rootReducer,
+    // These development checks walk the whole catalogue on every action.
+    middleware: (defaults) =>
+      defaults({ immutableCheck: false, serializableCheck: false }).concat(resetLookups, lookups.middleware),
+  });
+
+export type AppStore = ReturnType<typeof createStore>;

@@ -1,0 +1,26 @@
+import type { User } from '../../domain/account/records';
+import type { Locale } from '../../domain/language';
+import { preferencesChanged } from './device';
+import { onlyRecordOf } from './feeds/selectors';
+import { editQueued } from './outbox/slice';
+import type { RootState } from './reducer';
+import type { AppThunk } from './types';
+
+export const selectProfile = onlyRecordOf('profile');
+
+export const selectLocale = (state: RootState): Locale =>
+  selectProfile(state)?.locale ?? state.device.preferences.locale;
+
+export const editProfile =
+  (fields: Partial<Pick<User, 'locale' | 'notifyOrders' | 'notifyContent'>>): AppThunk =>
+  (dispatch, getState) => {
+    const { identity } = getState().session;
+    if (identity?.role) dispatch(editQueued({ feed: 'profile', id: identity.userId, fields }));
+  };
+
+export const chooseLanguage =
+  (locale: Locale): AppThunk =>
+  (dispatch) => {
+    dispatch(editProfile({ locale }));
+    dispatch(preferencesChanged({ locale }));
+  };
