@@ -2,3 +2,12 @@
 export const bottleLink = (siteUrl: string, qrToken: string): string => `${siteUrl}/s/${qrToken}`;
 
 export const photoLink = (siteUrl: string, photoId: string): string => `${siteUrl}/photos/${photoId}`;
+
+/** The token in a scanned code: this bar's link, or the bare token. Anyone else's link holds none. */
+export function qrTokenIn(code: string, siteUrl: string): string | null {
+  const text = code.trim();
+  const prefix = bottleLink(siteUrl, '');
+  const ours = text.slice(0, prefix.length).toLowerCase() === prefix.toLowerCase();
+  const token = ours ? text.slice(prefix.length).replace(/\/?([?#].*)?$/, '') : text;
+  return /^[\w-]{16}$/.test(token) ? token : null;
+}

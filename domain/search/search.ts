@@ -1,0 +1,125 @@
+import { PLACES } from '../catalogue/places';
+import type { Brewery } from '../catalogue/records';
+import { fold } from './fold';
+import { NAME_EDGE, type SearchKey } from './keys';
+import { exactly, NEAR_MARGIN, nearly, type Matcher } from './match';
+import { isLatin } from './romaji';
+
+/** A sake or a brewery. */
+interface Searchable {
+  nameJa: string;
+  searchKey: SearchKey;
+  breweryId?: string;
+}
+
+type Breweries = Readonly<Record<string, Pick<Brewery, 'searchKey'>>>;
+
+interface Hit<Item> {
+  item: Item;
+  penalty: number;
+}
+
+export interface Found<Item> {
+  /** Best match first. */
+  matches: readonly Item[];
+  /** Nothing fitted as typed, so these are close spellings. */
+  approximate: boolean;
+}
+
+const MAX_QUERY_LENGTH = 100;
+const BREWERY_PENALTY = 2;
+/** Among equal fits the shorter name comes first, up to this length. */
+const LENGTHS_RANKED = 40;
+
+/** Keys say 東京, because 東京都 would answer a search for 京都. */
+const PLACE_ALIASES = new Map([
+  ...Object.values(PLACES).flatMap(({ nameJa }) =>
+    [...'都府県'].map((kind) => [nameJa + kind, nameJa] as const),
+  ),
+  ['関西', '近畿'],
+  ['kinki', 'kansai'],
+]);
+
+/** Each word may be found in the record itself or in its brewery. */
+function hitsFor<Item extends Searchable>(items: readonly Item[], breweries: Breweries, matchers: Matcher[]) {
+  const judges = matchers.map((matcher) => {
+    const ofBrewery = new Map<string, number>();
+    return ({ searchKey, breweryId = '' }: Item): number => {
+      let inherited = ofBrewery.get(breweryId);
+      if (inherited === undefined) {
+        inherited = matcher(breweries[breweryId]?.searchKey ?? '') + BREWERY_PENALTY;
+        ofBrewery.set(breweryId, inherited);
+      }
+      const own = matcher(searchKey);
+      return own < inherited ? own : inherited;
+    };
+  });
+  const hits: Hit<Item>[] = [];
+  items.forEach((item) => {
+    let penalty = 0;
+    for (let at = 0; at < judges.length && penalty < Infinity; at++) penalty += judges[at]?.(item) ?? 0;
+    if (penalty < Infinity) hits.push({ item, penalty });
+  });
+  return hits;
+}
+
+/** Japanese is typed without spaces, so 久保田万寿 may be two words that a record holds apart. */
+function hitsForTwoWords<Item extends Searchable>(
+  items: readonly Item[],
+  breweries: Breweries,
+  phrase: string,
+) {
+  const least = isLatin(phrase.charAt(0)) ? 4 : 2;
+  if (phrase.length < 2 * least) return [];
+  const ends = [phrase.slice(0, least), phrase.slice(-least)];
+  const holding = (part: string) => (key: SearchKey) => (key.includes(part) ? 0 : Infinity);
+  const likely = hitsFor(items, breweries, ends.map(holding)).map(({ item }) => item);
+  for (let cut = least; cut <= phrase.length - least; cut++) {
+    const hits = hitsFor(likely, breweries, [phrase.slice(0, cut), phrase.slice(cut)].map(exactly));
+    if (hits.length > 0) return hits;
+  }
+  return [];
+}
+
+/** Ranks are small whole numbers, so grouping by them is far cheaper than sorting thousands of hits. */
+function bestFirst<Item extends Searchable>(hits: Hit<Item>[], phrase: string): Item[] {
+  const wholeName = NAME_EDGE + phrase + NAME_EDGE;
+  const groups = new Map<number, Item[]>();
+  hits.forEach(({ item, penalty }) => {
+    const fit = item.searchKey.includes(wholeName) ? -1 : penalty;
+    const rank = fit * LENGTHS_RANKED + Math.min(item.nameJa.length, LENGTHS_RANKED - 1);
+    const group = groups.get(rank);
+    if (group) group.push(item);
+    else groups.set(rank, [item]);
+  });
+  return [...groups].sort(([a], [b]) => a - b).flatMap(([, group]) => group);
+}
+
+function closest<Item>(hits: Hit<Item>[]): Hit<Item>[] {
+  const best = hits.reduce((least, { penalty }) => Math.min(least, penalty), Infinity);
+  return hits.filter(({ penalty }) => penalty <= best + NEAR_MARGIN);
+}
+
+/**
+ * Finds sakes (given their breweries) or breweries by scanning their stored keys, so there is no index to build.
+ * Blank text finds everything, in the order given.
+ */
+export function search<Item extends Searchable>(
+  text: string,
+  items: readonly Item[],
+  breweries: Breweries = {},
+): Found<Item> {
+  const typed = text.trim().slice(0, MAX_QUERY_LENGTH);
+  const { words: folded, phrase } = fold(typed);
+  // Folding leaves nothing of a name such as ☆.
+  if (!phrase) return { matches: items.filter(({ nameJa }) => nameJa.includes(typed)), approximate: false };
+  const words = [...new Set(folded)].map((word) => PLACE_ALIASES.get(word) ?? word);
+
+  let hits = hitsFor(items, breweries, words.map(exactly));
+  if (hits.length === 0 && words.length === 1) hits = hitsForTwoWords(items, breweries, phrase);
+  if (hits.length > 0) return { matches: bestFirst(hits, phrase), approximate: false };
+
+  hits = hitsFor(items, breweries, [nearly(phrase)]);
+  if (hits.length === 0 && words.length > 1) hits = hitsFor(items, breweries, words.map(nearly));
+  return { matches: bestFirst(closest(hits), phrase), approximate: hits.length > 0 };
+}
