@@ -1,5 +1,6 @@
 import type { OperationTable } from '../operation';
 
-export type AccountRefusal = never;
+export type AccountRefusal =
+  'wrong_credentials' | 'email_taken' | 'email_invalid' | 'password_weak' | 'sign_in_again';
 
 export const accountOperations = {} satisfies OperationTable;
