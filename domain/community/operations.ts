@@ -1,5 +1,75 @@
-import type { OperationTable } from '../operation';
+import type { InferType } from 'yup';
+import { MAX_REVIEW_LENGTH } from '../journal/schemas';
+import { returns, type OperationTable } from '../operation';
+import { choice, flag, id, plainDate, shape, text, whole } from '../schema';
+import { REPORT_REASONS, type ModeratedReview, type PublicReview } from './records';
 
-export type CommunityRefusal = never;
+export type CommunityRefusal = 'word_not_allowed' | 'own_review' | 'too_many_words';
 
-export const communityOperations = {} satisfies OperationTable;
+export const REVIEWS_PER_PAGE = 20;
+
+export const REVIEW_ORDERS = ['newest', 'highest', 'lowest'] as const;
+export type ReviewOrder = (typeof REVIEW_ORDERS)[number];
+
+export const MODERATION_VIEWS = ['all', 'hidden'] as const;
+export type ModerationView = (typeof MODERATION_VIEWS)[number];
+
+/** Where a page ended, by value, so that paging goes on even if that review has gone. */
+const cursor = shape({ stars: whole(1, 5), date: plainDate(), serial: whole(0, Number.MAX_SAFE_INTEGER) });
+const staffCursor = cursor.shape({ reported: flag() });
+export type Cursor = InferType<typeof cursor>;
+export type StaffCursor = InferType<typeof staffCursor>;
+
+export interface Page<Item, Next> {
+  reviews: Item[];
+  next: Next | null;
+}
+export type PublicPage = Page<PublicReview, Cursor>;
+export type StaffPage = Page<ModeratedReview, StaffCursor>;
+
+export const wordSchema = shape({ word: text(1, 40) });
+
+export const communityOperations = {
+  sakeReviews: {
+    access: 'guest',
+    input: shape({ sakeId: id(), order: choice(REVIEW_ORDERS), after: cursor.nullable() }),
+    result: returns<PublicPage>(),
+  },
+  /** Everyone's reviews, or one author's, up to the last business day. */
+  communityFeed: {
+    access: 'guest',
+    input: shape({ authorId: id().nullable(), after: cursor.nullable() }),
+    result: returns<PublicPage>(),
+  },
+  /** The name is null once the account has been deleted. */
+  reviewerName: {
+    access: 'guest',
+    input: shape({ authorId: id() }),
+    result: returns<{ name: string | null }>(),
+  },
+  checkWording: { access: 'guest', input: shape({ text: text(1, MAX_REVIEW_LENGTH) }), result: returns() },
+  setKanpai: {
+    access: 'guest',
+    input: shape({ reviewId: id(), raised: flag() }),
+    result: returns<Pick<PublicReview, 'raised' | 'kanpaiCount'>>(),
+  },
+  reportReview: {
+    access: 'guest',
+    input: shape({ reviewId: id(), reason: choice(REPORT_REASONS) }),
+    result: returns(),
+  },
+
+  reviewsToModerate: {
+    access: 'staff',
+    input: shape({ view: choice(MODERATION_VIEWS), after: staffCursor.nullable() }),
+    result: returns<StaffPage>(),
+  },
+  /** Either ruling closes the review's reports. */
+  setReviewHidden: { access: 'staff', input: shape({ reviewId: id(), hidden: flag() }), result: returns() },
+  filteredWords: { access: 'staff', input: shape({}), result: returns<readonly string[]>() },
+  setWordFiltered: {
+    access: 'staff',
+    input: wordSchema.shape({ filtered: flag() }),
+    result: returns<readonly string[]>(),
+  },
+} satisfies OperationTable;

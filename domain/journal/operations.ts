@@ -1,5 +1,18 @@
-import type { OperationTable } from '../operation';
+import { returns, type OperationTable } from '../operation';
+import { flag, id, instant, shape } from '../schema';
+import { badgeSchema, ratingSchema } from './schemas';
 
-export type JournalRefusal = never;
+export type JournalRefusal = 'rating_superseded' | 'terms_not_accepted' | 'too_many_badges';
 
-export const journalOperations = {} satisfies OperationTable;
+export const journalOperations = {
+  /** Does nothing outside a visit, or for a sake already scanned during this one. */
+  logScan: { access: 'guest', input: shape({ sakeId: id() }), result: returns() },
+  /** Acceptance of the terms travels with the review, so that a first review can be written offline. */
+  saveRating: {
+    access: 'guest',
+    input: ratingSchema.shape({ sakeId: id(), editedAt: instant(), acceptsTerms: flag() }),
+    result: returns(),
+  },
+  deleteRating: { access: 'guest', input: shape({ sakeId: id(), editedAt: instant() }), result: returns() },
+  saveBadge: { access: 'admin', input: badgeSchema.shape({ id: id() }), result: returns() },
+} satisfies OperationTable;

@@ -35,6 +35,10 @@ export interface Rating {
   hidden: boolean;
   /** A deleted rating stays as a marker, so that an older queued edit cannot bring it back. */
   deleted: boolean;
+  /** The filtered word that keeps this text unpublished. The text is kept, so that its author can mend it. */
+  blockedWord: string | null;
+  /** The review that carries this rating to other guests and to staff. */
+  reviewId: string | null;
   createdAt: Instant;
   updatedAt: Instant;
 }
@@ -67,6 +71,8 @@ export interface BadgeDef {
   titleEn: string;
   rule: BadgeRule;
   threshold: number;
+  /** No longer awarded. Badges are never deleted, because those who earned one keep it. */
+  retired: boolean;
 }
 
 export interface UserBadge {
@@ -95,4 +101,6 @@ export interface JournalCollections {
   scores: ScorePack;
   badgeDefs: { badges: BadgeDef[] };
   progress: Progress;
+  /** One for each sake that a guest has been served. */
+  tastings: { userId: string; sakeId: string };
 }

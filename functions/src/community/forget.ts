@@ -1,0 +1,34 @@
+import {
+  kanpaisFromGuest,
+  kanpaisToGuest,
+  reportsAboutGuest,
+  reportsFromGuest,
+  reviewsOfGuest,
+} from '../../../domain/community/queries';
+import type { Reaction, Report } from '../../../domain/community/records';
+import { countReport, isOpen } from '../../../domain/community/reviews';
+import type { Services } from '../core/services';
+import type { Transaction } from '../database';
+import { eraseAll } from '../journal/erase';
+
+async function withdrawKanpai(tx: Transaction, { reviewId }: Reaction): Promise<void> {
+  const review = await tx.get('reviews', reviewId);
+  if (review) tx.set('reviews', reviewId, { ...review, kanpaiCount: review.kanpaiCount - 1 });
+}
+
+async function withdrawReport(tx: Transaction, report: Report): Promise<void> {
+  const review = await tx.get('reviews', report.reviewId);
+  if (review && isOpen(report, review)) tx.set('reviews', review.id, countReport(review, report, -1));
+}
+
+/** Removes a guest's reviews, and the kanpais and reports that they gave or were given. */
+export async function forgetGuest({ db }: Pick<Services, 'db'>, userId: string): Promise<void> {
+  // Reviews go first, so that nobody can react to one after its reactions have been cleared.
+  await eraseAll(db, reviewsOfGuest({ userId }));
+  await Promise.all([
+    eraseAll(db, kanpaisFromGuest({ userId }), withdrawKanpai),
+    eraseAll(db, reportsFromGuest({ userId }), withdrawReport),
+    eraseAll(db, kanpaisToGuest({ reviewerId: userId })),
+    eraseAll(db, reportsAboutGuest({ reviewerId: userId })),
+  ]);
+}

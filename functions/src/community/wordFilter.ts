@@ -1,0 +1,31 @@
+import { CURRENT } from '../../../domain/collections';
+import {
+  blockedWordIn,
+  foldWording,
+  MAX_FILTERED_WORDS,
+  STARTER_WORDS,
+} from '../../../domain/community/wordFilter';
+import { refuse } from '../../../domain/refusal';
+import { atomic, procedure } from '../core/handler';
+import type { Reader } from '../database';
+
+export const readFilteredWords = async (reader: Reader): Promise<readonly string[]> =>
+  (await reader.get('wordFilter', CURRENT))?.words ?? STARTER_WORDS;
+
+export const filteredWords = procedure('filteredWords', (_, { db }) => readFilteredWords(db));
+
+/** One word at a time, so that two members of staff never undo each other's edits. */
+export const setWordFiltered = atomic('setWordFiltered', async (input, { tx }) => {
+  const word = foldWording(input.word) || refuse('invalid_input', { field: 'word' });
+  const others = (await readFilteredWords(tx)).filter((other) => other !== word);
+  const words = input.filtered ? [word, ...others] : others;
+  if (words.length > MAX_FILTERED_WORDS) refuse('too_many_words', { limit: MAX_FILTERED_WORDS });
+  tx.set('wordFilter', CURRENT, { words });
+  return words;
+});
+
+/** Lets the form name a filtered word while the guest is still writing. Saving applies the filter regardless. */
+export const checkWording = procedure('checkWording', async ({ text }, { db }) => {
+  const word = blockedWordIn(text, await readFilteredWords(db));
+  return word === null ? null : refuse('word_not_allowed', { word });
+});

@@ -1,0 +1,23 @@
+import {
+  historyOfGuest,
+  notesOfGuest,
+  ratingsOfGuest,
+  tastingsOfGuest,
+} from '../../../domain/journal/queries';
+import type { Services } from '../core/services';
+import { eraseAll } from './erase';
+import { rescore } from './scores';
+
+/** Removes a guest's ratings, history, notes, lists and badges, and takes their stars out of every average. */
+export async function forgetGuest({ db }: Pick<Services, 'db'>, userId: string): Promise<void> {
+  await Promise.all([
+    eraseAll(db, ratingsOfGuest({ userId }), (tx, before) => rescore(tx, before.sakeId, { before })),
+    eraseAll(db, historyOfGuest({ userId })),
+    eraseAll(db, notesOfGuest({ userId })),
+    eraseAll(db, tastingsOfGuest({ userId })),
+    db.atomically((tx) => {
+      tx.delete('lists', userId);
+      tx.delete('progress', userId);
+    }),
+  ]);
+}
