@@ -1,3 +1,21 @@
 export const home = {
-  refusals: {},
+  search: 'Sake, brewery or region',
+  scan: 'Scan a bottle',
+  settings: 'Settings',
+  away: {
+    title: 'Welcome.\nAt the bar?',
+    line: 'Check in to order from your seat.',
+    action: 'Check in',
+  },
+  here: {
+    title: 'What will you\ntaste next?',
+    checkedIn: 'Checked in',
+    until: 'until {{time}}',
+    action: 'Open menu',
+  },
+  tabDue: '{{amount}} due',
+  tabHint: 'Call staff, get water or the bill',
+  tabLeftOpen: 'Still open from your last visit',
+  console: 'Staff Console',
+  consoleHint: 'Order board, stock and passcode',
 };

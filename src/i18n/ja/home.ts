@@ -2,5 +2,23 @@ import type { home as english } from '../en/home';
 import type { Japanese } from '../types';
 
 export const home: Japanese<typeof english> = {
-  refusals: {},
+  search: '銘柄・酒蔵・産地でさがす',
+  scan: 'ボトルをスキャン',
+  settings: '設定',
+  away: {
+    title: 'ようこそ。\nご来店中ですか？',
+    line: 'お席からご注文いただけます。',
+    action: 'チェックイン',
+  },
+  here: {
+    title: '次の一杯は\n何にしますか？',
+    checkedIn: 'チェックイン中',
+    until: '{{time}}まで',
+    action: 'メニューを見る',
+  },
+  tabDue: '未払い {{amount}}',
+  tabHint: 'スタッフ呼び出し・お水・お会計',
+  tabLeftOpen: '前回のお会計が残っています',
+  console: 'スタッフコンソール',
+  consoleHint: '注文ボード・在庫・パスコード',
 };

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import type { Order } from '../../../domain/orders/records';
+import { japanTime } from '../../../domain/time';
+import { Bottle } from '../../assets/art/Bottle';
+import { useLocale } from '../../i18n';
+import { formatYen, joinFacts } from '../../utils/format';
+import { describeLine } from '../../utils/orderText';
+import { Stack, Text } from '../common';
+import { LinkCard } from './LinkCard';
+import { PaymentTag } from './PaymentTag';
+import { StatusChip } from './StatusChip';
+
+export function OrderCard({ order, onPress }: { order: Order; onPress: () => void }) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const [first, ...others] = order.lines;
+  if (!first) return null;
+  const { name, serving } = describeLine(first, t, locale);
+  return (
+    <LinkCard
+      picture={<Bottle sake={{ id: first.sakeId, ...first.nameSnapshot }} height={56} />}
+      title={t('ordering.orderNumber', { number: order.number })}
+      line={joinFacts(name, others.length > 0 ? t('ordering.andMore', { count: others.length }) : serving)}
+      right={
+        <Stack align="flex-end" gap="xs">
+          {/* Keyed, so that a recycled list row does not animate from another order's state. */}
+          <StatusChip key={order.id} status={order.status} />
+          <PaymentTag order={order} />
+        </Stack>
+      }
+      onPress={onPress}
+    >
+      <Text variant="small" color="body">
+        {joinFacts(japanTime(order.createdAt), formatYen(order.totalJpy))}
+      </Text>
+    </LinkCard>
+  );
+}
