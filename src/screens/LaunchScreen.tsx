@@ -1,13 +1,30 @@
 import { useTranslation } from 'react-i18next';
-import { Stack, Text } from '../components/common';
+import { StyleSheet } from 'react-native';
+import { LAUNCH_MARK, LogoMark } from '../assets/art/Logo';
+import { Canvas } from '../assets/art/shading';
+import { Stack } from '../components/common';
 import { colors } from '../theme';
 
-/** Shown only while the session is read from the phone's storage. */
+/** Continues the native launch screen while the session is read from the phone's storage. */
 export default function LaunchScreen() {
   const { t } = useTranslation();
   return (
-    <Stack fill align="center" justify="center" style={{ backgroundColor: colors.brand }}>
-      <Text variant="display">{t('common.appName')}</Text>
+    <Stack
+      accessible
+      role="img"
+      aria-label={t('common.appName')}
+      fill
+      align="center"
+      justify="center"
+      style={styles.page}
+    >
+      <Canvas size={LAUNCH_MARK.size}>
+        <LogoMark scale={LAUNCH_MARK.scale} />
+      </Canvas>
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  page: { backgroundColor: colors.brand },
+});

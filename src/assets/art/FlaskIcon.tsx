@@ -1,16 +1,21 @@
-import Svg, { Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
+import { Canvas } from './shading';
+
+const FLASK =
+  'M5.5 2.5h5q-1.4 2.4-.9 4.6c.5 2.2 3.9 3.7 3.9 8.2q0 4-2.2 6.2H4.7q-2.2-2.2-2.2-6.2c0-4.5 3.4-6 3.9-8.2q.5-2.2-.9-4.6z';
+const CUP = 'M16.4 16.5h6q0 3.4-1.7 5h-2.6q-1.7-1.6-1.7-5z';
 
 /** A tokkuri and its cup, drawn to sit beside Ionicons. */
 export function FlaskIcon({ size, color, filled }: { size: number; color: string; filled: boolean }) {
   return (
-    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
+    <Canvas size={size} units={24}>
       <Path
-        d="M5.5 2.8h5.6C10 4.8 9.8 6.4 10.3 8c2.2 1.6 3.4 4.2 3.4 7.2 0 2.8-.8 4.8-2 6H4.9c-1.2-1.2-2-3.2-2-6 0-3 1.2-5.6 3.4-7.2.5-1.6.3-3.2-.8-5.2zM16.2 16.4h6c0 2.2-.7 3.8-1.7 4.8h-2.6c-1-1-1.7-2.6-1.7-4.8z"
+        d={FLASK + CUP}
         fill={filled ? color : 'none'}
         stroke={color}
         strokeWidth={1.5}
         strokeLinejoin="round"
       />
-    </Svg>
+    </Canvas>
   );
 }

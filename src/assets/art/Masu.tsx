@@ -1,7 +1,8 @@
-import { Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 import { Canvas, Haze, oval, ROUND_STROKE, SAKE, Shape } from './shading';
 
-const GLASS = ['#e9dfb6', '#fffef6', '#fbf3cf', '#f0e0a6', '#dcc686', '#ece2bd'];
+const GLASS = ['#ffffff', '#dcecf7', '#b4cde6', '#a9c3e0', '#c5d9ee', '#ffffff'];
+const TUMBLER = 'M31 13h38l-4.5 42a14.5 4.6 0 0 1-29 0z';
 
 function CedarBox() {
   return (
@@ -22,7 +23,7 @@ function CedarBox() {
       />
       <Shape d="M50 40l41 14-41 15.3L9 54z" tones={['#f2d29f', '#fde9c4']} turn="down" />
       <Shape d="M50 43.6l31 10.5-31 11.4-31-11.4z" tones={['#a96f36', '#dcab6b']} turn="across" />
-      <Shape d="M50 46.6l26.8 9L50 65.5l-26.8-9.9z" tones={['#fdf0bf', '#efd384', '#dcb45c']} turn="across" />
+      <Shape d="M50 46.6l26.8 9L50 65.5l-26.8-9.9z" tones={['#d9c08c', '#f3e8c8', '#e9eef0']} turn="across" />
     </>
   );
 }
@@ -30,18 +31,29 @@ function CedarBox() {
 function BrimmingGlass() {
   return (
     <>
-      <Path d={oval(50, 55.8, 18, 5.8)} stroke="#fffbe6" strokeWidth={0.9} {...ROUND_STROKE} />
-      <Shape d="M30.5 13h39l-5 42a14.5 4.6 0 0 1-29 0z" tones={GLASS} turn="across" opacity={0.95} />
-      <Path d="M36 26l2.8 25" stroke="#ffffff" strokeWidth={2} {...ROUND_STROKE} />
+      <Path d={oval(50, 55.8, 18.5, 6)} stroke="#ffffff" strokeOpacity={0.8} strokeWidth={0.8} fill="none" />
+      <Shape d={TUMBLER} tones={GLASS} turn="across" opacity={0.68} />
+      <Haze cx={52} cy={46} rx={13} ry={15} color="#fffbe6" opacity={0.5} />
+      <G stroke="#ffffff" {...ROUND_STROKE}>
+        <Path d={TUMBLER} strokeWidth={0.9} />
+        <Path d="M43.5 38l1 19.5M50 39v19M56.5 38l-1 19.5" strokeOpacity={0.45} strokeWidth={0.7} />
+        <Path d="M36.2 23l2.7 27" strokeOpacity={0.9} strokeWidth={2.2} />
+      </G>
       <Shape
-        d="M29.5 13q0 5 3 7.5c3 2.5 5 0 8 1.5s3 5 6 5 2.5-4 5.5-4 3 4 3 8v8a2.8 2.8 0 0 0 5.6 0V27c0-5 2-5.5 5-5.5q4.9-1 4.9-8.5z"
-        tones={['#f6df9b', '#e4bb5c']}
+        d="M56 17c5 2 5.5 6 5 13l-1.8 22q-.5 5-4.2 8 9 .5 14-5.2-3.4-1-3.2-5L70 13z"
+        tones={['#ffffff', '#e3f0fa', '#ffffff']}
         turn="down"
+        opacity={0.85}
       />
-      <Path d="M57.6 45q2.4 3.6 2.4 5a2.4 2.4 0 0 1-4.8 0q0-1.4 2.4-5z" fill="#e0b555" />
-      <Shape d={oval(50, 12, 20.6, 7)} tones={['#ffffff', '#fffdf2', '#f1e6c0']} />
-      <Shape d={oval(50, 11.4, 18, 5.2)} tones={SAKE} />
-      <Path d="M37 10.6q4-2.4 11-2.6" stroke="#ffffff" strokeWidth={1.4} {...ROUND_STROKE} />
+      <Shape
+        d="M30 12.5C30 7.5 39 5 50 5s20 2.5 20 7.5c0 4-9 6.5-20 6.5s-20-2.5-20-6.5z"
+        tones={['#ffffff', '#eef6fc', '#c3d8ec']}
+      />
+      <Path d="M30.4 13c1.6 8 37.6 8 39.2 0" stroke="#ffffff" strokeWidth={1.3} {...ROUND_STROKE} />
+      <Path
+        d="M74 22q3 4.4 3 6.4a3 3 0 0 1-6 0q0-2 3-6.4zM72.5 36q2 3 2 4.3a2 2 0 0 1-4 0q0-1.3 2-4.3z"
+        fill="#eef6fc"
+      />
     </>
   );
 }
