@@ -1,5 +1,8 @@
-import type { OperationTable } from '../operation';
+import { returns, type OperationTable } from '../operation';
+import { settingsForm } from './forms';
 
-export type BarRefusal = never;
+export type BarRefusal = 'unknown_seat' | 'seat_required';
 
-export const barOperations = {} satisfies OperationTable;
+export const barOperations = {
+  saveSettings: { access: 'admin', input: settingsForm, result: returns() },
+} satisfies OperationTable;

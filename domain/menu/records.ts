@@ -28,4 +28,6 @@ export interface MenuCollections {
   menu: Menu;
   /** Offers that are off the menu, by sake id. While a sake is on the menu, the menu's offer is the true one. */
   cellar: Offer;
+  /** By the id that the phone gave each applied edit, so that a repeated request does nothing. */
+  stockEdits: { sakeId: string };
 }

@@ -10,6 +10,7 @@ export const COUNTER_METHODS = ['cash', 'card_terminal', 'e_money'] as const;
 export type PaymentMethod = (typeof COUNTER_METHODS)[number] | 'gateway';
 
 export const MAX_QTY = 5;
+export const MAX_LINES = 20;
 
 export interface OrderLine {
   id: string;
@@ -66,6 +67,7 @@ export interface Order extends Totals {
   note: string;
   status: OrderStatus;
   paymentStatus: PaymentStatus;
+  /** The gateway's reference, or the id that the phone gave a counter payment. */
   paymentRef: string | null;
   cancelReason: string | null;
   /** Still to be served or paid. Stored, so that the board is one query. */
@@ -82,8 +84,23 @@ export interface Order extends Totals {
   refund: Adjustment | null;
 }
 
+/** A line of the till's journal, from which reports are added up. A refund's amounts are negative. */
+export interface TillEntry extends TillStamp, Totals {
+  id: string;
+  kind: 'payment' | 'refund' | 'write_off';
+  orderId: string;
+  /** The order's business day and number, as on its receipt. */
+  reference: string;
+  /** Null for a write-off. */
+  method: PaymentMethod | null;
+  reason: string;
+}
+
 export interface OrderCollections {
   orders: Order;
+  tillEntries: TillEntry;
+  /** By order id: a charge whose answer is not yet recorded. Nothing else may settle the order meanwhile. */
+  pendingCharges: { idempotencyKey: string };
   /** By business day. */
   orderCounters: { lastNumber: number };
 }

@@ -1,1 +1,9 @@
-export const barHandlers = {};
+import { CURRENT } from '../../../domain/collections';
+import { atomic } from '../core/handler';
+
+export const barHandlers = {
+  saveSettings: atomic('saveSettings', (settings, { tx }) => {
+    tx.set('settings', CURRENT, settings);
+    return null;
+  }),
+};

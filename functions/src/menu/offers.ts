@@ -1,5 +1,7 @@
 import { CURRENT } from '../../../domain/collections';
+import { MAX_MENU_SAKES, offerOn } from '../../../domain/menu/offers';
 import { EMPTY_MENU, type Menu, type Offer } from '../../../domain/menu/records';
+import { refuse } from '../../../domain/refusal';
 import type { Reader, Transaction } from '../database';
 
 export const readMenu = async (reader: Reader): Promise<Menu> =>
@@ -7,7 +9,7 @@ export const readMenu = async (reader: Reader): Promise<Menu> =>
 
 export async function readOffer(reader: Reader, sakeId: string): Promise<Offer | undefined> {
   const [menu, cellared] = await Promise.all([readMenu(reader), reader.get('cellar', sakeId)]);
-  return menu.offers[sakeId] ?? cellared;
+  return offerOn(menu, sakeId) ?? cellared;
 }
 
 /** Files each offer on the menu or in the cellar, as its `onMenu` says. */
@@ -22,6 +24,7 @@ export async function writeOffers(tx: Transaction, changed: readonly Offer[]): P
       tx.set('cellar', offer.sakeId, offer);
     }
   }
+  if (Object.keys(offers).length > MAX_MENU_SAKES) refuse('menu_full', { most: MAX_MENU_SAKES });
   if (changed.some(({ sakeId }) => offers[sakeId] !== menu.offers[sakeId])) {
     tx.set('menu', CURRENT, { ...menu, offers });
   }

@@ -1,1 +1,15 @@
-export const visitHandlers = {};
+import { answerCall, callStaff, clearCall } from './calls';
+import { checkIn, setPasscode } from './checkIn';
+import { checkOut, chooseSeat, endVisit, moveGuest } from './seating';
+
+export const visitHandlers = {
+  setPasscode,
+  checkIn,
+  chooseSeat,
+  checkOut,
+  callStaff,
+  answerCall,
+  clearCall,
+  moveGuest,
+  endVisit,
+};

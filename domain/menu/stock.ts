@@ -1,0 +1,74 @@
+import { refuse } from '../refusal';
+import type { Offer } from './records';
+
+export const MAX_STOCK_SERVINGS = 9999;
+export const MAX_STOCK_ML = 999_999;
+
+/** What an order line takes from stock. */
+export interface Pour {
+  menuItemId: string;
+  servingMl: number;
+  qty: number;
+}
+
+export interface StockEdit {
+  /** Null edits the millilitres. */
+  menuItemId: string | null;
+  delta: number;
+  /** When given, the edit applies only if this much is left. */
+  expected: number | null;
+}
+
+/** What is left of one size, or with null, in millilitres. Null if the offer is not counted that way. */
+function stockOf(offer: Offer, menuItemId: string | null): number | null {
+  if (menuItemId === null) return offer.stockMl;
+  if (offer.stockMl !== null) return null;
+  return offer.items.find((item) => item.id === menuItemId)?.stockServings ?? null;
+}
+
+/** Sets the servings of one size, or with null, the millilitres from which every size follows. */
+export function withStock(offer: Offer, menuItemId: string | null, amount: number): Offer {
+  const items = offer.items.map((item) => {
+    if (menuItemId === null) return { ...item, stockServings: Math.floor(amount / item.servingMl) };
+    return item.id === menuItemId ? { ...item, stockServings: amount } : item;
+  });
+  return { ...offer, items, stockMl: menuItemId === null ? amount : offer.stockMl };
+}
+
+/** The count that a pour draws on, and by how much. */
+const drawOf = (offer: Offer, { menuItemId, servingMl, qty }: Pour) =>
+  offer.stockMl === null ? { count: menuItemId, amount: qty } : { count: null, amount: servingMl * qty };
+
+const moved = (offer: Offer, pours: readonly Pour[], direction: 1 | -1): Offer =>
+  pours.reduce((current, pour) => {
+    const { count, amount } = drawOf(current, pour);
+    return withStock(current, count, (stockOf(current, count) ?? 0) + direction * amount);
+  }, offer);
+
+export const takeStock = (offer: Offer, pours: readonly Pour[]): Offer => moved(offer, pours, -1);
+export const returnStock = (offer: Offer, pours: readonly Pour[]): Offer => moved(offer, pours, 1);
+
+/** The pours of one sake that, taken together, ask for more than is left. */
+export function shortPours<Line extends Pour>(offer: Offer, pours: readonly Line[]): Line[] {
+  const after = takeStock(offer, pours);
+  return pours.filter((pour) => (stockOf(after, drawOf(after, pour).count) ?? -1) < 0);
+}
+
+/** An edit is a difference from what is left now, so it can never undo a sale. */
+export function editStock(offer: Offer, { menuItemId, delta, expected }: StockEdit): Offer {
+  const left = stockOf(offer, menuItemId);
+  if (left === null || (expected !== null && expected !== left)) refuse('stock_changed');
+  const most = menuItemId === null ? MAX_STOCK_ML : MAX_STOCK_SERVINGS;
+  if (left + delta < 0) refuse('stock_too_low', { left });
+  if (delta > 0 && left + delta > most) refuse('stock_too_high', { most });
+  return withStock(offer, menuItemId, left + delta);
+}
+
+/**
+ * Starts counting in millilitres, or with null goes back to servings. Those start from none, because the sizes'
+ * counts all described the same bottle.
+ */
+export function switchStockUnit(offer: Offer, stockMl: number | null): Offer {
+  if ((offer.stockMl === null) === (stockMl === null)) refuse('stock_changed');
+  return { ...withStock(offer, null, stockMl ?? 0), stockMl };
+}

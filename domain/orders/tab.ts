@@ -1,0 +1,46 @@
+import type { Order } from './records';
+
+const ALCOHOL_GRAMS_PER_ML = 0.8;
+
+export const sumOf = <Item>(items: readonly Item[], amount: (item: Item) => number): number =>
+  items.reduce((sum, item) => sum + amount(item), 0);
+
+/** Adds stored totals. Tax is never worked out again, because an invoice may round only once. */
+export const grandTotalOf = (items: readonly { totalJpy: number }[]): number =>
+  sumOf(items, (item) => item.totalJpy);
+
+/** Served, and unpaid or failed, and not written off. */
+export const isPayable = (order: Order): boolean => order.open && order.status === 'served';
+
+export const canWriteOff = (order: Order): boolean => order.open && order.status !== 'in_preparation';
+
+export interface Tab {
+  payable: Order[];
+  dueJpy: number;
+  /** Ordered and not yet served. */
+  coming: Order[];
+  comingJpy: number;
+  paidJpy: number;
+}
+
+export function tabOf(orders: readonly Order[]): Tab {
+  const payable = orders.filter(isPayable);
+  const coming = orders.filter((order) => order.open && !isPayable(order));
+  return {
+    payable,
+    dueJpy: grandTotalOf(payable),
+    coming,
+    comingJpy: grandTotalOf(coming),
+    paidJpy: grandTotalOf(orders.filter((order) => order.paymentStatus === 'paid')),
+  };
+}
+
+/** Of what was served, to a tenth of a gram. `complete` is false if some sake's ABV is not recorded. */
+export function pureAlcoholOf(orders: readonly Order[]): { grams: number; complete: boolean } {
+  const lines = orders.filter((order) => order.status === 'served').flatMap((order) => order.lines);
+  const alcoholMl = sumOf(lines, ({ servingMl, qty, abv }) => (servingMl * qty * (abv ?? 0)) / 100);
+  return {
+    grams: Math.round(alcoholMl * ALCOHOL_GRAMS_PER_ML * 10) / 10,
+    complete: lines.every((line) => line.abv !== null),
+  };
+}

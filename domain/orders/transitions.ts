@@ -1,0 +1,20 @@
+import { refuse } from '../refusal';
+import type { Instant } from '../time';
+import type { Order } from './records';
+
+// A transition names its target, and returns the very same order if that has been reached already.
+
+export function advanced(order: Order, to: 'ready' | 'served', now: Instant): Order {
+  if (order.status === to || order.status === 'served') return order;
+  if (order.status === 'cancelled') refuse('order_cancelled');
+  if (order.writeOff) refuse('order_written_off');
+  if (to === 'ready') return { ...order, status: 'ready', readyAt: now };
+  if (order.status !== 'ready') refuse('order_not_ready');
+  return { ...order, status: 'served', servedAt: now };
+}
+
+export function cancelled(order: Order, cancelReason: string | null, now: Instant): Order {
+  if (order.status === 'cancelled') return order;
+  if (order.status !== 'in_preparation') refuse('too_late_to_cancel');
+  return { ...order, status: 'cancelled', cancelReason, cancelledAt: now, open: false };
+}

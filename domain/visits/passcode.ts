@@ -1,0 +1,36 @@
+import { string } from 'yup';
+import { typed } from '../bar/forms';
+import type { Refusal } from '../refusal';
+import { toHalfWidth } from '../text';
+import { MINUTE, type Instant } from '../time';
+import type { CheckInLock, Passcode } from './records';
+
+const MAX_FAILURES = 5;
+const LOCK_MS = 5 * MINUTE;
+
+export const sixDigits = () =>
+  string()
+    .transform(typed((code) => code.replace(/\s/g, '')))
+    .required('service.problems.sixDigits')
+    .test({
+      message: 'service.problems.sixDigits',
+      skipAbsent: true,
+      test: (code) => /^[0-9０-９]{6}$/.test(code),
+    });
+
+export const admits = (passcode: Passcode | undefined, code: string, now: Instant): boolean =>
+  passcode?.code === toHalfWidth(code) && passcode.validFrom <= now && now < passcode.validTo;
+
+export const isLocked = ({ lockedUntil }: CheckInLock, now: Instant): boolean =>
+  lockedUntil !== null && now < lockedUntil;
+
+/** A lock that has run out starts the count afresh. */
+export function afterFailure(lock: CheckInLock | undefined, now: Instant): CheckInLock {
+  const failures = (lock?.lockedUntil === null ? lock.failures : 0) + 1;
+  return { failures, lockedUntil: failures < MAX_FAILURES ? null : now + LOCK_MS };
+}
+
+export const refusalUnder = ({ failures, lockedUntil }: CheckInLock): Refusal =>
+  lockedUntil === null
+    ? { code: 'passcode_invalid', details: { triesLeft: MAX_FAILURES - failures } }
+    : { code: 'check_in_locked', details: { lockedUntil } };

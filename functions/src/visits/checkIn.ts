@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import { CURRENT } from '../../../domain/collections';
+import type { Outcome } from '../../../domain/operations';
+import { refuse, Refused } from '../../../domain/refusal';
+import { toHalfWidth } from '../../../domain/text';
+import type { Instant } from '../../../domain/time';
+import { startVisit } from '../../../domain/visits/lifecycle';
+import { admits, afterFailure, isLocked, refusalUnder } from '../../../domain/visits/passcode';
+import { isActive, type Visit } from '../../../domain/visits/records';
+import { readSettings } from '../bar/settings';
+import { atomic, procedure } from '../core/handler';
+import type { Transaction } from '../database';
+
+/** There is one passcode, so a new one ends the old at once, even if its own window starts later. */
+export const setPasscode = atomic('setPasscode', ({ passcodeId, code, ...window }, { tx, caller, now }) => {
+  if (window.validTo <= Math.max(window.validFrom, now)) refuse('passcode_window');
+  tx.set('passcode', CURRENT, {
+    ...window,
+    id: passcodeId,
+    code: toHalfWidth(code),
+    createdBy: caller.userId,
+  });
+  return null;
+});
+
+async function tryCode(tx: Transaction, userId: string, code: string, now: Instant): Promise<Outcome<Visit>> {
+  const [user, passcode, lock, current, settings] = await Promise.all([
+    tx.get('users', userId),
+    tx.get('passcode', CURRENT),
+    tx.get('checkInLocks', userId),
+    tx.get('visits', userId),
+    readSettings(tx),
+  ]);
+  if (user?.deletedAt !== null) refuse('no_profile');
+  if (lock && isLocked(lock, now)) return { ok: false, refusal: refusalUnder(lock) };
+  if (!admits(passcode, code, now)) {
+    const counted = afterFailure(lock, now);
+    tx.set('checkInLocks', userId, counted);
+    return { ok: false, refusal: refusalUnder(counted) };
+  }
+
+  if (lock) tx.delete('checkInLocks', userId);
+  if (current && isActive(current, now)) return { ok: true, result: current };
+  const firstVisit = !current;
+  const arrival = { id: randomUUID(), userId, guestName: user.displayName, seat: null, firstVisit };
+  const visit = startVisit(arrival, settings, now);
+  tx.set('visits', userId, visit);
+  return { ok: true, result: visit };
+}
+
+export const checkIn = procedure('checkIn', async ({ code }, { db, caller, now }) => {
+  // Refused only after the commit, because refusing inside it would drop the count of failures.
+  const outcome = await db.atomically((tx) => tryCode(tx, caller.userId, code, now));
+  if (!outcome.ok) throw new Refused(outcome.refusal);
+  return outcome.result;
+});

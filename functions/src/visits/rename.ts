@@ -1,0 +1,10 @@
+import type { Services } from '../core/services';
+import { changeVisit } from './changeVisit';
+
+export async function renameGuest(
+  { db }: Pick<Services, 'db'>,
+  userId: string,
+  guestName: string,
+): Promise<void> {
+  await db.atomically((tx) => changeVisit(tx, userId, (visit) => ({ ...visit, guestName })));
+}

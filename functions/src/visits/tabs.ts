@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+import { openOrdersOfVisit } from '../../../domain/orders/queries';
+import type { Order } from '../../../domain/orders/records';
+import { refuse } from '../../../domain/refusal';
+import type { Instant } from '../../../domain/time';
+import { withoutCall } from '../../../domain/visits/calls';
+import { ended, startVisit } from '../../../domain/visits/lifecycle';
+import { visitsAtSeat } from '../../../domain/visits/queries';
+import { isActive, type Visit } from '../../../domain/visits/records';
+import { readSettings } from '../bar/settings';
+import type { Transaction } from '../database';
+
+/** A walk-in's orders share the tab that is open at their seat. Without a seat, each order is its own tab. */
+export async function walkInVisit(tx: Transaction, seat: string | null, now: Instant): Promise<Visit> {
+  const [settings, earlier] = await Promise.all([
+    readSettings(tx),
+    seat === null ? [] : tx.list(visitsAtSeat({ seat, userId: null, status: 'active' })),
+  ]);
+  const current = earlier.find((visit) => isActive(visit, now));
+  if (current) return current;
+  if (seat !== null && !settings.seats.includes(seat)) refuse('unknown_seat');
+
+  // Marking the lapsed ones keeps the query above from growing night by night.
+  earlier.forEach((lapsed) => tx.set('visits', lapsed.holderId, ended(lapsed, now)));
+  const arrival = { id: randomUUID(), userId: null, guestName: null, seat, firstVisit: false };
+  const visit = startVisit(arrival, settings, now);
+  tx.set('visits', visit.holderId, visit);
+  return visit;
+}
+
+/** If this was its visit's last open order, a walk-in's seat is free and a guest's call for the bill is done. */
+export async function closeTabAfter(tx: Transaction, order: Order, now: Instant): Promise<void> {
+  const visit = await tx.get('visits', order.userId ?? order.visitId);
+  if (!visit) return;
+  const closed = order.walkIn ? ended(visit, now) : withoutCall(visit, 'bill');
+  if (closed === visit) return;
+  const stillOpen = await tx.list(openOrdersOfVisit({ visitId: visit.id, open: true }));
+  if (stillOpen.length === 0) tx.set('visits', visit.holderId, closed);
+}
