@@ -19,10 +19,11 @@ export interface OrderRequest {
   expectedTotalJpy: number;
 }
 
-interface Counter extends Pick<Order, 'number' | 'businessDay' | 'createdAt'> {
+/** The bar at the moment of ordering, with the number that comes next. */
+export interface BarState extends Pick<Order, 'number' | 'businessDay' | 'createdAt'> {
   menu: Menu;
   sakes: readonly Pick<Sake, 'id' | 'nameJa' | 'nameEn' | 'reading' | 'abv' | 'temperatures'>[];
-  visit: Visit;
+  seats: readonly string[];
 }
 
 type NamedLine = Omit<OrderLine, 'servingMl' | 'unitPriceJpy'>;
@@ -56,8 +57,10 @@ function refuseAny(code: 'sold_out' | 'temperature_unavailable', lines: NamedLin
 /** Prices a request from the menu and reserves its stock, or refuses all of it. */
 export function decideOrder(
   { orderId, lines: requested, note, expectedTotalJpy }: OrderRequest,
-  { menu, sakes, visit, ...stamp }: Counter,
+  visit: Visit,
+  { menu, sakes, seats, ...stamp }: BarState,
 ): { order: Order; offers: Offer[] } {
+  if (visit.seat === null && seats.length > 0) refuse('seat_required');
   const sakeOf = (line: RequestedLine) => sakes.find(({ id }) => id === line.sakeId) ?? refuse('not_found');
   const named = requested.map((line, index): NamedLine => {
     const sake = sakeOf(line);

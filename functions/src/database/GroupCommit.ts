@@ -101,10 +101,11 @@ export class GroupCommit {
     return snapshots.map((snapshot) => this.remember(snapshot));
   }
 
-  private pathsMatching(query: Query): Promise<string[]> {
+  private async pathsMatching(query: Query): Promise<string[]> {
     if (Object.keys(query.sort).length > 0 || query.limit !== undefined) {
       throw new Error(`A transaction cannot sort or limit ${query.collection}`);
     }
+    await this.loader.load(HEAD);
     const key = JSON.stringify(query);
     const paths = this.queried.get(key) ?? this.runQuery(query);
     this.queried.set(key, paths);
@@ -112,7 +113,6 @@ export class GroupCommit {
   }
 
   private async runQuery(query: Query): Promise<string[]> {
-    await this.loader.load(HEAD);
     const { docs } = await toFirestoreQuery(this.firestore, query).get();
     docs.forEach((snapshot) => this.loader.prime(snapshot.ref.path, this.remember(snapshot)));
     return docs.map((snapshot) => snapshot.ref.path);

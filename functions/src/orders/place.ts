@@ -1,6 +1,6 @@
 import { businessDayOf } from '../../../domain/bar/businessDay';
 import type { Placement } from '../../../domain/orders/operations';
-import { decideOrder, sakeIdsOf, type OrderRequest } from '../../../domain/orders/placement';
+import { decideOrder, sakeIdsOf, type BarState, type OrderRequest } from '../../../domain/orders/placement';
 import type { Order } from '../../../domain/orders/records';
 import { refuse } from '../../../domain/refusal';
 import { addDays, japanDate, type Instant } from '../../../domain/time';
@@ -10,13 +10,6 @@ import { atomic } from '../core/handler';
 import type { Transaction } from '../database';
 import { readMenu, writeOffers } from '../menu/offers';
 import { walkInVisit } from '../visits/tabs';
-
-/** All that differs between a guest's order and a walk-in's. */
-interface Party {
-  owns: (order: Order) => boolean;
-  /** Asked only for a new order: a repeat is answered even if the visit has ended since. */
-  admit: () => Promise<Visit>;
-}
 
 async function nextNumber(tx: Transaction, now: Instant): Promise<Pick<Order, 'businessDay' | 'number'>> {
   // The business day is today or yesterday. Reading both counters saves waiting for the cut-off first.
@@ -31,20 +24,29 @@ async function nextNumber(tx: Transaction, now: Instant): Promise<Pick<Order, 'b
   return { businessDay, number: (counter?.lastNumber ?? 0) + 1 };
 }
 
-async function place(tx: Transaction, request: OrderRequest, now: Instant, party: Party): Promise<Placement> {
+/** All that placing an order needs, in one round of reads. `first` is the order that already has this id. */
+async function readBar(tx: Transaction, { orderId, lines }: OrderRequest, now: Instant) {
   const [first, menu, { seats }, numbering, found] = await Promise.all([
-    tx.get('orders', request.orderId),
+    tx.get('orders', orderId),
     readMenu(tx),
     readSettings(tx),
     nextNumber(tx, now),
-    Promise.all(sakeIdsOf(request.lines).map((sakeId) => tx.get('sakes', sakeId))),
+    Promise.all(sakeIdsOf(lines).map((sakeId) => tx.get('sakes', sakeId))),
   ]);
-  if (first) return party.owns(first) ? { order: first, repeated: true } : refuse('forbidden');
-
-  const visit = await party.admit();
-  if (visit.seat === null && seats.length > 0) refuse('seat_required');
   const sakes = found.filter((sake) => sake !== undefined);
-  const { order, offers } = decideOrder(request, { ...numbering, createdAt: now, menu, sakes, visit });
+  return { first, bar: { ...numbering, createdAt: now, menu, seats, sakes } };
+}
+
+const repeatOf = (order: Order, isOwn: boolean): Placement =>
+  isOwn ? { order, repeated: true } : refuse('forbidden');
+
+async function place(
+  tx: Transaction,
+  request: OrderRequest,
+  visit: Visit,
+  bar: BarState,
+): Promise<Placement> {
+  const { order, offers } = decideOrder(request, visit, bar);
   tx.set('orders', order.id, order);
   tx.set('orderCounters', order.businessDay, { lastNumber: order.number });
   await writeOffers(tx, offers);
@@ -52,20 +54,16 @@ async function place(tx: Transaction, request: OrderRequest, now: Instant, party
 }
 
 export const placeOrder = atomic('placeOrder', async (request, { tx, caller: { userId }, now }) => {
-  const standing = Promise.all([tx.get('visits', userId), readMenu(tx)]);
-  const placing = place(tx, request, now, {
-    owns: (order) => order.userId === userId,
-    admit: async () => {
-      const [visit, { orderingPaused }] = await standing;
-      if (!visit || !isActive(visit, now)) refuse('no_visit');
-      return orderingPaused ? refuse('ordering_paused') : visit;
-    },
-  });
-  const [placement] = await Promise.all([placing, standing]);
-  return placement;
+  const [{ first, bar }, visit] = await Promise.all([readBar(tx, request, now), tx.get('visits', userId)]);
+  if (first) return repeatOf(first, first.userId === userId);
+  if (!visit || !isActive(visit, now)) refuse('no_visit');
+  if (bar.menu.orderingPaused) refuse('ordering_paused');
+  return place(tx, request, visit, bar);
 });
 
 /** A pause holds back the guests' phones, not the staff. */
-export const placeWalkInOrder = atomic('placeWalkInOrder', ({ seat, ...request }, { tx, now }) =>
-  place(tx, request, now, { owns: (order) => order.walkIn, admit: () => walkInVisit(tx, seat, now) }),
-);
+export const placeWalkInOrder = atomic('placeWalkInOrder', async ({ seat, ...request }, { tx, now }) => {
+  const { first, bar } = await readBar(tx, request, now);
+  if (first) return repeatOf(first, first.walkIn);
+  return place(tx, request, await walkInVisit(tx, seat, now), bar);
+});

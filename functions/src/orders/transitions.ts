@@ -2,6 +2,7 @@ import { advanced, cancelled } from '../../../domain/orders/transitions';
 import { refuse } from '../../../domain/refusal';
 import { confirmedRole } from '../core/access';
 import { atomic } from '../core/handler';
+import { recordServed } from '../journal/progress';
 import { closeTabAfter } from '../visits/tabs';
 import { checkOwner, readOrder, restock } from './store';
 
@@ -10,6 +11,7 @@ export const advanceOrder = atomic('advanceOrder', async ({ orderId, to }, { tx,
   const order = advanced(before, to, now);
   if (order === before) return null;
   tx.set('orders', orderId, order);
+  if (to === 'served') await recordServed(tx, order, now);
   return null;
 });
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { businessDayOf } from '../../../domain/bar/businessDay';
 import { CURRENT } from '../../../domain/collections';
 import type { Outcome } from '../../../domain/operations';
 import { refuse, Refused } from '../../../domain/refusal';
@@ -10,6 +11,7 @@ import { isActive, type Visit } from '../../../domain/visits/records';
 import { readSettings } from '../bar/settings';
 import { atomic, procedure } from '../core/handler';
 import type { Transaction } from '../database';
+import { recordVisit } from '../journal/progress';
 
 /** There is one passcode, so a new one ends the old at once, even if its own window starts later. */
 export const setPasscode = atomic('setPasscode', ({ passcodeId, code, ...window }, { tx, caller, now }) => {
@@ -41,7 +43,7 @@ async function tryCode(tx: Transaction, userId: string, code: string, now: Insta
 
   if (lock) tx.delete('checkInLocks', userId);
   if (current && isActive(current, now)) return { ok: true, result: current };
-  const firstVisit = !current;
+  const { firstVisit } = await recordVisit(tx, userId, businessDayOf(now, settings), now);
   const arrival = { id: randomUUID(), userId, guestName: user.displayName, seat: null, firstVisit };
   const visit = startVisit(arrival, settings, now);
   tx.set('visits', userId, visit);
