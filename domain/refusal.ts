@@ -4,7 +4,6 @@ import type { CatalogueRefusal } from './catalogue/operations';
 import type { CommunityRefusal } from './community/operations';
 import type { JournalRefusal } from './journal/operations';
 import type { MenuRefusal } from './menu/operations';
-import type { NoticeRefusal } from './notices/operations';
 import type { OrderRefusal } from './orders/operations';
 import type { VisitRefusal } from './visits/operations';
 
@@ -28,7 +27,6 @@ export type RefusalCode =
   | CommunityRefusal
   | JournalRefusal
   | MenuRefusal
-  | NoticeRefusal
   | OrderRefusal
   | VisitRefusal;
 

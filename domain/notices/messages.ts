@@ -1,0 +1,53 @@
+import { localised, type Locale } from '../language';
+import type { Order } from '../orders/records';
+import type { PushMessage } from './push';
+import type { Notice } from './records';
+
+// The server and the phone word a message alike, so it reads the same whichever of them tells the guest first.
+
+type Wording = Record<Order['status'], (order: Order) => [title: string, body: string]>;
+
+const ORDER_WORDING: Record<Locale, Wording> = {
+  en: {
+    in_preparation: ({ number }) => [`Order ${number} is in preparation`, 'We’ll tell you when it’s ready.'],
+    ready: ({ number, seat }) => [
+      `Order ${number} is ready`,
+      seat ? `It’s on its way to ${seat}.` : 'Please collect it at the counter.',
+    ],
+    served: ({ number }) => [
+      `Order ${number} has been served`,
+      'Enjoy. It’s in your sake list, ready to rate.',
+    ],
+    cancelled: ({ number, cancelReason }) => [
+      `Order ${number} was cancelled`,
+      cancelReason || 'You won’t be charged for it.',
+    ],
+  },
+  ja: {
+    in_preparation: ({ number }) => [`ご注文${number}番を準備しています`, 'ご用意ができたらお知らせします。'],
+    ready: ({ number, seat }) => [
+      `ご注文${number}番のご用意ができました`,
+      seat ? `${seat}までお持ちします。` : 'カウンターでお受け取りください。',
+    ],
+    served: ({ number }) => [
+      `ご注文${number}番をお出ししました`,
+      'ごゆっくりどうぞ。飲んだ記録にも追加しました。',
+    ],
+    cancelled: ({ number, cancelReason }) => [
+      `ご注文${number}番はキャンセルされました`,
+      cancelReason || 'お代はかかりません。',
+    ],
+  },
+};
+
+export function orderMessage(order: Order, locale: Locale): PushMessage {
+  const [title, body] = ORDER_WORDING[locale][order.status](order);
+  return { key: `order-${order.id}-${order.status}`, title, body, target: { kind: 'order', id: order.id } };
+}
+
+export const noticeMessage = (notice: Notice, locale: Locale): PushMessage => ({
+  key: `notice-${notice.id}`,
+  title: localised(notice, 'title', locale),
+  body: localised(notice, 'body', locale),
+  target: { kind: 'notice', id: notice.id },
+});
