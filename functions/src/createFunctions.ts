@@ -1,7 +1,9 @@
+import type { IncomingMessage } from 'node:http';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { onCall } from 'firebase-functions/https';
+import { onCall, type CallableOptions } from 'firebase-functions/https';
+import type { Endpoint } from '../../domain/operation';
 import { answer } from './core/answer';
 import type { Services } from './core/services';
 import { openDatabase } from './database';
@@ -9,21 +11,24 @@ import { openDatabase } from './database';
 const region = 'asia-northeast1';
 
 /** Builds the deployed functions. An entry point may hand in a gateway, a push sender or any other service. */
-export function createFunctions(adapters: Partial<Services> = {}) {
+export function createFunctions(adaptersFor: (request: IncomingMessage) => Partial<Services> = () => ({})) {
   const app = initializeApp();
-  const services: Services = {
+  const standard: Services = {
     db: openDatabase(getFirestore(app)),
     auth: getAuth(app),
     clock: Date.now,
-    ...adapters,
+    site: {
+      url: process.env.SITE_URL ?? '',
+      androidCertSha256: process.env.ANDROID_CERT_SHA256?.split(/\s*,\s*/).filter(Boolean) ?? [],
+    },
   };
+  const servicesFor = (request: IncomingMessage): Services => ({ ...standard, ...adaptersFor(request) });
+  const callable = (endpoint: Endpoint, options: CallableOptions) =>
+    onCall({ region, ...options }, (request) => answer(endpoint, request, servicesFor(request.rawRequest)));
+
   return {
     // One function for every operation: a bar's traffic keeps one instance warm, where forty would each start cold.
-    api: onCall({ region, concurrency: 250, cpu: 1, maxInstances: 3 }, (request) =>
-      answer('api', request, services),
-    ),
-    imports: onCall({ region, memory: '1GiB', timeoutSeconds: 300, maxInstances: 2 }, (request) =>
-      answer('imports', request, services),
-    ),
+    api: callable('api', { memory: '512MiB', cpu: 1, concurrency: 250, maxInstances: 3 }),
+    imports: callable('imports', { memory: '1GiB', timeoutSeconds: 300, maxInstances: 2 }),
   };
 }

@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules, without which i18next prints raw keys for plurals.
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { useTranslation } from 'react-i18next';
 import type { Locale } from '../../domain/language';
 import { deviceLocale } from './deviceLocale';
 import { en } from './en';
@@ -9,7 +9,7 @@ import { ja } from './ja';
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   resources: { en: { translation: en }, ja: { translation: ja } },
   lng: deviceLocale(),
   initAsync: false,

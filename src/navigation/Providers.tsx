@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -6,6 +7,7 @@ import { DialogOutlet } from '../components/common';
 import { ConfigContext } from '../context/config';
 import { DialogProvider } from '../context/dialogs';
 import { OnlineContext } from '../context/online';
+import { i18n } from '../i18n';
 import type { AppStore } from '../store';
 import { selectOnline } from '../store/device';
 import { useAppSelector } from '../store/hooks';
@@ -31,10 +33,12 @@ export function Providers({
         <Provider store={store}>
           <ConfigContext value={config}>
             <OnlineProvider>
-              <DialogProvider>
-                {children}
-                <DialogOutlet />
-              </DialogProvider>
+              <I18nextProvider i18n={i18n}>
+                <DialogProvider>
+                  {children}
+                  <DialogOutlet />
+                </DialogProvider>
+              </I18nextProvider>
             </OnlineProvider>
           </ConfigContext>
         </Provider>

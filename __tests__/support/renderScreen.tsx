@@ -1,0 +1,53 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { render } from '@testing-library/react-native';
+import type { ComponentType, ReactNode } from 'react';
+import { devConfig } from '../../dev/app/config';
+import type { Role } from '../../domain/account/records';
+import type { FeedName, FeedRecord } from '../../domain/feeds';
+import { Providers } from '../../src/navigation/Providers';
+import { createStore, type AppStore } from '../../src/store';
+import { feedsDelivered } from '../../src/store/feeds/slice';
+import { accountChanged } from '../../src/store/session';
+
+export const USER_ID = 'user-1';
+
+type Feeds = { [Name in FeedName]?: Record<string, FeedRecord<Name>> };
+
+/** Puts records in the store as a listener would. */
+export function deliver(store: AppStore, feeds: Feeds) {
+  const deliveries = Object.entries(feeds).map(([feed, records]) => ({
+    feed: feed as FeedName,
+    records,
+    cursor: Date.now(),
+  }));
+  store.dispatch(feedsDelivered({ deliveries, link: 'live' }));
+}
+
+/** The real store, signed in, with no server behind it. */
+export function memberStore(feeds: Feeds = {}, role: Role = 'guest') {
+  const store = createStore();
+  const identity = { userId: USER_ID, role, email: null, emailVerified: false };
+  store.dispatch(accountChanged({ identity, feeds: {}, slices: {} }));
+  deliver(store, feeds);
+  return store;
+}
+
+const Stack = createNativeStackNavigator();
+
+/** Renders one screen under the app's real providers. */
+export function renderScreen(
+  screen: (props: never) => ReactNode,
+  { store = memberStore(), params = {} } = {},
+) {
+  render(
+    <Providers store={store} config={devConfig}>
+      <NavigationContainer>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Subject" component={screen as ComponentType} initialParams={params} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </Providers>,
+  );
+  return store;
+}

@@ -1,0 +1,3 @@
+export { openBar, type Bar, type BarOptions, type Member } from './bar';
+export type { TestCaller } from './callers';
+export { PASSWORD, signIn } from './members';

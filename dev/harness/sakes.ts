@@ -1,0 +1,87 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import type { MenuItem, Offer } from '../../domain/menu/records';
+import { shelve, type BreweryDraft, type SakeDraft } from '../../functions/src/catalogue/shelve';
+import type { Database } from '../../functions/src/database';
+import { writeOffers } from '../../functions/src/menu/offers';
+
+export const draftBrewery = (fields: Partial<BreweryDraft> = {}): BreweryDraft => ({
+  id: randomUUID(),
+  nameJa: '雪灯酒造',
+  nameEn: 'Yukiakari Brewery',
+  reading: 'ゆきあかりしゅぞう',
+  prefecture: 'niigata',
+  historyJa: '',
+  historyEn: '',
+  founded: null,
+  ...fields,
+});
+
+export const draftSake = (fields: Partial<SakeDraft> & Pick<SakeDraft, 'breweryId'>): SakeDraft => ({
+  id: randomUUID(),
+  qrToken: randomBytes(8).toString('hex'),
+  ...(fields.nameJa === undefined
+    ? { nameJa: '雪灯 生酒', nameEn: 'Yukiakari Nama', reading: 'ゆきあかり なまざけ' }
+    : { nameJa: '', nameEn: '', reading: '' }),
+  designation: 'junmai_ginjo',
+  rice: null,
+  polishingRatio: 55,
+  abv: 15,
+  sweetDry: null,
+  lightRich: null,
+  smv: null,
+  acidity: null,
+  tags: [],
+  temperatures: [],
+  pairings: [],
+  notesJa: '',
+  notesEn: '',
+  photoId: null,
+  archived: false,
+  ...fields,
+});
+
+export interface OfferOptions {
+  onMenu?: boolean;
+  stockMl?: number | null;
+  items?: Partial<MenuItem>[];
+}
+
+/** Unless told otherwise: on the menu, ten servings of 90 ml at ¥800. */
+export const draftOffer = (
+  sakeId: string,
+  { onMenu = true, stockMl = null, items = [{}] }: OfferOptions = {},
+): Offer => ({
+  sakeId,
+  onMenu,
+  stockMl,
+  items: items.map(({ servingMl = 90, ...item }) => ({
+    id: randomUUID(),
+    sakeId,
+    servingMl,
+    priceJpy: 800,
+    stockServings: stockMl === null ? 10 : Math.floor(stockMl / servingMl),
+    ...item,
+  })),
+});
+
+export type SakeOptions = Partial<SakeDraft> & OfferOptions & { brewery?: Partial<BreweryDraft> };
+
+export function addSake(
+  db: Database,
+  { onMenu, stockMl, items, brewery: breweryFields, ...fields }: SakeOptions = {},
+) {
+  const breweryDraft = draftBrewery(breweryFields);
+  const draft = draftSake({ breweryId: breweryDraft.id, ...fields });
+  const offer = draftOffer(draft.id, { onMenu, stockMl, items });
+  return db.atomically(async (tx) => {
+    await shelve(tx, { sakes: [draft], breweries: fields.breweryId ? [] : [breweryDraft] });
+    await writeOffers(tx, [offer]);
+    const [sake, brewery, item] = [
+      await tx.get('sakes', draft.id),
+      await tx.get('breweries', draft.breweryId),
+      offer.items[0],
+    ];
+    if (!sake || !brewery || !item) throw new Error('A test sake needs a brewery and a serving');
+    return { sake, brewery, offer, item };
+  });
+}

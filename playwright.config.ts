@@ -1,0 +1,17 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions } from './dev/harness/browser';
+
+export default defineConfig({
+  globalSetup: './dev/harness/webBuild.ts',
+  outputDir: '.cache/test-results',
+  reporter: 'list',
+  forbidOnly: true,
+  workers: 1,
+  timeout: 240_000,
+  expect: { timeout: 30_000 },
+  use: { launchOptions: launchOptions(), actionTimeout: 30_000 },
+  projects: [
+    { name: 'acceptance', testDir: '__tests__/acceptance' },
+    { name: 'screens', testDir: '__tests__/screens', timeout: 600_000 },
+  ],
+});
