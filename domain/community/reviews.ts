@@ -2,7 +2,8 @@ import type { User } from '../account/records';
 import type { Rating } from '../journal/records';
 import type { Report, Review, ReviewFace } from './records';
 
-const UNREPORTED = { reported: false, reports: { abuse: 0, privacy: 0, spam: 0, other: 0 } };
+export const NO_REPORTS: Review['reports'] = { abuse: 0, privacy: 0, spam: 0, other: 0 };
+const UNREPORTED = { reported: false, reports: NO_REPORTS };
 
 /** The id is the pair, so a guest counts once for each review. */
 export const reactionIdOf = (userId: string, reviewId: string): string => `${userId}_${reviewId}`;

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { Ochoko } from '../../assets/art/Ochoko';
+import { colors, radius, space } from '../../theme';
+import { Row, Tappable, Text } from '../common';
+
+interface Props {
+  count: number;
+  raised: boolean;
+  disabled: boolean;
+  onPress: () => void;
+}
+
+export function KanpaiButton({ count, raised, disabled, onPress }: Props) {
+  const { t } = useTranslation();
+  const tilt = useAnimatedStyle(() => ({ transform: [{ rotate: withSpring(raised ? '-18deg' : '0deg') }] }));
+  return (
+    <Tappable
+      role="checkbox"
+      aria-checked={raised}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <Row gap="sm" style={[styles.pill, raised && styles.raised]}>
+        <Animated.View style={tilt}>
+          <Ochoko size={22} />
+        </Animated.View>
+        <Text variant="label" color={raised ? 'lavender' : 'body'}>
+          {count > 0 ? `${t('community.kanpai')} ${count}` : t('community.kanpai')}
+        </Text>
+      </Row>
+    </Tappable>
+  );
+}
+
+/** What the author sees in place of the button. */
+export function KanpaiTally({ count }: { count: number }) {
+  const { t } = useTranslation();
+  if (count === 0) return null;
+  return (
+    <Row gap="sm">
+      <Ochoko size={22} />
+      <Text variant="small" color="lavender">
+        {t('community.kanpaiTally', { count })}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { justifyContent: 'center' },
+  pill: {
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderColor: colors.strongRule,
+    borderRadius: radius.round,
+  },
+  raised: { borderColor: colors.accentText, backgroundColor: colors.plum },
+});

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius } from '../../theme';
+import { Text } from '../common';
+
+const SIZES = {
+  small: { diameter: 36, variant: 'label' },
+  large: { diameter: 72, variant: 'display' },
+} as const;
+
+/** Guests have no photos, so that nobody is recognised at the counter from a review. */
+export function Monogram({ name, size = 'small' }: { name: string; size?: keyof typeof SIZES }) {
+  const { diameter, variant } = SIZES[size];
+  return (
+    <View aria-hidden style={[styles.disc, { width: diameter, height: diameter }]}>
+      <Text variant={variant} color="lavender" allowFontScaling={false}>
+        {Array.from(name)[0]?.toUpperCase()}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.plum,
+  },
+});

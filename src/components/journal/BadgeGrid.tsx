@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Standing } from '../../../domain/journal/standings';
+import { colors, radius, space } from '../../theme';
+import { Row, Stack, Tappable, Text } from '../common';
+import { StandingMedal } from './BadgeMedal';
+import { useBadgeWords } from './useBadgeWords';
+
+interface Props {
+  standings: readonly Standing[];
+  onOpen: (badgeId: string) => void;
+}
+
+export function BadgeGrid({ standings, onOpen }: Props) {
+  return (
+    <Row wrap align="stretch" style={styles.grid}>
+      {standings.map((standing) => (
+        <View key={standing.badge.id} style={styles.cell}>
+          <BadgeTile standing={standing} onPress={() => onOpen(standing.badge.id)} />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+function BadgeTile({ standing, onPress }: { standing: Standing; onPress: () => void }) {
+  const { t } = useTranslation();
+  const { titleOf, statusOf } = useBadgeWords();
+  const earned = standing.earnedAt !== null;
+  const words = { title: titleOf(standing.badge), status: statusOf(standing) };
+  return (
+    <Tappable
+      aria-label={t(earned ? 'journal.badges.earnedLabel' : 'journal.badges.lockedLabel', words)}
+      onPress={onPress}
+      style={[styles.tile, earned && styles.earned]}
+    >
+      <StandingMedal standing={standing} size={68} />
+      <Stack fill justify="center" gap="xxs" style={styles.words}>
+        <Text variant="label" color={earned ? 'heading' : 'body'} align="center" numberOfLines={3}>
+          {words.title}
+        </Text>
+        <Text variant="caption" color={earned ? 'lavender' : 'dim'} align="center">
+          {words.status}
+        </Text>
+      </Stack>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { margin: -space.xs },
+  cell: { width: '33.33%', padding: space.xs },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.md,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    borderRadius: radius.panel,
+  },
+  earned: { borderColor: colors.plum, backgroundColor: colors.selected },
+  words: { alignSelf: 'stretch' },
+});

@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import { Text } from '../../../components/common';
+import { selectSettings } from '../../../store/bar';
+import { useAppSelector } from '../../../store/hooks';
+
+export function BarContact() {
+  const { t } = useTranslation();
+  const { contact } = useAppSelector(selectSettings);
+  return (
+    <Text variant="small" selectable>
+      {contact ? t('community.contact', { contact }) : t('community.contactStaff')}
+    </Text>
+  );
+}

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { REVIEW_ORDERS, type ReviewOrder } from '../../../../domain/community/operations';
+import { Loadable, Row, SortButton, Stack, Text } from '../../../components/common';
+import { MoreReviews } from '../../../components/community/PagedReviews';
+import { StarSpread } from '../../../components/community/StarSpread';
+import { selectScore } from '../../../store/bar';
+import { useAppSelector } from '../../../store/hooks';
+import { selectProfile } from '../../../store/profile';
+import { GuestReview } from './GuestReview';
+import { OwnReview } from './OwnReview';
+import { usePublicReviews } from './useReviewPages';
+
+/** Sake Detail's reviews tab. It scrolls with the page that holds it. */
+export function SakeReviews({ sakeId }: { sakeId: string }) {
+  const { t } = useTranslation();
+  const [order, setOrder] = useState<ReviewOrder>('newest');
+  const score = useAppSelector((state) => selectScore(state, sakeId));
+  const ownId = useAppSelector(selectProfile)?.authorId;
+  const { loading, reviews, next } = usePublicReviews({ sakeId, order });
+  const own = reviews.find(({ authorId }) => authorId === ownId);
+  const others = reviews.filter((review) => review !== own);
+  const none = loading.status === 'ready' && others.length === 0 && !next;
+  return (
+    <Stack gap="lg">
+      {score?.ratingCount ? <StarSpread score={score} /> : null}
+      <OwnReview sakeId={sakeId} kanpaiCount={own?.kanpaiCount ?? 0} />
+      <Stack gap="md">
+        <Row gap="sm">
+          <Text role="heading" variant="heading" fill>
+            {t('community.fromOthers')}
+          </Text>
+          {!none && (
+            <SortButton
+              options={REVIEW_ORDERS.map((value) => ({ value, label: t(`community.orders.${value}`) }))}
+              value={order}
+              onChange={setOrder}
+            />
+          )}
+        </Row>
+        <Loadable {...loading}>
+          {none && <Text color="dim">{t('community.noneFromOthers')}</Text>}
+          {others.map((review) => (
+            <GuestReview key={review.id} review={review} on="sake" />
+          ))}
+          {next && <MoreReviews {...next} />}
+        </Loadable>
+      </Stack>
+    </Stack>
+  );
+}

@@ -1,0 +1,43 @@
+import { useMemo } from 'react';
+import type { PublicReview, ReviewFace } from '../../../../domain/community/records';
+import type { ReviewPages } from '../../../components/community/PagedReviews';
+import { useReviewsInfiniteQuery, type ReviewSource } from '../../../store/community';
+import { useAppSelector, useLookupLoading } from '../../../store/hooks';
+import { selectList } from '../../../store/lists';
+
+interface PagedLookup<Item> {
+  currentData?: { pages: { reviews: Item[] }[] };
+  isError: boolean;
+  isFetching: boolean;
+  isFetchNextPageError: boolean;
+  hasNextPage: boolean;
+  refetch: () => PromiseLike<unknown>;
+  fetchNextPage: () => unknown;
+}
+
+export function useReviewPages<Item extends ReviewFace>(lookup: PagedLookup<Item>): ReviewPages<Item> {
+  const { currentData, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = lookup;
+  const reviews = useMemo(() => {
+    const all = currentData?.pages.flatMap((page) => page.reviews) ?? [];
+    // A review that changed places between two pages arrives twice.
+    return [...new Map(all.map((review) => [review.id, review])).values()];
+  }, [currentData]);
+  return {
+    loading: useLookupLoading(lookup),
+    reviews,
+    next: hasNextPage
+      ? { busy: isFetching, failed: isFetchNextPageError, load: () => void fetchNextPage() }
+      : null,
+  };
+}
+
+/** Blocked authors are left out here, so that blocking works at once and with no connection. */
+export function usePublicReviews(source: ReviewSource): ReviewPages<PublicReview> {
+  const pages = useReviewPages(useReviewsInfiniteQuery(source));
+  const blocked = useAppSelector((state) => selectList(state, 'blockedAuthors'));
+  const reviews = useMemo(
+    () => pages.reviews.filter(({ authorId }) => !blocked.includes(authorId)),
+    [pages.reviews, blocked],
+  );
+  return { ...pages, reviews };
+}

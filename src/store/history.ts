@@ -1,0 +1,34 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { isInView, newestFirst, type HistoryView } from '../../domain/journal/history';
+import { recordsOf } from './feeds/selectors';
+import { editQueued } from './outbox/slice';
+import { selectRatings } from './ratings';
+import type { RootState } from './reducer';
+import { selectUserId } from './session';
+import type { AppThunk } from './types';
+
+const selectNotes = recordsOf('notes');
+const selectEntries = createSelector([recordsOf('history')], (entries) =>
+  Object.values(entries).sort(newestFirst),
+);
+
+export const selectHistory = createSelector(
+  [selectEntries, selectRatings, (_: RootState, view: HistoryView) => view],
+  (entries, ratings, view) => entries.filter((entry) => isInView(entry, ratings[entry.sakeId], view)),
+);
+
+/** Every sake that the guest has been served, the most recent first. */
+export const selectServedSakeIds = createSelector([selectEntries], (entries) => [
+  ...new Set(entries.flatMap(({ type, sakeId }) => (type === 'served' ? sakeId : []))),
+]);
+
+export const selectNote = (state: RootState, entryId: string): string =>
+  selectNotes(state)[entryId]?.text ?? '';
+
+/** An empty text removes the note. */
+export const writeNote =
+  (entryId: string, text: string): AppThunk =>
+  (dispatch, getState) => {
+    const userId = selectUserId(getState());
+    if (userId) dispatch(editQueued({ feed: 'notes', id: entryId, fields: { userId, text } }));
+  };
