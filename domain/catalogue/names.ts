@@ -1,5 +1,6 @@
 import { toRomaji } from 'wanakana';
 import type { Bilingual, Locale } from '../language';
+import { hasKanji } from './fields';
 
 type Named = Bilingual<'name'> & { reading: string };
 
@@ -15,3 +16,6 @@ export function namesOf(record: Named, locale: Locale): { primary: string; secon
   const [first, second] = locale === 'ja' ? [record.nameJa, latin] : [latin, record.nameJa];
   return { primary: first || second, secondary: first && first !== second ? second : '' };
 }
+
+/** Kanji do not say how they sound, so without a reading a visitor can neither say the name nor search for it. */
+export const lacksReading = ({ nameJa, reading }: Named): boolean => !reading && hasKanji(nameJa);

@@ -1,5 +1,73 @@
-import type { OperationTable } from '../operation';
+import { string } from 'yup';
+import { LOCALES } from '../language';
+import { servingMl } from '../menu/offers';
+import { returns, type OperationTable } from '../operation';
+import { choice, flag, id, list, shape, text, whole } from '../schema';
+import { breweryEdit, sakeEdit } from './edits';
+import type { ImportPreview, ImportProgress } from './import/types';
+import { COLUMN_FIELDS, SHEET_LIMITS } from './sheet/types';
 
-export type CatalogueRefusal = never;
+export type CatalogueRefusal =
+  | 'name_missing'
+  | 'brewery_missing'
+  | 'brewery_in_use'
+  | 'too_many_sizes'
+  | 'photo_not_image'
+  | 'file_too_large'
+  | 'file_unreadable'
+  | 'workbook_too_large'
+  | 'sheet_too_long'
+  | 'sheet_empty'
+  | 'sheet_open_quote'
+  | 'sheet_without_names';
 
-export const catalogueOperations = {} satisfies OperationTable;
+/** The phone shrinks a photo to this many pixels on its longer side, which leaves it well under the size limit. */
+export const PHOTO_LIMITS = { pixels: 900, quality: 0.7, base64Length: 800_000 } as const;
+
+export const MAX_IMPORT_STEP = 2000;
+
+// The server keeps no file between calls, so each carries it. Its length is bounded with the whole request's.
+const upload = {
+  file: shape({ name: text(1, 255), base64: string().defined() }),
+  choices: shape({
+    tableName: string().max(100).defined().nullable(),
+    columns: list(
+      shape({ field: choice(COLUMN_FIELDS).nullable(), servingMl: servingMl().nullable() }),
+      0,
+      SHEET_LIMITS.columns,
+    ).nullable(),
+    servingMl: servingMl(),
+    pricesIncludeTax: flag().nullable(),
+  }),
+};
+
+export const catalogueOperations = {
+  saveSake: {
+    access: 'staff',
+    input: sakeEdit.shape({
+      /** Null keeps the photo; a null picture removes it. */
+      photo: shape({ base64: string().max(PHOTO_LIMITS.base64Length).defined().nullable() }).nullable(),
+    }),
+    result: returns(),
+  },
+  saveBrewery: { access: 'staff', input: breweryEdit, result: returns() },
+  deleteBrewery: { access: 'staff', input: shape({ breweryId: id() }), result: returns() },
+  previewImport: {
+    access: 'staff',
+    endpoint: 'imports',
+    input: shape(upload),
+    result: returns<ImportPreview>(),
+  },
+  runImport: {
+    access: 'staff',
+    endpoint: 'imports',
+    input: shape({ ...upload, fromRow: whole(1, Number.MAX_SAFE_INTEGER), most: whole(1, MAX_IMPORT_STEP) }),
+    result: returns<ImportProgress>(),
+  },
+  exportCatalogue: {
+    access: 'staff',
+    endpoint: 'imports',
+    input: shape({ locale: choice(LOCALES) }),
+    result: returns<{ fileName: string; mimeType: string; base64: string }>(),
+  },
+} satisfies OperationTable;

@@ -52,7 +52,14 @@ export interface CataloguePack {
   breweries: Record<string, Brewery>;
 }
 
+/** Kept apart from its sake, so that only a phone that shows it fetches it. */
+export interface Photo {
+  mimeType: string;
+  base64: string;
+}
+
 export interface CatalogueCollections {
+  photos: Photo;
   sakes: Sake;
   breweries: Brewery;
   catalogue: CataloguePack;

@@ -1,0 +1,105 @@
+import { RANGES, type Range } from '../fields';
+import type { AdjustmentCode, ProblemCode } from './types';
+import { plain } from './words';
+
+/** What a cell turned out to hold. Null means nothing that we keep. */
+export type Reading<Value> =
+  | { value: Value; adjusted?: AdjustmentCode }
+  | { problem: ProblemCode; details?: Record<string, number> }
+  | null;
+
+export type CellReader<Value> = (cell: string) => Reading<Value>;
+
+const NUMBER = String.raw`[+-]?(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?`;
+const NUMBER_OR_RANGE = new RegExp(`^(${NUMBER})(?:(?:[~〜-]|to|から|以上)(${NUMBER})(?:未満)?)?$`);
+const HEDGES = /^(約|approx\.?|about|ca\.?|~)|(前後|程度|以下)$/g;
+
+const withoutNoise = (value: number): number => Number(value.toFixed(6)) + 0;
+
+function digitsOf(cell: string, units: RegExp): string {
+  return (
+    plain(cell)
+      .replace(units, '')
+      .replace(/[\s±']/g, '')
+      .replace(HEDGES, '')
+      // Accountants write a minus as a triangle.
+      .replace(/マイナス|[‐–—―−ー▲△]/g, '-')
+      .replace(/(?<=\d),(?=\d{3}(?!\d))/g, '')
+      .replace(/(?<=\d),(?=\d)/g, '.')
+  );
+}
+
+interface NumberRule {
+  range: Range;
+  /** What may be written beside the number. */
+  units?: RegExp;
+  /** A whole number is needed: a measurement is rounded, but money and counts must be exact. */
+  whole?: 'rounded' | 'exact';
+  /** A workbook stores 60% as 0.6. */
+  percentage?: boolean;
+}
+
+export const numberReader =
+  ({ range: [min, max], units = /^$/, whole, percentage }: NumberRule): CellReader<number> =>
+  (cell) => {
+    const [, from, to] = NUMBER_OR_RANGE.exec(digitsOf(cell, units)) ?? [];
+    if (from === undefined || (to !== undefined && whole === 'exact')) return { problem: 'not_number' };
+    const middle = (Number(from) + Number(to ?? from)) / 2;
+    const isFraction = percentage && middle < max / 100 && !/[%％度]/.test(cell);
+    const exact = withoutNoise(isFraction ? middle * 100 : middle);
+    const value = whole ? Math.round(exact) : exact;
+
+    if (whole === 'exact' && value !== exact) return { problem: 'not_whole' };
+    if (!(value >= min && value <= max)) return { problem: 'out_of_range', details: { min, max } };
+    if (to !== undefined) return { value, adjusted: 'middle_of_range' };
+    return value === exact ? { value } : { value, adjusted: 'rounded' };
+  };
+
+export const isForeignMoney = (text: string): boolean =>
+  /[$€£₩]|ドル|\b(usd|eur|gbp|aud|cad|sgd|hkd)\b/.test(plain(text));
+
+export function priceReader(range: Range): CellReader<number> {
+  // Shift_JIS has its yen sign where ASCII has the backslash.
+  const readYen = numberReader({
+    range,
+    units: /[¥\\円]|jpy|yen|\(?税[込抜別]み?き?\)?|-$/g,
+    whole: 'exact',
+  });
+  return (cell) => {
+    if (isForeignMoney(cell)) return { problem: 'not_yen' };
+    // 1.000 is a thousand in much of Europe.
+    return /^\D*\d{1,3}\.\d{3}\D*$/.test(plain(cell)) ? { problem: 'not_whole' } : readYen(cell);
+  };
+}
+
+const MILLILITRES: Record<string, number> = { ml: 1, cc: 1, l: 1000, 勺: 18, 合: 180, 升: 1800 };
+const KANJI_AMOUNTS: Record<string, number> = {
+  半: 0.5,
+  一: 1,
+  二: 2,
+  三: 3,
+  四: 4,
+  五: 5,
+  六: 6,
+  七: 7,
+  八: 8,
+};
+
+/** Finds a size such as "90ml", "1.8L" or "一合" in a cell or a heading. */
+export function millilitresIn(text: string): number | null {
+  const [, amount = '', unit = ''] =
+    /(\d+(?:\.\d+)?|[半一二三四五六七八]) ?(ml|cc|l\b|[勺合升])/.exec(plain(text).replaceAll(',', '')) ?? [];
+  return Math.round((KANJI_AMOUNTS[amount] ?? Number(amount)) * (MILLILITRES[unit] ?? 0)) || null;
+}
+
+/** The year before each modern era's first. Older breweries are listed with the Western year beside the era's. */
+const ERAS: Record<string, number> = { 明治: 1867, 大正: 1911, 昭和: 1925, 平成: 1988, 令和: 2018 };
+const readWesternYear = numberReader({ range: RANGES.founded, whole: 'exact' });
+
+export const readYear: CellReader<number> = (cell) => {
+  const text = plain(cell);
+  const [, era = '', year] = /(..) ?(元|\d{1,2}(?!\d))/.exec(text) ?? [];
+  const eraStart = ERAS[era];
+  if (eraStart) return { value: eraStart + (year === '元' ? 1 : Number(year)) };
+  return readWesternYear(/\d{4,}/.exec(text)?.[0] ?? text);
+};

@@ -1,0 +1,24 @@
+import { lengthOf, toHalfWidth } from '../../text';
+import { hasKanji, TEXT_LIMITS } from '../fields';
+import type { CellReader } from './numbers';
+import { tidy, unescaped } from './words';
+
+const textReader =
+  (max: number, clean = tidy): CellReader<string> =>
+  (cell) => {
+    const value = unescaped(clean(cell));
+    return lengthOf(value) > max ? { problem: 'too_long', details: { max } } : { value };
+  };
+
+const tidyLines = (text: string): string => text.split('\n').map(tidy).join('\n').trim();
+
+export const readName = textReader(TEXT_LIMITS.name);
+export const readRice = textReader(TEXT_LIMITS.rice);
+export const readNotes = textReader(TEXT_LIMITS.notes, tidyLines);
+export const readHistory = textReader(TEXT_LIMITS.history, tidyLines);
+
+const readKana = textReader(TEXT_LIMITS.reading, (cell) => tidy(toHalfWidth(cell)));
+
+/** Excel's PHONETIC() hands back the kanji of a pasted name, which is no reading. */
+export const readReading: CellReader<string> = (cell) =>
+  hasKanji(cell) ? { problem: 'not_kana' } : readKana(cell);

@@ -1,0 +1,149 @@
+import type { BreweryFields, SakeFields } from '../fields';
+
+export const SHEET_LIMITS = { fileMb: 5, unpackedMb: 100, rows: 20_000, columns: 200 };
+export const MB = 1024 * 1024;
+
+/** Everything that a column can hold. */
+export const COLUMN_FIELDS = [
+  'nameJa',
+  'nameEn',
+  'reading',
+  'brand',
+  'breweryJa',
+  'breweryEn',
+  'breweryReading',
+  'prefecture',
+  'designation',
+  'price',
+  'servingMl',
+  'stock',
+  'stockMl',
+  'onMenu',
+  'rice',
+  'polishingRatio',
+  'abv',
+  'smv',
+  'acidity',
+  'sweetDry',
+  'lightRich',
+  'tags',
+  'temperatures',
+  'pairings',
+  'notesJa',
+  'notesEn',
+  'founded',
+  'historyJa',
+  'historyEn',
+  'archived',
+  'id',
+] as const;
+export type ColumnField = (typeof COLUMN_FIELDS)[number];
+
+export const isPerSize = (field: ColumnField | null): boolean => field === 'price' || field === 'stock';
+
+/** A sheet may have several columns of these, and only one of anything else. */
+export const isRepeatable = (field: ColumnField): boolean => isPerSize(field) || field === 'tags';
+
+export interface ColumnMatch {
+  /** Null leaves the column out. */
+  field: ColumnField | null;
+  /** The size that a price or stock column is for, if its heading says. */
+  servingMl: number | null;
+}
+
+export interface Column extends ColumnMatch {
+  heading: string;
+  sample: string;
+}
+
+export const namesSakes = ({ field }: ColumnMatch): boolean => field === 'nameJa' || field === 'nameEn';
+
+/** A CSV file, or one sheet of a workbook. */
+export interface Table {
+  name: string;
+  rows: string[][];
+}
+
+/** The row is left out. */
+type RowProblem = 'no_name' | 'not_a_sake' | 'extra_cells' | 'clash' | 'ambiguous';
+/** The cell is left out, and the rest of its row is imported. */
+type CellProblem =
+  | 'not_number'
+  | 'not_whole'
+  | 'not_yen'
+  | 'not_count'
+  | 'out_of_range'
+  | 'too_long'
+  | 'not_kana'
+  | 'not_prefecture'
+  | 'not_designation'
+  | 'not_yes_or_no'
+  | 'no_price'
+  | 'two_prices'
+  | 'too_many_sizes'
+  | 'menu_full';
+export type ProblemCode = RowProblem | CellProblem;
+
+/** The cell is imported, but not quite as it was written. */
+export type AdjustmentCode = 'rounded' | 'middle_of_range' | 'price_lowered';
+
+export interface Remark<Code = ProblemCode | AdjustmentCode> {
+  code: Code;
+  /** As the spreadsheet numbers it. */
+  row: number;
+  /** The column's heading and the cell's text; both empty when the remark is about the whole row. */
+  column: string;
+  value: string;
+  details?: Record<string, number>;
+}
+
+export interface SheetServing {
+  servingMl: number;
+  /** As written, with or without tax. */
+  price: number;
+  priceColumn: string;
+  stock: number | null;
+}
+
+/** What a sheet says about one sake. A blank cell leaves its field absent, so it erases nothing. */
+export interface Entry {
+  row: number;
+  id?: string;
+  sake: Partial<SakeFields>;
+  brewery: Partial<BreweryFields>;
+  servings: SheetServing[];
+  stockMl?: number;
+  onMenu?: boolean;
+}
+
+/** What staff can decide in the preview. Null takes the reader's own judgement. */
+export interface SheetChoices {
+  tableName: string | null;
+  columns: ColumnMatch[] | null;
+  /** The size for prices that state none. */
+  servingMl: number;
+  pricesIncludeTax: boolean | null;
+}
+
+export const DEFAULT_CHOICES: SheetChoices = {
+  tableName: null,
+  columns: null,
+  servingMl: 90,
+  pricesIncludeTax: null,
+};
+
+export interface SheetOutline {
+  tableName: string;
+  tableNames: string[];
+  columns: Column[];
+  hasPrices: boolean;
+  hasPricesWithoutSize: boolean;
+  /** Null while neither staff nor the sheet's headings have said. */
+  pricesIncludeTax: boolean | null;
+}
+
+export interface Sheet extends SheetOutline {
+  entries: Entry[];
+  problems: Remark<ProblemCode>[];
+  adjustments: Remark<AdjustmentCode>[];
+}

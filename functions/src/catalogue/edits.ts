@@ -1,0 +1,59 @@
+import { randomBytes } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { editOffer, type BreweryEdit, type SakeEdit } from '../../../domain/catalogue/edits';
+import { BLANK_BREWERY, BLANK_SAKE } from '../../../domain/catalogue/fields';
+import type { Sake } from '../../../domain/catalogue/records';
+import type { Bilingual } from '../../../domain/language';
+import { emptyOffer, MAX_SERVING_SIZES } from '../../../domain/menu/offers';
+import { refuse } from '../../../domain/refusal';
+import type { Transaction } from '../database';
+import { readOffer, writeOffers } from '../menu/offers';
+import { shelve, type BreweryDraft, type SakeDraft } from './shelve';
+
+type SakeChange = SakeEdit & { fields: Partial<Pick<Sake, 'photoId'>> };
+
+/** Twelve bytes make 16 characters that are safe in a link. */
+const newQrToken = (): string => randomBytes(12).toString('base64url');
+
+const named = <Draft extends Bilingual<'name'>>(draft: Draft): Draft =>
+  draft.nameJa || draft.nameEn ? draft : refuse('name_missing');
+
+/** A record that stays the same is not written, because every phone would fetch it again. */
+const ifChanged = <Item>(before: unknown, after: Item): Item[] =>
+  isDeepStrictEqual(before, after) ? [] : [after];
+
+async function editedBrewery(tx: Transaction, { breweryId, fields }: BreweryEdit): Promise<BreweryDraft[]> {
+  const stored = await tx.get('breweries', breweryId);
+  return ifChanged(stored, named({ ...BLANK_BREWERY, id: breweryId, ...stored, ...fields }));
+}
+
+async function editedSake(tx: Transaction, { sakeId, fields, offer: offerEdit }: SakeChange) {
+  const [stored, storedOffer = emptyOffer(sakeId)] = await Promise.all([
+    tx.get('sakes', sakeId),
+    readOffer(tx, sakeId),
+  ]);
+  const sake: SakeDraft = named({
+    ...(stored ?? { ...BLANK_SAKE, id: sakeId, qrToken: newQrToken(), photoId: null }),
+    ...fields,
+  });
+  const offer = editOffer(storedOffer, offerEdit, sake);
+  if (!sake.breweryId) refuse('brewery_missing');
+  if (offer.items.length > MAX_SERVING_SIZES) refuse('too_many_sizes', { limit: MAX_SERVING_SIZES });
+  return { sakes: ifChanged(stored, sake), offers: ifChanged(storedOffer, offer) };
+}
+
+/** Lays edits over what is stored now, and creates the records that are not there yet. */
+export async function applyEdits(
+  tx: Transaction,
+  edits: { sakes?: readonly SakeChange[]; breweries?: readonly BreweryEdit[] },
+): Promise<void> {
+  const [edited, editedBreweries] = await Promise.all([
+    Promise.all((edits.sakes ?? []).map((edit) => editedSake(tx, edit))),
+    Promise.all((edits.breweries ?? []).map((edit) => editedBrewery(tx, edit))),
+  ]);
+  const sakes = edited.flatMap((result) => result.sakes);
+  const offers = edited.flatMap((result) => result.offers);
+  const breweries = editedBreweries.flat();
+  if (offers.length > 0) await writeOffers(tx, offers);
+  if (sakes.length + breweries.length > 0) await shelve(tx, { sakes, breweries });
+}

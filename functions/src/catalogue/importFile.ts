@@ -1,0 +1,86 @@
+import { createHash } from 'node:crypto';
+import type { BreweryEdit } from '../../../domain/catalogue/edits';
+import { changesSomething, planImport } from '../../../domain/catalogue/import/plan';
+import { previewOf } from '../../../domain/catalogue/import/preview';
+import {
+  EMPTY_CATALOGUE,
+  type Catalogue,
+  type ImportPlan,
+  type ImportPreview,
+  type PlannedSake,
+} from '../../../domain/catalogue/import/types';
+import { readSheet } from '../../../domain/catalogue/sheet/readSheet';
+import { DEFAULT_CHOICES, namesSakes, type SheetChoices } from '../../../domain/catalogue/sheet/types';
+import { refuse } from '../../../domain/refusal';
+import type { Database, Reader } from '../database';
+import { applyEdits } from './edits';
+import { readCatalogue } from './readCatalogue';
+import { readTables, type SheetFile } from './tables';
+
+/** All writes share one order, so an import commits little at a time and lets guests' orders in between. */
+const SAKES_PER_COMMIT = 40;
+/** Changed sakes lie scattered, and each one rewrites a whole pack. */
+const CHANGED_SAKE_WEIGHT = 5;
+
+const idFrom = (seed: string): string =>
+  createHash('sha256')
+    .update(seed)
+    .digest('hex')
+    .replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+
+/** What a file would do to a catalogue; by default, to an empty one. */
+export async function planFile(
+  file: SheetFile,
+  choices: Partial<SheetChoices> = {},
+  catalogue: () => Promise<Catalogue> | Catalogue = () => EMPTY_CATALOGUE,
+): Promise<ImportPlan> {
+  const sheet = readSheet(await readTables(file), { ...DEFAULT_CHOICES, ...choices });
+  if (!sheet.columns.some(namesSakes)) refuse('sheet_without_names');
+  return planImport(sheet, await catalogue(), idFrom);
+}
+
+export async function previewFile(
+  db: Reader,
+  file: SheetFile,
+  choices: SheetChoices,
+): Promise<ImportPreview> {
+  const sheet = readSheet(await readTables(file), choices);
+  const catalogue = await readCatalogue(db);
+  return previewOf(sheet, planImport(sheet, catalogue, idFrom), catalogue);
+}
+
+function* commitsOf(sakes: PlannedSake[]): Generator<PlannedSake[]> {
+  let start = 0;
+  let weight = 0;
+  for (const [index, { before }] of sakes.entries()) {
+    weight += before ? CHANGED_SAKE_WEIGHT : 1;
+    if (weight < SAKES_PER_COMMIT && index < sakes.length - 1) continue;
+    yield sakes.slice(start, index + 1);
+    [start, weight] = [index + 1, 0];
+  }
+}
+
+function breweryEditsOf(sakes: PlannedSake[]): BreweryEdit[] {
+  const edits = new Map<string, BreweryEdit>();
+  for (const { breweryId, fields } of sakes.map(({ breweryEdit }) => breweryEdit)) {
+    edits.set(breweryId, { breweryId, fields: { ...edits.get(breweryId)?.fields, ...fields } });
+  }
+  return [...edits.values()];
+}
+
+/** Imports a file, or with `fromRow` and `most` a part of it. Each run plans afresh, so a repeat does no harm. */
+export async function importFile(
+  db: Database,
+  file: SheetFile,
+  choices: Partial<SheetChoices> = {},
+  { fromRow = 1, most = Infinity } = {},
+) {
+  const { sakes, problems } = await planFile(file, choices, () => readCatalogue(db));
+  const waiting = sakes.filter((planned) => planned.row >= fromRow && changesSomething(planned));
+  const step = waiting.slice(0, most);
+  for (const commit of commitsOf(step)) {
+    const edits = { sakes: commit.map(({ sakeEdit }) => sakeEdit), breweries: breweryEditsOf(commit) };
+    await db.atomically((tx) => applyEdits(tx, edits));
+  }
+  return { saved: step.length, nextRow: waiting[step.length]?.row ?? null, problems };
+}

@@ -1,0 +1,18 @@
+import type { Catalogue } from '../../../domain/catalogue/import/types';
+import { allCataloguePacks } from '../../../domain/catalogue/queries';
+import { wholeCellar } from '../../../domain/menu/queries';
+import type { Reader } from '../database';
+import { readMenu } from '../menu/offers';
+
+export async function readCatalogue(db: Reader): Promise<Catalogue> {
+  const [packs, cellar, menu] = await Promise.all([
+    db.list(allCataloguePacks({})),
+    db.list(wholeCellar({})),
+    readMenu(db),
+  ]);
+  return {
+    sakes: new Map(packs.flatMap((pack) => Object.entries(pack.sakes))),
+    breweries: new Map(packs.flatMap((pack) => Object.entries(pack.breweries))),
+    offers: new Map([...cellar, ...Object.values(menu.offers)].map((offer) => [offer.sakeId, offer])),
+  };
+}
