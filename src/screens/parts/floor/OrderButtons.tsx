@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Order } from '../../../../domain/orders/records';
+import { canWriteOff } from '../../../../domain/orders/tab';
+import { Button, IconButton } from '../../../components/common';
+import { useOnline } from '../../../context/online';
+import { colors, radius } from '../../../theme';
+import type { ReasonedOperation } from './ReasonSheet';
+import { useQuickOperation } from './useQuickOperation';
+
+interface Props {
+  order: Order;
+  onServe: () => void;
+  onSettle: () => void;
+  onDrop: (operation: ReasonedOperation) => void;
+}
+
+/** A card's next step, and the way to take it off the board without one. */
+export function OrderButtons({ order, onServe, onSettle, onDrop }: Props) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const advance = useQuickOperation('advanceOrder');
+  const drop = canWriteOff(order) ? 'writeOff' : 'cancelOrder';
+  return (
+    <>
+      {order.status === 'in_preparation' && (
+        <Button
+          fill
+          label={t('common.orderStatus.ready')}
+          busy={advance.busy}
+          disabled={!online}
+          onPress={() => advance.run({ orderId: order.id, to: 'ready' })}
+        />
+      )}
+      {order.status === 'ready' && <Button fill label={t('common.orderStatus.served')} onPress={onServe} />}
+      {order.status === 'served' && (
+        <Button
+          fill
+          kind="secondary"
+          label={t('floor.payment.take')}
+          disabled={!online}
+          onPress={onSettle}
+          style={styles.quiet}
+        />
+      )}
+      <IconButton
+        icon={drop === 'writeOff' ? 'trash-outline' : 'close'}
+        size={20}
+        label={t(`floor.${drop}.title`, { number: order.number })}
+        disabled={!online}
+        onPress={() => onDrop(drop)}
+        style={[styles.quiet, styles.square]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  quiet: { backgroundColor: colors.strongRule },
+  square: { width: 50, borderRadius: radius.card },
+});

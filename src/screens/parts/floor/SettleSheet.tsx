@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Order } from '../../../../domain/orders/records';
+import { grandTotalOf } from '../../../../domain/orders/tab';
+import { Button, ChipChoice, RefusalNote, Sheet, Stack, Text } from '../../../components/common';
+import { MethodChoice, type CounterMethod } from '../../../components/floor/MethodChoice';
+import { guestLabel } from '../../../components/floor/labels';
+import { useDialogs } from '../../../context/dialogs';
+import { useOnline } from '../../../context/online';
+import { hapticSuccess } from '../../../device/haptics';
+import { newId } from '../../../device/ids';
+import { useOperation } from '../../../store/hooks';
+import { formatYen, joinFacts } from '../../../utils/format';
+
+export interface Bill {
+  /** What the party could pay when the sheet opened. It is not live, so the sum never changes in mid-payment. */
+  tab: Order[];
+  /** Starts with this order alone. */
+  only?: Order;
+}
+
+export function SettleSheet({ tab, only, onClose }: Bill & { onClose: () => void }) {
+  const { t } = useTranslation();
+  const { toast } = useDialogs();
+  const online = useOnline();
+  const { run, busy, refusal } = useOperation('recordPayment');
+  const [paymentId] = useState(newId);
+  const [method, setMethod] = useState<CounterMethod>('cash');
+  const [wholeTab, setWholeTab] = useState(false);
+  const orders = only && !wholeTab ? [only] : tab;
+  const dueJpy = grandTotalOf(orders);
+  const [customer] = orders;
+
+  async function record() {
+    if (!(await run({ paymentId, method, orderIds: orders.map((order) => order.id) })).ok) return;
+    hapticSuccess();
+    onClose();
+    toast(
+      t('floor.payment.done', { amount: formatYen(dueJpy), method: t(`common.paymentMethods.${method}`) }),
+    );
+  }
+
+  return (
+    <Sheet
+      title={t('floor.payment.take')}
+      onClose={onClose}
+      footer={
+        <>
+          <RefusalNote refusal={refusal} />
+          <Button
+            label={t('floor.payment.record')}
+            detail={formatYen(dueJpy)}
+            busy={busy}
+            disabled={!online}
+            onPress={record}
+          />
+        </>
+      }
+    >
+      <Stack align="center" gap="xxs">
+        {customer && <Text align="center">{joinFacts(customer.seat, guestLabel(customer, t))}</Text>}
+        <Text variant="display">{formatYen(dueJpy)}</Text>
+        <Text variant="small" align="center">
+          {joinFacts(...orders.map(({ number }) => t('floor.number', { number })))}
+        </Text>
+      </Stack>
+      {only && tab.length > 1 && (
+        <ChipChoice
+          options={[
+            { value: false, label: t('floor.payment.thisOrder'), detail: formatYen(only.totalJpy) },
+            {
+              value: true,
+              label: t('floor.payment.wholeTab', { orders: tab.length }),
+              detail: formatYen(grandTotalOf(tab)),
+            },
+          ]}
+          value={wholeTab}
+          onChange={setWholeTab}
+        />
+      )}
+      <MethodChoice dueJpy={dueJpy} value={method} onChange={setMethod} />
+    </Sheet>
+  );
+}

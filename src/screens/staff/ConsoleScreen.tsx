@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { passcodeStateOf } from '../../../domain/floor/passcodeWindow';
+import { isRunningLow } from '../../../domain/floor/shelf';
+import { SECOND } from '../../../domain/time';
+import { Screen, SettingsGroup, SettingsRow, TopBar, type IconName } from '../../components/common';
+import { selectMenu } from '../../store/bar';
+import { selectPasscode } from '../../store/floor';
+import { useAppSelector, useFeedLoading, useNow } from '../../store/hooks';
+import { selectRole } from '../../store/session';
+import type { Routes, ScreenProps } from '../../types/routes';
+import { ServiceTiles } from '../parts/floor/ServiceTiles';
+import { SetUpChecklist } from '../parts/floor/SetUpChecklist';
+
+const ROWS = {
+  tonight: [
+    ['WalkInOrder', 'add-circle-outline'],
+    ['Stock', 'cube-outline'],
+    ['Passcode', 'keypad-outline'],
+    ['Closing', 'stats-chart-outline'],
+  ],
+  catalogue: [
+    ['Sakes', 'library-outline'],
+    ['Breweries', 'business-outline'],
+    ['Labels', 'qr-code-outline'],
+    ['Import', 'swap-vertical-outline'],
+    ['Readings', 'language-outline'],
+  ],
+  guests: [
+    ['Notices', 'megaphone-outline'],
+    ['Moderation', 'chatbubbles-outline'],
+    ['WordFilter', 'funnel-outline'],
+  ],
+  admin: [
+    ['BarSettings', 'storefront-outline'],
+    ['StaffAccounts', 'id-card-outline'],
+    ['BadgeEditor', 'ribbon-outline'],
+  ],
+} as const satisfies Record<string, [keyof Routes, IconName][]>;
+
+const STAFF_GROUPS = ['tonight', 'catalogue', 'guests'] as const;
+const ADMIN_GROUPS = [...STAFF_GROUPS, 'admin'] as const;
+
+function useRowValues(): Partial<Record<keyof Routes, string>> {
+  const { t } = useTranslation();
+  const now = useNow(30 * SECOND);
+  const passcode = useAppSelector(selectPasscode);
+  const low = Object.values(useAppSelector(selectMenu).offers).filter(isRunningLow).length;
+  const state = passcode && passcodeStateOf(passcode, now);
+  return {
+    Stock: low > 0 ? t('floor.console.low', { sakes: low }) : undefined,
+    Passcode: state === 'valid' ? passcode?.code : state && t(`floor.passcode.states.${state}`),
+  };
+}
+
+export default function ConsoleScreen({ navigation }: ScreenProps<'Console'>) {
+  const { t } = useTranslation();
+  const groups = useAppSelector(selectRole) === 'admin' ? ADMIN_GROUPS : STAFF_GROUPS;
+  const { status } = useFeedLoading('settings', 'catalogue', 'menu', 'passcode');
+  const values = useRowValues();
+  return (
+    <Screen scroll header={<TopBar title={t('floor.routes.Console')} />}>
+      {status === 'ready' && <SetUpChecklist />}
+      <ServiceTiles />
+      {groups.map((group) => (
+        <SettingsGroup key={group} title={t(`floor.console.groups.${group}`)}>
+          {ROWS[group].map(([route, icon]) => (
+            <SettingsRow
+              key={route}
+              icon={icon}
+              label={t(`floor.routes.${route}`)}
+              value={values[route]}
+              onPress={() => navigation.navigate(route)}
+            />
+          ))}
+        </SettingsGroup>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconButton, Loadable, Row, Screen, Text } from '../../components/common';
+import { LiveIndicator } from '../../components/floor/LiveIndicator';
+import { useScreenAwake } from '../../device/keepAwake';
+import { selectBoardLink } from '../../store/floor';
+import { useAppSelector, useFeedLoading } from '../../store/hooks';
+import { colors, space } from '../../theme';
+import type { ScreenProps } from '../../types/routes';
+import { Board } from '../parts/floor/Board';
+import { Calls } from '../parts/floor/Calls';
+
+export default function OrderBoardScreen({ navigation }: ScreenProps<'OrderBoard'>) {
+  const { t } = useTranslation();
+  const loading = useFeedLoading('board', 'floor');
+  const link = useAppSelector(selectBoardLink);
+  useScreenAwake();
+
+  const header = (
+    <Row gap="xs" padding="xs" style={styles.bar}>
+      <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />
+      <Row fill wrap style={styles.title}>
+        <Text role="heading" variant="heading">
+          {t('floor.routes.OrderBoard')}
+        </Text>
+        <LiveIndicator link={link} />
+      </Row>
+      <IconButton
+        icon="people-outline"
+        label={t('floor.routes.Seats')}
+        onPress={() => navigation.navigate('Seats')}
+      />
+      <IconButton
+        icon="add"
+        label={t('floor.routes.WalkInOrder')}
+        onPress={() => navigation.navigate('WalkInOrder')}
+      />
+    </Row>
+  );
+  return (
+    <Screen wide header={header}>
+      <Loadable {...loading}>
+        <Calls />
+        <Board />
+      </Loadable>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderBottomWidth: 1, borderBottomColor: colors.rule },
+  title: { columnGap: space.md },
+});
