@@ -1,0 +1,49 @@
+import { PLACES, PREFECTURES, type Prefecture, type Region } from '../catalogue/places';
+import type { Brewery, Sake } from '../catalogue/records';
+import { matchesStyle, type Style } from '../catalogue/vocabulary';
+
+/** Both ends count. */
+export interface PolishingRange {
+  min: number;
+  max: number;
+}
+
+export const ANY_POLISHING: PolishingRange = { min: 0, max: 100 };
+
+export const prefecturesIn = (region: Region): Prefecture[] =>
+  PREFECTURES.filter((code) => PLACES[code].region === region);
+
+/** An empty list or a null lets everything through. */
+export interface SakeFilters {
+  onMenu: boolean;
+  styles: Style[];
+  prefectures: Prefecture[];
+  breweryId: string | null;
+  polishing: PolishingRange | null;
+}
+
+export const NO_FILTERS: SakeFilters = {
+  onMenu: false,
+  styles: [],
+  prefectures: [],
+  breweryId: null,
+  polishing: null,
+};
+
+export function filterSakes(
+  sakes: readonly Sake[],
+  { onMenu, styles, prefectures, breweryId, polishing }: SakeFilters,
+  bar: { breweries: Readonly<Record<string, Brewery>>; menuSakeIds: ReadonlySet<string> },
+): Sake[] {
+  const places = new Set<Prefecture | null | undefined>(prefectures);
+  const isInRange = (ratio: number | null) =>
+    !polishing || (ratio !== null && ratio >= polishing.min && ratio <= polishing.max);
+  return sakes.filter(
+    (sake) =>
+      (!onMenu || bar.menuSakeIds.has(sake.id)) &&
+      (!breweryId || sake.breweryId === breweryId) &&
+      (places.size === 0 || places.has(bar.breweries[sake.breweryId]?.prefecture)) &&
+      (styles.length === 0 || styles.some((style) => matchesStyle(sake.designation, style))) &&
+      isInRange(sake.polishingRatio),
+  );
+}

@@ -1,0 +1,81 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { namesOf } from '../../../domain/catalogue/names';
+import { PLACES } from '../../../domain/catalogue/places';
+import type { Brewery } from '../../../domain/catalogue/records';
+import { localised } from '../../../domain/language';
+import { search } from '../../../domain/search/search';
+import { sortByName } from '../../../domain/search/sorting';
+import { useLocale } from '../../i18n';
+import { colors, space } from '../../theme';
+import { joinFacts } from '../../utils/format';
+import { Icon, SearchField, Stack, Tappable, Text } from '../common';
+
+interface Props {
+  breweries: Readonly<Record<string, Brewery>>;
+  value: string | null;
+  onChoose: (breweryId: string) => void;
+}
+
+export function BreweryList({ breweries, value, onChoose }: Props) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const [text, setText] = useState('');
+  const sorted = useMemo(() => sortByName(Object.values(breweries), locale), [breweries, locale]);
+  const { matches } = useMemo(() => search(text, sorted), [text, sorted]);
+  return (
+    <>
+      <View style={styles.field}>
+        <SearchField
+          placeholder={t('discover.filters.breweryPlaceholder')}
+          value={text}
+          onChangeText={setText}
+        />
+      </View>
+      <FlashList
+        // Each search starts at its own top.
+        key={text}
+        data={matches}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={
+          <Stack padding="section">
+            <Text color="dim" align="center">
+              {t('discover.filters.noBrewery')}
+            </Text>
+          </Stack>
+        }
+        renderItem={({ item }) => {
+          const { primary, secondary } = namesOf(item, locale);
+          const place = item.prefecture && localised(PLACES[item.prefecture], 'name', locale);
+          const chosen = item.id === value;
+          return (
+            <Tappable role="radio" aria-checked={chosen} onPress={() => onChoose(item.id)} style={styles.row}>
+              <Stack fill>
+                <Text variant="strong" color={chosen ? 'accentText' : 'heading'}>
+                  {primary}
+                </Text>
+                <Text variant="small">{joinFacts(secondary, place)}</Text>
+              </Stack>
+              {chosen && <Icon name="checkmark" color="accentText" />}
+            </Tappable>
+          );
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: space.xl, paddingVertical: space.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: space.xl,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.rule,
+  },
+});

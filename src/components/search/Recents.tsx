@@ -1,0 +1,92 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { namesOf } from '../../../domain/catalogue/names';
+import type { Sake } from '../../../domain/catalogue/records';
+import { useLocale } from '../../i18n';
+import { colors, radius, space, TOUCH_TARGET } from '../../theme';
+import { Button, IconButton, PillRow, Row, Stack, Tappable, Text } from '../common';
+import { SakeThumbnail } from '../sake/SakePicture';
+
+const TILE_SIZE = 92;
+
+interface SearchesProps {
+  searches: readonly string[];
+  onChoose: (text: string) => void;
+  onForget: (text: string) => void;
+}
+
+export function RecentSearches({ searches, onChoose, onForget }: SearchesProps) {
+  const { t } = useTranslation();
+  if (searches.length === 0) return null;
+  return (
+    <Stack>
+      <Row style={styles.heading}>
+        <Text role="heading" variant="strong">
+          {t('discover.search.recentSearches')}
+        </Text>
+      </Row>
+      <PillRow>
+        {searches.map((text) => (
+          <Row key={text} style={styles.term}>
+            <Tappable onPress={() => onChoose(text)} style={styles.words}>
+              <Text numberOfLines={1}>{text}</Text>
+            </Tappable>
+            <IconButton
+              icon="close"
+              size={16}
+              color="dim"
+              label={t('discover.search.forget', { text })}
+              onPress={() => onForget(text)}
+            />
+          </Row>
+        ))}
+      </PillRow>
+    </Stack>
+  );
+}
+
+interface ViewedProps {
+  sakes: readonly Sake[];
+  onOpen: (sakeId: string) => void;
+  onClear: () => void;
+}
+
+export function RecentlyViewed({ sakes, onOpen, onClear }: ViewedProps) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  if (sakes.length === 0) return null;
+  return (
+    <Stack style={styles.viewed}>
+      <Row style={styles.heading}>
+        <Text role="heading" variant="strong" fill>
+          {t('discover.search.recentlyViewed')}
+        </Text>
+        <Button
+          kind="plain"
+          size="small"
+          label={t('common.clear')}
+          aria-label={t('discover.search.forgetViewed')}
+          onPress={onClear}
+        />
+      </Row>
+      <PillRow>
+        {sakes.map((sake) => (
+          <Tappable key={sake.id} onPress={() => onOpen(sake.id)} style={styles.tile}>
+            <SakeThumbnail sake={sake} size={TILE_SIZE} />
+            <Text variant="caption" color="body" numberOfLines={2}>
+              {namesOf(sake, locale).primary}
+            </Text>
+          </Tappable>
+        ))}
+      </PillRow>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { minHeight: TOUCH_TARGET, paddingLeft: space.lg },
+  term: { borderWidth: 1, borderColor: colors.strongRule, borderRadius: radius.round },
+  words: { justifyContent: 'center', maxWidth: 200, paddingLeft: space.lg },
+  viewed: { paddingVertical: space.sm },
+  tile: { width: TILE_SIZE, gap: space.xs },
+});

@@ -1,0 +1,23 @@
+import type { TFunction } from 'i18next';
+import { PLACES, REGION_NAMES, REGIONS, type Prefecture } from '../../../domain/catalogue/places';
+import { localised, type Locale } from '../../../domain/language';
+import { ANY_POLISHING, prefecturesIn, type PolishingRange } from '../../../domain/search/filters';
+
+/** Empty when nothing is chosen. */
+export const firstAndMore = (t: TFunction, [first = '', ...rest]: string[]): string =>
+  rest.length > 0 ? t('discover.filters.andMore', { first, more: rest.length }) : first;
+
+/** A region whose prefectures are all chosen goes by its own name. */
+export const placeNames = (chosen: readonly Prefecture[], locale: Locale): string[] =>
+  REGIONS.flatMap((region) => {
+    const all = prefecturesIn(region);
+    const some = all.filter((code) => chosen.includes(code));
+    return some.length === all.length ? [REGION_NAMES[region]] : some.map((code) => PLACES[code]);
+  }).map((place) => localised(place, 'name', locale));
+
+export function polishingLabel(t: TFunction, { min, max }: PolishingRange): string {
+  if (min === max) return `${min}%`;
+  if (min === ANY_POLISHING.min) return t('discover.filters.atMost', { max });
+  if (max === ANY_POLISHING.max) return t('discover.filters.atLeast', { min });
+  return t('discover.filters.between', { min, max });
+}

@@ -1,0 +1,85 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Sake } from '../../domain/catalogue/records';
+import { Band, EmptyState, Loadable, Screen, TopBar } from '../components/common';
+import { FlavourPanel } from '../components/detail/FlavourPanel';
+import { Overview } from '../components/detail/Overview';
+import { Servings } from '../components/detail/Servings';
+import { Stage } from '../components/detail/Stage';
+import { TabbedPage } from '../components/detail/TabbedPage';
+import { selectBreweryOf, selectMenuOffer, selectSake, selectScore } from '../store/bar';
+import { useAppDispatch, useAppSelector, useFeedLoading } from '../store/hooks';
+import { sakeViewed } from '../store/recents';
+import type { ScreenProps } from '../types/routes';
+import { SakeReviews } from './parts/community/SakeReviews';
+import { BreweryPanel } from './parts/discover/BreweryPanel';
+import { SakeActions } from './parts/discover/SakeActions';
+import { SearchButton } from './parts/discover/SearchButton';
+import { WantToTryHeart } from './parts/discover/WantToTryHeart';
+
+const TABS = ['flavour', 'brewery', 'reviews'] as const;
+
+export default function SakeDetailScreen({ navigation, route }: ScreenProps<'SakeDetail'>) {
+  const { t } = useTranslation();
+  const sake = useAppSelector((state) => selectSake(state, route.params.sakeId));
+  const loading = useFeedLoading('catalogue', 'menu');
+  return (
+    <Screen
+      scroll={!sake}
+      header={<TopBar title={t('discover.detail.title')} right={sake && <WantToTryHeart sake={sake} />} />}
+      footer={sake && loading.status === 'ready' && <SakeActions sake={sake} />}
+    >
+      <Loadable {...loading}>
+        {sake ? (
+          <SakePage
+            key={sake.id}
+            sake={sake}
+            onOpen={(sakeId) => navigation.push('SakeDetail', { sakeId })}
+          />
+        ) : (
+          <EmptyState
+            pose="sorry"
+            title={t('discover.detail.missing.title')}
+            hint={t('discover.detail.missing.hint')}
+          >
+            <SearchButton />
+          </EmptyState>
+        )}
+      </Loadable>
+    </Screen>
+  );
+}
+
+function SakePage({ sake, onOpen }: { sake: Sake; onOpen: (sakeId: string) => void }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const brewery = useAppSelector((state) => selectBreweryOf(state, sake.id));
+  const score = useAppSelector((state) => selectScore(state, sake.id));
+  const offer = useAppSelector((state) => selectMenuOffer(state, sake.id));
+  const [tab, setTab] = useState<(typeof TABS)[number]>('flavour');
+
+  useEffect(() => {
+    dispatch(sakeViewed(sake.id));
+  }, [dispatch, sake.id]);
+
+  return (
+    <TabbedPage
+      top={
+        <>
+          <Stage sake={sake} />
+          <Overview sake={sake} brewery={brewery} score={score}>
+            {offer && <Servings items={offer.items} />}
+          </Overview>
+          <Band />
+        </>
+      }
+      tabs={TABS.map((value) => ({ value, label: t(`discover.detail.tabs.${value}`) }))}
+      value={tab}
+      onChange={setTab}
+    >
+      {tab === 'flavour' && <FlavourPanel sake={sake} />}
+      {tab === 'brewery' && <BreweryPanel sake={sake} onOpen={onOpen} />}
+      {tab === 'reviews' && <SakeReviews sakeId={sake.id} />}
+    </TabbedPage>
+  );
+}

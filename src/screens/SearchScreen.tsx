@@ -1,0 +1,135 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, type TextInput } from 'react-native';
+import type { Sake } from '../../domain/catalogue/records';
+import { NO_FILTERS } from '../../domain/search/filters';
+import { SAKE_SORTS, type SakeSort } from '../../domain/search/sorting';
+import {
+  CountLine,
+  IconButton,
+  Loadable,
+  Row,
+  Screen,
+  SearchField,
+  SortButton,
+  Stack,
+} from '../components/common';
+import { FilterBar } from '../components/search/FilterBar';
+import { NoResults } from '../components/search/NoResults';
+import { selectBreweries } from '../store/bar';
+import { useAppDispatch, useAppSelector, useFeedLoading } from '../store/hooks';
+import { searchMade } from '../store/recents';
+import { space } from '../theme';
+import type { TabProps } from '../types/routes';
+import { EmptyCatalogue } from './parts/discover/EmptyCatalogue';
+import { ListedSake } from './parts/discover/ListedSake';
+import { SearchRecents } from './parts/discover/SearchRecents';
+import { useSakeSearch } from './parts/discover/useSakeSearch';
+
+export default function SearchScreen({ navigation, route }: TabProps<'Search'>) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const breweries = useAppSelector(selectBreweries);
+  const field = useRef<TextInput>(null);
+  const list = useRef<FlashListRef<Sake>>(null);
+  const [typed, setTyped] = useState('');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [sort, setSort] = useState<SakeSort>('match');
+  // The field shows each keystroke at once, and the list follows when there is time.
+  const text = useDeferredValue(typed.trim());
+  const { results, approximate, unfilteredCount, catalogueIsEmpty } = useSakeSearch(text, filters, sort);
+  const count = results.length;
+
+  useScrollToTop(list);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [text, filters, sort]);
+
+  const focusAsked = route.params?.focus;
+  useEffect(() => {
+    if (!focusAsked) return;
+    field.current?.focus();
+    navigation.replaceParams({});
+  }, [focusAsked, navigation]);
+
+  const openSake = useCallback(
+    (sakeId: string) => {
+      Keyboard.dismiss();
+      dispatch(searchMade(text));
+      navigation.navigate('SakeDetail', { sakeId });
+    },
+    [dispatch, navigation, text],
+  );
+
+  const sorts = SAKE_SORTS.map((value) => ({
+    value,
+    label: t(`discover.search.sorts.${value === 'match' && !text ? 'tonight' : value}`),
+  }));
+  return (
+    <Screen
+      header={
+        <Row gap="sm" style={styles.bar}>
+          <Stack fill>
+            <SearchField
+              ref={field}
+              placeholder={t('discover.search.placeholder')}
+              value={typed}
+              onChangeText={setTyped}
+              onSubmitEditing={() => dispatch(searchMade(typed))}
+            />
+          </Stack>
+          <IconButton
+            icon="scan"
+            label={t('discover.scan.title')}
+            onPress={() => navigation.navigate('Scan')}
+          />
+        </Row>
+      }
+    >
+      <Loadable {...useFeedLoading('catalogue', 'menu')}>
+        {catalogueIsEmpty ? (
+          <EmptyCatalogue />
+        ) : (
+          <>
+            <FilterBar filters={filters} breweries={breweries} count={count} onChange={setFilters} />
+            <FlashList
+              ref={list}
+              data={results}
+              keyExtractor={({ id }) => id}
+              renderItem={({ item }) => <ListedSake sakeId={item.id} onOpen={openSake} />}
+              // Not `keyboardDismissMode`: in a browser, the jump to the top would then interrupt typing.
+              onScrollBeginDrag={() => Keyboard.dismiss()}
+              keyboardShouldPersistTaps="handled"
+              maintainVisibleContentPosition={{ disabled: true }}
+              ListHeaderComponent={
+                <>
+                  {!text && count === unfilteredCount && (
+                    <SearchRecents onSearch={setTyped} onOpen={openSake} />
+                  )}
+                  <CountLine
+                    text={t(approximate ? 'discover.search.approximate' : 'common.sakes', { count })}
+                  >
+                    <SortButton options={sorts} value={sort} onChange={setSort} />
+                  </CountLine>
+                </>
+              }
+              ListEmptyComponent={
+                <NoResults
+                  text={text}
+                  unfilteredCount={unfilteredCount}
+                  onClearFilters={() => setFilters(NO_FILTERS)}
+                />
+              }
+            />
+          </>
+        )}
+      </Loadable>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingVertical: space.sm, paddingLeft: space.lg, paddingRight: space.sm },
+});

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Sake } from '../../../../domain/catalogue/records';
+import { withTax } from '../../../../domain/orders/totals';
+import { ButtonPair } from '../../../components/ordering/ButtonPair';
+import { selectMenuOffer } from '../../../store/bar';
+import { useAppSelector } from '../../../store/hooks';
+import { selectRating } from '../../../store/ratings';
+import { formatYen, joinFacts } from '../../../utils/format';
+import { isInStock, leadItem } from '../../../utils/servings';
+import { AddToCartSheet } from '../ordering/AddToCartSheet';
+
+export function SakeActions({ sake: { id: sakeId, archived } }: { sake: Sake }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [adding, setAdding] = useState(false);
+  const offer = useAppSelector((state) => selectMenuOffer(state, sakeId));
+  const rating = useAppSelector((state) => selectRating(state, sakeId));
+  const item = offer && leadItem(offer);
+  const whyNot = item
+    ? t('common.soldOut')
+    : t(archived ? 'discover.detail.archived' : 'discover.detail.offMenu');
+  return (
+    <>
+      <ButtonPair
+        minor={{
+          icon: rating ? 'star' : 'star-outline',
+          label: t(rating ? 'discover.detail.editRating' : 'discover.detail.rate'),
+          onPress: () => navigation.navigate('Rate', { sakeId }),
+        }}
+        main={
+          item && isInStock(item)
+            ? {
+                label: joinFacts(t('ordering.serving.addToCart'), formatYen(withTax(item.priceJpy))),
+                onPress: () => setAdding(true),
+              }
+            : { label: whyNot, disabled: true }
+        }
+      />
+      {adding && <AddToCartSheet sakeId={sakeId} onClose={() => setAdding(false)} />}
+    </>
+  );
+}
