@@ -1,29 +1,33 @@
 import { StatusBar } from 'react-native';
-import type { PushChannel } from './domain/notices/push';
 import { connect, type FirebaseClient } from './src/api/client';
+import { CrashBoundary } from './src/components/CrashBoundary';
+import { startCrashReports } from './src/device/crashReports';
 import { Navigation } from './src/navigation/Navigation';
 import { Providers } from './src/navigation/Providers';
 import { createStore } from './src/store';
 import { startStore } from './src/store/start';
+import type { Adapters } from './src/store/types';
 import type { AppConfig } from './src/types/config';
 
-export interface AppAdapters {
+interface AppAdapters extends Adapters {
   /** Runs before anything uses Firebase. */
   prepareFirebase?: (client: FirebaseClient) => void;
-  pushChannel?: PushChannel;
 }
 
-export function createApp(config: AppConfig, adapters: AppAdapters = {}) {
+export function createApp(config: AppConfig, { prepareFirebase, ...adapters }: AppAdapters = {}) {
+  startCrashReports(config.sentryDsn);
   const firebase = connect(config);
-  adapters.prepareFirebase?.(firebase);
-  const store = createStore();
+  prepareFirebase?.(firebase);
+  const store = createStore(adapters);
   void startStore(store);
 
   return function App() {
     return (
       <Providers store={store} config={config}>
         <StatusBar barStyle="light-content" />
-        <Navigation />
+        <CrashBoundary>
+          <Navigation />
+        </CrashBoundary>
       </Providers>
     );
   };

@@ -7,6 +7,7 @@ import { Icon } from '../components/common';
 import { colors, typography } from '../theme';
 import type { TabRoutes } from '../types/routes';
 import { AREAS } from './areas';
+import { useNotificationTaps } from './useNotificationTaps';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -23,6 +24,7 @@ function TabIcon({ tab, focused }: { tab: keyof TabRoutes; focused: boolean }) {
 export function Tabs() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  useNotificationTaps();
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({

@@ -1,10 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Locale } from '../../domain/language';
 import { SECOND } from '../../domain/time';
+import { newId } from '../device/ids';
 import { deviceLocale } from '../i18n/deviceLocale';
 
 /** What belongs to the phone rather than to an account. */
 export interface DevicePreferences {
+  /** Random; tells this phone's device token from the guest's others. */
+  deviceId: string;
   /** The language before sign-in. A member's is in their profile. */
   locale: Locale;
   /** Server time less this phone's time, as last measured. */
@@ -16,7 +19,10 @@ const OFFSET_TOLERANCE = 2 * SECOND;
 
 export const deviceSlice = createSlice({
   name: 'device',
-  initialState: () => ({ online: true, preferences: { locale: deviceLocale(), clockOffset: 0 } }),
+  initialState: () => ({
+    online: true,
+    preferences: { deviceId: newId(), locale: deviceLocale(), clockOffset: 0 },
+  }),
   reducers: {
     networkChanged(state, { payload }: PayloadAction<boolean>) {
       state.online = payload;

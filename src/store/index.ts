@@ -2,6 +2,7 @@ import { configureStore, type Middleware } from '@reduxjs/toolkit';
 import { lookups } from './lookups';
 import { rootReducer } from './reducer';
 import { accountChanged } from './session';
+import type { Adapters } from './types';
 
 // RTK Query keeps subscriptions outside the state, and drops them only for its own reset action.
 const resetLookups: Middleware = (store) => (next) => (action) => {
@@ -9,12 +10,16 @@ const resetLookups: Middleware = (store) => (next) => (action) => {
   return next(action);
 };
 
-export const createStore = () =>
+export const createStore = (adapters: Adapters = {}) =>
   configureStore({
     reducer: rootReducer,
     // These development checks walk the whole catalogue on every action.
     middleware: (defaults) =>
-      defaults({ immutableCheck: false, serializableCheck: false }).concat(resetLookups, lookups.middleware),
+      defaults({
+        thunk: { extraArgument: adapters },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(resetLookups, lookups.middleware),
   });
 
 export type AppStore = ReturnType<typeof createStore>;

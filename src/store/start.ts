@@ -5,6 +5,7 @@ import { i18n } from '../i18n';
 import { networkChanged, preferencesChanged, selectOnline } from './device';
 import { keepFeedsLive } from './feeds/live';
 import { pollFeeds } from './feeds/poll';
+import { keepNotifying } from './notifications';
 import { keepSendingEdits } from './outbox/sender';
 import { selectLocale, selectProfile } from './profile';
 import { accountChanged, identityRenewed, selectIdentity, selectRole } from './session';
@@ -37,11 +38,9 @@ async function followPreferences(store: StoreAccess): Promise<void> {
     store.dispatch(preferencesChanged({ locale }));
   });
   store.dispatch(preferencesChanged((await readEntry(PREFERENCES_KEY)) ?? {}));
-  watch(
-    store,
-    ({ device }) => device.preferences,
-    (preferences) => void writeEntry(PREFERENCES_KEY, preferences),
-  );
+  const save = () => void writeEntry(PREFERENCES_KEY, store.getState().device.preferences);
+  watch(store, ({ device }) => device.preferences, save);
+  save();
 }
 
 async function followAccount(store: StoreAccess): Promise<void> {
@@ -73,7 +72,10 @@ async function followAccount(store: StoreAccess): Promise<void> {
     stopRunning();
     if (!identity?.role) return;
     const { userId, role } = identity;
-    running = { role, stops: [keepFeedsLive(store, userId, role), keepSendingEdits(store, userId)] };
+    running = {
+      role,
+      stops: [keepFeedsLive(store, userId, role), keepSendingEdits(store, userId), keepNotifying(store)],
+    };
   }
 
   // Firebase Auth asks its server before it names the user. The last known identity opens Home without that wait.

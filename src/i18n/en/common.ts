@@ -29,6 +29,7 @@ export const common = {
   sakes_other: '{{count}} sakes',
   offlineBanner: 'You’re offline. Ordering, check-in and payment need a connection.',
   editNotSaved: 'A change wasn’t saved',
+  crashed: { title: 'Something went wrong', hint: 'Your orders and your sake list are safe.' },
   failed: { title: 'This didn’t load', hint: 'Check your connection and try again.' },
   offline: { title: 'You’re offline', hint: 'This will load as soon as you’re connected.' },
   discard: {

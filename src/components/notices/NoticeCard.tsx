@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { localised } from '../../../domain/language';
+import type { Notice } from '../../../domain/notices/records';
+import { DAY, japanDate, type Instant } from '../../../domain/time';
+import { Masu } from '../../assets/art/Masu';
+import { Ochoko } from '../../assets/art/Ochoko';
+import { Tokkuri } from '../../assets/art/Tokkuri';
+import { useLocale } from '../../i18n';
+import { colors, radius, space } from '../../theme';
+import { formatDate } from '../../utils/format';
+import { Stack, Tag, Tappable, Text } from '../common';
+
+const NEW_FOR = 7 * DAY;
+
+const LOOKS = [
+  { backgroundColor: colors.banner, Art: Masu },
+  { backgroundColor: colors.plum, Art: Tokkuri },
+  { backgroundColor: colors.tile, Art: Ochoko },
+] as const;
+
+/** Neighbouring notices take turns at the looks. */
+export const noticeLook = (position: number) => LOOKS[position % LOOKS.length] ?? LOOKS[0];
+
+interface Props {
+  notice: Notice;
+  position: number;
+  now: Instant;
+  width: number;
+  onPress: () => void;
+}
+
+export function NoticeCard({ notice, position, now, width, onPress }: Props) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const { backgroundColor, Art } = noticeLook(position);
+  const when =
+    now - notice.publishedAt < NEW_FOR ? t('notices.new') : formatDate(japanDate(notice.publishedAt), locale);
+  return (
+    <Tappable onPress={onPress} style={[styles.card, { width, backgroundColor }]}>
+      <Stack fill gap="xs" align="flex-start">
+        <Tag label={when} color="veil" textColor="heading" />
+        <Text variant="heading" numberOfLines={2}>
+          {localised(notice, 'title', locale)}
+        </Text>
+        <Text variant="caption" color="body" numberOfLines={2}>
+          {localised(notice, 'body', locale)}
+        </Text>
+      </Stack>
+      <View style={styles.art}>
+        <Art size={Math.min(120, width / 3)} />
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: 150,
+    padding: space.xl,
+    borderRadius: radius.banner,
+  },
+  art: { marginRight: -space.sm, marginVertical: -space.sm },
+});

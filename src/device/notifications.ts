@@ -1,0 +1,71 @@
+import notifee, {
+  AndroidImportance,
+  AuthorizationStatus,
+  EventType,
+  type Event,
+  type Notification,
+  type NotificationSettings,
+} from '@notifee/react-native';
+import { Linking, Platform } from 'react-native';
+import type { PushMessage, PushTarget } from '../../domain/notices/push';
+import { colors } from '../theme/colors';
+
+const isAllowed = ({ authorizationStatus }: NotificationSettings) =>
+  authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+
+export const notificationsAllowed = async (): Promise<boolean> =>
+  isAllowed(await notifee.getNotificationSettings());
+
+/** The system shows its prompt only while the person has not decided. */
+export const askToNotify = async (): Promise<boolean> => isAllowed(await notifee.requestPermission());
+
+/** Null where the app cannot open the system's settings. */
+export const openNotificationSettings: (() => Promise<void>) | null = () => Linking.openSettings();
+
+/** `category` names this kind of message in Android's own notification settings. */
+export async function showNotification(
+  { key, title, body, target }: PushMessage,
+  category: string,
+): Promise<void> {
+  if (!(await notificationsAllowed())) return;
+  const importance = target.kind === 'order' ? AndroidImportance.HIGH : AndroidImportance.DEFAULT;
+  const channelId = await notifee.createChannel({ id: target.kind, name: category, importance });
+  await notifee.displayNotification({
+    id: key,
+    title: asPlainText(title),
+    body: asPlainText(body),
+    data: target,
+    android: { channelId, smallIcon: 'ic_notification', color: colors.brand, pressAction: { id: 'default' } },
+    ios: { sound: 'default' },
+  });
+}
+
+// On Android, notifee reads titles and bodies as HTML.
+const asPlainText = (text: string): string =>
+  Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
+
+let onTap: ((target: PushTarget) => void) | undefined;
+/** A tap that launched the app comes before any screen can open. */
+let earlyTap: PushTarget | undefined;
+
+function tapped(notification: Notification | undefined): void {
+  const target = notification?.data as PushTarget | undefined;
+  if (target && onTap) onTap(target);
+  else earlyTap ??= target;
+}
+
+function onEvent({ type, detail }: Event): void {
+  if (type === EventType.PRESS) tapped(detail.notification);
+}
+
+notifee.onForegroundEvent(onEvent);
+notifee.onBackgroundEvent((event) => Promise.resolve(onEvent(event)));
+if (Platform.OS === 'android')
+  void notifee.getInitialNotification().then((initial) => tapped(initial?.notification));
+
+export function watchNotificationTaps(listener: (target: PushTarget) => void): () => void {
+  onTap = listener;
+  if (earlyTap) listener(earlyTap);
+  earlyTap = undefined;
+  return () => (onTap = undefined);
+}

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { localised } from '../../domain/language';
+import { japanDate } from '../../domain/time';
+import { Button, EmptyState, Loadable, Screen, Stack, Text, TopBar } from '../components/common';
+import { noticeLook } from '../components/notices/NoticeCard';
+import { useLocale } from '../i18n';
+import { useAppSelector, useFeedLoading } from '../store/hooks';
+import { selectNotices } from '../store/notices';
+import type { ScreenProps } from '../types/routes';
+import { formatDateWithWeekday } from '../utils/format';
+
+export default function NoticeScreen({ navigation, route }: ScreenProps<'Notice'>) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const loading = useFeedLoading('notices');
+  const notices = useAppSelector(selectNotices);
+  const position = notices.findIndex(({ id }) => id === route.params.noticeId);
+  const notice = notices[position];
+  const { backgroundColor, Art } = noticeLook(position);
+
+  return (
+    <Screen
+      scroll
+      header={<TopBar title={t('notices.title')} />}
+      footer={
+        <Button label={t('notices.openMenu')} onPress={() => navigation.popTo('Tabs', { screen: 'Menu' })} />
+      }
+    >
+      <Loadable {...loading}>
+        {notice ? (
+          <>
+            <Stack align="center" padding="xxl" style={{ backgroundColor }}>
+              <Art size={160} />
+            </Stack>
+            <Stack padding="xxl" gap="md">
+              <Text variant="small">{formatDateWithWeekday(japanDate(notice.publishedAt), locale)}</Text>
+              <Text role="heading" variant="hero">
+                {localised(notice, 'title', locale)}
+              </Text>
+              <Text variant="prose" selectable>
+                {localised(notice, 'body', locale)}
+              </Text>
+            </Stack>
+          </>
+        ) : (
+          <EmptyState title={t('notices.gone')} />
+        )}
+      </Loadable>
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { localised } from '../../../domain/language';
+import type { Notice } from '../../../domain/notices/records';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  Loadable,
+  RefusalNote,
+  Row,
+  Rule,
+  Screen,
+  SettingsRow,
+  Stack,
+  TopBar,
+} from '../../components/common';
+import { useDialogs } from '../../context/dialogs';
+import { useLocale } from '../../i18n';
+import { useAppSelector, useFeedLoading, useOperation } from '../../store/hooks';
+import { selectNotices } from '../../store/notices';
+import { space } from '../../theme';
+import type { ScreenProps } from '../../types/routes';
+import { formatDateTime } from '../../utils/format';
+
+export default function NoticesScreen({ navigation }: ScreenProps<'Notices'>) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const { confirm } = useDialogs();
+  const loading = useFeedLoading('notices');
+  const notices = useAppSelector(selectNotices);
+  const withdrawal = useOperation('withdrawNotice');
+
+  async function withdraw({ id }: Notice) {
+    const question = { title: t('notices.withdraw.question'), message: t('notices.withdraw.effect') };
+    if (await confirm({ ...question, confirmLabel: t('notices.withdraw.confirm'), destructive: true }))
+      await withdrawal.run({ id });
+  }
+
+  return (
+    <Screen
+      header={<TopBar title={t('notices.listTitle')} />}
+      footer={
+        <>
+          <RefusalNote refusal={withdrawal.refusal} />
+          <Button icon="add" label={t('notices.write')} onPress={() => navigation.navigate('NoticeEditor')} />
+        </>
+      }
+    >
+      <Loadable {...loading}>
+        {notices.length === 0 ? (
+          <EmptyState pose="writing" title={t('notices.empty')} hint={t('notices.emptyHint')} />
+        ) : (
+          <FlashList
+            data={notices}
+            keyExtractor={({ id }) => id}
+            maintainVisibleContentPosition={{ disabled: true }}
+            ItemSeparatorComponent={Rule}
+            renderItem={({ item }) => {
+              const title = localised(item, 'title', locale);
+              return (
+                <Row style={{ paddingRight: space.sm }}>
+                  <Stack fill>
+                    <SettingsRow
+                      label={title}
+                      hint={formatDateTime(item.publishedAt, locale)}
+                      right={false}
+                      onPress={() => navigation.navigate('Notice', { noticeId: item.id })}
+                    />
+                  </Stack>
+                  <IconButton
+                    icon="trash-outline"
+                    size={20}
+                    color="dangerText"
+                    label={t('notices.withdraw.label', { title })}
+                    disabled={withdrawal.busy}
+                    onPress={() => withdraw(item)}
+                  />
+                </Row>
+              );
+            }}
+          />
+        )}
+      </Loadable>
+    </Screen>
+  );
+}
