@@ -12,11 +12,13 @@ export const typed =
 
 export const seatName = () => text(1, 20);
 
-/** Reads 900, 9:00 and １８：００ as times. */
-export const typedTime = () =>
-  clockTime().transform(
-    typed((time) => (/^\d?\d:?\d\d$/.test(time) ? time.replace(/:?(\d\d)$/, ':$1').padStart(5, '0') : time)),
-  );
+/** Reads 9, 900, 9:00 and ９：００ alike, and 26:00 as 02:00, which is how Japanese bars write their closing. */
+function asClockTime(time: string): string {
+  const [, hour, minute = '00'] = /^([0-2]?\d)(?::?(\d\d))?$/.exec(time) ?? [];
+  return hour === undefined ? time : `${String(Number(hour) % 24).padStart(2, '0')}:${minute}`;
+}
+
+export const typedTime = () => clockTime().transform(typed(asClockTime));
 
 export const settingsForm = shape({
   name: text(1, 60),

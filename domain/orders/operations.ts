@@ -71,6 +71,7 @@ export const orderOperations = {
     input: shape({ orderId: id(), reason: text(0, MAX_REASON) }),
     result: returns(),
   },
+  paymentOptions: { access: 'guest', input: shape({}), result: returns<{ inApp: boolean }>() },
   pay: { access: 'guest', input: shape({ orderId: id() }), result: returns<PayResult>() },
   payAtCounter: { access: 'guest', input: shape({ orderIds }), result: returns() },
   recordPayment: {

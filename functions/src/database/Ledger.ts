@@ -28,6 +28,14 @@ const isConflict = (error: unknown): boolean => CONFLICTS.some((status) => statu
 const isRejectedWrite = (error: unknown): boolean =>
   statusOf(error) === undefined || statusOf(error) === GrpcStatus.INVALID_ARGUMENT;
 
+async function runLogged(effect: () => Promise<unknown>): Promise<void> {
+  try {
+    await effect();
+  } catch (error) {
+    logger.error(error);
+  }
+}
+
 /**
  * The server's only way to write. Actions that arrive while a commit is under way wait, are decided one after
  * another in memory, and share the next commit. Firestore's own transactions lock the menu that every order needs,
@@ -48,7 +56,7 @@ export class Ledger {
       if (!this.draining) void this.drain();
     });
     // Awaited, because a function gets no processor time once it has replied.
-    await Promise.all(effects.map((effect) => effect().catch((error: unknown) => logger.error(error))));
+    await Promise.all(effects.map(runLogged));
     return result as Result;
   }
 

@@ -55,6 +55,10 @@ async function finishCharge(till: Till, claim: Claim): Promise<PayResult> {
   return answer.approved ? { status: 'paid' } : { status: 'failed', reason: 'declined' };
 }
 
+export const paymentOptions = procedure('paymentOptions', (_, { paymentGateway }) =>
+  Promise.resolve({ inApp: paymentGateway !== undefined }),
+);
+
 export const pay = procedure('pay', async ({ orderId }, till) => {
   const next = await till.db.atomically(async (tx): Promise<PayResult | Claim> => {
     const [order, pending] = await Promise.all([readOrder(tx, orderId), tx.get('pendingCharges', orderId)]);

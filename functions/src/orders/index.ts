@@ -1,4 +1,4 @@
-import { pay } from './charges';
+import { pay, paymentOptions } from './charges';
 import { payAtCounter, recordPayment, refund, writeOff } from './counter';
 import { placeOrder, placeWalkInOrder } from './place';
 import { dayReport, monthReport } from './reports';
@@ -9,6 +9,7 @@ export const orderHandlers = {
   placeWalkInOrder,
   advanceOrder,
   cancelOrder,
+  paymentOptions,
   pay,
   payAtCounter,
   recordPayment,
