@@ -1,6 +1,77 @@
-import type { OperationTable } from '../operation';
+import { returns, type OperationTable } from '../operation';
+import { choice, id, shape, text } from '../schema';
+import {
+  assertionSchema,
+  attestationSchema,
+  type CreationOptions,
+  type PasskeySummary,
+  type RequestOptions,
+} from './passkeys';
+import { nameSchema, profileSchema } from './profile';
+import { ROLES, type Role } from './records';
 
 export type AccountRefusal =
-  'wrong_credentials' | 'email_taken' | 'email_invalid' | 'password_weak' | 'sign_in_again';
+  | 'under_age'
+  | 'being_deleted'
+  | 'last_admin'
+  | 'last_way_in'
+  | 'wrong_credentials'
+  | 'email_taken'
+  | 'email_invalid'
+  | 'password_weak'
+  | 'sign_in_again'
+  | 'passkey_expired'
+  | 'passkey_invalid'
+  | 'passkey_unknown'
+  | 'passkey_exists'
+  | 'passkey_failed'
+  | 'too_many_passkeys';
 
-export const accountOperations = {} satisfies OperationTable;
+/** Where someone stands whose token carries no role. */
+export type Standing = 'new' | 'member' | 'leaving';
+
+/** What an admin sees of a member. */
+export interface Person {
+  userId: string;
+  displayName: string;
+  memberCode: string;
+  role: Role;
+  email: string | null;
+  emailVerified: boolean;
+}
+
+export const MAX_PEOPLE_FOUND = 20;
+
+interface CustomToken {
+  token: string;
+}
+
+export const accountOperations = {
+  createProfile: { access: 'signed_in', input: profileSchema, result: returns<null>() },
+  resumeAccount: { access: 'signed_in', input: shape({}), result: returns<Standing>() },
+  abandonSignUp: { access: 'signed_in', input: shape({}), result: returns<null>() },
+  renameProfile: { access: 'guest', input: nameSchema, result: returns<null>() },
+  // Not `guest`: a deletion that was interrupted has taken the role away.
+  deleteAccount: { access: 'signed_in', input: shape({}), result: returns<null>() },
+
+  beginPasskeySignUp: {
+    access: 'anyone',
+    input: profileSchema,
+    result: returns<{ userId: string; options: CreationOptions }>(),
+  },
+  finishPasskeySignUp: {
+    access: 'anyone',
+    input: shape({ userId: id(), profile: profileSchema, attestation: attestationSchema }),
+    result: returns<CustomToken>(),
+  },
+  beginPasskeySignIn: { access: 'anyone', input: shape({}), result: returns<RequestOptions>() },
+  finishPasskeySignIn: { access: 'anyone', input: assertionSchema, result: returns<CustomToken>() },
+  beginAddingPasskey: { access: 'guest', input: shape({}), result: returns<CreationOptions>() },
+  finishAddingPasskey: { access: 'guest', input: attestationSchema, result: returns<null>() },
+  listPasskeys: { access: 'guest', input: shape({}), result: returns<PasskeySummary[]>() },
+  removePasskey: { access: 'guest', input: shape({ passkeyId: id() }), result: returns<null>() },
+
+  listStaff: { access: 'admin', input: shape({}), result: returns<Person[]>() },
+  findPeople: { access: 'admin', input: shape({ query: text(1, 254) }), result: returns<Person[]>() },
+  setRole: { access: 'admin', input: shape({ userId: id(), role: choice(ROLES) }), result: returns<null>() },
+} satisfies OperationTable;

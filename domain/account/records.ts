@@ -26,6 +26,26 @@ export interface User {
   deletedAt: Instant | null;
 }
 
+export const PASSKEY_PLATFORMS = ['ios', 'android', 'web'] as const;
+
+export interface Passkey {
+  /** A hash of `credentialId`, which may not be fit for a document's id. */
+  id: string;
+  userId: string;
+  credentialId: string;
+  publicKey: string;
+  counter: number;
+  /** Where it was made, so that its owner can tell one from another. */
+  platform: (typeof PASSKEY_PLATFORMS)[number];
+  createdAt: Instant;
+  lastUsedAt: Instant | null;
+}
+
 export interface AccountCollections {
   users: User;
+  passkeys: Passkey;
+  /** The key that signs passkey challenges. */
+  challengeKey: { secret: string };
+  /** Kept until they would have expired. */
+  spentChallenges: { id: string; expiresAt: Instant };
 }

@@ -1,19 +1,72 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { credentialsSchema, NO_CREDENTIALS } from '../../domain/account/credentials';
 import { CredentialFields } from '../components/account/CredentialFields';
 import { Question } from '../components/account/Question';
-import { Button, RefusalNote, Screen, TopBar } from '../components/common';
+import { Button, RefusalNote, Row, Rule, Screen, Stack, Text, TopBar } from '../components/common';
+import { supportsPasskeys } from '../device/passkey';
 import { signInWithEmail } from '../store/account/email';
+import { signInWithPasskey } from '../store/account/passkeys';
 import { useAction } from '../store/hooks';
 import type { ScreenProps } from '../types/routes';
+import { useHandOver, type WayIn } from './parts/account/handover';
+
+function OrRule() {
+  const { t } = useTranslation();
+  const half = (
+    <Stack fill>
+      <Rule />
+    </Stack>
+  );
+  return (
+    <Row gap="md">
+      {half}
+      <Text variant="small">{t('account.signIn.or')}</Text>
+      {half}
+    </Row>
+  );
+}
 
 export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
+  const handOver = useHandOver();
   const form = useForm({ resolver: yupResolver(credentialsSchema), defaultValues: NO_CREDENTIALS });
-  const { run, busy, refusal } = useAction(signInWithEmail);
-  const submit = form.handleSubmit((credentials) => run(credentials));
+  const actions = { email: useAction(signInWithEmail), passkey: useAction(signInWithPasskey) };
+  const [tried, setTried] = useState<WayIn>('email');
+  const { busy, refusal } = actions[tried];
+  const noSuchAccount = refusal?.code === 'wrong_credentials' || refusal?.code === 'passkey_unknown';
+
+  const tryEmail = form.handleSubmit((credentials) => {
+    setTried('email');
+    return actions.email.run(credentials);
+  });
+  const tryPasskey = () => {
+    setTried('passkey');
+    return actions.passkey.run();
+  };
+
+  const footer = (
+    <>
+      <RefusalNote refusal={refusal} />
+      <Button
+        size="large"
+        label={t('account.signIn.action')}
+        disabled={busy}
+        busy={actions.email.busy}
+        onPress={tryEmail}
+      />
+      {noSuchAccount && (
+        <Button
+          kind="plain"
+          size="small"
+          label={t('account.signIn.startNew')}
+          onPress={() => handOver('SignUp', { wayIn: tried, credentials: form.getValues() })}
+        />
+      )}
+    </>
+  );
   return (
     <Screen
       scroll
@@ -21,15 +74,31 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       padding="xxl"
       gap="xl"
       header={<TopBar onBack={() => navigation.popTo('Welcome')} />}
-      footer={
-        <>
-          <RefusalNote refusal={refusal} />
-          <Button size="large" label={t('account.signIn.action')} busy={busy} onPress={submit} />
-        </>
-      }
+      footer={footer}
     >
       <Question title={t('account.signIn.title')} hint={t('account.signIn.hint')} />
-      <CredentialFields form={form} password="current" onSubmit={submit} />
+      {supportsPasskeys() && (
+        <>
+          <Button
+            kind="light"
+            icon="finger-print"
+            label={t('account.signIn.withPasskey')}
+            disabled={busy}
+            busy={actions.passkey.busy}
+            onPress={tryPasskey}
+          />
+          <OrRule />
+        </>
+      )}
+      <Stack>
+        <CredentialFields form={form} password="current" onSubmit={tryEmail} />
+        <Button
+          kind="plain"
+          size="small"
+          label={t('account.signIn.forgot')}
+          onPress={() => handOver('ResetPassword', { credentials: form.getValues() })}
+        />
+      </Stack>
     </Screen>
   );
 }

@@ -4,12 +4,15 @@ import { DriftingCircles } from '../components/account/DriftingCircles';
 import { LANGUAGE_NAMES } from '../components/account/languages';
 import { LegalLinks } from '../components/account/LegalLinks';
 import { WelcomeCarousel } from '../components/account/WelcomeCarousel';
-import { Button, Screen, Stack, TabTitle, Text } from '../components/common';
+import { Button, Callout, Screen, Stack, TabTitle } from '../components/common';
+import { supportsPasskeys } from '../device/passkey';
 import { useLocale } from '../i18n';
 import { useAppDispatch } from '../store/hooks';
 import { chooseLanguage } from '../store/profile';
 import { space } from '../theme';
 import type { ScreenProps } from '../types/routes';
+import { useCameToDelete } from './parts/account/deletionLink';
+import { useHandOver, type WayIn } from './parts/account/handover';
 
 function LanguageSwitch() {
   const dispatch = useAppDispatch();
@@ -25,8 +28,24 @@ function LanguageSwitch() {
   );
 }
 
+function SignUpButtons() {
+  const { t } = useTranslation();
+  const handOver = useHandOver();
+  const signUpWith = (wayIn: WayIn) => ({
+    label: t(`account.welcome.signUpWith.${wayIn}`),
+    onPress: () => handOver('SignUp', { wayIn }),
+  });
+  return (
+    <Stack gap="md">
+      {supportsPasskeys() && <Button kind="light" icon="finger-print" {...signUpWith('passkey')} />}
+      <Button icon="mail" {...signUpWith('email')} />
+    </Stack>
+  );
+}
+
 export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
+  const cameToDelete = useCameToDelete();
   return (
     <Stack fill>
       <DriftingCircles />
@@ -36,18 +55,14 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         header={<TabTitle title={t('common.appName')} right={<LanguageSwitch />} />}
       >
         <WelcomeCarousel />
-        <Stack gap="md" style={styles.actions}>
+        <Stack gap="sm" style={styles.actions}>
+          {cameToDelete ? <Callout text={t('account.welcome.signInToDelete')} /> : <SignUpButtons />}
           <Button
-            icon="mail"
-            label={t('account.signIn.action')}
+            kind={cameToDelete ? 'primary' : 'plain'}
+            label={t(cameToDelete ? 'account.signIn.action' : 'account.welcome.signIn')}
             onPress={() => navigation.navigate('SignIn')}
           />
-          <Stack>
-            <Text variant="caption" align="center">
-              {t('account.welcome.ageWarning')}
-            </Text>
-            <LegalLinks />
-          </Stack>
+          <LegalLinks note={t('account.welcome.ageWarning')} />
         </Stack>
       </Screen>
     </Stack>

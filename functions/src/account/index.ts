@@ -1,1 +1,31 @@
-export const accountHandlers = {};
+import { deleteAccount } from './deletion';
+import { beginAddingPasskey, finishAddingPasskey, listPasskeys, removePasskey } from './ownPasskeys';
+import {
+  beginPasskeySignIn,
+  beginPasskeySignUp,
+  finishPasskeySignIn,
+  finishPasskeySignUp,
+} from './passkeyEntry';
+import { findPeople, listStaff } from './people';
+import { abandonSignUp, createProfile, resumeAccount } from './profile';
+import { renameProfile } from './rename';
+import { setRole } from './roles';
+
+export const accountHandlers = {
+  createProfile,
+  resumeAccount,
+  abandonSignUp,
+  renameProfile,
+  deleteAccount,
+  beginPasskeySignUp,
+  finishPasskeySignUp,
+  beginPasskeySignIn,
+  finishPasskeySignIn,
+  beginAddingPasskey,
+  finishAddingPasskey,
+  listPasskeys,
+  removePasskey,
+  listStaff,
+  findPeople,
+  setRole,
+};

@@ -19,11 +19,10 @@ interface Props {
   form: UseFormReturn<Credentials>;
   password: 'current' | 'new';
   emailLabel?: string;
-  readOnly?: boolean;
   onSubmit: () => void;
 }
 
-export function CredentialFields({ form, password, emailLabel, readOnly, onSubmit }: Props) {
+export function CredentialFields({ form, password, emailLabel, onSubmit }: Props) {
   const { t } = useTranslation();
   const [shown, setShown] = useState(false);
   return (
@@ -33,7 +32,6 @@ export function CredentialFields({ form, password, emailLabel, readOnly, onSubmi
         name="email"
         label={emailLabel ?? t('account.email')}
         {...EMAIL_INPUT}
-        readOnly={readOnly}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
@@ -48,7 +46,6 @@ export function CredentialFields({ form, password, emailLabel, readOnly, onSubmi
           autoComplete={`${password}-password`}
           autoCapitalize="none"
           autoCorrect={false}
-          readOnly={readOnly}
           enterKeyHint="done"
           onSubmitEditing={onSubmit}
         />

@@ -1,0 +1,44 @@
+import { passkeysOfUser } from '../../../domain/account/queries';
+import type { Instant } from '../../../domain/time';
+import { forgetGuest as forgetInCommunity } from '../community/forget';
+import { procedure } from '../core/handler';
+import type { Transaction } from '../database';
+import { forgetGuest as forgetInJournal } from '../journal/forget';
+import { forgetGuest as forgetInNotices } from '../notices/forget';
+import { forgetGuest as forgetInOrders } from '../orders/forget';
+import { forgetGuest as forgetInVisits } from '../visits/forget';
+import { isMember, LEAVING_CLAIMS, tolerate } from './claims';
+import { refuseIfLastAdmin } from './roles';
+
+/** From here on, functions and rules turn the account away, so nothing new can be added behind the deletion. */
+async function closeProfile(tx: Transaction, userId: string, now: Instant): Promise<void> {
+  const user = await tx.get('users', userId);
+  if (!isMember(user)) return;
+  await refuseIfLastAdmin(tx, user);
+  tx.set('users', userId, { ...user, deletedAt: now });
+}
+
+async function eraseProfile(tx: Transaction, userId: string): Promise<void> {
+  for (const { id } of await tx.list(passkeysOfUser({ userId }))) tx.delete('passkeys', id);
+  tx.delete('users', userId);
+}
+
+/** Every step can be repeated, and the ways to sign in go last, so an interrupted deletion can always be finished. */
+export const deleteAccount = procedure('deleteAccount', async (_, context) => {
+  const { db, auth, caller, now } = context;
+  const { userId } = caller;
+  await db.atomically((tx) => closeProfile(tx, userId, now));
+  await auth.setCustomUserClaims(userId, LEAVING_CLAIMS).catch(tolerate('auth/user-not-found'));
+
+  // Orders go first, so that a glass served meanwhile writes no new history.
+  await forgetInOrders(context, userId);
+  await Promise.all(
+    [forgetInVisits, forgetInCommunity, forgetInJournal, forgetInNotices].map((forget) =>
+      forget(context, userId),
+    ),
+  );
+
+  await db.atomically((tx) => eraseProfile(tx, userId));
+  await auth.deleteUser(userId).catch(tolerate('auth/user-not-found'));
+  return null;
+});

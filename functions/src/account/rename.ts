@@ -1,0 +1,19 @@
+import { refuse } from '../../../domain/refusal';
+import { renameGuest as renameInReviews } from '../community/rename';
+import { procedure } from '../core/handler';
+import { renameGuest as renameInOrders } from '../orders/rename';
+import { renameGuest as renameInVisits } from '../visits/rename';
+import { isMember } from './claims';
+
+export const renameProfile = procedure('renameProfile', async ({ displayName }, context) => {
+  const { userId } = context.caller;
+  await context.db.atomically(async (tx) => {
+    const user = await tx.get('users', userId);
+    if (!isMember(user)) refuse('no_profile');
+    tx.set('users', userId, { ...user, displayName });
+  });
+  await Promise.all(
+    [renameInReviews, renameInOrders, renameInVisits].map((rename) => rename(context, userId, displayName)),
+  );
+  return null;
+});

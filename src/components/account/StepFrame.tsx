@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import { space } from '../../theme';
+import { ProgressBar, Screen, TopBar } from '../common';
+
+const slideFrom = (translateX: number) =>
+  ({
+    animationName: { from: { opacity: 0, transform: [{ translateX }] } },
+    animationDuration: 250,
+    animationTimingFunction: 'ease-out',
+  }) satisfies CSSAnimationProperties;
+
+const SLIDES = { forward: slideFrom(space.xxl), back: slideFrom(-space.xxl) };
+
+export interface Position {
+  index: number;
+  heading: keyof typeof SLIDES;
+}
+
+interface Props {
+  position: Position;
+  total: number;
+  onBack: () => void;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** One question under a thin progress bar, with its button pinned below. */
+export function StepFrame({ position: { index, heading }, total, onBack, footer, children }: Props) {
+  const { t } = useTranslation();
+  const still = useReducedMotion();
+  const step = index + 1;
+  const header = (
+    <>
+      <TopBar onBack={onBack} />
+      <View style={styles.progress}>
+        <ProgressBar label={t('account.signUp.progress', { step, total })} done={step} total={total} />
+      </View>
+    </>
+  );
+  return (
+    <Screen scroll color="deepPage" padding="xxl" header={header} footer={footer}>
+      <Animated.View key={index} style={[styles.step, !still && SLIDES[heading]]}>
+        {children}
+      </Animated.View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { paddingHorizontal: space.xxl, paddingBottom: space.sm },
+  step: { flexGrow: 1, gap: space.xxl },
+});

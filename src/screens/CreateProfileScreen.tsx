@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import type { NewProfile } from '../../domain/account/profile';
+import { Loadable, Screen, Spinner } from '../components/common';
+import { useDialogs } from '../context/dialogs';
+import { useStandingQuery } from '../store/account/lookups';
+import { createProfile } from '../store/account/signUp';
+import { useAction, useLookupLoading } from '../store/hooks';
+import { SignOutButton } from './parts/account/SignOut';
+import { SignUpSteps } from './parts/account/SignUpSteps';
+import { UnfinishedDeletion } from './parts/account/UnfinishedDeletion';
+
+function UnfinishedSignUp() {
+  const { t } = useTranslation();
+  const { inform } = useDialogs();
+  const { run, ...creating } = useAction(createProfile);
+
+  async function finish(profile: NewProfile) {
+    const outcome = await run(profile);
+    // That refusal ends the session, and this screen with it.
+    if (!outcome.ok && outcome.refusal.code === 'under_age') {
+      void inform({ title: t('account.refusals.under_age'), message: t('account.tooYoung.line') });
+    }
+    return outcome;
+  }
+
+  return <SignUpSteps finishLabel={t('account.signUp.finish')} onFinish={finish} {...creating} />;
+}
+
+/** For someone signed in with no role: their sign-up, or their deletion, was interrupted. */
+export default function CreateProfileScreen() {
+  const standing = useStandingQuery();
+  const loading = useLookupLoading(standing);
+  if (standing.data === 'new') return <UnfinishedSignUp />;
+  if (standing.data === 'leaving') return <UnfinishedDeletion />;
+  return (
+    <Screen color="deepPage" footer={<SignOutButton />}>
+      <Loadable {...loading}>
+        <Spinner />
+      </Loadable>
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { grandTotalOf } from '../../domain/orders/tab';
+import { Interlude } from '../components/account/Interlude';
+import { DeletionPoints } from '../components/account/Points';
+import { Button, Callout, RefusalNote, Screen, Stack, TopBar } from '../components/common';
+import { useDialogs } from '../context/dialogs';
+import { useAppSelector, useFeedLoading } from '../store/hooks';
+import { selectOpenOrders } from '../store/orders';
+import { useActiveVisit } from '../store/visit';
+import type { ScreenProps } from '../types/routes';
+import { formatYen } from '../utils/format';
+import { useMarkDeletionLinkFollowed } from './parts/account/deletionLink';
+import { useDeletion } from './parts/account/useDeletion';
+
+/** What is still open at the bar. None of it stands in the way. */
+function LooseEnds() {
+  const { t } = useTranslation();
+  const orders = useAppSelector(selectOpenOrders);
+  const visit = useActiveVisit();
+  const poured = orders.filter((order) => order.status !== 'in_preparation');
+  const preparing = orders.length - poured.length;
+  return (
+    <>
+      {poured.length > 0 && (
+        <Callout
+          tone="warning"
+          text={t('account.deletion.due', { amount: formatYen(grandTotalOf(poured)) })}
+        />
+      )}
+      {preparing > 0 && <Callout text={t('account.deletion.preparing', { count: preparing })} />}
+      {visit && <Callout text={t('account.deletion.visit')} />}
+    </>
+  );
+}
+
+export default function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>) {
+  const { t } = useTranslation();
+  const { confirm } = useDialogs();
+  const { erase, busy, refusal } = useDeletion();
+  const { status } = useFeedLoading('orders');
+  useMarkDeletionLinkFollowed();
+
+  async function ask(): Promise<void> {
+    const sure = await confirm({
+      title: t('account.deletion.confirm.title'),
+      message: t('account.deletion.confirm.line'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (sure) await erase();
+  }
+
+  const footer = (
+    <>
+      <RefusalNote refusal={refusal} />
+      <Button
+        kind="secondary"
+        label={t('account.deletion.keep')}
+        disabled={busy}
+        onPress={() => navigation.goBack()}
+      />
+      <Button
+        kind="danger"
+        label={t('account.deletion.action')}
+        busy={busy || status === 'loading'}
+        onPress={ask}
+      />
+    </>
+  );
+  return (
+    <Screen scroll padding="xl" header={<TopBar title={t('account.deletion.action')} />} footer={footer}>
+      <Interlude pose="sorry" title={t('account.deletion.title')} line={t('account.deletion.line')}>
+        <Stack gap="sm">
+          <LooseEnds />
+          <DeletionPoints />
+        </Stack>
+      </Interlude>
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { newCredentialsSchema } from '../../domain/account/credentials';
+import type { NewProfile } from '../../domain/account/profile';
+import type { Outcome } from '../../domain/operations';
+import { CredentialFields } from '../components/account/CredentialFields';
+import { PasskeyPoints } from '../components/account/Points';
+import { Question } from '../components/account/Question';
+import { Button } from '../components/common';
+import { supportsPasskeys } from '../device/passkey';
+import { newPasskeySignUp } from '../store/account/passkeys';
+import { createProfile, signUpWithEmail } from '../store/account/signUp';
+import { useAction, useAppSelector } from '../store/hooks';
+import { selectUserId } from '../store/session';
+import { useHandedOver } from './parts/account/handover';
+import { SignUpSteps } from './parts/account/SignUpSteps';
+
+export default function SignUpScreen() {
+  const { t } = useTranslation();
+  const start = useHandedOver();
+  const [wayIn, setWayIn] = useState(start.wayIn);
+  const form = useForm({ resolver: yupResolver(newCredentialsSchema), defaultValues: start.credentials });
+  const [signUpWithPasskey] = useState(newPasskeySignUp);
+  const actions = {
+    passkey: useAction(signUpWithPasskey),
+    email: useAction(signUpWithEmail),
+    halfway: useAction(createProfile),
+  };
+
+  // By e-mail, the Auth user is made before the profile. If the profile then fails, only that is tried again.
+  const signedIn = useAppSelector(selectUserId) !== null;
+  const [arrivedSignedIn] = useState(signedIn);
+  const ending = signedIn && (arrivedSignedIn || actions.email.refusal) ? 'halfway' : wayIn;
+  const otherWay = wayIn === 'email' ? 'passkey' : 'email';
+
+  async function finish(profile: NewProfile): Promise<Outcome<unknown> | null> {
+    if (ending !== 'email') return actions[ending].run(profile);
+    let outcome = null;
+    await form.handleSubmit(
+      async (credentials) => (outcome = await actions.email.run(profile, credentials)),
+    )();
+    return outcome;
+  }
+
+  return (
+    <SignUpSteps
+      finishLabel={t(`account.signUp.${ending}.action`)}
+      onFinish={finish}
+      busy={actions[ending].busy}
+      refusal={actions[ending].refusal}
+      lastStep={(submit) => (
+        <>
+          <Question title={t(`account.signUp.${ending}.title`)} hint={t(`account.signUp.${ending}.hint`)} />
+          {ending === 'passkey' && <PasskeyPoints />}
+          {ending === 'email' && <CredentialFields form={form} password="new" onSubmit={submit} />}
+          {ending !== 'halfway' && supportsPasskeys() && (
+            <Button
+              kind="plain"
+              size="small"
+              label={t(`account.signUp.${otherWay}.instead`)}
+              disabled={actions[ending].busy}
+              onPress={() => setWayIn(otherWay)}
+            />
+          )}
+        </>
+      )}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { memberCodeOf } from '../../../../domain/account/profile';
+import type { User } from '../../../../domain/account/records';
+import { Loadable, SettingsGroup, SettingsRow } from '../../../components/common';
+import { useLocale } from '../../../i18n';
+import { useAppSelector, useFeedLoading } from '../../../store/hooks';
+import { selectProfile } from '../../../store/profile';
+import { formatDate } from '../../../utils/format';
+import { NameSheet } from './NameSheet';
+
+function ProfileRows({ profile }: { profile: User }) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const [renaming, setRenaming] = useState(false);
+  return (
+    <>
+      <SettingsRow
+        label={t('account.displayName')}
+        value={profile.displayName}
+        onPress={() => setRenaming(true)}
+      />
+      <SettingsRow label={t('account.settings.birthDate')} value={formatDate(profile.birthDate, locale)} />
+      <SettingsRow label={t('account.settings.memberCode')} value={memberCodeOf(profile)} />
+      {renaming && <NameSheet displayName={profile.displayName} onClose={() => setRenaming(false)} />}
+    </>
+  );
+}
+
+export function AccountGroup() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const profile = useAppSelector(selectProfile);
+  return (
+    <SettingsGroup title={t('account.settings.accountGroup')}>
+      <Loadable {...useFeedLoading('profile')}>
+        {profile?.id ? <ProfileRows profile={profile} /> : null}
+      </Loadable>
+      <SettingsRow label={t('account.methods.title')} onPress={() => navigation.navigate('SignInMethods')} />
+      <SettingsRow
+        label={t('account.settings.blocked')}
+        onPress={() => navigation.navigate('BlockedReviewers')}
+      />
+    </SettingsGroup>
+  );
+}

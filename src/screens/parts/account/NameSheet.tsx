@@ -1,0 +1,34 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { nameSchema } from '../../../../domain/account/profile';
+import { FormSheet } from '../../../components/account/FormSheet';
+import { NameField } from '../../../components/account/ProfileFields';
+import { Text } from '../../../components/common';
+import { useDialogs } from '../../../context/dialogs';
+import { useOperation } from '../../../store/hooks';
+
+export function NameSheet({ displayName, onClose }: { displayName: string; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { toast } = useDialogs();
+  const form = useForm({ resolver: yupResolver(nameSchema), defaultValues: { displayName } });
+  const { run, ...saving } = useOperation('renameProfile');
+  const submit = form.handleSubmit(async (name) => {
+    if (!(await run(name)).ok) return;
+    onClose();
+    toast(t('common.saved'));
+  });
+  return (
+    <FormSheet
+      title={t('account.settings.rename')}
+      actionLabel={t('common.save')}
+      dirty={form.formState.isDirty}
+      {...saving}
+      onSubmit={submit}
+      onClose={onClose}
+    >
+      <Text color="dim">{t('account.settings.renameHint')}</Text>
+      <NameField form={form} onSubmit={submit} />
+    </FormSheet>
+  );
+}

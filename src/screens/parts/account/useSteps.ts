@@ -1,0 +1,48 @@
+import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Position } from '../../../components/account/StepFrame';
+import { useDialogs } from '../../../context/dialogs';
+import { abandonSignUp } from '../../../store/account/signUp';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectUserId } from '../../../store/session';
+
+/** Moves through sign-up. The system's back gesture goes back one question, and leaving asks before typing is lost. */
+export function useSteps(typed: boolean) {
+  const { t } = useTranslation();
+  const { confirm } = useDialogs();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const signedIn = useAppSelector(selectUserId) !== null;
+  const [position, setPosition] = useState<Position>({ index: 0, heading: 'forward' });
+  const [leaving, setLeaving] = useState(false);
+
+  // Welcome is a route only once the session has ended.
+  useEffect(() => {
+    if (leaving && !signedIn) navigation.dispatch(StackActions.popTo('Welcome'));
+  }, [leaving, signedIn, navigation]);
+
+  function leave(): void {
+    setLeaving(true);
+    if (signedIn) void dispatch(abandonSignUp());
+  }
+
+  const mayLeave = () =>
+    confirm({
+      title: t('account.signUp.stop.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('account.signUp.stop.confirm'),
+      cancelLabel: t('account.signUp.stop.keep'),
+      destructive: true,
+    });
+
+  async function back(): Promise<void> {
+    if (position.index > 0) setPosition({ index: position.index - 1, heading: 'back' });
+    else if (!(typed || signedIn) || (await mayLeave())) leave();
+  }
+
+  usePreventRemove(!leaving && (typed || position.index > 0), () => void back());
+
+  const forward = () => setPosition({ index: position.index + 1, heading: 'forward' });
+  return { position, leaving, forward, back, leave };
+}

@@ -1,0 +1,82 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MAX_PEOPLE_FOUND, type Person } from '../../../domain/account/operations';
+import { PersonRow } from '../../components/account/PersonRow';
+import {
+  CountLine,
+  EmptyState,
+  Loadable,
+  Screen,
+  SearchField,
+  Stack,
+  Text,
+  TopBar,
+} from '../../components/common';
+import { useDialogs } from '../../context/dialogs';
+import { usePeopleQuery } from '../../store/account/lookups';
+import { useAppSelector, useLookupLoading } from '../../store/hooks';
+import { selectUserId } from '../../store/session';
+import { RoleSheet } from '../parts/account/RoleSheet';
+
+const TYPING_PAUSE_MS = 400;
+
+/** Each search is a call to the server, so it waits for a pause in the typing. */
+function useSettled(typed: string): string {
+  const [settled, setSettled] = useState(typed);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(typed), typed ? TYPING_PAUSE_MS : 0);
+    return () => clearTimeout(timer);
+  }, [typed]);
+  return settled;
+}
+
+export default function StaffAccountsScreen() {
+  const { t } = useTranslation();
+  const { toast } = useDialogs();
+  const myId = useAppSelector(selectUserId);
+  const [typed, setTyped] = useState('');
+  const [chosen, setChosen] = useState<Person | null>(null);
+  const query = useSettled(typed.trim());
+  const lookup = usePeopleQuery(query);
+  const people = lookup.currentData ?? [];
+  const found = people.length < MAX_PEOPLE_FOUND ? 'found' : 'foundMany';
+
+  function showSaved(): void {
+    setChosen(null);
+    toast(t('common.saved'));
+    if (query) setTyped('');
+    else void lookup.refetch();
+  }
+
+  return (
+    <Screen header={<TopBar title={t('account.staff.title')} />}>
+      <Stack gap="sm" padding="lg">
+        <SearchField placeholder={t('account.staff.search')} value={typed} onChangeText={setTyped} />
+        <Text variant="small">{t('account.staff.hint')}</Text>
+      </Stack>
+      <Loadable {...useLookupLoading(lookup)}>
+        <CountLine text={t(`account.staff.${query ? found : 'team'}`, { count: people.length })} />
+        <FlashList
+          data={people}
+          keyExtractor={({ userId }) => userId}
+          keyboardShouldPersistTaps="handled"
+          renderItem={({ item }) => (
+            <PersonRow person={item} isMe={item.userId === myId} onPress={() => setChosen(item)} />
+          )}
+          ListEmptyComponent={
+            <EmptyState title={t('account.staff.nobody')} hint={t('account.staff.nobodyHint')} />
+          }
+        />
+      </Loadable>
+      {chosen && (
+        <RoleSheet
+          person={chosen}
+          isMe={chosen.userId === myId}
+          onSaved={showSaved}
+          onClose={() => setChosen(null)}
+        />
+      )}
+    </Screen>
+  );
+}
