@@ -54,7 +54,6 @@ export const community = {
     title: 'Blocked reviewers',
     effect:
       'Blocking hides all of someone’s reviews from you. They aren’t told, and you can undo it in Settings.',
-    block: 'Block',
     blockName: 'Block {{name}}',
     unblock: 'Unblock',
     unblockName: 'Unblock {{name}}',

@@ -1,12 +1,6 @@
 export const journal = {
   mySake: {
     since: 'With us since {{month}}',
-    tallies: {
-      distinct_sakes: 'Sakes',
-      regions_tried: 'Regions',
-      reviews_written: 'Reviews',
-      visits: 'Visits',
-    },
     recent: 'Recent glasses',
     unrated: 'Not rated',
     wantToTry: 'Want to try',
@@ -65,6 +59,7 @@ export const journal = {
     short: 'Note',
     title: 'Private note',
     about: 'Note on {{name}}',
+    removeTitle: 'Delete this note?',
     label: 'Only you can see this',
     placeholder: 'Who you were with, what you ate, what to try next…',
   },

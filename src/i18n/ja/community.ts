@@ -49,7 +49,6 @@ export const community: Japanese<typeof english> = {
     title: 'ブロック中のユーザー',
     effect:
       'ブロックすると、この方のレビューはすべて表示されなくなります。相手には通知されず、設定からいつでも解除できます。',
-    block: 'ブロック',
     blockName: '{{name}}さんをブロック',
     unblock: 'ブロック解除',
     unblockName: '{{name}}のブロック解除',

@@ -4,7 +4,6 @@ import type { Japanese } from '../types';
 export const journal: Japanese<typeof english> = {
   mySake: {
     since: '{{month}}から利用中',
-    tallies: { distinct_sakes: '銘柄', regions_tried: '地方', reviews_written: 'レビュー', visits: '来店' },
     recent: '最近飲んだお酒',
     unrated: '未評価',
     wantToTry: '飲みたいリスト',
@@ -64,6 +63,7 @@ export const journal: Japanese<typeof english> = {
     short: 'メモ',
     title: '自分用メモ',
     about: '{{name}}のメモ',
+    removeTitle: 'このメモを削除しますか？',
     label: 'あなただけが見られるメモです',
     placeholder: '一緒に飲んだ人、合わせた肴、次に試したいことなど',
   },

@@ -1,0 +1,94 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { japanDate } from '../../domain/time';
+import {
+  Button,
+  IconButton,
+  Screen,
+  SettingsGroup,
+  SettingsRow,
+  Stack,
+  TabTitle,
+} from '../components/common';
+import { PersonHeading } from '../components/community/PersonHeading';
+import { useLocale } from '../i18n';
+import { useAppSelector } from '../store/hooks';
+import { selectList } from '../store/lists';
+import { selectProfile } from '../store/profile';
+import { selectRole } from '../store/session';
+import { space } from '../theme';
+import type { TabProps } from '../types/routes';
+import { formatMonth } from '../utils/format';
+import { JournalTiles } from './parts/journal/JournalTiles';
+import { RecentGlasses } from './parts/journal/RecentGlasses';
+import { Tallies } from './parts/journal/Tallies';
+
+export default function MySakeScreen({ navigation }: TabProps<'MySake'>) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const profile = useAppSelector(selectProfile);
+  const isStaff = useAppSelector(selectRole) !== 'guest';
+  const wanted = useAppSelector((state) => selectList(state, 'wantToTry').length);
+  const gear = (
+    <IconButton
+      icon="settings-outline"
+      label={t('journal.mySake.settings')}
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
+  return (
+    <Screen scroll header={<TabTitle title={t('common.tabs.MySake')} right={gear} />}>
+      <Stack gap="xl" padding="xl" style={styles.top}>
+        {profile && (
+          <PersonHeading
+            name={profile.displayName}
+            line={t('journal.mySake.since', { month: formatMonth(japanDate(profile.createdAt), locale) })}
+          />
+        )}
+        {isStaff && (
+          <Button
+            icon="storefront-outline"
+            label={t('journal.mySake.console')}
+            onPress={() => navigation.navigate('Console')}
+          />
+        )}
+        <Stack gap="md">
+          <Tallies />
+          <JournalTiles />
+        </Stack>
+      </Stack>
+      <RecentGlasses />
+      <SettingsGroup>
+        <SettingsRow
+          icon="heart-outline"
+          label={t('journal.mySake.wantToTry')}
+          value={wanted > 0 ? t('common.sakes', { count: wanted }) : undefined}
+          onPress={() => navigation.navigate('WantToTry')}
+        />
+        <SettingsRow
+          icon="receipt-outline"
+          label={t('journal.mySake.orders')}
+          onPress={() => navigation.navigate('Orders')}
+        />
+      </SettingsGroup>
+      <SettingsGroup>
+        <SettingsRow
+          icon="people-outline"
+          label={t('community.title')}
+          onPress={() => navigation.navigate('Community')}
+        />
+        {profile && (
+          <SettingsRow
+            icon="chatbubble-outline"
+            label={t('journal.mySake.ownReviews')}
+            onPress={() => navigation.navigate('Reviewer', { authorId: profile.authorId })}
+          />
+        )}
+      </SettingsGroup>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { paddingTop: space.xs },
+});

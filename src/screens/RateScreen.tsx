@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState, Loadable, Screen, TopBar } from '../components/common';
+import { selectSake } from '../store/bar';
+import { useAppSelector, useFeedLoading } from '../store/hooks';
+import type { ScreenProps } from '../types/routes';
+import { RatingForm } from './parts/journal/RatingForm';
+
+export default function RateScreen({ route }: ScreenProps<'Rate'>) {
+  const { t } = useTranslation();
+  const loading = useFeedLoading('catalogue', 'ratings', 'profile');
+  const sake = useAppSelector((state) => selectSake(state, route.params.sakeId));
+  if (sake && loading.status === 'ready') return <RatingForm key={sake.id} sake={sake} />;
+  return (
+    <Screen header={<TopBar closes title={t('journal.rate.title')} />}>
+      <Loadable {...loading}>
+        <EmptyState pose="sorry" title={t('common.refusals.not_found')} />
+      </Loadable>
+    </Screen>
+  );
+}

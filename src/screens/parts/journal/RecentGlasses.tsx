@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { namesOf } from '../../../../domain/catalogue/names';
+import { Stack, Stars, Tappable, Text } from '../../../components/common';
+import { SakeThumbnail } from '../../../components/sake/SakePicture';
+import { useLocale } from '../../../i18n';
+import { selectSake } from '../../../store/bar';
+import { selectServedSakeIds } from '../../../store/history';
+import { useAppSelector } from '../../../store/hooks';
+import { selectRating } from '../../../store/ratings';
+import { space } from '../../../theme';
+
+const SHOWN = 10;
+const SIZE = 96;
+
+export function RecentGlasses() {
+  const { t } = useTranslation();
+  const sakeIds = useAppSelector(selectServedSakeIds).slice(0, SHOWN);
+  if (sakeIds.length === 0) return null;
+  return (
+    <Stack gap="md">
+      <Text role="heading" variant="heading" style={styles.margins}>
+        {t('journal.mySake.recent')}
+      </Text>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={[styles.margins, styles.shelf]}
+      >
+        {sakeIds.map((sakeId) => (
+          <Glass key={sakeId} sakeId={sakeId} />
+        ))}
+      </ScrollView>
+    </Stack>
+  );
+}
+
+function Glass({ sakeId }: { sakeId: string }) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const navigation = useNavigation();
+  const rating = useAppSelector((state) => selectRating(state, sakeId));
+  const sake = useAppSelector((state) => selectSake(state, sakeId));
+  if (!sake) return null;
+  return (
+    <Tappable onPress={() => navigation.navigate('SakeDetail', { sakeId })} style={styles.glass}>
+      <SakeThumbnail sake={sake} size={SIZE} />
+      <Text variant="small" color="heading" numberOfLines={1}>
+        {namesOf(sake, locale).primary}
+      </Text>
+      {rating ? (
+        <Stars stars={rating.stars} size={13} />
+      ) : (
+        <Text variant="caption">{t('journal.mySake.unrated')}</Text>
+      )}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  margins: { paddingHorizontal: space.xl },
+  shelf: { gap: space.md, paddingBottom: space.md },
+  glass: { width: SIZE, gap: space.xs },
+});
