@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import Share from 'react-native-share';
 
 interface SharedFile {
@@ -9,13 +10,9 @@ interface SharedFile {
 
 /** Opens the system's share sheet. Dismissing it is no error. */
 export async function shareFile({ fileName, mimeType, base64 }: SharedFile): Promise<void> {
-  await Share.open({
-    urls: [`data:${mimeType};base64,${base64}`],
-    // The library makes a path of the name, and a sake's name may hold a slash.
-    filenames: [fileName.replace(/[\\/:*?"<>|]/g, '_')],
-    type: mimeType,
-    // Android's file provider serves only the app's internal cache.
-    useInternalStorage: true,
-    failOnCancel: false,
-  });
+  // A real file keeps its name on both platforms. The name may be a sake's, so it must not read as a path.
+  const file = new File(Paths.cache, fileName.replace(/[\\/:*?"<>|#%]/g, '_'));
+  file.create({ overwrite: true });
+  file.write(base64, { encoding: 'base64' });
+  await Share.open({ url: file.uri, type: mimeType, failOnCancel: false });
 }

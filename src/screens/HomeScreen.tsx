@@ -3,10 +3,14 @@ import { Screen, Stack } from '../components/common';
 import { HomeBar } from '../components/home/HomeBar';
 import { space } from '../theme';
 import type { TabProps } from '../types/routes';
+import { VerifyEmailNote } from './parts/account/VerifyEmailNote';
 import { ActiveOrders } from './parts/home/ActiveOrders';
 import { ConsoleLink } from './parts/home/ConsoleLink';
 import { TabLink } from './parts/home/TabLink';
 import { VisitHero } from './parts/home/VisitHero';
+import { JournalTiles } from './parts/journal/JournalTiles';
+import { NoticeBanners } from './parts/notices/NoticeBanners';
+import { StaffCalls } from './parts/ordering/StaffCalls';
 
 export default function HomeScreen({ navigation }: TabProps<'Home'>) {
   return (
@@ -23,8 +27,12 @@ export default function HomeScreen({ navigation }: TabProps<'Home'>) {
       <Stack gap="md" style={styles.column}>
         <VisitHero />
         <ConsoleLink />
+        <StaffCalls />
         <ActiveOrders />
         <TabLink />
+        <NoticeBanners />
+        <JournalTiles />
+        <VerifyEmailNote />
       </Stack>
     </Screen>
   );

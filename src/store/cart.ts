@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { MAX_QTY, type Order, type OrderLine } from '../../domain/orders/records';
+import { MAX_LINES, MAX_QTY, type Order, type OrderLine } from '../../domain/orders/records';
+import { sumOf } from '../../domain/orders/tab';
 import { feedsDelivered } from './feeds/slice';
 
 /** `unitPriceJpy` is the price when the line was chosen, kept so that a change can be pointed out. */
@@ -50,7 +51,7 @@ export const cartSlice = createSlice({
       if (cart.lines.length === 0) cart.placed = null;
       const held = findLine(cart.lines, payload);
       if (held) Object.assign(held, payload, { qty: Math.min(MAX_QTY, held.qty + payload.qty) });
-      else cart.lines.push(payload);
+      else if (cart.lines.length < MAX_LINES) cart.lines.push(payload);
     },
     /** A line that reaches zero leaves the cart. */
     quantityChanged(cart, { payload }: PayloadAction<{ line: LineIdentity; qty: number }>) {
@@ -58,6 +59,19 @@ export const cartSlice = createSlice({
       if (held) held.qty = payload.qty;
       cart.lines = cart.lines.filter((line) => line.qty > 0);
       if (cart.lines.length === 0) cart.note = '';
+    },
+    temperatureChanged(
+      cart,
+      { payload }: PayloadAction<{ line: LineIdentity; to: CartLine['temperature'] }>,
+    ) {
+      const held = findLine(cart.lines, payload.line);
+      const twin = findLine(cart.lines, { ...payload.line, temperature: payload.to });
+      if (!held || held === twin) return;
+      if (!twin) return void (held.temperature = payload.to);
+      const moved = Math.min(held.qty, MAX_QTY - twin.qty);
+      twin.qty += moved;
+      held.qty -= moved;
+      cart.lines = cart.lines.filter((line) => line.qty > 0);
     },
     noteChanged(cart, { payload }: PayloadAction<string>) {
       cart.note = payload;
@@ -76,10 +90,12 @@ export const cartSlice = createSlice({
     }),
   selectors: {
     selectCartLines: (cart) => cart.lines,
+    selectGlassCount: (cart) => sumOf(cart.lines, (line) => line.qty),
     selectCartNote: (cart) => cart.note,
     selectPlaced: (cart) => cart.placed,
   },
 });
 
-export const { lineAdded, quantityChanged, noteChanged, orderIdChosen, orderPlaced } = cartSlice.actions;
-export const { selectCartLines, selectCartNote, selectPlaced } = cartSlice.selectors;
+export const { lineAdded, quantityChanged, temperatureChanged, noteChanged, orderIdChosen, orderPlaced } =
+  cartSlice.actions;
+export const { selectCartLines, selectGlassCount, selectCartNote, selectPlaced } = cartSlice.selectors;

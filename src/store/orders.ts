@@ -1,7 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { businessDayOf } from '../../domain/bar/businessDay';
+import type { ResultOf } from '../../domain/operations';
 import type { Order } from '../../domain/orders/records';
+import { pureAlcoholOf, tabOf } from '../../domain/orders/tab';
+import { selectSettings } from './bar';
 import { recordsOf } from './feeds/selectors';
+import { lookups } from './lookups';
 import type { RootState } from './reducer';
+import { selectVisit } from './visit';
 
 const selectOrdersById = recordsOf('orders');
 
@@ -18,5 +24,26 @@ export const selectOpenOrders = createSelector([selectOrders], (orders) =>
   orders.filter((order) => order.open),
 );
 
-export const selectDueJpy = (state: RootState): number =>
-  selectOpenOrders(state).reduce((sum, order) => sum + order.totalJpy, 0);
+/** Counts the whole business day, since checking out and in again sobers nobody. */
+export const selectAlcoholTonight = createSelector(
+  [selectOrders, selectVisit, selectSettings],
+  (orders, visit, settings) => {
+    const tonight = visit && businessDayOf(visit.checkedInAt, settings);
+    return pureAlcoholOf(orders.filter((order) => order.businessDay === tonight));
+  },
+);
+
+/** Every order of the latest visit, and whatever is still open from an earlier one. */
+export const selectTabOrders = createSelector([selectOrders, selectVisit], (orders, visit) =>
+  orders.filter((order) => order.open || order.visitId === visit?.id),
+);
+
+export const selectTab = createSelector([selectTabOrders], tabOf);
+
+export const { usePaymentOptionsQuery } = lookups.injectEndpoints({
+  endpoints: (build) => ({
+    paymentOptions: build.query<ResultOf<'paymentOptions'>, void>({
+      query: () => ({ operation: 'paymentOptions', input: {} }),
+    }),
+  }),
+});

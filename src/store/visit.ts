@@ -1,7 +1,12 @@
+import type { InputOf, Outcome } from '../../domain/operations';
 import { SECOND } from '../../domain/time';
-import { isActive, type Visit } from '../../domain/visits/records';
+import { liveCalls } from '../../domain/visits/calls';
+import { isActive, type StaffCall, type Visit } from '../../domain/visits/records';
+import { call } from './call';
+import { pollFeeds } from './feeds/poll';
 import { onlyRecordOf } from './feeds/selectors';
 import { useAppSelector, useNow } from './hooks';
+import type { AppThunk } from './types';
 
 /** The guest's latest visit, ended or not. */
 export const selectVisit = onlyRecordOf('visit');
@@ -11,3 +16,18 @@ export function useActiveVisit(): Visit | undefined {
   const now = useNow(30 * SECOND);
   return visit && isActive(visit, now) ? visit : undefined;
 }
+
+export function useLiveCalls(): StaffCall[] {
+  const visit = useActiveVisit();
+  const now = useNow(30 * SECOND);
+  return visit ? liveCalls(visit, now) : [];
+}
+
+/** Finishes once the phone holds the new visit and the bar's seats, even if the listeners are slow. */
+export const checkIn =
+  (input: InputOf<'checkIn'>): AppThunk<Promise<Outcome<Visit>>> =>
+  async (dispatch) => {
+    const outcome = await dispatch(call('checkIn', input));
+    if (outcome.ok) await dispatch(pollFeeds(['visit', 'settings']));
+    return outcome;
+  };

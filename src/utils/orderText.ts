@@ -12,6 +12,12 @@ export interface Fact {
 export const temperatureName = (temperature: Temperature, locale: Locale): string =>
   localised(TEMPERATURE_TERMS[temperature], 'name', locale);
 
+/** What a traditional name means in plain words, such as "Chilled 10°C". */
+export function plainTemperature(temperature: Temperature, t: TFunction): string {
+  const { celsius } = TEMPERATURE_TERMS[temperature];
+  return `${t(`ordering.temperatures.${temperature}.plain`)} ${t('ordering.serving.celsius', { celsius })}`;
+}
+
 export const describeLine = (line: OrderLine, t: TFunction, locale: Locale) => ({
   id: line.id,
   name: localised(line.nameSnapshot, 'name', locale),

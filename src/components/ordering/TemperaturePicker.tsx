@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { TEMPERATURE_TERMS, TEMPERATURES, type Temperature } from '../../../domain/catalogue/vocabulary';
+import { TEMPERATURES, type Temperature } from '../../../domain/catalogue/vocabulary';
 import { useLocale } from '../../i18n';
-import { temperatureName } from '../../utils/orderText';
+import { plainTemperature, temperatureName } from '../../utils/orderText';
 import { ChipChoice, Stack, Text } from '../common';
 
 interface Props {
@@ -14,14 +14,11 @@ interface Props {
 export function TemperaturePicker({ offered, value, onChange }: Props) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const options = TEMPERATURES.filter((temperature) => offered.includes(temperature)).map((temperature) => {
-    const degrees = t('ordering.serving.celsius', { celsius: TEMPERATURE_TERMS[temperature].celsius });
-    return {
-      value: temperature,
-      label: temperatureName(temperature, locale),
-      detail: `${t(`ordering.temperatures.${temperature}.plain`)} ${degrees}`,
-    };
-  });
+  const options = TEMPERATURES.filter((temperature) => offered.includes(temperature)).map((temperature) => ({
+    value: temperature,
+    label: temperatureName(temperature, locale),
+    detail: plainTemperature(temperature, t),
+  }));
   return (
     <Stack gap="sm">
       <ChipChoice options={options} value={value} onChange={onChange} />

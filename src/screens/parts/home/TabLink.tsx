@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '../../../components/common';
 import { LinkCard } from '../../../components/ordering/LinkCard';
 import { useAppSelector } from '../../../store/hooks';
-import { selectDueJpy } from '../../../store/orders';
+import { selectTab } from '../../../store/orders';
 import { useActiveVisit } from '../../../store/visit';
 import { formatYen } from '../../../utils/format';
 
@@ -12,7 +12,7 @@ export function TabLink() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const visit = useActiveVisit();
-  const dueJpy = useAppSelector(selectDueJpy);
+  const { dueJpy } = useAppSelector(selectTab);
   if (!visit && dueJpy === 0) return null;
   return (
     <LinkCard

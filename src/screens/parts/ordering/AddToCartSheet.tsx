@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { namesOf } from '../../../../domain/catalogue/names';
 import type { Sake } from '../../../../domain/catalogue/records';
 import type { Offer } from '../../../../domain/menu/records';
-import { MAX_QTY } from '../../../../domain/orders/records';
+import { MAX_LINES, MAX_QTY } from '../../../../domain/orders/records';
 import { totalsOf } from '../../../../domain/orders/totals';
 import { Button, Callout, Sheet } from '../../../components/common';
 import { ButtonPair } from '../../../components/ordering/ButtonPair';
@@ -18,8 +18,6 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { useActiveVisit } from '../../../store/visit';
 import { formatYen, joinFacts } from '../../../utils/format';
 import { firstServing, isInStock, type Serving } from '../../../utils/servings';
-
-const MAX_LINES = 20;
 
 function toCartLine(sake: Sake, offer: Offer, serving: Serving): CartLine | undefined {
   const item = offer.items.filter(isInStock).find(({ id }) => id === serving.menuItemId);

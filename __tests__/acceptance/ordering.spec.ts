@@ -1,0 +1,169 @@
+import type { Page } from '@playwright/test';
+import type { Bar } from '../../dev/harness';
+import { TABLET } from '../../dev/harness/browser';
+import { CURRENT } from '../../domain/collections';
+import { japanTime } from '../../domain/time';
+import { expect, test, type Open } from '../support/fixtures';
+import { guestAt, ordersOf, seatedGuest } from './steps/ordering';
+
+const SAKE = 'Yukiakari Nama';
+
+const openBoard = async (bar: Bar, open: Open) =>
+  open(await bar.member('staff'), '/staff/board', { viewport: TABLET });
+
+const tap = (board: Page, name: string) => board.getByRole('button', { name, exact: true }).click();
+
+async function serve(board: Page) {
+  await tap(board, 'Ready');
+  await tap(board, 'Served');
+}
+
+async function takeCash(board: Page) {
+  await tap(board, 'Take payment');
+  await board.getByRole('button', { name: 'Record payment' }).click();
+}
+
+async function stockOf(bar: Bar, sakeId: string) {
+  const menu = await bar.db.get('menu', CURRENT);
+  return menu?.offers[sakeId]?.items[0]?.stockServings;
+}
+
+test('check 5: ordering two of the last glass is refused by name, and the stock stays', async ({
+  bar,
+  open,
+}) => {
+  const { guest, member, sake } = await seatedGuest(bar, open, { items: [{ stockServings: 1 }] });
+  await guest.order(SAKE, 2);
+
+  await expect(guest.page.getByRole('alert')).toContainText(`not enough left: ${SAKE} 90 ml`);
+  await expect(guest.fact('Subtotal')).toContainText('¥1,600');
+  expect(await stockOf(bar, sake.id)).toBe(1);
+  expect(await ordersOf(bar, member)).toEqual([]);
+});
+
+test('check 6: two glasses at ¥800 come to ¥1,760, and Ready reaches the guest within 5 seconds', async ({
+  bar,
+  open,
+}) => {
+  const { guest } = await seatedGuest(bar, open);
+  const board = await openBoard(bar, open);
+  await guest.order(SAKE, 2);
+  await guest.seesOrder(1);
+  await expect(guest.fact('Subtotal')).toContainText('¥1,600');
+  await expect(guest.fact('Consumption tax 10%')).toContainText('¥160');
+  await expect(guest.fact('Total')).toContainText('¥1,760');
+
+  await tap(board, 'Ready');
+  await expect(guest.page.getByRole('heading', { name: 'Order 1 is ready' })).toBeVisible({ timeout: 5000 });
+});
+
+test('check 7: a served order brings the Pay button and a history entry with its time', async ({
+  bar,
+  open,
+}) => {
+  const { guest, member } = await seatedGuest(bar, open);
+  const board = await openBoard(bar, open);
+  await guest.order(SAKE);
+  await guest.seesOrder(1);
+  await expect(guest.button('Pay · ¥880')).toBeHidden();
+
+  await serve(board);
+  await expect(guest.button('Pay · ¥880')).toBeVisible();
+  const [order] = await ordersOf(bar, member);
+  await guest.page.goto('/history');
+  await expect(guest.button(SAKE).first()).toContainText(japanTime(order!.servedAt!));
+});
+
+test('check 8: a declined payment offers a retry; paid at the counter, it has a PDF receipt', async ({
+  bar,
+  open,
+}) => {
+  bar.setGateway('decline');
+  const { guest } = await seatedGuest(bar, open);
+  const board = await openBoard(bar, open);
+  await guest.order(SAKE, 2);
+  await serve(board);
+
+  await guest.openPayment();
+  await guest.button('Pay in the app').click();
+  await expect(guest.sheet.getByRole('alert')).toContainText('declined');
+  await expect(guest.text('Payment failed')).toBeVisible();
+  await expect(guest.button('Retry payment')).toBeEnabled();
+  await expect(guest.button('Pay at counter')).toBeEnabled();
+
+  await takeCash(board);
+  await expect(guest.fact('Payment method')).toContainText('Cash');
+  await expect(guest.text('Paid')).toBeVisible();
+  const { pdf, words } = await guest.shareReceipt();
+  expect(pdf.toString('latin1')).toMatch(/^%PDF.*\/Count 1\b/s);
+  expect(words).toContain(`${SAKE} 90 ml × 2 ¥1,600 Subtotal ¥1,600 Consumption tax 10% ¥160 Total ¥1,760`);
+  expect(words).toContain('T1234567890123');
+});
+
+test('with no payment gateway, the sheet leads to the counter and turns into the receipt', async ({
+  bar,
+  open,
+}) => {
+  const { guest } = await seatedGuest(bar, open);
+  const board = await openBoard(bar, open);
+  await guest.order(SAKE);
+  await serve(board);
+
+  await guest.openPayment();
+  await guest.button('Pay at counter').click();
+  await expect(board.getByText('Paying at counter')).toBeVisible();
+  await expect(guest.text('Please pay at the counter')).toBeVisible();
+  await expect(guest.sheet.getByRole('alert')).toBeHidden();
+  await expect(guest.button('Pay in the app')).toBeHidden();
+
+  await takeCash(board);
+  await expect(guest.button('Share as PDF')).toBeVisible();
+});
+
+test('losing the reply, restarting and tapping again makes one order, number and deduction', async ({
+  bar,
+  open,
+}) => {
+  const { guest, member, sake } = await seatedGuest(bar, open);
+  const { page } = guest;
+  await guest.choose(SAKE);
+  await guest.button('Order now').click();
+
+  // From here the phone hears nothing but the second reply: no listener and no poll can tell it of the order.
+  let attempts = 0;
+  await page.route('**/google.firestore.v1.Firestore/**', (route) => route.abort());
+  await page.route('**/functions/api', async (route) => {
+    if (route.request().postDataJSON().data.operation !== 'placeOrder') return route.abort();
+    const response = await route.fetch();
+    return ++attempts === 1 ? route.abort() : route.fulfill({ response });
+  });
+  await page.reload();
+  await guest.button('Place order').click();
+  await expect(page.getByRole('alert')).toContainText('We couldn’t confirm your order');
+
+  await page.reload();
+  await guest.button('Place order').click();
+  await guest.seesOrder(1);
+  expect(attempts).toBe(2);
+  expect(await ordersOf(bar, member)).toMatchObject([{ number: 1 }]);
+  expect(await stockOf(bar, sake.id)).toBe(9);
+});
+
+test('a sale reaches another open Menu within 5 seconds, and a cancel brings the glass back', async ({
+  bar,
+  open,
+}) => {
+  const { guest } = await seatedGuest(bar, open, { items: [{ stockServings: 1 }] });
+  const neighbour = guestAt(await open(await bar.member('guest'), '/menu'));
+  await expect(neighbour.text('1 left')).toBeVisible();
+
+  await guest.order(SAKE);
+  await guest.seesOrder(1);
+  await expect(neighbour.text('Sold out')).toBeVisible({ timeout: 5000 });
+  await expect(neighbour.button(`Add ${SAKE}`)).toBeDisabled();
+
+  await guest.button('Cancel order').click();
+  await guest.sheet.getByRole('button', { name: 'Cancel order' }).click();
+  await expect(guest.page.getByRole('heading', { name: 'Order 1 was cancelled' })).toBeVisible();
+  await expect(neighbour.text('1 left')).toBeVisible();
+});

@@ -1,0 +1,72 @@
+import type { Page } from '@playwright/test';
+import type { Bar, Member } from '../../../dev/harness';
+import type { SakeOptions } from '../../../dev/harness/sakes';
+import { ordersOfGuest } from '../../../domain/orders/queries';
+import { expect, textsIn, type Open } from '../../support/fixtures';
+
+/** What a guest does on their phone, in the language of `t`. */
+export function guestAt(page: Page, t = textsIn('en')) {
+  const button = (name: string) => page.getByRole('button', { name });
+  const sheet = page.getByRole('dialog');
+  /** Screens lower in the stack stay in the page, hidden. */
+  const text = (words: string | RegExp) => page.getByText(words, { exact: true }).filter({ visible: true });
+
+  async function choose(sakeName: string, qty = 1) {
+    await button(t('ordering.menu.add', { name: sakeName })).click();
+    if (qty > 1) await sheet.getByRole('radio', { name: String(qty), exact: true }).click();
+  }
+
+  return {
+    page,
+    sheet,
+    button,
+    text,
+    choose,
+    /** A label with the value beside it. */
+    fact: (label: string) => text(label).locator('..'),
+
+    async enterPasscode(code: string) {
+      await page.getByRole('textbox', { name: t('ordering.checkIn.passcode') }).fill(code);
+      await page.getByRole('button', { name: t('ordering.checkIn.submit'), exact: true }).click();
+    },
+
+    async takeSeat(seat: string) {
+      await page.getByRole('radio', { name: seat, exact: true }).click();
+      await button(t('ordering.seat.confirm')).click();
+    },
+
+    /** From the Menu. For one glass this is three taps. */
+    async order(sakeName: string, qty = 1) {
+      await choose(sakeName, qty);
+      await button(t('ordering.serving.orderNow')).click();
+      await button(t('ordering.cart.place')).click();
+    },
+
+    async seesOrder(number: number) {
+      const name = t('ordering.orderNumber', { number });
+      await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+    },
+
+    openPayment: () => button(`${t('ordering.payment.pay')} · ¥`).click(),
+
+    /** From the Receipt: prints what the app hands to the browser's print dialog, as "Save as PDF" would. */
+    async shareReceipt(path?: string) {
+      await button(t('ordering.receipt.share')).click();
+      const paper = await page.context().newPage();
+      await paper.setContent((await page.locator('#printed-page').getAttribute('srcdoc'))!);
+      const pdf = await paper.pdf({ path, preferCSSPageSize: true });
+      const words = await paper.locator('body').innerText();
+      await paper.close();
+      return { pdf, words: words.replace(/\s+/g, ' ') };
+    },
+  };
+}
+
+/** A checked-in guest, with the Menu open on its one sake. */
+export async function seatedGuest(bar: Bar, open: Open, sakeOptions?: SakeOptions) {
+  const [member, { sake }] = await Promise.all([bar.member('guest'), bar.addSake(sakeOptions)]);
+  await bar.seat(member);
+  return { member, sake, guest: guestAt(await open(member, '/menu')) };
+}
+
+export const ordersOf = (bar: Bar, { userId }: Member) => bar.db.list(ordersOfGuest({ userId }));

@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { namesOf } from '../../../domain/catalogue/names';
+import { PLACES } from '../../../domain/catalogue/places';
+import type { Brewery, Sake } from '../../../domain/catalogue/records';
+import { localised } from '../../../domain/language';
+import type { MenuItem, Offer } from '../../../domain/menu/records';
+import { withTax } from '../../../domain/orders/totals';
+import { useLocale } from '../../i18n';
+import { space } from '../../theme';
+import { formatYen } from '../../utils/format';
+import { isInStock, leadItem } from '../../utils/servings';
+import { IconButton, Row, Stack, Text } from '../common';
+import { DesignationTag } from '../sake/DesignationTag';
+import { SakeRow } from '../sake/SakeRow';
+
+interface Props {
+  sake: Sake;
+  brewery: Brewery | undefined;
+  offer: Offer;
+  onPress: () => void;
+  onAdd: () => void;
+}
+
+const FEW_LEFT = 3;
+
+/** A sake on the menu: the usual glass at the right, and its other sizes beneath the name. */
+export function OfferRow({ sake, brewery, offer, onPress, onAdd }: Props) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const lead = leadItem(offer);
+  const soldOut = !offer.items.some(isInStock);
+  return (
+    <SakeRow
+      sake={sake}
+      muted={soldOut}
+      onPress={onPress}
+      detail={
+        <Stack gap="xs">
+          <Row wrap gap="xs">
+            <DesignationTag designation={sake.designation} />
+            {brewery?.prefecture && (
+              <Text variant="caption">{localised(PLACES[brewery.prefecture], 'name', locale)}</Text>
+            )}
+          </Row>
+          {!soldOut && <OtherSizes items={offer.items.filter((item) => item !== lead)} />}
+        </Stack>
+      }
+      aside={lead && <LeadPrice item={lead} />}
+      action={
+        <IconButton
+          icon="add"
+          label={t('ordering.menu.add', { name: namesOf(sake, locale).primary })}
+          disc={soldOut ? 'rule' : 'accent'}
+          disabled={soldOut}
+          onPress={onAdd}
+        />
+      }
+    />
+  );
+}
+
+function LeadPrice({ item }: { item: MenuItem }) {
+  const { t } = useTranslation();
+  const inStock = isInStock(item);
+  return (
+    <Stack align="flex-end">
+      <Text variant="caption">{t('common.ml', { ml: item.servingMl })}</Text>
+      <Text variant="strong" color={inStock ? 'heading' : 'dim'}>
+        {formatYen(withTax(item.priceJpy))}
+      </Text>
+      <Text variant="caption" color={inStock && item.stockServings <= FEW_LEFT ? 'warning' : 'dim'}>
+        {inStock ? t('ordering.menu.left', { count: item.stockServings }) : t('common.soldOut')}
+      </Text>
+    </Stack>
+  );
+}
+
+function OtherSizes({ items }: { items: MenuItem[] }) {
+  const { t } = useTranslation();
+  if (items.length === 0) return null;
+  return (
+    <Row wrap style={styles.sizes}>
+      {items.map((item) => (
+        <Text key={item.id} variant="caption">
+          {t('common.ml', { ml: item.servingMl })}{' '}
+          <Text variant="caption" color={isInStock(item) ? 'body' : 'dim'}>
+            {isInStock(item) ? formatYen(withTax(item.priceJpy)) : t('common.soldOut')}
+          </Text>
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  sizes: { columnGap: space.sm },
+});

@@ -1,0 +1,87 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect, useEffectEvent } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { isPassing } from '../../domain/refusal';
+import { SECOND } from '../../domain/time';
+import { checkInForm } from '../../domain/visits/operations';
+import { Question } from '../components/account/Question';
+import { Button, Screen, TopBar } from '../components/common';
+import { PasscodeHelp } from '../components/ordering/PasscodeHelp';
+import { PasscodeInput } from '../components/ordering/PasscodeInput';
+import { useOnline } from '../context/online';
+import { hapticAttention, hapticSuccess } from '../device/haptics';
+import { problemText } from '../i18n/messages';
+import { selectSettings } from '../store/bar';
+import { useAction, useAppSelector, useNow } from '../store/hooks';
+import { checkIn, useActiveVisit } from '../store/visit';
+import type { ScreenProps } from '../types/routes';
+import { useOpenMenu } from './parts/ordering/useOpenMenu';
+
+export default function CheckInScreen({ navigation }: ScreenProps<'CheckIn'>) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const now = useNow(SECOND);
+  const { run, busy, refusal } = useAction(checkIn);
+  const form = useForm({ resolver: yupResolver(checkInForm), defaultValues: { code: '' } });
+  const { field, fieldState } = useController({ control: form.control, name: 'code' });
+  useLeaveOnceCheckedIn(() => navigation.navigate('ChooseSeat'));
+
+  const lockSeconds = Math.max(0, Math.ceil((Number(refusal?.details?.lockedUntil ?? 0) - now) / SECOND));
+  const blocked = !online || lockSeconds > 0;
+  const problem = problemText(t, fieldState.error?.message);
+
+  const submit = form.handleSubmit(async (input) => {
+    if (blocked || busy) return;
+    const outcome = await run(input);
+    if (outcome.ok || isPassing(outcome.refusal)) return;
+    hapticAttention();
+    form.reset();
+  });
+
+  return (
+    <Screen
+      scroll
+      color="deepPage"
+      padding="xxl"
+      gap="xxl"
+      header={<TopBar />}
+      footer={
+        <Button
+          size="large"
+          label={t('ordering.checkIn.submit')}
+          busy={busy}
+          disabled={blocked}
+          onPress={submit}
+        />
+      }
+    >
+      <Question title={t('ordering.checkIn.title')} hint={t('ordering.checkIn.lead')} />
+      <PasscodeInput
+        label={t('ordering.checkIn.passcode')}
+        value={field.value}
+        wrong={problem !== undefined || (refusal?.code === 'passcode_invalid' && field.value === '')}
+        locked={lockSeconds > 0}
+        onChangeText={field.onChange}
+        onSubmitEditing={submit}
+      />
+      <PasscodeHelp problem={problem} refusal={refusal} lockSeconds={lockSeconds} />
+    </Screen>
+  );
+}
+
+/** Follows the visit rather than the reply, so that a check-in whose reply was lost still leads on. */
+function useLeaveOnceCheckedIn(askForSeat: () => void): void {
+  const visit = useActiveVisit();
+  const { seats } = useAppSelector(selectSettings);
+  const openMenu = useOpenMenu();
+  const leave = useEffectEvent(() => {
+    hapticSuccess();
+    openMenu();
+    if (seats.length > 0 && !visit?.seat) askForSeat();
+  });
+  const checkedIn = visit !== undefined;
+  useEffect(() => {
+    if (checkedIn) leave();
+  }, [checkedIn]);
+}

@@ -1,0 +1,61 @@
+import type { TFunction } from 'i18next';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { withTax } from '../../../../domain/orders/totals';
+import { Callout, OptionSheet } from '../../../components/common';
+import { CartLineView } from '../../../components/ordering/CartLineView';
+import { useLocale } from '../../../i18n';
+import { selectSake } from '../../../store/bar';
+import { quantityChanged, temperatureChanged } from '../../../store/cart';
+import type { CheckedLine } from '../../../store/checkout';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { formatYen, joinFacts } from '../../../utils/format';
+import { plainTemperature, temperatureName } from '../../../utils/orderText';
+import { isInStock } from '../../../utils/servings';
+
+function warningsAbout({ line, current, item, short }: CheckedLine, t: TFunction): string[] {
+  if (!item) return [t('ordering.serving.offMenu')];
+  if (!isInStock(item)) return [t('common.soldOut')];
+  const [before, after] = [line, current].map(({ unitPriceJpy }) => formatYen(withTax(unitPriceJpy)));
+  return [
+    short && t('ordering.serving.fewLeft', { count: item.stockServings }),
+    current.servingMl !== line.servingMl && t('ordering.cart.sizeChanged', { ml: current.servingMl }),
+    before !== after && t('ordering.cart.priceChanged', { before, after }),
+  ].filter((warning) => warning !== false);
+}
+
+export function CartRow({ checked, placing }: { checked: CheckedLine; placing: boolean }) {
+  const { line, current } = checked;
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const dispatch = useAppDispatch();
+  const sake = useAppSelector((state) => selectSake(state, line.sakeId));
+  const [choosing, setChoosing] = useState(false);
+  if (!sake) return null;
+
+  const temperatures = sake.temperatures.map((value) => ({
+    value,
+    label: joinFacts(temperatureName(value, locale), plainTemperature(value, t)),
+  }));
+  return (
+    <CartLineView
+      sake={sake}
+      line={current}
+      disabled={placing}
+      onQuantity={(qty) => dispatch(quantityChanged({ line, qty }))}
+      onTemperature={() => setChoosing(true)}
+    >
+      {/* While the order is on its way, the stock that it takes is no cause for a warning. */}
+      {!placing && warningsAbout(checked, t).map((text) => <Callout key={text} tone="warning" text={text} />)}
+      {choosing && (
+        <OptionSheet
+          title={t('ordering.serving.temperature')}
+          options={[...temperatures, { value: null, label: t('ordering.serving.barsChoice') }]}
+          value={line.temperature}
+          onChoose={(to) => dispatch(temperatureChanged({ line, to }))}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </CartLineView>
+  );
+}

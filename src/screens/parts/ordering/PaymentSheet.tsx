@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Order } from '../../../../domain/orders/records';
+import { Host } from '../../../assets/art/Host';
+import { Button, Callout, RefusalNote, Sheet, Stack, Text } from '../../../components/common';
+import { useOnline } from '../../../context/online';
+import { useOperation } from '../../../store/hooks';
+import { formatYen, joinFacts } from '../../../utils/format';
+
+interface Props {
+  order: Order;
+  /** Whether the server has a payment gateway; undefined until it has said. */
+  inAppOffered: boolean | undefined;
+  onClose: () => void;
+}
+
+export function PaymentSheet({ order, inAppOffered, onClose }: Props) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const inApp = useOperation('pay');
+  const atCounter = useOperation('payAtCounter');
+  const [noGateway, setNoGateway] = useState(false);
+
+  const declined = order.paymentStatus === 'failed';
+  const staffTold = order.counterRequestedAt !== null;
+  const canPayInApp = !noGateway && (inAppOffered ?? declined);
+  const blocked = !online || inApp.busy || atCounter.busy;
+
+  async function pay() {
+    const outcome = await inApp.run({ orderId: order.id });
+    // Nothing was refused, so this is no error: the counter is simply the one way left.
+    setNoGateway(outcome.ok && outcome.result.status === 'failed' && outcome.result.reason === 'no_gateway');
+  }
+
+  const footer = (
+    <>
+      <RefusalNote refusal={online ? (atCounter.refusal ?? inApp.refusal) : { code: 'offline' }} />
+      {staffTold ? (
+        <Button kind="secondary" label={t('common.done')} onPress={onClose} />
+      ) : (
+        <Button
+          icon="storefront-outline"
+          label={t('ordering.payment.counter')}
+          busy={atCounter.busy}
+          disabled={blocked}
+          onPress={() => atCounter.run({ orderIds: [order.id] })}
+        />
+      )}
+      {canPayInApp && (
+        <Button
+          kind={staffTold ? 'plain' : 'secondary'}
+          icon={declined ? 'refresh' : 'phone-portrait-outline'}
+          label={t(declined ? 'ordering.payment.retry' : 'ordering.payment.inApp')}
+          busy={inApp.busy}
+          disabled={blocked}
+          onPress={pay}
+        />
+      )}
+    </>
+  );
+  return (
+    <Sheet title={t('ordering.payment.title')} onClose={onClose} footer={footer}>
+      <Stack accessible align="center">
+        {staffTold && <Host pose="waiting" size={120} />}
+        <Text color="dim">
+          {joinFacts(t('ordering.orderNumber', { number: order.number }), t('common.taxIncluded'))}
+        </Text>
+        <Text variant="display">{formatYen(order.totalJpy)}</Text>
+      </Stack>
+      {declined && !staffTold && !inApp.busy && (
+        <Callout tone="danger" text={t('ordering.payment.declined')} />
+      )}
+      <Stack gap="xxs" aria-live="polite">
+        {staffTold && (
+          <Text variant="heading" align="center">
+            {t('ordering.payment.waiting')}
+          </Text>
+        )}
+        <Text align="center">
+          {t(staffTold ? 'ordering.payment.waitingHint' : 'ordering.payment.counterHint')}
+        </Text>
+      </Stack>
+    </Sheet>
+  );
+}

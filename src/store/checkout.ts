@@ -1,0 +1,78 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { offerOn } from '../../domain/menu/offers';
+import type { MenuItem } from '../../domain/menu/records';
+import { shortPours } from '../../domain/menu/stock';
+import type { Outcome } from '../../domain/operations';
+import type { Placement } from '../../domain/orders/operations';
+import { linesOf } from '../../domain/orders/placement';
+import type { Order } from '../../domain/orders/records';
+import { totalsOf } from '../../domain/orders/totals';
+import { isPassing } from '../../domain/refusal';
+import { newId } from '../device/ids';
+import { selectMenu } from './bar';
+import { findLine, lineAdded, orderIdChosen, orderPlaced, selectCartLines, type CartLine } from './cart';
+import { pollFeeds } from './feeds/poll';
+import { recordPreviewed } from './feeds/slice';
+import { perform } from './perform';
+import type { AppThunk } from './types';
+
+/** A cart line held against the live menu. `item` is missing once its size has left the menu. */
+export interface CheckedLine {
+  line: CartLine;
+  /** The same line at the menu's present size and price. */
+  current: CartLine;
+  item: MenuItem | undefined;
+  short: boolean;
+}
+
+export const selectCheckedLines = createSelector([selectCartLines, selectMenu], (lines, menu) =>
+  lines.map((line): CheckedLine => {
+    const offer = offerOn(menu, line.sakeId);
+    const item = offer?.items.find(({ id }) => id === line.menuItemId);
+    return {
+      line,
+      current: item ? { ...line, servingMl: item.servingMl, unitPriceJpy: item.priceJpy } : line,
+      item,
+      short: !offer || shortPours(offer, linesOf(offer, lines)).includes(line),
+    };
+  }),
+);
+
+/** By the very function that the server decides with. */
+export const selectCartTotals = createSelector([selectCheckedLines], (lines) =>
+  totalsOf(lines.map(({ current }) => current)),
+);
+
+export const placeCart =
+  (seen: { note: string; expectedTotalJpy: number }): AppThunk<Promise<Outcome<Placement>>> =>
+  async (dispatch, getState) => {
+    const { cart } = getState();
+    const orderId = cart.orderId ?? newId();
+    dispatch(orderIdChosen(orderId));
+    const lines = cart.lines.map(({ sakeId, menuItemId, qty, temperature }) => ({
+      sakeId,
+      menuItemId,
+      qty,
+      temperature,
+    }));
+    const outcome = await dispatch(perform('placeOrder', { ...seen, orderId, lines }));
+
+    if (!outcome.ok) {
+      // The server may know a price or a stock that has not reached this phone.
+      if (!isPassing(outcome.refusal)) void dispatch(pollFeeds(['menu', 'visit']));
+    } else if (getState().cart.orderId === orderId) {
+      dispatch(recordPreviewed({ feed: 'orders', id: orderId, record: outcome.result.order }));
+      dispatch(orderPlaced(outcome.result.order));
+    }
+    return outcome;
+  };
+
+/** Tops the cart up to an earlier order, so that asking twice does not double it. */
+export const refillCart =
+  ({ lines }: Order): AppThunk =>
+  (dispatch, getState) => {
+    for (const { id, orderId, nameSnapshot, abv, ...line } of lines) {
+      const missing = line.qty - (findLine(selectCartLines(getState()), line)?.qty ?? 0);
+      if (missing > 0) dispatch(lineAdded({ ...line, qty: missing }));
+    }
+  };

@@ -1,0 +1,74 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { toHiragana } from 'wanakana';
+import { flavourOf } from '../../domain/catalogue/flavour';
+import { latinName } from '../../domain/catalogue/names';
+import type { Sake } from '../../domain/catalogue/records';
+import { matchesStyle, type Style } from '../../domain/catalogue/vocabulary';
+import type { Score } from '../../domain/journal/records';
+import type { Locale } from '../../domain/language';
+import type { Offer } from '../../domain/menu/records';
+import { usualItem } from '../utils/servings';
+import { selectMenu, selectSakes, selectScores } from './bar';
+import { selectLocale } from './profile';
+import type { RootState } from './reducer';
+
+interface MenuEntry {
+  sake: Sake;
+  offer: Offer;
+  score: Score | undefined;
+}
+
+const price = ({ offer }: MenuEntry) => usualItem(offer.items)?.priceJpy;
+const dryness = ({ sake }: MenuEntry) => flavourOf(sake).sweetDry?.level;
+const rating = ({ score }: MenuEntry) => (score?.ratingCount ? score.ratingAvg : undefined);
+
+// No order depends on stock, so that a sale never moves a row under someone's thumb.
+const SORTS = {
+  name: { by: () => 0, direction: 1 },
+  cheapest: { by: price, direction: 1 },
+  dearest: { by: price, direction: -1 },
+  rating: { by: rating, direction: -1 },
+  sweetest: { by: dryness, direction: 1 },
+  driest: { by: dryness, direction: -1 },
+};
+
+export type MenuSort = keyof typeof SORTS;
+export const MENU_SORTS = Object.keys(SORTS) as MenuSort[];
+
+/** What is not recorded goes last, whichever the direction. */
+function rankOf(entry: MenuEntry, sort: MenuSort): number {
+  const value = SORTS[sort].by(entry);
+  return value === undefined ? Number.MAX_SAFE_INTEGER : value * SORTS[sort].direction;
+}
+
+/** Sorts as plain text, since `localeCompare` is slow on Hermes. The id settles two sakes of one name. */
+function spellingOf(sake: Sake, locale: Locale): string {
+  const spoken = locale === 'ja' ? toHiragana(sake.reading) : latinName(sake).toLowerCase();
+  return `${(spoken || sake.nameJa || sake.nameEn).normalize('NFD')}\n${sake.id}`;
+}
+
+export const selectOrderingPaused = (state: RootState): boolean => selectMenu(state).orderingPaused;
+
+export const selectMenuSakeIds = createSelector(
+  [
+    selectMenu,
+    selectSakes,
+    selectScores,
+    selectLocale,
+    (_: RootState, style: Style | null) => style,
+    (_: RootState, __: Style | null, sort: MenuSort) => sort,
+  ],
+  (menu, sakes, scores, locale, style, sort): string[] =>
+    Object.values(menu.offers)
+      .flatMap((offer) => {
+        const sake = sakes[offer.sakeId];
+        if (!sake || (style && !matchesStyle(sake.designation, style))) return [];
+        return {
+          id: sake.id,
+          rank: rankOf({ sake, offer, score: scores[sake.id] }, sort),
+          spelling: spellingOf(sake, locale),
+        };
+      })
+      .sort((a, b) => a.rank - b.rank || (a.spelling < b.spelling ? -1 : 1))
+      .map(({ id }) => id),
+);
