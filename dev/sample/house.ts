@@ -1,0 +1,7 @@
+import type { BreweryDraft, SakeDraft } from '../../functions/src/catalogue/shelve';
+
+/** An invented brewery and its sakes, each with the price of 90 ml before tax. */
+export interface House {
+  brewery: Partial<BreweryDraft>;
+  sakes: (Partial<SakeDraft> & { glassJpy: number })[];
+}
