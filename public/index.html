@@ -1,0 +1,42 @@
+<!doctype html>
+<html lang="ja">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="dark" />
+    <meta name="theme-color" content="#1a1a1a" />
+    <meta
+      name="description"
+      content="日本酒を知って、頼んで、記録する。 Learn about sake, order it and keep a tasting journal."
+    />
+    <title>もっきり Mokkiri</title>
+    <link rel="icon" type="image/png" href="/favicon.png" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: #1a1a1a;
+      }
+      #root {
+        display: flex;
+      }
+      /* The launch screen, until the app's script has arrived. */
+      #root:empty {
+        background: #7e13b1 url('/launch-mark.png') center / 288px no-repeat;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>ご利用にはJavaScriptが必要です。 <span lang="en">Mokkiri needs JavaScript.</span></noscript>
+    <div id="root"></div>
+  </body>
+</html>
