@@ -66,7 +66,7 @@ export const POSES = {
     beside: (
       <>
         {placed('translate(-2 132) scale(0.62)', <MasuDrawing />)}
-        <Path d="M32 103q-4 3-3.5 36" stroke="#fbf0c4" strokeWidth={3} {...ROUND_STROKE} />
+        <Path d="M32 103q-4 3-3.5 36" stroke="#eef6fc" strokeWidth={3} {...ROUND_STROKE} />
       </>
     ),
   },
@@ -134,10 +134,10 @@ export const POSES = {
     mood: 'rueful',
     stance: 'rotate(-8 100 176)',
     glance: 'translate(-2 5)',
-    forearms: 'M49 138q6 24 40 25M151 138q-6 24-40 25',
+    arms: 'M54 130q-26-14-2-36M148 128q16 12 8 30',
     hands: [
-      { x: 93, y: 162 },
-      { x: 107, y: 162 },
+      { x: 59, y: 91 },
+      { x: 155, y: 160 },
     ],
     beside: placed('translate(202 156) rotate(96) scale(0.5)', <TokkuriDrawing />),
   },

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { version } from '../assets/about.json';
+import { Logo } from '../assets/art/Logo';
+import { Rule, Screen, SettingsGroup, SettingsRow, Stack, Text, TopBar } from '../components/common';
+import { AgeWarning } from '../components/legal/AgeWarning';
+import type { ScreenProps } from '../types/routes';
+import { BarContact } from './parts/legal/BarContact';
+
+const PAGES = [
+  { route: 'Terms', icon: 'document-text-outline' },
+  { route: 'Privacy', icon: 'shield-checkmark-outline' },
+  { route: 'Licences', icon: 'code-slash-outline' },
+] as const;
+
+export default function AboutScreen({ navigation }: ScreenProps<'About'>) {
+  const { t } = useTranslation();
+  return (
+    <Screen scroll header={<TopBar title={t('legal.titles.About')} />}>
+      <Stack gap="xl" padding="xxl">
+        <Stack align="center" gap="xs">
+          <Logo size={96} />
+          <Text variant="hero">{t('common.appName')}</Text>
+          <Text variant="small">{t('legal.version', { version })}</Text>
+        </Stack>
+        <Text variant="prose">{t('legal.meaning')}</Text>
+        <AgeWarning />
+      </Stack>
+      <Rule />
+      <SettingsGroup>
+        {PAGES.map(({ route, icon }) => (
+          <SettingsRow
+            key={route}
+            icon={icon}
+            label={t(`legal.titles.${route}`)}
+            onPress={() => navigation.navigate(route)}
+          />
+        ))}
+      </SettingsGroup>
+      <Stack padding="xxl">
+        <BarContact />
+      </Stack>
+    </Screen>
+  );
+}
