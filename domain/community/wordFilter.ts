@@ -21,7 +21,8 @@ export const MAX_FILTERED_WORDS = 500;
 const WORD_SCRIPTS = [/[a-z0-9à-öø-ž]/, /[ァ-ヺー]/];
 const INVISIBLE = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
 
-export const foldWording = (text: string): string => toHalfWidth(text.replace(INVISIBLE, '')).toLowerCase();
+export const foldWording = (text: string): string =>
+  toHalfWidth(text.replace(INVISIBLE, '')).replace(/\s+/g, ' ').toLowerCase();
 
 const splitsWord = (text: string, at: number): boolean =>
   WORD_SCRIPTS.some((script) => script.test(text.charAt(at - 1)) && script.test(text.charAt(at)));

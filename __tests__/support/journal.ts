@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import type { Bar, Member } from '../../dev/harness';
+import type { Sake } from '../../domain/catalogue/records';
+import { ratingIdOf } from '../../domain/journal/ratings';
+import type { MenuItem } from '../../domain/menu/records';
+import { totalsOf } from '../../domain/orders/totals';
+import { DAY } from '../../domain/time';
+
+/** What a guest does to fill their journal, through the real operations, and ways to look at the result. */
+export function journalOf(bar: Bar) {
+  const ratingOf = (guest: Member, sake: Sake) => bar.db.get('ratings', ratingIdOf(guest.userId, sake.id));
+  const rate = (guest: Member, sake: Sake, stars: number, text = '', editedAt = bar.now()) =>
+    guest.call('saveRating', { sakeId: sake.id, stars, text, editedAt, acceptsTerms: true });
+
+  return {
+    ratingOf,
+    rate,
+    unrate: (guest: Member, sake: Sake, editedAt = bar.now()) =>
+      guest.call('deleteRating', { sakeId: sake.id, editedAt }),
+    scoreOf: async (sake: Sake) => (await bar.db.get('scores', sake.packId))?.sakes[sake.id],
+    progressOf: async (guest: Member) => (await bar.db.get('progress', guest.userId))!,
+    reviewsOf: async (sake: Sake, reader: Member) =>
+      (await reader.ok('sakeReviews', { sakeId: sake.id, order: 'newest', after: null })).reviews,
+
+    /** Returns the review's public id. */
+    async review(guest: Member, sake: Sake, stars: number, text: string) {
+      await rate(guest, sake, stars, text);
+      return (await ratingOf(guest, sake))!.reviewId!;
+    },
+
+    async serve(staff: Member, guest: Member, glasses: { item: MenuItem }[], qty = 1) {
+      const orderId = randomUUID();
+      const items = glasses.map(({ item }) => item);
+      await bar.seat(guest);
+      await guest.ok('placeOrder', {
+        orderId,
+        lines: items.map(({ id, sakeId }) => ({ sakeId, menuItemId: id, qty, temperature: null })),
+        note: '',
+        expectedTotalJpy: totalsOf(items.map(({ priceJpy }) => ({ unitPriceJpy: priceJpy, qty }))).totalJpy,
+      });
+      for (const to of ['ready', 'served'] as const) await staff.ok('advanceOrder', { orderId, to });
+      return orderId;
+    },
+
+    async daysAgo<Result>(days: number, act: () => Promise<Result>) {
+      bar.setClock(bar.now() - days * DAY);
+      const result = await act();
+      bar.setClock(bar.now() + days * DAY);
+      return result;
+    },
+  };
+}
+
+export type Journal = ReturnType<typeof journalOf>;
