@@ -7,16 +7,16 @@ import { breweryFields, sakeFields } from './fields';
 
 // An edit carries only what it changes, so it cannot undo a sale or a colleague's work. Editors and imports share it.
 
-export const servingEdit = shape({
+export const SERVING_FIELDS = {
   id: id(),
   servingMl: servingMl(),
   priceJpy: priceJpy(),
   /** Counts only if the size is new. */
   openingStock: whole(0, MAX_STOCK_SERVINGS),
-});
+};
 
 const offerEdit = shape({
-  servings: list(servingEdit, 0, MAX_SERVING_SIZES),
+  servings: list(shape(SERVING_FIELDS), 0, MAX_SERVING_SIZES),
   removedIds: list(id(), 0, MAX_SERVING_SIZES),
   /** Counts only if the sake had no sizes. */
   openingMl: whole(0, MAX_STOCK_ML).nullable(),

@@ -107,3 +107,10 @@ export function changesIn<Fields extends object>(
   }
   return changes;
 }
+
+/** The record's values for the fields that `like` has. */
+export function sameFieldsOf<Fields extends object>(record: Fields, like: Partial<Fields>): Partial<Fields> {
+  const picked: Partial<Fields> = {};
+  for (const field in like) picked[field] = record[field];
+  return picked;
+}

@@ -4,6 +4,7 @@ import { servingMl } from '../menu/offers';
 import { returns, type OperationTable } from '../operation';
 import { choice, flag, id, list, shape, text, whole } from '../schema';
 import { breweryEdit, sakeEdit } from './edits';
+import { reading } from './fields';
 import type { ImportPreview, ImportProgress } from './import/types';
 import { COLUMN_FIELDS, SHEET_LIMITS } from './sheet/types';
 
@@ -24,6 +25,12 @@ export type CatalogueRefusal =
 /** The phone shrinks a photo to this many pixels on its longer side, which leaves it well under the size limit. */
 export const PHOTO_LIMITS = { pixels: 900, quality: 0.7, base64Length: 800_000 } as const;
 
+/** Null keeps a sake's photo; a null picture removes it. */
+export const photoEdit = shape({
+  base64: string().max(PHOTO_LIMITS.base64Length).defined().nullable(),
+}).nullable();
+
+export const MAX_READINGS_AT_ONCE = 10;
 export const MAX_IMPORT_STEP = 2000;
 
 // The server keeps no file between calls, so each carries it. Its length is bounded with the whole request's.
@@ -44,10 +51,12 @@ const upload = {
 export const catalogueOperations = {
   saveSake: {
     access: 'staff',
-    input: sakeEdit.shape({
-      /** Null keeps the photo; a null picture removes it. */
-      photo: shape({ base64: string().max(PHOTO_LIMITS.base64Length).defined().nullable() }).nullable(),
-    }),
+    input: sakeEdit.shape({ photo: photoEdit }),
+    result: returns(),
+  },
+  saveReadings: {
+    access: 'staff',
+    input: shape({ readings: list(shape({ sakeId: id(), reading }), 1, MAX_READINGS_AT_ONCE) }),
     result: returns(),
   },
   saveBrewery: { access: 'staff', input: breweryEdit, result: returns() },

@@ -5,4 +5,4 @@ export const remarkPlace = (t: TFunction, { row, column }: Remark): string =>
   column ? t('catalogue.import.cell', { row, column }) : t('catalogue.import.row', { row });
 
 export const remarkText = (t: TFunction, { code, value, details }: Remark): string =>
-  t(`catalogue.remarks.${code}`, { value, ...details });
+  t(`catalogue.import.remarks.${code}`, { value, ...details });

@@ -1,4 +1,4 @@
-import { changesIn } from '../fields';
+import { changesIn, sameFieldsOf } from '../fields';
 import { lacksReading } from '../names';
 import type { Sheet } from '../sheet/types';
 import { joinsMenu } from './offers';
@@ -21,12 +21,6 @@ const listed = <Item, Shown>(items: Item[], show: (item: Item) => Shown): Listed
   count: items.length,
   first: items.slice(0, MOST_LISTED).map(show),
 });
-
-function sameFieldsOf<Fields extends object>(record: Fields, changes: Partial<Fields>): Partial<Fields> {
-  const picked: Partial<Fields> = {};
-  for (const field in changes) picked[field] = record[field];
-  return picked;
-}
 
 function previewSake({ row, before, after, sakeEdit, breweryEdit }: PlannedSake): PreviewedSake {
   const { breweryId, ...fields } = sakeEdit.fields;

@@ -87,8 +87,6 @@ export function readSheet(allTables: Table[], choices: SheetChoices): Sheet {
     tableName: name,
     tableNames: tables.map((table) => table.name),
     columns,
-    hasPrices: prices.length > 0,
-    hasPricesWithoutSize: prices.some(({ servingMl }) => servingMl === null),
     pricesIncludeTax:
       choices.pricesIncludeTax ??
       taxSaidBy(prices.map(({ heading }) => heading)) ??

@@ -136,8 +136,6 @@ export interface SheetOutline {
   tableName: string;
   tableNames: string[];
   columns: Column[];
-  hasPrices: boolean;
-  hasPricesWithoutSize: boolean;
   /** Null while neither staff nor the sheet's headings have said. */
   pricesIncludeTax: boolean | null;
 }

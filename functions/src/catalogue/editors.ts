@@ -1,3 +1,4 @@
+import { NO_OFFER_EDIT } from '../../../domain/catalogue/edits';
 import { sakesOfBrewery } from '../../../domain/catalogue/queries';
 import { refuse } from '../../../domain/refusal';
 import { atomic } from '../core/handler';
@@ -17,6 +18,13 @@ export const saveSake = atomic('saveSake', async ({ sakeId, fields, offer, photo
   if (oldPhotoId && oldPhotoId !== photoId) tx.delete('photos', oldPhotoId);
 
   await applyEdits(tx, { sakes: [{ sakeId, fields: { ...fields, photoId }, offer }] });
+  return null;
+});
+
+export const saveReadings = atomic('saveReadings', async ({ readings }, { tx }) => {
+  await applyEdits(tx, {
+    sakes: readings.map(({ sakeId, reading }) => ({ sakeId, fields: { reading }, offer: NO_OFFER_EDIT })),
+  });
   return null;
 });
 

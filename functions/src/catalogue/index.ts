@@ -1,8 +1,9 @@
-import { deleteBrewery, saveBrewery, saveSake } from './editors';
+import { deleteBrewery, saveBrewery, saveReadings, saveSake } from './editors';
 import { exportCatalogue, previewImport, runImport } from './spreadsheets';
 
 export const catalogueHandlers = {
   saveSake,
+  saveReadings,
   saveBrewery,
   deleteBrewery,
   previewImport,

@@ -1,0 +1,106 @@
+import type { Page } from '@playwright/test';
+import { stockSampleBar } from '../../dev/harness';
+import { chooseFile } from '../acceptance/steps/catalogue';
+import { expect } from '../support/fixtures';
+import { scenes } from '../support/scenes';
+
+const button = (page: Page, name: string) => page.getByRole('button', { name }).first();
+const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
+const scrollTo = (page: Page, name: string) =>
+  heading(page, name).evaluate((title) => title.scrollIntoView());
+
+scenes('sake editors', async ({ bar, open, t, shot }) => {
+  const page = await open(await bar.member('staff'), '/staff/sakes');
+  await page.getByText(t('catalogue.sakes.first')).waitFor();
+  await shot(page, 'sakes-empty');
+
+  await button(page, t('catalogue.sakes.add')).click();
+  await button(page, t('common.save')).click();
+  await shot(page, 'sake-editor-new');
+  await button(page, t('catalogue.servings.add', { size: '90 ml' })).click();
+  await page.getByLabel(t('catalogue.servings.price')).fill('855');
+  await scrollTo(page, t('catalogue.servings.title'));
+  await shot(page, 'sake-editor-price');
+
+  const { sakes } = await stockSampleBar(bar.db);
+  await button(page, t('catalogue.choose')).click();
+  await button(page, '酒造').waitFor();
+  await shot(page, 'brewery-picker');
+  await button(page, t('catalogue.breweries.add')).click();
+  await shot(page, 'brewery-picker-new');
+  await button(page, t('catalogue.fields.prefecture')).click();
+  await shot(page, 'prefecture-picker');
+
+  await page.goto(`/staff/sakes/edit?sakeId=${sakes[0]!.id}`);
+  await heading(page, t('catalogue.editor.names')).waitFor();
+  await shot(page, 'sake-editor');
+  await scrollTo(page, t('catalogue.servings.title'));
+  await shot(page, 'sake-editor-servings');
+  for (const section of ['brewing', 'taste', 'enjoying'] as const) {
+    await scrollTo(page, t(`catalogue.editor.${section}`));
+    await shot(page, `sake-editor-${section}`);
+  }
+  await button(page, t('catalogue.qr.title')).click();
+  await shot(page, 'bottle-qr');
+
+  await page.goto('/staff/sakes');
+  await page.getByText(t('common.sakes', { count: sakes.length })).waitFor();
+  await shot(page, 'sakes');
+  await button(page, t('catalogue.sakes.more')).click();
+  await shot(page, 'sakes-actions');
+  await button(page, t('catalogue.breweries.title')).click();
+  await shot(page, 'breweries');
+  await button(page, '酒造').click();
+  await shot(page, 'brewery-editor');
+
+  await page.goto('/staff/labels');
+  await button(page, t('catalogue.labels.selectAll')).click();
+  await page.getByRole('checkbox').nth(1).click();
+  await shot(page, 'labels');
+});
+
+const LIST = `酒亭もっきり 日本酒リスト
+銘柄,蔵元,産地,種類,精米歩合,度数,グラス,一合,在庫(90ml),仕入値
+雪灯 生酒,雪灯酒造,新潟県,純米吟醸,55%,16度,990,"1,870",4,"3,200"
+山眠 生酛,山眠酒造,秋田県,純米,65%,15～16度,770,"1,430",12,"2,600"
+月の舟 三割五分,月舟醸造,山形県,純米大吟醸,36.5%,16度,"1,540",,8,"8,800"
+川風 辛口,川風酒造,高知県,特別純米,60%,15度,600,"1,100",あり,"2,400"
+初雪 しぼりたて,初雪酒造,長野県,本醸造,70%,19度,$6.00,,,"2,100"`;
+
+scenes('import', async ({ bar, open, t, shot }) => {
+  await bar.addSake();
+  const page = await open(await bar.member('staff'), '/staff/import');
+  await button(page, t('catalogue.import.chooseFile')).waitFor();
+  await shot(page, 'import');
+  await chooseFile(button(page, t('catalogue.import.chooseFile')), '日本酒リスト.csv', LIST);
+  await heading(page, t('catalogue.import.columns.title')).waitFor();
+  await shot(page, 'import-columns');
+  await button(page, '一合').click();
+  await shot(page, 'import-column');
+  await page.getByRole('radio', { name: t('catalogue.fields.price') }).click();
+  await shot(page, 'import-column-size');
+  await button(page, t('common.done')).click();
+
+  await button(page, t('common.next')).click();
+  await page.getByRole('radio', { name: t('catalogue.import.prices.included') }).click();
+  await shot(page, 'import-prices');
+  await button(page, t('common.next')).click();
+  for (const tab of ['problems', 'added', 'changed', 'adjustments'] as const) {
+    await page.getByRole('tab', { name: t(`catalogue.import.review.${tab}`) }).click();
+    await shot(page, `import-${tab}`);
+  }
+
+  await page.route('**/imports', (route) => route.abort(), { times: 1 });
+  await button(page, t('catalogue.import.confirm', { count: 5 })).click();
+  await expect(button(page, t('catalogue.import.carryOn'))).toBeVisible();
+  await shot(page, 'import-stopped');
+  await button(page, t('catalogue.import.carryOn')).click();
+  await button(page, t('catalogue.import.done.readings')).waitFor();
+  await shot(page, 'import-done');
+
+  await button(page, t('catalogue.import.done.readings')).click();
+  await page.getByLabel(t('catalogue.readings.of', { name: '山眠 生酛' })).fill('やまねむり きもと');
+  await page.keyboard.press('Enter');
+  await expect(page.getByLabel(t('catalogue.readings.of', { name: '月の舟 三割五分' }))).toBeFocused();
+  await shot(page, 'readings');
+});

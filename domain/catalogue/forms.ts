@@ -1,0 +1,103 @@
+import type { InferType } from 'yup';
+import type { Bilingual } from '../language';
+import { servingList } from '../menu/offers';
+import type { Offer } from '../menu/records';
+import type { InputOf } from '../operations';
+import { flag, shape, text } from '../schema';
+import { toHalfWidth } from '../text';
+import { SERVING_FIELDS } from './edits';
+import {
+  BLANK_SAKE,
+  breweryFields,
+  changesIn,
+  requiredName,
+  sakeFields,
+  sameFieldsOf,
+  TEXT_LIMITS,
+  type BreweryFields,
+  type SakeFields,
+} from './fields';
+import { photoEdit } from './operations';
+import type { Sake } from './records';
+
+/** The sizes that most bars pour: a taster, half a gō, a glass and one gō. */
+export const USUAL_SIZES = [60, 90, 120, 180];
+
+// A new size starts with its boxes empty.
+const filledIn = { message: 'common.problems.required', test: (value: number | null) => value !== null };
+
+export const sakeForm = sakeFields.shape({
+  nameJa: requiredName,
+  rice: text(0, TEXT_LIMITS.rice)
+    .nullable()
+    .transform((rice: string | null) => rice || null),
+  servings: servingList().of(
+    shape({
+      ...SERVING_FIELDS,
+      servingMl: SERVING_FIELDS.servingMl.nullable().test(filledIn),
+      priceJpy: SERVING_FIELDS.priceJpy.nullable().test(filledIn),
+      openingStock: SERVING_FIELDS.openingStock.nullable(),
+    }),
+  ),
+  onMenu: flag(),
+  photo: photoEdit,
+});
+export type SakeForm = InferType<typeof sakeForm>;
+
+export const breweryForm = breweryFields.shape({ nameJa: requiredName });
+
+export const sakeFormOf = (sake: Sake | undefined, offer: Offer | undefined): SakeForm => ({
+  ...BLANK_SAKE,
+  ...(sake && sameFieldsOf<SakeFields>(sake, BLANK_SAKE)),
+  servings: (offer?.items ?? []).map(({ id, servingMl, priceJpy }) => ({
+    id,
+    servingMl,
+    priceJpy,
+    openingStock: null,
+  })),
+  // Whoever gives a sake its first price usually means to sell it.
+  onMenu: offer?.items.length ? offer.onMenu : true,
+  photo: null,
+});
+
+/** Only what was changed since the editor opened. */
+export function sakeEditOf(sakeId: string, opened: SakeForm, saved: SakeForm): InputOf<'saveSake'> {
+  const { servings, onMenu, photo, ...fields } = saved;
+  const revised = servings.flatMap(({ id, servingMl, priceJpy, openingStock }) => {
+    const before = opened.servings.find((serving) => serving.id === id);
+    const same = before?.servingMl === servingMl && before.priceJpy === priceJpy;
+    return same || !servingMl || !priceJpy
+      ? []
+      : { id, servingMl, priceJpy, openingStock: openingStock ?? 0 };
+  });
+  const firstPriced = opened.servings.length === 0 && servings.length > 0;
+  return {
+    sakeId,
+    fields: changesIn<SakeFields>(opened, fields),
+    offer: {
+      servings: revised,
+      removedIds: opened.servings
+        .map(({ id }) => id)
+        .filter((id) => !servings.some((kept) => kept.id === id)),
+      openingMl: null,
+      onMenu: firstPriced || onMenu !== opened.onMenu ? onMenu : null,
+    },
+    photo,
+  };
+}
+
+const nameOf = ({ nameJa, nameEn }: Bilingual<'name'>): string =>
+  toHalfWidth(nameJa || nameEn)
+    .toLowerCase()
+    .replaceAll(' ', '');
+
+// An import could not tell such twins apart.
+
+export const isSameBrewery = (a: BreweryFields, b: BreweryFields): boolean =>
+  a.prefecture === b.prefecture && nameOf(a) === nameOf(b);
+
+export const isSameSake = (a: SakeFields, b: SakeFields): boolean =>
+  a.breweryId === b.breweryId &&
+  a.designation === b.designation &&
+  a.polishingRatio === b.polishingRatio &&
+  nameOf(a) === nameOf(b);

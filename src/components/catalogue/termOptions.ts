@@ -1,0 +1,8 @@
+import { localised, type Bilingual, type Locale } from '../../../domain/language';
+import type { Option } from '../common';
+
+export const termOptions = <Term extends string>(
+  terms: readonly Term[],
+  words: Record<Term, Bilingual<'name'>>,
+  locale: Locale,
+): Option<Term>[] => terms.map((value) => ({ value, label: localised(words[value], 'name', locale) }));

@@ -1,0 +1,134 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { ImportPreview, PreviewedSake } from '../../../domain/catalogue/import/types';
+import type { Remark } from '../../../domain/catalogue/sheet/types';
+import { colors, radius, space } from '../../theme';
+import { formatNumber } from '../../utils/format';
+import { Row, Stack, Tappable, Text } from '../common';
+import { Point } from './Point';
+import { Question } from './Question';
+import { PreviewedSakeRow, RemarkRow } from './ReviewRows';
+
+const TABS = ['added', 'changed', 'problems', 'adjustments'] as const;
+type Tab = (typeof TABS)[number];
+
+const FACTS = [
+  ['unchanged', 'checkmark-done-outline'],
+  ['newBreweries', 'home-outline'],
+  ['joiningMenu', 'restaurant-outline'],
+  ['keptStock', 'cube-outline'],
+  ['withoutReading', 'language-outline'],
+] as const;
+
+function CountTab({
+  tab,
+  count,
+  selected,
+  onPress,
+}: {
+  tab: Tab;
+  count: number;
+  selected: boolean;
+  onPress: () => void;
+}) {
+  const { t } = useTranslation();
+  const color = tab === 'problems' ? 'warning' : 'heading';
+  return (
+    <Tappable
+      role="tab"
+      aria-selected={selected}
+      onPress={onPress}
+      style={[styles.tab, selected && styles.selected]}
+    >
+      <Text variant="heading" color={count > 0 ? color : 'dim'}>
+        {formatNumber(count)}
+      </Text>
+      <Text variant="caption" color={selected ? 'lavender' : 'dim'}>
+        {t(`catalogue.import.review.${tab}`)}
+      </Text>
+    </Tappable>
+  );
+}
+
+export function ReviewStep({ preview }: { preview: ImportPreview }) {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState(
+    (['problems', ...TABS] as const).find((name) => preview[name].count > 0) ?? 'added',
+  );
+  const { count, first } = preview[tab];
+  const question = preview.added.count + preview.changed.count > 0 ? 'title' : 'nothing';
+
+  const summary = (
+    <Stack gap="lg" style={styles.summary}>
+      <Question
+        title={t(`catalogue.import.review.${question}`)}
+        hint={t(`catalogue.import.review.${question}Hint`)}
+      />
+      <Stack gap="sm">
+        {FACTS.filter(([fact]) => preview[fact] > 0).map(([fact, icon]) => (
+          <Point
+            key={fact}
+            icon={icon}
+            text={t(`catalogue.import.review.${fact}`, { count: preview[fact] })}
+          />
+        ))}
+      </Stack>
+      <Row role="tablist" wrap gap="xs" align="stretch">
+        {TABS.map((name) => (
+          <CountTab
+            key={name}
+            tab={name}
+            count={preview[name].count}
+            selected={name === tab}
+            onPress={() => setTab(name)}
+          />
+        ))}
+      </Row>
+    </Stack>
+  );
+  const ending = (text: string) => (
+    <Stack padding="section">
+      <Text color="dim" align="center">
+        {text}
+      </Text>
+    </Stack>
+  );
+
+  return (
+    <FlashList<PreviewedSake | Remark>
+      data={first}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={summary}
+      ListEmptyComponent={ending(t('catalogue.import.review.empty'))}
+      ListFooterComponent={
+        count > first.length
+          ? ending(t('catalogue.import.review.more', { more: count - first.length }))
+          : null
+      }
+      renderItem={({ item }) =>
+        'code' in item ? (
+          <RemarkRow remark={item} color={tab === 'problems' ? 'warning' : 'info'} />
+        ) : (
+          <PreviewedSakeRow sake={item} />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { padding: space.xl, paddingBottom: space.xs },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    minWidth: '23%',
+    paddingVertical: space.sm,
+    borderWidth: 1.5,
+    borderColor: colors.card,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.accentText, backgroundColor: colors.selected },
+});

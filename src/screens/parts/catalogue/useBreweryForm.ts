@@ -1,0 +1,42 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import {
+  BLANK_BREWERY,
+  changesIn,
+  sameFieldsOf,
+  type BreweryFields,
+} from '../../../../domain/catalogue/fields';
+import { breweryForm, isSameBrewery } from '../../../../domain/catalogue/forms';
+import type { Brewery } from '../../../../domain/catalogue/records';
+import { newId } from '../../../device/ids';
+import { selectBreweriesByName } from '../../../store/catalogue';
+import { useAppSelector, useOperation } from '../../../store/hooks';
+
+/** Edits the brewery, or with only a few fields to start from, makes a new one. */
+export function useBreweryForm(start: Partial<Brewery> = {}) {
+  const [{ breweryId, opened }] = useState(() => ({
+    breweryId: start.id ?? newId(),
+    opened: sameFieldsOf<BreweryFields>({ ...BLANK_BREWERY, ...start }, BLANK_BREWERY),
+  }));
+  const breweries = useAppSelector(selectBreweriesByName);
+  const { run, busy, refusal } = useOperation('saveBrewery');
+  const { control, formState, handleSubmit, setError } = useForm<BreweryFields>({
+    resolver: yupResolver(breweryForm),
+    defaultValues: opened,
+  });
+
+  const saveThen = (onSaved: (breweryId: string) => void) =>
+    handleSubmit(async (values) => {
+      const taken = breweries.some((other) => other.id !== breweryId && isSameBrewery(other, values));
+      if (taken)
+        return setError('nameJa', { message: 'catalogue.problems.breweryExists' }, { shouldFocus: true });
+      const outcome = await run({
+        breweryId,
+        fields: start.id ? changesIn<BreweryFields>(opened, values) : values,
+      });
+      if (outcome.ok) onSaved(breweryId);
+    });
+
+  return { control, dirty: formState.isDirty, busy, refusal, saveThen };
+}

@@ -1,0 +1,17 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDialogs } from '../../../context/dialogs';
+
+/** Makes a file and hands it to the share sheet, saying so if either fails. */
+export function useSharing(makeAndShare: () => Promise<unknown>) {
+  const { t } = useTranslation();
+  const { inform } = useDialogs();
+  const [sharing, setSharing] = useState(false);
+
+  async function share() {
+    setSharing(true);
+    await makeAndShare().catch(() => void inform({ title: t('catalogue.shareFailed') }));
+    setSharing(false);
+  }
+  return { share, sharing };
+}

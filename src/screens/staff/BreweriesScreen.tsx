@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Loadable, Screen, TopBar } from '../../components/common';
+import { useFeedLoading } from '../../store/hooks';
+import type { ScreenProps } from '../../types/routes';
+import { BreweryList } from '../parts/catalogue/BreweryList';
+
+export default function BreweriesScreen({ navigation }: ScreenProps<'Breweries'>) {
+  const { t } = useTranslation();
+  const loading = useFeedLoading('catalogue');
+  const [text, setText] = useState('');
+  return (
+    <Screen
+      header={<TopBar title={t('catalogue.breweries.title')} />}
+      footer={
+        <Button
+          icon="add"
+          label={t('catalogue.breweries.add')}
+          onPress={() => navigation.navigate('BreweryEditor')}
+        />
+      }
+    >
+      <Loadable {...loading}>
+        <BreweryList
+          text={text}
+          onChangeText={setText}
+          onChoose={(breweryId) => navigation.navigate('BreweryEditor', { breweryId })}
+        />
+      </Loadable>
+    </Screen>
+  );
+}

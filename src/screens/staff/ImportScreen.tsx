@@ -1,0 +1,141 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { namesSakes } from '../../../domain/catalogue/sheet/types';
+import {
+  Button,
+  Callout,
+  ProgressBar,
+  RefusalNote,
+  Screen,
+  TopBar,
+  useDiscardGuard,
+} from '../../components/common';
+import { ColumnsStep } from '../../components/import/ColumnsStep';
+import { ImportIntro } from '../../components/import/ImportIntro';
+import { PricesStep } from '../../components/import/PricesStep';
+import { ReviewStep } from '../../components/import/ReviewStep';
+import { SavingStep } from '../../components/import/SavingStep';
+import { space } from '../../theme';
+import { ImportDone } from '../parts/catalogue/ImportDone';
+import { useExport } from '../parts/catalogue/useExport';
+import { questionsOf, sakesToSave, useImport, type ImportDraft } from '../parts/catalogue/useImport';
+
+type Flow = ReturnType<typeof useImport>;
+
+function ChooseFile({ flow }: { flow: Flow }) {
+  const { t } = useTranslation();
+  const { share, sharing } = useExport();
+  return (
+    <Screen
+      scroll
+      padding="xl"
+      header={<TopBar title={t('catalogue.import.title')} />}
+      footer={
+        <>
+          <RefusalNote refusal={flow.refusal} />
+          <Button
+            icon="document-outline"
+            label={t('catalogue.import.chooseFile')}
+            busy={flow.busy}
+            onPress={flow.chooseFile}
+          />
+          <Button
+            kind="plain"
+            size="small"
+            label={t('catalogue.import.template')}
+            busy={sharing}
+            onPress={share}
+          />
+        </>
+      }
+    >
+      <ImportIntro />
+    </Screen>
+  );
+}
+
+function Questions({ flow, draft }: { flow: Flow; draft: ImportDraft }) {
+  const { t } = useTranslation();
+  const leave = useDiscardGuard(true);
+  const { step, file, preview, choices } = draft;
+  const questions = questionsOf(draft);
+  const count = sakesToSave(preview);
+  const nameless = !choices.columns?.some(namesSakes);
+  const unanswered = nameless || (step === 'prices' && choices.pricesIncludeTax === null);
+
+  return (
+    <Screen
+      scroll={step !== 'review'}
+      header={
+        <>
+          <TopBar title={file.name} onBack={flow.back} />
+          <View style={styles.progress}>
+            <ProgressBar
+              label={t('catalogue.import.title')}
+              done={questions.indexOf(step) + 1}
+              total={questions.length}
+            />
+          </View>
+        </>
+      }
+      footer={
+        <>
+          {nameless && <Callout tone="warning" text={t('catalogue.import.columns.needName')} />}
+          <RefusalNote refusal={flow.refusal} />
+          {step === 'review' && count === 0 ? (
+            <Button kind="secondary" label={t('common.close')} onPress={leave} />
+          ) : (
+            <Button
+              label={step === 'review' ? t('catalogue.import.confirm', { count }) : t('common.next')}
+              disabled={unanswered}
+              busy={flow.busy}
+              onPress={flow.next}
+            />
+          )}
+        </>
+      }
+    >
+      {step === 'columns' && (
+        <ColumnsStep
+          outline={preview}
+          choices={choices}
+          onChoose={flow.choose}
+          onChooseTable={flow.chooseTable}
+        />
+      )}
+      {step === 'prices' && <PricesStep choices={choices} onChoose={flow.choose} />}
+      {step === 'review' && <ReviewStep preview={preview} />}
+    </Screen>
+  );
+}
+
+function Saving({ flow, draft }: { flow: Flow; draft: ImportDraft }) {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      scroll
+      header={<TopBar title={draft.file.name} />}
+      footer={
+        flow.refusal && (
+          <>
+            <RefusalNote refusal={flow.refusal} />
+            <Button label={t('catalogue.import.carryOn')} onPress={flow.next} />
+          </>
+        )
+      }
+    >
+      <SavingStep done={draft.saved} total={sakesToSave(draft.preview)} stopped={flow.refusal !== null} />
+    </Screen>
+  );
+}
+
+export default function ImportScreen() {
+  const flow = useImport();
+  const { draft } = flow;
+  if (!draft) return <ChooseFile flow={flow} />;
+  if (draft.step === 'saving') return <Saving flow={flow} draft={draft} />;
+  if (draft.step === 'done') return <ImportDone preview={draft.preview} />;
+  return <Questions flow={flow} draft={draft} />;
+}
+
+const styles = StyleSheet.create({ progress: { paddingHorizontal: space.xl, paddingVertical: space.md } });

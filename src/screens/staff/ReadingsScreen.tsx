@@ -1,0 +1,111 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, type TextInput } from 'react-native';
+import { reading } from '../../../domain/catalogue/fields';
+import type { Sake } from '../../../domain/catalogue/records';
+import { ReadingRow } from '../../components/catalogue/ReadingRow';
+import {
+  Button,
+  EmptyState,
+  Loadable,
+  RefusalNote,
+  Screen,
+  Stack,
+  Text,
+  TopBar,
+  useDiscardGuard,
+} from '../../components/common';
+import { useDialogs } from '../../context/dialogs';
+import { selectBreweries, selectMenu } from '../../store/bar';
+import { saveReadings, selectSakesWithoutReading } from '../../store/catalogue';
+import { useAction, useAppSelector, useFeedLoading } from '../../store/hooks';
+
+export default function ReadingsScreen() {
+  const { t } = useTranslation();
+  const { toast } = useDialogs();
+  const loading = useFeedLoading('catalogue', 'menu');
+  const sakes = useAppSelector(selectSakesWithoutReading);
+  const breweries = useAppSelector(selectBreweries);
+  const { offers } = useAppSelector(selectMenu);
+  const { run, busy, refusal } = useAction(saveReadings);
+
+  // Rows are recycled as they scroll, so what is typed lives here.
+  const [typed, setTyped] = useState<Record<string, string>>({});
+  const drafts = sakes.flatMap(({ id }) => {
+    const text = typed[id]?.trim();
+    return text ? { sakeId: id, reading: text } : [];
+  });
+  const ready = drafts.filter((draft) => reading.isValidSync(draft.reading));
+  const leave = useDiscardGuard(drafts.length > 0);
+
+  const list = useRef<FlashListRef<Sake>>(null);
+  const inputs = useRef(new Map<number, TextInput | null>());
+
+  function moveTo(index: number) {
+    inputs.current.get(index)?.focus();
+    if (index < sakes.length) void list.current?.scrollToIndex({ index, viewPosition: 0.3, animated: true });
+  }
+
+  async function save() {
+    if ((await run(ready)).ok) toast(t('common.saved'));
+  }
+
+  return (
+    <Screen
+      header={<TopBar title={t('catalogue.readings.title')} />}
+      footer={
+        sakes.length > 0 && (
+          <>
+            <RefusalNote refusal={refusal} />
+            <Button
+              label={
+                ready.length > 0 ? t('catalogue.readings.save', { count: ready.length }) : t('common.save')
+              }
+              disabled={ready.length === 0}
+              busy={busy}
+              onPress={save}
+            />
+          </>
+        )
+      }
+    >
+      <Loadable {...loading}>
+        {sakes.length === 0 ? (
+          <EmptyState
+            pose="toasting"
+            title={t('catalogue.readings.none')}
+            hint={t('catalogue.readings.noneHint')}
+          >
+            <Button label={t('common.done')} onPress={leave} />
+          </EmptyState>
+        ) : (
+          <FlashList
+            ref={list}
+            data={sakes}
+            keyExtractor={({ id }) => id}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+            ListHeaderComponent={
+              <Stack gap="xs" padding="lg">
+                <Text variant="heading">{t('catalogue.readings.left', { count: sakes.length })}</Text>
+                <Text color="dim">{t('catalogue.readings.why')}</Text>
+              </Stack>
+            }
+            renderItem={({ item: sake, index }) => (
+              <ReadingRow
+                ref={(input) => void inputs.current.set(index, input)}
+                sake={sake}
+                brewery={breweries[sake.breweryId]}
+                onMenu={sake.id in offers}
+                text={typed[sake.id] ?? ''}
+                onChangeText={(text) => setTyped((all) => ({ ...all, [sake.id]: text }))}
+                onNext={() => moveTo(index + 1)}
+              />
+            )}
+          />
+        )}
+      </Loadable>
+    </Screen>
+  );
+}

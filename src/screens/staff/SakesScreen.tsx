@@ -1,0 +1,130 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { namesOf } from '../../../domain/catalogue/names';
+import type { Sake } from '../../../domain/catalogue/records';
+import type { Offer } from '../../../domain/menu/records';
+import { withTax } from '../../../domain/orders/totals';
+import { TextLink } from '../../components/catalogue/TextLink';
+import {
+  Button,
+  IconButton,
+  Loadable,
+  OptionSheet,
+  Row,
+  Screen,
+  Tag,
+  Text,
+  TopBar,
+} from '../../components/common';
+import { DesignationTag } from '../../components/sake/DesignationTag';
+import { SakeRow } from '../../components/sake/SakeRow';
+import { useDialogs } from '../../context/dialogs';
+import { useLocale } from '../../i18n';
+import { selectSakesWithoutReading } from '../../store/catalogue';
+import { useAppSelector, useFeedLoading } from '../../store/hooks';
+import type { ScreenProps } from '../../types/routes';
+import { formatYen } from '../../utils/format';
+import { SakeList } from '../parts/catalogue/SakeList';
+import { useExport } from '../parts/catalogue/useExport';
+import { useSakeList } from '../parts/catalogue/useSakeList';
+
+type Props = ScreenProps<'Sakes'>;
+
+function MoreActions({ navigation }: Pick<Props, 'navigation'>) {
+  const { t } = useTranslation();
+  const { toast } = useDialogs();
+  const [open, setOpen] = useState(false);
+  const { share, sharing } = useExport();
+  const actions = [
+    { value: 'Import', icon: 'download-outline', label: t('catalogue.sakes.import') },
+    { value: 'export', icon: 'share-outline', label: t('catalogue.sakes.export') },
+    { value: 'Labels', icon: 'print-outline', label: t('catalogue.labels.print') },
+    { value: 'Breweries', icon: 'home-outline', label: t('catalogue.breweries.title') },
+  ] as const;
+
+  function act(action: (typeof actions)[number]['value']) {
+    if (action !== 'export') return navigation.navigate(action);
+    toast(t('catalogue.sakes.exporting'));
+    void share();
+  }
+
+  const title = t('catalogue.sakes.more');
+  return (
+    <>
+      <IconButton icon="ellipsis-horizontal" label={title} disabled={sharing} onPress={() => setOpen(true)} />
+      {open && <OptionSheet title={title} options={actions} onChoose={act} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+function SaleFacts({ sake, offer }: { sake: Sake; offer: Offer | undefined }) {
+  const { t } = useTranslation();
+  const [smallest] = offer?.items ?? [];
+  return (
+    <Row wrap gap="xs">
+      <DesignationTag designation={sake.designation} />
+      {offer?.onMenu && <Tag label={t('catalogue.shelves.onMenu')} color="plum" textColor="lavender" />}
+      <Text variant="caption">
+        {smallest
+          ? t('catalogue.sakes.price', {
+              ml: smallest.servingMl,
+              price: formatYen(withTax(smallest.priceJpy)),
+            })
+          : t('catalogue.shelves.unpriced')}
+      </Text>
+    </Row>
+  );
+}
+
+export default function SakesScreen({ navigation }: Props) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const loading = useFeedLoading('catalogue', 'menu', 'cellar');
+  const list = useSakeList(['all', 'onMenu', 'unpriced', 'archived']);
+  const unread = useAppSelector((state) => selectSakesWithoutReading(state).length);
+
+  const renderSake = ({ item: sake }: { item: Sake }) => (
+    <SakeRow
+      sake={sake}
+      muted={sake.archived}
+      detail={<SaleFacts sake={sake} offer={list.offers[sake.id]} />}
+      onPress={() => navigation.navigate('SakeEditor', { sakeId: sake.id })}
+      action={
+        <IconButton
+          icon="qr-code-outline"
+          size={20}
+          color="accentText"
+          label={t('catalogue.qr.of', { name: namesOf(sake, locale).primary })}
+          onPress={() => navigation.navigate('BottleQr', { sakeId: sake.id })}
+        />
+      }
+    />
+  );
+
+  return (
+    <Screen
+      scroll={list.catalogueIsEmpty}
+      header={<TopBar title={t('catalogue.sakes.title')} right={<MoreActions navigation={navigation} />} />}
+      footer={
+        !list.catalogueIsEmpty && (
+          <Button
+            icon="add"
+            label={t('catalogue.sakes.add')}
+            onPress={() => navigation.navigate('SakeEditor')}
+          />
+        )
+      }
+    >
+      <Loadable {...loading}>
+        <SakeList list={list} renderSake={renderSake}>
+          {unread > 0 && (
+            <TextLink
+              label={t('catalogue.sakes.unread', { count: unread })}
+              onPress={() => navigation.navigate('Readings')}
+            />
+          )}
+        </SakeList>
+      </Loadable>
+    </Screen>
+  );
+}

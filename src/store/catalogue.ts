@@ -1,0 +1,71 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { toHiragana } from 'wanakana';
+import { lacksReading } from '../../domain/catalogue/names';
+import { MAX_IMPORT_STEP, MAX_READINGS_AT_ONCE } from '../../domain/catalogue/operations';
+import type { Brewery, Sake } from '../../domain/catalogue/records';
+import type { InputOf, Outcome } from '../../domain/operations';
+import { selectBreweries, selectMenu, selectSakes } from './bar';
+import { perform } from './perform';
+import type { AppThunk } from './types';
+
+// The catalogue as staff work on it.
+
+/** In kana order where readings are known. Sakes of one brand stay together either way. */
+function inNameOrder<Item extends Sake | Brewery>(records: Readonly<Record<string, Item>>): Item[] {
+  const keyOf = ({ reading, nameJa, nameEn }: Item) =>
+    reading ? toHiragana(reading, { passRomaji: true }) : (nameJa || nameEn).toLowerCase();
+  return Object.values(records)
+    .map((record) => ({ record, key: keyOf(record) }))
+    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .map(({ record }) => record);
+}
+
+export const selectSakesByName = createSelector([selectSakes], inNameOrder<Sake>);
+export const selectBreweriesByName = createSelector([selectBreweries], inNameOrder<Brewery>);
+
+/** By brewery id, archived sakes included. */
+export const selectSakeCounts = createSelector([selectSakes], (sakes) => {
+  const counts = new Map<string, number>();
+  for (const { breweryId } of Object.values(sakes)) counts.set(breweryId, (counts.get(breweryId) ?? 0) + 1);
+  return counts;
+});
+
+/** Those on the menu come first. */
+export const selectSakesWithoutReading = createSelector(
+  [selectSakesByName, selectMenu],
+  (sakes, { offers }) => {
+    const lacking = sakes.filter((sake) => !sake.archived && lacksReading(sake));
+    return [...lacking.filter(({ id }) => offers[id]), ...lacking.filter(({ id }) => !offers[id])];
+  },
+);
+
+type Done = AppThunk<Promise<Outcome<null>>>;
+
+export const saveReadings =
+  (all: InputOf<'saveReadings'>['readings']): Done =>
+  async (dispatch) => {
+    for (let start = 0; start < all.length; start += MAX_READINGS_AT_ONCE) {
+      const readings = all.slice(start, start + MAX_READINGS_AT_ONCE);
+      const outcome = await dispatch(perform('saveReadings', { readings }));
+      if (!outcome.ok) return outcome;
+    }
+    return { ok: true, result: null };
+  };
+
+const IMPORT_STEPS = 10;
+const SMALLEST_STEP = 100;
+
+/** Every step sends the whole file, so there are only enough of them to show progress. */
+export const importInSteps =
+  (upload: InputOf<'previewImport'>, total: number, onSaved: (sakes: number) => void): Done =>
+  async (dispatch) => {
+    const most = Math.min(MAX_IMPORT_STEP, Math.max(SMALLEST_STEP, Math.ceil(total / IMPORT_STEPS)));
+    const runFrom = (fromRow: number) => dispatch(perform('runImport', { ...upload, fromRow, most }));
+    for (let row: number | null = 1; row !== null;) {
+      const outcome = await runFrom(row);
+      if (!outcome.ok) return outcome;
+      onSaved(outcome.result.saved);
+      row = outcome.result.nextRow;
+    }
+    return { ok: true, result: null };
+  };
