@@ -7,9 +7,9 @@ import { isLatin } from './romaji';
 export type Matcher = (key: SearchKey) => number;
 
 const PENALTY = { unfinishedWord: 1, laterWord: 2, insideWord: 6, wrongLetter: 4 };
+const PLACE_AFTER: Record<string, number> = { [NAME_EDGE]: 0, [WORD_EDGE]: PENALTY.laterWord };
 
 const isRomaji = (word: string): boolean => Array.from(word).every(isLatin);
-const isEdge = (character: string): boolean => character === WORD_EDGE || character === NAME_EDGE;
 
 export function exactly(word: string): Matcher {
   const [startOfName, startOfWord] = [NAME_EDGE + word, WORD_EDGE + word];
@@ -24,12 +24,26 @@ export function exactly(word: string): Matcher {
   };
 }
 
-/** One wrong key can change two letters of the folded word ("ju" is "zyu"), but a short word has none to spare. */
+/**
+ * How many letters one slip may have changed. Folding spreads a slip (one kana is up to three letters, and two
+ * swapped kana are four), but a short word has few to spare: it earns one for each of these lengths.
+ */
 function toleranceOf(word: string): number {
   if (!Number.isNaN(Number(word))) return 0;
-  const [forOne, forTwo] = isRomaji(word) ? [4, 6] : [2, 5];
-  if (word.length < forOne) return 0;
-  return word.length < forTwo ? 1 : 2;
+  return (isRomaji(word) ? [3, 5, 7, 10] : [2, 4, 8]).filter((length) => word.length >= length).length;
+}
+
+function kanjiIn(text: string): number {
+  let count = 0;
+  for (let at = 0; at < text.length; at++) if (text.charAt(at) > 'z') count++;
+  return count;
+}
+
+/** Two swapped characters are one slip, however many letters they fold to. Two wrong kanji are another name. */
+function slipSize(typed: string, meant: string): number {
+  if (meant.includes(WORD_EDGE) || meant.includes(NAME_EDGE)) return Infinity;
+  if (typed.length === meant.length && (meant + meant).includes(typed)) return 1;
+  return kanjiIn(typed) > 1 || kanjiIn(meant) > 1 ? Infinity : Math.max(typed.length, meant.length);
 }
 
 /** Compares a stretch of the key with the word: what lies between their common start and common end is wrong. */
@@ -39,15 +53,15 @@ function misfit(word: string, tolerance: number, key: SearchKey, from: number, t
   while (head < shorter && word[head] === key[from + head]) head++;
   let tail = 0;
   while (head + tail < shorter && word[word.length - 1 - tail] === key[to - 1 - tail]) tail++;
-  const wrong = Math.max(word.length, to - from) - head - tail;
-  if (wrong > tolerance) return Infinity;
+  if (Math.max(word.length, to - from) - head - tail > tolerance) return Infinity;
+  const wrong = slipSize(word.slice(head, word.length - tail), key.slice(from + head, to - tail));
 
-  const meant = key.slice(from + head, to - tail);
-  if (meant.includes(WORD_EDGE) || meant.includes(NAME_EDGE)) return Infinity;
-  const before = key.charAt(from - 1);
-  const place = before === WORD_EDGE ? PENALTY.laterWord : PENALTY.insideWord;
-  const unfinished = isEdge(key.charAt(to)) ? 0 : PENALTY.unfinishedWord;
-  return wrong * PENALTY.wrongLetter + (before === NAME_EDGE ? 0 : place) + unfinished;
+  const place = PLACE_AFTER[key.charAt(from - 1)] ?? PENALTY.insideWord;
+  const finished = key.charAt(to) in PLACE_AFTER;
+  // With over a quarter of its letters wrong, a word would fit somewhere inside almost any name.
+  const isBoldGuess = wrong * 4 > word.length;
+  if (isBoldGuess && (place === PENALTY.insideWord || (!finished && wrong > 1))) return Infinity;
+  return wrong * PENALTY.wrongLetter + place + (finished ? 0 : PENALTY.unfinishedWord);
 }
 
 /** Forgives one slip. A slip leaves the word's start or its end intact, so only places that hold one are compared. */
@@ -57,20 +71,32 @@ export function nearly(word: string): Matcher {
   if (tolerance === 0) return exact;
   const start = word.slice(0, Math.ceil((word.length - tolerance + 1) / 2));
   const end = word.slice(start.length + tolerance - 1);
-  const [shortest, longest] = [word.length - tolerance, word.length + tolerance];
+  const lengths = Array.from({ length: 2 * tolerance + 1 }, (_, extra) => word.length - tolerance + extra);
+
+  // Each reads on to the slip, and gives up cheaply unless the key also holds what lies beyond it.
+  function startingAt(key: SearchKey, from: number): number {
+    let slip = start.length;
+    while (slip < word.length && word[slip] === key[from + slip]) slip++;
+    const beyond = key.indexOf(word.slice(slip + tolerance), from + slip);
+    if (beyond < 0 || beyond > from + slip + 2 * tolerance) return Infinity;
+    return Math.min(...lengths.map((length) => misfit(word, tolerance, key, from, from + length)));
+  }
+  function endingAt(key: SearchKey, to: number): number {
+    const from = to - word.length;
+    let slip = word.length - end.length;
+    while (slip > 0 && word[slip - 1] === key[from + slip - 1]) slip--;
+    const beyond = key.indexOf(word.substring(0, slip - tolerance), from - tolerance);
+    if (beyond < 0 || beyond > from + tolerance) return Infinity;
+    return Math.min(...lengths.map((length) => misfit(word, tolerance, key, Math.max(to - length, 0), to)));
+  }
+
   return (key) => {
-    let from = key.indexOf(start);
-    if (from >= 0 && key.includes(word)) return exact(key);
+    let at = key.indexOf(start);
+    if (at >= 0 && key.includes(word)) return exact(key);
     let best = Infinity;
-    for (; from >= 0; from = key.indexOf(start, from + 1)) {
-      for (let length = shortest; length <= longest; length++)
-        best = Math.min(best, misfit(word, tolerance, key, from, from + length));
-    }
-    for (let at = key.indexOf(end); at >= 0; at = key.indexOf(end, at + 1)) {
-      const to = at + end.length;
-      for (let length = shortest; length <= longest && length < to; length++)
-        best = Math.min(best, misfit(word, tolerance, key, to - length, to));
-    }
+    for (; at >= 0; at = key.indexOf(start, at + 1)) best = Math.min(best, startingAt(key, at));
+    for (at = key.indexOf(end); at >= 0; at = key.indexOf(end, at + 1))
+      best = Math.min(best, endingAt(key, at + end.length));
     return best;
   };
 }

@@ -12,7 +12,7 @@ interface Searchable {
   breweryId?: string;
 }
 
-type Breweries = Readonly<Record<string, Pick<Brewery, 'searchKey'>>>;
+type Breweries = readonly Brewery[];
 
 interface Hit<Item> {
   item: Item;
@@ -43,22 +43,23 @@ const PLACE_ALIASES = new Map([
 /** Each word may be found in the record itself or in its brewery. */
 function hitsFor<Item extends Searchable>(items: readonly Item[], breweries: Breweries, matchers: Matcher[]) {
   const judges = matchers.map((matcher) => {
-    const ofBrewery = new Map<string, number>();
-    return ({ searchKey, breweryId = '' }: Item): number => {
-      let inherited = ofBrewery.get(breweryId);
-      if (inherited === undefined) {
-        inherited = matcher(breweries[breweryId]?.searchKey ?? '') + BREWERY_PENALTY;
-        ofBrewery.set(breweryId, inherited);
-      }
-      const own = matcher(searchKey);
-      return own < inherited ? own : inherited;
-    };
+    const ofBrewery = new Map<string | undefined, number>();
+    breweries.forEach(({ id, searchKey }) => {
+      const penalty = matcher(searchKey);
+      if (penalty < Infinity) ofBrewery.set(id, penalty + BREWERY_PENALTY);
+    });
+    return { matcher, ofBrewery };
   });
   const hits: Hit<Item>[] = [];
   items.forEach((item) => {
     let penalty = 0;
-    for (let at = 0; at < judges.length && penalty < Infinity; at++) penalty += judges[at]?.(item) ?? 0;
-    if (penalty < Infinity) hits.push({ item, penalty });
+    for (let at = 0, judge; (judge = judges[at]); at++) {
+      const own = judge.matcher(item.searchKey);
+      const inherited = judge.ofBrewery.get(item.breweryId) ?? Infinity;
+      penalty += own < inherited ? own : inherited;
+      if (penalty === Infinity) return;
+    }
+    hits.push({ item, penalty });
   });
   return hits;
 }
@@ -69,7 +70,7 @@ function hitsForTwoWords<Item extends Searchable>(
   breweries: Breweries,
   phrase: string,
 ) {
-  const least = isLatin(phrase.charAt(0)) ? 4 : 2;
+  const least = isLatin(phrase.charAt(0)) ? 5 : 2;
   if (phrase.length < 2 * least) return [];
   const ends = [phrase.slice(0, least), phrase.slice(-least)];
   const holding = (part: string) => (key: SearchKey) => (key.includes(part) ? 0 : Infinity);
@@ -107,13 +108,14 @@ function closest<Item>(hits: Hit<Item>[]): Hit<Item>[] {
 export function search<Item extends Searchable>(
   text: string,
   items: readonly Item[],
-  breweries: Breweries = {},
+  breweriesById: Readonly<Record<string, Brewery>> = {},
 ): Found<Item> {
   const typed = text.trim().slice(0, MAX_QUERY_LENGTH);
   const { words: folded, phrase } = fold(typed);
   // Folding leaves nothing of a name such as ☆.
   if (!phrase) return { matches: items.filter(({ nameJa }) => nameJa.includes(typed)), approximate: false };
   const words = [...new Set(folded)].map((word) => PLACE_ALIASES.get(word) ?? word);
+  const breweries = Object.values(breweriesById);
 
   let hits = hitsFor(items, breweries, words.map(exactly));
   if (hits.length === 0 && words.length === 1) hits = hitsForTwoWords(items, breweries, phrase);

@@ -10,6 +10,7 @@ import { selectRating } from '../../../store/ratings';
 import { formatYen, joinFacts } from '../../../utils/format';
 import { isInStock, leadItem } from '../../../utils/servings';
 import { AddToCartSheet } from '../ordering/AddToCartSheet';
+import { CartButton } from '../ordering/CartButton';
 
 export function SakeActions({ sake: { id: sakeId, archived } }: { sake: Sake }) {
   const { t } = useTranslation();
@@ -23,6 +24,7 @@ export function SakeActions({ sake: { id: sakeId, archived } }: { sake: Sake }) 
     : t(archived ? 'discover.detail.archived' : 'discover.detail.offMenu');
   return (
     <>
+      <CartButton kind="secondary" />
       <ButtonPair
         minor={{
           icon: rating ? 'star' : 'star-outline',
