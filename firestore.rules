@@ -73,7 +73,8 @@ service cloud.firestore {
       allow create, update: if isOwnWrite(written().userId)
         && get(/databases/$(database)/documents/history/$(entryId)).data.userId == request.auth.uid
         && written().keys().hasOnly(['userId', 'text', 'changedAt'])
-        && isText(written().text, 2000);
+        // 500 characters, of which any may take two units here.
+        && isText(written().text, 1000);
     }
 
     match /deviceTokens/{id} {

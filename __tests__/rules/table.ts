@@ -1,0 +1,75 @@
+import type { CollectionName } from '../../domain/collections';
+import { profile, type Who } from './world';
+
+export const ACTIONS = ['get', 'list', 'listOwn', 'create', 'update', 'delete'] as const;
+
+/** Who may do what to the owner's document. Whatever a row leaves out, nobody may do. */
+export type Row = Partial<Record<(typeof ACTIONS)[number], Who[]>> & { document?: object; change?: object };
+
+const MEMBERS: Who[] = ['owner', 'otherGuest', 'staff', 'demotedStaff', 'admin'];
+const STAFF: Who[] = ['staff', 'admin'];
+const OWNER: Who[] = ['owner'];
+
+const serverOnly: Row = {};
+const readBy = (readers: Who[]): Row => ({ get: readers, list: readers, listOwn: readers });
+const readByOwner: Row = { get: OWNER, listOwn: OWNER };
+
+export const TABLE: Record<CollectionName, Row> = {
+  settings: readBy(MEMBERS),
+  menu: readBy(MEMBERS),
+  catalogue: readBy(MEMBERS),
+  scores: readBy(MEMBERS),
+  badgeDefs: readBy(MEMBERS),
+  notices: readBy(MEMBERS),
+
+  passcode: readBy(STAFF),
+  cellar: readBy(STAFF),
+  visits: { ...readBy(STAFF), get: [...OWNER, ...STAFF] },
+  orders: { ...readBy([...OWNER, ...STAFF]), list: STAFF },
+
+  history: readByOwner,
+  ratings: readByOwner,
+  progress: { get: OWNER },
+  users: { get: OWNER, update: OWNER, document: profile('guest'), change: { locale: 'ja' } },
+  lists: {
+    get: OWNER,
+    create: OWNER,
+    update: OWNER,
+    document: { wantToTry: ['a'] },
+    change: { blockedAuthors: ['b'] },
+  },
+  notes: {
+    ...readByOwner,
+    create: OWNER,
+    update: OWNER,
+    document: { userId: 'owner', text: 'Melon' },
+    change: { text: 'Pear' },
+  },
+  deviceTokens: {
+    create: OWNER,
+    update: OWNER,
+    delete: OWNER,
+    document: { id: 'owner', userId: 'owner', channelId: 'one', platform: 'ios', updatedAt: 1 },
+    change: { channelId: 'two' },
+  },
+
+  breweries: serverOnly,
+  catalogueSize: serverOnly,
+  challengeKey: serverOnly,
+  checkInLocks: serverOnly,
+  kanpais: serverOnly,
+  ledger: serverOnly,
+  orderCounters: serverOnly,
+  passkeys: serverOnly,
+  pendingCharges: serverOnly,
+  photos: serverOnly,
+  reports: serverOnly,
+  reviewCounter: serverOnly,
+  reviews: serverOnly,
+  sakes: serverOnly,
+  spentChallenges: serverOnly,
+  stockEdits: serverOnly,
+  tastings: serverOnly,
+  tillEntries: serverOnly,
+  wordFilter: serverOnly,
+};
