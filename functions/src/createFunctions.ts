@@ -2,11 +2,13 @@ import type { IncomingMessage } from 'node:http';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { onCall, type CallableOptions } from 'firebase-functions/https';
+import { onCall, onRequest, type HttpsOptions } from 'firebase-functions/https';
 import type { Endpoint } from '../../domain/operation';
 import { answer } from './core/answer';
+import { screen } from './core/screen';
 import type { Services } from './core/services';
 import { openDatabase } from './database';
+import { createSite } from './site';
 
 const region = 'asia-northeast1';
 
@@ -23,12 +25,23 @@ export function createFunctions(adaptersFor: (request: IncomingMessage) => Parti
     },
   };
   const servicesFor = (request: IncomingMessage): Services => ({ ...standard, ...adaptersFor(request) });
-  const callable = (endpoint: Endpoint, options: CallableOptions) =>
-    onCall({ region, ...options }, (request) => answer(endpoint, request, servicesFor(request.rawRequest)));
+
+  function callable(endpoint: Endpoint, options: HttpsOptions) {
+    const call = onCall((request) => answer(endpoint, request, servicesFor(request.rawRequest)));
+    return onRequest({ region, ...options }, (request, response) => {
+      // The callable library decodes a body before we see it, and crashes on what `screen` takes out.
+      screen(endpoint, request);
+      return call(request, response);
+    });
+  }
 
   return {
     // One function for every operation: a bar's traffic keeps one instance warm, where forty would each start cold.
     api: callable('api', { memory: '512MiB', cpu: 1, concurrency: 250, maxInstances: 3 }),
     imports: callable('imports', { memory: '1GiB', timeoutSeconds: 300, maxInstances: 2 }),
+    site: onRequest(
+      { region, maxInstances: 2 },
+      createSite((request) => servicesFor(request).db),
+    ),
   };
 }

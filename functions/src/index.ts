@@ -1,3 +1,3 @@
 import { createFunctions } from './createFunctions';
 
-export const { api, imports } = createFunctions();
+export const { api, imports, site } = createFunctions();

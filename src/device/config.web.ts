@@ -1,4 +1,4 @@
 import type { Settings } from '../types/config';
 
-/** The build puts the same settings that phones get from `.env` into this one variable. */
-export const buildSettings = JSON.parse(process.env.EXPO_PUBLIC_SETTINGS ?? '{}') as Settings;
+/** The build writes into the page the same settings that phones get from `.env`. */
+export const buildSettings = JSON.parse(document.getElementById('settings')?.textContent ?? '{}') as Settings;

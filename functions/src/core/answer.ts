@@ -7,10 +7,9 @@ import { endpointOf, isOperationName, OPERATIONS, type Reply } from '../../../do
 import { refuse, Refused } from '../../../domain/refusal';
 import { HANDLERS } from '../handlers';
 import { checkToken, type Caller } from './access';
+import { checkRate } from './rateLimit';
+import { isTooLarge } from './screen';
 import type { Services } from './services';
-
-/** Room for a shrunken label photo, and for a 5 MB spreadsheet in base64. */
-const MAX_REQUEST_BYTES: Record<Endpoint, number> = { api: 1_000_000, imports: 8_000_000 };
 
 type AnyHandler = (input: unknown, caller: Caller | null, services: Services) => Promise<unknown>;
 
@@ -22,18 +21,23 @@ function validated(operation: Operation, input: unknown): unknown {
   }
 }
 
-function route(endpoint: Endpoint, request: CallableRequest<unknown>, services: Services): Promise<unknown> {
-  if (request.rawRequest.rawBody.length > MAX_REQUEST_BYTES[endpoint]) refuse('too_large');
+async function route(
+  endpoint: Endpoint,
+  request: CallableRequest<unknown>,
+  services: Services,
+): Promise<unknown> {
+  if (isTooLarge(endpoint, request.rawRequest)) refuse('too_large');
   const { operation: name, input }: { operation?: unknown; input?: unknown } = request.data ?? {};
   if (!isOperationName(name) || endpointOf(name) !== endpoint)
     refuse('invalid_input', { field: 'operation' });
 
   const caller = request.auth ? { userId: request.auth.uid, role: asRole(request.auth.token.role) } : null;
+  await checkRate(caller, request.rawRequest);
   checkToken(caller, OPERATIONS[name].access);
   return (HANDLERS[name] as AnyHandler)(validated(OPERATIONS[name], input), caller, services);
 }
 
-/** The one way in: checks size, token and input, runs the handler, and turns any failure into a code. */
+/** The one way in: checks size, rate, token and input, runs the handler, and turns any failure into a code. */
 export async function answer(
   endpoint: Endpoint,
   request: CallableRequest<unknown>,

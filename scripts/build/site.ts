@@ -1,0 +1,63 @@
+import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants } from 'node:zlib';
+import { run } from '../processes';
+import type { ReleaseSettings } from './settings';
+
+const APP_ID = 'jp.mokkiri.app';
+
+/** They let the installed apps open bottle links and use the site's passkeys. */
+function associationFiles({ APPLE_TEAM_ID, ANDROID_CERT_SHA256 }: ReleaseSettings) {
+  const apps = [`${APPLE_TEAM_ID}.${APP_ID}`];
+  return {
+    'apple-app-site-association': {
+      applinks: { details: [{ appIDs: apps, components: [{ '/': '/s/*' }] }] },
+      webcredentials: { apps },
+    },
+    'assetlinks.json': [
+      {
+        relation: [
+          'delegate_permission/common.handle_all_urls',
+          'delegate_permission/common.get_login_creds',
+        ],
+        target: {
+          namespace: 'android_app',
+          package_name: APP_ID,
+          sha256_cert_fingerprints: ANDROID_CERT_SHA256.split(/\s*,\s*/),
+        },
+      },
+    ],
+  };
+}
+
+/** Cloud Functions compresses nothing, and doing it once here beats doing it for every guest. */
+async function compressLargeFiles(folder: string): Promise<void> {
+  const files = (await readdir(folder, { recursive: true })).filter((name) => /\.(js|ttf|wasm)$/.test(name));
+  const options = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+  await Promise.all(
+    files
+      .map((name) => join(folder, name))
+      .map(async (file) =>
+        writeFile(`${file}.br`, await promisify(brotliCompress)(await readFile(file), options)),
+      ),
+  );
+}
+
+export async function buildSite(folder: string, settings: ReleaseSettings): Promise<void> {
+  await run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', folder]);
+
+  const page = join(folder, 'index.html');
+  const json = JSON.stringify(settings).replaceAll('<', '\\u003c');
+  const block = `<script id="settings" type="application/json">${json}</script>`;
+  await writeFile(
+    page,
+    (await readFile(page, 'utf8')).replace('</head>', () => `${block}</head>`),
+  );
+
+  await mkdir(join(folder, '.well-known'));
+  for (const [name, content] of Object.entries(associationFiles(settings))) {
+    await writeFile(join(folder, '.well-known', name), JSON.stringify(content));
+  }
+  await compressLargeFiles(folder);
+}
