@@ -16,6 +16,8 @@ import { addSake, type SakeOptions } from './sakes';
 import { startFunctionServer } from './servers';
 
 export interface BarOptions {
+  /** By default a new one. */
+  projectId?: string;
   /** How many server processes take turns at the calls. */
   processes?: number;
   /** A server that is running already, in place of new processes. */
@@ -44,8 +46,12 @@ async function askEmulator(method: string, path: string, body?: object): Promise
 }
 
 /** A bar of one's own on the emulators, for a test or a benchmark. */
-export async function openBar({ processes = 1, functionsUrl, settings = {} }: BarOptions = {}) {
-  const projectId = `${PROJECT_ID}-${randomUUID().slice(0, 8)}`;
+export async function openBar({
+  projectId = `${PROJECT_ID}-${randomUUID().slice(0, 8)}`,
+  processes = 1,
+  functionsUrl,
+  settings = {},
+}: BarOptions = {}) {
   const controls: Controls = { projectId, siteUrl: APP_URL, gateway: 'none', clock: { offset: 0 } };
   const firestore = firestoreOf(projectId);
   const db = openDatabase(firestore);
