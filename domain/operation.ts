@@ -17,4 +17,4 @@ export interface Operation {
 export type OperationTable = Record<string, Operation>;
 
 /** Carries an operation's result type; it has no value at run time. */
-export const returns = <Result = null>(): { type?: Result } => ({});
+export const returns = <Result = null>(): { type?: NoInfer<Result> } => ({});

@@ -28,7 +28,7 @@ export async function showNotification(
   category: string,
 ): Promise<void> {
   if (!(await notificationsAllowed())) return;
-  const importance = target.kind === 'order' ? AndroidImportance.HIGH : AndroidImportance.DEFAULT;
+  const importance = target.kind === 'notice' ? AndroidImportance.DEFAULT : AndroidImportance.HIGH;
   const channelId = await notifee.createChannel({ id: target.kind, name: category, importance });
   await notifee.displayNotification({
     id: key,

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfig } from '../context/config';
 import LaunchScreen from '../screens/LaunchScreen';
+import { BadgeCelebration } from '../screens/parts/journal/BadgeCelebration';
 import { useAppSelector } from '../store/hooks';
 import { selectRestored } from '../store/session';
 import { colors } from '../theme';
@@ -35,6 +36,7 @@ export function Navigation() {
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <AppStack />
+      <BadgeCelebration />
     </NavigationContainer>
   );
 }

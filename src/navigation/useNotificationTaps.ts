@@ -6,11 +6,11 @@ export function useNotificationTaps(): void {
   const navigation = useNavigation();
   useEffect(
     () =>
-      watchNotificationTaps(({ kind, id }) =>
-        kind === 'order'
-          ? navigation.navigate('OrderStatus', { orderId: id })
-          : navigation.navigate('Notice', { noticeId: id }),
-      ),
+      watchNotificationTaps(({ kind, id }) => {
+        if (kind === 'order') navigation.navigate('OrderStatus', { orderId: id });
+        else if (kind === 'notice') navigation.navigate('Notice', { noticeId: id });
+        else navigation.navigate('OrderBoard', undefined, { pop: true });
+      }),
     [navigation],
   );
 }

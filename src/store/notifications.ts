@@ -40,7 +40,7 @@ export function keepNotifying(store: StoreAccess): () => void {
 
   function tell(message: PushMessage): void {
     const { kind } = message.target;
-    if (told.has(message.key) || !wants(kind)) return;
+    if (kind === 'board' || told.has(message.key) || !wants(kind)) return;
     told.add(message.key);
     // Some phone browsers grant the permission and still refuse to show anything. The screens tell the same news.
     showNotification(message, i18n.t(`notices.settings.${kind}`)).catch(() => undefined);

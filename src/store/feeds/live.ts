@@ -45,6 +45,8 @@ export function keepFeedsLive({ dispatch, getState }: StoreAccess, userId: strin
   }
 
   startMissingListeners();
+  // Any call measures this phone's clock, which must be known before it edits a rating offline.
+  void dispatch(pollFeeds(['profile']));
   const firstPoll = setTimeout(fallBack, FIRST_POLL_DELAY);
   const polling = setInterval(fallBack, POLL_INTERVAL);
   // A suspended phone's listeners can be dead without knowing it.
