@@ -25,6 +25,7 @@
         margin: 0;
         overflow: hidden;
         background: #1a1a1a;
+        line-break: strict;
       }
       #root {
         display: flex;

@@ -17,7 +17,7 @@ export default function AboutScreen({ navigation }: ScreenProps<'About'>) {
   return (
     <Screen scroll header={<TopBar title={t('legal.titles.About')} />}>
       <Stack gap="xl" padding="xxl">
-        <Stack align="center" gap="xs">
+        <Stack align="center" gap="sm">
           <Logo size={96} />
           <Text variant="hero">{t('common.appName')}</Text>
           <Text variant="small">{t('legal.version', { version })}</Text>

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { Platform } from 'react-native';
 import Svg, { Path, Rect, Text } from 'react-native-svg';
 import type { Sake } from '../../../domain/catalogue/records';
 import { typography } from '../../theme';
@@ -10,6 +11,11 @@ import { Haze, ROUND_STROKE, Shape, VERMILION } from './shading';
 const FINE_HEIGHT = 120;
 /** How far a character's baseline lies below its middle, in ems. */
 const BASELINE = 0.37;
+// On Android, react-native-svg would read the whole bundled font again for every character.
+const FONT =
+  Platform.OS === 'android'
+    ? { fontFamily: 'sans-serif', fontWeight: 'bold' }
+    : { fontFamily: typography.strong.fontFamily };
 
 interface Props {
   sake: Pick<Sake, 'id' | 'nameJa' | 'nameEn'>;
@@ -49,7 +55,7 @@ export const Bottle = memo(function Bottle({ sake, height }: Props) {
           key={at}
           transform={`translate(${30 + x} ${128 + y}) rotate(${turned ? 90 : 0})`}
           y={size * BASELINE}
-          fontFamily={typography.strong.fontFamily}
+          {...FONT}
           fontSize={size}
           textAnchor="middle"
           fill={paper.ink}

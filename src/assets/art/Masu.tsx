@@ -1,5 +1,5 @@
 import { G, Path } from 'react-native-svg';
-import { Canvas, Haze, oval, ROUND_STROKE, SAKE, Shape } from './shading';
+import { Canvas, Haze, oval, ROUND_STROKE, Shape } from './shading';
 
 const GLASS = ['#ffffff', '#dcecf7', '#b4cde6', '#a9c3e0', '#c5d9ee', '#ffffff'];
 const TUMBLER = 'M31 13h38l-4.5 42a14.5 4.6 0 0 1-29 0z';

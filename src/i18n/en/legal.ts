@@ -40,7 +40,7 @@ export const legal = {
         title: 'Who sees it',
         points: [
           'Other guests see your reviews, with your display name, stars and the date. They never see your seat, orders or history.',
-          'Staff see your display name with your seat, orders and reviews. An administrator can look up an account to give it a staff role.',
+          'Staff see your display name with your seat, orders and reviews, and whether it is your first visit. An administrator can look up an account’s name and e-mail address to give it a staff role.',
           'The app shows your private notes and lists to nobody but you.',
           'We give your data to no one else, except the providers below or where the law requires it.',
         ],
@@ -49,7 +49,7 @@ export const legal = {
         title: 'Our providers',
         points: [
           'Google Firebase handles sign-in and stores the data. Like any server, it receives your IP address.',
-          'Sentry receives a report when the app fails: the error, the phone’s model and the versions of its system and the app, without your name or e-mail address.',
+          'Sentry receives a report when the app fails: the error, the phone’s model and the versions of its system and the app, without your name or e-mail address. It also counts how often the app is opened, to measure how stable it is.',
           'On Android, Google’s ML Kit reads QR codes on the phone, and may send Google figures about its own performance.',
           'These providers may process data outside Japan, including in the United States. It is encrypted on its way to them.',
         ],
