@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Bar } from '../../dev/harness';
 import { TABLET } from '../../dev/harness/browser';
-import { CURRENT } from '../../domain/collections';
+import { servingsLeft } from '../../dev/harness/service';
 import { japanTime } from '../../domain/time';
 import { expect, test, type Open } from '../support/fixtures';
 import { guestAt, ordersOf, seatedGuest } from './steps/ordering';
@@ -23,21 +23,16 @@ async function takeCash(board: Page) {
   await board.getByRole('button', { name: 'Record payment' }).click();
 }
 
-async function stockOf(bar: Bar, sakeId: string) {
-  const menu = await bar.db.get('menu', CURRENT);
-  return menu?.offers[sakeId]?.items[0]?.stockServings;
-}
-
 test('check 5: ordering two of the last glass is refused by name, and the stock stays', async ({
   bar,
   open,
 }) => {
-  const { guest, member, sake } = await seatedGuest(bar, open, { items: [{ stockServings: 1 }] });
+  const { guest, member, item } = await seatedGuest(bar, open, { items: [{ stockServings: 1 }] });
   await guest.order(SAKE, 2);
 
   await expect(guest.page.getByRole('alert')).toContainText(`not enough left: ${SAKE} 90 ml`);
   await expect(guest.fact('Subtotal')).toContainText('¥1,600');
-  expect(await stockOf(bar, sake.id)).toBe(1);
+  expect(await servingsLeft(bar, item)).toBe(1);
   expect(await ordersOf(bar, member)).toEqual([]);
 });
 
@@ -124,7 +119,7 @@ test('losing the reply, restarting and tapping again makes one order, number and
   bar,
   open,
 }) => {
-  const { guest, member, sake } = await seatedGuest(bar, open);
+  const { guest, member, item } = await seatedGuest(bar, open);
   const { page } = guest;
   await guest.choose(SAKE);
   await guest.button('Order now').click();
@@ -146,7 +141,7 @@ test('losing the reply, restarting and tapping again makes one order, number and
   await guest.seesOrder(1);
   expect(attempts).toBe(2);
   expect(await ordersOf(bar, member)).toMatchObject([{ number: 1 }]);
-  expect(await stockOf(bar, sake.id)).toBe(9);
+  expect(await servingsLeft(bar, item)).toBe(9);
 });
 
 test('a sale reaches another open Menu within 5 seconds, and a cancel brings the glass back', async ({

@@ -1,4 +1,5 @@
 import type { Bar } from '../../dev/harness';
+import { serve } from '../../dev/harness/service';
 import { expect, test, type Open } from '../support/fixtures';
 import { ordersOf, seatedGuest } from './steps/ordering';
 
@@ -11,7 +12,7 @@ async function servedGuest(bar: Bar, open: Open) {
   await guest.order('Yukiakari Nama', 2);
   await guest.seesOrder(1);
   const [order] = await ordersOf(bar, member);
-  for (const to of ['ready', 'served'] as const) await staff.ok('advanceOrder', { orderId: order!.id, to });
+  await serve(staff, order!);
   await expect(guest.button('Pay · ¥1,760')).toBeVisible();
   return { guest, member, staff };
 }

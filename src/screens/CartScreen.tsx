@@ -79,7 +79,9 @@ function Checkout({ onSeatNeeded }: { onSeatNeeded: () => void }) {
     dispatch(noteChanged(note));
   }
 
-  const dealtWith = lines !== sentLines || refusal?.code === 'seat_required';
+  // A missing seat has its own screen, and a pause its own notice, which ends when the pause does.
+  const dealtWith =
+    lines !== sentLines || refusal?.code === 'seat_required' || refusal?.code === 'ordering_paused';
   return (
     <Screen
       scroll

@@ -57,13 +57,9 @@ export default function ChooseSeatScreen({ navigation }: ScreenProps<'ChooseSeat
       <Question title={t('ordering.seat.title')} hint={t('ordering.seat.lead')} />
       <Row role="radiogroup" aria-label={t('ordering.seat.label')} wrap align="stretch" style={styles.grid}>
         {seats.map((name) => (
-          <Chip
-            key={name}
-            label={name}
-            selected={name === seat}
-            onPress={() => setPicked(name)}
-            style={styles.seat}
-          />
+          <Row key={name} align="stretch" padding="xs" style={styles.third}>
+            <Chip label={name} selected={name === seat} onPress={() => setPicked(name)} style={styles.seat} />
+          </Row>
         ))}
       </Row>
     </Screen>
@@ -71,6 +67,7 @@ export default function ChooseSeatScreen({ navigation }: ScreenProps<'ChooseSeat
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: space.sm },
-  seat: { width: '31%', minHeight: 56, paddingHorizontal: space.xs },
+  grid: { margin: -space.xs },
+  third: { width: '33.33%' },
+  seat: { flex: 1, minHeight: 56, paddingHorizontal: space.xs },
 });

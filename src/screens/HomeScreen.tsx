@@ -6,6 +6,7 @@ import type { TabProps } from '../types/routes';
 import { VerifyEmailNote } from './parts/account/VerifyEmailNote';
 import { ActiveOrders } from './parts/home/ActiveOrders';
 import { ConsoleLink } from './parts/home/ConsoleLink';
+import { MenuPreview } from './parts/home/MenuPreview';
 import { TabLink } from './parts/home/TabLink';
 import { VisitHero } from './parts/home/VisitHero';
 import { JournalTiles } from './parts/journal/JournalTiles';
@@ -31,6 +32,7 @@ export default function HomeScreen({ navigation }: TabProps<'Home'>) {
         <ActiveOrders />
         <TabLink />
         <NoticeBanners />
+        <MenuPreview />
         <JournalTiles />
         <VerifyEmailNote />
       </Stack>

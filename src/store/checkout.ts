@@ -1,11 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { offerOn } from '../../domain/menu/offers';
-import type { MenuItem } from '../../domain/menu/records';
+import type { Menu, MenuItem } from '../../domain/menu/records';
 import { shortPours } from '../../domain/menu/stock';
 import type { Outcome } from '../../domain/operations';
 import type { Placement } from '../../domain/orders/operations';
-import { linesOf } from '../../domain/orders/placement';
-import type { Order } from '../../domain/orders/records';
+import { linesOf, type RequestedLine } from '../../domain/orders/placement';
+import type { Order, Totals } from '../../domain/orders/records';
 import { totalsOf } from '../../domain/orders/totals';
 import { isPassing } from '../../domain/refusal';
 import { newId } from '../device/ids';
@@ -25,8 +25,8 @@ export interface CheckedLine {
   short: boolean;
 }
 
-export const selectCheckedLines = createSelector([selectCartLines, selectMenu], (lines, menu) =>
-  lines.map((line): CheckedLine => {
+const checkLines = (lines: readonly CartLine[], menu: Menu): CheckedLine[] =>
+  lines.map((line) => {
     const offer = offerOn(menu, line.sakeId);
     const item = offer?.items.find(({ id }) => id === line.menuItemId);
     return {
@@ -35,13 +35,18 @@ export const selectCheckedLines = createSelector([selectCartLines, selectMenu], 
       item,
       short: !offer || shortPours(offer, linesOf(offer, lines)).includes(line),
     };
-  }),
-);
+  });
 
-/** By the very function that the server decides with. */
-export const selectCartTotals = createSelector([selectCheckedLines], (lines) =>
-  totalsOf(lines.map(({ current }) => current)),
-);
+/** At the menu's present prices, by the very function that the server decides with. */
+export const cartTotals = (lines: readonly CartLine[], menu: Menu): Totals =>
+  totalsOf(checkLines(lines, menu).map(({ current }) => current));
+
+/** All that the server accepts of a line: it does the pricing itself. */
+export const requestedLines = (lines: readonly CartLine[]): RequestedLine[] =>
+  lines.map(({ sakeId, menuItemId, qty, temperature }) => ({ sakeId, menuItemId, qty, temperature }));
+
+export const selectCheckedLines = createSelector([selectCartLines, selectMenu], checkLines);
+export const selectCartTotals = createSelector([selectCartLines, selectMenu], cartTotals);
 
 export const placeCart =
   (seen: { note: string; expectedTotalJpy: number }): AppThunk<Promise<Outcome<Placement>>> =>
@@ -49,12 +54,7 @@ export const placeCart =
     const { cart } = getState();
     const orderId = cart.orderId ?? newId();
     dispatch(orderIdChosen(orderId));
-    const lines = cart.lines.map(({ sakeId, menuItemId, qty, temperature }) => ({
-      sakeId,
-      menuItemId,
-      qty,
-      temperature,
-    }));
+    const lines = requestedLines(cart.lines);
     const outcome = await dispatch(perform('placeOrder', { ...seen, orderId, lines }));
 
     if (!outcome.ok) {

@@ -11,13 +11,13 @@ import { selectVisit } from './visit';
 
 const selectOrdersById = recordsOf('orders');
 
-export const selectOrder = (state: RootState, orderId: string): Order | undefined =>
-  selectOrdersById(state)[orderId];
-
 /** The guest's own orders, newest first. */
 export const selectOrders = createSelector([selectOrdersById], (orders) =>
   Object.values(orders).sort((a, b) => b.createdAt - a.createdAt || b.number - a.number),
 );
+
+export const selectOrder = (state: RootState, orderId: string): Order | undefined =>
+  selectOrders(state).find((order) => order.id === orderId);
 
 /** Still to be served or paid, from any visit. */
 export const selectOpenOrders = createSelector([selectOrders], (orders) =>

@@ -64,9 +64,9 @@ export function guestAt(page: Page, t = textsIn('en')) {
 
 /** A checked-in guest, with the Menu open on its one sake. */
 export async function seatedGuest(bar: Bar, open: Open, sakeOptions?: SakeOptions) {
-  const [member, { sake }] = await Promise.all([bar.member('guest'), bar.addSake(sakeOptions)]);
+  const [member, { item }] = await Promise.all([bar.member('guest'), bar.addSake(sakeOptions)]);
   await bar.seat(member);
-  return { member, sake, guest: guestAt(await open(member, '/menu')) };
+  return { member, item, guest: guestAt(await open(member, '/menu')) };
 }
 
 export const ordersOf = (bar: Bar, { userId }: Member) => bar.db.list(ordersOfGuest({ userId }));

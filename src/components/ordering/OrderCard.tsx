@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { localised } from '../../../domain/language';
 import type { Order } from '../../../domain/orders/records';
 import { japanTime } from '../../../domain/time';
 import { Bottle } from '../../assets/art/Bottle';
 import { useLocale } from '../../i18n';
 import { formatYen, joinFacts } from '../../utils/format';
-import { describeLine } from '../../utils/orderText';
 import { Stack, Text } from '../common';
 import { LinkCard } from './LinkCard';
 import { PaymentTag } from './PaymentTag';
@@ -15,12 +15,12 @@ export function OrderCard({ order, onPress }: { order: Order; onPress: () => voi
   const locale = useLocale();
   const [first, ...others] = order.lines;
   if (!first) return null;
-  const { name, serving } = describeLine(first, t, locale);
+  const glasses = `${localised(first.nameSnapshot, 'name', locale)}\u00a0×\u00a0${first.qty}`;
   return (
     <LinkCard
       picture={<Bottle sake={{ id: first.sakeId, ...first.nameSnapshot }} height={56} />}
       title={t('ordering.orderNumber', { number: order.number })}
-      line={joinFacts(name, others.length > 0 ? t('ordering.andMore', { count: others.length }) : serving)}
+      line={joinFacts(glasses, others.length > 0 && t('ordering.andMore', { count: others.length }))}
       right={
         <Stack align="flex-end" gap="xs">
           {/* Keyed, so that a recycled list row does not animate from another order's state. */}

@@ -4,7 +4,7 @@ export const home = {
   settings: 'Settings',
   away: {
     title: 'Welcome.\nAt the bar?',
-    line: 'Check in to order from your seat.',
+    line: 'Order from your seat.',
     action: 'Check in',
   },
   here: {
@@ -16,6 +16,8 @@ export const home = {
   tabDue: '{{amount}} due',
   tabHint: 'Call staff, get water or the bill',
   tabLeftOpen: 'Still open from your last visit',
+  menuPreview_one: '{{count}} sake by the glass',
+  menuPreview_other: '{{count}} sakes by the glass',
   console: 'Staff Console',
   consoleHint: 'Order board, stock and passcode',
 };

@@ -7,7 +7,7 @@ export const home: Japanese<typeof english> = {
   settings: '設定',
   away: {
     title: 'ようこそ。\nご来店中ですか？',
-    line: 'お席からご注文いただけます。',
+    line: 'お席から注文できます',
     action: 'チェックイン',
   },
   here: {
@@ -19,6 +19,7 @@ export const home: Japanese<typeof english> = {
   tabDue: '未払い {{amount}}',
   tabHint: 'スタッフ呼び出し・お水・お会計',
   tabLeftOpen: '前回のお会計が残っています',
+  menuPreview_other: 'ただいま{{count}}種をご用意しています',
   console: 'スタッフコンソール',
   consoleHint: '注文ボード・在庫・パスコード',
 };

@@ -67,19 +67,23 @@ export function PaymentSheet({ order, inAppOffered, onClose }: Props) {
         </Text>
         <Text variant="display">{formatYen(order.totalJpy)}</Text>
       </Stack>
-      {declined && !staffTold && !inApp.busy && (
-        <Callout tone="danger" text={t('ordering.payment.declined')} />
-      )}
-      <Stack gap="xxs" aria-live="polite">
-        {staffTold && (
-          <Text variant="heading" align="center">
-            {t('ordering.payment.waiting')}
-          </Text>
-        )}
-        <Text align="center">
-          {t(staffTold ? 'ordering.payment.waitingHint' : 'ordering.payment.counterHint')}
-        </Text>
-      </Stack>
+      <Guidance staffTold={staffTold} declined={declined && !inApp.busy} />
     </Sheet>
   );
+}
+
+function Guidance({ staffTold, declined }: { staffTold: boolean; declined: boolean }) {
+  const { t } = useTranslation();
+  if (staffTold) {
+    return (
+      <Stack gap="xxs" aria-live="polite">
+        <Text variant="heading" align="center">
+          {t('ordering.payment.waiting')}
+        </Text>
+        <Text align="center">{t('ordering.payment.waitingHint')}</Text>
+      </Stack>
+    );
+  }
+  if (declined) return <Callout tone="danger" text={t('ordering.payment.declined')} />;
+  return <Text align="center">{t('ordering.payment.counterHint')}</Text>;
 }
