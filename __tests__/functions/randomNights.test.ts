@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { openBar, type Bar } from '../../dev/harness';
 import { readBooks, recountStock } from '../../dev/harness/audit';
-import { atOnce, cartOf, paymentFor } from '../../dev/harness/service';
+import { atOnce, cartOf, nth, paymentFor } from '../../dev/harness/service';
 import type { Role } from '../../domain/account/records';
 import type { Placement } from '../../domain/orders/operations';
 import type { Order } from '../../domain/orders/records';
@@ -47,8 +47,6 @@ const step = fc.record({
   copies: fc.constantFrom(1, 1, 1, 2),
 });
 type Step = typeof step extends fc.Arbitrary<infer Value> ? Value : never;
-
-const nth = <Item>(items: readonly Item[], index: number): Item => items[index % items.length]!;
 
 async function openNight(bar: Bar) {
   const member = async (role: Role) => ({ userId: (await bar.member(role)).userId, role });

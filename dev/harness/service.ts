@@ -43,3 +43,10 @@ export const atOnce = <Result>(
   count: number,
   action: (index: number) => Promise<Result>,
 ): Promise<Result[]> => Promise.all(Array.from({ length: count }, (_, index) => action(index)));
+
+/** Counts round and round the list. */
+export function nth<Item>(items: readonly Item[], index: number): Item {
+  const item = items[index % items.length];
+  if (item === undefined) throw new Error('There is nothing to choose from');
+  return item;
+}
