@@ -4,7 +4,7 @@ import type { Instant } from '../time';
 import { isActive, type Visit } from '../visits/records';
 
 /** One visit as staff see it: who, where, and what is still open. */
-export interface Party extends Pick<Order, 'visitId' | 'seat' | 'guestName' | 'walkIn' | 'firstVisit'> {
+export interface Party extends Pick<Order, 'visitId' | 'seat' | 'guestName' | 'walkIn'> {
   /** Null once the visit has ended and only its open orders remain. */
   visit: Visit | null;
   since: Instant;
@@ -12,13 +12,13 @@ export interface Party extends Pick<Order, 'visitId' | 'seat' | 'guestName' | 'w
   tab: Tab;
 }
 
-/** Those who left with orders open, oldest first, then everyone present in the order of the bar's seats. */
+/** Everyone present, in the order of the bar's seats, and those who left with orders open, oldest first. */
 export function partiesOf(
   visits: readonly Visit[],
   openOrders: readonly Order[],
   seats: readonly string[],
   now: Instant,
-): Party[] {
+): { present: Party[]; gone: Party[]; freeSeats: string[] } {
   const oldestFirst = [...openOrders].sort((a, b) => a.createdAt - b.createdAt || a.number - b.number);
   const billOf = (visitId: string) => {
     const orders = oldestFirst.filter((order) => order.visitId === visitId);
@@ -30,12 +30,11 @@ export function partiesOf(
     .filter((visit) => isActive(visit, now))
     .sort((a, b) => placeOf(a) - placeOf(b) || a.checkedInAt - b.checkedInAt)
     .map((visit): Party => {
-      const { id, seat, guestName, firstVisit, userId, checkedInAt } = visit;
+      const { id, seat, guestName, userId, checkedInAt } = visit;
       return {
         ...billOf(id),
         seat,
         guestName,
-        firstVisit,
         walkIn: userId === null,
         visit,
         since: checkedInAt,
@@ -44,10 +43,10 @@ export function partiesOf(
 
   const listed = new Set(present.map((party) => party.visitId));
   const gone: Party[] = [];
-  for (const { visitId, seat, guestName, firstVisit, walkIn, createdAt } of oldestFirst) {
+  for (const { visitId, seat, guestName, walkIn, createdAt } of oldestFirst) {
     if (listed.has(visitId)) continue;
     listed.add(visitId);
-    gone.push({ ...billOf(visitId), seat, guestName, firstVisit, walkIn, visit: null, since: createdAt });
+    gone.push({ ...billOf(visitId), seat, guestName, walkIn, visit: null, since: createdAt });
   }
-  return [...gone, ...present];
+  return { present, gone, freeSeats: seats.filter((seat) => !present.some((party) => party.seat === seat)) };
 }

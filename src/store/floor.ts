@@ -43,7 +43,8 @@ export function useParties() {
   const visits = useAppSelector(selectFloorVisits);
   const orders = useAppSelector(selectBoardOrders);
   const { seats } = useAppSelector(selectSettings);
-  return partiesOf(visits, orders, seats, useNow(30 * SECOND));
+  const now = useNow(30 * SECOND);
+  return { ...partiesOf(visits, orders, seats, now), now };
 }
 
 /** Goes by the outbox: the glass is on the table, so neither a lost connection nor a restart may drop it. */

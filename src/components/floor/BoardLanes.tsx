@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { LANES, type Lane } from '../../../domain/floor/board';
-import { colors, space, TABLET_WIDTH, type Color } from '../../theme';
+import { colors, space, type Color } from '../../theme';
 import { joinFacts } from '../../utils/format';
 import { Icon, Row, Stack, Tappable, Text } from '../common';
+import { useWideScreen } from './useWideScreen';
 
 const LANE_COLORS: Record<Lane, Color> = { in_preparation: 'warning', ready: 'success', served: 'info' };
 
@@ -16,9 +16,8 @@ interface Props {
 
 /** Three columns on a tablet, and three pages on a phone. */
 export function BoardLanes(props: Props) {
-  const { left, right } = useSafeAreaInsets();
-  const width = useWindowDimensions().width - left - right;
-  return width >= TABLET_WIDTH ? <Columns {...props} /> : <Pages {...props} width={width} />;
+  const { width, tablet } = useWideScreen();
+  return tablet ? <Columns {...props} /> : <Pages {...props} width={width} />;
 }
 
 function Columns({ countOf, renderLane }: Props) {

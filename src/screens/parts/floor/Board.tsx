@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Order } from '../../../../domain/orders/records';
+import { tabOf } from '../../../../domain/orders/tab';
 import { SECOND } from '../../../../domain/time';
 import { Stack, Text } from '../../../components/common';
 import { BoardCard } from '../../../components/floor/BoardCard';
@@ -10,11 +11,11 @@ import { BoardLanes } from '../../../components/floor/BoardLanes';
 import { placeLabel } from '../../../components/floor/labels';
 import { UndoButton } from '../../../components/floor/UndoButton';
 import { hapticTap } from '../../../device/haptics';
-import { selectLanes } from '../../../store/floor';
+import { selectBoardOrders, selectLanes } from '../../../store/floor';
 import { useAppSelector, useNow } from '../../../store/hooks';
 import { colors, radius, space } from '../../../theme';
 import { OrderButtons } from './OrderButtons';
-import { ReasonSheet, type ReasonedOperation } from './ReasonSheet';
+import { ReasonSheet, type Reasoned } from './ReasonSheet';
 import { SettleSheet, type Bill } from './SettleSheet';
 import { useArrivalSignal } from './useArrivalSignal';
 import { useHeldServes } from './useHeldServes';
@@ -23,9 +24,10 @@ export function Board() {
   const { t } = useTranslation();
   const now = useNow(10 * SECOND);
   const lanes = useAppSelector(selectLanes);
+  const orders = useAppSelector(selectBoardOrders);
   const serves = useHeldServes();
   const [bill, setBill] = useState<Bill>();
-  const [dropping, setDropping] = useState<{ operation: ReasonedOperation; order: Order }>();
+  const [dropping, setDropping] = useState<Reasoned>();
   useArrivalSignal(lanes.in_preparation, (order) =>
     t('floor.board.arrived', { number: order.number, who: placeLabel(order, t) }),
   );
@@ -43,9 +45,9 @@ export function Board() {
             serves.hold(order.id);
           }}
           onSettle={() =>
-            setBill({ only: order, tab: lanes.served.filter(({ visitId }) => visitId === order.visitId) })
+            setBill({ only: order, tab: tabOf(orders.filter(({ visitId }) => visitId === order.visitId)) })
           }
-          onDrop={(operation) => setDropping({ operation, order })}
+          onDrop={setDropping}
         />
       )}
     </BoardCard>

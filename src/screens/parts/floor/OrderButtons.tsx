@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Order } from '../../../../domain/orders/records';
-import { canWriteOff } from '../../../../domain/orders/tab';
 import { Button, IconButton } from '../../../components/common';
 import { useOnline } from '../../../context/online';
 import { colors, radius } from '../../../theme';
-import type { ReasonedOperation } from './ReasonSheet';
+import { dropOf, type Reasoned } from './ReasonSheet';
 import { useQuickOperation } from './useQuickOperation';
 
 interface Props {
   order: Order;
   onServe: () => void;
   onSettle: () => void;
-  onDrop: (operation: ReasonedOperation) => void;
+  onDrop: (drop: Reasoned) => void;
 }
 
 /** A card's next step, and the way to take it off the board without one. */
@@ -20,7 +19,7 @@ export function OrderButtons({ order, onServe, onSettle, onDrop }: Props) {
   const { t } = useTranslation();
   const online = useOnline();
   const advance = useQuickOperation('advanceOrder');
-  const drop = canWriteOff(order) ? 'writeOff' : 'cancelOrder';
+  const drop = dropOf(order);
   return (
     <>
       {order.status === 'in_preparation' && (
@@ -44,9 +43,9 @@ export function OrderButtons({ order, onServe, onSettle, onDrop }: Props) {
         />
       )}
       <IconButton
-        icon={drop === 'writeOff' ? 'trash-outline' : 'close'}
+        icon="trash-outline"
         size={20}
-        label={t(`floor.${drop}.title`, { number: order.number })}
+        label={t(`floor.${drop.operation}.title`, { number: order.number })}
         disabled={!online}
         onPress={() => onDrop(drop)}
         style={[styles.quiet, styles.square]}

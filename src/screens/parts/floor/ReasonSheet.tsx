@@ -3,6 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { reasonForm } from '../../../../domain/orders/operations';
 import type { Order } from '../../../../domain/orders/records';
+import { canWriteOff } from '../../../../domain/orders/tab';
 import { Button, ChipChoice, FormField, RefusalNote, Sheet, Stack, Text } from '../../../components/common';
 import { guestLabel } from '../../../components/floor/labels';
 import { useDialogs } from '../../../context/dialogs';
@@ -16,11 +17,18 @@ const USUAL_REASONS = {
   refund: ['wrongSake', 'offCondition', 'wrongCharge'],
 } as const;
 
-export type ReasonedOperation = keyof typeof USUAL_REASONS;
-
-interface Props {
-  operation: ReasonedOperation;
+export interface Reasoned {
+  operation: keyof typeof USUAL_REASONS;
   order: Order;
+}
+
+/** How an open order leaves the board unpaid: cancelled before it is poured, and written off after. */
+export const dropOf = (order: Order): Reasoned => ({
+  order,
+  operation: canWriteOff(order) ? 'writeOff' : 'cancelOrder',
+});
+
+interface Props extends Reasoned {
   onDone?: () => void;
   onClose: () => void;
 }

@@ -6,9 +6,9 @@ import { SECOND } from '../../../../domain/time';
 import { isActive } from '../../../../domain/visits/records';
 import { Callout, Row, Stack } from '../../../components/common';
 import { ConsoleTile } from '../../../components/floor/ConsoleTile';
-import { selectMenu } from '../../../store/bar';
 import { selectFloorVisits, selectLanes } from '../../../store/floor';
 import { useAppSelector, useFeedLoading, useNow } from '../../../store/hooks';
+import { selectOrderingPaused } from '../../../store/menu';
 import { formatYen } from '../../../utils/format';
 
 export function ServiceTiles() {
@@ -18,7 +18,7 @@ export function ServiceTiles() {
   const known = useFeedLoading('board', 'floor').status === 'ready';
   const lanes = useAppSelector(selectLanes);
   const visits = useAppSelector(selectFloorVisits);
-  const { orderingPaused } = useAppSelector(selectMenu);
+  const orderingPaused = useAppSelector(selectOrderingPaused);
 
   const boardFacts = [
     t('floor.console.toServe', { orders: lanes.in_preparation.length + lanes.ready.length }),

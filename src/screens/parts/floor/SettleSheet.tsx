@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Order } from '../../../../domain/orders/records';
-import { grandTotalOf } from '../../../../domain/orders/tab';
-import { Button, ChipChoice, RefusalNote, Sheet, Stack, Text } from '../../../components/common';
+import { grandTotalOf, type Tab } from '../../../../domain/orders/tab';
+import { Button, Callout, ChipChoice, RefusalNote, Sheet, Stack, Text } from '../../../components/common';
 import { MethodChoice, type CounterMethod } from '../../../components/floor/MethodChoice';
 import { guestLabel } from '../../../components/floor/labels';
 import { useDialogs } from '../../../context/dialogs';
@@ -13,8 +13,8 @@ import { useOperation } from '../../../store/hooks';
 import { formatYen, joinFacts } from '../../../utils/format';
 
 export interface Bill {
-  /** What the party could pay when the sheet opened. It is not live, so the sum never changes in mid-payment. */
-  tab: Order[];
+  /** The party's tab when the sheet opened. It is not live, so the sum never changes in mid-payment. */
+  tab: Tab;
   /** Starts with this order alone. */
   only?: Order;
 }
@@ -27,7 +27,7 @@ export function SettleSheet({ tab, only, onClose }: Bill & { onClose: () => void
   const [paymentId] = useState(newId);
   const [method, setMethod] = useState<CounterMethod>('cash');
   const [wholeTab, setWholeTab] = useState(false);
-  const orders = only && !wholeTab ? [only] : tab;
+  const orders = only && !wholeTab ? [only] : tab.payable;
   const dueJpy = grandTotalOf(orders);
   const [customer] = orders;
 
@@ -64,19 +64,22 @@ export function SettleSheet({ tab, only, onClose }: Bill & { onClose: () => void
           {joinFacts(...orders.map(({ number }) => t('floor.number', { number })))}
         </Text>
       </Stack>
-      {only && tab.length > 1 && (
+      {only && tab.payable.length > 1 && (
         <ChipChoice
           options={[
             { value: false, label: t('floor.payment.thisOrder'), detail: formatYen(only.totalJpy) },
             {
               value: true,
-              label: t('floor.payment.wholeTab', { orders: tab.length }),
-              detail: formatYen(grandTotalOf(tab)),
+              label: t('floor.payment.wholeTab', { orders: tab.payable.length }),
+              detail: formatYen(tab.dueJpy),
             },
           ]}
           value={wholeTab}
           onChange={setWholeTab}
         />
+      )}
+      {tab.comingJpy > 0 && (
+        <Callout text={t('floor.payment.notServed', { amount: formatYen(tab.comingJpy) })} />
       )}
       <MethodChoice dueJpy={dueJpy} value={method} onChange={setMethod} />
     </Sheet>

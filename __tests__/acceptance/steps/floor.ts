@@ -1,0 +1,62 @@
+import type { Locator, Page } from '@playwright/test';
+import { expect } from '../../support/fixtures';
+
+// What staff do, in English. Each step opens its own screen if it is not showing already.
+
+export const buttonIn = (scope: Page | Locator, name: string) =>
+  scope.getByRole('button', { name, exact: true });
+
+export async function showScreen(page: Page, path: string) {
+  if (new URL(page.url()).pathname !== path) await page.goto(path);
+}
+
+export async function setPasscode(page: Page, code: string) {
+  await showScreen(page, '/staff/passcode');
+  await page.getByRole('textbox', { name: 'Six-digit code' }).fill(code);
+  await buttonIn(page, 'Set passcode').click();
+  await expect(page.getByText(code, { exact: true }).filter({ visible: true })).toBeVisible();
+}
+
+export const cardOf = (page: Page, number: number) =>
+  page.getByRole('article', { name: `Order ${number}`, exact: true });
+
+export async function markReady(page: Page, number: number) {
+  await showScreen(page, '/staff/board');
+  await buttonIn(cardOf(page, number), 'Ready').click();
+  await expect(buttonIn(cardOf(page, number), 'Served')).toBeVisible();
+}
+
+/** Waits out the time for undoing, until the server has it. */
+export async function markServed(page: Page, number: number) {
+  await showScreen(page, '/staff/board');
+  await buttonIn(cardOf(page, number), 'Served').click();
+  await page.waitForResponse((response) => response.request().postData()?.includes('"to":"served"') ?? false);
+}
+
+export type Method = 'Cash' | 'Card' | 'E-money';
+
+/** In the payment sheet, once it is open. */
+export async function confirmPayment(page: Page, method: Method) {
+  const sheet = page.getByRole('dialog', { name: 'Take payment' });
+  await sheet.getByRole('radio', { name: method }).click();
+  await sheet.getByRole('button', { name: 'Record payment' }).click();
+  await expect(sheet).toBeHidden();
+}
+
+export async function takePayment(page: Page, number: number, method: Method = 'Cash') {
+  await showScreen(page, '/staff/board');
+  await buttonIn(cardOf(page, number), 'Take payment').click();
+  await confirmPayment(page, method);
+}
+
+/** For an admin. `seats` is one name, or a run such as `Counter 1-8`. */
+export async function describeBar(page: Page, { name, seats }: { name: string; seats?: string }) {
+  await showScreen(page, '/staff/settings');
+  await page.getByRole('textbox', { name: 'Bar name' }).fill(name);
+  if (seats) {
+    await page.getByRole('textbox', { name: 'Seat name' }).fill(seats);
+    await buttonIn(page, 'Add').click();
+  }
+  await buttonIn(page, 'Save').click();
+  await expect(page.getByRole('textbox', { name: 'Bar name' })).toBeHidden();
+}

@@ -1,0 +1,121 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { settingsForm } from '../../../domain/bar/forms';
+import type { BarSettings } from '../../../domain/bar/records';
+import { withSeats } from '../../../domain/floor/seatRuns';
+import {
+  Button,
+  Callout,
+  FormField,
+  Loadable,
+  RefusalNote,
+  Screen,
+  Section,
+  Text,
+  TopBar,
+  useDiscardGuard,
+} from '../../components/common';
+import { HoursEditor } from '../../components/floor/HoursEditor';
+import { SeatsEditor } from '../../components/floor/SeatsEditor';
+import { useDialogs } from '../../context/dialogs';
+import { useOnline } from '../../context/online';
+import { selectSettings } from '../../store/bar';
+import { useAppSelector, useFeedLoading, useOperation } from '../../store/hooks';
+
+export default function BarSettingsScreen() {
+  const { t } = useTranslation();
+  const { toast } = useDialogs();
+  const online = useOnline();
+  const loading = useFeedLoading('settings');
+  const { run, busy, refusal } = useOperation('saveSettings');
+  const form = useForm<BarSettings>({
+    resolver: yupResolver(settingsForm),
+    // Follows the stored settings, so that saving never undoes another admin's change to an untouched field.
+    values: useAppSelector(selectSettings),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { control, formState } = form;
+  const [typedSeat, setTypedSeat] = useState('');
+  const leave = useDiscardGuard(formState.isDirty || typedSeat !== '');
+
+  function addSeats() {
+    if (!typedSeat) return;
+    form.setValue('seats', withSeats(form.getValues('seats'), typedSeat), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+    setTypedSeat('');
+  }
+
+  const submit = form.handleSubmit(async (settings) => {
+    if (!(await run(settings)).ok) return;
+    toast(t('common.saved'));
+    leave();
+  });
+
+  const footer = loading.status === 'ready' && (
+    <>
+      {formState.isSubmitted && Object.keys(formState.errors).length > 0 && (
+        <Callout tone="danger" text={t('floor.settings.fix')} />
+      )}
+      <RefusalNote refusal={refusal} />
+      <Button
+        label={t('common.save')}
+        busy={busy}
+        disabled={!online}
+        onPress={() => {
+          // A seat that was typed but not yet added is meant to be saved too.
+          addSeats();
+          return submit();
+        }}
+      />
+    </>
+  );
+  return (
+    <Screen
+      scroll
+      padding="xl"
+      gap="section"
+      header={<TopBar closes title={t('floor.routes.BarSettings')} />}
+      footer={footer}
+    >
+      <Loadable {...loading}>
+        <Section title={t('floor.settings.receipt')}>
+          <FormField control={control} name="name" label={t('floor.settings.name')} />
+          <FormField control={control} name="address" label={t('floor.settings.address')} />
+          <FormField
+            control={control}
+            name="contact"
+            label={t('floor.settings.contact')}
+            autoCapitalize="none"
+          />
+          <FormField
+            control={control}
+            name="registrationNumber"
+            label={t('floor.settings.registration')}
+            hint={t('floor.settings.registrationHint')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        </Section>
+        <Section title={t('floor.settings.seats')}>
+          <SeatsEditor control={control} typed={typedSeat} onType={setTypedSeat} onAdd={addSeats} />
+        </Section>
+        <Section title={t('floor.settings.hours')}>
+          <Text variant="small">{`${t('floor.settings.hoursHint')} ${t('floor.timeHint')}`}</Text>
+          <HoursEditor form={form} />
+          <FormField
+            control={control}
+            name="dayCutOff"
+            label={t('floor.settings.cutOff')}
+            hint={t('floor.settings.cutOffHint')}
+            inputMode="numeric"
+            selectTextOnFocus
+          />
+        </Section>
+      </Loadable>
+    </Screen>
+  );
+}
