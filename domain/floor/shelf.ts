@@ -1,5 +1,8 @@
+import { array } from 'yup';
 import type { Sake } from '../catalogue/records';
 import type { Offer } from '../menu/records';
+import { MAX_STOCK_ML, MAX_STOCK_SERVINGS, switchStockUnit } from '../menu/stock';
+import { shape, whole } from '../schema';
 
 const LOW_SERVINGS = 3;
 
@@ -7,14 +10,15 @@ const fewestServings = ({ items }: Offer): number => Math.min(...items.map((item
 
 export const isRunningLow = (offer: Offer): boolean => offer.onMenu && fewestServings(offer) <= LOW_SERVINGS;
 
-export const SHELF_FILTERS = {
+export const SHELF_FILTERS = ['all', 'low', 'onMenu', 'offMenu'] as const;
+export type ShelfFilter = (typeof SHELF_FILTERS)[number];
+
+const ADMITS: Record<ShelfFilter, (offer: Offer | undefined) => boolean> = {
   all: () => true,
   low: (offer) => offer !== undefined && isRunningLow(offer),
   onMenu: (offer) => offer?.onMenu === true,
   offMenu: (offer) => !offer?.onMenu,
-} satisfies Record<string, (offer: Offer | undefined) => boolean>;
-
-export type ShelfFilter = keyof typeof SHELF_FILTERS;
+};
 
 /** Tonight's menu with the lowest stock first, then the rest of the cellar, then sakes that have no price yet. */
 export function shelfOf(
@@ -23,7 +27,7 @@ export function shelfOf(
   filter: ShelfFilter,
 ): Sake[] {
   const rows = sakes
-    .filter((sake) => !sake.archived && SHELF_FILTERS[filter](offers[sake.id]))
+    .filter((sake) => ADMITS[filter](offers[sake.id]))
     .map((sake) => {
       const offer = offers[sake.id];
       if (!offer?.items.length) return { sake, group: 2, left: 0 };
@@ -42,3 +46,20 @@ export const countsOf = ({ stockMl, items }: Offer): Count[] =>
   stockMl === null
     ? items.map((size) => ({ size, left: size.stockServings }))
     : [{ size: null, left: stockMl }];
+
+export const STOCK_UNITS = ['servings', 'ml'] as const;
+export type StockUnit = (typeof STOCK_UNITS)[number];
+
+export const unitOf = ({ stockMl }: Offer): StockUnit => (stockMl === null ? 'servings' : 'ml');
+
+/** The offer as it would stand in this unit. A change of unit starts from nothing. */
+export const countedIn = (offer: Offer, unit: StockUnit): Offer =>
+  unit === unitOf(offer) ? offer : switchStockUnit(offer, unit === 'ml' ? 0 : null);
+
+/** A blank leaves its count alone, unless the unit is changing and there is none to leave. */
+export function recountForm(unit: StockUnit, switching: boolean) {
+  const amount = whole(0, unit === 'ml' ? MAX_STOCK_ML : MAX_STOCK_SERVINGS);
+  return shape({
+    amounts: array<object, number | null>(switching ? amount : amount.nullable().default(null)).required(),
+  });
+}

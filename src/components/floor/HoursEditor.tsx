@@ -5,6 +5,7 @@ import type { BarSettings, OpeningHours } from '../../../domain/bar/records';
 import { space } from '../../theme';
 import { Button, FormField, Row, Rule, Stack, Text, Toggle } from '../common';
 
+const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const;
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0] as const;
 const USUAL_HOURS: OpeningHours = { opens: '18:00', closes: '23:00' };
 
@@ -22,7 +23,7 @@ export function HoursEditor({ form: { control, setValue } }: { form: UseFormRetu
   return (
     <Stack gap="sm">
       {MONDAY_FIRST.map((day) => {
-        const name = t(`floor.settings.weekdays.${day}`);
+        const name = t(`floor.settings.weekdays.${WEEKDAYS[day]}`);
         return (
           <Stack key={day} role="group" aria-label={name} gap="sm">
             <Row gap="md">
@@ -60,7 +61,7 @@ export function HoursEditor({ form: { control, setValue } }: { form: UseFormRetu
           kind="plain"
           size="small"
           icon="copy-outline"
-          label={t('floor.settings.copyHours', { day: t(`floor.settings.weekdays.${leadDay}`) })}
+          label={t('floor.settings.copyHours', { day: t(`floor.settings.weekdays.${WEEKDAYS[leadDay]}`) })}
           onPress={() => differing.forEach((day) => setHours(day, lead))}
         />
       )}

@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+import { localised } from '../../../domain/language';
+import type { BestSeller, DayReport, Tally } from '../../../domain/orders/report';
+import { useLocale } from '../../i18n';
+import { formatNumber, formatYen, joinFacts } from '../../utils/format';
+import { Card, FactRow, Row, Rule, Section, Stack, Text } from '../common';
+import { SakeThumbnail } from '../sake/SakePicture';
+import { HourChart } from './HourChart';
+
+export function NetTakings({ report: { net } }: { report: DayReport }) {
+  const { t } = useTranslation();
+  return (
+    <Card accessible color="accent" padding="xl" gap="xxs">
+      <Text variant="label">{t('floor.closing.net')}</Text>
+      <Text variant="display">{formatYen(net.totalJpy)}</Text>
+      <Text variant="small" color="heading">
+        {t('floor.closing.netHint')}
+      </Text>
+    </Card>
+  );
+}
+
+export function DayReportView({ report }: { report: DayReport }) {
+  const { t } = useTranslation();
+  // Most bars take no payment in the app, and should not be shown a row for it.
+  const methods = report.byMethod.filter(({ method, count }) => method !== 'gateway' || count > 0);
+  return (
+    <>
+      <Section title={t('floor.closing.takings')}>
+        <Card gap="md" padding="xl">
+          {methods.map((tally) => (
+            <TallyRow key={tally.method} label={t(`common.paymentMethods.${tally.method}`)} tally={tally} />
+          ))}
+          <TallyRow label={t('floor.closing.refunds')} tally={report.refunds} />
+          <Rule color="strongRule" />
+          <FactRow strong label={t('ordering.totals.total')} value={formatYen(report.net.totalJpy)} />
+          <FactRow label={t('floor.closing.tax')} value={formatYen(report.net.taxJpy)} />
+        </Card>
+        <Card gap="xs" padding="xl">
+          <FactRow strong label={t('floor.closing.cashExpected')} value={formatYen(report.cashExpectedJpy)} />
+          <Text variant="small">{t('floor.closing.cashHint')}</Text>
+        </Card>
+      </Section>
+      <Section title={t('floor.closing.notTaken')}>
+        <Card gap="md" padding="xl">
+          {(['unpaid', 'writeOffs', 'cancelled'] as const).map((kind) => (
+            <TallyRow key={kind} label={t(`floor.closing.${kind}`)} tally={report[kind]} />
+          ))}
+        </Card>
+      </Section>
+      {report.byHour.length > 0 && (
+        <>
+          <Section title={t('floor.closing.byHour')}>
+            <HourChart hours={report.byHour} />
+          </Section>
+          <Section
+            title={t('floor.closing.bestSellers')}
+            right={<Text variant="small">{t('floor.closing.beforeTax')}</Text>}
+          >
+            {report.bestSellers.map((seller) => (
+              <SellerRow key={seller.sakeId} {...seller} />
+            ))}
+          </Section>
+        </>
+      )}
+    </>
+  );
+}
+
+function TallyRow({ label, tally: { count, totalJpy } }: { label: string; tally: Tally }) {
+  const { t } = useTranslation();
+  return (
+    <FactRow
+      label={t('floor.closing.counted', { label, orders: count })}
+      value={formatYen(totalJpy)}
+      color={count === 0 ? 'dim' : undefined}
+    />
+  );
+}
+
+function SellerRow({ sakeId, nameSnapshot, servings, ml, subtotalJpy }: BestSeller) {
+  const { t } = useTranslation();
+  return (
+    <Row accessible gap="md">
+      <SakeThumbnail sake={{ id: sakeId, ...nameSnapshot }} size={48} />
+      <Stack fill>
+        <Text variant="label">{localised(nameSnapshot, 'name', useLocale())}</Text>
+        <Text variant="small">
+          {joinFacts(
+            t('floor.closing.servings', { count: servings }),
+            t('common.ml', { ml: formatNumber(ml) }),
+          )}
+        </Text>
+      </Stack>
+      <Text color="heading">{formatYen(subtotalJpy)}</Text>
+    </Row>
+  );
+}

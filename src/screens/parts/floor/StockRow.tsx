@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { namesOf } from '../../../../domain/catalogue/names';
+import type { Sake } from '../../../../domain/catalogue/records';
+import { isRunningLow } from '../../../../domain/floor/shelf';
+import type { Offer } from '../../../../domain/menu/records';
+import { Button, IconButton, Row, Stack, Tag, Text, Toggle } from '../../../components/common';
+import { StockCounter } from '../../../components/floor/StockCounter';
+import { SakeThumbnail } from '../../../components/sake/SakePicture';
+import { useOnline } from '../../../context/online';
+import { newId } from '../../../device/ids';
+import { useLocale } from '../../../i18n';
+import { colors, space } from '../../../theme';
+import { isInStock } from '../../../utils/servings';
+import { useQuickOperation } from './useQuickOperation';
+
+interface Props {
+  sake: Sake;
+  offer: Offer | undefined;
+  /** Called before any change to this row. */
+  onTouch: () => void;
+  onCount: () => void;
+}
+
+export function StockRow({ sake, offer, onTouch, onCount }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const online = useOnline();
+  const { primary: name, secondary } = namesOf(sake, useLocale());
+  const adjust = useQuickOperation('adjustStock');
+  const toggle = useQuickOperation('setOnMenu');
+  const sakeId = sake.id;
+  const priced = offer !== undefined && offer.items.length > 0;
+
+  return (
+    <Stack role="group" aria-label={name} gap="sm" style={styles.row}>
+      <Row gap="sm">
+        <SakeThumbnail sake={sake} size={48} />
+        <Stack fill gap="xxs" style={styles.names}>
+          <Text variant="strong" numberOfLines={3}>
+            {name}
+          </Text>
+          <Row gap="sm">
+            {priced && <Shortage offer={offer} />}
+            <Text variant="small" numberOfLines={1}>
+              {secondary}
+            </Text>
+          </Row>
+        </Stack>
+        {priced ? (
+          <>
+            <IconButton
+              icon="create-outline"
+              size={22}
+              color="accentText"
+              label={t('floor.stock.countOf', { name })}
+              onPress={() => {
+                onTouch();
+                onCount();
+              }}
+            />
+            <Toggle
+              label={t('floor.stock.onMenu', { name })}
+              value={offer.onMenu}
+              disabled={!online}
+              onChange={(onMenu) => {
+                onTouch();
+                void toggle.run({ sakeId, onMenu });
+              }}
+            />
+          </>
+        ) : (
+          <Button
+            kind="secondary"
+            size="small"
+            label={t('floor.stock.setPrices')}
+            onPress={() => navigation.navigate('SakeEditor', { sakeId })}
+          />
+        )}
+      </Row>
+      {priced && (
+        <StockCounter
+          name={name}
+          offer={offer}
+          disabled={!online}
+          onAdjust={(menuItemId, delta) => {
+            onTouch();
+            void adjust.run({ editId: newId(), sakeId, menuItemId, delta, expected: null });
+          }}
+        />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    marginHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.rule,
+  },
+  names: { paddingLeft: space.xs },
+});

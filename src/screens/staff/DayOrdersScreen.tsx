@@ -1,0 +1,135 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Order } from '../../../domain/orders/records';
+import { japanTime } from '../../../domain/time';
+import {
+  CountLine,
+  EmptyState,
+  Loadable,
+  PillFilter,
+  Screen,
+  Stack,
+  Tappable,
+  Text,
+  TopBar,
+} from '../../components/common';
+import { guestLabel } from '../../components/floor/labels';
+import { PaymentTag } from '../../components/ordering/PaymentTag';
+import { StatusChip } from '../../components/ordering/StatusChip';
+import { useLocale } from '../../i18n';
+import { colors, space } from '../../theme';
+import type { ScreenProps } from '../../types/routes';
+import { formatDateTime, formatDateWithWeekday, formatYen, joinFacts } from '../../utils/format';
+import { PastOrderSheet } from '../parts/floor/PastOrderSheet';
+import { useDayReport } from '../parts/floor/useDayReport';
+
+const FILTERS = ['all', 'paid', 'open', 'refunded', 'writtenOff', 'cancelled'] as const;
+type Filter = (typeof FILTERS)[number];
+
+function fateOf({ open, refund, receipt, writeOff }: Order): Filter {
+  if (open) return 'open';
+  if (receipt) return refund ? 'refunded' : 'paid';
+  return writeOff ? 'writtenOff' : 'cancelled';
+}
+
+export default function DayOrdersScreen({ route }: ScreenProps<'DayOrders'>) {
+  const { businessDay } = route.params;
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const { day, loading } = useDayReport(businessDay);
+  const [filter, setFilter] = useState<Filter>('all');
+  const [openId, setOpenId] = useState<string>();
+  const orders = day?.orders.filter((order) => filter === 'all' || fateOf(order) === filter) ?? [];
+  const opened = day?.orders.find((order) => order.id === openId);
+
+  return (
+    <Screen header={<TopBar title={t('floor.routes.DayOrders')} />}>
+      <Loadable {...loading}>
+        <View style={styles.filters}>
+          <PillFilter
+            options={FILTERS.map((value) => ({ value, label: t(`floor.dayOrders.filters.${value}`) }))}
+            value={filter}
+            onChange={setFilter}
+          />
+        </View>
+        <CountLine
+          text={joinFacts(
+            formatDateWithWeekday(businessDay, locale),
+            t('ordering.orders.count', { count: orders.length }),
+          )}
+        />
+        <FlashList
+          key={filter}
+          data={orders}
+          keyExtractor={(order) => order.id}
+          renderItem={({ item }) => (
+            <OrderRow
+              order={item}
+              carriedOver={item.businessDay !== businessDay}
+              onPress={() => setOpenId(item.id)}
+            />
+          )}
+          ListEmptyComponent={<EmptyState title={t('floor.dayOrders.none')} />}
+        />
+      </Loadable>
+      {day && opened && (
+        <PastOrderSheet
+          order={opened}
+          staffNames={day.staffNames}
+          onRefunded={loading.retry}
+          onClose={() => setOpenId(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function OrderRow({
+  order,
+  carriedOver,
+  onPress,
+}: {
+  order: Order;
+  carriedOver: boolean;
+  onPress: () => void;
+}) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  return (
+    <Tappable onPress={onPress} style={styles.row}>
+      <Stack fill gap="xxs">
+        <Text variant="strong">{joinFacts(t('floor.number', { number: order.number }), order.seat)}</Text>
+        <Text variant="small">
+          {joinFacts(
+            carriedOver ? formatDateTime(order.createdAt, locale) : japanTime(order.createdAt),
+            guestLabel(order, t),
+            order.receipt && t(`common.paymentMethods.${order.receipt.method}`),
+          )}
+        </Text>
+      </Stack>
+      <Stack align="flex-end" gap="xxs">
+        <Text variant="strong">{formatYen(order.totalJpy)}</Text>
+        {order.status === 'served' || order.writeOff ? (
+          <PaymentTag order={order} />
+        ) : (
+          <StatusChip key={order.id} status={order.status} />
+        )}
+      </Stack>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingTop: space.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    marginHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.rule,
+  },
+});

@@ -1,0 +1,114 @@
+import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Sake } from '../../../domain/catalogue/records';
+import { SHELF_FILTERS, shelfOf, type ShelfFilter } from '../../../domain/floor/shelf';
+import type { Offer } from '../../../domain/menu/records';
+import { search } from '../../../domain/search/search';
+import {
+  Button,
+  CountLine,
+  EmptyState,
+  Loadable,
+  PillFilter,
+  Screen,
+  SearchField,
+  Text,
+  TopBar,
+} from '../../components/common';
+import { NoMatch } from '../../components/floor/NoMatch';
+import { selectAllOffers, selectBreweries, selectSakes } from '../../store/bar';
+import { useAppSelector, useFeedLoading } from '../../store/hooks';
+import { space } from '../../theme';
+import type { ScreenProps } from '../../types/routes';
+import { joinFacts } from '../../utils/format';
+import { RecountSheet } from '../parts/floor/RecountSheet';
+import { StockRow } from '../parts/floor/StockRow';
+
+export default function StockScreen({ navigation }: ScreenProps<'Stock'>) {
+  const { t } = useTranslation();
+  const loading = useFeedLoading('catalogue', 'menu', 'cellar');
+  const byId = useAppSelector(selectSakes);
+  const sakes = useMemo(() => Object.values(byId).filter((sake) => !sake.archived), [byId]);
+  return (
+    <Screen header={<TopBar title={t('floor.routes.Stock')} />}>
+      <Loadable {...loading}>
+        {sakes.length > 0 ? (
+          <Shelf sakes={sakes} />
+        ) : (
+          <EmptyState title={t('floor.stock.empty')} hint={t('floor.stock.emptyHint')}>
+            <Button label={t('floor.setUp.firstSake')} onPress={() => navigation.navigate('SakeEditor')} />
+          </EmptyState>
+        )}
+      </Loadable>
+    </Screen>
+  );
+}
+
+interface ShelfView {
+  text: string;
+  filter: ShelfFilter;
+  /** The stock when staff began to change it. Rows keep their places by it, so that none slides from under a thumb. */
+  pinned?: Readonly<Record<string, Offer>>;
+}
+
+const EVERYTHING: ShelfView = { text: '', filter: 'all' };
+
+function Shelf({ sakes }: { sakes: Sake[] }) {
+  const { t } = useTranslation();
+  const offers = useAppSelector(selectAllOffers);
+  const breweries = useAppSelector(selectBreweries);
+  const [view, setView] = useState(EVERYTHING);
+  const [counting, setCounting] = useState<Sake>();
+  const { text, filter, pinned = offers } = useDeferredValue(view);
+  const shelf = useMemo(() => shelfOf(sakes, pinned, filter), [sakes, pinned, filter]);
+  const { matches } = useMemo(() => search(text, shelf, breweries), [text, shelf, breweries]);
+  const countedOffer = counting && offers[counting.id];
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          placeholder={t('floor.stock.search')}
+          value={view.text}
+          onChangeText={(typed) => setView({ text: typed, filter: view.filter })}
+        />
+      </View>
+      <PillFilter
+        options={SHELF_FILTERS.map((value) => ({ value, label: t(`floor.stock.filters.${value}`) }))}
+        value={view.filter}
+        onChange={(chosen) => setView({ text: view.text, filter: chosen })}
+      />
+      <CountLine
+        text={joinFacts(t('common.sakes', { count: matches.length }), !text && t('floor.stock.order'))}
+      >
+        <Text variant="small">{t('floor.stock.filters.onMenu')}</Text>
+      </CountLine>
+      <FlashList
+        key={`${filter}/${text}`}
+        data={matches}
+        keyExtractor={(sake) => sake.id}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item: sake }) => (
+          <StockRow
+            sake={sake}
+            offer={offers[sake.id]}
+            onTouch={() => setView({ pinned: offers, ...view })}
+            onCount={() => setCounting(sake)}
+          />
+        )}
+        ListEmptyComponent={<NoMatch searching={text !== ''} onReset={() => setView(EVERYTHING)} />}
+      />
+      {counting && countedOffer && (
+        <RecountSheet sake={counting} offer={countedOffer} onClose={() => setCounting(undefined)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.sm },
+});

@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { sumOf } from '../../../domain/orders/tab';
+import { totalsOf } from '../../../domain/orders/totals';
+import { Button, Loadable, Row, Screen, Sheet, Stack, Text, TopBar } from '../../components/common';
+import { useWideScreen } from '../../components/floor/useWideScreen';
+import { lineAdded } from '../../store/cart';
+import { useFeedLoading } from '../../store/hooks';
+import { colors, space } from '../../theme';
+import type { ScreenProps } from '../../types/routes';
+import { formatYen, joinFacts } from '../../utils/format';
+import { useWalkInDraft, type WalkInDraft } from '../parts/floor/useWalkInDraft';
+import { WalkInMenu } from '../parts/floor/WalkInMenu';
+import { PlaceWalkInButton, WalkInSlip } from '../parts/floor/WalkInSlip';
+import { ServingSheet } from '../parts/ordering/ServingSheet';
+
+/** The slip lies beside the menu on a tablet, and in a sheet on a phone. */
+export default function WalkInOrderScreen({ route }: ScreenProps<'WalkInOrder'>) {
+  const { t } = useTranslation();
+  const { tablet } = useWideScreen();
+  const loading = useFeedLoading('menu', 'catalogue', 'settings');
+  const [sakeId, setSakeId] = useState<string>();
+  const [reviewing, setReviewing] = useState(false);
+  const draft = useWalkInDraft(route.params?.seat ?? null, () => setReviewing(false));
+  const glasses = sumOf(draft.lines, (line) => line.qty);
+
+  const reviewButton = !tablet && glasses > 0 && (
+    <Button
+      label={t('floor.walkIn.review', { count: glasses })}
+      detail={formatYen(draft.totals.totalJpy)}
+      onPress={() => setReviewing(true)}
+    />
+  );
+  return (
+    <Screen
+      wide={tablet}
+      header={<TopBar closes title={joinFacts(t('floor.routes.WalkInOrder'), draft.seat)} />}
+      footer={reviewButton}
+    >
+      <Loadable {...loading}>
+        <Row fill align="stretch">
+          <WalkInMenu onChoose={setSakeId} />
+          {tablet && <SlipPane draft={draft} />}
+        </Row>
+      </Loadable>
+      {reviewing && (
+        <Sheet
+          title={t('floor.walkIn.order')}
+          onClose={() => setReviewing(false)}
+          footer={<PlaceWalkInButton draft={draft} />}
+        >
+          <WalkInSlip draft={draft} />
+        </Sheet>
+      )}
+      {sakeId !== undefined && (
+        <ServingSheet
+          sakeId={sakeId}
+          lines={draft.lines}
+          onClose={() => setSakeId(undefined)}
+          renderButtons={(line, disabled) => (
+            <Button
+              label={t('floor.walkIn.add')}
+              detail={formatYen(totalsOf([line]).totalJpy)}
+              disabled={disabled || draft.busy}
+              onPress={() => {
+                draft.edit(lineAdded(line));
+                setSakeId(undefined);
+              }}
+            />
+          )}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function SlipPane({ draft }: { draft: WalkInDraft }) {
+  const { t } = useTranslation();
+  return (
+    <Stack style={styles.pane}>
+      <ScrollView contentContainerStyle={styles.slip} keyboardShouldPersistTaps="handled">
+        <Text role="heading" variant="heading">
+          {t('floor.walkIn.order')}
+        </Text>
+        <WalkInSlip draft={draft} />
+      </ScrollView>
+      <Stack gap="sm" padding="xl">
+        <PlaceWalkInButton draft={draft} />
+      </Stack>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { width: '45%', borderLeftWidth: 1, borderLeftColor: colors.rule },
+  slip: { gap: space.lg, padding: space.xl },
+});
