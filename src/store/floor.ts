@@ -61,11 +61,13 @@ export const serveOrder =
     );
   };
 
+/** Listeners carry no time, but any reply corrects this phone's clock. */
+export const checkClock = () => pollFeeds(['settings']);
+
 export const changePasscode =
   ({ code, hours }: InferType<typeof passcodeForm>): AppThunk<Promise<Outcome<unknown>>> =>
   async (dispatch, getState) => {
-    // Any reply corrects this phone's clock, and "from now" has to mean the server's now.
-    await dispatch(pollFeeds(['settings']));
+    await dispatch(checkClock());
     const window = windowOf(hours, selectSettings(getState()), serverNow(getState()));
     return dispatch(perform('setPasscode', { passcodeId: newId(), code, ...window }));
   };

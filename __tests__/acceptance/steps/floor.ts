@@ -60,3 +60,30 @@ export async function describeBar(page: Page, { name, seats }: { name: string; s
   await buttonIn(page, 'Save').click();
   await expect(page.getByRole('textbox', { name: 'Bar name' })).toBeHidden();
 }
+
+/** In the sheet for cancelling, writing off or refunding, once it is open. */
+export async function giveReason(page: Page, title: string, reason: string, confirmation: string) {
+  const sheet = page.getByRole('dialog', { name: title });
+  await sheet.getByRole('textbox', { name: 'Reason' }).fill(reason);
+  await buttonIn(sheet, confirmation).click();
+  await expect(sheet).toBeHidden();
+}
+
+/** On the Seats screen. */
+export const partyAt = (page: Page, seat: string) => page.getByRole('article', { name: seat });
+
+export async function settleTab(page: Page, seat: string, method: Method) {
+  await showScreen(page, '/staff/seats');
+  await buttonIn(partyAt(page, seat), 'Settle tab').click();
+  await confirmPayment(page, method);
+}
+
+/** On the Walk-in order screen. */
+export async function addToSlip(page: Page, sakeName: string, qty: number) {
+  await buttonIn(page, `Add ${sakeName}`).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('radio', { name: String(qty), exact: true })
+    .click();
+  await page.getByRole('button', { name: 'Add to order' }).click();
+}

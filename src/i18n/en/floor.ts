@@ -252,6 +252,7 @@ export const floor = {
     },
     by: 'by {{name}}',
     refund: 'Refund',
+    adminRefunds: 'Only an admin can refund an order.',
   },
   settings: {
     receipt: 'On receipts',

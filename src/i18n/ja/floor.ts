@@ -245,6 +245,7 @@ export const floor: Japanese<typeof english> = {
     },
     by: '担当：{{name}}',
     refund: '返金する',
+    adminRefunds: '返金は管理者のみ行えます。',
   },
   settings: {
     receipt: '領収書の記載',

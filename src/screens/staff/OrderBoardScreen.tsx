@@ -1,10 +1,11 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton, Loadable, Row, Screen, Text } from '../../components/common';
 import { LiveIndicator } from '../../components/floor/LiveIndicator';
 import { useScreenAwake } from '../../device/keepAwake';
-import { selectBoardLink } from '../../store/floor';
-import { useAppSelector, useFeedLoading } from '../../store/hooks';
+import { checkClock, selectBoardLink } from '../../store/floor';
+import { useAppDispatch, useAppSelector, useFeedLoading } from '../../store/hooks';
 import { colors, space } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
 import { Board } from '../parts/floor/Board';
@@ -14,6 +15,8 @@ export default function OrderBoardScreen({ navigation }: ScreenProps<'OrderBoard
   const { t } = useTranslation();
   const loading = useFeedLoading('board', 'floor');
   const link = useAppSelector(selectBoardLink);
+  const dispatch = useAppDispatch();
+  useEffect(() => void dispatch(checkClock()), [dispatch]);
   useScreenAwake();
 
   const header = (

@@ -94,6 +94,16 @@ export function StockRow({ sake, offer, onTouch, onCount }: Props) {
   );
 }
 
+function Shortage({ offer }: { offer: Offer }) {
+  const { t } = useTranslation();
+  if (!isRunningLow(offer)) return null;
+  return offer.items.some(isInStock) ? (
+    <Tag label={t('floor.stock.low')} color="warning" />
+  ) : (
+    <Tag label={t('common.soldOut')} color="dangerText" />
+  );
+}
+
 const styles = StyleSheet.create({
   row: {
     marginHorizontal: space.lg,
