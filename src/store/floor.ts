@@ -61,13 +61,11 @@ export const serveOrder =
     );
   };
 
-/** Listeners carry no time, but any reply corrects this phone's clock. */
-export const checkClock = () => pollFeeds(['settings']);
-
 export const changePasscode =
   ({ code, hours }: InferType<typeof passcodeForm>): AppThunk<Promise<Outcome<unknown>>> =>
   async (dispatch, getState) => {
-    await dispatch(checkClock());
+    // The window must follow the server's hours and clock, and this one reply brings both.
+    await dispatch(pollFeeds(['settings']));
     const window = windowOf(hours, selectSettings(getState()), serverNow(getState()));
     return dispatch(perform('setPasscode', { passcodeId: newId(), code, ...window }));
   };

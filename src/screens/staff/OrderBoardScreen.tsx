@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 import { IconButton, Loadable, Row, Screen, Text } from '../../components/common';
 import { LiveIndicator } from '../../components/floor/LiveIndicator';
 import { useScreenAwake } from '../../device/keepAwake';
-import { checkClock, selectBoardLink } from '../../store/floor';
-import { useAppDispatch, useAppSelector, useFeedLoading } from '../../store/hooks';
+import { askToNotify } from '../../device/notifications';
+import { selectBoardLink } from '../../store/floor';
+import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import { colors, space } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
 import { Board } from '../parts/floor/Board';
@@ -15,8 +16,7 @@ export default function OrderBoardScreen({ navigation }: ScreenProps<'OrderBoard
   const { t } = useTranslation();
   const loading = useFeedLoading('board', 'floor');
   const link = useAppSelector(selectBoardLink);
-  const dispatch = useAppDispatch();
-  useEffect(() => void dispatch(checkClock()), [dispatch]);
+  useEffect(() => void askToNotify(), []);
   useScreenAwake();
 
   const header = (

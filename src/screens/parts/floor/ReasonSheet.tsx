@@ -4,7 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { reasonForm } from '../../../../domain/orders/operations';
 import type { Order } from '../../../../domain/orders/records';
 import { canWriteOff } from '../../../../domain/orders/tab';
-import { Button, ChipChoice, FormField, RefusalNote, Sheet, Stack, Text } from '../../../components/common';
+import {
+  Button,
+  ChipChoice,
+  FormField,
+  RefusalNote,
+  Sheet,
+  Stack,
+  Text,
+  useSheetGuard,
+} from '../../../components/common';
 import { guestLabel } from '../../../components/floor/labels';
 import { useDialogs } from '../../../context/dialogs';
 import { useOnline } from '../../../context/online';
@@ -45,6 +54,7 @@ export function ReasonSheet({ operation, order, onDone, onClose }: Props) {
   });
   const typed = useWatch({ control, name: 'reason' });
   const usual = USUAL_REASONS[operation].map((reason) => t(`floor.reasons.${reason}`));
+  const close = useSheetGuard(typed !== '' && !usual.includes(typed), onClose);
   const facts = { number: order.number, amount: formatYen(order.totalJpy) };
 
   const submit = handleSubmit(async ({ reason }) => {
@@ -57,7 +67,7 @@ export function ReasonSheet({ operation, order, onDone, onClose }: Props) {
   return (
     <Sheet
       title={t(`floor.${operation}.title`, facts)}
-      onClose={onClose}
+      onClose={close}
       footer={
         <>
           <RefusalNote refusal={refusal} />

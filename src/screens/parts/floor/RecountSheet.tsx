@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { namesOf } from '../../../../domain/catalogue/names';
 import type { Sake } from '../../../../domain/catalogue/records';
@@ -14,6 +14,7 @@ import {
   Sheet,
   Stack,
   Text,
+  useSheetGuard,
 } from '../../../components/common';
 import { useDialogs } from '../../../context/dialogs';
 import { useOnline } from '../../../context/online';
@@ -43,6 +44,11 @@ export function RecountSheet({ sake, offer, onClose }: Props) {
     defaultValues: { amounts: [] },
   });
 
+  const close = useSheetGuard(
+    useWatch({ control, name: 'amounts' }).some((amount) => typeof amount === 'number'),
+    onClose,
+  );
+
   const submit = handleSubmit(async ({ amounts }) => {
     // The count is held against the stock as it was when counting began, until staff have been told that it moved.
     const outcome = await run(warned ? offer : opened, unit, amounts);
@@ -54,7 +60,7 @@ export function RecountSheet({ sake, offer, onClose }: Props) {
   return (
     <Sheet
       title={namesOf(sake, locale).primary}
-      onClose={onClose}
+      onClose={close}
       footer={
         <>
           <RefusalNote refusal={refusal} />
