@@ -23,12 +23,13 @@ scenes('sake editors', async ({ bar, open, t, shot }) => {
   await shot(page, 'sake-editor-price');
 
   const { sakes } = await stockSampleBar(bar.db);
-  await button(page, t('catalogue.choose')).click();
+  await button(page, `${t('catalogue.editor.brewery')}: `).click();
   await button(page, '酒造').waitFor();
   await shot(page, 'brewery-picker');
   await button(page, t('catalogue.breweries.add')).click();
   await shot(page, 'brewery-picker-new');
   await button(page, t('catalogue.fields.prefecture')).click();
+  await page.getByRole('dialog').getByRole('radio').nth(1).click();
   await shot(page, 'prefecture-picker');
 
   await page.goto(`/staff/sakes/edit?sakeId=${sakes[0]!.id}`);

@@ -16,6 +16,7 @@ export type CatalogueRefusal =
   | 'photo_not_image'
   | 'file_too_large'
   | 'file_unreadable'
+  | 'file_garbled'
   | 'workbook_too_large'
   | 'sheet_too_long'
   | 'sheet_empty'

@@ -37,6 +37,7 @@ export async function createSake(
   await type('Brewery name', '雪灯酒造');
   await type('Brewery in English', 'Yukiakari Brewery');
   await tap('Prefecture: Choose');
+  await page.getByRole('radio', { name: 'Chubu' }).click();
   await page.getByRole('radio', { name: 'Niigata' }).click();
   await tap('Add and choose');
   await expect(page.getByRole('button', { name: 'Brewery: Yukiakari Brewery' })).toBeVisible();

@@ -54,7 +54,7 @@ const VAGUE_TOPICS: [Topic, RegExp][] = [
 ];
 
 /** What the bar pays, whole bottles in store and how they are kept must never reach the menu. */
-const PRIVATE = /仕入|原価|卸|保[管存]|本数|\(本\)|cost|wholesale|purchase|storage|bottles/;
+const PRIVATE = /仕入|原価|在庫金額|卸|保[管存]|本数|\(本\)|cost|wholesale|purchase|storage|bottles/;
 
 const ENGLISH = /英[語文字]?|english|romaji|ローマ字|\beng?\b|(?<=name|notes|history|brewery)en$/;
 const JAPANESE = /日本語|japanese|kanji|\bj[ap]\b|(?<=name|notes|history|brewery)j[ap]$/;

@@ -8,7 +8,8 @@ import { isBlank, squeezed, tidy } from './words';
 
 const SAMPLED_ROWS = 50;
 const TOTAL = /^([総合小]*計|(sub|grand)?totals?|sum|平均|average)$/;
-const CAPTION = /^([■□●◆◇▼※#*]|【.*】$)/;
+const DITTO = /^\s*(〃|同上|ditto)\s*$/i;
+const CAPTION = /^([■□●◆◇▼※#*]|【.*】$|[^\p{L}\p{N}]{3,}$)/u;
 
 interface Line {
   number: number;
@@ -16,6 +17,9 @@ interface Line {
 }
 
 const isFilled = (cell: string): boolean => cell !== '' && !isBlank(cell);
+
+const isTotal = (label: string, rest: string[]): boolean =>
+  TOTAL.test(squeezed(label)) && rest.every((cell) => /\p{N}/u.test(cell) || isBlank(cell));
 
 /** The sheet that staff chose, or else the one that looks most like a sake list. */
 function chooseTable(tables: Table[], name: string | null) {
@@ -51,14 +55,17 @@ function readBody(body: Line[], columns: Column[], headerLines: string[][], defa
   };
   // A printed list repeats its header on every page.
   const headers = new Set(headerLines.map((cells) => cells.join()));
+  let above: string[] = [];
 
-  for (const { number, cells } of body) {
-    const [first = '', second] = cells.map(tidy).filter(Boolean);
+  for (const { number, cells: written } of body) {
+    const cells = written.map((cell, column) => (DITTO.test(cell) ? (above[column] ?? '') : cell));
+    above = cells;
+    const [first = '', ...rest] = cells.map(tidy).filter(Boolean);
     const leaveOut = (code: 'not_a_sake' | 'extra_cells' | 'no_name') =>
       result.problems.push({ code, row: number, column: '', value: excerpt(first) });
 
-    if (TOTAL.test(squeezed(first)) || headers.has(cells.join())) continue;
-    if (!second && CAPTION.test(first)) leaveOut('not_a_sake');
+    if (isTotal(first, rest) || headers.has(cells.join())) continue;
+    if (rest.length === 0 && CAPTION.test(first)) leaveOut('not_a_sake');
     else if (cells.slice(columns.length, SHEET_LIMITS.columns).some(isFilled)) leaveOut('extra_cells');
     else {
       const entry = readEntry(new Row(number, cells, columns, result), defaultMl);

@@ -12,7 +12,9 @@ export interface SheetFile {
 
 function readCsv(bytes: Uint8Array): Table[] {
   const text = Encoding.convert(bytes, { to: 'UNICODE', type: 'string' });
-  const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'));
+  const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n').replace(/\n$/, ''));
+  // One control character spoils the decoding of the whole file.
+  if (/[^\P{Cc}\t\r\n]/u.test(text)) refuse('file_garbled');
   // After a stray quotation mark, rows run into one another.
   const broken = errors.find(({ type }) => type === 'Quotes');
   if (broken) refuse('sheet_open_quote', { row: (broken.row ?? 0) + 1 });

@@ -11,7 +11,7 @@ import {
 } from '../../../domain/catalogue/places';
 import { localised } from '../../../domain/language';
 import { useLocale } from '../../i18n';
-import { Button, ChipChoice, FormField, Sheet, Stack, Text } from '../common';
+import { Card, ChipChoice, FormField, Rule, Stack } from '../common';
 import { PickerField } from './PickerField';
 import { termOptions } from './termOptions';
 
@@ -19,44 +19,47 @@ interface Props {
   control: Control<BreweryFields>;
 }
 
+/** Unfolds in place, because the form may itself be in a sheet: first a region, then its prefectures. */
 function PrefectureField({ control }: Props) {
   const { t } = useTranslation();
   const locale = useLocale();
   const { field } = useController({ control, name: 'prefecture' });
   const [open, setOpen] = useState(false);
-  const label = t('catalogue.fields.prefecture');
+  const [region, setRegion] = useState(field.value && PLACES[field.value].region);
+  const prefectures = PREFECTURES.filter((code) => PLACES[code].region === region);
 
-  function choose(prefecture: Prefecture | null) {
+  function choose(prefecture: Prefecture) {
     field.onChange(prefecture);
     setOpen(false);
   }
 
   return (
-    <>
+    <Stack gap="sm">
       <PickerField
-        label={label}
+        label={t('catalogue.fields.prefecture')}
         value={field.value && localised(PLACES[field.value], 'name', locale)}
-        onPress={() => setOpen(true)}
+        onPress={() => setOpen(!open)}
       />
       {open && (
-        <Sheet title={label} onClose={() => setOpen(false)}>
-          {REGIONS.map((region) => {
-            const prefectures = PREFECTURES.filter((code) => PLACES[code].region === region);
-            return (
-              <Stack key={region} gap="sm">
-                <Text color="dim">{localised(REGION_NAMES[region], 'name', locale)}</Text>
-                <ChipChoice
-                  options={termOptions(prefectures, PLACES, locale)}
-                  value={field.value}
-                  onChange={choose}
-                />
-              </Stack>
-            );
-          })}
-          <Button kind="plain" label={t('common.notRecorded')} onPress={() => choose(null)} />
-        </Sheet>
+        <Card color="stage" gap="md" padding="md">
+          <ChipChoice
+            options={termOptions(REGIONS, REGION_NAMES, locale)}
+            value={region}
+            onChange={setRegion}
+          />
+          {region && (
+            <>
+              <Rule color="strongRule" />
+              <ChipChoice
+                options={termOptions(prefectures, PLACES, locale)}
+                value={field.value}
+                onChange={choose}
+              />
+            </>
+          )}
+        </Card>
       )}
-    </>
+    </Stack>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../theme';
 import { Icon, Stack, Tappable, Text } from '../common';
 
@@ -10,7 +10,7 @@ interface Props {
   onPress: () => void;
 }
 
-/** Looks like a text field, and opens a sheet of choices. */
+/** Looks like a text field, and opens its choices. */
 export function PickerField({ label, value, error, onPress }: Props) {
   const { t } = useTranslation();
   const shown = value ?? t('catalogue.choose');
@@ -19,7 +19,10 @@ export function PickerField({ label, value, error, onPress }: Props) {
       <Text aria-hidden>{label}</Text>
       <Tappable
         aria-label={`${label}: ${shown}`}
-        onPress={onPress}
+        onPress={() => {
+          Keyboard.dismiss();
+          onPress();
+        }}
         style={[styles.box, error ? styles.wrong : null]}
       >
         <Text variant="lead" color={value ? 'heading' : 'dim'} fill>

@@ -8,11 +8,11 @@ import { newId } from '../../device/ids';
 import { problemText } from '../../i18n/messages';
 import { formatYen } from '../../utils/format';
 import {
+  Button,
   Callout,
   Card,
   FormNumberField,
   IconButton,
-  Pill,
   Row,
   Section,
   Stack,
@@ -38,7 +38,9 @@ function PriceSteps({ price, onChoose }: { price: number; onChoose: (price: numb
       <Text variant="caption">{t('catalogue.servings.stepHint')}</Text>
       <Row wrap gap="sm">
         {[below, below + PRICE_STEP].filter(Boolean).map((step) => (
-          <Pill
+          <Button
+            kind="secondary"
+            size="small"
             key={step}
             label={`${formatYen(step)} → ${formatYen(withTax(step))}`}
             onPress={() => onChoose(step)}
@@ -77,17 +79,6 @@ function ServingCard({ control, offer, index, onRemove }: Props & { index: numbe
           fill
         />
       </Row>
-      {price !== null && <PriceSteps price={price} onChoose={field.onChange} />}
-      {!stored && !sharesBottle && (
-        <FormNumberField
-          control={control}
-          name={`servings.${index}.openingStock`}
-          label={t('catalogue.servings.openingStock')}
-          suffix={t('catalogue.servings.unit')}
-          placeholder="0"
-          inputMode="numeric"
-        />
-      )}
       <Row gap="sm">
         <Stack fill>
           {price !== null && (
@@ -107,6 +98,17 @@ function ServingCard({ control, offer, index, onRemove }: Props & { index: numbe
           onPress={onRemove}
         />
       </Row>
+      {price !== null && <PriceSteps price={price} onChoose={field.onChange} />}
+      {!stored && !sharesBottle && (
+        <FormNumberField
+          control={control}
+          name={`servings.${index}.openingStock`}
+          label={t('catalogue.servings.openingStock')}
+          suffix={t('catalogue.servings.unit')}
+          placeholder="0"
+          inputMode="numeric"
+        />
+      )}
     </Card>
   );
 }
@@ -138,11 +140,13 @@ export function ServingsSection({ control, offer, archived }: Props & { archived
           {[...USUAL_SIZES.filter((ml) => !sizes.includes(ml)), null].map((ml) => {
             const size = ml ? t('common.ml', { ml }) : t('catalogue.servings.other');
             return (
-              <Pill
+              <Button
+                kind="secondary"
+                size="small"
                 key={size}
                 label={size}
                 aria-label={t('catalogue.servings.add', { size })}
-                trailingIcon="add"
+                icon="add"
                 onPress={() => add(ml)}
               />
             );

@@ -48,7 +48,7 @@ export const catalogue = {
     export: 'Export for Excel',
     exporting: 'Preparing the file…',
     more: 'More actions',
-    price: '{{ml}} ml {{price}}',
+    price: '{{ml}} ml {{price}} tax incl.',
     unread_one: '{{count}} needs a reading',
     unread_other: '{{count}} need a reading',
     first: 'Add your first sake',
@@ -173,6 +173,8 @@ export const catalogue = {
     file_too_large: 'This file is over {{limit}} MB. Remove its pictures, or split it in two.',
     file_unreadable:
       'We can’t open this file. Save it as CSV or as an Excel workbook (.xlsx), with no password.',
+    file_garbled:
+      'This file holds control characters that garble its text. Open it in Excel and save it as a workbook (.xlsx).',
     workbook_too_large: 'This workbook unpacks to over {{limit}} MB. Save just the sake list as CSV.',
     sheet_too_long: 'This sheet has more than {{limit}} rows. Split it and import each part.',
     sheet_empty: 'This file has no rows of sakes. It needs a header row, then one sake to a row.',

@@ -25,6 +25,7 @@ export const catalogueImport = {
     whatIsIn: 'What is in “{{heading}}”?',
     whichSize: 'Which size is “{{heading}}” for?',
     sizeHint: 'Skip this if the sheet has only one size, or gives it in each row.',
+    needSizes: 'Two price columns are for the same size. Give each its own, or leave one out.',
     needName: 'Choose the column that holds the sakes’ names.',
   },
   prices: {

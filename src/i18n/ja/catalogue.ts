@@ -50,7 +50,7 @@ export const catalogue: Japanese<typeof english> = {
     export: 'Excel用に書き出す',
     exporting: 'ファイルを準備しています…',
     more: 'その他の操作',
-    price: '{{ml}} ml {{price}}',
+    price: '{{ml}} ml 税込{{price}}',
     unread_other: 'よみがな未登録 {{count}}種',
     first: '最初のお酒を登録しましょう',
     firstHint: 'Excelのリストがあれば、まとめて取り込めます。',
@@ -169,6 +169,8 @@ export const catalogue: Japanese<typeof english> = {
     file_too_large: 'ファイルが{{limit}}MBを超えています。画像を削除するか、ファイルを分けてください。',
     file_unreadable:
       'ファイルを開けません。パスワードなしのCSVかExcelブック（.xlsx）で保存し直してください。',
+    file_garbled:
+      '制御文字が含まれていて文字化けします。Excelで開き、ブック（.xlsx）として保存し直してください。',
     workbook_too_large:
       'このブックは展開すると{{limit}}MBを超えます。お酒のリストだけをCSVで保存してください。',
     sheet_too_long: '{{limit}}行を超えています。ファイルを分けて取り込んでください。',

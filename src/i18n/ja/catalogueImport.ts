@@ -15,7 +15,7 @@ export const catalogueImport: Japanese<typeof english> = {
     title: 'お酒のリストをまとめて登録',
     limits: 'Excel（.xlsx）かCSV。{{mb}}MB・{{rows}}行まで。',
     shape: 'お手元の表をそのまま使えます。見出しは日本語でも英語でもよく、必須なのは酒名だけです。',
-    preview: '保存する前に、何が変わるかを確認できます。',
+    preview: '保存の前に、変更内容を確認できます。',
     again: '何度取り込んでも、QRコード・評価・在庫はそのまま。空欄で情報が消えることもありません。',
   },
   columns: {
@@ -27,6 +27,8 @@ export const catalogueImport: Japanese<typeof english> = {
     whatIsIn: '「{{heading}}」列の内容は？',
     whichSize: '「{{heading}}」列のサイズは？',
     sizeHint: 'サイズが1種類だけの表や、行ごとに書かれている表では不要です。',
+    needSizes:
+      '同じサイズの価格の列が複数あります。それぞれのサイズを指定するか、片方を「取り込まない」にしてください。',
     needName: 'お酒の名前が入っている列を選んでください。',
   },
   prices: {

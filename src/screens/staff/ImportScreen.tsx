@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { namesSakes } from '../../../domain/catalogue/sheet/types';
+import { namesSakes, type ColumnMatch } from '../../../domain/catalogue/sheet/types';
 import {
   Button,
   Callout,
@@ -54,14 +54,21 @@ function ChooseFile({ flow }: { flow: Flow }) {
   );
 }
 
+/** What staff must settle before these columns can be read. */
+function lackIn(columns: ColumnMatch[]) {
+  if (!columns.some(namesSakes)) return 'needName';
+  const sizes = columns.filter(({ field }) => field === 'price').map(({ servingMl }) => servingMl);
+  return new Set(sizes).size < sizes.length ? 'needSizes' : null;
+}
+
 function Questions({ flow, draft }: { flow: Flow; draft: ImportDraft }) {
   const { t } = useTranslation();
   const leave = useDiscardGuard(true);
   const { step, file, preview, choices } = draft;
   const questions = questionsOf(draft);
   const count = sakesToSave(preview);
-  const nameless = !choices.columns?.some(namesSakes);
-  const unanswered = nameless || (step === 'prices' && choices.pricesIncludeTax === null);
+  const lack = lackIn(choices.columns ?? []);
+  const unanswered = lack !== null || (step === 'prices' && choices.pricesIncludeTax === null);
 
   return (
     <Screen
@@ -80,7 +87,7 @@ function Questions({ flow, draft }: { flow: Flow; draft: ImportDraft }) {
       }
       footer={
         <>
-          {nameless && <Callout tone="warning" text={t('catalogue.import.columns.needName')} />}
+          {lack && <Callout tone="warning" text={t(`catalogue.import.columns.${lack}`)} />}
           <RefusalNote refusal={flow.refusal} />
           {step === 'review' && count === 0 ? (
             <Button kind="secondary" label={t('common.close')} onPress={leave} />

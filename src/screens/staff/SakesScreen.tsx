@@ -61,9 +61,11 @@ function SaleFacts({ sake, offer }: { sake: Sake; offer: Offer | undefined }) {
   const { t } = useTranslation();
   const [smallest] = offer?.items ?? [];
   return (
-    <Row wrap gap="xs">
-      <DesignationTag designation={sake.designation} />
-      {offer?.onMenu && <Tag label={t('catalogue.shelves.onMenu')} color="plum" textColor="lavender" />}
+    <>
+      <Row wrap gap="xs">
+        <DesignationTag designation={sake.designation} />
+        {offer?.onMenu && <Tag label={t('catalogue.shelves.onMenu')} color="plum" textColor="lavender" />}
+      </Row>
       <Text variant="caption">
         {smallest
           ? t('catalogue.sakes.price', {
@@ -72,7 +74,7 @@ function SaleFacts({ sake, offer }: { sake: Sake; offer: Offer | undefined }) {
             })
           : t('catalogue.shelves.unpriced')}
       </Text>
-    </Row>
+    </>
   );
 }
 

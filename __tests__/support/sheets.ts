@@ -1,0 +1,68 @@
+import { strToU8, zipSync } from 'fflate';
+import type { Catalogue, ImportPlan } from '../../domain/catalogue/import/types';
+import { columnLetter } from '../../domain/catalogue/sheet/layout';
+
+export const csv = (...lines: string[]) => ({ name: 'list.csv', bytes: Buffer.from(lines.join('\n')) });
+
+type Rows = (string | number)[][];
+
+function worksheet(rows: Rows): string {
+  const cell = (value: string | number, address: string) =>
+    typeof value === 'number'
+      ? `<c r="${address}"><v>${value}</v></c>`
+      : `<c r="${address}" t="inlineStr"><is><t>${value}</t></is></c>`;
+  const lines = rows.map(
+    (values, row) =>
+      `<row r="${row + 1}">${values.map((value, column) => cell(value, `${columnLetter(column)}${row + 1}`)).join('')}</row>`,
+  );
+  return `<worksheet><sheetData>${lines.join('')}</sheetData></worksheet>`;
+}
+
+const RELATIONS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+
+/** The least of a workbook that a reader needs. */
+export function xlsx(sheets: Record<string, Rows>, extraFiles: Record<string, Uint8Array> = {}) {
+  const each = (element: (name: string, id: number) => string) => Object.keys(sheets).map(element).join('');
+  const parts = {
+    'xl/workbook.xml': `<workbook xmlns:r="${RELATIONS}"><sheets>${each((name, id) => `<sheet name="${name}" sheetId="${id + 1}" r:id="s${id}"/>`)}</sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${each((_, id) => `<Relationship Id="s${id}" Type="${RELATIONS}/worksheet" Target="worksheets/sheet${id}.xml"/>`)}</Relationships>`,
+    ...Object.fromEntries(
+      Object.values(sheets).map((rows, id) => [`xl/worksheets/sheet${id}.xml`, worksheet(rows)]),
+    ),
+  };
+  const files = Object.fromEntries(Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)]));
+  return { name: 'list.xlsx', bytes: Buffer.from(zipSync({ ...files, ...extraFiles }, { level: 1 })) };
+}
+
+/** The catalogue that a plan leaves behind in an empty database. */
+export const catalogueAfter = ({ sakes }: ImportPlan): Catalogue => ({
+  sakes: new Map(sakes.map(({ sakeEdit: { sakeId: id }, after }) => [id, { ...after.sake, id }])),
+  breweries: new Map(
+    sakes.map(({ breweryEdit: { breweryId: id }, after }) => [id, { ...after.brewery, id }]),
+  ),
+  offers: new Map(sakes.map(({ after: { offer } }) => [offer.sakeId, offer])),
+});
+
+const BRANDS = [...'雪山月川初花風星霧若'].flatMap((first) =>
+  [...'灯眠舟泉鶴里'].map((second) => first + second),
+);
+const GRADES = ['本醸造', '純米', '特別純米', '純米吟醸', '純米大吟醸'];
+const PREFECTURES = ['新潟県', '秋田県', '山形県', '高知県', '奈良県', '広島県', '佐賀県'];
+
+/** An owner's list of 300 invented sakes from 60 breweries, priced with tax, of which the first 120 are in stock. */
+export const OWNERS_LIST = [
+  '銘柄,蔵元,産地,種類,精米歩合,グラス(90ml),在庫',
+  ...BRANDS.flatMap((brand, house) =>
+    GRADES.map((grade, rank) =>
+      [
+        `${brand} ${grade}`,
+        `${brand}酒造`,
+        PREFECTURES[house % PREFECTURES.length],
+        grade,
+        `${70 - 5 * rank}%`,
+        `${660 + 110 * rank}円`,
+        house < 24 ? 8 : 0,
+      ].join(),
+    ),
+  ),
+];
