@@ -1,0 +1,47 @@
+import type { Page } from '@playwright/test';
+
+declare global {
+  var shownNotifications: (EventTarget & { title: string })[];
+}
+
+/** Headless Chromium has no notification tray, so this records what the app asks it to show. Reloads the page. */
+export async function watchNotifications(page: Page, permission: NotificationPermission = 'granted') {
+  await page.addInitScript(`
+    globalThis.shownNotifications = [];
+    globalThis.Notification = class extends EventTarget {
+      static permission = '${permission}';
+      static requestPermission = async () => '${permission}';
+      constructor(title) {
+        super();
+        this.title = title;
+        shownNotifications.push(this);
+      }
+    };`);
+  await page.reload();
+  return {
+    titles: () => page.evaluate(() => shownNotifications.map(({ title }) => title)),
+    tapLatest: () => page.evaluate(() => shownNotifications.at(-1)!.dispatchEvent(new Event('click'))),
+  };
+}
+
+export const blockFirestore = (page: Page) =>
+  page.route('**/google.firestore.v1.Firestore/**', (route) => route.abort());
+
+/** Starts the app with no network. Its own files still load, as an installed app's do. */
+export async function launchOffline(page: Page, path: string) {
+  const { origin } = new URL(page.url());
+  await page.addInitScript(() =>
+    Object.defineProperty(navigator, 'onLine', { value: false, configurable: true }),
+  );
+  await page.route(
+    (url) => url.origin !== origin || /^\/(functions|photos)\//.test(url.pathname),
+    (route) => route.abort('internetdisconnected'),
+  );
+  await page.goto(path);
+}
+
+export const setVisibility = (page: Page, state: DocumentVisibilityState) =>
+  page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, state);

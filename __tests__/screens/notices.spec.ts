@@ -1,0 +1,41 @@
+import { stockSampleBar } from '../../dev/harness';
+import { addRegulars } from '../../dev/sample/regulars';
+import { button } from '../acceptance/steps/account';
+import { blockFirestore, launchOffline } from '../acceptance/steps/phone';
+import { scenes } from '../support/scenes';
+
+scenes('notices', async ({ bar, open, t, shot }) => {
+  const staff = await bar.member('staff');
+  const desk = await open(staff, '/staff/notices');
+  await desk.getByText(t('notices.empty')).waitFor();
+  await shot(desk, 'notices-empty');
+
+  await stockSampleBar(bar.db);
+  await addRegulars(bar, staff, []);
+  await desk.getByText(t('notices.empty')).waitFor({ state: 'hidden' });
+  await shot(desk, 'notices');
+  await button(desk, t('notices.write')).click();
+  await button(desk, t('notices.editor.publish')).click();
+  await shot(desk, 'notice-editor');
+
+  const phone = await open(await bar.member());
+  const banner = phone.getByRole('button', { name: t('notices.new') }).first();
+  await banner.waitFor();
+  await shot(phone, 'home-notices');
+  await banner.click();
+  await shot(phone, 'notice');
+});
+
+scenes('loading', async ({ bar, open, t, shot }) => {
+  const page = await open(await bar.member(), 'about:blank');
+  await blockFirestore(page);
+  await page.route('**/functions/api', (route) => route.abort());
+  await page.goto('/menu');
+  await page.getByRole('heading', { name: t('ordering.menu.title') }).waitFor();
+  await shot(page, 'state-loading');
+  await page.getByText(t('common.failed.title')).waitFor();
+  await shot(page, 'state-failed');
+  await launchOffline(page, '/menu');
+  await page.getByText(t('common.offline.hint')).waitFor();
+  await shot(page, 'state-offline');
+});
