@@ -1,3 +1,27 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Answers } from '../../domain/taste/taste';
 
-export const lessonsSlice = createSlice({ name: 'lessons', initialState: {}, reducers: {} });
+const initialState: { finished: string[]; finderAnswers: Answers | null } = {
+  finished: [],
+  finderAnswers: null,
+};
+
+export const lessonsSlice = createSlice({
+  name: 'lessons',
+  initialState,
+  reducers: {
+    lessonFinished(state, { payload: lessonId }: PayloadAction<string>) {
+      if (!state.finished.includes(lessonId)) state.finished.push(lessonId);
+    },
+    finderAnswered(state, { payload }: PayloadAction<Answers>) {
+      state.finderAnswers = payload;
+    },
+  },
+  selectors: {
+    selectFinishedLessons: (state) => state.finished,
+    selectFinderAnswers: (state) => state.finderAnswers,
+  },
+});
+
+export const { lessonFinished, finderAnswered } = lessonsSlice.actions;
+export const { selectFinishedLessons, selectFinderAnswers } = lessonsSlice.selectors;

@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { INK, PAPER, VERMILION } from '../../../assets/art/shading';
+import type { FigureOf, LabelPart } from '../../../data/lessons/lesson';
+import { useLocale } from '../../../i18n';
+import { colors, radius, space } from '../../../theme';
+import { joinFacts } from '../../../utils/format';
+import { Row, Stack, Tappable, Text } from '../../common';
+import { FigureCard } from './FigureCard';
+
+const UPRIGHT = ['method', 'brand', 'designation'] as const;
+const SMALL_PRINT = ['polishing', 'smv', 'abv', 'maker'] as const;
+
+export function LabelFigure({ parts }: FigureOf<'label'>) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const [shown, setShown] = useState<LabelPart>('designation');
+  const controlOf = (part: LabelPart) => ({
+    role: 'radio' as const,
+    'aria-checked': part === shown,
+    'aria-label': joinFacts(parts[part].printed, parts[part].name[locale]),
+    onPress: () => setShown(part),
+    style: [styles.part, part === shown && styles.shown],
+  });
+  return (
+    <FigureCard exhibit={parts[shown]}>
+      <Stack gap="md" padding="sm" style={styles.paper}>
+        <Row align="flex-start" justify="space-between" padding="sm">
+          {UPRIGHT.map((part) => (
+            <Tappable key={part} {...controlOf(part)}>
+              <Text variant="title" allowFontScaling={false} style={lettering[part]}>
+                {[...parts[part].printed].join('\n')}
+              </Text>
+            </Tappable>
+          ))}
+        </Row>
+        <Row wrap gap="xs">
+          {SMALL_PRINT.map((part) => (
+            <Stack key={part} style={styles.half}>
+              <Tappable {...controlOf(part)}>
+                <Text variant="caption" color="ink" align="center">
+                  {parts[part].printed}
+                </Text>
+              </Tappable>
+            </Stack>
+          ))}
+        </Row>
+      </Stack>
+      <Text variant="caption" align="center">
+        {t('learn.figures.labelHint')}
+      </Text>
+    </FigureCard>
+  );
+}
+
+const lettering = StyleSheet.create({
+  brand: { color: INK, fontSize: 56, lineHeight: 64, paddingHorizontal: space.sm },
+  designation: { color: INK },
+  method: { color: VERMILION },
+});
+
+const styles = StyleSheet.create({
+  paper: {
+    width: '100%',
+    maxWidth: 340,
+    alignSelf: 'center',
+    borderRadius: radius.tag,
+    backgroundColor: PAPER[1],
+  },
+  half: { flexGrow: 1, flexBasis: '45%' },
+  part: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.xs,
+    borderWidth: 2,
+    borderColor: PAPER[2],
+    borderRadius: radius.field,
+  },
+  shown: { borderColor: colors.accent, backgroundColor: colors.paper },
+});

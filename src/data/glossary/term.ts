@@ -1,0 +1,10 @@
+import type { Bilingual } from '../../../domain/language';
+import type { Words } from '../words';
+
+export interface Term extends Bilingual<'name'> {
+  /** In kana. */
+  reading: string;
+  /** What the word says in plain English, for those who read no Japanese. */
+  gloss: string;
+  meaning: Words;
+}

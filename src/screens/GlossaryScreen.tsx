@@ -1,0 +1,72 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Button, CountLine, EmptyState, PillFilter, Screen, SearchField, TopBar } from '../components/common';
+import { TermRow } from '../components/learn/TermRow';
+import { TermSheet } from '../components/learn/TermSheet';
+import { TERM_GROUP_IDS, TERM_GROUPS, type TermGroup, type TermId } from '../data/glossary';
+import { findTerms } from '../data/glossary/findTerms';
+import { useLocale } from '../i18n';
+import { space } from '../theme';
+
+/** Typing and choosing a group replace each other, so that a group never hides the word that was typed. */
+const EVERYTHING: { text: string; group: TermGroup | null } = { text: '', group: null };
+
+export default function GlossaryScreen() {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const [{ text, group }, setQuery] = useState(EVERYTHING);
+  const [opened, setOpened] = useState<TermId | null>(null);
+  const terms = findTerms(text, locale).filter((term) => !group || term in TERM_GROUPS[group]);
+  const groups = [null, ...TERM_GROUP_IDS].map((value) => ({
+    value,
+    label: t(value ? `learn.glossary.groups.${value}` : 'common.all'),
+  }));
+
+  function open(term: TermId) {
+    Keyboard.dismiss();
+    setOpened(term);
+  }
+
+  return (
+    <Screen header={<TopBar title={t('learn.glossary.title')} />}>
+      <View style={styles.search}>
+        <SearchField
+          placeholder={t('learn.glossary.search')}
+          value={text}
+          onChangeText={(typed) => setQuery({ ...EVERYTHING, text: typed })}
+        />
+      </View>
+      <PillFilter
+        options={groups}
+        value={group}
+        onChange={(chosen) => setQuery({ ...EVERYTHING, group: chosen })}
+      />
+      <CountLine text={t('learn.glossary.count', { count: terms.length })} />
+      <FlashList
+        // A new search starts again from the top.
+        key={`${group}/${text}`}
+        data={terms}
+        keyExtractor={(term) => term}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        renderItem={({ item }) => <TermRow term={item} onPress={() => open(item)} />}
+        ListEmptyComponent={
+          <EmptyState title={t('learn.glossary.none')} hint={t('learn.glossary.noneHint')}>
+            <Button
+              kind="secondary"
+              label={t('learn.glossary.showAll')}
+              onPress={() => setQuery(EVERYTHING)}
+            />
+          </EmptyState>
+        }
+      />
+      {opened && <TermSheet term={opened} onClose={() => setOpened(null)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { padding: space.lg, paddingBottom: space.sm },
+});

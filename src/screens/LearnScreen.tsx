@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ProgressBar, Row, Screen, Stack, TabTitle, Text } from '../components/common';
+import { LessonRow } from '../components/learn/LessonRow';
+import { LinkCard } from '../components/ordering/LinkCard';
+import { TERM_IDS } from '../data/glossary';
+import { LESSONS } from '../data/lessons';
+import { useAppSelector } from '../store/hooks';
+import { selectFinishedLessons } from '../store/lessons';
+import { space } from '../theme';
+import type { TabProps } from '../types/routes';
+import { CourseHero } from './parts/learn/CourseHero';
+import { FinderLink } from './parts/taste/FinderLink';
+
+export default function LearnScreen({ navigation }: TabProps<'Learn'>) {
+  const { t } = useTranslation();
+  const finished = useAppSelector(selectFinishedLessons);
+  const progress = { done: LESSONS.filter(({ id }) => finished.includes(id)).length, total: LESSONS.length };
+  return (
+    <Screen scroll header={<TabTitle title={t('common.tabs.Learn')} />}>
+      <Stack gap="md" style={styles.links}>
+        <CourseHero />
+        <FinderLink />
+        <LinkCard
+          icon="language"
+          title={t('learn.glossary.title')}
+          line={t('learn.glossary.line', { total: TERM_IDS.length })}
+          onPress={() => navigation.navigate('Glossary')}
+        />
+        <LinkCard
+          icon="people"
+          title={t('community.title')}
+          line={t('learn.course.communityLine')}
+          onPress={() => navigation.navigate('Community')}
+        />
+      </Stack>
+      <Stack gap="lg" padding="xl">
+        <Stack gap="sm">
+          <Row wrap justify="space-between">
+            <Text role="heading" variant="heading">
+              {t('learn.course.title')}
+            </Text>
+            <Text variant="small">{t('learn.course.progress', progress)}</Text>
+          </Row>
+          <ProgressBar label={t('learn.course.title')} {...progress} />
+        </Stack>
+        {LESSONS.map((lesson) => (
+          <LessonRow
+            key={lesson.id}
+            lesson={lesson}
+            finished={finished.includes(lesson.id)}
+            onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
+          />
+        ))}
+      </Stack>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { paddingHorizontal: space.xl, paddingBottom: space.xs },
+});

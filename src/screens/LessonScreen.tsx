@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { localised } from '../../domain/language';
+import { Button, EmptyState, Screen, Section, TopBar } from '../components/common';
+import { FactTags } from '../components/detail/FactTags';
+import { LessonText } from '../components/learn/LessonText';
+import { TERMS } from '../data/glossary';
+import { LESSONS, nextLesson, numberOf } from '../data/lessons';
+import { useLocale } from '../i18n';
+import { useAppSelector } from '../store/hooks';
+import { selectFinishedLessons } from '../store/lessons';
+import type { ScreenProps } from '../types/routes';
+import { AllLessonsButton } from './parts/learn/AllLessonsButton';
+import { LessonExamples } from './parts/learn/LessonExamples';
+import { LessonQuizzes } from './parts/learn/LessonQuizzes';
+
+export default function LessonScreen({ navigation, route }: ScreenProps<'Lesson'>) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const finishedIds = useAppSelector(selectFinishedLessons);
+  const lesson = LESSONS.find(({ id }) => id === route.params.lessonId);
+
+  if (!lesson) {
+    return (
+      <Screen scroll header={<TopBar />}>
+        <EmptyState pose="sorry" title={t('learn.lesson.missing')}>
+          <AllLessonsButton />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const finished = finishedIds.includes(lesson.id);
+  const next = nextLesson(finishedIds, lesson);
+  const onward = next ? (
+    <Button
+      label={t('learn.lesson.next', { title: next.title[locale] })}
+      onPress={() => navigation.replace('Lesson', { lessonId: next.id })}
+    />
+  ) : (
+    <AllLessonsButton />
+  );
+  const terms = lesson.terms.map((term) => ({ term, label: localised(TERMS[term], 'name', locale) }));
+  return (
+    <Screen
+      key={lesson.id}
+      scroll
+      padding="xl"
+      gap="section"
+      header={<TopBar title={t('learn.lesson.number', { number: numberOf(lesson) })} />}
+      footer={finished && onward}
+    >
+      <LessonText lesson={lesson} />
+      <LessonQuizzes lesson={lesson} finished={finished} />
+      <LessonExamples lesson={lesson} />
+      <Section title={t('learn.lesson.terms')}>
+        <FactTags facts={terms} />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { LinkCard } from '../../../components/ordering/LinkCard';
+import { basisText, leaningText } from '../../../components/taste/tasteWords';
+import { useAppSelector } from '../../../store/hooks';
+import { selectTaste } from '../../../store/taste';
+import { joinFacts } from '../../../utils/format';
+
+export function FinderLink() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const taste = useAppSelector(selectTaste);
+  return (
+    <LinkCard
+      icon="compass"
+      title={t(taste ? 'learn.finder.known' : 'learn.finder.invite')}
+      line={taste ? joinFacts(leaningText(t, taste.spot), basisText(t, taste)) : t('learn.finder.inviteLine')}
+      onPress={() => navigation.navigate('TasteFinder')}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { exploredBy } from '../../domain/taste/explored';
+import { pourableSakes } from '../../domain/taste/suggest';
+import { tasteOf, type Verdict } from '../../domain/taste/taste';
+import { selectBreweries, selectMenu, selectSakes } from './bar';
+import { selectServedSakeIds } from './history';
+import { selectFinderAnswers } from './lessons';
+import { selectRatings } from './ratings';
+
+/** Newest first. */
+export const selectVerdicts = createSelector([selectRatings, selectSakes], (ratings, sakes): Verdict[] =>
+  Object.values(ratings)
+    .sort((a, b) => b.updatedAt - a.updatedAt)
+    .flatMap(({ sakeId, stars }) => {
+      const sake = sakes[sakeId];
+      return sake ? { sake, stars } : [];
+    }),
+);
+
+/** Null until the guest has answered the finder or rated a few sakes. */
+export const selectTaste = createSelector([selectFinderAnswers, selectVerdicts], tasteOf);
+
+export const selectPourableSakes = createSelector([selectMenu, selectSakes], pourableSakes);
+
+/** A sake counts as tried once it has been served or rated. */
+export const selectExplored = createSelector(
+  [selectServedSakeIds, selectRatings, selectSakes, selectBreweries],
+  (served, ratings, sakes, breweries) =>
+    exploredBy(
+      [...new Set([...served, ...Object.keys(ratings)])].flatMap((sakeId) => sakes[sakeId] ?? []),
+      breweries,
+    ),
+);
