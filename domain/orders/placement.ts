@@ -86,8 +86,6 @@ export function decideOrder(
   return {
     offers: offers.map((offer) => takeStock(offer, linesOf(offer, lines))),
     order: {
-      ...stamp,
-      ...totals,
       id: orderId,
       userId: visit.userId,
       guestName: visit.guestName,
@@ -110,6 +108,8 @@ export function decideOrder(
       receipt: null,
       writeOff: null,
       refund: null,
+      ...stamp,
+      ...totals,
     },
   };
 }

@@ -9,30 +9,27 @@ import type { Transaction, Work } from './types';
 /** Every commit rewrites this document on condition that nobody else has, which puts all commits in one order. */
 const HEAD = `ledger/${CURRENT}`;
 
-interface Version {
-  record: object | undefined;
-  updateTime: Timestamp | undefined;
-}
+/** Undefined stands for no document. */
+type Content = object | undefined;
 
-/** Records by document path; undefined deletes. */
-type Writes = Map<string, object | undefined>;
+/** By document path. */
+type Writes = Map<string, Content>;
 
 export interface Staged<Result> {
   result: Result;
   effects: (() => Promise<unknown>)[];
 }
 
-const versionOf = (snapshot: DocumentSnapshot): Version => ({
-  record: freeze(recordIn(snapshot), true),
-  updateTime: snapshot.updateTime,
-});
-
 /** Several actions that share their reads and are stored by one conditional write. */
 export class GroupCommit {
   private readonly firestore: Firestore;
-  private readonly loader = new DataLoader((paths: readonly string[]) => this.fetch(paths));
+  private readonly fetched = new Map<string, Promise<Content>>();
+  private readonly loader = new DataLoader((paths: readonly string[]) => this.fetch(paths), {
+    cacheMap: this.fetched,
+  });
   private readonly queried = new Map<string, Promise<string[]>>();
-  private readonly versions = new Map<string, Version>();
+  /** When each document that was read had last been written. */
+  private readonly versions = new Map<string, Timestamp | undefined>();
   private readonly writes: Writes = new Map();
 
   constructor(firestore: Firestore) {
@@ -59,24 +56,19 @@ export class GroupCommit {
     const batch = this.firestore.batch();
     for (const [path, record] of new Map([[HEAD, {}], ...this.writes])) {
       const reference = this.firestore.doc(path);
-      const seen = this.versions.get(path);
+      const lastUpdateTime = this.versions.get(path);
       const data = { ...record, [CHANGED_AT]: FieldValue.serverTimestamp() };
       // Owners write a few documents without passing the head, so each one read carries its own condition too.
       if (!record) batch.delete(reference);
-      else if (!seen) batch.set(reference, data);
-      else if (!seen.updateTime) batch.create(reference, data);
-      else batch.update(reference, data, { lastUpdateTime: seen.updateTime });
+      else if (lastUpdateTime) batch.update(reference, data, { lastUpdateTime });
+      else if (this.versions.has(path)) batch.create(reference, data);
+      else batch.set(reference, data);
     }
     await batch.commit();
   }
 
   private transaction(own: Writes, effects: Staged<unknown>['effects']): Transaction {
-    const read = async (path: string): Promise<object | undefined> => {
-      if (own.has(path)) return own.get(path);
-      if (this.writes.has(path)) return this.writes.get(path);
-      const [, version] = await Promise.all([this.loader.load(HEAD), this.loader.load(path)]);
-      return version.record;
-    };
+    const read = (path: string) => (own.has(path) ? Promise.resolve(own.get(path)) : this.read(path));
     return {
       get: <Name extends CollectionName>(collection: Name, id: string) =>
         read(`${collection}/${id}`) as Promise<RecordOf<Name> | undefined>,
@@ -94,8 +86,15 @@ export class GroupCommit {
     };
   }
 
+  /** Hands out the promise that it already has: the Functions runtime tracks each new one, and a rush reads thousands. */
+  private read(path: string): Promise<Content> {
+    if (this.writes.has(path)) return Promise.resolve(this.writes.get(path));
+    if (this.fetched.has(HEAD)) return this.fetched.get(path) ?? this.loader.load(path);
+    return Promise.all([this.loader.load(HEAD), this.loader.load(path)]).then(([, record]) => record);
+  }
+
   /** Nothing is read before the head, so a commit that the head allows saw no stale record. */
-  private async fetch(paths: readonly string[]): Promise<Version[]> {
+  private async fetch(paths: readonly string[]): Promise<Content[]> {
     if (!paths.includes(HEAD)) await this.loader.load(HEAD);
     const snapshots = await this.firestore.getAll(...paths.map((path) => this.firestore.doc(path)));
     return snapshots.map((snapshot) => this.remember(snapshot));
@@ -118,10 +117,9 @@ export class GroupCommit {
     return docs.map((snapshot) => snapshot.ref.path);
   }
 
-  private remember(snapshot: DocumentSnapshot): Version {
-    const version = this.versions.get(snapshot.ref.path) ?? versionOf(snapshot);
-    this.versions.set(snapshot.ref.path, version);
-    return version;
+  private remember(snapshot: DocumentSnapshot): Content {
+    if (!this.versions.has(snapshot.ref.path)) this.versions.set(snapshot.ref.path, snapshot.updateTime);
+    return freeze(recordIn(snapshot), true);
   }
 }
 

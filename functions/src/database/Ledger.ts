@@ -4,7 +4,8 @@ import * as logger from 'firebase-functions/logger';
 import { GroupCommit, type Staged } from './GroupCommit';
 import type { Work } from './types';
 
-const MAX_GROUP = 100;
+/** As many requests as one instance takes at once. */
+const MAX_GROUP = 250;
 const MAX_ATTEMPTS = 40;
 const MAX_BACKOFF_MS = 250;
 
