@@ -46,7 +46,7 @@ test('Served is sent only when the time for undoing has passed', () => {
 test('an undone Served is never sent', () => {
   const store = showBoard(ready);
   press('Served');
-  press('Undo Served');
+  press('Undo');
   wait(2 * UNDO_WINDOW);
   expect(screen.getByRole('button', { name: 'Served' })).toBeOnTheScreen();
   screen.unmount();

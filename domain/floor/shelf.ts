@@ -1,8 +1,5 @@
-import { array } from 'yup';
 import type { Sake } from '../catalogue/records';
 import type { Offer } from '../menu/records';
-import { MAX_STOCK_ML, MAX_STOCK_SERVINGS, switchStockUnit } from '../menu/stock';
-import { shape, whole } from '../schema';
 
 const LOW_SERVINGS = 3;
 
@@ -34,32 +31,4 @@ export function shelfOf(
       return offer.onMenu ? { sake, group: 0, left: fewestServings(offer) } : { sake, group: 1, left: 0 };
     });
   return rows.sort((a, b) => a.group - b.group || a.left - b.left).map(({ sake }) => sake);
-}
-
-/** One figure that staff keep true: the servings of a size, or with no `size`, an open bottle's millilitres. */
-export interface Count {
-  size: { id: string; servingMl: number } | null;
-  left: number;
-}
-
-export const countsOf = ({ stockMl, items }: Offer): Count[] =>
-  stockMl === null
-    ? items.map((size) => ({ size, left: size.stockServings }))
-    : [{ size: null, left: stockMl }];
-
-export const STOCK_UNITS = ['servings', 'ml'] as const;
-export type StockUnit = (typeof STOCK_UNITS)[number];
-
-export const unitOf = ({ stockMl }: Offer): StockUnit => (stockMl === null ? 'servings' : 'ml');
-
-/** The offer as it would stand in this unit. A change of unit starts from nothing. */
-export const countedIn = (offer: Offer, unit: StockUnit): Offer =>
-  unit === unitOf(offer) ? offer : switchStockUnit(offer, unit === 'ml' ? 0 : null);
-
-/** A blank leaves its count alone, unless the unit is changing and there is none to leave. */
-export function recountForm(unit: StockUnit, switching: boolean) {
-  const amount = whole(0, unit === 'ml' ? MAX_STOCK_ML : MAX_STOCK_SERVINGS);
-  return shape({
-    amounts: array<object, number | null>(switching ? amount : amount.nullable().default(null)).required(),
-  });
 }

@@ -12,6 +12,7 @@ import { formatYen, joinFacts } from '../../utils/format';
 import { temperatureName } from '../../utils/orderText';
 import { Card, Icon, Row, Stack, Tag, Text } from '../common';
 import { guestLabel, placeLabel, whenLabel } from './labels';
+import { OrderFlags } from './OrderFlags';
 
 const LOOKS: Record<Urgency, { fill: Color; edge: Color; age: Color }> = {
   calm: { fill: 'card', edge: 'strongRule', age: 'dim' },
@@ -22,10 +23,11 @@ const LOOKS: Record<Urgency, { fill: Color; edge: Color; age: Color }> = {
 interface Props {
   order: Order;
   now: Instant;
+  /** The card's buttons. */
+  children: ReactNode;
 }
 
-/** One order on the board. Its children are its buttons. */
-export function BoardCard({ order, now, children }: Props & { children: ReactNode }) {
+export function BoardCard({ order, now, children }: Props) {
   const { t } = useTranslation();
   const locale = useLocale();
   const urgency = urgencyOf(order, now);
@@ -58,7 +60,7 @@ export function BoardCard({ order, now, children }: Props & { children: ReactNod
           )}
         </Text>
       </Stack>
-      <Flags order={order} now={now} />
+      <OrderFlags orders={[order]} now={now} />
       {order.lines.map((line) => (
         <Pour key={line.id} line={line} />
       ))}
@@ -74,27 +76,6 @@ export function BoardCard({ order, now, children }: Props & { children: ReactNod
         {children}
       </Row>
     </Card>
-  );
-}
-
-function Flags({ order, now }: Props) {
-  const { t } = useTranslation();
-  const served = order.status === 'served';
-  const flags = (
-    [
-      ['new', 'lavender', order.status === 'in_preparation' && minutesSince(order.createdAt, now) === 0],
-      ['checkId', 'gold', order.firstVisit && !served],
-      ['failed', 'dangerText', order.paymentStatus === 'failed'],
-      ['counter', 'lavender', order.counterRequestedAt !== null],
-    ] as const
-  ).filter(([, , raised]) => raised);
-  if (flags.length === 0) return null;
-  return (
-    <Row wrap gap="xs">
-      {flags.map(([flag, color]) => (
-        <Tag key={flag} label={t(`floor.flags.${flag}`)} color={color} />
-      ))}
-    </Row>
   );
 }
 

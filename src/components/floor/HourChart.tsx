@@ -17,13 +17,7 @@ export function HourChart({ hours }: { hours: DayReport['byHour'] }) {
             {t('floor.closing.hour', { hour })}
           </Text>
           <View style={styles.track}>
-            <View
-              style={[
-                styles.bar,
-                totalJpy === peakJpy && styles.peak,
-                { width: `${(100 * totalJpy) / peakJpy}%` },
-              ]}
-            />
+            <View style={[styles.bar, { width: `${(100 * totalJpy) / peakJpy}%` }]} />
           </View>
           <Text variant="small" color={totalJpy > 0 ? 'heading' : 'dim'} align="right" style={styles.amount}>
             {formatYen(totalJpy)}
@@ -37,7 +31,6 @@ export function HourChart({ hours }: { hours: DayReport['byHour'] }) {
 const styles = StyleSheet.create({
   hour: { minWidth: 38, flexShrink: 0 },
   track: { flex: 1, height: 20, borderRadius: radius.tag, backgroundColor: colors.stage },
-  bar: { height: '100%', borderRadius: radius.tag, backgroundColor: colors.accent },
-  peak: { backgroundColor: colors.accentText },
+  bar: { height: '100%', borderRadius: radius.tag, backgroundColor: colors.accentText },
   amount: { minWidth: 58, flexShrink: 0 },
 });

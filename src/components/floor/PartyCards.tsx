@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { wantsToPay } from '../../../domain/floor/board';
 import type { Party } from '../../../domain/floor/parties';
 import type { Instant } from '../../../domain/time';
 import { useOnline } from '../../context/online';
 import { useLocale } from '../../i18n';
 import { space } from '../../theme';
 import { formatYen, joinFacts } from '../../utils/format';
-import { Button, Card, Icon, Row, Stack, Tag, Tappable, Text } from '../common';
+import { Button, Card, Icon, Row, Stack, Tappable, Text } from '../common';
 import { guestLabel, placeLabel, whenLabel } from './labels';
+import { OrderFlags } from './OrderFlags';
 import { useWideScreen } from './useWideScreen';
 
 const LEAST_CARD_WIDTH = 340;
@@ -49,16 +49,16 @@ function PartyCard({ party, now, onOpen, onSettle }: Props & { party: Party }) {
     >
       <Tappable onPress={() => onOpen(party)}>
         <Row gap="sm">
-          <Row fill wrap style={styles.title}>
-            <Text variant="title">{placeLabel(party, t)}</Text>
-            {payable.some(wantsToPay) && <Tag label={t('floor.flags.counter')} color="lavender" />}
-          </Row>
+          <Text variant="title" fill>
+            {placeLabel(party, t)}
+          </Text>
           <Icon name="chevron-forward" size={18} color="dim" />
         </Row>
         <Text color="dim">
           {joinFacts(party.seat !== null && guestLabel(party, t), t('floor.seats.since', { time }))}
         </Text>
       </Tappable>
+      <OrderFlags orders={party.orders} now={now} />
       <Row wrap gap="sm" justify="space-between">
         <Stack>
           {payable.length > 0 && (
@@ -83,5 +83,4 @@ function PartyCard({ party, now, onOpen, onSettle }: Props & { party: Party }) {
 const styles = StyleSheet.create({
   grid: { margin: -space.md / 2 },
   cell: { padding: space.md / 2 },
-  title: { columnGap: space.sm },
 });

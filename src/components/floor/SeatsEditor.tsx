@@ -25,7 +25,6 @@ export function SeatsEditor({ control, typed, onType, onAdd }: Props) {
         {field.value.map((seat) => (
           <Pill
             key={seat}
-            selected
             label={seat}
             aria-label={t('floor.settings.removeSeat', { seat })}
             trailingIcon="close"

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Offer } from '../../../domain/menu/records';
-import { formatNumber, joinFacts } from '../../utils/format';
+import { formatNumber } from '../../utils/format';
 import { usualItem } from '../../utils/servings';
 import { Pill, Row, Stack, Stepper, Text } from '../common';
 
@@ -29,7 +29,7 @@ function Servings({ name, offer, disabled, onAdjust }: Props) {
         return (
           <Stack key={id} align="center" gap="xxs">
             <Text variant="caption" color={stockServings === 0 ? 'dangerText' : 'dim'}>
-              {joinFacts(size, stockServings === 0 && t('common.soldOut'))}
+              {size}
             </Text>
             <Stepper
               name={`${name} ${size}`}

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { SECOND } from '../../../domain/time';
-import { colors, radius } from '../../theme';
-import { Button } from '../common';
+import { colors, radius, space } from '../../theme';
+import { Button, Icon, Row, Text } from '../common';
 
 export const UNDO_WINDOW = 4 * SECOND;
 
@@ -14,20 +14,24 @@ const DRAIN = {
   animationFillMode: 'forwards',
 } satisfies CSSAnimationProperties;
 
-/** Its colour drains away as the time to undo runs out. */
+/** Its colour drains away with the time left. The button keeps to one side, clear of a double tap on Served. */
 export function UndoButton({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
   const still = useReducedMotion();
   return (
-    <View style={styles.track}>
+    <Row fill style={styles.track}>
       <Animated.View style={[styles.timeLeft, !still && DRAIN]} />
-      <Button icon="arrow-undo" label={t('floor.board.undo')} onPress={onPress} style={styles.button} />
-    </View>
+      <Row fill gap="sm" style={styles.state}>
+        <Icon name="checkmark-circle" color="success" />
+        <Text variant="strong">{t('common.orderStatus.served')}</Text>
+      </Row>
+      <Button kind="plain" icon="arrow-undo" label={t('floor.board.undo')} onPress={onPress} />
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { flex: 1, overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.rule },
+  track: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.rule },
   timeLeft: { position: 'absolute', width: '100%', height: '100%', backgroundColor: colors.plum },
-  button: { backgroundColor: colors.clear },
+  state: { paddingLeft: space.md },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { businessDayOf } from '../../../domain/bar/businessDay';
 import { grandTotalOf } from '../../../domain/orders/tab';
 import { MINUTE, type PlainDate } from '../../../domain/time';
-import { EmptyState, Loadable, Screen, Stack, Text, TopBar } from '../../components/common';
+import { EmptyState, Loadable, Rule, Screen, Stack, Text, TopBar } from '../../components/common';
 import { DayPicker } from '../../components/floor/DayPicker';
 import { DayReportView, NetTakings } from '../../components/floor/DayReportView';
 import { LinkCard } from '../../components/ordering/LinkCard';
@@ -27,6 +27,7 @@ export default function ClosingScreen({ navigation }: ScreenProps<'Closing'>) {
     <>
       <TopBar title={t('floor.routes.Closing')} />
       <DayPicker value={businessDay} today={today} onChange={setBusinessDay} />
+      <Rule />
     </>
   );
   const reminder = stillOpen.length > 0 && (

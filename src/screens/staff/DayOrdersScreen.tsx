@@ -11,13 +11,12 @@ import {
   PillFilter,
   Screen,
   Stack,
+  Tag,
   Tappable,
   Text,
   TopBar,
 } from '../../components/common';
 import { guestLabel } from '../../components/floor/labels';
-import { PaymentTag } from '../../components/ordering/PaymentTag';
-import { StatusChip } from '../../components/ordering/StatusChip';
 import { useLocale } from '../../i18n';
 import { colors, space } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
@@ -28,7 +27,15 @@ import { useDayReport } from '../parts/floor/useDayReport';
 const FILTERS = ['all', 'paid', 'open', 'refunded', 'writtenOff', 'cancelled'] as const;
 type Filter = (typeof FILTERS)[number];
 
-function fateOf({ open, refund, receipt, writeOff }: Order): Filter {
+const FATE_COLORS = {
+  paid: 'success',
+  open: 'warning',
+  refunded: 'coral',
+  writtenOff: 'slate',
+  cancelled: 'slate',
+} as const;
+
+function fateOf({ open, refund, receipt, writeOff }: Order): keyof typeof FATE_COLORS {
   if (open) return 'open';
   if (receipt) return refund ? 'refunded' : 'paid';
   return writeOff ? 'writtenOff' : 'cancelled';
@@ -111,11 +118,7 @@ function OrderRow({
       </Stack>
       <Stack align="flex-end" gap="xxs">
         <Text variant="strong">{formatYen(order.totalJpy)}</Text>
-        {order.status === 'served' || order.writeOff ? (
-          <PaymentTag order={order} />
-        ) : (
-          <StatusChip key={order.id} status={order.status} />
-        )}
+        <Tag label={t(`floor.dayOrders.filters.${fateOf(order)}`)} color={FATE_COLORS[fateOf(order)]} />
       </Stack>
     </Tappable>
   );

@@ -1,12 +1,13 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconButton, Loadable, Row, Screen, Text } from '../../components/common';
+import { IconButton, Loadable, Row, Screen, Tag, Text } from '../../components/common';
 import { LiveIndicator } from '../../components/floor/LiveIndicator';
 import { useScreenAwake } from '../../device/keepAwake';
 import { askToNotify } from '../../device/notifications';
 import { selectBoardLink } from '../../store/floor';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
+import { selectOrderingPaused } from '../../store/menu';
 import { colors, space } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
 import { Board } from '../parts/floor/Board';
@@ -16,6 +17,7 @@ export default function OrderBoardScreen({ navigation }: ScreenProps<'OrderBoard
   const { t } = useTranslation();
   const loading = useFeedLoading('board', 'floor');
   const link = useAppSelector(selectBoardLink);
+  const paused = useAppSelector(selectOrderingPaused);
   useEffect(() => void askToNotify(), []);
   useScreenAwake();
 
@@ -27,6 +29,7 @@ export default function OrderBoardScreen({ navigation }: ScreenProps<'OrderBoard
           {t('floor.routes.OrderBoard')}
         </Text>
         <LiveIndicator link={link} />
+        {paused && <Tag label={t('floor.board.paused')} color="warning" />}
       </Row>
       <IconButton
         icon="people-outline"

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { wantsToPay } from '../../../../domain/floor/board';
 import type { Order } from '../../../../domain/orders/records';
 import { Button, IconButton } from '../../../components/common';
 import { useOnline } from '../../../context/online';
@@ -35,20 +36,22 @@ export function OrderButtons({ order, onServe, onSettle, onDrop }: Props) {
       {order.status === 'served' && (
         <Button
           fill
-          kind="secondary"
+          kind={wantsToPay(order) ? 'primary' : 'secondary'}
           label={t('floor.payment.take')}
           disabled={!online}
           onPress={onSettle}
-          style={styles.quiet}
+          style={!wantsToPay(order) && styles.quiet}
         />
       )}
       <IconButton
         icon="trash-outline"
         size={20}
+        color="dim"
+        disc="rule"
         label={t(`floor.${drop.operation}.title`, { number: order.number })}
         disabled={!online}
         onPress={() => onDrop(drop)}
-        style={[styles.quiet, styles.square]}
+        style={styles.square}
       />
     </>
   );

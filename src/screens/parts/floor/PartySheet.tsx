@@ -16,6 +16,7 @@ import { formatYen, joinFacts } from '../../../utils/format';
 import { describeLine } from '../../../utils/orderText';
 import { dropOf, ReasonSheet, type Reasoned } from './ReasonSheet';
 import { SeatChoice } from './SeatChoice';
+import { SettleSheet, type Bill } from './SettleSheet';
 import { useQuickOperation } from './useQuickOperation';
 
 interface Props {
@@ -26,8 +27,13 @@ interface Props {
 export function PartySheet({ party, onClose }: Props) {
   const { t } = useTranslation();
   const [dropping, setDropping] = useState<Reasoned>();
+  const [bill, setBill] = useState<Bill>();
+  const { tab } = party;
+  const settle = tab.payable.length > 0 && (
+    <Button label={t('floor.seats.settle')} detail={formatYen(tab.dueJpy)} onPress={() => setBill({ tab })} />
+  );
   return (
-    <Sheet title={joinFacts(party.seat, guestLabel(party, t))} onClose={onClose}>
+    <Sheet title={joinFacts(party.seat, guestLabel(party, t))} onClose={onClose} footer={settle}>
       <Stack gap="sm">
         {party.orders.length === 0 && <Text color="dim">{t('floor.seats.noOrders')}</Text>}
         {party.orders.map((order) => (
@@ -35,6 +41,7 @@ export function PartySheet({ party, onClose }: Props) {
         ))}
       </Stack>
       {party.visit && <VisitActions party={party} visit={party.visit} onClose={onClose} />}
+      {bill && <SettleSheet {...bill} onClose={() => setBill(undefined)} />}
       {dropping && <ReasonSheet {...dropping} onClose={() => setDropping(undefined)} />}
     </Sheet>
   );
@@ -120,7 +127,7 @@ function VisitActions({ party, visit: { id: visitId, holderId, seat }, onClose }
   return (
     <Stack gap="sm">
       {party.walkIn && seat !== null && (
-        <Button icon="add" label={t('floor.seats.addOrder')} onPress={addOrder} />
+        <Button kind="secondary" icon="add" label={t('floor.seats.addOrder')} onPress={addOrder} />
       )}
       {seats.length > 0 && (
         <Button

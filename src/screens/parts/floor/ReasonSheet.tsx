@@ -82,7 +82,14 @@ export function ReasonSheet({ operation, order, onDone, onClose }: Props) {
       }
     >
       <Stack gap="xs">
-        <Text variant="strong">{joinFacts(order.seat, guestLabel(order, t), facts.amount)}</Text>
+        <Text variant="strong">
+          {joinFacts(
+            order.seat,
+            guestLabel(order, t),
+            facts.amount,
+            order.receipt && t(`common.paymentMethods.${order.receipt.method}`),
+          )}
+        </Text>
         <Text>{t(`floor.${operation}.effect`)}</Text>
       </Stack>
       <ChipChoice

@@ -4,7 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { namesOf } from '../../../../domain/catalogue/names';
 import type { Sake } from '../../../../domain/catalogue/records';
-import { countedIn, countsOf, recountForm, STOCK_UNITS, unitOf } from '../../../../domain/floor/shelf';
+import { countsOf, recountForm, STOCK_UNITS, unitOf, type Recount } from '../../../../domain/floor/recount';
 import type { Offer } from '../../../../domain/menu/records';
 import {
   Button,
@@ -39,17 +39,17 @@ export function RecountSheet({ sake, offer, onClose }: Props) {
   const [warned, setWarned] = useState(false);
   const [unit, setUnit] = useState(unitOf(offer));
   const switching = unit !== unitOf(opened);
-  const { control, handleSubmit, reset } = useForm({
-    resolver: yupResolver(recountForm(unit, switching)),
-    defaultValues: { amounts: [] },
+  const counts = countsOf(offer, unit);
+  const { control, handleSubmit } = useForm<Recount>({
+    resolver: yupResolver(recountForm(counts, switching)),
   });
 
   const close = useSheetGuard(
-    useWatch({ control, name: 'amounts' }).some((amount) => typeof amount === 'number'),
+    Object.values(useWatch({ control })).some((amount) => typeof amount === 'number'),
     onClose,
   );
 
-  const submit = handleSubmit(async ({ amounts }) => {
+  const submit = handleSubmit(async (amounts) => {
     // The count is held against the stock as it was when counting began, until staff have been told that it moved.
     const outcome = await run(warned ? offer : opened, unit, amounts);
     if (!outcome.ok) return setWarned(warned || outcome.refusal.code === 'stock_changed');
@@ -72,18 +72,15 @@ export function RecountSheet({ sake, offer, onClose }: Props) {
         <ChipChoice
           options={STOCK_UNITS.map((value) => ({ value, label: t(`floor.stock.units.${value}.label`) }))}
           value={unit}
-          onChange={(chosen) => {
-            if (chosen !== unit) reset();
-            setUnit(chosen);
-          }}
+          onChange={setUnit}
         />
         <Text variant="small">{t(`floor.stock.units.${unit}.hint`)}</Text>
       </Stack>
-      {countsOf(countedIn(offer, unit)).map(({ size, left }, index) => (
+      {counts.map(({ field, size, left }) => (
         <FormNumberField
-          key={size?.id ?? unit}
+          key={field}
           control={control}
-          name={`amounts.${index}`}
+          name={field}
           label={size ? t('floor.stock.servingsOf', { ml: size.servingMl }) : t('floor.stock.mlLeft')}
           hint={switching ? t('floor.stock.afresh') : t('floor.stock.now', { left: formatNumber(left) })}
           suffix={size ? undefined : 'ml'}

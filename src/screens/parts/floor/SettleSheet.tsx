@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { wantsToPay } from '../../../../domain/floor/board';
 import type { Order } from '../../../../domain/orders/records';
 import { grandTotalOf, type Tab } from '../../../../domain/orders/tab';
 import { Button, Callout, ChipChoice, RefusalNote, Sheet, Stack, Text } from '../../../components/common';
@@ -15,7 +16,7 @@ import { formatYen, joinFacts } from '../../../utils/format';
 export interface Bill {
   /** The party's tab when the sheet opened. It is not live, so the sum never changes in mid-payment. */
   tab: Tab;
-  /** Starts with this order alone. */
+  /** Offers this order alone, and starts with that unless the guest has asked to pay for all. */
   only?: Order;
 }
 
@@ -26,7 +27,7 @@ export function SettleSheet({ tab, only, onClose }: Bill & { onClose: () => void
   const { run, busy, refusal } = useOperation('recordPayment');
   const [paymentId] = useState(newId);
   const [method, setMethod] = useState<CounterMethod>('cash');
-  const [wholeTab, setWholeTab] = useState(false);
+  const [wholeTab, setWholeTab] = useState(() => tab.payable.every(wantsToPay));
   const orders = only && !wholeTab ? [only] : tab.payable;
   const dueJpy = grandTotalOf(orders);
   const [customer] = orders;
