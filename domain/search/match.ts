@@ -14,13 +14,11 @@ const isRomaji = (word: string): boolean => Array.from(word).every(isLatin);
 export function exactly(word: string): Matcher {
   const [startOfName, startOfWord] = [NAME_EDGE + word, WORD_EDGE + word];
   const wholeWord = startOfWord + WORD_EDGE;
-  // One or two letters occur inside nearly every name.
-  const inside = isRomaji(word) && word.length < 3 ? Infinity : PENALTY.insideWord;
   return (key) => {
     if (!key.includes(word)) return Infinity;
     const unfinished = key.includes(wholeWord) ? 0 : PENALTY.unfinishedWord;
     if (key.includes(startOfName)) return unfinished;
-    return key.includes(startOfWord) ? PENALTY.laterWord + unfinished : inside;
+    return key.includes(startOfWord) ? PENALTY.laterWord + unfinished : PENALTY.insideWord;
   };
 }
 

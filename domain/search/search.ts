@@ -123,5 +123,7 @@ export function search<Item extends Searchable>(
 
   hits = hitsFor(items, breweries, [nearly(phrase)]);
   if (hits.length === 0 && words.length > 1) hits = hitsFor(items, breweries, words.map(nearly));
-  return { matches: bestFirst(closest(hits), phrase), approximate: hits.length > 0 };
+  const matches = bestFirst(closest(hits), phrase);
+  // A space in an unusual place is no misspelling.
+  return { matches, approximate: matches[0]?.searchKey.includes(phrase) === false };
 }

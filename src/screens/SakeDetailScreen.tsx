@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { namesOf } from '../../domain/catalogue/names';
 import type { Sake } from '../../domain/catalogue/records';
 import { Band, EmptyState, Loadable, Screen, TopBar } from '../components/common';
 import { FlavourPanel } from '../components/detail/FlavourPanel';
@@ -7,6 +8,7 @@ import { Overview } from '../components/detail/Overview';
 import { Servings } from '../components/detail/Servings';
 import { Stage } from '../components/detail/Stage';
 import { TabbedPage } from '../components/detail/TabbedPage';
+import { useLocale } from '../i18n';
 import { selectBreweryOf, selectMenuOffer, selectSake, selectScore } from '../store/bar';
 import { useAppDispatch, useAppSelector, useFeedLoading } from '../store/hooks';
 import { sakeViewed } from '../store/recents';
@@ -23,16 +25,20 @@ export default function SakeDetailScreen({ navigation, route }: ScreenProps<'Sak
   const { t } = useTranslation();
   const sake = useAppSelector((state) => selectSake(state, route.params.sakeId));
   const loading = useFeedLoading('catalogue', 'menu');
+  const locale = useLocale();
+  const [nameHidden, setNameHidden] = useState(false);
+  const title = sake && nameHidden ? namesOf(sake, locale).primary : t('discover.detail.title');
   return (
     <Screen
       scroll={!sake}
-      header={<TopBar title={t('discover.detail.title')} right={sake && <WantToTryHeart sake={sake} />} />}
+      header={<TopBar title={title} right={sake && <WantToTryHeart sake={sake} />} />}
       footer={sake && loading.status === 'ready' && <SakeActions sake={sake} />}
     >
       <Loadable {...loading}>
         {sake ? (
           <SakePage
             key={sake.id}
+            onScrolled={setNameHidden}
             sake={sake}
             onOpen={(sakeId) => navigation.push('SakeDetail', { sakeId })}
           />
@@ -50,7 +56,13 @@ export default function SakeDetailScreen({ navigation, route }: ScreenProps<'Sak
   );
 }
 
-function SakePage({ sake, onOpen }: { sake: Sake; onOpen: (sakeId: string) => void }) {
+interface PageProps {
+  sake: Sake;
+  onScrolled: (pastName: boolean) => void;
+  onOpen: (sakeId: string) => void;
+}
+
+function SakePage({ sake, onScrolled, onOpen }: PageProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const brewery = useAppSelector((state) => selectBreweryOf(state, sake.id));
@@ -76,6 +88,7 @@ function SakePage({ sake, onOpen }: { sake: Sake; onOpen: (sakeId: string) => vo
       tabs={TABS.map((value) => ({ value, label: t(`discover.detail.tabs.${value}`) }))}
       value={tab}
       onChange={setTab}
+      onScrolled={onScrolled}
     >
       {tab === 'flavour' && <FlavourPanel sake={sake} />}
       {tab === 'brewery' && <BreweryPanel sake={sake} onOpen={onOpen} />}

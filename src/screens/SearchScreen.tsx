@@ -108,11 +108,13 @@ export default function SearchScreen({ navigation, route }: TabProps<'Search'>) 
                   {!text && count === unfilteredCount && (
                     <SearchRecents onSearch={setTyped} onOpen={openSake} />
                   )}
-                  <CountLine
-                    text={t(approximate ? 'discover.search.approximate' : 'common.sakes', { count })}
-                  >
-                    <SortButton options={sorts} value={sort} onChange={setSort} />
-                  </CountLine>
+                  {count > 0 && (
+                    <CountLine
+                      text={t(approximate ? 'discover.search.approximate' : 'common.sakes', { count })}
+                    >
+                      <SortButton options={sorts} value={sort} onChange={setSort} />
+                    </CountLine>
+                  )}
                 </>
               }
               ListEmptyComponent={

@@ -10,11 +10,20 @@ interface Props<Tab> {
   tabs: readonly Option<Tab>[];
   value: Tab;
   onChange: (tab: Tab) => void;
+  /** Says, on every scroll, whether the top has gone out of view. */
+  onScrolled: (pastTop: boolean) => void;
   children: ReactNode;
 }
 
 /** A page whose tabs stick to its top. Choosing one brings the start of its panel into view. */
-export function TabbedPage<Tab extends string>({ top, tabs, value, onChange, children }: Props<Tab>) {
+export function TabbedPage<Tab extends string>({
+  top,
+  tabs,
+  value,
+  onChange,
+  onScrolled,
+  children,
+}: Props<Tab>) {
   const page = useRef<ScrollView>(null);
   const topHeight = useRef(0);
   const [pageHeight, setPageHeight] = useState(TOUCH_TARGET);
@@ -30,6 +39,10 @@ export function TabbedPage<Tab extends string>({ top, tabs, value, onChange, chi
       ref={page}
       stickyHeaderIndices={[1]}
       keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) =>
+        onScrolled(nativeEvent.contentOffset.y > topHeight.current - TOUCH_TARGET)
+      }
       onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
     >
       <View onLayout={({ nativeEvent }) => (topHeight.current = nativeEvent.layout.height)}>{top}</View>

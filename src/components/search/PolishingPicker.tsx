@@ -6,7 +6,7 @@ import { polishingLabel } from './filterLabels';
 const STEP = 5;
 
 /** 50 and 60 are the limits for daiginjo and ginjo. */
-const PRESETS = [{ max: 40 }, { max: 50 }, { max: 60 }, { min: 70 }].map((end) => ({
+const PRESETS = [{ max: 50 }, { max: 60 }, { min: 70 }].map((end) => ({
   ...ANY_POLISHING,
   ...end,
 }));

@@ -41,7 +41,11 @@ export const useQrCamera: UseQrCamera = ({ active, onCodes }) => {
 
   // Also runs on return from Settings with the permission granted.
   useEffect(() => {
-    void findCamera(() => hasPermission || requestPermission()).then(setCamera);
+    let wanted = true;
+    void findCamera(() => hasPermission || requestPermission()).then((found) => wanted && setCamera(found));
+    return () => {
+      wanted = false;
+    };
   }, [hasPermission, requestPermission, attempt]);
 
   function stopped(): void {

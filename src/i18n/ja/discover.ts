@@ -34,7 +34,7 @@ export const discover: Japanese<typeof english> = {
     },
   },
   filters: {
-    onMenu: '提供中のみ',
+    onMenu: '提供中',
     styles: '種類',
     prefectures: '産地',
     breweryId: '蔵元',

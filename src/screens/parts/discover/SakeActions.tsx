@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Sake } from '../../../../domain/catalogue/records';
 import { withTax } from '../../../../domain/orders/totals';
+import { Button, Row, Text } from '../../../components/common';
 import { ButtonPair } from '../../../components/ordering/ButtonPair';
 import { selectMenuOffer } from '../../../store/bar';
 import { useAppSelector } from '../../../store/hooks';
@@ -22,24 +23,30 @@ export function SakeActions({ sake: { id: sakeId, archived } }: { sake: Sake }) 
   const whyNot = item
     ? t('common.soldOut')
     : t(archived ? 'discover.detail.archived' : 'discover.detail.offMenu');
+  const rate = {
+    icon: rating ? 'star' : 'star-outline',
+    label: t(rating ? 'discover.detail.editRating' : 'discover.detail.rate'),
+    onPress: () => navigation.navigate('Rate', { sakeId }),
+  } as const;
   return (
     <>
       <CartButton kind="secondary" />
-      <ButtonPair
-        minor={{
-          icon: rating ? 'star' : 'star-outline',
-          label: t(rating ? 'discover.detail.editRating' : 'discover.detail.rate'),
-          onPress: () => navigation.navigate('Rate', { sakeId }),
-        }}
-        main={
-          item && isInStock(item)
-            ? {
-                label: joinFacts(t('ordering.serving.addToCart'), formatYen(withTax(item.priceJpy))),
-                onPress: () => setAdding(true),
-              }
-            : { label: whyNot, disabled: true }
-        }
-      />
+      {item && isInStock(item) ? (
+        <ButtonPair
+          minor={rate}
+          main={{
+            label: joinFacts(t('ordering.serving.addToCart'), formatYen(withTax(item.priceJpy))),
+            onPress: () => setAdding(true),
+          }}
+        />
+      ) : (
+        <Row gap="md">
+          <Button {...rate} />
+          <Text align="center" fill>
+            {whyNot}
+          </Text>
+        </Row>
+      )}
       {adding && <AddToCartSheet sakeId={sakeId} onClose={() => setAdding(false)} />}
     </>
   );
