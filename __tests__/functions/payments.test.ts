@@ -30,6 +30,7 @@ beforeEach(async () => {
 afterAll(() => bar.close());
 
 test('with no gateway, paying never answers paid, and the guest is sent to the counter', async () => {
+  expect(await guest.ok('paymentOptions', {})).toEqual({ inApp: false });
   expect(await guest.ok('pay', { orderId: order.id })).toEqual({ status: 'failed', reason: 'no_gateway' });
   await guest.ok('payAtCounter', { orderIds: [order.id] });
   expect(await stored()).toMatchObject({ paymentStatus: 'unpaid', receipt: null, counterRequestedAt: NOW });
@@ -37,6 +38,7 @@ test('with no gateway, paying never answers paid, and the guest is sent to the c
 
 test('a declined payment fails the order, and can be tried again', async () => {
   bar.setGateway('decline');
+  expect(await guest.ok('paymentOptions', {})).toEqual({ inApp: true });
   expect(await guest.ok('pay', { orderId: order.id })).toEqual({ status: 'failed', reason: 'declined' });
   expect(await stored()).toMatchObject({ paymentStatus: 'failed', receipt: null, open: true });
 

@@ -1,6 +1,10 @@
 import { openBar, type Bar, type Member } from '../../dev/harness';
 import { cartOf, place, servingsLeft, verdictOf } from '../../dev/harness/service';
 import { japanInstant } from '../../domain/time';
+import { adjustStock } from '../../functions/src/menu/stock';
+import { placeOrder } from '../../functions/src/orders/place';
+import { advanceOrder } from '../../functions/src/orders/transitions';
+import { instanceOn } from '../support/till';
 
 let bar: Bar;
 let staff: Member;
@@ -85,6 +89,19 @@ test('what is off the menu, mispriced, malformed or not offered is refused, and 
   ] as const;
   for (const [cart, code] of refused) expect(verdictOf(await guest.call('placeOrder', cart))).toBe(code);
   expect(await servingsLeft(bar, item)).toBe(10);
+});
+
+test('ordering, marking Ready and adjusting stock each wait for one round of reads', async () => {
+  const { item } = await bar.addSake();
+  const [cart, server] = [cartOf(item), instanceOn(bar)];
+  const bartender = { userId: staff.userId, role: 'staff' } as const;
+  const delivery = { editId: 'delivery', sakeId: item.sakeId, menuItemId: item.id, delta: 1, expected: null };
+  const rounds = jest.spyOn(bar.firestore, 'getAll');
+
+  await placeOrder(cart, { userId: guest.userId, role: 'guest' }, server);
+  await advanceOrder({ orderId: cart.orderId, to: 'ready' }, bartender, server);
+  await adjustStock(delivery, bartender, server);
+  expect(rounds).toHaveBeenCalledTimes(3);
 });
 
 test('a pause stops guests until it is lifted, but not staff', async () => {

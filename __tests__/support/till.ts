@@ -29,7 +29,7 @@ export class RecordingGateway implements PaymentGateway {
 }
 
 /** One more server instance on the bar's data, inside the test, so that its gateway can be watched. */
-export const instanceOn = (bar: Bar, paymentGateway: PaymentGateway): Services => ({
+export const instanceOn = (bar: Bar, paymentGateway?: PaymentGateway): Services => ({
   db: openDatabase(bar.firestore),
   auth: bar.auth,
   clock: bar.now,

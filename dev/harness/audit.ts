@@ -15,7 +15,7 @@ export async function readBooks({ db }: Bar) {
   return { orders, entries, history };
 }
 
-export interface StockCount {
+interface StockCount {
   /** The menu item, or for a bottle, the sake. */
   id: string;
   opening: number;

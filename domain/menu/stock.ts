@@ -11,7 +11,7 @@ export interface Pour {
   qty: number;
 }
 
-export interface StockEdit {
+interface StockEdit {
   /** Null edits the millilitres. */
   menuItemId: string | null;
   delta: number;

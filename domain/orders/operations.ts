@@ -31,8 +31,8 @@ export interface Placement {
 
 export type PayResult = { status: 'paid' } | { status: 'failed'; reason: 'no_gateway' | 'declined' };
 
-export const MAX_ORDER_NOTE = 100;
-export const MAX_REASON = 200;
+const MAX_ORDER_NOTE = 100;
+const MAX_REASON = 200;
 const MAX_TAB_ORDERS = 100;
 
 export const orderNoteForm = shape({ note: text(0, MAX_ORDER_NOTE) });
@@ -83,7 +83,7 @@ export const orderOperations = {
   refund: { access: 'admin', input: orderWithReason, result: returns() },
   dayReport: {
     access: 'staff',
-    input: shape({ businessDay: plainDate().matches(/^2/) }),
+    input: shape({ businessDay: plainDate() }),
     /** `orders` were placed, settled or refunded that day, newest first. `staffNames` is by a stamp's `by`. */
     result: returns<{ report: DayReport; orders: Order[]; staffNames: Record<string, string> }>(),
   },
@@ -92,7 +92,7 @@ export const orderOperations = {
     input: shape({
       month: string()
         .required()
-        .matches(/^2\d{3}-(0[1-9]|1[0-2])$/),
+        .matches(/^\d{4}-(0[1-9]|1[0-2])$/),
       locale: choice(LOCALES),
     }),
     result: returns<{ fileName: string; mimeType: string; base64: string }>(),

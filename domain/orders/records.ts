@@ -3,7 +3,7 @@ import type { Temperature } from '../catalogue/vocabulary';
 import type { Instant, PlainDate } from '../time';
 
 export type OrderStatus = 'in_preparation' | 'ready' | 'served' | 'cancelled';
-export type PaymentStatus = 'unpaid' | 'paid' | 'failed' | 'refunded';
+type PaymentStatus = 'unpaid' | 'paid' | 'failed' | 'refunded';
 
 /** What staff can record at the counter. */
 export const COUNTER_METHODS = ['cash', 'card_terminal', 'e_money'] as const;
