@@ -34,13 +34,17 @@ export const toPlainDate = ({ year, month, day }: TypedDate): PlainDate =>
 const datePart = (pattern: RegExp, problem: string) =>
   string().transform(toHalfWidth).defined().matches(pattern, problem);
 
-export const typedBirthDateSchema = shape({
+const dateParts = shape({
   year: datePart(/^(19|20)\d\d$/, 'account.problems.year'),
   month: datePart(/^(0?[1-9]|1[0-2])$/, 'account.problems.month'),
   day: datePart(/^(0?[1-9]|[12]\d|3[01])$/, 'account.problems.day'),
-}).test(
-  (typed, { createError }) =>
-    isPlainDate(toPlainDate(typed)) || createError({ path: 'day', message: 'common.problems.notDate' }),
+});
+
+/** The day is blamed for a date that does not exist only when no part is wrong by itself. */
+export const typedBirthDateSchema = dateParts.test((typed, { createError }) =>
+  dateParts.isValidSync(typed) && !isPlainDate(toPlainDate(typed))
+    ? createError({ path: 'day', message: 'common.problems.notDate' })
+    : true,
 );
 
 /** Short enough to read out across a counter: how an admin finds someone who has no e-mail address. */

@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { credentialsSchema, NO_CREDENTIALS } from '../../domain/account/credentials';
 import { CredentialFields } from '../components/account/CredentialFields';
 import { Question } from '../components/account/Question';
@@ -34,15 +35,19 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const handOver = useHandOver();
   const form = useForm({ resolver: yupResolver(credentialsSchema), defaultValues: NO_CREDENTIALS });
   const actions = { email: useAction(signInWithEmail), passkey: useAction(signInWithPasskey) };
-  const [tried, setTried] = useState<WayIn>('email');
-  const { busy, refusal } = actions[tried];
+  // Cleared when typing resumes: a small phone has no room for the fields, a refusal and the keyboard together.
+  const [tried, setTried] = useState<WayIn | null>(null);
+  const refusal = tried && actions[tried].refusal;
+  const busy = actions.email.busy || actions.passkey.busy;
   const noSuchAccount = refusal?.code === 'wrong_credentials' || refusal?.code === 'passkey_unknown';
 
   const tryEmail = form.handleSubmit((credentials) => {
+    Keyboard.dismiss();
     setTried('email');
     return actions.email.run(credentials);
   });
   const tryPasskey = () => {
+    Keyboard.dismiss();
     setTried('passkey');
     return actions.passkey.run();
   };
@@ -57,7 +62,7 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         busy={actions.email.busy}
         onPress={tryEmail}
       />
-      {noSuchAccount && (
+      {tried && noSuchAccount && (
         <Button
           kind="plain"
           size="small"
@@ -91,7 +96,7 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         </>
       )}
       <Stack>
-        <CredentialFields form={form} password="current" onSubmit={tryEmail} />
+        <CredentialFields form={form} password="current" onFocus={() => setTried(null)} onSubmit={tryEmail} />
         <Button
           kind="plain"
           size="small"

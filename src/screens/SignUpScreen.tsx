@@ -6,6 +6,7 @@ import { newCredentialsSchema } from '../../domain/account/credentials';
 import type { NewProfile } from '../../domain/account/profile';
 import type { Outcome } from '../../domain/operations';
 import { CredentialFields } from '../components/account/CredentialFields';
+import { Interlude } from '../components/account/Interlude';
 import { PasskeyPoints } from '../components/account/Points';
 import { Question } from '../components/account/Question';
 import { Button } from '../components/common';
@@ -34,6 +35,8 @@ export default function SignUpScreen() {
   const [arrivedSignedIn] = useState(signedIn);
   const ending = signedIn && (arrivedSignedIn || actions.email.refusal) ? 'halfway' : wayIn;
   const otherWay = wayIn === 'email' ? 'passkey' : 'email';
+  const title = t(`account.signUp.${ending}.title`);
+  const hint = t(`account.signUp.${ending}.hint`);
 
   async function finish(profile: NewProfile): Promise<Outcome<unknown> | null> {
     if (ending !== 'email') return actions[ending].run(profile);
@@ -52,7 +55,11 @@ export default function SignUpScreen() {
       refusal={actions[ending].refusal}
       lastStep={(submit) => (
         <>
-          <Question title={t(`account.signUp.${ending}.title`)} hint={t(`account.signUp.${ending}.hint`)} />
+          {ending === 'halfway' ? (
+            <Interlude pose="sorry" title={title} line={hint} />
+          ) : (
+            <Question title={title} hint={hint} />
+          )}
           {ending === 'passkey' && <PasskeyPoints />}
           {ending === 'email' && <CredentialFields form={form} password="new" onSubmit={submit} />}
           {ending !== 'halfway' && supportsPasskeys() && (

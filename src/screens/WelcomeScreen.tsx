@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Logo } from '../assets/art/Logo';
 import { DriftingCircles } from '../components/account/DriftingCircles';
 import { LANGUAGE_NAMES } from '../components/account/languages';
 import { LegalLinks } from '../components/account/LegalLinks';
 import { WelcomeCarousel } from '../components/account/WelcomeCarousel';
-import { Button, Callout, Screen, Stack, TabTitle } from '../components/common';
+import { Button, Callout, Row, Screen, Stack, Text } from '../components/common';
 import { supportsPasskeys } from '../device/passkey';
 import { useLocale } from '../i18n';
 import { useAppDispatch } from '../store/hooks';
@@ -14,17 +15,24 @@ import type { ScreenProps } from '../types/routes';
 import { useCameToDelete } from './parts/account/deletionLink';
 import { useHandOver, type WayIn } from './parts/account/handover';
 
-function LanguageSwitch() {
+function Masthead() {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const other = useLocale() === 'ja' ? 'en' : 'ja';
   return (
-    <Button
-      kind="plain"
-      size="small"
-      icon="globe-outline"
-      label={LANGUAGE_NAMES[other]}
-      onPress={() => dispatch(chooseLanguage(other))}
-    />
+    <Row gap="sm" style={styles.masthead}>
+      <Logo size={32} />
+      <Text role="heading" variant="title" fill>
+        {t('common.appName')}
+      </Text>
+      <Button
+        kind="plain"
+        size="small"
+        icon="globe-outline"
+        label={LANGUAGE_NAMES[other]}
+        onPress={() => dispatch(chooseLanguage(other))}
+      />
+    </Row>
   );
 }
 
@@ -49,11 +57,7 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   return (
     <Stack fill>
       <DriftingCircles />
-      <Screen
-        scroll
-        color="clear"
-        header={<TabTitle title={t('common.appName')} right={<LanguageSwitch />} />}
-      >
+      <Screen scroll color="clear" header={<Masthead />}>
         <WelcomeCarousel />
         <Stack gap="sm" style={styles.actions}>
           {cameToDelete ? <Callout text={t('account.welcome.signInToDelete')} /> : <SignUpButtons />}
@@ -70,5 +74,6 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
 }
 
 const styles = StyleSheet.create({
+  masthead: { padding: space.sm, paddingLeft: space.xxl },
   actions: { paddingHorizontal: space.xxl, paddingTop: space.xl },
 });

@@ -35,14 +35,20 @@ export async function fillCredentials(page: Page, email: string, password = PASS
   await field(page, t('account.password')).fill(password);
 }
 
-/** From Welcome to Home, by e-mail. The member that it returns can call operations too. */
-export async function signUp(page: Page, bar: Bar, displayName = 'Aoi'): Promise<Member> {
+/** From Welcome to the last button of sign-up by e-mail. Returns the address that it used. */
+export async function submitSignUp(page: Page, answers: Parameters<typeof answerQuestions>[1]) {
   const email = newAddress();
   await button(page, 'Sign up with e-mail').click();
-  await answerQuestions(page, { displayName });
+  await answerQuestions(page, answers);
   await button(page, 'Next').click();
   await fillCredentials(page, email);
   await button(page, 'Create my account').click();
+  return email;
+}
+
+/** From Welcome to Home. The member that it returns can call operations too. */
+export async function signUp(page: Page, bar: Bar, displayName?: string): Promise<Member> {
+  const email = await submitSignUp(page, { displayName });
   await expectHome(page);
   return bar.as(await signIn(email));
 }

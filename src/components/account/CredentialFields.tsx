@@ -19,10 +19,11 @@ interface Props {
   form: UseFormReturn<Credentials>;
   password: 'current' | 'new';
   emailLabel?: string;
+  onFocus?: () => void;
   onSubmit: () => void;
 }
 
-export function CredentialFields({ form, password, emailLabel, onSubmit }: Props) {
+export function CredentialFields({ form, password, emailLabel, onFocus, onSubmit }: Props) {
   const { t } = useTranslation();
   const [shown, setShown] = useState(false);
   return (
@@ -34,6 +35,7 @@ export function CredentialFields({ form, password, emailLabel, onSubmit }: Props
         {...EMAIL_INPUT}
         enterKeyHint="next"
         submitBehavior="submit"
+        onFocus={onFocus}
         onSubmitEditing={() => form.setFocus('password')}
       />
       <Stack>
@@ -47,6 +49,7 @@ export function CredentialFields({ form, password, emailLabel, onSubmit }: Props
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="done"
+          onFocus={onFocus}
           onSubmitEditing={onSubmit}
         />
         <Tappable role="checkbox" aria-checked={shown} onPress={() => setShown(!shown)} style={styles.reveal}>

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Refusal } from '../../../domain/refusal';
-import { useDialogs } from '../../context/dialogs';
-import { Button, RefusalNote, Sheet } from '../common';
+import { Button, RefusalNote, Sheet, useSheetGuard } from '../common';
 
 interface Props {
   title: string;
@@ -16,20 +14,20 @@ interface Props {
 }
 
 /** A short form in a sheet, which asks before typing is thrown away. */
-export function FormSheet({ title, actionLabel, dirty, busy, refusal, onSubmit, onClose, children }: Props) {
-  const { t } = useTranslation();
-  const { confirm } = useDialogs();
-  const mayDiscard = () =>
-    confirm({
-      title: t('common.discard.title'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.keep'),
-      destructive: true,
-    });
+export function FormSheet({
+  title,
+  actionLabel,
+  dirty = false,
+  busy,
+  refusal,
+  onSubmit,
+  onClose,
+  children,
+}: Props) {
   return (
     <Sheet
       title={title}
-      onClose={async () => (!dirty || (await mayDiscard())) && onClose()}
+      onClose={useSheetGuard(dirty, onClose)}
       footer={
         <>
           <RefusalNote refusal={refusal} />

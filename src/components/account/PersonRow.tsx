@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Person } from '../../../domain/account/operations';
 import { colors, radius, space, TOUCH_TARGET } from '../../theme';
 import { joinFacts } from '../../utils/format';
-import { Icon, Stack, Tag, Tappable, Text } from '../common';
+import { Icon, Row, Stack, Tag, Tappable, Text } from '../common';
 
 const ROLE_COLORS = { guest: 'slate', staff: 'info', admin: 'gold' } as const;
 
@@ -30,10 +30,12 @@ export function PersonRow({ person, isMe, onPress }: { person: Person; isMe: boo
         </Text>
       </Stack>
       <Stack fill>
-        <Text variant="strong">{isMe ? t('account.staff.me', { name }) : name}</Text>
+        <Row wrap style={styles.name}>
+          <Text variant="strong">{isMe ? t('account.staff.me', { name }) : name}</Text>
+          <Tag label={t(`account.staff.roles.${role}.title`)} color={ROLE_COLORS[role]} />
+        </Row>
         <PersonFacts person={person} />
       </Stack>
-      <Tag label={t(`account.staff.roles.${role}.title`)} color={ROLE_COLORS[role]} />
       <Icon name="chevron-forward" size={18} color="dim" />
     </Tappable>
   );
@@ -49,6 +51,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.rule,
   },
+  name: { columnGap: space.sm },
   initial: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

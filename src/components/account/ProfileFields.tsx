@@ -1,5 +1,6 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { DATE_PARTS, NAME_LENGTH, type TypedDate } from '../../../domain/account/profile';
 import { LOCALES, type Locale } from '../../../domain/language';
 import { Masu } from '../../assets/art/Masu';
@@ -66,7 +67,8 @@ export function BirthDateFields({ form, onSubmit }: Props<TypedDate>) {
             placeholder={t('account.signUp.birthDate.example', { value: EXAMPLE[part] })}
             inputMode="numeric"
             autoFocus={index === 0}
-            autoComplete={`birthdate-${part}`}
+            // Browsers know these hints by other names.
+            autoComplete={Platform.OS === 'web' ? 'off' : `birthdate-${part}`}
             enterKeyHint={next ? 'next' : 'done'}
             submitBehavior="submit"
             onSubmitEditing={next ? () => form.setFocus(next) : onSubmit}

@@ -9,14 +9,14 @@ export const account = {
   legal: { Terms: 'Terms of use', Privacy: 'Privacy policy' },
   welcome: {
     slides: {
-      order: { title: 'Order a glass\nfrom your seat', line: 'See what’s pouring tonight, as it changes.' },
+      order: { title: 'Order a glass\nfrom your seat', line: 'See what’s pouring tonight, and what’s left.' },
       scan: { title: 'Every bottle\nhas a story', line: 'Scan its label to meet the brewery.' },
       journal: { title: 'Remember\nwhat you loved', line: 'Each glass writes itself into your journal.' },
       badges: { title: 'Taste your way\nacross Japan', line: 'Collect badges for new regions and styles.' },
     },
     signUpWith: { passkey: 'Sign up with a passkey', email: 'Sign up with e-mail' },
     signIn: 'Have an account? Sign in',
-    signInToDelete: 'To delete your data, sign in to your account first.',
+    signInToDelete: 'To delete your data, sign in first.',
     ageWarning: 'Drinking under 20 is prohibited by law.',
   },
   signIn: {
@@ -64,13 +64,13 @@ export const account = {
     },
     email: {
       title: 'Last, your e-mail\nand a password',
-      hint: 'We use your address only for signing you in.',
+      hint: 'Other guests never see your address.',
       action: 'Create my account',
       instead: 'Use e-mail instead',
     },
     halfway: {
-      title: 'We couldn’t quite\nfinish',
-      hint: 'Your sign-in is ready, but your profile isn’t yet. There’s nothing to type again.',
+      title: 'We couldn’t quite finish',
+      hint: 'Check your connection and try again. There’s nothing to retype.',
       action: 'Try again',
     },
     finish: 'Finish signing up',
@@ -176,7 +176,7 @@ export const account = {
     team_other: '{{count}} people on the team',
     found_one: '{{count}} person found',
     found_other: '{{count}} people found',
-    foundMany_other: 'The first {{count}}. Type more to narrow them down.',
+    foundMany: 'The first {{count}}. Type more to narrow them down.',
     nobody: 'Nobody matches',
     nobodyHint: 'Try the start of their name, their whole e-mail address or their member code.',
     me: '{{name}} (you)',
