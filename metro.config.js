@@ -1,8 +1,9 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 
-const config = getDefaultConfig(__dirname);
+// Expo's defaults, plus the ids that match a crash report to its source map.
+const config = getSentryExpoConfig(__dirname, { includeWebReplay: false, injectReleaseForWeb: false });
 
-// The browser's QR decoder is served with the app rather than from a CDN.
-config.resolver.assetExts.push('wasm');
+// The browser's fonts and QR decoder are served with the app rather than from a CDN.
+config.resolver.assetExts.push('wasm', 'woff2');
 
 module.exports = config;

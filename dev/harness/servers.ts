@@ -15,11 +15,12 @@ export async function startFunctionServer({
   folder = FUNCTIONS_FOLDER,
   port = 0,
   env = {},
+  quiet = false,
 } = {}): Promise<FunctionServer> {
   const child = fork('dev/server/serve.cjs', [folder, String(port)], {
     execArgv: [],
     env: { ...process.env, ...EMULATOR_ENVIRONMENT, NODE_OPTIONS: '', ...env },
-    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    stdio: ['ignore', 'ignore', quiet ? 'ignore' : 'inherit', 'ipc'],
   });
   const listening = await new Promise<number>((resolve, reject) => {
     child.once('message', resolve);

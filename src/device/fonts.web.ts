@@ -1,17 +1,23 @@
 import icons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
-import { FontDisplay, loadAsync } from 'expo-font';
+import { Asset } from 'expo-asset';
+import boldEveryday from '../assets/fonts/NotoSansJP-Bold-everyday.woff2';
 import bold from '../assets/fonts/NotoSansJP-Bold.ttf';
+import regularEveryday from '../assets/fonts/NotoSansJP-Regular-everyday.woff2';
 import regular from '../assets/fonts/NotoSansJP-Regular.ttf';
 import type * as native from './fonts';
 
-// The system's sans stands in while these large files arrive, or if they never do.
-loadAsync({
-  Ionicons: icons,
-  'NotoSansJP-Regular': { uri: regular, display: FontDisplay.SWAP },
-  'NotoSansJP-Bold': { uri: bold, display: FontDisplay.SWAP },
-}).catch(() => undefined);
+/** The browser fetches a declared font only when it first needs a character from it. */
+function declare(family: string, asset: number, display: FontDisplay = 'swap'): string {
+  document.fonts.add(new FontFace(family, `url("${Asset.fromModule(asset).uri}")`, { display }));
+  return family;
+}
+
+declare('Ionicons', icons, 'block');
+
+const stack = (name: string, everyday: number, whole: number): string =>
+  `${declare(`${name}-everyday`, everyday)}, ${declare(name, whole)}, sans-serif`;
 
 export const FONTS: typeof native.FONTS = {
-  regular: 'NotoSansJP-Regular, sans-serif',
-  bold: 'NotoSansJP-Bold, sans-serif',
+  regular: stack('NotoSansJP-Regular', regularEveryday, regular),
+  bold: stack('NotoSansJP-Bold', boldEveryday, bold),
 };

@@ -8,7 +8,7 @@ import { pollFeeds } from './feeds/poll';
 import { keepNotifying } from './notifications';
 import { keepSendingEdits } from './outbox/sender';
 import { selectLocale, selectProfile } from './profile';
-import { accountChanged, identityRenewed, selectIdentity, selectRole } from './session';
+import { accountChanged, identityRenewed, selectIdentity, selectRestored, selectRole } from './session';
 import { AccountStorage } from './storage/AccountStorage';
 import { readEntry, SHARED_SCOPE, writeEntry } from './storage/entries';
 import type { StoreAccess } from './types';
@@ -65,7 +65,7 @@ async function followAccount(store: StoreAccess): Promise<void> {
     const sameAccount = known?.userId === reported?.userId;
     const identity = reported && { role: sameAccount ? (known?.role ?? null) : null, ...reported };
     await writeEntry(IDENTITY_KEY, identity);
-    if (!sameAccount) await switchTo(identity);
+    if (!sameAccount || !selectRestored(store.getState())) await switchTo(identity);
     else if (identity) store.dispatch(identityRenewed(identity));
 
     if (running?.role === identity?.role) return;
@@ -79,7 +79,8 @@ async function followAccount(store: StoreAccess): Promise<void> {
   }
 
   // Firebase Auth asks its server before it names the user. The last known identity opens Home without that wait.
-  await switchTo(((await readEntry(IDENTITY_KEY)) as Identity | undefined) ?? null);
+  const lastKnown = await readEntry(IDENTITY_KEY);
+  if (lastKnown) await switchTo(lastKnown as Identity);
 
   let confirming = Promise.resolve();
   watchIdentity((reported) => {

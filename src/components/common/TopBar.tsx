@@ -1,4 +1,4 @@
-import { StackActions, useNavigation, useNavigationState } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -20,17 +20,13 @@ interface Props {
 export function TopBar({ title, right, onBack, closes }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // A screen opened by its address may have nothing beneath it.
-  const firstScreen = useNavigationState((state) => state.routeNames[0] ?? '');
-  const goBack = () =>
-    navigation.canGoBack() ? navigation.goBack() : navigation.dispatch(StackActions.replace(firstScreen));
   return (
     <Row gap="xs" style={[styles.inner, title !== undefined && styles.ruled]}>
       <Row style={styles.side}>
         <IconButton
           icon={closes ? 'close' : 'arrow-back'}
           label={t(closes ? 'common.close' : 'common.back')}
-          onPress={() => (onBack ?? goBack)()}
+          onPress={() => (onBack ? onBack() : navigation.goBack())}
         />
       </Row>
       {title ? (
