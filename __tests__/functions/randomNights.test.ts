@@ -12,34 +12,36 @@ import { japanInstant } from '../../domain/time';
 import type { Services } from '../../functions/src/core/services';
 import { menuHandlers } from '../../functions/src/menu';
 import { orderHandlers } from '../../functions/src/orders';
-import { instanceOn, RecordingGateway } from '../support/till';
+import { catchLoggedErrors, instanceOn, RecordingGateway } from '../support/till';
 
 const server = { ...menuHandlers, ...orderHandlers };
 
-/** How often each happens, so that orders get as far as being paid and refunded. */
-const WEIGHTS = {
-  order: 5,
-  walkIn: 2,
-  ready: 10,
-  serve: 10,
-  guestCancel: 1,
-  staffCancel: 1,
-  pay: 7,
-  payAtCounter: 2,
-  cash: 5,
-  tab: 3,
-  writeOff: 1,
-  refund: 4,
-  restock: 2,
-  spill: 1,
-  toggle: 1,
-  pause: 1,
-};
-type Kind = keyof typeof WEIGHTS;
+type Stage = 'placed' | 'ready' | 'served';
+
+/** How often each happens, and the stage whose latest orders it mostly aims at, so that steps collide. */
+const KINDS = {
+  order: [4, 'placed'],
+  walkIn: [1, 'placed'],
+  ready: [6, 'placed'],
+  serve: [6, 'ready'],
+  guestCancel: [1, 'placed'],
+  staffCancel: [1, 'placed'],
+  pay: [7, 'served'],
+  payAtCounter: [1, 'served'],
+  cash: [3, 'served'],
+  tab: [2, 'served'],
+  writeOff: [1, 'ready'],
+  refund: [1, 'served'],
+  restock: [2, 'placed'],
+  spill: [1, 'placed'],
+  toggle: [1, 'placed'],
+  pause: [1, 'placed'],
+} satisfies Record<string, [number, Stage]>;
+type Kind = keyof typeof KINDS;
 
 const step = fc.record({
   kind: fc.constantFrom(
-    ...Object.entries(WEIGHTS).flatMap(([kind, weight]) => Array<Kind>(weight).fill(kind as Kind)),
+    ...Object.entries(KINDS).flatMap(([kind, [weight]]) => Array<Kind>(weight).fill(kind as Kind)),
   ),
   pick: fc.nat(9999),
   qty: fc.integer({ min: 1, max: 3 }),
@@ -59,15 +61,23 @@ async function openNight(bar: Bar) {
   const offers = [glasses.offer, bottle.offer];
   const items = offers.flatMap((offer) => offer.items);
   const placed = new Map<string, Order>();
+  const reached: Record<Stage, Set<string>> = { placed: new Set(), ready: new Set(), served: new Set() };
   const edits = new Map<string, { id: string; delta: number }>();
 
   function requestFor({ kind, pick, qty }: Step): (services: Services) => Promise<unknown> {
     const item = nth(items, pick);
     const cart = cartOf([item, qty], nth(items, pick >> 2));
-    const note = ({ order }: Placement) => placed.set(order.id, order);
-    const recent = [...placed.values()].slice(-3);
-    const { id: orderId, userId } = recent[pick % 3] ?? { id: 'none', userId: null };
-    const owner = guests.find((guest) => guest.userId === userId) ?? nth(guests, pick);
+    const note = ({ order }: Placement) => {
+      placed.set(order.id, order);
+      reached.placed.add(order.id);
+    };
+    const recent = ['unknown', ...reached[pick % 7 ? KINDS[kind][1] : 'placed']]
+      .slice(-2)
+      .map((id) => ({ id }));
+    const orderId = nth(recent, pick).id;
+    const owner = guests.find(({ userId }) => userId === placed.get(orderId)?.userId) ?? nth(guests, pick);
+    const advance = (to: 'ready' | 'served') => (services: Services) =>
+      server.advanceOrder({ orderId, to }, admin, services).then(() => reached[to].add(orderId));
     const [cash, tab] = [paymentFor([{ id: orderId }]), paymentFor(recent.slice(0, 2), 'card_terminal')];
 
     const editId = randomUUID();
@@ -82,8 +92,8 @@ async function openNight(bar: Bar) {
     const requests: Record<Kind, (services: Services) => Promise<unknown>> = {
       order: (on) => server.placeOrder(cart, nth(guests, pick >> 4), on).then(note),
       walkIn: (on) => server.placeWalkInOrder({ ...cart, seat: 'A' }, admin, on).then(note),
-      ready: (on) => server.advanceOrder({ orderId, to: 'ready' }, admin, on),
-      serve: (on) => server.advanceOrder({ orderId, to: 'served' }, admin, on),
+      ready: advance('ready'),
+      serve: advance('served'),
       guestCancel: (on) => server.cancelOrder({ orderId, reason: '' }, owner, on),
       staffCancel: (on) => server.cancelOrder({ orderId, reason: 'Corked' }, admin, on),
       pay: (on) => server.pay({ orderId }, owner, on),
@@ -116,6 +126,8 @@ async function playAndAudit(bar: Bar, waves: Step[][]): Promise<Order[]> {
   const gateway = new RecordingGateway();
   let charges = 0;
   gateway.approves = () => ++charges % 3 !== 0;
+  let answers = 0;
+  gateway.beforeAnswering = () => ++answers % 2 && Promise.reject(new Error('The answer was lost'));
   const instances = [1, 2, 3].map(() => instanceOn(bar, gateway));
 
   for (const wave of waves) {
@@ -125,6 +137,11 @@ async function playAndAudit(bar: Bar, waves: Step[][]): Promise<Order[]> {
     });
     const failures = (await Promise.allSettled(sent)).filter((outcome) => outcome.status === 'rejected');
     expect(failures.filter(({ reason }) => !(reason instanceof Refused))).toEqual([]);
+  }
+
+  gateway.beforeAnswering = () => undefined;
+  for (const { id: orderId } of (await bar.firestore.collection('pendingCharges').get()).docs) {
+    await server.pay({ orderId }, { userId: placed.get(orderId)!.userId!, role: 'guest' }, nth(instances, 0));
   }
 
   const { orders, entries, history } = await readBooks(bar);
@@ -158,16 +175,24 @@ async function playAndAudit(bar: Bar, waves: Step[][]): Promise<Order[]> {
 }
 
 test('whatever happens at once, stock is conserved, numbers are unique, nothing is paid twice and history is exact', async () => {
-  const endings = new Set<string>();
+  catchLoggedErrors();
+  const endings = new Set<unknown>();
   const waves = fc.array(fc.array(step, { minLength: 6, maxLength: 12 }), { minLength: 25, maxLength: 25 });
   await fc.assert(
     fc.asyncProperty(waves, async (night) => {
       const bar = await openBar({ processes: 0, settings: { seats: ['A'] } });
       const orders = await playAndAudit(bar, night).finally(() => bar.close());
-      orders.forEach((order) => endings.add(order.status).add(order.paymentStatus));
+      orders.forEach((order) =>
+        endings
+          .add(order.status)
+          .add(order.paymentStatus)
+          .add(order.writeOff ? 'written_off' : order.receipt?.method),
+      );
     }),
     // Races do not repeat, so shrinking a failure would only lose it.
     { seed: 20270108, numRuns: 4, unbiased: true, endOnFailure: true },
   );
-  expect([...endings]).toEqual(expect.arrayContaining(['served', 'cancelled', 'paid', 'refunded']));
+  expect([...endings]).toEqual(
+    expect.arrayContaining(['served', 'cancelled', 'cash', 'gateway', 'refunded', 'written_off']),
+  );
 }, 240_000);
