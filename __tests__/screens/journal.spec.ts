@@ -1,0 +1,89 @@
+import { stockSampleBar } from '../../dev/harness';
+import { recordVisit } from '../../functions/src/journal/progress';
+import { button, field } from '../acceptance/steps/account';
+import { expect } from '../support/fixtures';
+import { journalOf } from '../support/journal';
+import { scenes } from '../support/scenes';
+
+const REVIEW = {
+  en: 'Green melon, then a short, clean finish. Lovely with the grilled mackerel.',
+  ja: 'メロンのような香りで、後味はすっきり。鯖の塩焼きとよく合いました。',
+};
+const NOTE = { en: 'With Ren. Try it warm next time.', ja: '蓮さんと。次はぬる燗で。' };
+
+scenes('journal', async ({ bar, open, t, locale, shot }) => {
+  const journal = journalOf(bar);
+  const [staff, guest, { sakes, offers }] = await Promise.all([
+    bar.member('staff'),
+    bar.member(),
+    stockSampleBar(bar.db),
+  ]);
+  const glasses = offers
+    .filter(({ onMenu, items }) => onMenu && items[0]!.stockServings > 1)
+    .map(({ items, sakeId }) => ({ item: items[0]!, sake: sakes.find(({ id }) => id === sakeId)! }))
+    .filter((_, index) => index % 3 === 0);
+
+  const page = await open(guest, '/history');
+  await expect(page.getByText(t('journal.history.empty.all'))).toBeVisible();
+  await shot(page, 'history-empty');
+  await page.goto('/my-sake');
+  await expect(page.getByText(t('journal.badges.next'))).toBeVisible();
+  await shot(page, 'my-sake-new');
+
+  await journal.daysAgo(9, () => journal.serve(staff, guest, glasses.slice(0, 1)));
+  await expect(page.getByText(t('journal.badges.justEarned'))).toBeVisible();
+  await shot(page, 'badge-celebration');
+  await page.close();
+
+  await journal.daysAgo(9, () => journal.serve(staff, guest, glasses.slice(1, 4)));
+  await journal.serve(staff, guest, glasses.slice(4, 7));
+  await guest.ok('logScan', { sakeId: sakes[1]!.id });
+  await journal.rate(guest, glasses[5]!.sake, 5, REVIEW[locale]);
+  await journal.rate(guest, glasses[1]!.sake, 4);
+  for (const day of ['2026-12-25', '2026-12-26'])
+    await bar.db.atomically((tx) => recordVisit(tx, guest.userId, day, bar.now()));
+
+  const phone = await open(guest, '/my-sake');
+  await expect(phone.getByText(t('journal.mySake.recent'))).toBeVisible();
+  await shot(phone, 'my-sake');
+  await phone.getByRole('button', { name: t('journal.badges.latest') }).click();
+  await shot(phone, 'badges');
+  await phone.getByRole('button', { name: '7/10' }).click();
+  await shot(phone, 'badge-sheet');
+
+  await phone.goto('/history');
+  await phone.getByText(t('journal.note.short'), { exact: true }).nth(1).click();
+  await field(phone, t('journal.note.label')).fill(NOTE[locale]);
+  await shot(phone, 'history-note');
+  await button(phone, t('common.save')).click();
+  await shot(phone, 'history');
+
+  await phone.getByText(t('journal.history.rate'), { exact: true }).first().click();
+  await shot(phone, 'history-rating');
+  await button(phone, t('journal.rate.write')).click();
+  await phone.getByRole('radio', { name: t('common.stars', { stars: 4 }) }).click();
+  await field(phone, t('journal.rate.text')).fill(REVIEW[locale]);
+  await shot(phone, 'rate');
+  await phone.context().setOffline(true);
+  await button(phone, t('common.save')).click();
+  await expect(phone.getByText(t('journal.rate.waiting'))).toBeVisible();
+  await shot(phone, 'history-offline');
+  await phone.getByRole('radio', { name: t('journal.history.views.scanned') }).click();
+  await shot(phone, 'history-scanned');
+});
+
+scenes('badge editor', async ({ bar, open, t, shot }) => {
+  const page = await open(await bar.member('admin'), '/staff/badges');
+  await expect(page.getByText(t('journal.editor.lead'))).toBeVisible();
+  await shot(page, 'badge-editor');
+  await page.getByText(t('journal.badges.goals.regions_tried', { count: 5 })).click();
+  await shot(page, 'badge-editor-form');
+  await page.getByRole('switch').click();
+  await button(page, t('common.save')).click();
+  await expect(page.getByText(t('journal.editor.retired'), { exact: true })).toBeVisible();
+  await button(page, t('journal.editor.add')).click();
+  await field(page, t('journal.editor.threshold')).fill('0');
+  await button(page, t('common.save')).click();
+  await expect(page.getByRole('alert')).toHaveCount(2);
+  await shot(page, 'badge-editor-errors');
+});
