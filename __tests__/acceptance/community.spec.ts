@@ -28,8 +28,11 @@ test('a review goes through kanpai, report, hide and block', async ({ bar, open 
 
   const page = await open(reader, '/community');
   await expect(page.getByText('No reviews here yet')).toBeVisible();
+  await openReviewsTab(page, sake);
+  await expect(reviewSaying(page, TEXT)).toContainText('A guest, today');
+
   bar.setClock(bar.now() + DAY);
-  await page.reload();
+  await page.goto('/community');
   const review = reviewSaying(page, TEXT);
   await review.getByRole('checkbox', { name: 'Kanpai' }).click();
   await review.getByRole('button', { name: 'Report or block' }).click();

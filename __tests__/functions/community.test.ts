@@ -66,9 +66,9 @@ test('a guest’s report counts once, and after a ruling only new text can be re
 
 test('a new display name follows to reviews and to the reviewer’s page', async () => {
   await author.ok('renameProfile', { displayName: 'あおい' });
-  const [review] = await journal.reviewsOf(sake, reader);
-  expect(review?.authorName).toBe('あおい');
-  expect(await reader.ok('reviewerName', { authorId: review!.authorId })).toEqual({ name: 'あおい' });
+  const [review] = await journal.reviewsOf(sake, author);
+  expect(review?.author?.name).toBe('あおい');
+  expect(await reader.ok('reviewerName', { authorId: review!.author!.id })).toEqual({ name: 'あおい' });
 });
 
 test('deleting an author’s account removes their journal, their reviews and all reactions to them', async () => {

@@ -61,8 +61,8 @@ test('a page of a sake with 400 reviews reads the page and no more', async () =>
     }
   });
   const page = { sakeId: sake.id, order: 'highest', after: null } as const;
-  const [caller, reviews, lookAhead, ownKanpais] = [1, 20, 1, 20];
+  const [caller, settings, reviews, lookAhead, ownKanpais] = [1, 1, 20, 1, 20];
   expect(await readsOf((services) => sakeReviews(page, callerOf(guest), services))).toBe(
-    caller + reviews + lookAhead + ownKanpais,
+    caller + settings + reviews + lookAhead + ownKanpais,
   );
 });

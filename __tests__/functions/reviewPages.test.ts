@@ -52,8 +52,7 @@ test('neither a public review nor a cursor carries a user id or a time of day', 
   for (const page of [await ofSake('highest')(null), await feed(null)]) {
     expect(page.reviews[0]).toEqual({
       id: expect.any(String),
-      authorId: expect.any(String),
-      authorName: 'Aoi',
+      author: { id: expect.any(String), name: 'Aoi' },
       sakeId: sake.id,
       stars: 5,
       text: '44',
@@ -67,7 +66,7 @@ test('neither a public review nor a cursor carries a user id or a time of day', 
   }
 });
 
-test('tonight’s review stays out of the feed and its author’s page until the cut-off, whatever the cursor', async () => {
+test('until the cut-off, tonight’s review is unsigned on its sake and no cursor finds it in the feed or on its author’s page', async () => {
   const [author, { sake: another }] = await Promise.all([
     bar.member('guest', { authorId: 'night-owl' }),
     bar.addSake(),
@@ -75,6 +74,7 @@ test('tonight’s review stays out of the feed and its author’s page until the
   await journal.rate(author, another, 5, 'Here now');
 
   bar.setClock(japanInstant('2027-01-09', '04:59'), { frozen: true });
+  expect(await journal.reviewsOf(another, reader)).toMatchObject([{ text: 'Here now', author: null }]);
   expect((await everyPage(feed)).flat()).toEqual(NEWEST_FIRST.map(String));
   for (const after of [
     null,
@@ -86,6 +86,7 @@ test('tonight’s review stays out of the feed and its author’s page until the
   }
 
   bar.setClock(japanInstant('2027-01-09', '05:00'), { frozen: true });
+  expect(await journal.reviewsOf(another, reader)).toMatchObject([{ author: { id: 'night-owl' } }]);
   expect(textsOf(await feed(null))[0]).toBe('Here now');
   expect(textsOf(await feed(null, 'night-owl'))).toEqual(['Here now']);
   await journal.unrate(author, another);

@@ -48,6 +48,11 @@ scenes('community', async ({ bar, open, t, shot }) => {
   await expect(page.getByText('みお')).toBeVisible();
   await shot(page, 'blocked-reviewers');
 
+  await page.getByText(t('community.block.unblock'), { exact: true }).click();
+  await expect(page.getByText(t('community.block.empty'))).toBeVisible();
+  await shot(page, 'blocked-reviewers-empty');
+
+  await journal.rate(await bar.member(), sake, 5, t('journal.rate.verdicts.superb'));
   await page.goto(`/sakes/${sake.id}`);
   await page.getByRole('tab', { name: t('discover.detail.tabs.reviews') }).click();
   await button(page, t('journal.rate.write')).click();
@@ -57,7 +62,7 @@ scenes('community', async ({ bar, open, t, shot }) => {
   await expect(button(page, t('community.rules.accept'))).toBeVisible();
   await shot(page, 'house-rules');
   await button(page, t('community.rules.accept')).click();
-  await expect(page.getByText(t('community.ratings', { count: 5 })).last()).toBeVisible();
+  await expect(page.getByText(t('community.ratings', { count: 6 })).last()).toBeVisible();
   await button(page, t('journal.badges.dismiss')).click();
   await expect(page.getByRole('status')).toHaveCount(0);
   await first.evaluate((card) => card.scrollIntoView({ block: 'end' }));

@@ -86,4 +86,6 @@ scenes('badge editor', async ({ bar, open, t, shot }) => {
   await button(page, t('common.save')).click();
   await expect(page.getByRole('alert')).toHaveCount(2);
   await shot(page, 'badge-editor-errors');
+  await field(page, t('journal.editor.titleEn')).fill('Trio');
+  await expect(page.getByRole('alert')).toHaveCount(1);
 });

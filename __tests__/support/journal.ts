@@ -6,24 +6,26 @@ import type { MenuItem } from '../../domain/menu/records';
 import { totalsOf } from '../../domain/orders/totals';
 import { DAY } from '../../domain/time';
 
+type SakeRef = Pick<Sake, 'id'>;
+
 /** What a guest does to fill their journal, through the real operations, and ways to look at the result. */
 export function journalOf(bar: Bar) {
-  const ratingOf = (guest: Member, sake: Sake) => bar.db.get('ratings', ratingIdOf(guest.userId, sake.id));
-  const rate = (guest: Member, sake: Sake, stars: number, text = '', editedAt = bar.now()) =>
+  const ratingOf = (guest: Member, sake: SakeRef) => bar.db.get('ratings', ratingIdOf(guest.userId, sake.id));
+  const rate = (guest: Member, sake: SakeRef, stars: number, text = '', editedAt = bar.now()) =>
     guest.call('saveRating', { sakeId: sake.id, stars, text, editedAt, acceptsTerms: true });
 
   return {
     ratingOf,
     rate,
-    unrate: (guest: Member, sake: Sake, editedAt = bar.now()) =>
+    unrate: (guest: Member, sake: SakeRef, editedAt = bar.now()) =>
       guest.call('deleteRating', { sakeId: sake.id, editedAt }),
     scoreOf: async (sake: Sake) => (await bar.db.get('scores', sake.packId))?.sakes[sake.id],
     progressOf: async (guest: Member) => (await bar.db.get('progress', guest.userId))!,
-    reviewsOf: async (sake: Sake, reader: Member) =>
+    reviewsOf: async (sake: SakeRef, reader: Member) =>
       (await reader.ok('sakeReviews', { sakeId: sake.id, order: 'newest', after: null })).reviews,
 
     /** Returns the review's public id. */
-    async review(guest: Member, sake: Sake, stars: number, text: string) {
+    async review(guest: Member, sake: SakeRef, stars: number, text: string) {
       await rate(guest, sake, stars, text);
       return (await ratingOf(guest, sake))!.reviewId!;
     },

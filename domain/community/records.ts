@@ -3,11 +3,17 @@ import type { PlainDate } from '../time';
 export const REPORT_REASONS = ['abuse', 'privacy', 'spam', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
+export interface Author {
+  /** The opaque `authorId`, never the user's id. */
+  id: string;
+  name: string;
+}
+
 /** All that anyone but its author may learn of a rating: no user id, and no time of day. */
 export interface ReviewFace {
   id: string;
-  authorId: string;
-  authorName: string;
+  /** Null for another guest's review from tonight, whose name would tell that they are in the bar. */
+  author: Author | null;
   sakeId: string;
   stars: number;
   text: string;
@@ -28,8 +34,10 @@ export interface ModeratedReview extends ReviewFace {
 }
 
 /** Kept for every rating that has published text or is hidden. Only the server reads it. */
-export interface Review extends ModeratedReview {
+export interface Review extends Omit<ModeratedReview, 'author'> {
   userId: string;
+  authorId: string;
+  authorName: string;
   /** Rises with every new text, which orders reviews without telling the time. */
   serial: number;
   /** Whether any report is open. Stored, so that staff can sort by it. */

@@ -1,5 +1,6 @@
 import type { User } from '../account/records';
 import type { Rating } from '../journal/records';
+import type { PlainDate } from '../time';
 import type { Report, Review, ReviewFace } from './records';
 
 export const NO_REPORTS: Review['reports'] = { abuse: 0, privacy: 0, spam: 0, other: 0 };
@@ -11,7 +12,12 @@ export const reactionIdOf = (userId: string, reviewId: string): string => `${use
 /** Lists its fields one by one, so that nothing added to a review is published by accident. */
 export function faceOf(review: Review): ReviewFace {
   const { id, authorId, authorName, sakeId, stars, text, date, kanpaiCount } = review;
-  return { id, authorId, authorName, sakeId, stars, text, date, kanpaiCount };
+  return { id, author: { id: authorId, name: authorName }, sakeId, stars, text, date, kanpaiCount };
+}
+
+export function faceFor(readerId: string, tonight: PlainDate, review: Review): ReviewFace {
+  const signed = review.date < tonight || review.userId === readerId;
+  return signed ? faceOf(review) : { ...faceOf(review), author: null };
 }
 
 /** A hidden rating keeps its review even without text, or staff could never unhide it. */
@@ -47,9 +53,12 @@ export const isOpen = (report: Report, review: Review): boolean => report.ruling
 export const mayReportAgain = (earlier: Report, review: Review): boolean =>
   !isOpen(earlier, review) && earlier.serial !== review.serial;
 
+export const hasReports = ({ reports }: Pick<Review, 'reports'>): boolean =>
+  Object.values(reports).some((count) => count > 0);
+
 export function countReport(review: Review, { reason }: Report, step: 1 | -1): Review {
   const reports = { ...review.reports, [reason]: review.reports[reason] + step };
-  return { ...review, reports, reported: Object.values(reports).some((count) => count > 0) };
+  return { ...review, reports, reported: hasReports({ reports }) };
 }
 
 /** Hiding a review and letting it stand both close its reports. */

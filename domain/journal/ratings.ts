@@ -1,4 +1,3 @@
-import { refuse } from '../refusal';
 import type { Instant } from '../time';
 import type { Rating, Score } from './records';
 
@@ -27,9 +26,7 @@ export function applyEdit(
   now: Instant,
 ): Rating {
   const updatedAt = Math.min(editedAt, now);
-  if (stored && updatedAt < stored.updatedAt) {
-    return stored.stars === edit.stars && stored.text === edit.text ? stored : refuse('rating_superseded');
-  }
+  if (stored && updatedAt < stored.updatedAt) return stored;
   return {
     id: ratingIdOf(edit.userId, edit.sakeId),
     hidden: false,

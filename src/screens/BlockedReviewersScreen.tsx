@@ -41,7 +41,7 @@ function BlockedReviewer({ authorId }: { authorId: string }) {
   const { toggleBlock } = useBlocking(authorId, name);
   return (
     <Row gap="md" padding="lg">
-      <Monogram name={reviewer?.name ?? ''} />
+      <Monogram name={reviewer?.name} />
       <Text variant="lead" color={reviewer?.name ? 'heading' : 'dim'} fill>
         {name}
       </Text>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { HISTORY_VIEWS, type HistoryView } from '../../domain/journal/history';
 import type { HistoryEntry } from '../../domain/journal/records';
 import {
@@ -45,7 +45,9 @@ export default function HistoryScreen() {
           />
         </View>
         {entries.length === 0 ? (
-          <NoEntries view={view} onShowAll={() => setView('all')} />
+          <ScrollView contentContainerStyle={styles.empty}>
+            <NoEntries view={view} onShowAll={() => setView('all')} />
+          </ScrollView>
         ) : (
           <>
             <CountLine
@@ -103,4 +105,5 @@ function NoEntries({ view, onShowAll }: { view: HistoryView; onShowAll: () => vo
 
 const styles = StyleSheet.create({
   pills: { paddingTop: space.sm },
+  empty: { flexGrow: 1 },
 });

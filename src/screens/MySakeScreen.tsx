@@ -22,6 +22,7 @@ import { formatMonth } from '../utils/format';
 import { JournalTiles } from './parts/journal/JournalTiles';
 import { RecentGlasses } from './parts/journal/RecentGlasses';
 import { Tallies } from './parts/journal/Tallies';
+import { TastePreview } from './parts/taste/TastePreview';
 
 export default function MySakeScreen({ navigation }: TabProps<'MySake'>) {
   const { t } = useTranslation();
@@ -55,6 +56,7 @@ export default function MySakeScreen({ navigation }: TabProps<'MySake'>) {
         <Stack gap="md">
           <Tallies />
           <JournalTiles />
+          <TastePreview />
         </Stack>
       </Stack>
       <RecentGlasses />

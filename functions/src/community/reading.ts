@@ -1,5 +1,5 @@
 import { businessDayOf } from '../../../domain/bar/businessDay';
-import type { Cursor, PublicPage } from '../../../domain/community/operations';
+import type { Page, PublicPage } from '../../../domain/community/operations';
 import {
   highestOfSake,
   lowestOfSake,
@@ -9,8 +9,8 @@ import {
   userByAuthorId,
 } from '../../../domain/community/queries';
 import type { Review } from '../../../domain/community/records';
-import { faceOf, reactionIdOf } from '../../../domain/community/reviews';
-import type { Query } from '../../../domain/query';
+import { faceFor, reactionIdOf } from '../../../domain/community/reviews';
+import type { PlainDate } from '../../../domain/time';
 import { readSettings } from '../bar/settings';
 import { procedure } from '../core/handler';
 import type { Reader } from '../database';
@@ -18,29 +18,30 @@ import { cursorAt, readPage } from './pages';
 
 const SAKE_QUERIES = { newest: newestOfSake, highest: highestOfSake, lowest: lowestOfSake };
 
-async function readPublicPage(
+async function toPublicPage(
   reader: Reader,
-  userId: string,
-  query: Query<'reviews'>,
-  after: Pick<Cursor, 'date' | 'serial'> | null,
+  { userId, tonight }: { userId: string; tonight: PlainDate },
+  { reviews, next }: Page<Review, Review>,
 ): Promise<PublicPage> {
-  const { reviews, next } = await readPage(reader, query, after);
   const toPublic = async (review: Review) => ({
-    ...faceOf(review),
+    ...faceFor(userId, tonight, review),
     raised: review.kanpaiCount > 0 && Boolean(await reader.get('kanpais', reactionIdOf(userId, review.id))),
   });
   return { reviews: await Promise.all(reviews.map(toPublic)), next: next && cursorAt(next) };
 }
 
-export const sakeReviews = procedure('sakeReviews', ({ sakeId, order, after }, { db, caller }) =>
-  readPublicPage(db, caller.userId, SAKE_QUERIES[order]({ sakeId, hidden: false }), after),
-);
+export const sakeReviews = procedure('sakeReviews', async ({ sakeId, order, after }, { db, caller, now }) => {
+  const query = SAKE_QUERIES[order]({ sakeId, hidden: false });
+  const [page, settings] = await Promise.all([readPage(db, query, after), readSettings(db)]);
+  return toPublicPage(db, { userId: caller.userId, tonight: businessDayOf(now, settings) }, page);
+});
 
 export const communityFeed = procedure('communityFeed', async ({ authorId, after }, { db, caller, now }) => {
   const query = authorId ? reviewsByAuthor({ authorId, hidden: false }) : newestReviews({ hidden: false });
+  const tonight = businessDayOf(now, await readSettings(db));
   // Tonight's reviews would tell who is in the bar, so no cursor can start before the last of them.
-  const tonight = { date: businessDayOf(now, await readSettings(db)), serial: 0 };
-  return readPublicPage(db, caller.userId, query, after && after.date < tonight.date ? after : tonight);
+  const start = after && after.date < tonight ? after : { date: tonight, serial: 0 };
+  return toPublicPage(db, { userId: caller.userId, tonight }, await readPage(db, query, start));
 });
 
 export const reviewerName = procedure('reviewerName', async ({ authorId }, { db }) => {

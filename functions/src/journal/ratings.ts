@@ -1,3 +1,4 @@
+import { namesOf } from '../../../domain/catalogue/names';
 import { blockedWordIn } from '../../../domain/community/wordFilter';
 import { applyEdit, DELETED, hasText, ratingIdOf, type RatingEdit } from '../../../domain/journal/ratings';
 import { refuse } from '../../../domain/refusal';
@@ -21,6 +22,9 @@ async function editRating(tx: Transaction, edit: RatingEdit, now: Instant): Prom
   if (!sake) refuse('not_found');
 
   const after = { ...applyEdit(before, edit, now), blockedWord: blockedWordIn(edit.text, words) };
+  if (after.stars !== edit.stars || after.text !== edit.text) {
+    refuse('rating_superseded', { nameJa: namesOf(sake, 'ja').primary, nameEn: namesOf(sake, 'en').primary });
+  }
   const [reviewId] = await Promise.all([publish(tx, after, now), rescore(tx, sakeId, { before, after })]);
   tx.set('ratings', after.id, { ...after, reviewId });
   const reviewsWritten = progress.reviewsWritten - Number(hasText(before)) + Number(hasText(after));

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radius } from '../../theme';
-import { Text } from '../common';
+import { Icon, Text } from '../common';
 
 const SIZES = {
   small: { diameter: 36, variant: 'label' },
@@ -8,13 +8,17 @@ const SIZES = {
 } as const;
 
 /** Guests have no photos, so that nobody is recognised at the counter from a review. */
-export function Monogram({ name, size = 'small' }: { name: string; size?: keyof typeof SIZES }) {
+export function Monogram({ name, size = 'small' }: { name?: string | null; size?: keyof typeof SIZES }) {
   const { diameter, variant } = SIZES[size];
   return (
     <View aria-hidden style={[styles.disc, { width: diameter, height: diameter }]}>
-      <Text variant={variant} color="lavender" allowFontScaling={false}>
-        {Array.from(name)[0]?.toUpperCase()}
-      </Text>
+      {name ? (
+        <Text variant={variant} color="lavender" allowFontScaling={false}>
+          {Array.from(name)[0]?.toUpperCase()}
+        </Text>
+      ) : (
+        <Icon name="person" size={diameter / 2} color="lavender" />
+      )}
     </View>
   );
 }

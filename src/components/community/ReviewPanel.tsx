@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Sake } from '../../../domain/catalogue/records';
 import type { ReviewFace } from '../../../domain/community/records';
@@ -16,28 +17,32 @@ interface Props {
   sake?: Sake;
   onOpenSake: () => void;
   /** Left out on the author's own page. */
-  onOpenAuthor?: () => void;
+  onOpenAuthor?: (authorId: string) => void;
   children: ReactNode;
 }
 
 export function ReviewPanel({ review, sake, onOpenSake, onOpenAuthor, children }: Props) {
+  const { t } = useTranslation();
   const locale = useLocale();
+  const { author } = review;
   const byline = (
     <>
-      <Monogram name={review.authorName} />
+      <Monogram name={author?.name} />
       <Stack fill>
         <Text variant="label" numberOfLines={1}>
-          {review.authorName}
+          {author?.name ?? t('community.unsigned')}
         </Text>
-        <Text variant="caption">{formatDate(review.date, locale)}</Text>
+        <Text variant="caption">
+          {author ? formatDate(review.date, locale) : t('community.signedTomorrow')}
+        </Text>
       </Stack>
     </>
   );
   return (
     <Card role="article" gap="sm" style={styles.card}>
       <Row gap="sm">
-        {onOpenAuthor ? (
-          <Tappable onPress={onOpenAuthor} style={styles.byline}>
+        {author && onOpenAuthor ? (
+          <Tappable onPress={() => onOpenAuthor(author.id)} style={styles.byline}>
             {byline}
           </Tappable>
         ) : (

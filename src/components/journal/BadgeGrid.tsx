@@ -35,7 +35,7 @@ function BadgeTile({ standing, onPress }: { standing: Standing; onPress: () => v
       style={[styles.tile, earned && styles.earned]}
     >
       <StandingMedal standing={standing} size={68} />
-      <Stack fill justify="center" gap="xxs" style={styles.words}>
+      <Stack gap="xxs" style={styles.words}>
         <Text variant="label" color={earned ? 'heading' : 'body'} align="center" numberOfLines={3}>
           {words.title}
         </Text>

@@ -12,6 +12,8 @@ export const community = {
   average: 'Average {{average}} from {{ratings}}',
   spreadBar_one: '{{stars}}-star: {{count}} rating',
   spreadBar_other: '{{stars}}-star: {{count}} ratings',
+  unsigned: 'A guest, today',
+  signedTomorrow: 'Name shown tomorrow',
   readMore: 'Read more',
   more: 'Show more reviews',
   moreFailed: 'The next reviews didn’t load. Please try again.',
@@ -22,7 +24,7 @@ export const community = {
   contactStaff: 'If something worries you, please tell any member of staff.',
   rules: {
     title: 'House rules for reviews',
-    public: 'Other guests see your review with your display name and the date.',
+    public: 'Other guests see your review at once, and your display name beside it from the next day.',
     kind: 'Be honest about the sake and kind to people. Abuse, hate, sexual content and advertising are not tolerated.',
     private: 'Leave out anyone’s personal details, and who you saw at the bar.',
     moderated: 'Anyone can report a review, and staff hide those that break these rules.',
@@ -54,6 +56,7 @@ export const community = {
     title: 'Blocked reviewers',
     effect:
       'Blocking hides all of someone’s reviews from you. They aren’t told, and you can undo it in Settings.',
+    onceSigned: 'You can block this review’s author from tomorrow, when their name is shown.',
     blockName: 'Block {{name}}',
     unblock: 'Unblock',
     unblockName: 'Unblock {{name}}',
@@ -71,6 +74,7 @@ export const community = {
     lead: 'A hidden review leaves every list and the average. Its author sees that it is hidden.',
     empty: { all: 'No reviews yet', hidden: 'No hidden reviews' },
     reportedFor: 'Reported: {{reason}} × {{count}}',
+    awaiting: '{{reviews}} reported',
     isHidden: 'Hidden from guests',
     hide: 'Hide',
     unhide: 'Unhide',

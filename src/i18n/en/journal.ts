@@ -24,7 +24,7 @@ export const journal = {
     review: 'Your review',
     text: 'A few words (optional)',
     placeholder: 'The aroma, the taste, what it went well with…',
-    audience: 'Other guests see your review with your display name and the date, never the time.',
+    audience: 'Other guests can read this. Your display name appears beside it from tomorrow.',
     write: 'Write a review',
     edit: 'Edit your review',
     saved: 'Rating saved',
@@ -117,7 +117,8 @@ export const journal = {
     retired: 'Retired',
   },
   refusals: {
-    rating_superseded: 'You changed this rating more recently on another device, so we kept that one.',
+    rating_superseded:
+      'You changed your rating of {{nameEn}} more recently on another device, so we kept that one.',
     terms_not_accepted: 'Please accept the house rules before you post a review.',
     too_many_badges: 'A bar can have up to {{limit}} badges. Edit one that you no longer need.',
   },

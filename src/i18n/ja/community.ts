@@ -3,7 +3,7 @@ import type { Japanese } from '../types';
 
 export const community: Japanese<typeof english> = {
   title: 'みんなのレビュー',
-  lead: 'ほかのお客様が楽しんだ一杯をのぞいてみましょう。今夜だれが来ているか分からないよう、レビューは翌日から掲載します。',
+  lead: 'ほかのお客様が楽しんだ一杯です。来店中であることが伝わらないよう、投稿の翌日から掲載します。',
   empty: 'レビューはまだありません',
   emptyHint: 'お気に入りの一杯にひとこと添えると、明日ここに掲載されます。',
   chooseGlass: '飲んだお酒から選ぶ',
@@ -13,6 +13,8 @@ export const community: Japanese<typeof english> = {
   ratings_other: '{{count}}件の評価',
   average: '平均{{average}}（{{ratings}}）',
   spreadBar_other: '星{{stars}}つ：{{count}}件',
+  unsigned: '本日のお客様',
+  signedTomorrow: '名前は翌日から表示',
   readMore: '続きを読む',
   more: 'レビューをもっと見る',
   moreFailed: '続きを読み込めませんでした。もう一度お試しください。',
@@ -22,7 +24,7 @@ export const community: Japanese<typeof english> = {
   contactStaff: 'お困りのことがあれば、スタッフにお声がけください。',
   rules: {
     title: 'レビューの投稿ルール',
-    public: 'レビューは、表示名・日付とともにほかのお客様に公開されます。',
+    public: 'レビューはほかのお客様に公開され、翌日から表示名と日付も表示されます。',
     kind: 'お酒には率直に、人にはやさしく。誹謗中傷、差別、性的な内容、宣伝は固くお断りします。',
     private: '個人情報や、お店で見かけた人のことは書かないでください。',
     moderated: 'レビューはどなたでも報告できます。ルールに反するものはお店が非表示にします。',
@@ -49,6 +51,7 @@ export const community: Japanese<typeof english> = {
     title: 'ブロック中のユーザー',
     effect:
       'ブロックすると、この方のレビューはすべて表示されなくなります。相手には通知されず、設定からいつでも解除できます。',
+    onceSigned: '投稿者のブロックは、名前が表示される翌日から行えます。',
     blockName: '{{name}}さんをブロック',
     unblock: 'ブロック解除',
     unblockName: '{{name}}のブロック解除',
@@ -66,6 +69,7 @@ export const community: Japanese<typeof english> = {
     lead: '非表示にしたレビューは、一覧と平均点から外れます。投稿者には非表示であることが表示されます。',
     empty: { all: 'レビューはまだありません', hidden: '非表示のレビューはありません' },
     reportedFor: '報告：{{reason}} {{count}}件',
+    awaiting: '報告 {{reviews}}件',
     isHidden: 'お客様には非表示',
     hide: '非表示にする',
     unhide: '再表示する',

@@ -22,16 +22,18 @@ interface Props {
 }
 
 export function GuestReview({ review, on }: Props) {
-  const { sakeId, authorId } = review;
+  const { sakeId, author } = review;
   const navigation = useNavigation();
   const sake = useAppSelector((state) => selectSake(state, sakeId));
-  const own = useAppSelector(selectProfile)?.authorId === authorId;
+  const own = useAppSelector((state) => author !== null && author.id === selectProfile(state)?.authorId);
   return (
     <ReviewPanel
       review={review}
       sake={on === 'sake' ? undefined : sake}
       onOpenSake={() => navigation.navigate('SakeDetail', { sakeId })}
-      onOpenAuthor={on === 'reviewer' ? undefined : () => navigation.navigate('Reviewer', { authorId })}
+      onOpenAuthor={
+        on === 'reviewer' ? undefined : (authorId) => navigation.navigate('Reviewer', { authorId })
+      }
     >
       {own ? <KanpaiTally count={review.kanpaiCount} /> : <Reactions review={review} />}
     </ReviewPanel>

@@ -1,6 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { REPORT_REASONS, type ReportReason, type ReviewFace } from '../../../../domain/community/records';
+import {
+  REPORT_REASONS,
+  type Author,
+  type ReportReason,
+  type ReviewFace,
+} from '../../../../domain/community/records';
 import { Button, ChipChoice, RefusalNote, Rule, Sheet, Stack, Text } from '../../../components/common';
 import { useDialogs } from '../../../context/dialogs';
 import { ruleOnReview } from '../../../store/community';
@@ -16,12 +21,17 @@ interface Props {
 
 export function ReportSheet(props: Props) {
   const { t } = useTranslation();
+  const { author } = props.review;
   const isGuest = useAppSelector(selectRole) === 'guest';
   return (
     <Sheet title={t('community.report.title')} onClose={props.onClose}>
       {isGuest ? <ReportPart {...props} /> : <HidePart {...props} />}
       <Rule />
-      <BlockPart {...props} />
+      {author ? (
+        <BlockPart author={author} onClose={props.onClose} />
+      ) : (
+        <Text>{t('community.block.onceSigned')}</Text>
+      )}
       {isGuest && <BarContact />}
     </Sheet>
   );
@@ -82,9 +92,9 @@ function HidePart({ review, onClose }: Props) {
   );
 }
 
-function BlockPart({ review: { authorId, authorName: name }, onClose }: Props) {
+function BlockPart({ author: { id, name }, onClose }: { author: Author; onClose: () => void }) {
   const { t } = useTranslation();
-  const { toggleBlock } = useBlocking(authorId, name);
+  const { toggleBlock } = useBlocking(id, name);
   const block = () => {
     onClose();
     toggleBlock();

@@ -18,7 +18,7 @@ export function SakeReviews({ sakeId }: { sakeId: string }) {
   const score = useAppSelector((state) => selectScore(state, sakeId));
   const ownId = useAppSelector(selectProfile)?.authorId;
   const { loading, reviews, next } = usePublicReviews({ sakeId, order });
-  const own = reviews.find(({ authorId }) => authorId === ownId);
+  const own = reviews.find(({ author }) => author !== null && author.id === ownId);
   const others = reviews.filter((review) => review !== own);
   const none = loading.status === 'ready' && others.length === 0 && !next;
   return (

@@ -14,7 +14,7 @@ export function StaffReview({ review }: { review: ModeratedReview }) {
       review={review}
       sake={useAppSelector((state) => selectSake(state, review.sakeId))}
       onOpenSake={() => navigation.navigate('SakeDetail', { sakeId: review.sakeId })}
-      onOpenAuthor={() => navigation.navigate('Reviewer', { authorId: review.authorId })}
+      onOpenAuthor={(authorId) => navigation.navigate('Reviewer', { authorId })}
     >
       <Ruling key={review.id} review={review} />
     </ReviewPanel>

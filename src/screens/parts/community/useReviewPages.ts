@@ -36,7 +36,9 @@ export function usePublicReviews(source: ReviewSource): ReviewPages<PublicReview
   const pages = useReviewPages(useReviewsInfiniteQuery(source));
   const blocked = useAppSelector((state) => selectList(state, 'blockedAuthors'));
   const reviews = useMemo(
-    () => pages.reviews.filter(({ authorId }) => !blocked.includes(authorId)),
+    // An unsigned review may be a blocked author's, and dropping only theirs would give away that they are here.
+    () =>
+      pages.reviews.filter(({ author }) => (author ? !blocked.includes(author.id) : blocked.length === 0)),
     [pages.reviews, blocked],
   );
   return { ...pages, reviews };

@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useController, useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { InferType } from 'yup';
@@ -36,11 +36,18 @@ export function BadgeFormSheet({ badge, onClose }: { badge?: BadgeDef; onClose: 
   const { toast } = useDialogs();
   const [id] = useState(() => badge?.id ?? newId());
   const { run, busy, refusal } = useOperation('saveBadge');
-  const { control, handleSubmit, formState } = useForm<BadgeValues>({
+  const { control, handleSubmit, formState, watch, trigger } = useForm<BadgeValues>({
     resolver: yupResolver(badgeSchema, { stripUnknown: true }),
     defaultValues: badge ?? BLANK,
   });
   const close = useSheetGuard(formState.isDirty, onClose);
+
+  // Each title excuses the other and the rule bounds the goal, so any change may mend another field's error.
+  const { isSubmitted } = formState;
+  useEffect(
+    () => (isSubmitted ? watch(() => void trigger()).unsubscribe : undefined),
+    [isSubmitted, watch, trigger],
+  );
 
   async function save(values: BadgeValues) {
     if (!(await run({ ...values, id })).ok) return;

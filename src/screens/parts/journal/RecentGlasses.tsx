@@ -46,7 +46,7 @@ function Glass({ sakeId }: { sakeId: string }) {
   return (
     <Tappable onPress={() => navigation.navigate('SakeDetail', { sakeId })} style={styles.glass}>
       <SakeThumbnail sake={sake} size={SIZE} />
-      <Text variant="small" color="heading" numberOfLines={1}>
+      <Text variant="caption" color="heading" numberOfLines={2} style={styles.name}>
         {namesOf(sake, locale).primary}
       </Text>
       {rating ? (
@@ -62,4 +62,5 @@ const styles = StyleSheet.create({
   margins: { paddingHorizontal: space.xl },
   shelf: { gap: space.md, paddingBottom: space.md },
   glass: { width: SIZE, gap: space.xs },
+  name: { flexGrow: 1 },
 });
