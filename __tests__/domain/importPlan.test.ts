@@ -1,3 +1,5 @@
+import { draftOffer } from '../../dev/harness/sakes';
+import { nth } from '../../dev/harness/service';
 import { BLANK_BREWERY, BLANK_SAKE } from '../../domain/catalogue/fields';
 import { exportRows } from '../../domain/catalogue/import/export';
 import { changesSomething } from '../../domain/catalogue/import/plan';
@@ -6,7 +8,6 @@ import { PREFECTURES } from '../../domain/catalogue/places';
 import { DESIGNATIONS, FOODS, METHOD_TAGS, TEMPERATURES } from '../../domain/catalogue/vocabulary';
 import { LOCALES, type Locale } from '../../domain/language';
 import { MAX_MENU_SAKES } from '../../domain/menu/offers';
-import { draftOffer } from '../../dev/harness/sakes';
 import { planFile } from '../../functions/src/catalogue/importFile';
 import { csvFile } from '../../functions/src/csv';
 import { catalogueAfter, csv } from '../support/sheets';
@@ -89,7 +90,6 @@ describe.each(LOCALES)('an export in %s', (locale: Locale) => {
     '#1',
     '39',
   ];
-  const nth = <Item>(items: readonly Item[], n: number) => items[n % items.length]!;
   const byId = <Item extends { id: string }>(items: Item[]) => new Map(items.map((item) => [item.id, item]));
 
   const breweries = PREFECTURES.map((prefecture, n): StoredBrewery => ({

@@ -170,12 +170,15 @@ test('a ditto mark repeats the cell above', async () => {
 });
 
 test('captions, nameless rows and rows split by a stray comma are reported', async () => {
-  const { listings, problems } = await read(csv('酒名,価格', '【冷酒】,', ',800', '雪灯,1,200', '山眠,700'));
+  const { listings, problems } = await read(
+    csv('酒名,価格', '【冷酒】,', ',800', '雪灯,1,200', '秋田県,', '山眠,700'),
+  );
   expect(listings).toMatchObject([{ nameJa: '山眠' }]);
   expect(problems.map(({ row, code }) => [row, code])).toEqual([
     [2, 'not_a_sake'],
     [3, 'no_name'],
     [4, 'extra_cells'],
+    [5, 'not_a_sake'],
   ]);
 });
 

@@ -1,4 +1,7 @@
+import { execFileSync } from 'node:child_process';
+import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
+import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import type { Bar } from '../../../dev/harness';
 import { allCataloguePacks } from '../../../domain/catalogue/queries';
 import type { Sake } from '../../../domain/catalogue/records';
@@ -50,4 +53,32 @@ export async function createSake(
   await tap('Save');
   await expect(page.getByRole('button', { name: `QR code of ${nameEn}` })).toBeVisible();
   return (await storedSakes(bar)).find((sake) => sake.nameEn === nameEn)!;
+}
+
+/** What the QR codes in a picture say. */
+export async function codesIn(picture: Buffer): Promise<string[]> {
+  const decoder = await readFile(require.resolve('zxing-wasm/reader/zxing_reader.wasm'));
+  prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(decoder).buffer } });
+  return (await readBarcodes(new Uint8Array(picture), { formats: ['QRCode'] })).map(({ text }) => text);
+}
+
+/** On the Labels screen: prints every label as "Save as PDF" would, and reads the first page back. */
+export async function printLabels(page: Page, pdfPath: string) {
+  await page.getByRole('button', { name: 'Select all' }).click();
+  await page.getByRole('button', { name: 'Make a PDF' }).click();
+  const markup = await page.locator('#printed-page').getAttribute('srcdoc');
+  const paper = await page.context().newPage();
+  await paper.setContent(markup!);
+  const pdf = await paper.pdf({ path: pdfPath, preferCSSPageSize: true });
+  const names = await paper.locator('.name').allTextContents();
+  await paper.close();
+
+  const firstPage = (...crop: string[]) =>
+    execFileSync('pdftoppm', ['-png', '-r', '200', '-singlefile', ...crop, pdfPath]);
+  return {
+    names,
+    pages: pdf.toString('latin1').match(/\/Type \/Page\b/g)!.length,
+    firstPage: await codesIn(firstPage()),
+    firstLabel: await codesIn(firstPage('-W', '560', '-H', '370')),
+  };
 }

@@ -2,14 +2,12 @@ import { refuse } from '../../refusal';
 import { readEntry } from './entry';
 import { matchColumns, saysTaxIncluded } from './headings';
 import { columnLetter, findHeader } from './layout';
+import { isCaption, isDitto, isTotal } from './marginalia';
 import { excerpt, Row } from './Row';
 import { namesSakes, SHEET_LIMITS, type Column, type Sheet, type SheetChoices, type Table } from './types';
-import { isBlank, squeezed, tidy } from './words';
+import { isBlank, tidy } from './words';
 
 const SAMPLED_ROWS = 50;
-const TOTAL = /^([総合小]*計|(sub|grand)?totals?|sum|平均|average)$/;
-const DITTO = /^\s*(〃|同上|ditto)\s*$/i;
-const CAPTION = /^([■□●◆◇▼※#*]|【.*】$|[^\p{L}\p{N}]{3,}$)/u;
 
 interface Line {
   number: number;
@@ -17,9 +15,6 @@ interface Line {
 }
 
 const isFilled = (cell: string): boolean => cell !== '' && !isBlank(cell);
-
-const isTotal = (label: string, rest: string[]): boolean =>
-  TOTAL.test(squeezed(label)) && rest.every((cell) => /\p{N}/u.test(cell) || isBlank(cell));
 
 /** The sheet that staff chose, or else the one that looks most like a sake list. */
 function chooseTable(tables: Table[], name: string | null) {
@@ -58,14 +53,14 @@ function readBody(body: Line[], columns: Column[], headerLines: string[][], defa
   let above: string[] = [];
 
   for (const { number, cells: written } of body) {
-    const cells = written.map((cell, column) => (DITTO.test(cell) ? (above[column] ?? '') : cell));
+    const cells = written.map((cell, column) => (isDitto(cell) ? (above[column] ?? '') : cell));
     above = cells;
     const [first = '', ...rest] = cells.map(tidy).filter(Boolean);
     const leaveOut = (code: 'not_a_sake' | 'extra_cells' | 'no_name') =>
       result.problems.push({ code, row: number, column: '', value: excerpt(first) });
 
     if (isTotal(first, rest) || headers.has(cells.join())) continue;
-    if (rest.length === 0 && CAPTION.test(first)) leaveOut('not_a_sake');
+    if (isCaption(first, rest)) leaveOut('not_a_sake');
     else if (cells.slice(columns.length, SHEET_LIMITS.columns).some(isFilled)) leaveOut('extra_cells');
     else {
       const entry = readEntry(new Row(number, cells, columns, result), defaultMl);

@@ -9,7 +9,7 @@ export type SakeDraft = Omit<Sake, 'packId' | 'searchKey' | 'style'>;
 export type BreweryDraft = Omit<Brewery, 'packId' | 'searchKey' | 'region'>;
 
 /** Fifty records with every text at its limit still fit Firestore's 1 MiB document. */
-const PACK_SIZE = 50;
+export const PACK_SIZE = 50;
 
 /** Saves sakes and breweries together with the packs that carry them to phones. */
 export async function shelve(

@@ -68,6 +68,7 @@ export function BreweryIdentityFields({ control }: Props) {
   return (
     <>
       <FormField control={control} name="nameJa" label={t('catalogue.fields.breweryJa')} />
+      <PrefectureField control={control} />
       <FormField control={control} name="reading" label={t('catalogue.fields.breweryReading')} />
       <FormField
         control={control}
@@ -75,7 +76,6 @@ export function BreweryIdentityFields({ control }: Props) {
         label={t('catalogue.fields.breweryEn')}
         autoCapitalize="words"
       />
-      <PrefectureField control={control} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 export const catalogueImport = {
-  title: 'Import',
+  title: 'Import and export',
   chooseFile: 'Choose a file',
-  template: 'Export your list as a template',
+  export: 'Export your list for Excel',
   confirm_one: 'Import {{count}} sake',
   confirm_other: 'Import {{count}} sakes',
   saving: 'Importing…',

@@ -2,9 +2,9 @@ import type { catalogueImport as english } from '../en/catalogueImport';
 import type { Japanese } from '../types';
 
 export const catalogueImport: Japanese<typeof english> = {
-  title: 'リストの取り込み',
+  title: '取り込み・書き出し',
   chooseFile: 'ファイルを選ぶ',
-  template: '今のリストをひな形として書き出す',
+  export: '今のリストをExcel用に書き出す',
   confirm_other: '{{count}}種を取り込む',
   saving: '取り込んでいます…',
   savingHint: 'アプリを開いたままお待ちください。この間も注文は受け付けられます。',

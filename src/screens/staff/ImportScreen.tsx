@@ -42,7 +42,7 @@ function ChooseFile({ flow }: { flow: Flow }) {
           <Button
             kind="plain"
             size="small"
-            label={t('catalogue.import.template')}
+            label={t('catalogue.import.export')}
             busy={sharing}
             onPress={share}
           />

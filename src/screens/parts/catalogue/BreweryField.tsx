@@ -7,52 +7,47 @@ import type { SakeForm } from '../../../../domain/catalogue/forms';
 import { namesOf } from '../../../../domain/catalogue/names';
 import { BreweryIdentityFields } from '../../../components/catalogue/BreweryIdentityFields';
 import { PickerField } from '../../../components/catalogue/PickerField';
-import { Button, RefusalNote, Sheet, Stack } from '../../../components/common';
+import { Button, RefusalNote, Sheet, Stack, useSheetGuard } from '../../../components/common';
 import { useLocale } from '../../../i18n';
 import { selectBreweries } from '../../../store/bar';
 import { useAppSelector } from '../../../store/hooks';
 import { BreweryList } from './BreweryList';
 import { useBreweryForm } from './useBreweryForm';
 
-type Choose = (breweryId: string) => void;
-
-function NewBrewery({ name, onSaved }: { name: string; onSaved: Choose }) {
-  const { t } = useTranslation();
-  const { control, busy, refusal, saveThen } = useBreweryForm(
-    isRomaji(name) ? { nameEn: name } : { nameJa: name },
-  );
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled">
-      <Stack gap="lg" padding="xl">
-        <BreweryIdentityFields control={control} />
-        <RefusalNote refusal={refusal} />
-        <Button label={t('catalogue.breweries.addAndChoose')} busy={busy} onPress={saveThen(onSaved)} />
-      </Stack>
-    </ScrollView>
-  );
-}
-
-function BrewerySheet({ onChoose, onClose }: { onChoose: Choose; onClose: () => void }) {
+/** Lists the breweries, and turns into a short form if the one wanted is missing. */
+function BrewerySheet({ onChoose, onClose }: { onChoose: (breweryId: string) => void; onClose: () => void }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [adding, setAdding] = useState(false);
-  const add = (
-    <Button
-      kind="secondary"
-      icon="add"
-      label={t('catalogue.breweries.add')}
-      onPress={() => setAdding(true)}
-    />
+  const { control, dirty, busy, refusal, setValue, saveThen } = useBreweryForm();
+  const close = useSheetGuard(dirty, onClose);
+
+  function startAdding() {
+    setValue(isRomaji(text) ? 'nameEn' : 'nameJa', text);
+    setAdding(true);
+  }
+
+  const footer = adding ? (
+    <>
+      <RefusalNote refusal={refusal} />
+      <Button label={t('catalogue.breweries.addAndChoose')} busy={busy} onPress={saveThen(onChoose)} />
+    </>
+  ) : (
+    <Button kind="secondary" icon="add" label={t('catalogue.breweries.add')} onPress={startAdding} />
   );
   return (
     <Sheet
       tall
       title={t(adding ? 'catalogue.breweries.new' : 'catalogue.editor.brewery')}
-      footer={!adding && add}
-      onClose={onClose}
+      footer={footer}
+      onClose={close}
     >
       {adding ? (
-        <NewBrewery name={text} onSaved={onChoose} />
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <Stack gap="lg" padding="xl">
+            <BreweryIdentityFields control={control} />
+          </Stack>
+        </ScrollView>
       ) : (
         <BreweryList text={text} onChangeText={setText} onChoose={onChoose} />
       )}

@@ -13,15 +13,15 @@ import { newId } from '../../../device/ids';
 import { selectBreweriesByName } from '../../../store/catalogue';
 import { useAppSelector, useOperation } from '../../../store/hooks';
 
-/** Edits the brewery, or with only a few fields to start from, makes a new one. */
-export function useBreweryForm(start: Partial<Brewery> = {}) {
+/** Edits the brewery, or without one makes a new one. */
+export function useBreweryForm(stored?: Brewery) {
   const [{ breweryId, opened }] = useState(() => ({
-    breweryId: start.id ?? newId(),
-    opened: sameFieldsOf<BreweryFields>({ ...BLANK_BREWERY, ...start }, BLANK_BREWERY),
+    breweryId: stored?.id ?? newId(),
+    opened: sameFieldsOf<BreweryFields>(stored ?? BLANK_BREWERY, BLANK_BREWERY),
   }));
   const breweries = useAppSelector(selectBreweriesByName);
   const { run, busy, refusal } = useOperation('saveBrewery');
-  const { control, formState, handleSubmit, setError } = useForm<BreweryFields>({
+  const { control, formState, handleSubmit, setError, setValue } = useForm<BreweryFields>({
     resolver: yupResolver(breweryForm),
     defaultValues: opened,
   });
@@ -33,10 +33,10 @@ export function useBreweryForm(start: Partial<Brewery> = {}) {
         return setError('nameJa', { message: 'catalogue.problems.breweryExists' }, { shouldFocus: true });
       const outcome = await run({
         breweryId,
-        fields: start.id ? changesIn<BreweryFields>(opened, values) : values,
+        fields: stored ? changesIn<BreweryFields>(opened, values) : values,
       });
       if (outcome.ok) onSaved(breweryId);
     });
 
-  return { control, dirty: formState.isDirty, busy, refusal, saveThen };
+  return { control, dirty: formState.isDirty, busy, refusal, setValue, saveThen };
 }

@@ -1,0 +1,24 @@
+import { PLACES, REGION_NAMES } from '../places';
+import { DESIGNATION_TERMS } from '../vocabulary';
+import { isBlank, squeezed } from './words';
+
+// What people write in a list besides its sakes. `first` and `rest` are a row's filled cells.
+
+const TOTAL = /^([総合小]*計|(sub|grand)?totals?|sum|平均|average)$/;
+const MARKED = /^([■□●◆◇▼※#*]|【.*】$|[^\p{L}\p{N}]{3,}$)/u;
+
+/** Lists are often grouped under a designation or a place. */
+const GROUPS = new Set(
+  [...Object.values(DESIGNATION_TERMS), ...Object.values(PLACES), ...Object.values(REGION_NAMES)].flatMap(
+    ({ nameJa, nameEn }) => [nameJa, squeezed(nameEn)],
+  ),
+);
+
+export const isCaption = (first: string, rest: string[]): boolean =>
+  rest.length === 0 &&
+  (MARKED.test(first) || GROUPS.has(squeezed(first).replace(/([酒都府県]|地方|prefecture)$/, '')));
+
+export const isTotal = (first: string, rest: string[]): boolean =>
+  TOTAL.test(squeezed(first)) && rest.every((cell) => /\p{N}/u.test(cell) || isBlank(cell));
+
+export const isDitto = (cell: string): boolean => /^\s*(〃|同上|ditto)\s*$/i.test(cell);
