@@ -33,10 +33,10 @@ export async function markServed(page: Page, number: number) {
   await page.waitForResponse((response) => response.request().postData()?.includes('"to":"served"') ?? false);
 }
 
-export type Method = 'Cash' | 'Card' | 'E-money';
+type Method = 'Cash' | 'Card' | 'E-money';
 
 /** In the payment sheet, once it is open. */
-export async function confirmPayment(page: Page, method: Method) {
+async function confirmPayment(page: Page, method: Method) {
   const sheet = page.getByRole('dialog', { name: 'Take payment' });
   await sheet.getByRole('radio', { name: method }).click();
   await sheet.getByRole('button', { name: 'Record payment' }).click();

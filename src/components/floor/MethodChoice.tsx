@@ -61,5 +61,5 @@ function Change({ dueJpy }: { dueJpy: number }) {
 }
 
 const styles = StyleSheet.create({
-  method: { flexGrow: 1, minWidth: '30%', minHeight: 52 },
+  method: { flexGrow: 1, minWidth: '25%', minHeight: 52 },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Offer } from '../../../domain/menu/records';
 import { formatNumber } from '../../utils/format';
 import { usualItem } from '../../utils/servings';
-import { Pill, Row, Stack, Stepper, Text } from '../common';
+import { Button, Row, Stack, Stepper, Text } from '../common';
 
 const BOTTLES_ML = [720, 1800];
 
@@ -52,7 +52,7 @@ function OpenBottle({ name, offer, stockMl, disabled, onAdjust }: Props & { stoc
     (item) => `${t('common.ml', { ml: item.servingMl })} × ${item.stockServings}`,
   );
   return (
-    <Stack gap="xxs">
+    <Stack gap="xs">
       <Row wrap gap="sm" align="baseline">
         <Text variant="strong" aria-live="polite">
           {t('common.ml', { ml: formatNumber(stockMl) })}
@@ -63,8 +63,10 @@ function OpenBottle({ name, offer, stockMl, disabled, onAdjust }: Props & { stoc
         {[-glassMl, ...BOTTLES_ML].map((delta) => {
           const label = t('common.ml', { ml: `${delta < 0 ? '−' : '+'}${formatNumber(Math.abs(delta))}` });
           return (
-            <Pill
+            <Button
               key={delta}
+              kind="secondary"
+              size="small"
               label={label}
               aria-label={`${name} ${label}`}
               disabled={disabled || stockMl + delta < 0}

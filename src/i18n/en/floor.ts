@@ -140,7 +140,6 @@ export const floor = {
     empty: 'Nobody is in',
     emptyHint: 'Guests appear here when they check in.',
     since: 'since {{time}}',
-    noSeat: 'no seat',
     nothingDue: 'Nothing due',
     coming: '{{amount}} not served yet',
     settle: 'Settle tab',

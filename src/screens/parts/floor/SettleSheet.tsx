@@ -79,10 +79,10 @@ export function SettleSheet({ tab, only, onClose }: Bill & { onClose: () => void
           onChange={setWholeTab}
         />
       )}
+      <MethodChoice dueJpy={dueJpy} value={method} onChange={setMethod} />
       {tab.comingJpy > 0 && (
         <Callout text={t('floor.payment.notServed', { amount: formatYen(tab.comingJpy) })} />
       )}
-      <MethodChoice dueJpy={dueJpy} value={method} onChange={setMethod} />
     </Sheet>
   );
 }
