@@ -123,7 +123,8 @@ export async function openBar({
       await Promise.all(servers.map((server) => server.stop()));
       await firestore.terminate();
       await deleteApp(appOf(projectId));
-      await askEmulator('DELETE', `${projectId}/databases/(default)/documents`);
+      // Only to spare the emulator's memory. It refuses to clear a very large database at once.
+      await askEmulator('DELETE', `${projectId}/databases/(default)/documents`).catch(() => undefined);
     },
   };
 }

@@ -8,6 +8,8 @@ import { kansai } from './houses/kansai';
 import { north } from './houses/north';
 import { west } from './houses/west';
 
+export const HOUSES = [...central, ...north, ...kansai, ...west];
+
 const SIZES = [
   { servingMl: 60, priceRatio: 0.7 },
   { servingMl: 90, priceRatio: 1 },
@@ -30,7 +32,7 @@ export function inventOffer(sakeId: string, glassJpy: number, position: number):
 
 /** Puts forty invented sakes from twelve invented breweries on the menu. */
 export async function stockSampleBar(db: Database) {
-  const houses = [...central, ...north, ...kansai, ...west].map((house) => ({
+  const houses = HOUSES.map((house) => ({
     ...house,
     brewery: draftBrewery(house.brewery),
   }));
