@@ -5,7 +5,7 @@ const PARTS = {
   medium: { written: 'まろやかで', spoken: 'maroyaka de ' },
   rich: { written: 'コクがあって', spoken: 'koku ga atte ' },
   sweet: { written: '甘口の', spoken: 'amakuchi no ' },
-  balanced: { written: '甘すぎず辛すぎない', spoken: 'amasugizu karasuginai ' },
+  balanced: { written: 'バランスのいい', spoken: 'baransu no ii ' },
   dry: { written: '辛口の', spoken: 'karakuchi no ' },
 };
 

@@ -23,7 +23,7 @@ const DRAWINGS = {
   press: <Press />,
   label: <Label />,
 
-  freshGlass: <Tumbler tones={['#f7fde6', '#e0f0bd', '#b3d191']} />,
+  freshGlass: <Tumbler tones={['#f9fdee', '#e4eed2', '#b5cbb4']} />,
   cloudyGlass: <Tumbler tones={['#ffffff', '#f7f4ec', '#d5d0c2']} />,
   goldenGlass: <Tumbler tones={GOLD} />,
   amberGlass: <Tumbler tones={['#eaa54a', '#bd6a22', '#7a3a12']} />,

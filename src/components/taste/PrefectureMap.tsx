@@ -9,7 +9,8 @@ import { TILE_COLUMNS, TILE_ROWS } from './tiles';
 function Tile({ prefecture, lit, size }: { prefecture: Prefecture; lit: boolean; size: number }) {
   const { nameJa, nameEn } = PLACES[prefecture];
   const japanese = useLocale() === 'ja';
-  const fontSize = size * (japanese && nameJa.length > 2 ? 0.28 : 0.36);
+  const name = japanese ? nameJa : nameEn.slice(0, 4);
+  const fontSize = size * (name.length > 2 ? 0.29 : 0.38);
   return (
     <View style={[styles.tile, lit && styles.lit]}>
       <Text
@@ -17,7 +18,7 @@ function Tile({ prefecture, lit, size }: { prefecture: Prefecture; lit: boolean;
         allowFontScaling={false}
         style={{ fontSize, lineHeight: size / 2 }}
       >
-        {japanese ? nameJa : nameEn.slice(0, 3)}
+        {name}
       </Text>
     </View>
   );

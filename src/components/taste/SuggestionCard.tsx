@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { namesOf } from '../../../domain/catalogue/names';
+import { localised } from '../../../domain/language';
 import type { MenuItem } from '../../../domain/menu/records';
 import { withTax } from '../../../domain/orders/totals';
 import type { Reason, Suggestion } from '../../../domain/taste/suggest';
@@ -34,6 +35,7 @@ export function SuggestionCard({ sake, reasons, glass, best, onOpen, onAdd }: Pr
   const { t } = useTranslation();
   const locale = useLocale();
   const { primary, secondary } = namesOf(sake, locale);
+  const notes = localised(sake, 'notes', locale);
   return (
     <Card color="stage" gap="md" style={[styles.card, best && styles.best]}>
       <Tappable onPress={onOpen}>
@@ -50,6 +52,11 @@ export function SuggestionCard({ sake, reasons, glass, best, onOpen, onAdd }: Pr
           <Icon name="chevron-forward" size={18} color="dim" />
         </Row>
       </Tappable>
+      {notes ? (
+        <Text color="heading" numberOfLines={3}>
+          {notes}
+        </Text>
+      ) : null}
       <Stack gap="xs">
         {reasons.map((reason) => (
           <Row key={reason.kind} gap="sm">

@@ -22,13 +22,13 @@ export const brewing = {
     },
   },
   kura: {
-    nameJa: '酒蔵',
-    nameEn: 'Sakagura',
-    reading: 'さかぐら',
+    nameJa: '蔵元',
+    nameEn: 'Kuramoto',
+    reading: 'くらもと',
     gloss: 'Brewery',
     meaning: {
-      en: 'Kura for short. Japan has more than a thousand, many run by one family for centuries.',
-      ja: '日本酒を造る場所。全国に1,000以上あり、何百年も続く家業の蔵も少なくありません。',
+      en: 'A sake maker, or its owner; the building is the kura. Japan has more than a thousand, many run by one family for centuries.',
+      ja: '日本酒の造り手である酒蔵や、その当主のこと。全国に1,000以上あり、何百年も続く家業の蔵も少なくありません。',
     },
   },
   toji: {

@@ -18,7 +18,7 @@ export const serving = {
     gloss: 'Snow-cold, 5°C',
     meaning: {
       en: 'Aroma and sweetness are hushed, and everything tastes crisp. For sparkling sake and nama.',
-      ja: '約5℃。香りと甘みが控えめになり、きりっと爽快です。発泡酒や生酒に。',
+      ja: '約5℃。香りと甘みが控えめになり、きりっと爽快です。スパークリングや生酒に。',
     },
   },
   hanabie: {

@@ -63,7 +63,7 @@ export const table = {
   },
   go: {
     nameJa: '一合',
-    nameEn: 'Ichigo',
+    nameEn: 'Ichi-go',
     reading: 'いちごう',
     gloss: 'One measure, 180 ml',
     meaning: {

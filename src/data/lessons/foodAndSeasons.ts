@@ -70,7 +70,7 @@ export const foodAndSeasons: Lesson = {
     {
       question: {
         en: 'You have ordered a rich beef stew. Which sake?',
-        ja: 'こってりした牛すじ煮込みに合わせるなら？',
+        ja: '牛すじ煮込みに合わせるなら？',
       },
       choices: [
         { en: 'A delicate daiginjo', ja: '繊細な大吟醸' },

@@ -56,7 +56,8 @@ export function examplesAmong(
   breweries: Readonly<Record<string, Brewery>>,
   { examples }: Lesson,
 ): { sake: Sake; why: Words }[] {
-  const unused = new Set(sakes);
+  // The plainest sake shows a point best: an aged daiginjo says more about ageing than about polishing.
+  const unused = new Set([...sakes].sort((a, b) => a.tags.length - b.tags.length || (a.id < b.id ? -1 : 1)));
   return examples.flatMap(({ why, fits }) => {
     const sake = [...unused].find((candidate) => fits(candidate, breweries[candidate.breweryId]));
     if (!sake) return [];

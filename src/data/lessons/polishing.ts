@@ -6,7 +6,7 @@ export const polishing: Lesson = {
   title: { en: 'Polishing and the grades', ja: '精米歩合と特定名称' },
   summary: {
     en: 'What junmai, ginjo and daiginjo really mean.',
-    ja: '純米、吟醸、大吟醸。違いはここにあります。',
+    ja: '純米、吟醸、大吟醸は何が違う？',
   },
   passages: [
     {
@@ -50,7 +50,7 @@ export const polishing: Lesson = {
       },
     },
     {
-      question: { en: 'What does “junmai” promise?', ja: '「純米」と書いてあれば、必ず言えることは？' },
+      question: { en: 'What does “junmai” promise?', ja: '「純米」の意味は？' },
       choices: [
         { en: 'No added alcohol', ja: '醸造アルコールを加えていない' },
         { en: 'A sweet taste', ja: '甘口である' },

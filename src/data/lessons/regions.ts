@@ -20,7 +20,7 @@ export const regions: Lesson = {
             name: { en: 'Niigata', ja: '新潟' },
             text: {
               en: 'Deep snow, soft water and more breweries than any other prefecture. The home of light, dry sake.',
-              ja: '酒蔵の数は日本一。雪国の軟水と低温発酵が、「淡麗辛口」を育てました。',
+              ja: '蔵元の数は日本一。雪国の軟水と低温発酵が、「淡麗辛口」を育てました。',
             },
           },
           {
@@ -78,7 +78,7 @@ export const regions: Lesson = {
       heading: { en: 'A hint, not a rule', ja: '産地はヒント、決め手は蔵' },
       text: {
         en: 'Unlike grapes, rice travels well, and today’s brewers borrow yeasts and ideas from everywhere. You will meet sweet Niigata sake and dry Saga sake. When you love a glass, remember the brewery first and the region second.',
-        ja: '米は遠くへ運べますし、いまは酵母も技術も全国を行き来しています。甘い新潟酒も、辛い佐賀酒もあります。好きな一杯に出会ったら、まず蔵の名前を、次に産地を覚えておきましょう。',
+        ja: '米は遠くへ運べますし、いまは酵母も技術も全国を行き来しています。甘い新潟酒も、辛い佐賀酒もあります。好きな一杯に出会ったら、まず蔵元の名前を、次に産地を覚えておきましょう。',
       },
     },
   ],

@@ -84,7 +84,7 @@ export const temperature: Lesson = {
     {
       question: { en: 'Which is most likely to shine when warmed?', ja: 'お燗でおいしくなりやすいのは？' },
       choices: [
-        { en: 'A sparkling sake', ja: '発泡酒' },
+        { en: 'A sparkling sake', ja: 'スパークリング' },
         { en: 'A perfumed daiginjo', ja: '香り高い大吟醸' },
         { en: 'A kimoto junmai', ja: '生酛の純米酒' },
       ],

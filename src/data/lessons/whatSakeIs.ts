@@ -18,7 +18,7 @@ export const whatSakeIs: Lesson = {
       },
     },
     {
-      heading: { en: 'Only four things go in', ja: '基本の材料は4つだけ' },
+      heading: { en: 'Four things make it', ja: '基本の材料は4つだけ' },
       text: {
         en: 'Melon, pear, cream, mushroom: whatever you find in the glass, nobody put it there. It all comes from these.',
         ja: 'メロンのような香りも、だしのような旨味も、あとから加えたものではありません。すべてこの4つから生まれます。',

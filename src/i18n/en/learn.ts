@@ -34,7 +34,7 @@ export const learn = {
     tableRice: 'About the rice you eat',
     pureRice: 'Rice only',
     withAlcohol: 'Alcohol added',
-    qualifies: 'The highest grade that this allows',
+    qualifies: 'Polished this far, it can be called',
     labelHint: 'Tap any part of the label',
   },
   glossary: {
@@ -72,9 +72,9 @@ export const learn = {
       character: { title: 'Which sounds best?', hint: 'Last one. Go with your first thought.' },
     },
     choices: {
-      sweet: { title: 'On the sweet side', line: 'Ripe melon, cider, a fruity cocktail' },
+      sweet: { title: 'On the sweet side', line: 'Ripe melon, a fruity cocktail' },
       balanced: { title: 'Somewhere between', line: 'A crisp apple. Choose this if you’re not sure' },
-      dry: { title: 'Dry and crisp', line: 'Dry white wine, cold lager, soda water' },
+      dry: { title: 'Dry and crisp', line: 'Dry white wine, cold lager' },
       light: { title: 'Light and clean', line: 'Slips down like spring water' },
       medium: { title: 'Smooth and rounded', line: 'Neither thin nor heavy. Good if you’re not sure' },
       rich: { title: 'Rich and deep', line: 'Lingers like red wine or a good broth' },
@@ -118,7 +118,7 @@ export const learn = {
   taste: {
     title: 'My taste',
     unknown: 'Still to be discovered',
-    unknownLine: 'Answer three questions, or rate {{ratings}} sakes.',
+    unknownLine: 'Answer 3 questions, or rate {{ratings}} sakes.',
     sayIt: 'Say this at any sake bar',
     map: 'Flavour map',
     mapHint: 'Tap a circle to see its sakes.',

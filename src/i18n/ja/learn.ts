@@ -10,7 +10,7 @@ export const learn: Japanese<typeof english> = {
     complete: '全10回、修了です',
     completeLine: 'おつかれさまでした。あとは舌で確かめるだけ。',
     finished: '修了',
-    communityLine: 'ほかのお客さまの感想を読む',
+    communityLine: 'ほかのお客様の感想を読む',
   },
   lesson: {
     number: '第{{number}}回',
@@ -63,7 +63,7 @@ export const learn: Japanese<typeof english> = {
     title: '好み診断',
     open: '好みの一杯をさがす',
     invite: 'どれにするか迷ったら',
-    inviteLine: '3つの質問で、好みの一杯が見つかります',
+    inviteLine: '3つの質問で、好みの一杯を',
     known: 'あなたへのおすすめ',
     questions: {
       sweetness: {
@@ -74,15 +74,15 @@ export const learn: Japanese<typeof english> = {
       character: { title: 'いちばん惹かれるのは？', hint: '最後の質問です。直感でどうぞ。' },
     },
     choices: {
-      sweet: { title: '甘めが好き', line: '完熟メロン、梅酒、果実のカクテル' },
-      balanced: { title: 'その中間', line: 'りんごくらいの甘さ。迷ったらこちら' },
-      dry: { title: 'きりっと辛め', line: '辛口の白ワイン、ビール、ハイボール' },
+      sweet: { title: '甘めが好き', line: '完熟メロンや、梅酒' },
+      balanced: { title: 'その中間', line: 'りんごくらいの甘さ。\n迷ったらこちら' },
+      dry: { title: 'きりっと辛め', line: 'ビールや、ハイボール' },
       light: { title: 'すっきり軽やか', line: '湧き水のように、さらりと' },
-      medium: { title: 'ほどよくまろやか', line: '軽すぎず重すぎず。迷ったらこちら' },
-      rich: { title: 'しっかり濃いめ', line: '赤ワインやだしのような、長い余韻' },
+      medium: { title: 'ほどよくまろやか', line: '軽すぎず重すぎず。\n迷ったらこちら' },
+      rich: { title: 'しっかり濃いめ', line: '赤ワインのような長い余韻' },
       fruity: { title: '果物や花の香り', line: 'りんご、メロン、春の花' },
-      mellow: { title: '落ち着いた旨味', line: '炊きたてのご飯、ナッツ、お餅' },
-      unusual: { title: 'ちょっと冒険', line: 'にごり、スパークリング、熟成酒' },
+      mellow: { title: '落ち着いた旨味', line: '炊きたてのご飯や、ナッツ' },
+      unusual: { title: 'ちょっと冒険', line: 'にごり、発泡、熟成酒' },
     },
     basis: {
       answers: '3つの回答から',

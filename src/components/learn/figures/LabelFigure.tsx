@@ -57,7 +57,7 @@ export function LabelFigure({ parts }: FigureOf<'label'>) {
 const lettering = StyleSheet.create({
   brand: { color: INK, fontSize: 56, lineHeight: 64, paddingHorizontal: space.sm },
   designation: { color: INK },
-  method: { color: VERMILION },
+  method: { padding: space.xs, backgroundColor: VERMILION },
 });
 
 const styles = StyleSheet.create({

@@ -1,0 +1,78 @@
+import type { Locator } from '@playwright/test';
+import { stockSampleBar } from '../../dev/harness';
+import { localised } from '../../domain/language';
+import { TERMS } from '../../src/data/glossary';
+import { LESSONS } from '../../src/data/lessons';
+import { polishing } from '../../src/data/lessons/polishing';
+import { giveStars, learnerAt } from '../acceptance/steps/learn';
+import { scenes } from '../support/scenes';
+
+const scrollTo = (target: Locator) => target.evaluate((element) => element.scrollIntoView());
+
+scenes('learn', async ({ bar, open, t, locale, shot }) => {
+  const [member] = await Promise.all([bar.member('guest'), stockSampleBar(bar.db)]);
+  const guest = learnerAt(await open(member, '/learn'), locale);
+  const { page } = guest;
+  await guest.button(t('learn.course.start')).waitFor();
+  await shot(page, 'learn');
+
+  await guest.button(polishing.title[locale]).click();
+  await shot(page, 'lesson');
+  await guest.pass(polishing);
+  await scrollTo(guest.text(t('learn.lesson.quiz')));
+  await shot(page, 'lesson-quiz');
+  await scrollTo(guest.text(t('learn.lesson.finished')));
+  await shot(page, 'lesson-examples');
+
+  await guest.button(t('common.back')).click();
+  await scrollTo(guest.text(t('learn.course.title')));
+  await shot(page, 'learn-lessons');
+
+  await guest.button(t('learn.glossary.title')).click();
+  await shot(page, 'glossary');
+  await page.getByRole('textbox').fill('kimoto');
+  await guest
+    .button(localised(TERMS.kimoto, 'name', locale))
+    .first()
+    .click();
+  await shot(page, 'glossary-term');
+  await guest.button(t('common.close')).click();
+  await page.getByRole('textbox').fill('zinfandel');
+  await shot(page, 'glossary-empty');
+});
+
+for (const half of [LESSONS.slice(0, 5), LESSONS.slice(5)]) {
+  scenes(`figures from ${half[0]!.id}`, async ({ bar, open, t, locale, shot }) => {
+    const guest = learnerAt(await open(await bar.member('guest'), '/learn'), locale);
+    for (const { id, title, passages } of half) {
+      await guest.button(title[locale]).click();
+      await scrollTo(guest.text(passages.find(({ figure }) => figure)!.heading[locale]));
+      await shot(guest.page, `lesson-${id}`);
+      await guest.button(t('common.back')).click();
+    }
+  });
+}
+
+scenes('taste', async ({ bar, open, t, locale, shot }) => {
+  const [member, { sakes }] = await Promise.all([bar.member('guest'), stockSampleBar(bar.db)]);
+  const guest = learnerAt(await open(member, '/my-taste'), locale);
+  const { page } = guest;
+  await guest.text(t('learn.taste.unknown')).waitFor();
+  await shot(page, 'my-taste-empty');
+
+  await guest.button(t('learn.finder.open')).click();
+  await shot(page, 'finder-question');
+  await guest.prefer('dry', 'light', 'fruity');
+  await page.getByRole('radio').nth(1).click();
+  await shot(page, 'finder-suggestions');
+
+  const tried = sakes.filter((_, position) => position % 2 === 0);
+  await Promise.all(tried.map(({ id, lightRich }) => giveStars(member, id, 6 - (lightRich ?? 3))));
+  await guest.button(t('common.back')).click();
+  await guest.text(t('learn.finder.basis.both', { count: tried.length })).waitFor();
+  await shot(page, 'my-taste');
+  await scrollTo(guest.text(t('learn.taste.styles')));
+  await shot(page, 'my-taste-places');
+  await guest.button(t('learn.taste.legend.enjoyed')).first().click();
+  await shot(page, 'my-taste-sakes');
+});

@@ -1,0 +1,21 @@
+import { draftOffer, draftSake } from '../../dev/harness/sakes';
+import type { Sake } from '../../domain/catalogue/records';
+import { styleOf } from '../../domain/catalogue/vocabulary';
+import { EMPTY_MENU, type Offer } from '../../domain/menu/records';
+import { suggest, type Wish } from '../../domain/taste/suggest';
+
+export function sakeWith(fields: Partial<Sake>): Sake {
+  const draft = draftSake({ breweryId: 'brewery', designation: null, ...fields });
+  return { ...draft, style: styleOf(draft.designation), packId: 'pack', searchKey: '' };
+}
+
+export const suggestFrom = (
+  sakes: Sake[],
+  wish: Wish,
+  offers: Offer[] = sakes.map(({ id }) => draftOffer(id)),
+) =>
+  suggest(
+    { ...EMPTY_MENU, offers: Object.fromEntries(offers.map((offer) => [offer.sakeId, offer])) },
+    Object.fromEntries(sakes.map((sake) => [sake.id, sake])),
+    wish,
+  );
