@@ -1,11 +1,12 @@
 import { expect, test } from '../support/fixtures';
 import { answer, button, expectHome, signInFromWelcome } from './steps/account';
+import { heading } from './steps/discover';
 
-test('the deletion page opens by its address once the guest has signed in', async ({ bar, open }) => {
-  const page = await open(null, '/delete-account');
+test('an address that needs an account opens once the guest has signed in', async ({ bar, open }) => {
+  const page = await open(null, '/want-to-try');
   await signInFromWelcome(page, (await bar.member()).email);
-  await expect(button(page, 'Delete my data')).toBeVisible();
-  await expect(page).toHaveURL(/\/delete-account$/);
+  await expect(heading(page, 'Want to try')).toBeVisible();
+  await expect(page).toHaveURL(/\/want-to-try$/);
 });
 
 test('an address opens once, and not again for the next person to sign in', async ({ bar, open }) => {

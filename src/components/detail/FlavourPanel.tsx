@@ -13,9 +13,9 @@ export function FlavourPanel({ sake }: { sake: Sake }) {
   const { t } = useTranslation();
   const locale = useLocale();
   const notes = localised(sake, 'notes', locale);
-  const temperatures = sake.temperatures.map((topic) => {
-    const term = TEMPERATURE_TERMS[topic];
-    return { topic, label: `${localised(term, 'name', locale)} ${term.celsius}°C` };
+  const temperatures = sake.temperatures.map((term) => {
+    const { celsius, ...names } = TEMPERATURE_TERMS[term];
+    return { term, label: `${localised(names, 'name', locale)} ${celsius}°C` };
   });
   const pairings = sake.pairings.map((food) => ({ label: localised(FOOD_TERMS[food], 'name', locale) }));
   return (

@@ -5,7 +5,8 @@ import { DESIGNATION_TERMS } from '../../../domain/catalogue/vocabulary';
 import { localised } from '../../../domain/language';
 import { useLocale } from '../../i18n';
 import { joinFacts } from '../../utils/format';
-import { Card, FactRow } from '../common';
+import { Card, FactRow, Stack } from '../common';
+import { TermButton } from '../learn/TermButton';
 
 const percent = (value: number | null) => (value === null ? null : `${value}%`);
 const signed = (value: number | null) => (value === null ? null : `${value > 0 ? '+' : ''}${value}`);
@@ -23,14 +24,21 @@ export function LabelFigures({ sake }: { sake: Sake }) {
     ['acidity', sake.acidity?.toString()],
   ] as const;
   return (
-    <Card color="tile" gap="md">
+    <Card color="tile">
       {figures.map(([name, value]) => (
-        <FactRow
+        <TermButton
           key={name}
-          label={t(`discover.detail.${name}`)}
-          value={value || t('common.notRecorded')}
-          color={value ? 'heading' : 'dim'}
-        />
+          term={name === 'style' ? (sake.designation ?? 'specialDesignation') : name}
+          label={joinFacts(t(`discover.detail.${name}`), value || t('common.notRecorded'))}
+        >
+          <Stack fill>
+            <FactRow
+              label={t(`discover.detail.${name}`)}
+              value={value || t('common.notRecorded')}
+              color={value ? 'heading' : 'dim'}
+            />
+          </Stack>
+        </TermButton>
       ))}
     </Card>
   );
