@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR, MINUTE } from '../../domain/time';
 import { expect, test } from '../support/fixtures';
+import { setPasscode } from './steps/floor';
 import { guestAt } from './steps/ordering';
 
 test('check 2: the fifth wrong passcode locks entry for five minutes', async ({ bar, open }) => {
@@ -42,10 +43,7 @@ test('check 3: the passcode that staff set opens a visit, and the Menu takes ord
 }) => {
   const [member, staff] = await Promise.all([bar.member('guest'), bar.member('staff'), bar.addSake()]);
   await bar.setSettings({ seats: ['Counter 1', 'Counter 2'] });
-  const tablet = await open(staff, '/staff/passcode');
-  await tablet.getByRole('textbox', { name: 'Six-digit code' }).fill('482913');
-  await tablet.getByRole('button', { name: 'Set passcode' }).click();
-  await expect(tablet.getByText('Valid now')).toBeVisible();
+  await setPasscode(await open(staff, '/staff/passcode'), '482913');
 
   const guest = guestAt(await open(member, '/menu'));
   await guest.button('Check in to order').click();

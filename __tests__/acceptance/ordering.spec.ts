@@ -4,6 +4,7 @@ import { TABLET } from '../../dev/harness/browser';
 import { servingsLeft } from '../../dev/harness/service';
 import { japanTime } from '../../domain/time';
 import { expect, test, type Open } from '../support/fixtures';
+import { buttonIn, markReady, markServed, takePayment } from './steps/floor';
 import { guestAt, ordersOf, seatedGuest } from './steps/ordering';
 
 const SAKE = 'Yukiakari Nama';
@@ -11,16 +12,9 @@ const SAKE = 'Yukiakari Nama';
 const openBoard = async (bar: Bar, open: Open) =>
   open(await bar.member('staff'), '/staff/board', { viewport: TABLET });
 
-const tap = (board: Page, name: string) => board.getByRole('button', { name, exact: true }).click();
-
 async function serve(board: Page) {
-  await tap(board, 'Ready');
-  await tap(board, 'Served');
-}
-
-async function takeCash(board: Page) {
-  await tap(board, 'Take payment');
-  await board.getByRole('button', { name: 'Record payment' }).click();
+  await markReady(board, 1);
+  await markServed(board, 1);
 }
 
 test('check 5: ordering two of the last glass is refused by name, and the stock stays', async ({
@@ -48,7 +42,7 @@ test('check 6: two glasses at ¥800 come to ¥1,760, and Ready reaches the guest
   await expect(guest.fact('Consumption tax 10%')).toContainText('¥160');
   await expect(guest.fact('Total')).toContainText('¥1,760');
 
-  await tap(board, 'Ready');
+  await buttonIn(board, 'Ready').click();
   await expect(guest.page.getByRole('heading', { name: 'Order 1 is ready' })).toBeVisible({ timeout: 5000 });
 });
 
@@ -86,7 +80,7 @@ test('check 8: a declined payment offers a retry; paid at the counter, it has a 
   await expect(guest.button('Retry payment')).toBeEnabled();
   await expect(guest.button('Pay at counter')).toBeEnabled();
 
-  await takeCash(board);
+  await takePayment(board, 1);
   await expect(guest.fact('Payment method')).toContainText('Cash');
   await expect(guest.text('Paid')).toBeVisible();
   const { pdf, words } = await guest.shareReceipt();
@@ -111,7 +105,7 @@ test('with no payment gateway, the sheet leads to the counter and turns into the
   await expect(guest.sheet.getByRole('alert')).toBeHidden();
   await expect(guest.button('Pay in the app')).toBeHidden();
 
-  await takeCash(board);
+  await takePayment(board, 1);
   await expect(guest.button('Share as PDF')).toBeVisible();
 });
 

@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   card: { minHeight: 210, overflow: 'hidden', borderRadius: radius.hero, backgroundColor: colors.accent },
   host: { position: 'absolute', right: -space.lg, bottom: -space.xl },
   words: { alignSelf: 'stretch' },
-  line: { maxWidth: '65%' },
+  line: { maxWidth: WORDS_WIDTH - space.xxl },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -20,7 +20,7 @@ export function OrderCard({ order, onPress }: { order: Order; onPress: () => voi
     <LinkCard
       picture={<Bottle sake={{ id: first.sakeId, ...first.nameSnapshot }} height={56} />}
       title={t('ordering.orderNumber', { number: order.number })}
-      line={joinFacts(glasses, others.length > 0 && t('ordering.andMore', { count: others.length }))}
+      line={others.length > 0 ? `${glasses} ${t('ordering.andMore', { count: others.length })}` : glasses}
       right={
         <Stack align="flex-end" gap="xs">
           {/* Keyed, so that a recycled list row does not animate from another order's state. */}

@@ -3,7 +3,7 @@ export const ordering = {
   viewOrder: 'View order {{number}}',
   checkInToOrder: 'Check in to order',
   openMenu: 'Open menu',
-  paused: 'The bar has paused ordering for a moment. Your cart will keep.',
+  paused: 'The bar has paused ordering for a moment. Your cart is saved.',
   andMore: '+{{count}}\u00a0more',
   totals: { subtotal: 'Subtotal', tax: 'Consumption tax {{rate}}%', total: 'Total' },
   checkIn: {
@@ -159,6 +159,7 @@ export const ordering = {
     checkOutMessage: 'You’ll need the passcode to order again.',
     debtTitle: 'You still owe {{amount}}',
     debtMessage: 'Checking out doesn’t settle it. Please pay before you leave.',
+    debtUnserved: 'That includes {{amount}} not served yet.',
     checkOutAnyway: 'Check out anyway',
     stay: 'Stay',
     farewell: 'Thank you. Get home safely.',

@@ -4,10 +4,12 @@ import { japanTime } from '../../../../domain/time';
 import { Hero } from '../../../components/home/Hero';
 import { useActiveVisit } from '../../../store/visit';
 import { joinFacts } from '../../../utils/format';
+import { useOpenMenu } from '../ordering/useOpenMenu';
 
 export function VisitHero() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openMenu = useOpenMenu();
   const visit = useActiveVisit();
   if (!visit) {
     return (
@@ -29,7 +31,7 @@ export function VisitHero() {
         t('home.here.until', { time: japanTime(visit.endsAt) }),
       )}
       action={t('home.here.action')}
-      onPress={() => navigation.navigate('Tabs', { screen: 'Menu' })}
+      onPress={openMenu}
     />
   );
 }

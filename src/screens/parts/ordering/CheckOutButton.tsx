@@ -16,11 +16,13 @@ export function CheckOutButton({ visitId }: { visitId: string }) {
   const { run, busy, refusal } = useOperation('checkOut');
 
   const owedJpy = dueJpy + comingJpy;
+  const unserved =
+    comingJpy > 0 ? [t('ordering.tonight.debtUnserved', { amount: formatYen(comingJpy) })] : [];
   const question: Question =
     owedJpy > 0
       ? {
           title: t('ordering.tonight.debtTitle', { amount: formatYen(owedJpy) }),
-          message: t('ordering.tonight.debtMessage'),
+          message: [...unserved, t('ordering.tonight.debtMessage')].join('\n'),
           confirmLabel: t('ordering.tonight.checkOutAnyway'),
           destructive: true,
         }
