@@ -45,7 +45,7 @@ scenes('sake editors', async ({ bar, open, t, shot }) => {
   await shot(page, 'bottle-qr');
 
   await page.goto('/staff/sakes');
-  await page.getByText(t('common.sakes', { count: sakes.length })).waitFor();
+  await page.getByText(t('common.sakes', { count: sakes.length }), { exact: true }).waitFor();
   await shot(page, 'sakes');
   await button(page, t('catalogue.sakes.more')).click();
   await shot(page, 'sakes-actions');

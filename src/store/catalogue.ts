@@ -10,7 +10,7 @@ import type { AppThunk } from './types';
 
 // The catalogue as staff work on it.
 
-/** In kana order where readings are known. Sakes of one brand stay together either way. */
+/** In kana order, followed by the names in kanji whose reading is not known. */
 function inNameOrder<Item extends Sake | Brewery>(records: Readonly<Record<string, Item>>): Item[] {
   const keyOf = ({ reading, nameJa, nameEn }: Item) =>
     reading ? toHiragana(reading, { passRomaji: true }) : (nameJa || nameEn).toLowerCase();

@@ -29,7 +29,7 @@ async function label(sake: Sake, siteUrl: string): Promise<Html> {
   // These tell two bottles of one name apart.
   const facts = joinFacts(
     sake.designation && DESIGNATION_TERMS[sake.designation].nameJa,
-    sake.polishingRatio !== null && `${sake.polishingRatio}%`,
+    sake.polishingRatio !== null && `精米${sake.polishingRatio}%`,
   );
   return html`<div class="label">
     ${{ markup: code }}

@@ -34,7 +34,7 @@ function PriceSteps({ price, onChoose }: { price: number; onChoose: (price: numb
   const below = price - (price % PRICE_STEP);
   if (below === price) return null;
   return (
-    <Stack>
+    <Stack gap="sm">
       <Text variant="caption">{t('catalogue.servings.stepHint')}</Text>
       <Row wrap gap="sm">
         {[below, below + PRICE_STEP].filter(Boolean).map((step) => (

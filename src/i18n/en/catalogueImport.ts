@@ -66,7 +66,7 @@ export const catalogueImport = {
     counts: '{{added}} added, {{changed}} changed',
     next: 'What’s next',
     readings: 'Fill in the readings',
-    stock: 'Check the stock and the menu',
+    stock: 'Check stock and menu',
   },
   row: 'Row {{row}}',
   cell: 'Row {{row}}, column “{{column}}”',

@@ -72,6 +72,7 @@ function Questions({ flow, draft }: { flow: Flow; draft: ImportDraft }) {
 
   return (
     <Screen
+      key={step}
       scroll={step !== 'review'}
       header={
         <>

@@ -21,10 +21,11 @@ export function useBreweryForm(stored?: Brewery) {
   }));
   const breweries = useAppSelector(selectBreweriesByName);
   const { run, busy, refusal } = useOperation('saveBrewery');
-  const { control, formState, handleSubmit, setError, setValue } = useForm<BreweryFields>({
+  const { control, formState, handleSubmit, register, setError, setValue } = useForm<BreweryFields>({
     resolver: yupResolver(breweryForm),
     defaultValues: opened,
   });
+  register('nameEn', { deps: 'nameJa' });
 
   const saveThen = (onSaved: (breweryId: string) => void) =>
     handleSubmit(async (values) => {

@@ -25,10 +25,11 @@ export function useSakeForm(storedId: string | undefined) {
   const sake = storedId ? sakes[storedId] : undefined;
 
   const [opened] = useState(() => sakeFormOf(sake, offer));
-  const { control, formState, handleSubmit } = useForm<SakeForm>({
+  const { control, formState, handleSubmit, register } = useForm<SakeForm>({
     resolver: yupResolver(sakeForm),
     defaultValues: opened,
   });
+  register('nameEn', { deps: 'nameJa' });
   const { isDirty, errors } = formState;
   const leave = useDiscardGuard(isDirty);
   const { run, busy, refusal } = useOperation('saveSake');
