@@ -3,6 +3,9 @@ import type { Role } from '../../domain/account/records';
 import ConsoleScreen from '../../src/screens/staff/ConsoleScreen';
 import { memberStore, renderScreen } from '../support/renderScreen';
 
+jest.mock('../../src/api/operations', () => ({ callOperation: () => new Promise(() => undefined) }));
+jest.useFakeTimers();
+
 const EMPTY_DATABASE = { settings: {}, catalogue: {}, menu: {}, passcode: {} };
 
 test.each<[Role, number]>([

@@ -8,6 +8,7 @@ import { selectPasscode } from '../../store/floor';
 import { useAppSelector, useFeedLoading, useNow } from '../../store/hooks';
 import { selectRole } from '../../store/session';
 import type { Routes, ScreenProps } from '../../types/routes';
+import { useReportedLine } from '../parts/community/useReportedLine';
 import { ServiceTiles } from '../parts/floor/ServiceTiles';
 import { SetUpChecklist } from '../parts/floor/SetUpChecklist';
 
@@ -46,7 +47,9 @@ function useRowValues(): Partial<Record<keyof Routes, string>> {
   const passcode = useAppSelector(selectPasscode);
   const low = Object.values(useAppSelector(selectMenu).offers).filter(isRunningLow).length;
   const state = passcode && passcodeStateOf(passcode, now);
+  const reported = useReportedLine();
   return {
+    Moderation: reported,
     Stock: low > 0 ? t('floor.console.low', { sakes: low }) : undefined,
     Passcode: state === 'valid' ? passcode?.code : state && t(`floor.passcode.states.${state}`),
   };
