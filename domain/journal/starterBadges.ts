@@ -14,7 +14,7 @@ export const STARTER_BADGES: readonly BadgeDef[] = [
   starter('reviews_written', 1, 'はじめの一筆', 'First words'),
   starter('reviews_written', 5, '味の書き手', 'Note taker'),
   starter('reviews_written', 20, '酒の語り部', 'Storyteller'),
-  starter('visits', 2, 'おかえりなさい', 'Back again'),
+  starter('visits', 2, 'おかえり', 'Back again'),
   starter('visits', 5, '顔なじみ', 'Familiar face'),
   starter('visits', 12, 'ご常連', 'Old friend'),
   starter('regions_tried', 3, '地酒の旅人', 'Three regions'),

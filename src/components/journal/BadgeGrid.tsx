@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Standing } from '../../../domain/journal/standings';
 import { colors, radius, space } from '../../theme';
 import { Row, Stack, Tappable, Text } from '../common';
 import { StandingMedal } from './BadgeMedal';
 import { useBadgeWords } from './useBadgeWords';
+
+/** Any narrower, at the usual text size, and a Japanese date no longer fits a third of the screen. */
+const THREE_COLUMN_WIDTH = 360;
 
 interface Props {
   standings: readonly Standing[];
@@ -12,10 +15,12 @@ interface Props {
 }
 
 export function BadgeGrid({ standings, onOpen }: Props) {
+  const { width, fontScale } = useWindowDimensions();
+  const narrow = width / fontScale < THREE_COLUMN_WIDTH;
   return (
     <Row wrap align="stretch" style={styles.grid}>
       {standings.map((standing) => (
-        <View key={standing.badge.id} style={styles.cell}>
+        <View key={standing.badge.id} style={[styles.cell, narrow && styles.half]}>
           <BadgeTile standing={standing} onPress={() => onOpen(standing.badge.id)} />
         </View>
       ))}
@@ -50,6 +55,7 @@ function BadgeTile({ standing, onPress }: { standing: Standing; onPress: () => v
 const styles = StyleSheet.create({
   grid: { margin: -space.xs },
   cell: { width: '33.33%', padding: space.xs },
+  half: { width: '50%' },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

@@ -77,7 +77,7 @@ export const journal: Japanese<typeof english> = {
     earnedOn: '{{date}}に獲得',
     earnedLabel: '{{title}}、{{status}}に獲得',
     lockedLabel: '{{title}}、未獲得、{{status}}',
-    justEarned: 'バッジを獲得しました！',
+    justEarned: 'バッジ獲得！',
     dismiss: '表示を消す',
     rules: {
       distinct_sakes: '銘柄',
