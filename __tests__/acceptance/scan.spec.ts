@@ -11,7 +11,7 @@ import {
   signInFromWelcome,
 } from './steps/account';
 import { createSake } from './steps/catalogue';
-import { CAMERA_ALLOWED, FAKE_CAMERA, heading, holdUp, sakeRow, shown } from './steps/discover';
+import { failCameraOnce, FAKE_CAMERA, heading, holdUp, sakeRow, shown } from './steps/discover';
 
 test.use(FAKE_CAMERA);
 
@@ -41,7 +41,7 @@ test('check 4: a scan during a visit opens the sake in the guest’s language an
     notesJa: 'きりりと冴える後口。',
     notesEn: 'A crisp finish.',
   });
-  const page = await open(await seatedGuest(bar, { locale: 'ja' }), '/', CAMERA_ALLOWED);
+  const page = await open(await seatedGuest(bar, { locale: 'ja' }), '/');
 
   holdUp(labelOf(bar, sake));
   await button(page, t('home.scan')).first().click();
@@ -66,7 +66,7 @@ test('a code held in view opens one screen and one entry, and the next bottle op
     onMenu: false,
   });
   holdUp(labelOf(bar, first));
-  const page = await open(await seatedGuest(bar), '/scan', CAMERA_ALLOWED);
+  const page = await open(await seatedGuest(bar), '/scan');
   await expect(heading(page, first.nameEn)).toBeVisible();
   await page.waitForTimeout(HOLD_MS);
 
@@ -89,7 +89,7 @@ test('a scan with no connection opens the stored sake, and is logged on reconnec
 }) => {
   const { sake } = await bar.addSake();
   holdUp(labelOf(bar, sake));
-  const page = await open(await seatedGuest(bar), '/', CAMERA_ALLOWED);
+  const page = await open(await seatedGuest(bar), '/');
   await page.getByRole('button', { name: 'Open menu' }).click();
   await expect(shown(page, sake.nameEn)).toBeVisible();
 
@@ -104,10 +104,11 @@ test('a scan with no connection opens the stored sake, and is logged on reconnec
 
 test('a refused camera and an unknown code each lead onward', async ({ bar, open }) => {
   holdUp('0000000000000000');
-  const page = await open(await bar.member(), '/scan', { permissions: [] });
+  const page = await open(await bar.member(), '/search');
+  await failCameraOnce(page, 'NotAllowedError');
+  await button(page, 'Scan a bottle').click();
   await expect(shown(page, 'Allow the camera to scan bottles')).toBeVisible();
 
-  await page.context().grantPermissions(CAMERA_ALLOWED.permissions);
   await button(page, 'Try again').click();
   await expect(shown(page, "This bottle isn't in our list")).toBeVisible();
 

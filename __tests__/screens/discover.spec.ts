@@ -1,7 +1,7 @@
 import { stockSampleBar } from '../../dev/harness';
 import { namesOf } from '../../domain/catalogue/names';
 import { button } from '../acceptance/steps/account';
-import { CAMERA_ALLOWED, FAKE_CAMERA, heading, holdUp, sakeRow, shown } from '../acceptance/steps/discover';
+import { failCameraOnce, FAKE_CAMERA, heading, holdUp, sakeRow, shown } from '../acceptance/steps/discover';
 import { test } from '../support/fixtures';
 import { scenes } from '../support/scenes';
 
@@ -88,11 +88,18 @@ scenes('search and sake detail', async ({ bar, open, t, locale, shot }) => {
 scenes('scan', async ({ bar, open, t, locale, shot }) => {
   const { sake } = await bar.addSake();
   holdUp('https://brewery.example/our-story');
-  const page = await open(await bar.member(), '/scan', { permissions: [] });
+  const page = await open(await bar.member(), '/search');
+  await failCameraOnce(page, 'NotFoundError');
+  await button(page, t('discover.scan.title')).click();
+  await shown(page, t('discover.scan.missing.title')).waitFor();
+  await shot(page, 'scan-no-camera');
+
+  await button(page, t('discover.scan.searchInstead')).click();
+  await failCameraOnce(page, 'NotAllowedError');
+  await button(page, t('discover.scan.title')).click();
   await shown(page, t('discover.scan.denied.title')).waitFor();
   await shot(page, 'scan-denied');
 
-  await page.context().grantPermissions(CAMERA_ALLOWED.permissions);
   await button(page, t('common.retry')).click();
   await shown(page, t('discover.scan.unknown.title')).waitFor();
   await shot(page, 'scan-unknown');

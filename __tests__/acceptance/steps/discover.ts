@@ -12,6 +12,7 @@ const [BLACK, WHITE, NO_COLOUR] = [16, 235, 128];
 /** For `test.use`: a Chromium whose camera plays the video that `holdUp` writes. */
 export const FAKE_CAMERA = {
   launchOptions: launchOptions(
+    '--use-fake-ui-for-media-stream',
     '--use-fake-device-for-media-stream',
     `--use-file-for-fake-video-capture=${VIDEO}`,
   ),
@@ -39,6 +40,15 @@ export function holdUp(text: string) {
   );
   renameSync(`${VIDEO}.next`, VIDEO);
 }
+
+/** Makes the page's next request for the camera fail, as the browser does when it is refused or has none. */
+export const failCameraOnce = (page: Page, error: 'NotAllowedError' | 'NotFoundError') =>
+  page.evaluate((name) => {
+    navigator.mediaDevices.getUserMedia = () => {
+      navigator.mediaDevices.getUserMedia = MediaDevices.prototype.getUserMedia;
+      return Promise.reject(new DOMException('', name));
+    };
+  }, error);
 
 export const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 export const sakeRow = (page: Page, name: string) => page.getByRole('button', { name }).last();

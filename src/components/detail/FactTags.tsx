@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     // The space between rows belongs to the tags, which makes each tall enough to tap.
     marginVertical: 6,
-    paddingHorizontal: space.md,
+    paddingHorizontal: 10,
     paddingVertical: 6,
     borderWidth: 1,
     borderColor: colors.rule,

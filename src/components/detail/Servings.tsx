@@ -3,19 +3,23 @@ import { StyleSheet } from 'react-native';
 import type { MenuItem } from '../../../domain/menu/records';
 import { withTax } from '../../../domain/orders/totals';
 import { colors, radius } from '../../theme';
-import { formatYen, joinFacts } from '../../utils/format';
+import { formatYen } from '../../utils/format';
 import { Row, Stack, Text } from '../common';
 
 /** Tonight's price for each size, with its live stock. */
 export function Servings({ items }: { items: readonly MenuItem[] }) {
   const { t } = useTranslation();
   return (
-    <Row wrap gap="sm" padding="sm" align="flex-start" style={styles.card}>
+    <Row wrap gap="sm" padding="sm" style={styles.card}>
+      <Stack accessible align="center" style={styles.column}>
+        <Text variant="label" color="accentText">
+          {t('discover.detail.tonight')}
+        </Text>
+        <Text variant="caption">{t('common.taxIncluded')}</Text>
+      </Stack>
       {items.map(({ id, servingMl, priceJpy, stockServings: count }) => (
-        <Stack key={id} accessible align="center" style={styles.size}>
-          <Text variant="caption">
-            {joinFacts(t('common.ml', { ml: servingMl }), t('common.taxIncluded'))}
-          </Text>
+        <Stack key={id} accessible align="center" style={styles.column}>
+          <Text variant="caption">{t('common.ml', { ml: servingMl })}</Text>
           <Text variant="strong" color={count > 0 ? 'heading' : 'dim'}>
             {formatYen(withTax(priceJpy))}
           </Text>
@@ -30,5 +34,5 @@ export function Servings({ items }: { items: readonly MenuItem[] }) {
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card, backgroundColor: colors.tile },
-  size: { flexGrow: 1 },
+  column: { flexGrow: 1 },
 });

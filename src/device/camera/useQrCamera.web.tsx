@@ -4,7 +4,11 @@ import type { CameraTrouble, CodesListener, UseQrCamera } from './types';
 
 const PAUSE_BETWEEN_FRAMES_MS = 150;
 const FILL: CSSProperties = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };
-const TROUBLES: Record<string, CameraTrouble> = { NotAllowedError: 'denied', NotFoundError: 'missing' };
+const TROUBLES: Record<string, CameraTrouble> = {
+  NotAllowedError: 'denied',
+  NotFoundError: 'missing',
+  NotSupportedError: 'missing',
+};
 
 // Fetched with the app, so that scanning still works if the connection drops later.
 loadDecoder().catch(() => undefined);

@@ -1,6 +1,6 @@
 export const discover = {
   search: {
-    placeholder: 'Sake, brewery, region or rice',
+    placeholder: 'Sake, brewery or region',
     approximate_one: 'No exact match · {{count}} close',
     approximate_other: 'No exact match · {{count}} close',
     onMenu: 'On menu',
@@ -9,7 +9,7 @@ export const discover = {
     recentlyViewed: 'Recently viewed',
     forgetViewed: 'Clear recently viewed',
     sorts: {
-      tonight: 'Tonight’s first',
+      tonight: 'On menu first',
       match: 'Best match',
       rating: 'Highest rated',
       ratingCount: 'Most rated',
@@ -78,6 +78,7 @@ export const discover = {
     unrated: 'No ratings yet',
     polishedTo: 'Polished to {{ratio}}%',
     strength: '{{abv}}% ABV',
+    tonight: 'Tonight',
     rate: 'Rate',
     editRating: 'Edit rating',
     offMenu: 'Not on tonight’s menu',
