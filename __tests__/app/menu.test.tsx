@@ -34,19 +34,24 @@ const initials = () =>
     .map(({ props }) => props.children[0])
     .join('');
 
-test('a sale redraws exactly one row', async () => {
+test.each([
+  [9, '9 left'],
+  [0, 'Sold out'],
+])('a sale that leaves %d redraws exactly one row', async (stockServings, words) => {
   const store = await openMenu();
   jest.mocked(OfferRow).mockClear();
-  act(() => changeItem(store, 'Botan', { stockServings: 9 }));
+  act(() => changeItem(store, 'Botan', { stockServings }));
   expect(jest.mocked(OfferRow).mock.calls.map(([{ sake }]) => sake.id)).toEqual(['Botan']);
-  expect(screen.getByText('9 left')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Botan' })).toHaveTextContent(words, { exact: false });
 });
 
-test('a sake that sells out keeps its place and cannot be added', async () => {
+test('a sake that sells out cannot be added, and sinks only when the list is next arranged', async () => {
   const store = await openMenu();
   act(() => changeItem(store, 'Akebono', { stockServings: 0 }));
   expect(screen.getByRole('button', { name: 'Add Akebono' })).toBeDisabled();
   expect(initials()).toBe('ABC');
+  await press('radio', 'Junmai');
+  expect(initials()).toBe('CA');
 });
 
 test('the junmai pill includes junmai ginjo', async () => {

@@ -12,6 +12,7 @@ import { VisitHero } from './parts/home/VisitHero';
 import { JournalTiles } from './parts/journal/JournalTiles';
 import { NoticeBanners } from './parts/notices/NoticeBanners';
 import { StaffCalls } from './parts/ordering/StaffCalls';
+import { FinderLink } from './parts/taste/FinderLink';
 
 export default function HomeScreen({ navigation }: TabProps<'Home'>) {
   return (
@@ -31,6 +32,7 @@ export default function HomeScreen({ navigation }: TabProps<'Home'>) {
         <StaffCalls />
         <ActiveOrders />
         <TabLink />
+        <FinderLink />
         <NoticeBanners />
         <MenuPreview />
         <JournalTiles />

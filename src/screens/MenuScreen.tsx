@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 import { STYLES, type Style } from '../../domain/catalogue/vocabulary';
 import {
   Button,
@@ -17,7 +16,7 @@ import {
 } from '../components/common';
 import { selectGlassCount } from '../store/cart';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
-import { MENU_SORTS, selectMenuSakeIds, selectOrderingPaused, type MenuSort } from '../store/menu';
+import { MENU_SORTS, selectOrderingPaused, type MenuSort } from '../store/menu';
 import { useActiveVisit } from '../store/visit';
 import type { TabProps } from '../types/routes';
 import { joinFacts } from '../utils/format';
@@ -25,6 +24,8 @@ import { AddToCartSheet } from './parts/ordering/AddToCartSheet';
 import { CartButton } from './parts/ordering/CartButton';
 import { CheckInButton } from './parts/ordering/CheckInButton';
 import { MenuRow } from './parts/ordering/MenuRow';
+import { useMenuOrder } from './parts/ordering/useMenuOrder';
+import { TasteSortPrompt } from './parts/taste/TasteSortPrompt';
 
 export default function MenuScreen({ navigation }: TabProps<'Menu'>) {
   const { t } = useTranslation();
@@ -57,7 +58,7 @@ function MenuList({ onAdd, onBrowse }: { onAdd: (sakeId: string) => void; onBrow
   const { t } = useTranslation();
   const [style, setStyle] = useState<Style | null>(null);
   const [sort, setSort] = useState<MenuSort>('name');
-  const sakeIds = useAppSelector((state) => selectMenuSakeIds(state, style, sort), shallowEqual);
+  const sakeIds = useMenuOrder(style, sort);
 
   if (sakeIds.length === 0 && style === null) {
     return (
@@ -77,10 +78,13 @@ function MenuList({ onAdd, onBrowse }: { onAdd: (sakeId: string) => void; onBrow
       <CountLine text={joinFacts(t('common.sakes', { count: sakeIds.length }), t('common.taxIncluded'))}>
         <SortButton options={sorts} value={sort} onChange={setSort} />
       </CountLine>
+      {sort === 'taste' && <TasteSortPrompt />}
       <FlashList
         // A new filter or order starts again from the top.
         key={`${style}/${sort}`}
         data={sakeIds}
+        // The list would otherwise scroll after a row that sinks.
+        maintainVisibleContentPosition={{ disabled: true }}
         keyExtractor={(sakeId) => sakeId}
         renderItem={({ item }) => <MenuRow sakeId={item} onAdd={onAdd} />}
         ListEmptyComponent={

@@ -7,24 +7,29 @@ import { matchesStyle, type Style } from '../../domain/catalogue/vocabulary';
 import type { Score } from '../../domain/journal/records';
 import type { Locale } from '../../domain/language';
 import type { Offer } from '../../domain/menu/records';
-import { usualItem } from '../utils/servings';
+import { remoteness } from '../../domain/taste/suggest';
+import type { Taste } from '../../domain/taste/taste';
+import { isInStock, usualItem } from '../utils/servings';
 import { selectMenu, selectSakes, selectScores } from './bar';
 import { selectLocale } from './profile';
 import type { RootState } from './reducer';
+import { selectTaste } from './taste';
 
 interface MenuEntry {
   sake: Sake;
   offer: Offer;
   score: Score | undefined;
+  taste: Taste | null;
 }
 
 const price = ({ offer }: MenuEntry) => usualItem(offer.items)?.priceJpy;
 const dryness = ({ sake }: MenuEntry) => flavourOf(sake).sweetDry?.level;
+const distance = ({ sake, taste }: MenuEntry) => (taste ? remoteness(sake, taste) : undefined);
 const rating = ({ score }: MenuEntry) => (score?.ratingCount ? score.ratingAvg : undefined);
 
-// No order depends on stock, so that a sale never moves a row under someone's thumb.
 const SORTS = {
   name: { by: () => 0, direction: 1 },
+  taste: { by: distance, direction: 1 },
   cheapest: { by: price, direction: 1 },
   dearest: { by: price, direction: -1 },
   rating: { by: rating, direction: -1 },
@@ -49,23 +54,30 @@ function spellingOf(sake: Sake, locale: Locale): string {
 
 export const selectOrderingPaused = (state: RootState): boolean => selectMenu(state).orderingPaused;
 
+export const selectSoldOutIds = createSelector([selectMenu], ({ offers }) =>
+  Object.values(offers)
+    .filter(({ items }) => !items.some(isInStock))
+    .map(({ sakeId }) => sakeId),
+);
+
 export const selectMenuSakeIds = createSelector(
   [
     selectMenu,
     selectSakes,
     selectScores,
     selectLocale,
+    selectTaste,
     (_: RootState, style: Style | null) => style,
     (_: RootState, __: Style | null, sort: MenuSort) => sort,
   ],
-  (menu, sakes, scores, locale, style, sort): string[] =>
+  (menu, sakes, scores, locale, taste, style, sort): string[] =>
     Object.values(menu.offers)
       .flatMap((offer) => {
         const sake = sakes[offer.sakeId];
         if (!sake || (style && !matchesStyle(sake.designation, style))) return [];
         return {
           id: sake.id,
-          rank: rankOf({ sake, offer, score: scores[sake.id] }, sort),
+          rank: rankOf({ sake, offer, score: scores[sake.id], taste }, sort),
           spelling: spellingOf(sake, locale),
         };
       })

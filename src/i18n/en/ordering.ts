@@ -34,6 +34,7 @@ export const ordering = {
     viewCart_other: 'View cart ({{count}} glasses)',
     sorts: {
       name: 'Name',
+      taste: 'Closest to my taste',
       cheapest: 'Lowest price',
       dearest: 'Highest price',
       rating: 'Top rated',

@@ -2,7 +2,7 @@ import type { home as english } from '../en/home';
 import type { Japanese } from '../types';
 
 export const home: Japanese<typeof english> = {
-  search: '銘柄・酒蔵・産地でさがす',
+  search: '銘柄・蔵元・産地でさがす',
   scan: 'ボトルをスキャン',
   settings: '設定',
   away: {

@@ -35,6 +35,7 @@ export const ordering: Japanese<typeof english> = {
     viewCart_other: 'カートを見る（{{count}}杯）',
     sorts: {
       name: '五十音順',
+      taste: '好みに近い順',
       cheapest: '価格の安い順',
       dearest: '価格の高い順',
       rating: '評価の高い順',
@@ -97,7 +98,7 @@ export const ordering: Japanese<typeof english> = {
     preparing: 'ご用意ができたらお知らせします。',
     toSeat: '{{seat}}までお持ちします。',
     toCounter: 'カウンターでお受け取りください。',
-    payLater: 'お帰りの際のまとめてのお会計も承ります。',
+    payLater: 'お帰りの際に、まとめてお会計もできます。',
     paid: 'お支払いありがとうございました。',
     refunded: 'このご注文は返金済みです。',
     nothingToPay: 'お支払いは不要です。',
