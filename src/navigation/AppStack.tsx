@@ -1,14 +1,11 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentProps, ComponentType } from 'react';
-import { hasRole, ROLES } from '../../domain/account/records';
+import type { ComponentProps } from 'react';
+import { hasRole } from '../../domain/account/records';
 import { useAppSelector } from '../store/hooks';
 import { selectRole, selectUserId } from '../store/session';
-import type { Routes } from '../types/routes';
-import type { Audience } from './area';
-import { AREAS } from './areas';
-import { Tabs } from './Tabs';
-
-const Stack = createNativeStackNavigator<Routes>();
+import { memberScreens } from './memberScreens';
+import { Stack } from './stack';
+import { adminScreens, staffScreens } from './staffScreens';
+import { legalScreens, noProfileScreen, signedOutScreens, signUpScreen } from './visitorScreens';
 
 /** A screen opened by its address gets Home or Welcome beneath it, so that "back" always leads somewhere. */
 const withWayBack: ComponentProps<typeof Stack.Navigator>['UNSTABLE_router'] = (router) => ({
@@ -27,22 +24,18 @@ const withWayBack: ComponentProps<typeof Stack.Navigator>['UNSTABLE_router'] = (
 export function AppStack() {
   const signedIn = useAppSelector(selectUserId) !== null;
   const role = useAppSelector(selectRole);
-  const audiences: Audience[] = role
-    ? ROLES.filter((least) => hasRole(role, least))
-    : [signedIn ? 'noProfile' : 'signedOut'];
-  const screens = [...audiences, 'everyone' as const].flatMap((audience) =>
-    AREAS.flatMap((area) => Object.entries(area[audience] ?? {}) as [keyof Routes, ComponentType][]),
-  );
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       UNSTABLE_router={withWayBack}
     >
-      {role && <Stack.Screen name="Tabs" component={Tabs} />}
-      {screens.map(([name, component]) => (
-        <Stack.Screen key={name} name={name} component={component} />
-      ))}
+      {!signedIn && signedOutScreens}
+      {signedIn && !role && noProfileScreen}
+      {role ? memberScreens : signUpScreen}
+      {role && hasRole(role, 'staff') && staffScreens}
+      {role === 'admin' && adminScreens}
+      {legalScreens}
     </Stack.Navigator>
   );
 }

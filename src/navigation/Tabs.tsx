@@ -1,18 +1,20 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FlaskIcon } from '../assets/art/FlaskIcon';
 import { Icon } from '../components/common';
+import HomeScreen from '../screens/HomeScreen';
+import LearnScreen from '../screens/LearnScreen';
+import MenuScreen from '../screens/MenuScreen';
+import MySakeScreen from '../screens/MySakeScreen';
+import SearchScreen from '../screens/SearchScreen';
 import { colors, typography } from '../theme';
 import type { TabRoutes } from '../types/routes';
-import { AREAS } from './areas';
 import { useNotificationTaps } from './useNotificationTaps';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const BAR_HEIGHT = 58;
-const ORDER = ['Home', 'Menu', 'Search', 'Learn', 'MySake'] as const;
 const ICONS = { Home: 'home', Search: 'search', Learn: 'book', MySake: 'person' } as const;
 
 function TabIcon({ tab, focused }: { tab: keyof TabRoutes; focused: boolean }) {
@@ -39,10 +41,11 @@ export function Tabs() {
         tabBarStyle: { height: BAR_HEIGHT + bottom },
       })}
     >
-      {ORDER.map((name) => {
-        const component = AREAS.find((area) => area.tabs?.[name])?.tabs?.[name] as ComponentType | undefined;
-        return component && <Tab.Screen key={name} name={name} component={component} />;
-      })}
+      <Tab.Screen name="Home" getComponent={() => HomeScreen} />
+      <Tab.Screen name="Menu" getComponent={() => MenuScreen} />
+      <Tab.Screen name="Search" getComponent={() => SearchScreen} />
+      <Tab.Screen name="Learn" getComponent={() => LearnScreen} />
+      <Tab.Screen name="MySake" getComponent={() => MySakeScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,0 +1,32 @@
+import AboutScreen from '../screens/AboutScreen';
+import CreateProfileScreen from '../screens/CreateProfileScreen';
+import LicencesScreen from '../screens/LicencesScreen';
+import PrivacyScreen from '../screens/PrivacyScreen';
+import ResetPasswordScreen from '../screens/ResetPasswordScreen';
+import SignInScreen from '../screens/SignInScreen';
+import SignUpScreen from '../screens/SignUpScreen';
+import TermsScreen from '../screens/TermsScreen';
+import WelcomeScreen from '../screens/WelcomeScreen';
+import { Stack } from './stack';
+
+export const signedOutScreens = (
+  <>
+    <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
+    <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+    <Stack.Screen name="ResetPassword" getComponent={() => ResetPasswordScreen} />
+  </>
+);
+
+export const noProfileScreen = <Stack.Screen name="CreateProfile" getComponent={() => CreateProfileScreen} />;
+
+/** Stays registered between the Auth user being made and the profile, so that it keeps what was typed. */
+export const signUpScreen = <Stack.Screen name="SignUp" getComponent={() => SignUpScreen} />;
+
+export const legalScreens = (
+  <>
+    <Stack.Screen name="About" getComponent={() => AboutScreen} />
+    <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+    <Stack.Screen name="Terms" getComponent={() => TermsScreen} />
+    <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
+  </>
+);
