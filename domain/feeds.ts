@@ -1,6 +1,7 @@
 import { hasRole, type Role } from './account/records';
 import { allCataloguePacks } from './catalogue/queries';
 import { CURRENT, type CollectionName, type RecordOf } from './collections';
+import type { StoredDocument } from './documents';
 import { allScorePacks, historyOfGuest, notesOfGuest, ratingsOfGuest } from './journal/queries';
 import { wholeCellar } from './menu/queries';
 import { allNotices } from './notices/queries';
@@ -80,12 +81,6 @@ export interface FeedPosition {
 
 export interface FeedDelivery extends FeedPosition {
   records: Record<string, object>;
-}
-
-export interface StoredDocument {
-  id: string;
-  changedAt: Instant;
-  record: object;
 }
 
 export function toDelivery({ feed, cursor }: FeedPosition, documents: StoredDocument[]): FeedDelivery {

@@ -14,7 +14,8 @@ import {
   type SnapshotMetadata,
 } from 'firebase/firestore';
 import { CHANGED_AT } from '../../domain/collections';
-import type { FeedSource, StoredDocument } from '../../domain/feeds';
+import { toStoredDocument, type StoredDocument } from '../../domain/documents';
+import type { FeedSource } from '../../domain/feeds';
 import type { Query } from '../../domain/query';
 import type { Instant } from '../../domain/time';
 import { client } from './client';
@@ -36,15 +37,6 @@ function constraintsOf(source: Query, changedAfter: Instant | null): QueryConstr
     ...(source.until ? [endAt(...source.until)] : []),
     ...(source.limit === undefined ? [] : [limit(source.limit)]),
   ];
-}
-
-function toStoredDocument(snapshot: DocumentSnapshot): StoredDocument {
-  const { [CHANGED_AT]: stamp, ...record }: Record<string, unknown> = snapshot.data() ?? {};
-  return {
-    id: snapshot.id,
-    changedAt: stamp instanceof Timestamp ? Math.floor(stamp.toMillis()) : 0,
-    record,
-  };
 }
 
 export function listen(source: FeedSource, changedAfter: Instant | null, observer: FeedObserver): () => void {

@@ -2,6 +2,7 @@ import DataLoader from 'dataloader';
 import { FieldValue, type DocumentSnapshot, type Firestore, type Timestamp } from 'firebase-admin/firestore';
 import { freeze } from 'immer';
 import { CHANGED_AT, CURRENT, type CollectionName, type RecordOf } from '../../../domain/collections';
+import { toFields } from '../../../domain/documents';
 import type { Query } from '../../../domain/query';
 import { recordIn, toFirestoreQuery } from './documents';
 import type { Transaction, Work } from './types';
@@ -57,7 +58,10 @@ export class GroupCommit {
     for (const [path, record] of new Map([[HEAD, {}], ...this.writes])) {
       const reference = this.firestore.doc(path);
       const lastUpdateTime = this.versions.get(path);
-      const data = { ...record, [CHANGED_AT]: FieldValue.serverTimestamp() };
+      const data = {
+        ...toFields(reference.parent.id, record ?? {}),
+        [CHANGED_AT]: FieldValue.serverTimestamp(),
+      };
       // Owners write a few documents without passing the head, so each one read carries its own condition too.
       if (!record) batch.delete(reference);
       else if (lastUpdateTime) batch.update(reference, data, { lastUpdateTime });

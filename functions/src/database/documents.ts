@@ -1,11 +1,5 @@
-import {
-  Timestamp,
-  type DocumentSnapshot,
-  type Firestore,
-  type Query as FirestoreQuery,
-} from 'firebase-admin/firestore';
-import { CHANGED_AT } from '../../../domain/collections';
-import type { StoredDocument } from '../../../domain/feeds';
+import type { DocumentSnapshot, Firestore, Query as FirestoreQuery } from 'firebase-admin/firestore';
+import { toStoredDocument } from '../../../domain/documents';
 import type { Query } from '../../../domain/query';
 
 export function toFirestoreQuery(firestore: Firestore, query: Query): FirestoreQuery {
@@ -15,11 +9,6 @@ export function toFirestoreQuery(firestore: Firestore, query: Query): FirestoreQ
   if (query.after) built = built.startAfter(...query.after);
   if (query.until) built = built.endAt(...query.until);
   return query.limit === undefined ? built : built.limit(query.limit);
-}
-
-export function toStoredDocument(snapshot: DocumentSnapshot): StoredDocument {
-  const { [CHANGED_AT]: stamp, ...record }: Record<string, unknown> = snapshot.data() ?? {};
-  return { id: snapshot.id, changedAt: stamp instanceof Timestamp ? stamp.toMillis() : 0, record };
 }
 
 export const recordIn = (snapshot: DocumentSnapshot): object | undefined =>

@@ -1,7 +1,8 @@
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import { CHANGED_AT, type CollectionName, type RecordOf } from '../../../domain/collections';
+import { toStoredDocument } from '../../../domain/documents';
 import type { Query } from '../../../domain/query';
-import { recordIn, toFirestoreQuery, toStoredDocument } from './documents';
+import { recordIn, toFirestoreQuery } from './documents';
 import { Ledger } from './Ledger';
 import type { Database } from './types';
 

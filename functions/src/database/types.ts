@@ -1,5 +1,6 @@
 import type { CollectionName, RecordOf } from '../../../domain/collections';
-import type { FeedSource, StoredDocument } from '../../../domain/feeds';
+import type { StoredDocument } from '../../../domain/documents';
+import type { FeedSource } from '../../../domain/feeds';
 import type { Query } from '../../../domain/query';
 import type { Instant } from '../../../domain/time';
 
