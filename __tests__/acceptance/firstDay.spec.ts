@@ -4,7 +4,7 @@ import { expect, test } from '../support/fixtures';
 import { OWNERS_LIST } from '../support/sheets';
 import { button, field, signUp } from './steps/account';
 import { chooseFile, printLabels, storedSakes } from './steps/catalogue';
-import { CAMERA_ALLOWED, FAKE_CAMERA, heading, holdUp, shown } from './steps/discover';
+import { FAKE_CAMERA, heading, holdUp, shown } from './steps/discover';
 import { describeBar, markReady, markServed, setPasscode } from './steps/floor';
 import { guestAt, ordersOf } from './steps/ordering';
 
@@ -77,7 +77,7 @@ test('first day: from an empty database to a served order', async ({ bar, open }
   await test.step('the bartender sets tonight’s passcode', () => setPasscode(bartender, '482913'));
 
   await test.step('a guest checks in, scans the first label, orders that sake and is served', async () => {
-    const guest = guestAt(await open(null, '/', CAMERA_ALLOWED));
+    const guest = guestAt(await open(null));
     const member = await signUp(guest.page, bar);
     await guest.button('Check in').click();
     await guest.enterPasscode('482913');

@@ -18,8 +18,6 @@ export const FAKE_CAMERA = {
   ),
 };
 
-export const CAMERA_ALLOWED = { permissions: ['camera'] };
-
 /** Shows a real QR code to the camera, from the next time that it starts. */
 export function holdUp(text: string) {
   const { modules } = create(text);
