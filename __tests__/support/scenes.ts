@@ -1,13 +1,16 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import type { Bar } from '../../dev/harness';
-import { SMALL_PHONE, TABLET } from '../../dev/harness/browser';
 import { LOCALES, type Locale } from '../../domain/language';
+import { CONDITIONS } from './conditions';
 import { expect, test, textsIn, type Open } from './fixtures';
+import { accessibilityFaults, rawKeys, sidewaysOverflow, smallControls } from './screenFaults';
 
 const FOLDER = '.cache/screenshots';
-const SETTLE_MS = 350;
-const OTHER_SIZES = process.env.SIZES === 'all' ? { small: SMALL_PHONE, tablet: TABLET } : {};
+const SETTLE_MS = 250;
+const OTHER_CONDITIONS = process.env.SIZES === 'all' ? Object.entries(CONDITIONS) : [];
+
+const LAYOUT_CHECKS = [smallControls, sidewaysOverflow];
+const ALL_CHECKS = [...LAYOUT_CHECKS, rawKeys, accessibilityFaults];
 
 interface Stage {
   /** Its members speak the scene's language. */
@@ -18,25 +21,26 @@ interface Stage {
   shot: (page: Page, name: string) => Promise<void>;
 }
 
-async function capture(page: Page, path: string) {
+async function inspect(page: Page, path: string, checks: typeof ALL_CHECKS) {
   await page.evaluate(() => document.fonts.ready);
   await page.waitForTimeout(SETTLE_MS);
   await page.screenshot({ path: `${FOLDER}/${path}.png` });
+  const faults = await Promise.all(checks.map((check) => check(page)));
+  expect.soft(faults.flat(), path).toEqual([]);
 }
 
-async function seriousFindings(page: Page) {
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
-  // Nothing beneath an open dialog can be reached.
-  if (await page.locator('[role=dialog]').count()) axe.include('[role=dialog]');
-  const { violations } = await axe.analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) =>
-      nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`),
-    );
+async function shoot(page: Page, name: string) {
+  const usual = page.viewportSize()!;
+  await inspect(page, name, ALL_CHECKS);
+  for (const [folder, impose] of OTHER_CONDITIONS)
+    await impose(page, () => inspect(page, `${folder}/${name}`, LAYOUT_CHECKS));
+  await page.setViewportSize(usual);
 }
 
-/** Plays a script in each language. Every `shot` saves a picture and fails on a serious accessibility finding. */
+/**
+ * Plays a script in each language. Every `shot` saves a picture, and fails on a serious accessibility finding, a
+ * raw key, a control too small for a thumb or a page wider than the screen. `SIZES=all` repeats it in every condition.
+ */
 export function scenes(title: string, play: (stage: Stage) => Promise<void>) {
   for (const locale of LOCALES) {
     test(`${title} (${locale})`, ({ bar, open }) =>
@@ -45,16 +49,7 @@ export function scenes(title: string, play: (stage: Stage) => Promise<void>) {
         open: (member, path, options) => open(member, path, { locale, reducedMotion: 'reduce', ...options }),
         t: textsIn(locale),
         locale,
-        async shot(page, name) {
-          await capture(page, `${name}.${locale}`);
-          expect.soft(await seriousFindings(page), name).toEqual([]);
-          const usual = page.viewportSize()!;
-          for (const [size, viewport] of Object.entries(OTHER_SIZES)) {
-            await page.setViewportSize(viewport);
-            await capture(page, `${size}/${name}.${locale}`);
-          }
-          await page.setViewportSize(usual);
-        },
+        shot: (page, name) => shoot(page, `${name}.${locale}`),
       }));
   }
 }

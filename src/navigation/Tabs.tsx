@@ -15,6 +15,8 @@ import { useNotificationTaps } from './useNotificationTaps';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const BAR_HEIGHT = 58;
+/** Set tightly, so that five Japanese characters fit a fifth of the narrowest phone. */
+const LABEL = { ...typography.tag, letterSpacing: -0.3 };
 const ICONS = { Home: 'home', Search: 'search', Learn: 'book', MySake: 'person' } as const;
 
 function TabIcon({ tab, focused }: { tab: keyof TabRoutes; focused: boolean }) {
@@ -36,7 +38,7 @@ export function Tabs() {
         tabBarActiveTintColor: colors.accentText,
         tabBarInactiveTintColor: colors.dim,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: typography.tag,
+        tabBarLabelStyle: LABEL,
         tabBarAllowFontScaling: false,
         tabBarStyle: { height: BAR_HEIGHT + bottom },
       })}

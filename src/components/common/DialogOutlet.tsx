@@ -1,12 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDialogOutlet, type OpenQuestion } from '../../context/dialogs';
+import { useOnline } from '../../context/online';
 import { colors, radius, space } from '../../theme';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Row } from './Stack';
 import { Text } from './Text';
+
+const TOP_BAR_HEIGHT = 60;
+const OFFLINE_BANNER_HEIGHT = 52;
 
 /** Where the app's alerts and toasts appear. */
 export function DialogOutlet() {
@@ -70,8 +74,10 @@ function Alert({
 
 function Toast({ text }: { text: string }) {
   const { top } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const banner = useOnline() ? 0 : OFFLINE_BANNER_HEIGHT * fontScale;
   return (
-    <View style={[styles.toastLane, { top: top + 60 }]}>
+    <View style={[styles.toastLane, { top: top + banner + TOP_BAR_HEIGHT }]}>
       <View role="status" style={styles.toast}>
         <Text variant="label" color="ink" align="center">
           {text}

@@ -31,3 +31,4 @@ export * from './Toggle';
 export * from './TopBar';
 export * from './option';
 export * from './useDiscardGuard';
+export * from './useCramped';

@@ -1,13 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Standing } from '../../../domain/journal/standings';
 import { colors, radius, space } from '../../theme';
-import { Row, Stack, Tappable, Text } from '../common';
+import { Row, Stack, Tappable, Text, useCramped } from '../common';
 import { StandingMedal } from './BadgeMedal';
 import { useBadgeWords } from './useBadgeWords';
-
-/** Any narrower, at the usual text size, and a Japanese date no longer fits a third of the screen. */
-const THREE_COLUMN_WIDTH = 360;
 
 interface Props {
   standings: readonly Standing[];
@@ -15,12 +12,11 @@ interface Props {
 }
 
 export function BadgeGrid({ standings, onOpen }: Props) {
-  const { width, fontScale } = useWindowDimensions();
-  const narrow = width / fontScale < THREE_COLUMN_WIDTH;
+  const cramped = useCramped();
   return (
     <Row wrap align="stretch" style={styles.grid}>
       {standings.map((standing) => (
-        <View key={standing.badge.id} style={[styles.cell, narrow && styles.half]}>
+        <View key={standing.badge.id} style={[styles.cell, cramped && styles.half]}>
           <BadgeTile standing={standing} onPress={() => onOpen(standing.badge.id)} />
         </View>
       ))}

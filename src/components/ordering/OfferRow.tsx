@@ -10,7 +10,7 @@ import { useLocale } from '../../i18n';
 import { space } from '../../theme';
 import { formatYen } from '../../utils/format';
 import { isInStock, leadItem } from '../../utils/servings';
-import { IconButton, Row, Stack, Text } from '../common';
+import { IconButton, Row, Stack, Text, useCramped } from '../common';
 import { DesignationTag } from '../sake/DesignationTag';
 import { SakeRow } from '../sake/SakeRow';
 
@@ -24,10 +24,11 @@ interface Props {
 
 const FEW_LEFT = 3;
 
-/** A sake on the menu: the usual glass at the right, and its other sizes beneath the name. */
+/** A sake on the menu: the usual glass at the right if there is room, and its other sizes beneath the name. */
 export function OfferRow({ sake, brewery, offer, onPress, onAdd }: Props) {
   const { t } = useTranslation();
   const locale = useLocale();
+  const cramped = useCramped();
   const lead = leadItem(offer);
   const soldOut = !offer.items.some(isInStock);
   return (
@@ -43,10 +44,22 @@ export function OfferRow({ sake, brewery, offer, onPress, onAdd }: Props) {
               <Text variant="caption">{localised(PLACES[brewery.prefecture], 'name', locale)}</Text>
             )}
           </Row>
+          {lead && cramped && (
+            <Row wrap align="baseline" style={styles.sizes}>
+              <LeadPrice item={lead} />
+            </Row>
+          )}
           {!soldOut && <OtherSizes items={offer.items.filter((item) => item !== lead)} />}
         </Stack>
       }
-      aside={lead && <LeadPrice item={lead} />}
+      aside={
+        lead &&
+        !cramped && (
+          <Stack align="flex-end">
+            <LeadPrice item={lead} />
+          </Stack>
+        )
+      }
       action={
         <IconButton
           icon="add"
@@ -64,7 +77,7 @@ function LeadPrice({ item }: { item: MenuItem }) {
   const { t } = useTranslation();
   const inStock = isInStock(item);
   return (
-    <Stack align="flex-end">
+    <>
       <Text variant="caption">{t('common.ml', { ml: item.servingMl })}</Text>
       <Text variant="strong" color={inStock ? 'heading' : 'dim'}>
         {formatYen(withTax(item.priceJpy))}
@@ -72,7 +85,7 @@ function LeadPrice({ item }: { item: MenuItem }) {
       <Text variant="caption" color={inStock && item.stockServings <= FEW_LEFT ? 'warning' : 'dim'}>
         {inStock ? t('ordering.menu.left', { count: item.stockServings }) : t('common.soldOut')}
       </Text>
-    </Stack>
+    </>
   );
 }
 

@@ -6,7 +6,7 @@ import type { Brewery, Sake } from '../../../domain/catalogue/records';
 import { localised } from '../../../domain/language';
 import { useLocale } from '../../i18n';
 import { colors, space } from '../../theme';
-import { Row, Stack, Tappable, Text } from '../common';
+import { Row, Stack, Tappable, Text, useCramped } from '../common';
 import { DesignationTag } from './DesignationTag';
 import { SakeThumbnail } from './SakePicture';
 
@@ -27,11 +27,12 @@ interface Props {
 /** The one row for every list of sakes. */
 export function SakeRow({ sake, brewery, detail, aside, action, muted, onPress }: Props) {
   const locale = useLocale();
+  const cramped = useCramped();
   const { primary, secondary } = namesOf(sake, locale);
   const content = (
     <>
       <View style={muted && styles.muted}>
-        <SakeThumbnail sake={sake} />
+        <SakeThumbnail sake={sake} size={cramped ? 48 : 64} />
       </View>
       <Stack fill gap="xxs">
         <Text variant="strong" color={muted ? 'dim' : 'heading'} numberOfLines={2}>

@@ -1,0 +1,58 @@
+import type { Page, ViewportSize } from '@playwright/test';
+import { PHONE, SMALL_PHONE, TABLET } from '../../dev/harness/browser';
+
+/** Puts the page in a state, calls `look` if the state applies to it, and undoes all but the viewport. */
+type Condition = (page: Page, look: () => Promise<void>) => Promise<void>;
+
+/** The largest of the ordinary text sizes in iOS, and a little more than Android's. */
+const FONT_SCALE = 1.35;
+/** A browser reports no font scale, so only a narrow phone takes the layouts that large text calls for. */
+const NARROW_PHONE = { width: 360, height: 780 };
+const KEYBOARD_HEIGHT = 336;
+const LARGEST_TYPE = 48;
+
+/** On a phone, icons, the tab bar and the lettering of pictures keep their size. */
+const SCALING_TEXT = ':not([style*=Ionicons], a[role=tab] *, [role=img] *)';
+
+const scaled = (property: string) =>
+  Array.from(
+    { length: LARGEST_TYPE },
+    (_, px) =>
+      `[style*="${property}: ${px}px"]${SCALING_TEXT} { ${property}: ${px * FONT_SCALE}px !important }`,
+  );
+
+const LARGE_TEXT = [
+  ...scaled('font-size'),
+  ...scaled('line-height'),
+  `input, textarea { font-size: ${FONT_SCALE}rem !important; line-height: 1.5 !important }`,
+].join('\n');
+
+const sized =
+  (viewport: ViewportSize): Condition =>
+  async (page, look) => {
+    await page.setViewportSize(viewport);
+    await look();
+  };
+
+const largeText: Condition = async (page, look) => {
+  const style = await page.addStyleTag({ content: LARGE_TEXT });
+  await sized(NARROW_PHONE)(page, look);
+  await style.evaluate((tag: Element) => tag.remove());
+};
+
+const keyboardOpen: Condition = async (page, look) => {
+  const topLayer = page.locator('body, [role=dialog]').last();
+  const field = topLayer.locator(':is(input, textarea):read-write:visible').last();
+  if ((await field.count()) === 0) return;
+  await page.setViewportSize({ ...PHONE, height: PHONE.height - KEYBOARD_HEIGHT });
+  await field.focus();
+  await field.scrollIntoViewIfNeeded();
+  await look();
+};
+
+export const CONDITIONS = {
+  small: sized(SMALL_PHONE),
+  tablet: sized(TABLET),
+  large: largeText,
+  keyboard: keyboardOpen,
+};

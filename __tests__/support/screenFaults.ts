@@ -1,0 +1,47 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { en } from '../../src/i18n/en';
+import { TOUCH_TARGET } from '../../src/theme/metrics';
+
+const ROLES = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch'];
+const CONTROLS = ['input', 'textarea', ...ROLES.map((role) => `[role=${role}]`)].join();
+const TEXT_KEY = new RegExp(`\\b(${Object.keys(en).join('|')})(\\.\\w+){2,}|\\{\\{\\w+\\}\\}`, 'g');
+
+export async function accessibilityFaults(page: Page): Promise<string[]> {
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  // Nothing beneath an open dialog can be reached.
+  if (await page.locator('[role=dialog]').count()) axe.include('[role=dialog]');
+  const { violations } = await axe.analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`),
+    );
+}
+
+export async function rawKeys(page: Page): Promise<string[]> {
+  const words = await page.locator('body').innerText();
+  return [...words.matchAll(TEXT_KEY)].map(([key]) => `raw key: ${key}`);
+}
+
+export const smallControls = (page: Page): Promise<string[]> =>
+  page.locator(CONTROLS).evaluateAll(
+    (controls, least) =>
+      controls.flatMap((control) => {
+        const { width, height } = control.getBoundingClientRect();
+        const side = Math.round(Math.min(width, height));
+        return side > 0 && side < least
+          ? [`${side} points: ${control.ariaLabel ?? control.textContent}`]
+          : [];
+      }),
+    TOUCH_TARGET,
+  );
+
+/** Content wider than the page or list that holds it. Carousels, which scroll sideways on purpose, are left out. */
+export const sidewaysOverflow = (page: Page): Promise<string[]> =>
+  page.evaluate(() =>
+    [...document.querySelectorAll<HTMLElement>('body, div')]
+      .filter((box) => box.scrollWidth > box.clientWidth + 1)
+      .filter((box) => box === document.body || getComputedStyle(box).overflowY === 'auto')
+      .map((box) => `${box.scrollWidth - box.clientWidth} points too wide: ${box.innerText.slice(0, 40)}`),
+  );
