@@ -55,13 +55,13 @@ export const discover: Japanese<typeof english> = {
   },
   scan: {
     title: 'ボトルをスキャン',
-    aim: 'ボトルのQRコードを枠に合わせてください',
+    aim: 'QRコードを枠に合わせてください',
     torch: 'ライト',
     searchInstead: '名前でさがす',
     openSettings: '設定を開く',
     browserSettings: 'アドレスバー横のアイコンから、このサイトのカメラを許可してください。',
     unknown: {
-      title: 'このボトルは当店のリストにありません',
+      title: '当店のリストにないボトルです',
       hint: '当店のQRラベルをお探しいただくか、スタッフにお尋ねください。',
     },
     denied: {

@@ -24,6 +24,7 @@ export function Scanner() {
       {latest?.sakeId ? (
         <Card color="page" padding="xxs">
           <ListedSake sakeId={latest.sakeId} onOpen={openSake} />
+          <SearchButton kind="plain" />
         </Card>
       ) : (
         <Card color={latest ? 'page' : 'clear'} gap="md">

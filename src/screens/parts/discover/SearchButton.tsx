@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common';
 
 /** The way forward whenever a bottle cannot be scanned or found. */
-export function SearchButton({ kind }: { kind?: 'primary' | 'secondary' }) {
+export function SearchButton({ kind }: Pick<ComponentProps<typeof Button>, 'kind'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
