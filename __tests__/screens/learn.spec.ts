@@ -76,3 +76,13 @@ scenes('taste', async ({ bar, open, t, locale, shot }) => {
   await guest.button(t('learn.taste.legend.enjoyed')).first().click();
   await shot(page, 'my-taste-sakes');
 });
+
+scenes('terms on Sake Detail', async ({ bar, open, t, locale, shot }) => {
+  const { sake } = await bar.addSake({ tags: ['nama'], rice: '五百万石', smv: 4, acidity: 1.3 });
+  const guest = learnerAt(await open(await bar.member('guest'), `/sakes/${sake.id}`), locale);
+  await guest.explain(localised(TERMS.nama, 'name', locale));
+  await shot(guest.page, 'detail-term');
+  await guest.button(t('common.close')).click();
+  await scrollTo(guest.text(t('discover.detail.figures')));
+  await shot(guest.page, 'detail-figures');
+});

@@ -12,11 +12,13 @@ import {
   PillFilter,
   Screen,
   SortButton,
+  Stack,
   TabTitle,
 } from '../components/common';
 import { selectGlassCount } from '../store/cart';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
 import { MENU_SORTS, selectOrderingPaused, type MenuSort } from '../store/menu';
+import { selectTaste } from '../store/taste';
 import { useActiveVisit } from '../store/visit';
 import type { TabProps } from '../types/routes';
 import { joinFacts } from '../utils/format';
@@ -25,7 +27,7 @@ import { CartButton } from './parts/ordering/CartButton';
 import { CheckInButton } from './parts/ordering/CheckInButton';
 import { MenuRow } from './parts/ordering/MenuRow';
 import { useMenuOrder } from './parts/ordering/useMenuOrder';
-import { TasteSortPrompt } from './parts/taste/TasteSortPrompt';
+import { FinderLink } from './parts/taste/FinderLink';
 
 export default function MenuScreen({ navigation }: TabProps<'Menu'>) {
   const { t } = useTranslation();
@@ -58,6 +60,7 @@ function MenuList({ onAdd, onBrowse }: { onAdd: (sakeId: string) => void; onBrow
   const { t } = useTranslation();
   const [style, setStyle] = useState<Style | null>(null);
   const [sort, setSort] = useState<MenuSort>('name');
+  const needsTaste = useAppSelector((state) => sort === 'taste' && !selectTaste(state));
   const sakeIds = useMenuOrder(style, sort);
 
   if (sakeIds.length === 0 && style === null) {
@@ -78,10 +81,14 @@ function MenuList({ onAdd, onBrowse }: { onAdd: (sakeId: string) => void; onBrow
       <CountLine text={joinFacts(t('common.sakes', { count: sakeIds.length }), t('common.taxIncluded'))}>
         <SortButton options={sorts} value={sort} onChange={setSort} />
       </CountLine>
-      {sort === 'taste' && <TasteSortPrompt />}
+      {needsTaste && (
+        <Stack padding="lg">
+          <FinderLink />
+        </Stack>
+      )}
       <FlashList
         // A new filter or order starts again from the top.
-        key={`${style}/${sort}`}
+        key={`${style}/${sort}/${needsTaste}`}
         data={sakeIds}
         // The list would otherwise scroll after a row that sinks.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -47,8 +47,8 @@ export const ingredients = {
     reading: 'みやまにしき',
     gloss: 'Mountain rice',
     meaning: {
-      en: 'A hardy rice from Nagano, grown across the cold north. Its sake is crisp and quietly fragrant.',
-      ja: '長野生まれで寒さに強く、東北でも多く育てられる酒米。すっきりと硬質な味わいになります。',
+      en: 'A hardy rice from Nagano, grown across the cold north. Its sake is firm, with a quiet aroma.',
+      ja: '長野生まれで寒さに強く、東北でも多く育てられる酒米。香りは控えめで、芯のある味わいになります。',
     },
   },
   omachi: {

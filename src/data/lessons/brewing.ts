@@ -10,7 +10,7 @@ export const brewing: Lesson = {
     {
       heading: { en: 'Six steps', ja: '6つの工程' },
       text: {
-        en: 'Most sake is made in winter, when the cold keeps fermentation slow and clean. A master brewer, the toji, leads the team through the same steps that were followed centuries ago.',
+        en: 'Most sake is made in winter, when the cold keeps fermentation slow and clean. A master brewer, the toji, leads the team through steps that a brewer of centuries ago would recognise.',
         ja: '酒造りの本番は冬。寒さが雑菌を抑え、発酵をゆっくり進めてくれるからです。杜氏と蔵人は、何百年も受け継がれてきた手順で米をお酒に変えていきます。',
       },
       figure: {

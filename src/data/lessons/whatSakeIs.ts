@@ -4,7 +4,7 @@ import type { Lesson } from './lesson';
 export const whatSakeIs: Lesson = {
   id: 'what-sake-is',
   picture: 'ochoko',
-  title: { en: 'What sake is', ja: '日本酒って、どんなお酒？' },
+  title: { en: 'What sake is', ja: '日本酒のきほん' },
   summary: {
     en: 'Four ingredients, and two questions to ask of any glass.',
     ja: '材料は4つ、味のものさしは2つ。',

@@ -97,6 +97,7 @@ export const learn = {
     rateHint: 'Rate what you drink, and these picks will follow your ratings.',
     empty: 'Nothing is pouring just now',
     emptyHint: 'Suggestions come from what is in stock. Until then, there’s time for a lesson.',
+    estimated: '{{leaning}} (estimated)',
     reasons: {
       onTarget: '{{flavour}}, just as you like it',
       near: '{{flavour}}, close to your taste',

@@ -97,6 +97,7 @@ export const learn: Japanese<typeof english> = {
     rateHint: '飲んだお酒を評価するほど、おすすめが好みに近づきます。',
     empty: 'いまお出しできるお酒がありません',
     emptyHint: 'おすすめは、在庫のあるお酒から選びます。それまで、レッスンをひとついかがですか。',
+    estimated: '{{leaning}}（推定）',
     reasons: {
       onTarget: '{{flavour}}。好みにぴったりです',
       near: '{{flavour}}。好みに近い味です',
