@@ -28,7 +28,7 @@ test('staff choose a sheet, match its odd columns, and see its problems by row a
 
   await chooseFile(button(page, 'Choose a file'), WORKBOOK.name, WORKBOOK.bytes);
   await pick('季節');
-  await expect(shown(page, 'Choose the column that holds the sakes’ names')).toBeVisible();
+  await expect(shown(page, 'Choose the column that holds the sake names')).toBeVisible();
   await page.getByRole('button', { name: 'お品書き' }).click();
   await pick('Japanese name');
   await expect(shown(page, 'Two price columns are for the same size')).toBeVisible();

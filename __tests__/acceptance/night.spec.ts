@@ -132,7 +132,7 @@ test('night: across midnight, the receipts, the report and the CSV agree to the 
     await floor.settleTab(till, 'Table A', 'Cash');
     await floor.showScreen(till, '/staff/closing');
     await expect(buttonIn(till, 'Fri 31 Jan 2031')).toBeVisible();
-    await till.getByRole('button', { name: 'Orders and receipts' }).click();
+    await till.getByRole('button', { name: 'Orders & Receipts' }).click();
     await openOrder(till, 2);
     await buttonIn(till, 'Refund').click();
     await floor.giveReason(till, 'Refund order 2', 'The sake was off', 'Refund ¥1,553');

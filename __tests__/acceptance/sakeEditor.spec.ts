@@ -50,7 +50,7 @@ test('a sake is made, repriced during a sale, archived and restored', async ({ b
   await openRow(page, 'Yukiakari');
   await button(page, 'Archive this sake').click();
   await button(page, 'Archive').click();
-  await expect(shown(page, 'No sakes here')).toBeVisible();
+  await expect(shown(page, 'No sake matches')).toBeVisible();
   await page.getByRole('radio', { name: 'Archived' }).click();
   await openRow(page, 'Yukiakari');
   await button(page, 'Restore this sake').click();

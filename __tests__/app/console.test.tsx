@@ -15,7 +15,7 @@ test.each<[Role, number]>([
   renderScreen(ConsoleScreen, { store: memberStore(EMPTY_DATABASE, role) });
   expect(screen.getByRole('button', { name: 'Add your first sake' })).toBeOnTheScreen();
   expect(
-    screen.queryAllByRole('button', { name: /Describe your bar|Bar settings|Staff accounts|Badges/ }),
+    screen.queryAllByRole('button', { name: /Describe your bar|Bar settings|Staff accounts|Badge editor/ }),
   ).toHaveLength(count);
 });
 

@@ -100,7 +100,7 @@ test('the sum being paid does not move when another glass is served, and the cha
   expect(screen.getByLabelText('Order 1')).toHaveTextContent(/Payment failed.*Paying at counter/);
   press('Take payment');
   act(() => deliver(store, boardOf(first, served(placedOrder({ number: 2 })))));
-  fireEvent.changeText(screen.getByLabelText('Handed over'), '１０００');
+  fireEvent.changeText(screen.getByLabelText('Amount received'), '１０００');
   expect(screen.getByRole('button', { name: /Record payment/ })).toHaveTextContent(/¥880$/);
   expect(screen.getByText('¥120')).toBeOnTheScreen();
 });

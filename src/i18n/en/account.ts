@@ -57,13 +57,13 @@ export const account = {
       example: 'e.g. {{value}}',
     },
     passkey: {
-      title: 'Last, a passkey\nfor signing in',
+      title: 'Finally, a passkey\nfor signing in',
       hint: 'It takes a few seconds, and needs no e-mail address.',
       action: 'Create a passkey',
       instead: 'Use a passkey instead',
     },
     email: {
-      title: 'Last, your e-mail\nand a password',
+      title: 'Finally, your e-mail\nand a password',
       hint: 'Other guests never see your address.',
       action: 'Create my account',
       instead: 'Use e-mail instead',
@@ -85,21 +85,21 @@ export const account = {
   points: {
     unlock: { title: 'No password', line: 'Sign in with your face, fingerprint or screen lock.' },
     private: { title: 'Private', line: 'Your face and fingerprint never leave your device.' },
-    synced: { title: 'Follows you', line: 'Your password manager brings it to your next phone.' },
+    synced: { title: 'Moves with you', line: 'Your password manager brings it to your next phone.' },
     erased: {
       title: 'What is deleted',
       line: 'Your profile, sign-in methods, ratings, reviews, history, notes, lists and badges.',
     },
     kept: {
       title: 'What the bar keeps',
-      line: 'Orders stay in the accounts, without your name. Save any receipts you need first.',
+      line: 'Orders stay in the bar’s books, without your name. Save any receipts you need first.',
     },
   },
   settings: {
     title: 'Settings',
     language: 'Language',
     accountGroup: 'Account',
-    rename: 'Change your name',
+    rename: 'Change display name',
     renameHint: 'Reviews you’ve already written will show the new name too.',
     birthDate: 'Date of birth',
     memberCode: 'Member code',
@@ -142,7 +142,7 @@ export const account = {
     },
     changeEmail: {
       title: 'Change address',
-      hint: 'We’ll send a link to the new address. Open it, then sign in with that address and your present password.',
+      hint: 'We’ll send a link to the new address. Open it, then sign in with that address and your current password.',
       label: 'New e-mail address',
       action: 'Send the link',
     },
@@ -195,7 +195,7 @@ export const account = {
   verify: {
     title: 'Confirm your e-mail address',
     line: 'Open the link we sent to {{email}}.',
-    notYet: 'Not confirmed yet. Look for our mail to {{email}}, in your spam folder too.',
+    notYet: 'Not confirmed yet. Look for our e-mail to {{email}}, in your spam folder too.',
     resend: 'Send again',
     done: 'I’ve done it',
   },

@@ -53,7 +53,7 @@ export const catalogue = {
     unread_other: '{{count}} need a reading',
     first: 'Add your first sake',
     firstHint: 'If your list is in a spreadsheet, bring it all in at once.',
-    noMatch: 'No sakes here',
+    noMatch: 'No sake matches',
     noMatchHint: 'Try another word or another filter.',
   },
   editor: {
@@ -62,7 +62,7 @@ export const catalogue = {
     names: 'Name and brewery',
     brewery: 'Brewery',
     brewing: 'How it’s made',
-    taste: 'Taste',
+    taste: 'Flavour',
     enjoying: 'How to enjoy it',
     readingHint: 'Lets guests say the name, and find it in kana or romaji.',
     nameEnHint: 'If this is empty, guests see the reading in romaji.',
@@ -96,13 +96,13 @@ export const catalogue = {
     stepHint: 'In steps of ¥10, the tax never needs rounding:',
     openingStock: 'Opening stock',
     unit: 'servings',
-    left: '{{left}} left · change this in Stock',
+    left: '{{left}} left · change this under Stock',
   },
   archive: {
     action: 'Archive this sake',
     question: 'Archive this sake?',
     consequence:
-      'It leaves the menu and search, but still opens from history, receipts and its QR. You can restore it at any time.',
+      'It leaves the menu and search, but still opens from history, receipts and its QR code. You can restore it at any time.',
     confirm: 'Archive',
     archived: 'Archived',
     notice: 'This sake is archived, so it’s off the menu and out of search.',
@@ -117,7 +117,7 @@ export const catalogue = {
     new: 'New brewery',
     edit: 'Edit brewery',
     none: 'No breweries yet',
-    noMatch: 'No brewery by that name',
+    noMatch: 'No brewery matches',
     addHint: 'Add one with the button below.',
     identity: 'Name and place',
     story: 'Its story',
@@ -146,7 +146,7 @@ export const catalogue = {
     tooMany: 'One PDF holds {{limit}} labels. The rest stay selected for the next.',
   },
   readings: {
-    title: 'Readings',
+    title: 'Name readings',
     left_one: '{{count}} sake has no reading',
     left_other: '{{count}} sakes have no reading',
     why: 'With one, a visitor can say the name and search for it. Sakes on the menu come first.',
@@ -180,6 +180,6 @@ export const catalogue = {
     sheet_empty: 'This file has no rows of sakes. It needs a header row, then one sake to a row.',
     sheet_open_quote:
       'Row {{row}} has a quotation mark (") that is never closed or is out of place. Fix it and try again.',
-    sheet_without_names: 'No column holds the sakes’ names. Give that column the heading “Name”.',
+    sheet_without_names: 'No column holds the sake names. Give that column the heading “Name”.',
   },
 };

@@ -26,7 +26,7 @@ export const catalogueImport = {
     whichSize: 'Which size is “{{heading}}” for?',
     sizeHint: 'Skip this if the sheet has only one size, or gives it in each row.',
     needSizes: 'Two price columns are for the same size. Give each its own, or leave one out.',
-    needName: 'Choose the column that holds the sakes’ names.',
+    needName: 'Choose the column that holds the sake names.',
   },
   prices: {
     title: 'Do these prices include tax?',
@@ -91,7 +91,7 @@ export const catalogueImport = {
     not_designation: '“{{value}}” isn’t one of the eight designations, so it is left out.',
     not_yes_or_no: '“{{value}}” is neither yes nor no, so it is left out.',
     no_price:
-      'Stock needs one size with a price in the same row, so “{{value}}” is left out. You can set it in Stock.',
+      'Stock needs one size with a price in the same row, so “{{value}}” is left out. You can set it under Stock.',
     two_prices:
       'Another column already prices {{ml}} ml, so “{{value}}” is left out. Give this column its own size.',
     too_many_sizes: 'A sake can have {{max}} sizes at most, so this price is left out.',

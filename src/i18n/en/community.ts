@@ -28,8 +28,8 @@ export const community = {
     kind: 'Be honest about the sake and kind to people. Abuse, hate, sexual content and advertising are not tolerated.',
     private: 'Leave out anyone’s personal details, and who you saw at the bar.',
     moderated: 'Anyone can report a review, and staff hide those that break these rules.',
-    readTerms: 'Read the Terms of Use',
-    consent: 'By posting, you accept these rules and the Terms of Use.',
+    readTerms: 'Read the terms of use',
+    consent: 'By posting, you accept these rules and the terms of use.',
     accept: 'Agree and post',
   },
   reviewer: {

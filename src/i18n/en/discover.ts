@@ -1,8 +1,8 @@
 export const discover = {
   search: {
     placeholder: 'Sake, brewery or region',
-    approximate_one: 'No exact match · {{count}} close',
-    approximate_other: 'No exact match · {{count}} close',
+    approximate_one: 'No exact match · {{count}} similar',
+    approximate_other: 'No exact match · {{count}} similar',
     onMenu: 'On menu',
     recentSearches: 'Recent searches',
     forget: 'Remove “{{text}}” from recent searches',
@@ -24,7 +24,7 @@ export const discover = {
     },
     empty: {
       title: 'No sakes here yet',
-      hint: 'The bar is still writing its list. Ask the staff what’s open tonight.',
+      hint: 'The bar is still writing its list. Ask the staff what’s pouring tonight.',
       staffHint: 'Guests can search for a sake as soon as you save it.',
       add: 'Add your first sake',
     },
@@ -43,7 +43,7 @@ export const discover = {
       'Junmai finds every sake brewed without added alcohol, junmai ginjo and junmai daiginjo included.',
     wholeRegion: 'All of {{region}}',
     breweryPlaceholder: 'Brewery or prefecture',
-    noBrewery: 'No brewery matches that',
+    noBrewery: 'No brewery matches',
     polishingHint: 'How much of each grain is left. Lower tends to be more delicate and fragrant.',
     atMost: '{{max}}% or less',
     atLeast: '{{min}}% or more',

@@ -35,9 +35,9 @@ export const catalogueImport: Japanese<typeof english> = {
     title: '表の価格は税込ですか？',
     hint: 'お客様には、消費税10%込みの価格を表示します。',
     included: '税込',
-    includedExample: '表の880円は、メニューでも880円',
+    includedExample: '表の¥880は、メニューでも¥880',
     excluded: '税抜',
-    excludedExample: '表の800円は、メニューでは880円',
+    excludedExample: '表の¥800は、メニューでは¥880',
     size: '何mlの価格ですか？',
     sizeHint: '表にサイズが書かれていない価格に使います。',
   },
@@ -90,7 +90,7 @@ export const catalogueImport: Japanese<typeof english> = {
     no_price:
       '在庫には、同じ行に価格のあるサイズがひとつ必要です。「{{value}}」は取り込まないので、在庫画面で設定してください。',
     two_prices:
-      '{{ml}}mlの価格がほかの列にもあるため、「{{value}}」は取り込みません。この列のサイズを指定してください。',
+      '{{ml}} mlの価格がほかの列にもあるため、「{{value}}」は取り込みません。この列のサイズを指定してください。',
     too_many_sizes: 'サイズは{{max}}種類までのため、この価格は取り込みません。',
     menu_full: 'メニューは{{max}}種までのため、「{{value}}」は登録のみ行い、メニューには載せません。',
     rounded: '「{{value}}」は四捨五入して{{result}}にします。',

@@ -18,7 +18,7 @@ export const common: Japanese<typeof english> = {
   clear: 'クリア',
   retry: 'もう一度試す',
   all: 'すべて',
-  sortBy: '並び替え',
+  sortBy: '並べ替え',
   loading: '読み込み中',
   notRecorded: '記録なし',
   taxIncluded: '税込',
@@ -61,7 +61,7 @@ export const common: Japanese<typeof english> = {
     notNumber: '数字で入力してください',
     notWhole: '整数で入力してください',
     notDate: '存在しない日付です',
-    notTime: '18:00 のように入力してください',
+    notTime: '18:00のように入力してください',
   },
   refusals: {
     offline: 'オフラインです。接続してからもう一度お試しください。',

@@ -3,7 +3,7 @@ import type { Japanese } from '../types';
 
 export const journal: Japanese<typeof english> = {
   mySake: {
-    since: '{{month}}から利用中',
+    since: '{{month}}からご利用',
     recent: '最近飲んだお酒',
     unrated: '未評価',
     wantToTry: '飲みたいリスト',
@@ -45,7 +45,7 @@ export const journal: Japanese<typeof english> = {
     title: '飲んだお酒',
     views: { all: 'すべて', rated: '評価済み', unrated: '未評価', scanned: 'スキャン' },
     empty: {
-      all: 'まだ記録がありません。ボトルをスキャンするか、メニューから注文してみましょう',
+      all: 'まだ記録がありません。\nボトルをスキャンするか、\nメニューから注文しましょう',
       rated: '評価したお酒はまだありません',
       unrated: 'すべて評価済みです',
       scanned: 'スキャンの記録はまだありません',
@@ -73,28 +73,28 @@ export const journal: Japanese<typeof english> = {
     next: '次のバッジ',
     tally: '{{total}}個中 {{earned}}個を獲得',
     spirit: '量よりも出会いを。ご自分のペースでどうぞ。',
-    none: '現在、獲得できるバッジはありません',
+    none: '獲得できるバッジはありません',
     earnedOn: '{{date}}に獲得',
     earnedLabel: '{{title}}、{{status}}に獲得',
     lockedLabel: '{{title}}、未獲得、{{status}}',
     justEarned: 'バッジ獲得！',
     dismiss: '表示を消す',
     rules: {
-      distinct_sakes: '銘柄',
+      distinct_sakes: 'お酒の種類',
       reviews_written: 'レビュー',
       visits: '来店',
       regions_tried: '地方',
       styles_tried: 'タイプ',
     },
     goals: {
-      distinct_sakes_other: '{{count}}銘柄を味わう',
+      distinct_sakes_other: '{{count}}種のお酒を味わう',
       reviews_written_other: 'レビューを{{count}}件書く',
       visits_other: '通算{{count}}日来店する',
       regions_tried_other: '{{count}}つの地方のお酒を味わう',
       styles_tried_other: '{{count}}つのタイプを味わう',
     },
     counting: {
-      distinct_sakes: '提供されたお酒を、銘柄ごとに1回数えます。スキャンは含みません。',
+      distinct_sakes: '提供されたお酒を、1種につき1回数えます。スキャンは含みません。',
       reviews_written: '本文のある評価を数えます。星だけの評価は含みません。',
       visits: 'チェックインを、1営業日につき1回数えます。',
       regions_tried: '提供されたお酒の蔵元がある地方（東北、近畿、九州など）を数えます。',

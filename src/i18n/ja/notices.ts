@@ -5,7 +5,7 @@ export const notices: Japanese<typeof english> = {
   title: 'お店からのお知らせ',
   listTitle: 'お知らせ',
   new: '新着',
-  gone: 'このお知らせは掲載を終了しました',
+  gone: 'このお知らせは\n掲載を終了しました',
   openMenu: '本日のメニューを見る',
   write: 'お知らせを作成',
   empty: 'お知らせはまだありません',

@@ -14,7 +14,7 @@ export const service: Japanese<typeof english> = {
     check_in_locked: 'パスコードを続けて間違えたため、5分間チェックインできません。',
     no_visit: '先にお店でチェックインしてください。',
     visit_ended: 'このお客様はすでに退店されています。',
-    unknown_seat: 'この席は現在ご利用いただけません。別の席をお選びください。',
+    unknown_seat: 'このお席は現在ご利用いただけません。別のお席をお選びください。',
     seat_required: '先にお席をお選びください。',
 
     stock_changed: '編集中に在庫が変わりました。最新の数を確認して、もう一度お試しください。',
@@ -22,9 +22,9 @@ export const service: Japanese<typeof english> = {
     stock_too_high: '在庫は{{most}}まで登録できます。',
     menu_full: 'メニューに載せられるのは{{most}}種までです。先にほかのお酒を外してください。',
     menu_archived: 'アーカイブ中のお酒はメニューに載せられません。先にアーカイブから戻してください。',
-    menu_no_serving: 'メニューに載せる前に、提供サイズと価格を登録してください。',
+    menu_no_serving: 'メニューに載せる前に、サイズと価格を登録してください。',
 
-    sold_out: '{{namesJa}}は、売り切れまたは残りが足りません。ご注文は確定していません。',
+    sold_out: '{{namesJa}}は売り切れか、残りが不足しています。ご注文は確定していません。',
     price_changed: '価格が変更されたため、ご注文は確定していません。新しい合計をご確認ください。',
     temperature_unavailable:
       '{{namesJa}}は、ご指定の温度でご用意できなくなりました。別の温度をお選びください。',
