@@ -1,11 +1,11 @@
-import type { IncomingMessage } from 'node:http';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onCall, onRequest, type HttpsOptions } from 'firebase-functions/https';
+import type { IncomingMessage } from 'node:http';
 import type { Endpoint } from '../../domain/operation';
 import { answer } from './core/answer';
-import { screen } from './core/screen';
+import { screen } from './core/requestLimits';
 import type { Services } from './core/services';
 import { openDatabase } from './database';
 import { createSite } from './site';

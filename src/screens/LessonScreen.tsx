@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { localised } from '../../domain/language';
 import { Button, EmptyState, Screen, Section, TopBar } from '../components/common';
-import { FactTags } from '../components/detail/FactTags';
 import { LessonText } from '../components/learn/LessonText';
+import { FactTags } from '../components/sakeDetail/FactTags';
 import { TERMS } from '../data/glossary';
 import { LESSONS, nextLesson, numberOf } from '../data/lessons';
 import { useLocale } from '../i18n';

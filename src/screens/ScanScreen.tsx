@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Loadable, Screen, TopBar } from '../components/common';
 import { useFeedLoading } from '../store/hooks';
-import { Scanner } from './parts/discover/Scanner';
+import { Scanner } from './parts/scan/Scanner';
 
 export default function ScanScreen() {
   const { t } = useTranslation();

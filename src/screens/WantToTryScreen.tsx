@@ -10,7 +10,7 @@ import { joinFacts } from '../utils/format';
 import { isInStock } from '../utils/servings';
 import { ListedSake } from './parts/discover/ListedSake';
 import { SearchButton } from './parts/discover/SearchButton';
-import { WantToTryHeart } from './parts/discover/WantToTryHeart';
+import { WantToTryHeart } from './parts/sakeDetail/WantToTryHeart';
 
 export default function WantToTryScreen({ navigation }: ScreenProps<'WantToTry'>) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
-import * as logger from 'firebase-functions/logger';
 import type { CallableRequest } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
 import { ValidationError } from 'yup';
 import { asRole } from '../../../domain/account/records';
 import type { Endpoint, Operation } from '../../../domain/operation';
@@ -8,7 +8,7 @@ import { refuse, Refused } from '../../../domain/refusal';
 import { HANDLERS } from '../handlers';
 import { checkToken, type Caller } from './access';
 import { checkRate } from './rateLimit';
-import { isTooLarge } from './screen';
+import { isTooLarge } from './requestLimits';
 import type { Services } from './services';
 
 type AnyHandler = (input: unknown, caller: Caller | null, services: Services) => Promise<unknown>;

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Sake } from '../../../../domain/catalogue/records';
 import { Button, Section, Stack } from '../../../components/common';
-import { BreweryStory } from '../../../components/detail/BreweryStory';
+import { BreweryStory } from '../../../components/sakeDetail/BreweryStory';
 import { selectBreweryOf, selectSakes } from '../../../store/bar';
 import { useAppSelector } from '../../../store/hooks';
 import { space } from '../../../theme';
-import { ListedSake } from './ListedSake';
+import { ListedSake } from '../discover/ListedSake';
 
 const SAKES_AT_A_TIME = 10;
 
