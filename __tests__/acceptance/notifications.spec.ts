@@ -1,12 +1,9 @@
-import type { Bar, Member } from '../../dev/harness';
+import type { Bar } from '../../dev/harness';
 import { place, serve } from '../../dev/harness/service';
 import { localPushSender } from '../../dev/server/adapters';
-import { tokensOfGuest } from '../../domain/notices/queries';
 import { expect, test, type Open } from '../support/fixtures';
 import { button, field, signOut } from './steps/account';
-import { watchNotifications } from './steps/phone';
-
-const tokensOf = (bar: Bar, { userId }: Member) => bar.db.list(tokensOfGuest({ userId }));
+import { tokensOf, watchNotifications } from './steps/phone';
 
 async function waitingGuest(bar: Bar, open: Open, permission?: NotificationPermission) {
   const [guest, staff, { item }] = await Promise.all([bar.member(), bar.member('staff'), bar.addSake()]);

@@ -2,10 +2,12 @@ import type { Page } from '@playwright/test';
 import type { Bar } from '../../dev/harness';
 import { TABLET } from '../../dev/harness/browser';
 import { servingsLeft } from '../../dev/harness/service';
+import { mailboxOf } from '../../dev/server/adapters';
 import { japanTime } from '../../domain/time';
 import { expect, test, type Open } from '../support/fixtures';
 import { buttonIn, markReady, markServed, takePayment } from './steps/floor';
 import { guestAt, ordersOf, seatedGuest } from './steps/ordering';
+import { tokensOf, watchNotifications } from './steps/phone';
 
 const SAKE = 'Yukiakari Nama';
 
@@ -30,11 +32,12 @@ test('check 5: ordering two of the last glass is refused by name, and the stock 
   expect(await ordersOf(bar, member)).toEqual([]);
 });
 
-test('check 6: two glasses at ¥800 come to ¥1,760, and Ready reaches the guest within 5 seconds', async ({
+test('check 6: two glasses at ¥800 come to ¥1,760, and Ready is pushed and shown within 5 seconds', async ({
   bar,
   open,
 }) => {
-  const { guest } = await seatedGuest(bar, open);
+  const { guest, member } = await seatedGuest(bar, open);
+  const tray = await watchNotifications(guest.page);
   const board = await openBoard(bar, open);
   await guest.order(SAKE, 2);
   await guest.seesOrder(1);
@@ -43,7 +46,14 @@ test('check 6: two glasses at ¥800 come to ¥1,760, and Ready reaches the guest
   await expect(guest.fact('Total')).toContainText('¥1,760');
 
   await buttonIn(board, 'Ready').click();
-  await expect(guest.page.getByRole('heading', { name: 'Order 1 is ready' })).toBeVisible({ timeout: 5000 });
+  await Promise.all([
+    expect(guest.page.getByRole('heading', { name: 'Order 1 is ready' })).toBeVisible({ timeout: 5000 }),
+    expect.poll(tray.titles, { timeout: 5000 }).toEqual(['Order 1 is ready']),
+  ]);
+  // The listener alone would raise the same notification, so the channel is asked too.
+  const [token] = await tokensOf(bar, member);
+  const pushed = async () => (await mailboxOf(token!.channelId).get()).docs.map((mail) => mail.get('title'));
+  await expect.poll(pushed).toEqual(['Order 1 is ready']);
 });
 
 test('check 7: a served order brings the Pay button and a history entry with its time', async ({
@@ -107,6 +117,26 @@ test('with no payment gateway, the sheet leads to the counter and turns into the
 
   await takePayment(board, 1);
   await expect(guest.button('Share as PDF')).toBeVisible();
+});
+
+test('paying after the gateway has been taken out is no error, and leaves the counter', async ({
+  bar,
+  open,
+}) => {
+  bar.setGateway('approve');
+  const { guest, member } = await seatedGuest(bar, open);
+  const board = await openBoard(bar, open);
+  await guest.order(SAKE);
+  await serve(board);
+  await guest.openPayment();
+  await expect(guest.button('Pay in the app')).toBeEnabled();
+
+  bar.setGateway('none');
+  await guest.button('Pay in the app').click();
+  await expect(guest.button('Pay in the app')).toBeHidden();
+  await expect(guest.button('Pay at counter')).toBeEnabled();
+  await expect(guest.sheet.getByRole('alert')).toBeHidden();
+  expect(await ordersOf(bar, member)).toMatchObject([{ paymentStatus: 'unpaid', receipt: null }]);
 });
 
 test('losing the reply, restarting and tapping again makes one order, number and deduction', async ({

@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import type { Bar, Member } from '../../../dev/harness';
+import { tokensOfGuest } from '../../../domain/notices/queries';
 
 declare global {
   var shownNotifications: (EventTarget & { title: string })[];
@@ -23,6 +25,8 @@ export async function watchNotifications(page: Page, permission: NotificationPer
     tapLatest: () => page.evaluate(() => shownNotifications.at(-1)!.dispatchEvent(new Event('click'))),
   };
 }
+
+export const tokensOf = (bar: Bar, { userId }: Member) => bar.db.list(tokensOfGuest({ userId }));
 
 export const blockFirestore = (page: Page) =>
   page.route('**/google.firestore.v1.Firestore/**', (route) => route.abort());
