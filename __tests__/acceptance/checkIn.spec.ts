@@ -25,10 +25,17 @@ test('check 2: the fifth wrong passcode locks entry for five minutes', async ({ 
   await expect(countdown).toHaveText(/Try again in (5:00|4:5\d)/);
   await expect(guest.button('Check in')).toBeDisabled();
 
+  await guest.button('Back').click();
+  await guest.button('Check in').click();
+  await expect(countdown).toBeVisible();
+
   bar.setClock(bar.now() + 3 * MINUTE);
   await guest.page.reload();
-  await guest.enterPasscode('482913');
   await expect(countdown).toHaveText(/Try again in [01]:\d\d/);
+
+  const otherPhone = guestAt(await open(member, '/check-in'));
+  await otherPhone.enterPasscode('482913');
+  await expect(otherPhone.page.getByRole('timer')).toHaveText(/Try again in [01]:\d\d/);
 
   bar.setClock(bar.now() + 2 * MINUTE);
   await guest.page.clock.setSystemTime(Date.now() + 2 * MINUTE);

@@ -13,6 +13,7 @@ import { useOnline } from '../context/online';
 import { hapticAttention, hapticSuccess } from '../device/haptics';
 import { problemText } from '../i18n/messages';
 import { selectSettings } from '../store/bar';
+import { selectLockedUntil } from '../store/checkInLock';
 import { useAction, useAppSelector, useNow } from '../store/hooks';
 import { checkIn, useActiveVisit } from '../store/visit';
 import type { ScreenProps } from '../types/routes';
@@ -22,12 +23,13 @@ export default function CheckInScreen({ navigation }: ScreenProps<'CheckIn'>) {
   const { t } = useTranslation();
   const online = useOnline();
   const now = useNow(SECOND);
+  const lockedUntil = useAppSelector(selectLockedUntil);
   const { run, busy, refusal } = useAction(checkIn);
   const form = useForm({ resolver: yupResolver(checkInForm), defaultValues: { code: '' } });
   const { field, fieldState } = useController({ control: form.control, name: 'code' });
   useLeaveOnceCheckedIn(() => navigation.navigate('ChooseSeat'));
 
-  const lockSeconds = Math.max(0, Math.ceil((Number(refusal?.details?.lockedUntil ?? 0) - now) / SECOND));
+  const lockSeconds = Math.max(0, Math.ceil((lockedUntil - now) / SECOND));
   const blocked = !online || lockSeconds > 0;
   const problem = problemText(t, fieldState.error?.message);
 
@@ -65,7 +67,11 @@ export default function CheckInScreen({ navigation }: ScreenProps<'CheckIn'>) {
         onChangeText={field.onChange}
         onSubmitEditing={submit}
       />
-      <PasscodeHelp problem={problem} refusal={refusal} lockSeconds={lockSeconds} />
+      <PasscodeHelp
+        problem={problem}
+        refusal={lockSeconds > 0 ? { code: 'check_in_locked' } : refusal}
+        lockSeconds={lockSeconds}
+      />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { combineSlices, type Reducer } from '@reduxjs/toolkit';
 import { cartSlice } from './cart';
+import { checkInLockSlice } from './checkInLock';
 import { deviceSlice } from './device';
 import { feedsSlice } from './feeds/slice';
 import { lessonsSlice } from './lessons';
@@ -9,7 +10,7 @@ import { recentsSlice } from './recents';
 import { accountChanged, sessionSlice } from './session';
 
 /** State that exists only on this phone, stored for each account. */
-const storedSlices = [outboxSlice, cartSlice, recentsSlice, lessonsSlice] as const;
+const storedSlices = [outboxSlice, cartSlice, checkInLockSlice, recentsSlice, lessonsSlice] as const;
 export const STORED_SLICES = storedSlices.map((slice) => slice.name);
 
 const combined = combineSlices(sessionSlice, deviceSlice, feedsSlice, lookups, ...storedSlices);

@@ -3,6 +3,7 @@ import { SECOND } from '../../domain/time';
 import { liveCalls } from '../../domain/visits/calls';
 import { isActive, type StaffCall, type Visit } from '../../domain/visits/records';
 import { call } from './call';
+import { checkInLocked } from './checkInLock';
 import { pollFeeds } from './feeds/poll';
 import { onlyRecordOf } from './feeds/selectors';
 import { useAppSelector, useNow } from './hooks';
@@ -29,5 +30,7 @@ export const checkIn =
   async (dispatch) => {
     const outcome = await dispatch(call('checkIn', input));
     if (outcome.ok) await dispatch(pollFeeds(['visit', 'settings']));
+    else if (outcome.refusal.code === 'check_in_locked')
+      dispatch(checkInLocked(Number(outcome.refusal.details?.lockedUntil)));
     return outcome;
   };
