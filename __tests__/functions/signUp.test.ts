@@ -1,6 +1,7 @@
 import { openBar, signIn, type Bar } from '../../dev/harness';
+import { verdictOf } from '../../dev/harness/service';
 import { japanInstant } from '../../domain/time';
-import { ADULT } from '../support/authenticator';
+import { ADULT, newAuthenticator } from '../support/authenticator';
 import { spendEvening } from '../support/evening';
 import { tracesOf } from '../support/traces';
 
@@ -59,6 +60,23 @@ test.each([
   expect(await newcomer.ok('resumeAccount', {})).toBe('new');
 });
 
+test('a name with a filtered word is refused at every way in, and on renaming', async () => {
+  const [newcomer, guest, staff] = await Promise.all([bar.member(null), bar.member(), bar.member('staff')]);
+  await staff.ok('setWordFiltered', { word: 'ぼったくり', filtered: true });
+  const profile = { ...ADULT, displayName: 'ボッタクリ太郎' };
+  const { userId, options } = await bar.visitor.ok('beginPasskeySignUp', ADULT);
+  const attestation = newAuthenticator(bar.controls.siteUrl).create(options);
+
+  const outcomes = await Promise.all([
+    newcomer.call('createProfile', profile),
+    bar.visitor.call('beginPasskeySignUp', profile),
+    bar.visitor.call('finishPasskeySignUp', { userId, profile, attestation }),
+    guest.call('renameProfile', { displayName: profile.displayName }),
+  ]);
+  expect(outcomes.map(verdictOf)).toEqual(outcomes.map(() => 'name_not_allowed'));
+  expect(await tracesOf(bar, profile.displayName)).toEqual([]);
+});
+
 test('a sign-up cut short between the profile and its role is mended at the next launch', async () => {
   const { userId, email } = await bar.member();
   await bar.auth.setCustomUserClaims(userId, {});
@@ -84,8 +102,8 @@ test('reviews, the seat and open orders follow a new display name', async () => 
   });
 
   await guest.ok('renameProfile', { displayName: 'あおい' });
-  const { reviews } = await staff.ok('sakeReviews', { sakeId: sake.id, order: 'newest', after: null });
-  expect(reviews).toMatchObject([{ authorName: 'あおい' }]);
+  const { reviews } = await guest.ok('sakeReviews', { sakeId: sake.id, order: 'newest', after: null });
+  expect(reviews).toMatchObject([{ author: { name: 'あおい' } }]);
   expect(await bar.db.get('visits', guest.userId)).toMatchObject({ guestName: 'あおい' });
   expect(await bar.db.get('orders', unpaid)).toMatchObject({ guestName: 'あおい' });
 });

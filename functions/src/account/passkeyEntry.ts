@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isOfAge } from '../../../domain/account/age';
 import { refuse } from '../../../domain/refusal';
+import { checkDisplayName } from '../community/wordFilter';
 import { procedure } from '../core/handler';
 import { acceptChallenge, issueChallenge } from './challenges';
 import { alignClaims, tolerate, type AccountServices } from './claims';
@@ -19,6 +20,7 @@ export const beginPasskeySignUp = procedure(
   'beginPasskeySignUp',
   async ({ displayName, birthDate }, { db, site, now }) => {
     if (!isOfAge(birthDate, now)) refuse('under_age');
+    await checkDisplayName(db, displayName);
     const userId = randomUUID();
     const challenge = await issueChallenge(db, `sign-up/${userId}`, now);
     return { userId, options: creationOptions(site, challenge, { id: userId, displayName }, []) };
@@ -32,6 +34,7 @@ export const finishPasskeySignUp = procedure(
     if (!isOfAge(profile.birthDate, now)) refuse('under_age');
     // Said before the challenge is judged, so that a phone that lost our reply learns to sign in, however late.
     if (await db.get('passkeys', passkeyIdOf(attestation.credentialId))) refuse('passkey_exists');
+    await checkDisplayName(db, profile.displayName);
     const spend = await acceptChallenge(db, attestation.challenge, `sign-up/${userId}`, now);
     const passkey = await verifyAttestation(site, attestation, userId, now);
     await db.atomically(async (tx) => {

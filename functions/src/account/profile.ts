@@ -5,6 +5,7 @@ import type { NewProfile } from '../../../domain/account/profile';
 import type { User } from '../../../domain/account/records';
 import { refuse } from '../../../domain/refusal';
 import type { Instant } from '../../../domain/time';
+import { checkDisplayName } from '../community/wordFilter';
 import { procedure } from '../core/handler';
 import { alignClaims, findAuthUser, isMember, type AccountServices } from './claims';
 
@@ -39,6 +40,7 @@ export const createProfile = procedure('createProfile', async (profile, context)
       await auth.deleteUser(userId);
       refuse('under_age');
     }
+    await checkDisplayName(db, profile.displayName);
     await db.atomically(async (tx) => {
       if (!(await tx.get('users', userId))) tx.set('users', userId, newGuest(userId, profile, now));
     });

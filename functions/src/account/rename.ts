@@ -1,5 +1,6 @@
 import { refuse } from '../../../domain/refusal';
 import { renameGuest as renameInReviews } from '../community/rename';
+import { checkDisplayName } from '../community/wordFilter';
 import { procedure } from '../core/handler';
 import { renameGuest as renameInOrders } from '../orders/rename';
 import { renameGuest as renameInVisits } from '../visits/rename';
@@ -7,6 +8,7 @@ import { isMember } from './claims';
 
 export const renameProfile = procedure('renameProfile', async ({ displayName }, context) => {
   const { userId } = context.caller;
+  await checkDisplayName(context.db, displayName);
   await context.db.atomically(async (tx) => {
     const user = await tx.get('users', userId);
     if (!isMember(user)) refuse('no_profile');

@@ -12,6 +12,11 @@ import type { Reader } from '../database';
 export const readFilteredWords = async (reader: Reader): Promise<readonly string[]> =>
   (await reader.get('wordFilter', CURRENT))?.words ?? STARTER_WORDS;
 
+/** Other guests read a display name beside each of its owner's reviews. */
+export async function checkDisplayName(reader: Reader, displayName: string): Promise<void> {
+  if (blockedWordIn(displayName, await readFilteredWords(reader)) !== null) refuse('name_not_allowed');
+}
+
 export const filteredWords = procedure('filteredWords', (_, { db }) => readFilteredWords(db));
 
 /** One word at a time, so that two members of staff never undo each other's edits. */

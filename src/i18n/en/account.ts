@@ -201,6 +201,7 @@ export const account = {
   },
   refusals: {
     under_age: 'This app is for ages 20 and over',
+    name_not_allowed: 'That name can’t be used here. Please choose another.',
     being_deleted: 'This account is being deleted. Sign in again to finish that, then start a new one.',
     last_admin: 'The bar needs at least one admin. Make someone else an admin first.',
     last_way_in: 'This is your only way to sign in. Add another passkey or an e-mail address first.',

@@ -202,6 +202,7 @@ export const account: Japanese<typeof english> = {
   },
   refusals: {
     under_age: 'このアプリは\n20歳以上の方が対象です',
+    name_not_allowed: 'この表示名は使えません。別の表示名にしてください。',
     being_deleted: 'このアカウントは削除の途中です。ログインし直して削除を完了してから、ご登録ください。',
     last_admin: '管理者が1人以上必要です。先にほかの方を管理者にしてください。',
     last_way_in: '唯一のログイン方法です。先に別のパスキーかメールアドレスを追加してください。',
