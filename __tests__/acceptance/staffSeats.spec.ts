@@ -1,4 +1,5 @@
 import { cartOf, place, serve, servingsLeft, verdictOf } from '../../dev/harness/service';
+import { openOrders } from '../../domain/orders/queries';
 import { expect, test } from '../support/fixtures';
 import { loseOnce } from './steps/account';
 import { addToSlip, buttonIn, partyAt, settleTab } from './steps/floor';
@@ -37,6 +38,21 @@ test('a tab follows its guest to another seat, and stays in sight after the visi
   await settleTab(page, 'Table A', 'E-money');
   await expect(partyAt(page, 'Table A')).toBeHidden();
   for (const { id } of orders) expect((await bar.db.get('orders', id))?.receipt?.method).toBe('e_money');
+});
+
+test('a guest who checks in again has one tab, the same as on their own phone', async ({ bar, open }) => {
+  const [staff, guest, { item }] = await Promise.all([bar.member('staff'), bar.member(), bar.addSake()]);
+  for (const seat of ['Counter 1', 'Table A']) {
+    await bar.seat(guest, seat);
+    await serve(staff, await place(guest, item));
+  }
+  const [page, phone] = [await open(staff, '/staff/seats'), await open(guest)];
+  await expect(phone.getByText('¥1,760')).toBeVisible();
+  await expect(partyAt(page, 'Table A')).toContainText('¥1,760 due');
+  await expect(page.getByRole('heading', { name: 'Left with orders open' })).toBeHidden();
+
+  await settleTab(page, 'Table A', 'E-money');
+  await expect.poll(() => bar.db.list(openOrders({ open: true }))).toEqual([]);
 });
 
 test('pausing holds back guests’ orders until it is switched off', async ({ bar, open }) => {

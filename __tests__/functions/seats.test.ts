@@ -44,6 +44,13 @@ describe('seats', () => {
     expect(await bar.db.get('orders', settled.id)).toMatchObject({ seat: 'Counter 1' });
   });
 
+  test('change on an order from before the guest checked out and in again', async () => {
+    const earlier = await place(guest, item);
+    await bar.seat(guest, null);
+    await guest.ok('chooseSeat', { seat: 'Table 1' });
+    expect(await bar.db.get('orders', earlier.id)).toMatchObject({ seat: 'Table 1' });
+  });
+
   test('are set by an admin alone', async () => {
     const settings = { ...DEFAULT_SETTINGS, name: '升や', seats: [...seats, '小上がり'] };
     expect(verdictOf(await staff.call('saveSettings', settings))).toBe('forbidden');
@@ -94,14 +101,18 @@ describe('calling staff', () => {
     }
   });
 
-  test('for the bill lasts until the whole tab is settled', async () => {
-    const orders = await atOnce(2, async () => serve(staff, await place(guest, item)));
-    await guest.ok('callStaff', { reason: 'bill' });
-    await staff.ok('recordPayment', paymentFor(orders.slice(0, 1)));
-    expect((await visit()).calls).toMatchObject([{ reason: 'bill' }]);
-    await staff.ok('recordPayment', paymentFor(orders.slice(1)));
-    expect((await visit()).calls).toEqual([]);
-  });
+  test.each(['this visit', 'an earlier visit'])(
+    'for the bill lasts until all of %s is settled',
+    async (when) => {
+      const orders = await atOnce(2, async () => serve(staff, await place(guest, item)));
+      if (when === 'an earlier visit') await bar.seat(guest, 'Counter 1');
+      await guest.ok('callStaff', { reason: 'bill' });
+      await staff.ok('recordPayment', paymentFor(orders.slice(0, 1)));
+      expect((await visit()).calls).toMatchObject([{ reason: 'bill' }]);
+      await staff.ok('recordPayment', paymentFor(orders.slice(1)));
+      expect((await visit()).calls).toEqual([]);
+    },
+  );
 });
 
 describe('a walk-in', () => {

@@ -1,5 +1,5 @@
 import type { Order } from '../orders/records';
-import { tabOf, type Tab } from '../orders/tab';
+import { holderIdOf, tabOf, type Tab } from '../orders/tab';
 import type { Instant } from '../time';
 import { isActive, type Visit } from '../visits/records';
 
@@ -20,9 +20,9 @@ export function partiesOf(
   now: Instant,
 ): { present: Party[]; gone: Party[]; freeSeats: string[] } {
   const oldestFirst = [...openOrders].sort((a, b) => a.createdAt - b.createdAt || a.number - b.number);
-  const billOf = (visitId: string) => {
-    const orders = oldestFirst.filter((order) => order.visitId === visitId);
-    return { visitId, orders, tab: tabOf(orders) };
+  const billOf = (holderId: string) => {
+    const orders = oldestFirst.filter((order) => holderIdOf(order) === holderId);
+    return { orders, tab: tabOf(orders) };
   };
   const placeOf = ({ seat }: Visit) => (seat === null ? -1 : seats.indexOf(seat));
 
@@ -30,9 +30,10 @@ export function partiesOf(
     .filter((visit) => isActive(visit, now))
     .sort((a, b) => placeOf(a) - placeOf(b) || a.checkedInAt - b.checkedInAt)
     .map((visit): Party => {
-      const { id, seat, guestName, userId, checkedInAt } = visit;
+      const { id, holderId, seat, guestName, userId, checkedInAt } = visit;
       return {
-        ...billOf(id),
+        ...billOf(holderId),
+        visitId: id,
         seat,
         guestName,
         walkIn: userId === null,
@@ -41,12 +42,14 @@ export function partiesOf(
       };
     });
 
-  const listed = new Set(present.map((party) => party.visitId));
+  const listed = new Set(present.map((party) => party.visit?.holderId));
   const gone: Party[] = [];
-  for (const { visitId, seat, guestName, walkIn, createdAt } of oldestFirst) {
-    if (listed.has(visitId)) continue;
-    listed.add(visitId);
-    gone.push({ ...billOf(visitId), seat, guestName, walkIn, visit: null, since: createdAt });
+  for (const order of oldestFirst) {
+    const holderId = holderIdOf(order);
+    if (listed.has(holderId)) continue;
+    listed.add(holderId);
+    const { visitId, seat, guestName, walkIn, createdAt } = order;
+    gone.push({ ...billOf(holderId), visitId, seat, guestName, walkIn, visit: null, since: createdAt });
   }
   return { present, gone, freeSeats: seats.filter((seat) => !present.some((party) => party.seat === seat)) };
 }

@@ -14,6 +14,9 @@ export const isPayable = (order: Order): boolean => order.open && order.status =
 
 export const canWriteOff = (order: Order): boolean => order.open && order.status !== 'in_preparation';
 
+/** Whose tab an order is on. A guest has one however often they check in; a walk-in's is their visit's. */
+export const holderIdOf = ({ userId, visitId }: Order): string => userId ?? visitId;
+
 export interface Tab {
   payable: Order[];
   dueJpy: number;

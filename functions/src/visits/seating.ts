@@ -1,4 +1,3 @@
-import { openOrdersOfVisit } from '../../../domain/orders/queries';
 import { refuse } from '../../../domain/refusal';
 import type { Instant } from '../../../domain/time';
 import { ended } from '../../../domain/visits/lifecycle';
@@ -8,6 +7,7 @@ import type { Caller } from '../core/access';
 import { atomic } from '../core/handler';
 import type { Transaction } from '../database';
 import { changeVisit } from './changeVisit';
+import { readTab } from './tabs';
 
 interface Context {
   tx: Transaction;
@@ -22,7 +22,7 @@ async function move({ holderId, seat }: { holderId: string; seat: string }, { tx
   if (!seats.includes(seat)) refuse('unknown_seat');
   if (visit.seat === seat) return null;
   tx.set('visits', holderId, { ...visit, seat });
-  const orders = await tx.list(openOrdersOfVisit({ visitId: visit.id, open: true }));
+  const orders = await readTab(tx, visit);
   orders.forEach((order) => tx.set('orders', order.id, { ...order, seat }));
   return null;
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { openOrdersOfVisit } from '../../../domain/orders/queries';
+import { openOrdersOfGuest, openOrdersOfVisit } from '../../../domain/orders/queries';
 import type { Order } from '../../../domain/orders/records';
+import { holderIdOf } from '../../../domain/orders/tab';
 import { refuse } from '../../../domain/refusal';
 import type { Instant } from '../../../domain/time';
 import { withoutCall } from '../../../domain/visits/calls';
@@ -28,12 +29,16 @@ export async function walkInVisit(tx: Transaction, seat: string | null, now: Ins
   return visit;
 }
 
-/** If this was its visit's last open order, a walk-in's seat is free and a guest's call for the bill is done. */
+/** A guest's tab includes whatever their earlier visits left open. */
+export const readTab = (tx: Transaction, { id: visitId, userId }: Visit): Promise<Order[]> =>
+  tx.list(userId ? openOrdersOfGuest({ userId, open: true }) : openOrdersOfVisit({ visitId, open: true }));
+
+/** If this was its tab's last open order, a walk-in's seat is free and a guest's call for the bill is done. */
 export async function closeTabAfter(tx: Transaction, order: Order, now: Instant): Promise<void> {
-  const visit = await tx.get('visits', order.userId ?? order.visitId);
+  const visit = await tx.get('visits', holderIdOf(order));
   if (!visit) return;
   const closed = order.walkIn ? ended(visit, now) : withoutCall(visit, 'bill');
   if (closed === visit) return;
-  const stillOpen = await tx.list(openOrdersOfVisit({ visitId: visit.id, open: true }));
+  const stillOpen = await readTab(tx, visit);
   if (stillOpen.length === 0) tx.set('visits', visit.holderId, closed);
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Order } from '../../../../domain/orders/records';
-import { tabOf } from '../../../../domain/orders/tab';
+import { holderIdOf, tabOf } from '../../../../domain/orders/tab';
 import { SECOND } from '../../../../domain/time';
 import { Stack, Text } from '../../../components/common';
 import { BoardCard } from '../../../components/floor/BoardCard';
@@ -45,7 +45,10 @@ export function Board() {
             serves.hold(order.id);
           }}
           onSettle={() =>
-            setBill({ only: order, tab: tabOf(orders.filter(({ visitId }) => visitId === order.visitId)) })
+            setBill({
+              only: order,
+              tab: tabOf(orders.filter((other) => holderIdOf(other) === holderIdOf(order))),
+            })
           }
           onDrop={setDropping}
         />
