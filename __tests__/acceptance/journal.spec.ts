@@ -76,7 +76,7 @@ test('History keeps a night together past midnight, filters it, and rates a glas
   await journal.rate(guest, early.sake, 2, 'Shy at first');
   bar.setClock(japanInstant('2026-12-26', '00:30'), { frozen: true });
   await journal.serve(staff, guest, [late]);
-  await guest.ok('logScan', { sakeId: scanned.sake.id });
+  await guest.ok('logScan', { sakeId: scanned.sake.id, scannedAt: null });
   bar.setClock(Date.now());
 
   const page = await open(guest, '/history');

@@ -1,11 +1,14 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import type { Bar } from '../../dev/harness';
 import { bottleLink } from '../../domain/catalogue/links';
 import type { Sake } from '../../domain/catalogue/records';
+import { notesOfGuest } from '../../domain/journal/queries';
 import { expect, test, textsIn } from '../support/fixtures';
 import {
   answerQuestions,
   button,
   expectHome,
+  field,
   fillCredentials,
   newAddress,
   signInFromWelcome,
@@ -83,23 +86,39 @@ test('a code held in view opens one screen and one entry, and the next bottle op
   await expect.poll(() => scannedSakeIds(bar)).toEqual([first.id, second.id]);
 });
 
-test('a scan with no connection opens the stored sake, and is logged on reconnecting', async ({
+test('a scan with no connection opens the stored sake, and is logged with its note on reconnecting', async ({
   bar,
   open,
 }) => {
   const { sake } = await bar.addSake();
   holdUp(labelOf(bar, sake));
-  const page = await open(await seatedGuest(bar), '/');
+  const guest = await seatedGuest(bar);
+  const page = await open(guest, '/');
   await page.getByRole('button', { name: 'Open menu' }).click();
   await expect(shown(page, sake.nameEn)).toBeVisible();
 
   await page.context().setOffline(true);
   await button(page, 'Scan a bottle').click();
   await expect(heading(page, sake.nameEn)).toBeVisible();
+  for (const next of [heading(page, 'Scan a bottle'), page.getByRole('tab', { name: 'My sake' })]) {
+    await button(page, 'Back').click();
+    await expect(next).toBeVisible();
+  }
+  await page.getByRole('tab', { name: 'My sake' }).click();
+  await button(page, 'My sake list 0 sakes').click();
+  await page.getByRole('radio', { name: 'Scanned' }).click();
+  await button(page, `Note on ${sake.nameEn}`).click();
+  await field(page, 'Only you can see this').fill('The blue bottle');
+  await button(page, 'Save').click();
   expect(await scannedSakeIds(bar)).toEqual([]);
 
+  // A function that starts cold answers long after Firestore does.
+  await page.route('**/functions/api', (route) => pause(HOLD_MS).then(() => route.fallback()));
   await page.context().setOffline(false);
   await expect.poll(() => scannedSakeIds(bar)).toEqual([sake.id]);
+  await expect
+    .poll(() => bar.db.list(notesOfGuest({ userId: guest.userId })))
+    .toMatchObject([{ text: 'The blue bottle' }]);
 });
 
 test('a refused camera and an unknown code each lead onward', async ({ bar, open }) => {

@@ -105,7 +105,7 @@ test('a heart keeps a sake on the want-to-try list, which marks tonight’s menu
     await heart(name).click();
     await button(page, 'Back').click();
   }
-  await expect.poll(saved).toEqual(['kokuryu', 'dassai']);
+  await expect.poll(saved).toEqual(['dassai', 'kokuryu']);
 
   await page.goto('/want-to-try');
   await expect(shown(page, '2 sakes · 1 on tonight’s menu')).toBeVisible();
@@ -113,4 +113,20 @@ test('a heart keeps a sake on the want-to-try list, which marks tonight’s menu
   await heart('Kokuryuu').click();
   await expect(heart('Kokuryuu')).not.toBeChecked();
   await expect.poll(saved).toEqual(['dassai']);
+});
+
+test('a heart given offline does not undo one given meanwhile on another phone', async ({ bar, open }) => {
+  const [guest, first, second] = await Promise.all([bar.member(), bar.addSake(), bar.addSake()]);
+  const heartOn = async ({ sake }: typeof first) =>
+    (await open(guest, `/sakes/${sake.id}`)).getByRole('checkbox', { name: 'Want to try' });
+  const saved = async () => (await bar.db.get('lists', guest.userId))?.wantToTry;
+  const [offline, online] = [await heartOn(second), await heartOn(first)];
+  await expect(offline).toBeEnabled();
+  await offline.page().context().setOffline(true);
+  await offline.click();
+  await online.click();
+  await expect.poll(saved).toEqual([first.sake.id]);
+
+  await offline.page().context().setOffline(false);
+  await expect.poll(saved).toEqual([first.sake.id, second.sake.id]);
 });

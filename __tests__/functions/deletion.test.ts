@@ -42,7 +42,7 @@ async function regular() {
   await leaver.ok('setPasscode', { passcodeId: randomUUID(), code: '482913', ...validity });
   await leaver.call('checkIn', { code: '000000' });
   const [evening] = await Promise.all([spendEvening(bar, leaver, admin), spendEvening(bar, other, leaver)]);
-  await leaver.ok('logScan', { sakeId: evening.sake.id });
+  await leaver.ok('logScan', { sakeId: evening.sake.id, scannedAt: null });
   await reviewAndReact(evening.sake.id, leaver, other);
   const options = await leaver.ok('beginAddingPasskey', {});
   await leaver.ok('finishAddingPasskey', newAuthenticator(bar.controls.siteUrl).create(options));

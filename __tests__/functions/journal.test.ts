@@ -70,7 +70,7 @@ test('sakes, regions and styles count once each, and an unknown region not at al
 
 test('a scan is logged once for each visit, never outside one, and counts towards no badge', async () => {
   const { sake } = await bar.addSake();
-  const scan = () => guest.ok('logScan', { sakeId: sake.id });
+  const scan = () => guest.ok('logScan', { sakeId: sake.id, scannedAt: null });
   await scan();
   expect(await history()).toEqual([]);
   await bar.seat(guest);
@@ -80,6 +80,16 @@ test('a scan is logged once for each visit, never outside one, and counts toward
   await scan();
   expect(await history()).toHaveLength(2);
   expect(await journal.progressOf(guest)).toBeUndefined();
+});
+
+test('a scan that arrives after check-out is logged at its own time, if that was during the visit', async () => {
+  const [{ sake }, visit] = await Promise.all([bar.addSake(), bar.seat(guest)]);
+  const scannedAt = visit.checkedInAt + 1;
+  await guest.ok('checkOut', { visitId: visit.id });
+  await guest.ok('logScan', { sakeId: sake.id, scannedAt: bar.now() });
+  expect(await history()).toEqual([]);
+  await guest.ok('logScan', { sakeId: sake.id, scannedAt });
+  expect(await history()).toMatchObject([{ type: 'scanned', at: scannedAt }]);
 });
 
 test('visits count by business day', async () => {

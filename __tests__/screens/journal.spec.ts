@@ -37,7 +37,7 @@ scenes('journal', async ({ bar, open, t, locale, shot }) => {
 
   await journal.daysAgo(9, () => journal.serve(staff, guest, glasses.slice(1, 4)));
   await journal.serve(staff, guest, glasses.slice(4, 7));
-  await guest.ok('logScan', { sakeId: sakes[1]!.id });
+  await guest.ok('logScan', { sakeId: sakes[1]!.id, scannedAt: null });
   await journal.rate(guest, glasses[5]!.sake, 5, REVIEW[locale]);
   await journal.rate(guest, glasses[1]!.sake, 4);
   for (const day of ['2026-12-25', '2026-12-26'])

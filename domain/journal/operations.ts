@@ -5,8 +5,12 @@ import { badgeSchema, ratingSchema } from './schemas';
 export type JournalRefusal = 'rating_superseded' | 'terms_not_accepted' | 'too_many_badges';
 
 export const journalOperations = {
-  /** Does nothing outside a visit, or for a sake already scanned during this one. */
-  logScan: { access: 'guest', input: shape({ sakeId: id() }), result: returns() },
+  /** Does nothing for a scan outside a visit, or a repeat within one. With no `scannedAt`, the scan is now. */
+  logScan: {
+    access: 'guest',
+    input: shape({ sakeId: id(), scannedAt: instant().nullable() }),
+    result: returns(),
+  },
   /** Acceptance of the terms travels with the review, so that a first review can be written offline. */
   saveRating: {
     access: 'guest',

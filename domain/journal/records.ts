@@ -20,10 +20,17 @@ export interface PrivateNote {
   text: string;
 }
 
-/** Written by its owner, one field at a time. */
+/** Written by its owner, one listing at a time. The newest id is last. */
 export interface PersonalLists {
   wantToTry?: string[];
   blockedAuthors?: string[];
+}
+
+/** One id put on a list, or taken off it. */
+export interface Listing {
+  list: keyof PersonalLists;
+  itemId: string;
+  listed: boolean;
 }
 
 export interface Rating {

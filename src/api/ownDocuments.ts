@@ -1,5 +1,6 @@
-import { deleteDoc, doc, serverTimestamp, setDoc } from 'firebase/firestore';
+import { arrayRemove, arrayUnion, deleteDoc, doc, serverTimestamp, setDoc } from 'firebase/firestore';
 import { CHANGED_AT, type CollectionName } from '../../domain/collections';
+import type { Listing } from '../../domain/journal/records';
 import type { Outcome } from '../../domain/operations';
 import { client } from './client';
 import { withDeadline } from './deadline';
@@ -20,6 +21,11 @@ export function writeOwnDocument(
   const stamped = { ...fields, [CHANGED_AT]: serverTimestamp() };
   return withDeadline(outcomeOf(setDoc(doc(client().firestore, collection, id), stamped, { merge: true })));
 }
+
+/** The fields that make a listing. They leave the rest of the list as the guest's other phones have made it. */
+export const fieldsOfListing = ({ list, itemId, listed }: Listing): object => ({
+  [list]: listed ? arrayUnion(itemId) : arrayRemove(itemId),
+});
 
 export const deleteOwnDocument = (
   collection: CollectionName,

@@ -30,5 +30,7 @@ export const writeNote =
   (entryId: string, text: string): AppThunk =>
   (dispatch, getState) => {
     const userId = selectUserId(getState());
-    if (userId) dispatch(editQueued({ feed: 'notes', id: entryId, fields: { userId, text } }));
+    if (!userId) return;
+    // The rules take a note only on a stored entry, and a scan made offline is not stored yet.
+    dispatch(editQueued({ feed: 'notes', id: entryId, fields: { userId, text }, waitsFor: 'history' }));
   };

@@ -25,10 +25,10 @@ export const recordScan =
     if (visit && isActive(visit, now)) {
       const entry = scanEntry(visit, sakeId, now, selectSettings(state));
       if (entry.id in state.feeds.history.records) return;
-      const call = { operation: 'logScan', input: { sakeId } } as const;
+      const call = { operation: 'logScan', input: { sakeId, scannedAt: now } } as const;
       dispatch(editQueued({ feed: 'history', id: entry.id, fields: entry, call }));
     } else if (selectLink(state, 'visit') !== 'live') {
       // A link can open the app before the visit has arrived, so the server decides.
-      void dispatch(perform('logScan', { sakeId }));
+      void dispatch(perform('logScan', { sakeId, scannedAt: null }));
     }
   };

@@ -1,14 +1,14 @@
 import { FEEDS, type Feed } from '../../../domain/feeds';
 import { isPassing } from '../../../domain/refusal';
 import { SECOND } from '../../../domain/time';
-import { writeOwnDocument } from '../../api/ownDocuments';
+import { fieldsOfListing, writeOwnDocument } from '../../api/ownDocuments';
 import { call } from '../call';
 import { serverNow } from '../clock';
 import { selectOnline } from '../device';
 import { pollFeeds } from '../feeds/poll';
 import type { StoreAccess } from '../types';
 import { watch } from '../watch';
-import { editSettled } from './slice';
+import { editSettled, selectIsWaiting } from './slice';
 
 const RETRY_INTERVAL = 15 * SECOND;
 
@@ -27,7 +27,7 @@ export function keepSendingEdits(store: StoreAccess, userId: string): () => void
       : await writeOwnDocument(
           source({ userId, now: serverNow(getState()) }).collection,
           edit.id,
-          edit.fields,
+          edit.listing ? fieldsOfListing(edit.listing) : edit.fields,
         );
     if (stopped || (!outcome.ok && (isPassing(outcome.refusal) || outcome.refusal.code === 'signed_out')))
       return;
@@ -41,8 +41,8 @@ export function keepSendingEdits(store: StoreAccess, userId: string): () => void
 
   function flush(): void {
     if (!selectOnline(getState())) return;
-    for (const key of Object.keys(getState().outbox.edits)) {
-      if (inFlight.has(key)) continue;
+    for (const [key, { id, waitsFor }] of Object.entries(getState().outbox.edits)) {
+      if (inFlight.has(key) || (waitsFor && selectIsWaiting(getState(), waitsFor, id))) continue;
       inFlight.add(key);
       void send(key).finally(() => inFlight.delete(key));
     }

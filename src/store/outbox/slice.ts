@@ -1,21 +1,27 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { FeedName, FeedRecord } from '../../../domain/feeds';
+import type { Listing } from '../../../domain/journal/records';
 import type { OperationCall } from '../../../domain/operations';
 import type { Refusal } from '../../../domain/refusal';
 
-/**
- * A change to one record that shows at once, survives a restart and is sent when it can be.
- * With a `call` the server makes the change; without one, `fields` are written to the owner's own document.
- */
-export type Edit = {
-  [Name in FeedName]: { feed: Name; id: string; fields: Partial<FeedRecord<Name>>; call?: OperationCall };
-}[FeedName];
+/** By default, an edit's `fields` are written to the owner's own document. */
+interface Sending {
+  /** The server makes the change instead. */
+  call?: OperationCall;
+  /** One id of a list is written instead. */
+  listing?: Listing;
+  /** A feed whose record of the same id must reach the server first. */
+  waitsFor?: FeedName;
+}
 
-interface QueuedEdit {
+/** A change to one record that shows at once, survives a restart and is sent when it can be. */
+export type Edit = Sending &
+  { [Name in FeedName]: { feed: Name; id: string; fields: Partial<FeedRecord<Name>> } }[FeedName];
+
+interface QueuedEdit extends Sending {
   feed: FeedName;
   id: string;
   fields: object;
-  call?: OperationCall;
 }
 
 interface OutboxState {
@@ -33,7 +39,8 @@ export const outboxSlice = createSlice({
   initialState,
   reducers: {
     editQueued(state, { payload: edit }: PayloadAction<Edit>) {
-      const key = keyOf(edit.feed, edit.id);
+      const { feed, id, listing } = edit;
+      const key = keyOf(feed, listing ? `${listing.list}/${listing.itemId}` : id);
       state.edits[key] = { ...edit, fields: { ...state.edits[key]?.fields, ...edit.fields } };
     },
     editSettled(state, { payload }: PayloadAction<{ key: string; refusal: Refusal | null }>) {
