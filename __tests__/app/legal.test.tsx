@@ -10,6 +10,7 @@ import AboutScreen from '../../src/screens/AboutScreen';
 import LicencesScreen from '../../src/screens/LicencesScreen';
 import PrivacyScreen from '../../src/screens/PrivacyScreen';
 import { createStore } from '../../src/store';
+import { networkChanged } from '../../src/store/device';
 import { memberStore, renderScreen } from '../support/renderScreen';
 
 test('the version and licences match package.json (if not, run `npm run about`)', () => {
@@ -32,9 +33,11 @@ test('About gives the version, the age warning and what is known of the bar', ()
   expect(screen.queryByText(en.bar.address)).toBeNull();
 });
 
-test('the privacy policy can be read before there is an account to delete', () => {
-  renderScreen(PrivacyScreen, { store: createStore() });
-  expect(screen.getByText(en.privacy.lead)).toBeOnTheScreen();
+test('the privacy policy can be read before there is an account to delete, and with no network', async () => {
+  const store = createStore();
+  store.dispatch(networkChanged(false));
+  renderScreen(PrivacyScreen, { store });
+  expect(await screen.findByText(en.privacy.lead)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: en.deleteData })).toBeNull();
 });
 

@@ -19,6 +19,8 @@ export interface BarSettings {
   dayCutOff: ClockTime;
 }
 
+export type BarCard = Pick<BarSettings, 'name' | 'address' | 'contact'>;
+
 export const DEFAULT_SETTINGS: BarSettings = {
   name: '',
   address: '',

@@ -1,7 +1,13 @@
 import { CURRENT } from '../../../domain/collections';
-import { atomic } from '../core/handler';
+import { atomic, procedure } from '../core/handler';
+import { readSettings } from './settings';
 
 export const barHandlers = {
+  barCard: procedure('barCard', async (_, { db }) => {
+    const { name, address, contact } = await readSettings(db);
+    return { name, address, contact };
+  }),
+
   saveSettings: atomic('saveSettings', (settings, { tx }) => {
     tx.set('settings', CURRENT, settings);
     return null;

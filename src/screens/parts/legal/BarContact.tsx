@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Section, Stack, Text } from '../../../components/common';
-import { selectSettings } from '../../../store/bar';
-import { useAppSelector } from '../../../store/hooks';
+import { useBarCard } from '../../../store/barCard';
 
-/** Who runs the bar, as far as this phone knows: the settings arrive only after signing in. */
 export function BarContact() {
   const { t } = useTranslation();
-  const settings = useAppSelector(selectSettings);
-  const known = (['name', 'address', 'contact'] as const).filter((fact) => settings[fact]);
+  const bar = useBarCard();
+  const known = (['name', 'address', 'contact'] as const).filter((fact) => bar[fact]);
   return (
     <Section title={t('legal.bar.title')}>
       <Text variant="prose">{t('legal.bar.askStaff')}</Text>
@@ -17,7 +15,7 @@ export function BarContact() {
             <Stack key={fact}>
               <Text variant="caption">{t(`legal.bar.${fact}`)}</Text>
               <Text variant="lead" selectable>
-                {settings[fact]}
+                {bar[fact]}
               </Text>
             </Stack>
           ))}
