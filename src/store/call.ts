@@ -11,8 +11,10 @@ export const call =
   ): AppThunk<Promise<Outcome<ResultOf<Name>>>> =>
   async (dispatch, getState) => {
     if (!selectOnline(getState())) return { ok: false, refusal: { code: 'offline' } };
+    const sentAt = Date.now();
     const reply = await callOperation(name, input);
-    if ('serverTime' in reply) dispatch(clockMeasured(reply.serverTime - Date.now()));
+    if ('serverTime' in reply)
+      dispatch(clockMeasured({ least: reply.serverTime - Date.now(), most: reply.serverTime - sentAt }));
     // The account may have been deleted on another phone; renewing then signs this one out.
     if (!reply.ok && reply.refusal.code === 'no_profile') void renewIdentity();
     return reply;

@@ -30,8 +30,10 @@ export const deviceSlice = createSlice({
     preferencesChanged(state, { payload }: PayloadAction<Partial<DevicePreferences>>) {
       Object.assign(state.preferences, payload);
     },
-    clockMeasured({ preferences }, { payload }: PayloadAction<number>) {
-      if (Math.abs(payload - preferences.clockOffset) > OFFSET_TOLERANCE) preferences.clockOffset = payload;
+    /** A call only bounds the offset, and loosely if the phone slept while its reply waited. */
+    clockMeasured({ preferences }, { payload }: PayloadAction<{ least: number; most: number }>) {
+      const error = Math.max(payload.least - preferences.clockOffset, preferences.clockOffset - payload.most);
+      if (error > OFFSET_TOLERANCE) preferences.clockOffset = payload.least;
     },
   },
   selectors: {

@@ -6,7 +6,13 @@ import { editQueued } from './outbox/slice';
 import type { RootState } from './reducer';
 import type { AppThunk } from './types';
 
-export const selectProfile = onlyRecordOf('profile');
+const selectEditedProfile = onlyRecordOf('profile');
+
+/** Until the profile has arrived, an unsent edit of it is a fragment with no `id`. */
+export function selectProfile(state: RootState): User | undefined {
+  const profile = selectEditedProfile(state);
+  return profile?.id ? profile : undefined;
+}
 
 export const selectLocale = (state: RootState): Locale =>
   selectProfile(state)?.locale ?? state.device.preferences.locale;

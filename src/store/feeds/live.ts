@@ -4,7 +4,9 @@ import { FEEDS, feedsFor, toDelivery, type Feed, type FeedName } from '../../../
 import { SECOND } from '../../../domain/time';
 import { listen } from '../../api/feeds';
 import { serverNow } from '../clock';
+import { selectOnline } from '../device';
 import type { StoreAccess } from '../types';
+import { watch } from '../watch';
 import { pollFeeds } from './poll';
 import { feedsDelivered, listenerDropped } from './slice';
 
@@ -12,8 +14,9 @@ const POLL_INTERVAL = 15 * SECOND;
 /** How long listeners get to connect at launch before polling steps in. */
 const FIRST_POLL_DELAY = 4 * SECOND;
 
-/** Keeps every feed of a member current: by listeners, by polling while they are down, and on return to the app. */
-export function keepFeedsLive({ dispatch, getState }: StoreAccess, userId: string, role: Role): () => void {
+/** Keeps every feed of a member current: by listeners, by polling while they are down, and after any absence. */
+export function keepFeedsLive(store: StoreAccess, userId: string, role: Role): () => void {
+  const { dispatch, getState } = store;
   const feeds = feedsFor(role);
   const listeners = new Map<FeedName, () => void>();
 
@@ -49,15 +52,18 @@ export function keepFeedsLive({ dispatch, getState }: StoreAccess, userId: strin
   void dispatch(pollFeeds(['profile']));
   const firstPoll = setTimeout(fallBack, FIRST_POLL_DELAY);
   const polling = setInterval(fallBack, POLL_INTERVAL);
-  // A suspended phone's listeners can be dead without knowing it.
-  const foreground = AppState.addEventListener('change', (state) => {
-    if (state === 'active') void dispatch(pollFeeds(feeds));
-  });
+  // After a suspension or a dead spot, listeners can be dead without knowing it.
+  const catchUpIf = (back: boolean) => {
+    if (back) void dispatch(pollFeeds(feeds));
+  };
+  const foreground = AppState.addEventListener('change', (state) => catchUpIf(state === 'active'));
+  const stopWatchingNetwork = watch(store, selectOnline, catchUpIf);
 
   return () => {
     clearTimeout(firstPoll);
     clearInterval(polling);
     foreground.remove();
+    stopWatchingNetwork();
     listeners.forEach((stop) => stop());
   };
 }

@@ -34,9 +34,7 @@ export function AccountGroup() {
   const profile = useAppSelector(selectProfile);
   return (
     <SettingsGroup title={t('account.settings.accountGroup')}>
-      <Loadable {...useFeedLoading('profile')}>
-        {profile?.id ? <ProfileRows profile={profile} /> : null}
-      </Loadable>
+      <Loadable {...useFeedLoading('profile')}>{profile && <ProfileRows profile={profile} />}</Loadable>
       <SettingsRow label={t('account.methods.title')} onPress={() => navigation.navigate('SignInMethods')} />
       <SettingsRow
         label={t('account.settings.blocked')}
