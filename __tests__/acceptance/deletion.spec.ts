@@ -13,6 +13,7 @@ import {
   fillCredentials,
   loseOnce,
   signInFromWelcome,
+  signOut,
 } from './steps/account';
 
 const storedOn = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
@@ -78,6 +79,30 @@ test('a deletion whose reply is lost still signs out and clears the phone', asyn
   await confirmDeletion(page);
   await expectFarewell(page);
   expect(await storedOn(page)).not.toContain(guest.userId);
+});
+
+test('the guest’s other phones forget a deleted account, whether open, closed or signed out', async ({
+  bar,
+  open,
+}) => {
+  const [guest, { sake }] = await Promise.all([bar.member(), bar.addSake()]);
+  async function usedPhone() {
+    const page = await open(guest, `/sakes/${sake.id}`);
+    await expect.poll(() => storedOn(page)).toContain(`${guest.userId}/recents`);
+    return page;
+  }
+  const [inUse, closed, signedOut] = await Promise.all([usedPhone(), usedPhone(), usedPhone()]);
+  await closed.goto('about:blank');
+  await signOut(signedOut);
+  await signedOut.reload({ waitUntil: 'networkidle' });
+  expect(await storedOn(signedOut)).toContain(`${guest.userId}/recents`);
+
+  await guest.ok('deleteAccount', {});
+  await Promise.all([closed.goto('/'), signedOut.goto('/')]);
+  for (const page of [inUse, closed, signedOut]) {
+    await expect(button(page, 'Sign up with e-mail')).toBeVisible();
+    await expect.poll(() => storedOn(page)).not.toContain(guest.userId);
+  }
 });
 
 test('an interrupted deletion is offered again at the next sign-in', async ({ bar, open }) => {

@@ -62,6 +62,12 @@ test('signing out removes personal caches and keeps unsent edits for that accoun
   expect([feeds.lists.loaded, Object.values(outbox.edits)]).toEqual([false, [NOTE]]);
 });
 
+test('a disk that fails does not stop an account from being signed out', async () => {
+  const store = await launchWithData();
+  jest.mocked(AsyncStorage.getAllKeys).mockRejectedValueOnce(new Error('disk I/O error'));
+  await expect(store.signOut()).resolves.toBeUndefined();
+});
+
 test.each([
   ['cut short', () => AsyncStorage.setItem(`${CATALOGUE_KEY}1`, '{"pack-1":{"sak')],
   ['missing', () => AsyncStorage.removeItem(`${CATALOGUE_KEY}1`)],

@@ -12,6 +12,7 @@ import { ROLES, type Role } from './records';
 
 export type AccountRefusal =
   | 'under_age'
+  | 'name_not_allowed'
   | 'being_deleted'
   | 'last_admin'
   | 'last_way_in'
@@ -53,6 +54,8 @@ export const accountOperations = {
   renameProfile: { access: 'guest', input: nameSchema, result: returns<null>() },
   // Not `guest`: a deletion that was interrupted has taken the role away.
   deleteAccount: { access: 'signed_in', input: shape({}), result: returns<null>() },
+  /** Lets a phone drop what it still stores for an account that was deleted on another. */
+  accountExists: { access: 'anyone', input: shape({ userId: id() }), result: returns<boolean>() },
 
   beginPasskeySignUp: {
     access: 'anyone',

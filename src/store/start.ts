@@ -2,9 +2,9 @@ import { setupListeners } from '@reduxjs/toolkit/query';
 import { renewIdentity, watchIdentity, type Identity, type ReportedIdentity } from '../api/identity';
 import { watchNetwork } from '../device/network';
 import { i18n } from '../i18n';
+import { forgetDeletedAccounts } from './account/leave';
 import { networkChanged, preferencesChanged, selectOnline } from './device';
 import { keepFeedsLive } from './feeds/live';
-import { pollFeeds } from './feeds/poll';
 import { keepNotifying } from './notifications';
 import { keepSendingEdits } from './outbox/sender';
 import { selectLocale, selectProfile } from './profile';
@@ -26,7 +26,6 @@ export async function startStore(store: StoreAccess): Promise<void> {
 
 function followNetwork(store: StoreAccess): void {
   watchNetwork((online) => store.dispatch(networkChanged(online)));
-  watch(store, selectOnline, (online) => online && void store.dispatch(pollFeeds()));
   setupListeners(store.dispatch, (dispatch, { onOnline, onOffline }) =>
     watch(store, selectOnline, (online) => dispatch(online ? onOnline() : onOffline())),
   );
@@ -67,6 +66,7 @@ async function followAccount(store: StoreAccess): Promise<void> {
     await writeEntry(IDENTITY_KEY, identity);
     if (!sameAccount || !selectRestored(store.getState())) await switchTo(identity);
     else if (identity) store.dispatch(identityRenewed(identity));
+    void store.dispatch(forgetDeletedAccounts());
 
     if (running?.role === identity?.role) return;
     stopRunning();
@@ -87,10 +87,11 @@ async function followAccount(store: StoreAccess): Promise<void> {
     const next = () => confirm(reported);
     confirming = confirming.then(next, next);
   });
-  // A promotion or demotion reaches the profile at once, and the token only when it is renewed.
+  // A promotion, demotion or deletion reaches the profile at once, and the token only when it is renewed.
   const renewIfStale = () => {
-    const recorded = selectProfile(store.getState())?.role;
-    if (running && recorded && recorded !== selectRole(store.getState())) void renewIdentity();
+    const state = store.getState();
+    const stale = state.feeds.profile.loaded && selectProfile(state)?.role !== selectRole(state);
+    if (running && stale) void renewIdentity();
   };
   watch(store, ({ feeds }) => feeds.profile, renewIfStale);
 }

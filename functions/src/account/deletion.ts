@@ -42,3 +42,7 @@ export const deleteAccount = procedure('deleteAccount', async (_, context) => {
   await auth.deleteUser(userId).catch(tolerate('auth/user-not-found'));
   return null;
 });
+
+export const accountExists = procedure('accountExists', async ({ userId }, { db }) =>
+  isMember(await db.get('users', userId)),
+);

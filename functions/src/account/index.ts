@@ -1,4 +1,4 @@
-import { deleteAccount } from './deletion';
+import { accountExists, deleteAccount } from './deletion';
 import { beginAddingPasskey, finishAddingPasskey, listPasskeys, removePasskey } from './ownPasskeys';
 import {
   beginPasskeySignIn,
@@ -17,6 +17,7 @@ export const accountHandlers = {
   abandonSignUp,
   renameProfile,
   deleteAccount,
+  accountExists,
   beginPasskeySignUp,
   finishPasskeySignUp,
   beginPasskeySignIn,

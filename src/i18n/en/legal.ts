@@ -39,7 +39,7 @@ export const legal = {
       {
         title: 'Who sees it',
         points: [
-          'Other guests see your reviews, with your display name, stars and the date. They never see your seat, orders or history.',
+          'Other guests see your reviews, with your display name, stars and the date. Your name appears only from the next business day, so a review does not show that you are in the bar. They never see your seat, orders or history.',
           'Staff see your display name with your seat, orders and reviews, and whether it is your first visit. An admin can look up an account’s name and e-mail address to give it a staff role.',
           'The app shows your private notes and lists to nobody but you.',
           'We give your data to no one else, except the providers below or where the law requires it.',
@@ -64,7 +64,7 @@ export const legal = {
       {
         title: 'Deleting and correcting your data',
         points: [
-          'You can delete your data at any time in Settings. This removes your account, profile, passkeys, ratings, reviews, history, notes, lists, badges and notification identifiers, and the copy on the phone you use to do it. It cannot be undone.',
+          'You can delete your data at any time in Settings. This removes your account, profile, passkeys, ratings, reviews, history, notes, lists, badges and notification identifiers, and the copy on the phone you use to do it. Your other phones erase theirs when the app is next opened online. It cannot be undone.',
           'Orders and receipts are kept for the bar’s accounts, without your name or any link to your account.',
           'Orders still in preparation are cancelled. Anything unpaid remains due at the counter.',
           'To see or correct what we hold, or to stop its use, contact the bar.',

@@ -5,6 +5,7 @@ import { call } from '../call';
 import { stopPush } from '../push';
 import { selectUserId } from '../session';
 import { eraseAccountStorage } from '../storage/AccountStorage';
+import { storedAccountIds } from '../storage/entries';
 import type { AppThunk } from '../types';
 
 export const signOut = (): AppThunk<Promise<Outcome<null>>> => async (dispatch) => {
@@ -20,7 +21,16 @@ export const deleteAccount = (): AppThunk<Promise<Outcome<null>>> => async (disp
 
   // Perhaps only the reply was lost. Renewing the token of a deleted user ends the session, which settles it.
   await (outcome.ok ? dispatch(signOut()) : renewIdentity());
-  // Erased even in doubt: if the account is gone, there will be no later chance.
+  if (hasSession()) return outcome;
   await eraseAccountStorage(userId);
-  return hasSession() ? outcome : { ok: true, result: null };
+  return { ok: true, result: null };
+};
+
+/** A cart and unsent edits wait here for their account's next sign-in, unless it has been deleted on another phone. */
+export const forgetDeletedAccounts = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  for (const userId of await storedAccountIds()) {
+    if (userId === selectUserId(getState())) continue;
+    const exists = await dispatch(call('accountExists', { userId }));
+    if (exists.ok && !exists.result) await eraseAccountStorage(userId);
+  }
 };

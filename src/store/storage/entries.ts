@@ -4,7 +4,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 const FORMAT_VERSION = 1;
 
 export const SHARED_SCOPE = `mokkiri/v${FORMAT_VERSION}/shared/`;
-export const accountScope = (userId: string): string => `mokkiri/v${FORMAT_VERSION}/account/${userId}/`;
+const ACCOUNTS = `mokkiri/v${FORMAT_VERSION}/account/`;
+export const accountScope = (userId: string): string => `${ACCOUNTS}${userId}/`;
 
 /** An entry that is missing or damaged reads as undefined, and takes no other entry with it. */
 export async function readEntry(key: string): Promise<object | undefined> {
@@ -23,7 +24,16 @@ export const writeEntry = (key: string, value: object | null): Promise<boolean> 
     () => false,
   );
 
+const keysUnder = async (prefix: string): Promise<string[]> =>
+  (await AsyncStorage.getAllKeys().catch(() => [])).filter((key) => key.startsWith(prefix));
+
+/** Never fails: a bad disk must not keep one account on the screen for the next person. */
 export async function removeEntries(prefix: string): Promise<void> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
-  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+  const keys = await keysUnder(prefix);
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys).catch(() => undefined);
+}
+
+export async function storedAccountIds(): Promise<string[]> {
+  const keys = await keysUnder(ACCOUNTS);
+  return [...new Set(keys.map((key) => key.slice(ACCOUNTS.length, key.indexOf('/', ACCOUNTS.length))))];
 }
