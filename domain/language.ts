@@ -1,6 +1,9 @@
 export const LOCALES = ['ja', 'en'] as const;
 export type Locale = (typeof LOCALES)[number];
 
+/** One thought in each language. Each is written for its own readers, so neither is a translation of the other. */
+export type Words = Record<Locale, string>;
+
 export type Bilingual<Field extends string> = Record<`${Field}Ja` | `${Field}En`, string>;
 
 /** Reads `nameJa` or `nameEn` and the like. An empty translation falls back to the other language. */

@@ -1,5 +1,5 @@
 import { array, boolean, number, object, string, type ISchema, type ObjectShape } from 'yup';
-import { lengthOf } from './text';
+import { lengthOf, toHalfWidth } from './text';
 import { isClockTime, isPlainDate } from './time';
 
 // The building blocks of every input, shared by the forms and the server.
@@ -40,6 +40,10 @@ export const text = (min: number, max: number) =>
     })
     .test({ message: problem('tooLong', max), skipAbsent: true, test: (value) => lengthOf(value) <= max });
 
+/** Text that may be empty unless its translation is: one language is enough, since each falls back to the other. */
+export const textOr = (translation: string, max: number, message = problem('required')) =>
+  text(0, max).when(translation, { is: '', then: (schema) => schema.required(message) });
+
 export const decimal = (min: number, max: number) =>
   number()
     .typeError(problem('notNumber'))
@@ -68,3 +72,9 @@ export const clockTime = () =>
   string()
     .required(problem('required'))
     .test({ message: problem('notTime'), skipAbsent: true, test: isClockTime });
+
+/** For a form's `transform`: tidies what was typed, and leaves anything else for the checks to refuse. */
+export const typed =
+  (tidy: (halfWidth: string) => string | null) =>
+  (value: unknown): unknown =>
+    typeof value === 'string' ? tidy(toHalfWidth(value)) : value;

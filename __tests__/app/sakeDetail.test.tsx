@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { packOf } from '../../dev/harness/packs';
 import { draftBrewery, draftOffer, draftSake, type OfferOptions } from '../../dev/harness/sakes';
+import type { SakeDraft } from '../../domain/catalogue/drafts';
 import { EMPTY_MENU } from '../../domain/menu/records';
-import type { SakeDraft } from '../../functions/src/catalogue/shelve';
 import SakeDetailScreen from '../../src/screens/SakeDetailScreen';
 import { memberStore, renderScreen } from '../support/renderScreen';
 

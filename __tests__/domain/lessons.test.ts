@@ -2,12 +2,12 @@ import { isHiragana, isKana } from 'wanakana';
 import { PREFECTURES } from '../../domain/catalogue/places';
 import { ricesOf } from '../../domain/catalogue/rice';
 import { DESIGNATIONS, METHOD_TAGS, TEMPERATURES } from '../../domain/catalogue/vocabulary';
+import type { Words } from '../../domain/language';
 import { TILE_ROWS } from '../../src/components/taste/tiles';
 import { TERM_GROUPS, TERM_IDS, termOfRice, TERMS } from '../../src/data/glossary';
 import { findTerms } from '../../src/data/glossary/findTerms';
 import { examplesAmong, LESSONS, nextLesson } from '../../src/data/lessons';
 import { kinds } from '../../src/data/lessons/kinds';
-import type { Words } from '../../src/data/words';
 import { sakeWith } from '../support/taste';
 
 function wordsIn(content: unknown): Words[] {

@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import type { Bar, Member } from '../../dev/harness';
+import { place, serve } from '../../dev/harness/service';
 import type { Sake } from '../../domain/catalogue/records';
 import { ratingIdOf } from '../../domain/journal/ratings';
 import type { MenuItem } from '../../domain/menu/records';
-import { totalsOf } from '../../domain/orders/totals';
 import { DAY } from '../../domain/time';
 
 type SakeRef = Pick<Sake, 'id'>;
@@ -31,17 +30,9 @@ export function journalOf(bar: Bar) {
     },
 
     async serve(staff: Member, guest: Member, glasses: { item: MenuItem }[], qty = 1) {
-      const orderId = randomUUID();
-      const items = glasses.map(({ item }) => item);
       await bar.seat(guest);
-      await guest.ok('placeOrder', {
-        orderId,
-        lines: items.map(({ id, sakeId }) => ({ sakeId, menuItemId: id, qty, temperature: null })),
-        note: '',
-        expectedTotalJpy: totalsOf(items.map(({ priceJpy }) => ({ unitPriceJpy: priceJpy, qty }))).totalJpy,
-      });
-      for (const to of ['ready', 'served'] as const) await staff.ok('advanceOrder', { orderId, to });
-      return orderId;
+      const order = await place(guest, ...glasses.map(({ item }): [MenuItem, number] => [item, qty]));
+      return (await serve(staff, order)).id;
     },
 
     async daysAgo<Result>(days: number, act: () => Promise<Result>) {

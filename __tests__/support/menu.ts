@@ -1,7 +1,7 @@
 import { draftOffer, draftSake, type SakeOptions } from '../../dev/harness/sakes';
 import { DEFAULT_SETTINGS } from '../../domain/bar/records';
+import { sakeFrom } from '../../domain/catalogue/drafts';
 import type { Sake } from '../../domain/catalogue/records';
-import { styleOf } from '../../domain/catalogue/vocabulary';
 import type { MenuItem } from '../../domain/menu/records';
 import { decideOrder, type OrderRequest } from '../../domain/orders/placement';
 import { HOUR } from '../../domain/time';
@@ -18,7 +18,7 @@ export function storeAtBar(menu: Record<string, SakeOptions>): AppStore {
   const entries = Object.entries(menu);
   const sakes = entries.map(([id, { items, stockMl, ...fields }]): [string, Sake] => {
     const draft = draftSake({ id, breweryId: 'brewery', nameJa: '', nameEn: id, ...fields });
-    return [id, { ...draft, style: styleOf(draft.designation), packId: 'pack', searchKey: '' }];
+    return [id, sakeFrom(draft, 'pack')];
   });
   const offers = entries.map(([id, options]) => [id, draftOffer(id, options)]);
   const arrival = { id: 'visit', userId: USER_ID, guestName: 'Aoi', seat: null, firstVisit: false };

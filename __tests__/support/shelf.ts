@@ -1,7 +1,7 @@
 import { packOf } from '../../dev/harness/packs';
 import { draftBrewery, draftSake } from '../../dev/harness/sakes';
+import type { SakeDraft } from '../../domain/catalogue/drafts';
 import type { Prefecture } from '../../domain/catalogue/places';
-import type { SakeDraft } from '../../functions/src/catalogue/shelve';
 
 const brewery = (id: Prefecture, nameJa: string, reading: string) =>
   draftBrewery({ id, nameJa, nameEn: '', reading, prefecture: id });

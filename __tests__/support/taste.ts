@@ -1,12 +1,12 @@
 import { draftOffer, draftSake } from '../../dev/harness/sakes';
+import { sakeFrom } from '../../domain/catalogue/drafts';
 import type { Sake } from '../../domain/catalogue/records';
-import { styleOf } from '../../domain/catalogue/vocabulary';
 import { EMPTY_MENU, type Offer } from '../../domain/menu/records';
 import { suggest, type Wish } from '../../domain/taste/suggest';
 
 export function sakeWith(fields: Partial<Sake>): Sake {
   const draft = draftSake({ breweryId: 'brewery', designation: null, ...fields });
-  return { ...draft, style: styleOf(draft.designation), packId: 'pack', searchKey: '' };
+  return sakeFrom(draft, 'pack');
 }
 
 export const suggestFrom = (

@@ -1,42 +1,34 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import type { BreweryDraft, SakeDraft } from '../../domain/catalogue/drafts';
+import { BLANK_BREWERY, BLANK_SAKE } from '../../domain/catalogue/fields';
 import type { MenuItem, Offer } from '../../domain/menu/records';
-import { shelve, type BreweryDraft, type SakeDraft } from '../../functions/src/catalogue/shelve';
+import { shelve } from '../../functions/src/catalogue/shelve';
 import type { Database } from '../../functions/src/database';
 import { writeOffers } from '../../functions/src/menu/offers';
 
 export const draftBrewery = (fields: Partial<BreweryDraft> = {}): BreweryDraft => ({
+  ...BLANK_BREWERY,
   id: randomUUID(),
   nameJa: '雪灯酒造',
   nameEn: 'Yukiakari Brewery',
   reading: 'ゆきあかりしゅぞう',
   prefecture: 'niigata',
-  historyJa: '',
-  historyEn: '',
-  founded: null,
   ...fields,
 });
 
 export const draftSake = (fields: Partial<SakeDraft> & Pick<SakeDraft, 'breweryId'>): SakeDraft => ({
+  ...BLANK_SAKE,
   id: randomUUID(),
   qrToken: randomBytes(8).toString('hex'),
-  ...(fields.nameJa === undefined
-    ? { nameJa: '雪灯 生酒', nameEn: 'Yukiakari Nama', reading: 'ゆきあかり なまざけ' }
-    : { nameJa: '', nameEn: '', reading: '' }),
+  ...(fields.nameJa === undefined && {
+    nameJa: '雪灯 生酒',
+    nameEn: 'Yukiakari Nama',
+    reading: 'ゆきあかり なまざけ',
+  }),
   designation: 'junmai_ginjo',
-  rice: null,
   polishingRatio: 55,
   abv: 15,
-  sweetDry: null,
-  lightRich: null,
-  smv: null,
-  acidity: null,
-  tags: [],
-  temperatures: [],
-  pairings: [],
-  notesJa: '',
-  notesEn: '',
   photoId: null,
-  archived: false,
   ...fields,
 });
 

@@ -1,4 +1,4 @@
-import type { BreweryDraft, SakeDraft } from '../../functions/src/catalogue/shelve';
+import type { BreweryDraft, SakeDraft } from '../../domain/catalogue/drafts';
 
 /** An invented brewery and its sakes, each with the price of 90 ml before tax. */
 export interface House {

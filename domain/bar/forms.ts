@@ -1,14 +1,8 @@
 import { string } from 'yup';
-import { clockTime, list, shape, text } from '../schema';
-import { toHalfWidth } from '../text';
+import { hasRepeats } from '../lists';
+import { clockTime, list, shape, text, typed } from '../schema';
 
 const MAX_SEATS = 100;
-
-/** For a form's `transform`: tidies what was typed, and leaves anything else for the checks to refuse. */
-export const typed =
-  (tidy: (halfWidth: string) => string | null) =>
-  (value: unknown): unknown =>
-    typeof value === 'string' ? tidy(toHalfWidth(value)) : value;
 
 export const seatName = () => text(1, 20);
 
@@ -33,7 +27,7 @@ export const settingsForm = shape({
   seats: list(seatName(), 0, MAX_SEATS).test({
     message: 'service.problems.repeatedSeat',
     skipAbsent: true,
-    test: (seats) => new Set(seats).size === seats.length,
+    test: (seats) => !hasRepeats(seats),
   }),
   dayCutOff: typedTime(),
 });

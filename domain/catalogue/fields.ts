@@ -1,5 +1,5 @@
 import type { InferType } from 'yup';
-import { choice, decimal, flag, id, list, shape, text, whole } from '../schema';
+import { choice, decimal, flag, id, list, shape, text, textOr, whole } from '../schema';
 import { PREFECTURES } from './places';
 import { DESIGNATIONS, FOODS, METHOD_TAGS, TEMPERATURES } from './vocabulary';
 
@@ -21,8 +21,6 @@ export const RANGES = {
 
 export const hasKanji = (value: string): boolean => /[\u3400-\u9fff]/.test(value);
 
-const EITHER_NAME = 'catalogue.problems.eitherName';
-
 export const reading = text(0, TEXT_LIMITS.reading).test({
   message: 'catalogue.problems.notKana',
   skipAbsent: true,
@@ -32,10 +30,7 @@ export const reading = text(0, TEXT_LIMITS.reading).test({
 const names = { nameJa: text(0, TEXT_LIMITS.name), nameEn: text(0, TEXT_LIMITS.name), reading };
 
 /** For a form, which holds both names: one of them will do. */
-export const requiredName = names.nameJa.when('nameEn', {
-  is: '',
-  then: (name) => name.required(EITHER_NAME),
-});
+export const requiredName = textOr('nameEn', TEXT_LIMITS.name, 'catalogue.problems.eitherName');
 
 export const sakeFields = shape({
   ...names,

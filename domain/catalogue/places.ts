@@ -79,3 +79,6 @@ export const PLACES = {
 
 export type Prefecture = keyof typeof PLACES;
 export const PREFECTURES = Object.keys(PLACES) as Prefecture[];
+
+export const prefecturesIn = (region: Region): Prefecture[] =>
+  PREFECTURES.filter((code) => PLACES[code].region === region);

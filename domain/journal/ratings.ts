@@ -1,3 +1,4 @@
+import { sumOf } from '../numbers';
 import type { Instant } from '../time';
 import type { Rating, Score } from './records';
 
@@ -51,7 +52,7 @@ export function rescored(
   const spread = STAR_STEPS.map(
     (stars, index) => (score?.spread[index] ?? 0) - votesFor(stars, before) + votesFor(stars, after),
   );
-  const ratingCount = spread.reduce((sum, votes) => sum + votes, 0);
-  const starTotal = spread.reduce((sum, votes, index) => sum + votes * (index + 1), 0);
+  const ratingCount = sumOf(spread, (votes) => votes);
+  const starTotal = sumOf(spread, (votes, index) => votes * (index + 1));
   return { spread, ratingCount, ratingAvg: ratingCount === 0 ? 0 : starTotal / ratingCount };
 }

@@ -1,4 +1,4 @@
-import { choice, flag, shape, text, whole } from '../schema';
+import { choice, flag, shape, text, textOr, whole } from '../schema';
 import { MAX_THRESHOLDS } from './badges';
 import { BADGE_RULES } from './records';
 
@@ -16,8 +16,7 @@ const threshold = BADGE_RULES.reduce(
 );
 
 export const badgeSchema = shape({
-  // One title is enough, since an empty translation falls back to the other.
-  titleJa: text(0, MAX_TITLE_LENGTH).when('titleEn', { is: '', then: () => text(1, MAX_TITLE_LENGTH) }),
+  titleJa: textOr('titleEn', MAX_TITLE_LENGTH),
   titleEn: text(0, MAX_TITLE_LENGTH),
   rule: choice(BADGE_RULES),
   threshold,

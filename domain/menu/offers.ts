@@ -1,3 +1,4 @@
+import { hasRepeats } from '../lists';
 import { id, list, shape, whole } from '../schema';
 import type { Menu, MenuItem, Offer } from './records';
 import { withStock } from './stock';
@@ -18,7 +19,7 @@ export const servingList = () =>
     // A list's own test runs before its items are checked, so an item may be anything.
     test: (servings: (Partial<Serving> | null)[]) =>
       (['id', 'servingMl'] as const).every(
-        (field) => new Set(servings.map((serving) => serving?.[field])).size === servings.length,
+        (field) => !hasRepeats(servings.map((serving) => serving?.[field])),
       ),
   });
 

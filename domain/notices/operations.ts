@@ -1,17 +1,12 @@
 import { returns, type OperationTable } from '../operation';
-import { id, shape, text } from '../schema';
+import { id, shape, text, textOr } from '../schema';
 
-/** One language is enough, since an empty translation falls back to the other. */
-const inOneLanguageAtLeast = (otherLanguage: string, max: number) =>
-  text(0, max).when(otherLanguage, {
-    is: '',
-    then: (schema) => schema.min(1, 'notices.problems.eitherLanguage'),
-  });
+const EITHER_LANGUAGE = 'notices.problems.eitherLanguage';
 
 export const noticeForm = shape({
-  titleJa: inOneLanguageAtLeast('titleEn', 60),
+  titleJa: textOr('titleEn', 60, EITHER_LANGUAGE),
   titleEn: text(0, 60),
-  bodyJa: inOneLanguageAtLeast('bodyEn', 1000),
+  bodyJa: textOr('bodyEn', 1000, EITHER_LANGUAGE),
   bodyEn: text(0, 1000),
 });
 

@@ -1,3 +1,4 @@
+import { sumOf } from '../numbers';
 import type { OrderLine, Totals } from './records';
 
 const TAX_RATE_PERCENT = 10;
@@ -7,7 +8,7 @@ const taxOn = (amountJpy: number): number => Math.floor((amountJpy * TAX_RATE_PE
 
 /** Tax is rounded once per order, as a qualified invoice requires. */
 export function totalsOf(lines: readonly Pick<OrderLine, 'unitPriceJpy' | 'qty'>[]): Totals {
-  const subtotalJpy = lines.reduce((sum, line) => sum + line.unitPriceJpy * line.qty, 0);
+  const subtotalJpy = sumOf(lines, (line) => line.unitPriceJpy * line.qty);
   const taxJpy = taxOn(subtotalJpy);
   return { subtotalJpy, taxRatePercent: TAX_RATE_PERCENT, taxJpy, totalJpy: subtotalJpy + taxJpy };
 }

@@ -1,4 +1,4 @@
-import { PLACES, PREFECTURES, type Prefecture, type Region } from '../catalogue/places';
+import type { Prefecture } from '../catalogue/places';
 import type { Brewery, Sake } from '../catalogue/records';
 import { matchesStyle, type Style } from '../catalogue/vocabulary';
 
@@ -9,9 +9,6 @@ export interface PolishingRange {
 }
 
 export const ANY_POLISHING: PolishingRange = { min: 0, max: 100 };
-
-export const prefecturesIn = (region: Region): Prefecture[] =>
-  PREFECTURES.filter((code) => PLACES[code].region === region);
 
 /** An empty list or a null lets everything through. */
 export interface SakeFilters {

@@ -1,6 +1,6 @@
 import { string } from 'yup';
-import { typed } from '../bar/forms';
 import type { Refusal } from '../refusal';
+import { typed } from '../schema';
 import { toHalfWidth } from '../text';
 import { MINUTE, type Instant } from '../time';
 import type { CheckInLock, Passcode } from './records';

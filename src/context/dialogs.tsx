@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useId, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
+import { without } from '../../domain/lists';
 
 const TOAST_MS = 3000;
 
@@ -45,7 +46,7 @@ export function DialogProvider({ children }: { children: ReactNode }) {
           ...question,
           cancellable,
           answer(confirmed) {
-            setQuestions((all) => all.filter((other) => other !== open));
+            setQuestions((all) => without(all, open));
             resolve(confirmed);
           },
         };
@@ -61,7 +62,7 @@ export function DialogProvider({ children }: { children: ReactNode }) {
       },
       addOutlet(id: string) {
         setOutlets((all) => [...all, id]);
-        return () => setOutlets((all) => all.filter((other) => other !== id));
+        return () => setOutlets((all) => without(all, id));
       },
     };
   }, []);

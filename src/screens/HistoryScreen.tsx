@@ -21,6 +21,7 @@ import { space } from '../theme';
 import { HistoryList } from './parts/journal/HistoryList';
 import { NoteSheet } from './parts/journal/NoteSheet';
 import { QuickRating } from './parts/journal/QuickRating';
+import { useOpenMenu } from './parts/ordering/useOpenMenu';
 
 /** A guest who has only scanned so far should not be told to scan a bottle. */
 const selectOpeningView = (state: RootState): HistoryView =>
@@ -70,6 +71,7 @@ export default function HistoryScreen() {
 function NoEntries({ view, onShowAll }: { view: HistoryView; onShowAll: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openMenu = useOpenMenu();
   const hasGlasses = useAppSelector((state) => selectHistory(state, 'all').length > 0);
   const scan = (
     <Button kind="secondary" label={t('journal.history.scan')} onPress={() => navigation.navigate('Scan')} />
@@ -94,10 +96,7 @@ function NoEntries({ view, onShowAll }: { view: HistoryView; onShowAll: () => vo
   }
   return (
     <EmptyState pose="writing" title={t('journal.history.empty.all')}>
-      <Button
-        label={t('journal.history.openMenu')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Menu' }, { pop: true })}
-      />
+      <Button label={t('journal.history.openMenu')} onPress={openMenu} />
       {scan}
     </EmptyState>
   );

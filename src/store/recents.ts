@@ -1,11 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { without } from '../../domain/lists';
 
 const KEPT = 10;
 
 /** Both newest first. */
 const initialState: { searches: string[]; sakeIds: string[] } = { searches: [], sakeIds: [] };
 
-const without = (list: string[], entry: string): string[] => list.filter((other) => other !== entry);
 const withLatest = (list: string[], entry: string): string[] =>
   [entry, ...without(list, entry)].slice(0, KEPT);
 

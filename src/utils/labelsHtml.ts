@@ -3,6 +3,7 @@ import { bottleLink } from '../../domain/catalogue/links';
 import { namesOf } from '../../domain/catalogue/names';
 import type { Sake } from '../../domain/catalogue/records';
 import { DESIGNATION_TERMS } from '../../domain/catalogue/vocabulary';
+import { chunksOf } from '../../domain/lists';
 import { joinFacts } from './format';
 import { html, printablePage, type Html } from './html';
 
@@ -43,12 +44,10 @@ async function label(sake: Sake, siteUrl: string): Promise<Html> {
 
 export async function labelsHtml(sakes: readonly Sake[], siteUrl: string, title: string): Promise<string> {
   const pages: Html[] = [];
-  for (let start = 0; start < sakes.length; start += LABELS_PER_PAGE) {
+  for (const page of chunksOf(sakes, LABELS_PER_PAGE)) {
     // Lets the screen draw between pages.
     await new Promise((resolve) => setTimeout(resolve));
-    const labels = await Promise.all(
-      sakes.slice(start, start + LABELS_PER_PAGE).map((sake) => label(sake, siteUrl)),
-    );
+    const labels = await Promise.all(page.map((sake) => label(sake, siteUrl)));
     pages.push(html`<section class="page">${labels}</section>`);
   }
   return printablePage({ locale: 'ja', title, css: CSS, body: html`${pages}` });

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import type { BreweryDraft, SakeDraft } from '../../../domain/catalogue/drafts';
 import { editOffer, type BreweryEdit, type SakeEdit } from '../../../domain/catalogue/edits';
 import { BLANK_BREWERY, BLANK_SAKE } from '../../../domain/catalogue/fields';
 import type { Sake } from '../../../domain/catalogue/records';
@@ -8,7 +9,7 @@ import { emptyOffer, MAX_SERVING_SIZES } from '../../../domain/menu/offers';
 import { refuse } from '../../../domain/refusal';
 import type { Transaction } from '../database';
 import { readOffer, writeOffers } from '../menu/offers';
-import { shelve, type BreweryDraft, type SakeDraft } from './shelve';
+import { shelve } from './shelve';
 
 type SakeChange = SakeEdit & { fields: Partial<Pick<Sake, 'photoId'>> };
 

@@ -1,12 +1,8 @@
-import { PLACES } from '../../../domain/catalogue/places';
+import { breweryFrom, sakeFrom, type BreweryDraft, type SakeDraft } from '../../../domain/catalogue/drafts';
 import type { Brewery, CataloguePack, Sake } from '../../../domain/catalogue/records';
-import { styleOf } from '../../../domain/catalogue/vocabulary';
 import { CURRENT } from '../../../domain/collections';
-import { brewerySearchKey, sakeSearchKey } from '../../../domain/search/keys';
+import { byId } from '../../../domain/lists';
 import type { Transaction } from '../database';
-
-export type SakeDraft = Omit<Sake, 'packId' | 'searchKey' | 'style'>;
-export type BreweryDraft = Omit<Brewery, 'packId' | 'searchKey' | 'region'>;
 
 /** Fifty records with every text at its limit still fit Firestore's 1 MiB document. */
 export const PACK_SIZE = 50;
@@ -24,18 +20,12 @@ export async function shelve(
   let records = size?.records ?? 0;
   const nextPackId = () => `pack-${Math.floor(records++ / PACK_SIZE)}`;
 
-  const shelvedBreweries = breweries.map((draft, index): Brewery => ({
-    ...draft,
-    region: draft.prefecture && PLACES[draft.prefecture].region,
-    searchKey: brewerySearchKey(draft),
-    packId: storedBreweries[index]?.packId ?? nextPackId(),
-  }));
-  const shelvedSakes = sakes.map((draft, index): Sake => ({
-    ...draft,
-    style: styleOf(draft.designation),
-    searchKey: sakeSearchKey(draft),
-    packId: storedSakes[index]?.packId ?? nextPackId(),
-  }));
+  const shelvedBreweries = breweries.map((draft, index) =>
+    breweryFrom(draft, storedBreweries[index]?.packId ?? nextPackId()),
+  );
+  const shelvedSakes = sakes.map((draft, index) =>
+    sakeFrom(draft, storedSakes[index]?.packId ?? nextPackId()),
+  );
 
   shelvedBreweries.forEach((brewery) => tx.set('breweries', brewery.id, brewery));
   shelvedSakes.forEach((sake) => tx.set('sakes', sake.id, sake));
@@ -48,7 +38,7 @@ async function repack(tx: Transaction, sakes: Sake[], breweries: Brewery[]): Pro
   await Promise.all(
     [...packIds].map(async (packId) => {
       const inPack = <Item extends Sake | Brewery>(items: Item[]) =>
-        Object.fromEntries(items.filter((item) => item.packId === packId).map((item) => [item.id, item]));
+        byId(items.filter((item) => item.packId === packId));
       const stored = await tx.get('catalogue', packId);
       const pack: CataloguePack = {
         sakes: { ...stored?.sakes, ...inPack(sakes) },

@@ -9,7 +9,7 @@ import type { Reaction, Report } from '../../../domain/community/records';
 import { countReport, isOpen } from '../../../domain/community/reviews';
 import type { Services } from '../core/services';
 import type { Transaction } from '../database';
-import { eraseAll } from '../journal/erase';
+import { eraseAll } from '../database/erase';
 
 async function withdrawKanpai(tx: Transaction, { reviewId }: Reaction): Promise<void> {
   const review = await tx.get('reviews', reviewId);

@@ -5,7 +5,7 @@ import {
   tastingsOfGuest,
 } from '../../../domain/journal/queries';
 import type { Services } from '../core/services';
-import { eraseAll } from './erase';
+import { eraseAll } from '../database/erase';
 import { rescore } from './scores';
 
 /** Removes a guest's ratings, history, notes, lists and badges, and takes their stars out of every average. */

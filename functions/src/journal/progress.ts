@@ -3,6 +3,7 @@ import { awardBadges } from '../../../domain/journal/badges';
 import { afterPour, afterVisit, noProgress, type Pour } from '../../../domain/journal/progress';
 import type { BadgeDef, Progress } from '../../../domain/journal/records';
 import { STARTER_BADGES } from '../../../domain/journal/starterBadges';
+import { sakeIdsOf } from '../../../domain/orders/placement';
 import type { Order } from '../../../domain/orders/records';
 import type { Instant, PlainDate } from '../../../domain/time';
 import type { Reader, Transaction } from '../database';
@@ -34,7 +35,7 @@ async function readPour(reader: Reader, userId: string, sakeId: string): Promise
 export async function recordServed(tx: Transaction, order: Order, now: Instant): Promise<void> {
   const { userId, businessDay, lines } = order;
   if (userId === null) return;
-  const sakeIds = [...new Set(lines.map(({ sakeId }) => sakeId))];
+  const sakeIds = sakeIdsOf(lines);
   const [guest, { progress, saveProgress }, pours] = await Promise.all([
     tx.get('users', userId),
     openProgress(tx, userId, now),

@@ -1,9 +1,7 @@
-import type { Locale } from '../../../domain/language';
+import type { Locale, Words } from '../../../domain/language';
 import type { PaymentMethod, TillEntry } from '../../../domain/orders/records';
 import { japanDate, japanTime } from '../../../domain/time';
 import type { Cell } from '../csv';
-
-type Words = Record<Locale, string>;
 
 const KINDS: Record<TillEntry['kind'], Words> = {
   payment: { ja: '売上', en: 'Payment' },

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { clamp } from '../../../domain/numbers';
 import { Host } from '../../assets/art/Host';
 import { COLUMN_WIDTH, space } from '../../theme';
 import { PageDots, Stack, Text } from '../common';
@@ -20,7 +21,7 @@ export function WelcomeCarousel() {
   const window = useWindowDimensions();
   const [width, setWidth] = useState(Math.min(window.width, COLUMN_WIDTH));
   const [current, setCurrent] = useState(0);
-  const hostSize = Math.max(96, Math.min(280, window.height - RESERVED_HEIGHT));
+  const hostSize = clamp(window.height - RESERVED_HEIGHT, 96, 280);
   return (
     <Stack gap="lg" justify="center" style={styles.carousel}>
       <ScrollView

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { BreweryFields } from '../../../domain/catalogue/fields';
 import {
   PLACES,
-  PREFECTURES,
+  prefecturesIn,
   REGION_NAMES,
   REGIONS,
   type Prefecture,
@@ -26,7 +26,6 @@ function PrefectureField({ control }: Props) {
   const { field } = useController({ control, name: 'prefecture' });
   const [open, setOpen] = useState(false);
   const [region, setRegion] = useState(field.value && PLACES[field.value].region);
-  const prefectures = PREFECTURES.filter((code) => PLACES[code].region === region);
 
   function choose(prefecture: Prefecture) {
     field.onChange(prefecture);
@@ -51,7 +50,7 @@ function PrefectureField({ control }: Props) {
             <>
               <Rule color="strongRule" />
               <ChipChoice
-                options={termOptions(prefectures, PLACES, locale)}
+                options={termOptions(prefecturesIn(region), PLACES, locale)}
                 value={field.value}
                 onChange={choose}
               />

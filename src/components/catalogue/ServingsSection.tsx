@@ -1,6 +1,7 @@
 import { useController, useFieldArray, useFormState, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { USUAL_SIZES, type SakeForm } from '../../../domain/catalogue/forms';
+import { hasRepeats } from '../../../domain/lists';
 import { MAX_SERVING_SIZES, priceJpy } from '../../../domain/menu/offers';
 import type { Offer } from '../../../domain/menu/records';
 import { withTax } from '../../../domain/orders/totals';
@@ -119,7 +120,7 @@ export function ServingsSection({ control, offer, archived }: Props & { archived
   const { field: onMenu } = useController({ control, name: 'onMenu' });
   const { errors } = useFormState({ control, name: 'servings' });
   const sizes = useWatch({ control, name: 'servings' }).map(({ servingMl }) => servingMl);
-  const repeats = new Set(sizes).size < sizes.length;
+  const repeats = hasRepeats(sizes);
   const error = problemText(t, errors.servings?.root?.message ?? errors.servings?.message);
 
   const add = (servingMl: number | null) =>

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { without } from '../../../domain/lists';
 import { colors, radius, space } from '../../theme';
 import type { Option } from './option';
 import { Row } from './Stack';
@@ -55,8 +56,7 @@ export function ChipChecklist<Value>({
   value: chosen,
   onChange,
 }: GroupProps<Value, readonly Value[]> & { onChange: (value: Value[]) => void }) {
-  const toggle = (value: Value) =>
-    chosen.includes(value) ? chosen.filter((other) => other !== value) : [...chosen, value];
+  const toggle = (value: Value) => (chosen.includes(value) ? without(chosen, value) : [...chosen, value]);
   return (
     <Row wrap gap="sm" align="stretch">
       {options.map(({ value, ...text }) => (

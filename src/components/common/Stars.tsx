@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { STAR_STEPS } from '../../../domain/journal/ratings';
 import type { Score } from '../../../domain/journal/records';
 import { Icon } from './Icon';
 import { Row } from './Stack';
@@ -8,7 +9,7 @@ export function Stars({ stars, size = 14 }: { stars: number; size?: number }) {
   const { t } = useTranslation();
   return (
     <Row accessible role="img" aria-label={t('common.stars', { stars })}>
-      {[1, 2, 3, 4, 5].map((star) => (
+      {STAR_STEPS.map((star) => (
         <Icon
           key={star}
           name={star <= stars ? 'star' : 'star-outline'}

@@ -7,7 +7,7 @@ import { useLocale } from '../../i18n';
 import { colors, radius, space } from '../../theme';
 import { formatDate } from '../../utils/format';
 import { Card, Row, Stack, Stars, Tappable, Text } from '../common';
-import { SakeSummary } from '../journal/SakeSummary';
+import { SakeSummary } from '../sake/SakeSummary';
 import { Monogram } from './Monogram';
 import { ReviewText } from './ReviewText';
 

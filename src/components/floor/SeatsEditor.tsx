@@ -2,6 +2,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { BarSettings } from '../../../domain/bar/records';
+import { without } from '../../../domain/lists';
 import { problemText } from '../../i18n/messages';
 import { space } from '../../theme';
 import { Button, Field, Pill, Row, Stack, Text } from '../common';
@@ -28,7 +29,7 @@ export function SeatsEditor({ control, typed, onType, onAdd }: Props) {
             label={seat}
             aria-label={t('floor.settings.removeSeat', { seat })}
             trailingIcon="close"
-            onPress={() => field.onChange(field.value.filter((other) => other !== seat))}
+            onPress={() => field.onChange(without(field.value, seat))}
           />
         ))}
       </Row>

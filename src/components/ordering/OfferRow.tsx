@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { namesOf } from '../../../domain/catalogue/names';
-import { PLACES } from '../../../domain/catalogue/places';
 import type { Brewery, Sake } from '../../../domain/catalogue/records';
-import { localised } from '../../../domain/language';
+import { without } from '../../../domain/lists';
 import type { MenuItem, Offer } from '../../../domain/menu/records';
 import { withTax } from '../../../domain/orders/totals';
 import { useLocale } from '../../i18n';
@@ -11,7 +10,7 @@ import { space } from '../../theme';
 import { formatYen } from '../../utils/format';
 import { isInStock, leadItem } from '../../utils/servings';
 import { IconButton, Row, Stack, Text, useCramped } from '../common';
-import { DesignationTag } from '../sake/DesignationTag';
+import { SakeOrigin } from '../sake/SakeOrigin';
 import { SakeRow } from '../sake/SakeRow';
 
 interface Props {
@@ -38,18 +37,13 @@ export function OfferRow({ sake, brewery, offer, onPress, onAdd }: Props) {
       onPress={onPress}
       detail={
         <Stack gap="xs">
-          <Row wrap gap="xs">
-            <DesignationTag designation={sake.designation} />
-            {brewery?.prefecture && (
-              <Text variant="caption">{localised(PLACES[brewery.prefecture], 'name', locale)}</Text>
-            )}
-          </Row>
+          <SakeOrigin sake={sake} brewery={brewery} />
           {lead && cramped && (
             <Row wrap align="baseline" style={styles.sizes}>
               <LeadPrice item={lead} />
             </Row>
           )}
-          {!soldOut && <OtherSizes items={offer.items.filter((item) => item !== lead)} />}
+          {!soldOut && <OtherSizes items={without(offer.items, lead)} />}
         </Stack>
       }
       aside={

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { namesOf } from '../../../domain/catalogue/names';
-import { PLACES } from '../../../domain/catalogue/places';
 import type { Brewery, Sake } from '../../../domain/catalogue/records';
-import { localised } from '../../../domain/language';
 import { useLocale } from '../../i18n';
 import { colors, space } from '../../theme';
 import { Row, Stack, Tappable, Text, useCramped } from '../common';
-import { DesignationTag } from './DesignationTag';
+import { SakeOrigin } from './SakeOrigin';
 import { SakeThumbnail } from './SakePicture';
 
 interface Props {
@@ -43,14 +41,7 @@ export function SakeRow({ sake, brewery, detail, aside, action, muted, onPress }
             {secondary}
           </Text>
         ) : null}
-        {detail ?? (
-          <Row wrap gap="xs">
-            <DesignationTag designation={sake.designation} />
-            {brewery?.prefecture && (
-              <Text variant="caption">{localised(PLACES[brewery.prefecture], 'name', locale)}</Text>
-            )}
-          </Row>
-        )}
+        {detail ?? <SakeOrigin sake={sake} brewery={brewery} />}
       </Stack>
       {aside}
     </>

@@ -3,7 +3,7 @@ import type { Brewery } from '../../../domain/catalogue/records';
 import { STYLES } from '../../../domain/catalogue/vocabulary';
 import { NO_FILTERS, type SakeFilters } from '../../../domain/search/filters';
 import { Button, ChipChecklist, Row, Sheet, Text } from '../common';
-import { BreweryList } from './BreweryList';
+import { BreweryPicker } from './BreweryPicker';
 import { PlacePicker } from './PlacePicker';
 import { PolishingPicker } from './PolishingPicker';
 
@@ -59,7 +59,7 @@ export function FilterSheet({
         <PlacePicker value={filters.prefectures} onChange={(prefectures) => change({ prefectures })} />
       )}
       {name === 'breweryId' && (
-        <BreweryList
+        <BreweryPicker
           breweries={breweries}
           value={filters.breweryId}
           onChoose={(breweryId) => change({ breweryId })}

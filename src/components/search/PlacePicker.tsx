@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import {
   PLACES,
+  prefecturesIn,
   REGION_NAMES,
   REGIONS,
   type Prefecture,
   type Region,
 } from '../../../domain/catalogue/places';
 import { localised } from '../../../domain/language';
-import { prefecturesIn } from '../../../domain/search/filters';
 import { useLocale } from '../../i18n';
 import { colors, space } from '../../theme';
 import { Chip, ChipChecklist, Row, Stack, Tag, Tappable, Text } from '../common';

@@ -1,7 +1,13 @@
 import type { TFunction } from 'i18next';
-import { PLACES, REGION_NAMES, REGIONS, type Prefecture } from '../../../domain/catalogue/places';
+import {
+  PLACES,
+  prefecturesIn,
+  REGION_NAMES,
+  REGIONS,
+  type Prefecture,
+} from '../../../domain/catalogue/places';
 import { localised, type Locale } from '../../../domain/language';
-import { ANY_POLISHING, prefecturesIn, type PolishingRange } from '../../../domain/search/filters';
+import { ANY_POLISHING, type PolishingRange } from '../../../domain/search/filters';
 
 /** Empty when nothing is chosen. */
 export const firstAndMore = (t: TFunction, [first = '', ...rest]: string[]): string =>

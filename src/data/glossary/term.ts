@@ -1,5 +1,4 @@
-import type { Bilingual } from '../../../domain/language';
-import type { Words } from '../words';
+import type { Bilingual, Words } from '../../../domain/language';
 
 export interface Term extends Bilingual<'name'> {
   /** In kana. */

@@ -1,6 +1,6 @@
 import type { Brewery, Sake } from '../../../domain/catalogue/records';
+import type { Words } from '../../../domain/language';
 import { TERM_GROUP_IDS, TERM_GROUPS, type TermGroup, type TermId } from '../glossary';
-import type { Words } from '../words';
 import { brewing } from './brewing';
 import { foodAndSeasons } from './foodAndSeasons';
 import { ingredients } from './ingredients';

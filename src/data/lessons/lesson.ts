@@ -1,8 +1,8 @@
 import type { Prefecture } from '../../../domain/catalogue/places';
 import type { Brewery, Sake } from '../../../domain/catalogue/records';
+import type { Words } from '../../../domain/language';
 import type { PictureName } from '../../assets/art/Picture';
 import type { TermId } from '../glossary';
-import type { Words } from '../words';
 
 export type Several<Item> = readonly [Item, ...Item[]];
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { namesSakes, type ColumnMatch } from '../../../domain/catalogue/sheet/types';
+import { hasRepeats } from '../../../domain/lists';
 import {
   Button,
   Callout,
@@ -58,7 +59,7 @@ function ChooseFile({ flow }: { flow: Flow }) {
 function lackIn(columns: ColumnMatch[]) {
   if (!columns.some(namesSakes)) return 'needName';
   const sizes = columns.filter(({ field }) => field === 'price').map(({ servingMl }) => servingMl);
-  return new Set(sizes).size < sizes.length ? 'needSizes' : null;
+  return hasRepeats(sizes) ? 'needSizes' : null;
 }
 
 function Questions({ flow, draft }: { flow: Flow; draft: ImportDraft }) {

@@ -1,4 +1,5 @@
 import type { FeedName } from '../../../domain/feeds';
+import { chunksOf } from '../../../domain/lists';
 import type { FeedContent } from '../feeds/slice';
 import { readEntry, removeEntries, writeEntry } from './entries';
 
@@ -47,9 +48,7 @@ export class FeedCache {
   /** Writes the pieces that changed, then the manifest. If they do not fit, the feed is fetched anew next time. */
   async write({ cursor, records }: FeedContent): Promise<void> {
     const entries = Object.entries(records);
-    const pieces = Array.from({ length: Math.ceil(entries.length / this.recordsPerPiece) }, (_, index) =>
-      entries.slice(index * this.recordsPerPiece, (index + 1) * this.recordsPerPiece),
-    );
+    const pieces = chunksOf(entries, this.recordsPerPiece);
     const written = await Promise.all(
       pieces.flatMap((piece, index) =>
         samePiece(piece, this.onDisk[index])

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { clamp } from '../../../../domain/numbers';
 import { hapticTap } from '../../../device/haptics';
 import { colors, radius, space, TOUCH_TARGET, type Color } from '../../../theme';
 import { IconButton, Row } from '../../common';
@@ -21,7 +22,7 @@ export function Scale<Stop>({ name, stops, value, colorOf, onChange }: Props<Sto
   const at = stops.indexOf(value);
 
   function moveTo(index: number) {
-    const stop = stops[Math.min(stops.length - 1, Math.max(0, index))];
+    const stop = stops[clamp(index, 0, stops.length - 1)];
     if (stop === undefined || stop === value) return;
     hapticTap();
     onChange(stop);

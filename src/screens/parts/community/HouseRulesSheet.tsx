@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Sheet } from '../../../components/common';
 import { HouseRules } from '../../../components/community/HouseRules';
-import { BarContact } from './BarContact';
+import { ContactLine } from './ContactLine';
 
 export function HouseRulesSheet({ footer, onClose }: { footer: ReactNode; onClose: () => void }) {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ export function HouseRulesSheet({ footer, onClose }: { footer: ReactNode; onClos
   return (
     <Sheet title={t('community.rules.title')} footer={footer} onClose={onClose}>
       <HouseRules />
-      <BarContact />
+      <ContactLine />
       <Button kind="plain" size="small" label={t('community.rules.readTerms')} onPress={openTerms} />
     </Sheet>
   );

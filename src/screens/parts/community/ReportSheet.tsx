@@ -11,7 +11,7 @@ import { useDialogs } from '../../../context/dialogs';
 import { ruleOnReview } from '../../../store/community';
 import { useAction, useAppSelector, useOperation } from '../../../store/hooks';
 import { selectRole } from '../../../store/session';
-import { BarContact } from './BarContact';
+import { ContactLine } from './ContactLine';
 import { useBlocking } from './useBlocking';
 
 interface Props {
@@ -32,7 +32,7 @@ export function ReportSheet(props: Props) {
       ) : (
         <Text>{t('community.block.onceSigned')}</Text>
       )}
-      {isGuest && <BarContact />}
+      {isGuest && <ContactLine />}
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
+import { putFirst } from '../../../../domain/lists';
 import { filterSakes, type SakeFilters } from '../../../../domain/search/filters';
 import { search } from '../../../../domain/search/search';
 import { sortSakes, type SakeSort } from '../../../../domain/search/sorting';
@@ -18,8 +19,7 @@ export function useSakeSearch(text: string, filters: SakeFilters, sort: SakeSort
 
   const listed = useMemo(() => {
     const current = Object.values(sakes).filter(({ archived }) => !archived);
-    const tonight = current.filter(({ id }) => menuSakeIds.has(id));
-    return tonight.concat(current.filter(({ id }) => !menuSakeIds.has(id)));
+    return putFirst(current, ({ id }) => menuSakeIds.has(id));
   }, [sakes, menuSakeIds]);
   const sorted = useMemo(
     () => (sort === 'match' ? null : sortSakes(listed, sort, { scores, locale })),

@@ -17,10 +17,10 @@ import {
   Stack,
   Text,
   Toggle,
+  useSheetGuard,
 } from '../../../components/common';
 import { BadgeMedal } from '../../../components/journal/BadgeMedal';
 import { useBadgeWords } from '../../../components/journal/useBadgeWords';
-import { useSheetGuard } from '../../../components/journal/useSheetGuard';
 import { useDialogs } from '../../../context/dialogs';
 import { newId } from '../../../device/ids';
 import { useOperation } from '../../../store/hooks';

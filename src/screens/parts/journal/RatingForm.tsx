@@ -16,7 +16,7 @@ import {
 } from '../../../components/common';
 import { RatingFields, type RatingValues } from '../../../components/journal/RatingFields';
 import { UnpublishedNote, WaitingMark } from '../../../components/journal/RatingStatus';
-import { SakeSummary } from '../../../components/journal/SakeSummary';
+import { SakeSummary } from '../../../components/sake/SakeSummary';
 import { useDialogs } from '../../../context/dialogs';
 import { useOnline } from '../../../context/online';
 import { useAppDispatch, useAppSelector, useOperation } from '../../../store/hooks';

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { Style } from '../../../../domain/catalogue/vocabulary';
+import { putFirst } from '../../../../domain/lists';
 import { selectLink } from '../../../store/feeds/selectors';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMenuSakeIds, selectSoldOutIds, type MenuSort } from '../../../store/menu';
@@ -21,6 +22,6 @@ export function useMenuOrder(style: Style | null, sort: MenuSort): string[] {
 
   return useMemo(() => {
     const sunk = new Set(seen.soldOut);
-    return [...sakeIds.filter((id) => !sunk.has(id)), ...sakeIds.filter((id) => sunk.has(id))];
+    return putFirst(sakeIds, (id) => !sunk.has(id));
   }, [sakeIds, seen.soldOut]);
 }

@@ -1,6 +1,6 @@
 import type { CollectionName, RecordOf } from '../../../domain/collections';
 import type { Query } from '../../../domain/query';
-import type { Database, Transaction } from '../database';
+import type { Database, Transaction } from './types';
 
 const RECORDS_PER_ROUND = 100;
 

@@ -3,7 +3,7 @@ import { Text } from '../../../components/common';
 import { selectSettings } from '../../../store/bar';
 import { useAppSelector } from '../../../store/hooks';
 
-export function BarContact() {
+export function ContactLine() {
   const { t } = useTranslation();
   const { contact } = useAppSelector(selectSettings);
   return (

@@ -2,7 +2,7 @@ import { namesOf } from '../../../domain/catalogue/names';
 import type { Sake } from '../../../domain/catalogue/records';
 import { useLocale } from '../../i18n';
 import { Row, Stack, Text } from '../common';
-import { SakeThumbnail } from '../sake/SakePicture';
+import { SakeThumbnail } from './SakePicture';
 
 /** Says which sake a form, a sheet or a review is about. */
 export function SakeSummary({ sake, size = 56 }: { sake: Sake; size?: number }) {

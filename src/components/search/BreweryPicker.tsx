@@ -19,7 +19,7 @@ interface Props {
   onChoose: (breweryId: string) => void;
 }
 
-export function BreweryList({ breweries, value, onChoose }: Props) {
+export function BreweryPicker({ breweries, value, onChoose }: Props) {
   const { t } = useTranslation();
   const locale = useLocale();
   const [text, setText] = useState('');

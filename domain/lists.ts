@@ -1,0 +1,16 @@
+export const without = <Item>(items: readonly Item[], item: Item | undefined): Item[] =>
+  items.filter((other) => other !== item);
+
+export const hasRepeats = (items: readonly unknown[]): boolean => new Set(items).size < items.length;
+
+/** Brings some items to the front. Both groups keep their order. */
+export const putFirst = <Item>(items: readonly Item[], leads: (item: Item) => boolean): Item[] =>
+  items.filter(leads).concat(items.filter((item) => !leads(item)));
+
+export const chunksOf = <Item>(items: readonly Item[], size: number): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+
+export const byId = <Item extends { id: string }>(items: readonly Item[]): Record<string, Item> =>
+  Object.fromEntries(items.map((item) => [item.id, item]));
