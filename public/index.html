@@ -26,13 +26,6 @@
         overflow: hidden;
         background: #1a1a1a;
         line-break: strict;
-      }
-      /* Japanese prose may break anywhere, but short lines read better broken between phrases. */
-      [role='heading'],
-      [role='button'],
-      [role='radio'],
-      [role='switch'],
-      [style*='text-align: center'] {
         word-break: auto-phrase;
       }
       [style*='text-align: center'] {

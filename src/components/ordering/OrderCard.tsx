@@ -5,7 +5,7 @@ import { japanTime } from '../../../domain/time';
 import { Bottle } from '../../assets/art/Bottle';
 import { useLocale } from '../../i18n';
 import { formatYen, joinFacts } from '../../utils/format';
-import { Stack, Text } from '../common';
+import { Row, Stack, Text, useCramped } from '../common';
 import { LinkCard } from './LinkCard';
 import { PaymentTag } from './PaymentTag';
 import { StatusChip } from './StatusChip';
@@ -13,26 +13,39 @@ import { StatusChip } from './StatusChip';
 export function OrderCard({ order, onPress }: { order: Order; onPress: () => void }) {
   const { t } = useTranslation();
   const locale = useLocale();
+  const cramped = useCramped();
   const [first, ...others] = order.lines;
   if (!first) return null;
   const glasses = `${localised(first.nameSnapshot, 'name', locale)}\u00a0×\u00a0${first.qty}`;
+  const tags = (
+    <>
+      {/* Keyed, so that a recycled list row does not animate from another order's state. */}
+      <StatusChip key={order.id} status={order.status} />
+      <PaymentTag order={order} />
+    </>
+  );
   return (
     <LinkCard
       picture={<Bottle sake={{ id: first.sakeId, ...first.nameSnapshot }} height={56} />}
       title={t('ordering.orderNumber', { number: order.number })}
       line={others.length > 0 ? `${glasses} ${t('ordering.andMore', { count: others.length })}` : glasses}
       right={
-        <Stack align="flex-end" gap="xs">
-          {/* Keyed, so that a recycled list row does not animate from another order's state. */}
-          <StatusChip key={order.id} status={order.status} />
-          <PaymentTag order={order} />
-        </Stack>
+        !cramped && (
+          <Stack align="flex-end" gap="xs">
+            {tags}
+          </Stack>
+        )
       }
       onPress={onPress}
     >
       <Text variant="small" color="body">
         {joinFacts(japanTime(order.createdAt), formatYen(order.totalJpy))}
       </Text>
+      {cramped && (
+        <Row wrap gap="xs">
+          {tags}
+        </Row>
+      )}
     </LinkCard>
   );
 }

@@ -17,7 +17,7 @@ export const account = {
     signUpWith: { passkey: 'Sign up with a passkey', email: 'Sign up with e-mail' },
     signIn: 'Have an account? Sign in',
     signInToDelete: 'To delete your data, sign in first.',
-    ageWarning: 'Drinking under 20 is prohibited by law.',
+    ageWarning: 'Drinking under age 20 is prohibited by law.',
   },
   signIn: {
     title: 'Welcome back',
@@ -78,7 +78,7 @@ export const account = {
     stop: { title: 'Stop signing up?', confirm: 'Stop', keep: 'Carry on' },
   },
   tooYoung: {
-    line: 'We haven’t kept anything you entered. We look forward to meeting you once you turn 20.',
+    line: 'We haven’t kept anything you entered.\nWe look forward to meeting you once you turn 20.',
     leave: 'Back to the start',
     correct: 'I mistyped the date',
   },

@@ -60,14 +60,14 @@ export const account: Japanese<typeof english> = {
       example: '例：{{value}}',
     },
     passkey: {
-      title: '最後に、ログイン用の\nパスキーを作ります',
-      hint: 'メールアドレスは不要。数秒で完了します。',
+      title: '最後にログイン用の\nパスキーを作ります',
+      hint: 'メールは不要で、数秒で完了します。',
       action: 'パスキーを作成',
       instead: 'パスキーで登録する',
     },
     email: {
       title: '最後にログイン情報を\nご入力ください',
-      hint: 'メールアドレスは、ほかのお客様には表示されません。',
+      hint: 'ほかのお客様には表示されません。',
       action: '登録する',
       instead: 'メールアドレスで登録する',
     },
@@ -86,7 +86,7 @@ export const account: Japanese<typeof english> = {
     correct: '生年月日を間違えた場合',
   },
   points: {
-    unlock: { title: 'パスワード不要', line: '顔・指紋・画面ロックでログインできます。' },
+    unlock: { title: 'パスワード不要', line: '顔・指紋・画面ロックでログイン。' },
     private: { title: '安心・安全', line: '顔や指紋の情報は端末の外に出ません。' },
     synced: { title: '機種変更しても', line: 'パスワード管理機能で引き継げます。' },
     erased: {

@@ -14,7 +14,7 @@ export const community: Japanese<typeof english> = {
   average: '平均{{average}}（{{ratings}}）',
   spreadBar_other: '星{{stars}}つ：{{count}}件',
   unsigned: '本日のお客様',
-  signedTomorrow: '表示名は翌日から公開',
+  signedTomorrow: '表示名は翌日公開',
   readMore: '続きを読む',
   more: 'レビューをもっと見る',
   moreFailed: '続きを読み込めませんでした。もう一度お試しください。',

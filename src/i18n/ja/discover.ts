@@ -20,7 +20,7 @@ export const discover: Japanese<typeof english> = {
     },
     nothing: {
       title: '「{{text}}」は見つかりませんでした',
-      hint: 'キーワードを減らすか、蔵元や都道府県でお試しください。',
+      hint: 'キーワードを減らすか、\n蔵元や都道府県でお試しください。',
     },
     filteredOut: {
       title: '条件に合うお酒がありません',
@@ -29,7 +29,7 @@ export const discover: Japanese<typeof english> = {
     empty: {
       title: 'お酒はまだ登録されていません',
       hint: 'ただいま準備中です。本日のお酒はスタッフにお尋ねください。',
-      staffHint: '登録すると、すぐにお客様が検索できるようになります。',
+      staffHint: '登録したお酒は、すぐに検索できます。',
       add: '最初のお酒を登録',
     },
   },

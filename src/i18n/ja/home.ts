@@ -13,7 +13,7 @@ export const home: Japanese<typeof english> = {
   here: {
     title: '次の一杯は\n何にしますか？',
     checkedIn: 'チェックイン中',
-    until: '{{time}}まで',
+    until: '〜{{time}}',
     action: 'メニューを見る',
   },
   tabDue: '未払い {{amount}}',

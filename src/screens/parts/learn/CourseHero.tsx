@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { CourseCard } from '../../../components/learn/CourseCard';
+import { Hero } from '../../../components/common/Hero';
 import { nextLesson } from '../../../data/lessons';
 import { useLocale } from '../../../i18n';
 import { useAppSelector } from '../../../store/hooks';
@@ -14,7 +14,7 @@ export function CourseHero() {
   const finished = useAppSelector(selectFinishedLessons);
   const lesson = nextLesson(finished);
   return lesson ? (
-    <CourseCard
+    <Hero
       pose="teaching"
       title={lesson.title[locale]}
       line={lesson.summary[locale]}
@@ -22,7 +22,7 @@ export function CourseHero() {
       onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
     />
   ) : (
-    <CourseCard
+    <Hero
       pose="toasting"
       title={t('learn.course.complete')}
       line={t('learn.course.completeLine')}
