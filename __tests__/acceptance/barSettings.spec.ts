@@ -1,6 +1,6 @@
 import { CURRENT } from '../../domain/collections';
 import { expect, test } from '../support/fixtures';
-import { buttonIn } from './steps/floor';
+import { buttonIn } from './steps/console';
 
 test.use({ barOptions: { settings: null } });
 

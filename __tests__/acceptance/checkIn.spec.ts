@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR, MINUTE } from '../../domain/time';
 import { expect, test } from '../support/fixtures';
-import { setPasscode } from './steps/floor';
+import { setPasscode } from './steps/console';
 import { guestAt } from './steps/ordering';
 
 test('check 2: the fifth wrong passcode locks entry for five minutes', async ({ bar, open }) => {

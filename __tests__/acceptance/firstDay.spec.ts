@@ -4,8 +4,8 @@ import { expect, test } from '../support/fixtures';
 import { OWNERS_LIST } from '../support/sheets';
 import { button, field, signUp } from './steps/account';
 import { chooseFile, printLabels, storedSakes } from './steps/catalogue';
+import { describeBar, markReady, markServed, setPasscode } from './steps/console';
 import { FAKE_CAMERA, heading, holdUp, shown } from './steps/discover';
-import { describeBar, markReady, markServed, setPasscode } from './steps/floor';
 import { guestAt, ordersOf } from './steps/ordering';
 
 test.use({ ...FAKE_CAMERA, barOptions: { settings: null } });

@@ -1,12 +1,12 @@
-import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 import Papa from 'papaparse';
 import { TABLET } from '../../dev/harness/browser';
 import { servingsLeft } from '../../dev/harness/service';
-import { sumOf } from '../../domain/orders/tab';
+import { sumOf } from '../../domain/numbers';
 import { japanInstant } from '../../domain/time';
 import { expect, test } from '../support/fixtures';
-import * as floor from './steps/floor';
+import * as floor from './steps/console';
 import { guestAt } from './steps/ordering';
 
 const { buttonIn, cardOf } = floor;

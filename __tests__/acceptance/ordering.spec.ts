@@ -5,7 +5,7 @@ import { servingsLeft } from '../../dev/harness/service';
 import { mailboxOf } from '../../dev/server/adapters';
 import { japanTime } from '../../domain/time';
 import { expect, test, type Open } from '../support/fixtures';
-import { buttonIn, markReady, markServed, takePayment } from './steps/floor';
+import { buttonIn, markReady, markServed, takePayment } from './steps/console';
 import { guestAt, ordersOf, seatedGuest } from './steps/ordering';
 import { tokensOf, watchNotifications } from './steps/phone';
 

@@ -2,7 +2,7 @@ import { cartOf, place, serve, servingsLeft, verdictOf } from '../../dev/harness
 import { openOrders } from '../../domain/orders/queries';
 import { expect, test } from '../support/fixtures';
 import { loseOnce } from './steps/account';
-import { addToSlip, buttonIn, partyAt, settleTab } from './steps/floor';
+import { addToSlip, buttonIn, partyAt, settleTab } from './steps/console';
 
 test.use({ barOptions: { settings: { seats: ['Counter 1', 'Table A'] } } });
 

@@ -1,7 +1,7 @@
 import { place, servingsLeft } from '../../dev/harness/service';
 import { readOffer } from '../../functions/src/menu/offers';
 import { expect, test } from '../support/fixtures';
-import { buttonIn } from './steps/floor';
+import { buttonIn } from './steps/console';
 
 test('low stock comes first, and a row stays put while it is topped up', async ({ bar, open }) => {
   const [staff, , { item, sake }] = await Promise.all([

@@ -9,7 +9,7 @@ import {
   takeStock,
   withStock,
 } from '../../domain/menu/stock';
-import { sumOf } from '../../domain/orders/tab';
+import { sumOf } from '../../domain/numbers';
 import { offerIn } from '../support/orders';
 
 fc.configureGlobal({ seed: 1800 });

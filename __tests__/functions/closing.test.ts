@@ -3,9 +3,9 @@ import { openBar, type Bar, type Member } from '../../dev/harness';
 import { paymentFor, place, serve, servingsLeft } from '../../dev/harness/service';
 import type { Locale } from '../../domain/language';
 import { HOUR, japanInstant } from '../../domain/time';
-import * as orders from '../../functions/src/orders/forget';
-import { renameGuest } from '../../functions/src/orders/rename';
-import * as visits from '../../functions/src/visits/forget';
+import { forgetInOrders } from '../../functions/src/orders/forget';
+import { renameInOrders } from '../../functions/src/orders/rename';
+import { forgetInVisits } from '../../functions/src/visits/forget';
 
 let bar: Bar;
 let admin: Member;
@@ -97,8 +97,8 @@ describe('a night across the end of a month', () => {
 
 describe('a forgotten account', () => {
   async function forget({ userId }: Member): Promise<void> {
-    await orders.forgetGuest({ db: bar.db, clock: bar.now }, userId);
-    await visits.forgetGuest(bar, userId);
+    await forgetInOrders({ db: bar.db, clock: bar.now }, userId);
+    await forgetInVisits(bar, userId);
   }
 
   async function everythingStored(): Promise<string> {
@@ -154,6 +154,6 @@ test('a new name reaches the orders on the board', async () => {
   const guest = await bar.member();
   await bar.seat(guest);
   const { id } = await drink(guest, 800);
-  await renameGuest(bar, guest.userId, 'Sumire');
+  await renameInOrders(bar, guest.userId, 'Sumire');
   expect(await bar.db.get('orders', id)).toMatchObject({ guestName: 'Sumire' });
 });

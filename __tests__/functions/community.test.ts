@@ -1,8 +1,8 @@
 import { openBar, type Bar, type Member } from '../../dev/harness';
 import type { Sake } from '../../domain/catalogue/records';
 import { NO_REPORTS } from '../../domain/community/reviews';
-import { forgetGuest as forgetInCommunity } from '../../functions/src/community/forget';
-import { forgetGuest as forgetInJournal } from '../../functions/src/journal/forget';
+import { forgetInCommunity } from '../../functions/src/community/forget';
+import { forgetInJournal } from '../../functions/src/journal/forget';
 import { journalOf, type Journal } from '../support/journal';
 
 let bar: Bar, journal: Journal, staff: Member, author: Member, reader: Member, sake: Sake, reviewId: string;

@@ -7,7 +7,7 @@ import { renameProfile } from '../../functions/src/account/rename';
 import type { Database } from '../../functions/src/database';
 import { ADULT, newAuthenticator, passkeyMember, redeem } from '../support/authenticator';
 import { spendEvening } from '../support/evening';
-import { instanceOn, RecordingGateway } from '../support/till';
+import { instanceOn, RecordingGateway } from '../support/gateway';
 import { tracesOf } from '../support/traces';
 
 let bar: Bar;

@@ -2,7 +2,7 @@ import { openBar, type Bar, type Member } from '../../dev/harness';
 import { atOnce, paymentFor, place, serve } from '../../dev/harness/service';
 import type { Order } from '../../domain/orders/records';
 import { orderHandlers } from '../../functions/src/orders';
-import { catchLoggedErrors, instanceOn, RecordingGateway } from '../support/till';
+import { catchLoggedErrors, instanceOn, RecordingGateway } from '../support/gateway';
 
 let bar: Bar;
 let admin: Member;

@@ -2,8 +2,8 @@ import { openBar, type Bar } from '../../dev/harness';
 import { atOnce } from '../../dev/harness/service';
 import { openOrders } from '../../domain/orders/queries';
 import { openDatabase, type Transaction } from '../../functions/src/database';
+import { catchLoggedErrors } from '../support/gateway';
 import { placedOrder } from '../support/orders';
-import { catchLoggedErrors } from '../support/till';
 
 let bar: Bar;
 beforeAll(async () => (bar = await openBar({ processes: 0 })));

@@ -5,7 +5,7 @@ import { mailboxOf } from '../../dev/server/adapters';
 import type { User } from '../../domain/account/records';
 import type { PushSender } from '../../domain/notices/push';
 import { HANDLERS } from '../../functions/src/handlers';
-import { catchLoggedErrors } from '../support/till';
+import { catchLoggedErrors } from '../support/gateway';
 
 let bar: Bar;
 let staff: Member;

@@ -4,7 +4,7 @@ import { japanInstant } from '../../domain/time';
 import { adjustStock } from '../../functions/src/menu/stock';
 import { placeOrder } from '../../functions/src/orders/place';
 import { advanceOrder } from '../../functions/src/orders/transitions';
-import { instanceOn } from '../support/till';
+import { instanceOn } from '../support/gateway';
 
 let bar: Bar;
 let staff: Member;

@@ -1,18 +1,19 @@
-import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
+import { randomUUID } from 'node:crypto';
 import { openBar, type Bar } from '../../dev/harness';
 import { readBooks, recountStock } from '../../dev/harness/audit';
 import { atOnce, cartOf, nth, paymentFor } from '../../dev/harness/service';
 import type { Role } from '../../domain/account/records';
+import { sumOf } from '../../domain/numbers';
 import type { Placement } from '../../domain/orders/operations';
 import type { Order } from '../../domain/orders/records';
-import { grandTotalOf, sumOf } from '../../domain/orders/tab';
+import { grandTotalOf } from '../../domain/orders/tab';
 import { Refused } from '../../domain/refusal';
 import { japanInstant } from '../../domain/time';
 import type { Services } from '../../functions/src/core/services';
 import { menuHandlers } from '../../functions/src/menu';
 import { orderHandlers } from '../../functions/src/orders';
-import { catchLoggedErrors, instanceOn, RecordingGateway } from '../support/till';
+import { catchLoggedErrors, instanceOn, RecordingGateway } from '../support/gateway';
 
 const server = { ...menuHandlers, ...orderHandlers };
 

@@ -1,5 +1,5 @@
 import { PHONE, TABLET } from '../../dev/harness/browser';
-import { buttonIn } from '../acceptance/steps/floor';
+import { buttonIn } from '../acceptance/steps/console';
 import { busyNight, WORDS } from '../support/busyNight';
 import { expect } from '../support/fixtures';
 import { scenes } from '../support/scenes';

@@ -1,6 +1,6 @@
 import type { Offer } from '../../domain/menu/records';
+import { sumOf } from '../../domain/numbers';
 import type { Order } from '../../domain/orders/records';
-import { sumOf } from '../../domain/orders/tab';
 import { readOffer } from '../../functions/src/menu/offers';
 import type { Bar } from './bar';
 

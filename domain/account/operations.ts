@@ -48,12 +48,12 @@ interface CustomToken {
 }
 
 export const accountOperations = {
-  createProfile: { access: 'signed_in', input: profileSchema, result: returns<null>() },
+  createProfile: { access: 'signed_in', input: profileSchema, result: returns() },
   resumeAccount: { access: 'signed_in', input: shape({}), result: returns<Standing>() },
-  abandonSignUp: { access: 'signed_in', input: shape({}), result: returns<null>() },
-  renameProfile: { access: 'guest', input: nameSchema, result: returns<null>() },
+  abandonSignUp: { access: 'signed_in', input: shape({}), result: returns() },
+  renameProfile: { access: 'guest', input: nameSchema, result: returns() },
   // Not `guest`: a deletion that was interrupted has taken the role away.
-  deleteAccount: { access: 'signed_in', input: shape({}), result: returns<null>() },
+  deleteAccount: { access: 'signed_in', input: shape({}), result: returns() },
   /** Lets a phone drop what it still stores for an account that was deleted on another. */
   accountExists: { access: 'anyone', input: shape({ userId: id() }), result: returns<boolean>() },
 
@@ -70,11 +70,11 @@ export const accountOperations = {
   beginPasskeySignIn: { access: 'anyone', input: shape({}), result: returns<RequestOptions>() },
   finishPasskeySignIn: { access: 'anyone', input: assertionSchema, result: returns<CustomToken>() },
   beginAddingPasskey: { access: 'guest', input: shape({}), result: returns<CreationOptions>() },
-  finishAddingPasskey: { access: 'guest', input: attestationSchema, result: returns<null>() },
+  finishAddingPasskey: { access: 'guest', input: attestationSchema, result: returns() },
   listPasskeys: { access: 'guest', input: shape({}), result: returns<PasskeySummary[]>() },
-  removePasskey: { access: 'guest', input: shape({ passkeyId: id() }), result: returns<null>() },
+  removePasskey: { access: 'guest', input: shape({ passkeyId: id() }), result: returns() },
 
   listStaff: { access: 'admin', input: shape({}), result: returns<Person[]>() },
   findPeople: { access: 'admin', input: shape({ query: text(1, 254) }), result: returns<Person[]>() },
-  setRole: { access: 'admin', input: shape({ userId: id(), role: choice(ROLES) }), result: returns<null>() },
+  setRole: { access: 'admin', input: shape({ userId: id(), role: choice(ROLES) }), result: returns() },
 } satisfies OperationTable;

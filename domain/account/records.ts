@@ -26,6 +26,8 @@ export interface User {
   deletedAt: Instant | null;
 }
 
+export const isMember = (user: User | undefined): user is User => user?.deletedAt === null;
+
 export const PASSKEY_PLATFORMS = ['ios', 'android', 'web'] as const;
 
 export interface Passkey {

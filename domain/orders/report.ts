@@ -1,3 +1,4 @@
+import { sumOf } from '../numbers';
 import { HOUR, japanTime, type PlainDate } from '../time';
 import {
   COUNTER_METHODS,
@@ -7,7 +8,7 @@ import {
   type TillEntry,
   type Totals,
 } from './records';
-import { grandTotalOf, sumOf } from './tab';
+import { grandTotalOf } from './tab';
 
 const BEST_SELLERS = 10;
 

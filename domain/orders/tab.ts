@@ -1,9 +1,7 @@
+import { sumOf } from '../numbers';
 import type { Order } from './records';
 
 const ALCOHOL_GRAMS_PER_ML = 0.8;
-
-export const sumOf = <Item>(items: readonly Item[], amount: (item: Item) => number): number =>
-  items.reduce((sum, item) => sum + amount(item), 0);
 
 /** Adds stored totals. Tax is never worked out again, because an invoice may round only once. */
 export const grandTotalOf = (items: readonly { totalJpy: number }[]): number =>

@@ -1,5 +1,5 @@
 import type { Sake } from '../catalogue/records';
-import { sumOf } from '../orders/tab';
+import { sumOf } from '../numbers';
 import type { Character } from './character';
 import { CENTRE, middleOf, spotOf, stepsBetween, type Leaning, type Spot } from './flavourMap';
 

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { sumOf } from '../../domain/numbers';
 import { MAX_LINES, MAX_QTY, type Order, type OrderLine } from '../../domain/orders/records';
-import { sumOf } from '../../domain/orders/tab';
 import { feedsDelivered } from './feeds/slice';
 
 /** `unitPriceJpy` is the price when the line was chosen, kept so that a change can be pointed out. */

@@ -1,13 +1,11 @@
 import type { Auth, UserRecord } from 'firebase-admin/auth';
-import type { User } from '../../../domain/account/records';
+import { isMember, type User } from '../../../domain/account/records';
 import type { Services } from '../core/services';
 
 export type AccountServices = Pick<Services, 'db' | 'auth'>;
 
 /** Takes the role's place during a deletion, and outlasts the profile in case the last step is interrupted. */
 export const LEAVING_CLAIMS = { leaving: true };
-
-export const isMember = (user: User | undefined): user is User => user?.deletedAt === null;
 
 /** For `catch`: lets one expected Auth error through as undefined. */
 export const tolerate = (code: `auth/${string}`) => (error: unknown) => {

@@ -1,13 +1,14 @@
 import { passkeysOfUser } from '../../../domain/account/queries';
+import { isMember } from '../../../domain/account/records';
 import type { Instant } from '../../../domain/time';
-import { forgetGuest as forgetInCommunity } from '../community/forget';
+import { forgetInCommunity } from '../community/forget';
 import { procedure } from '../core/handler';
 import type { Transaction } from '../database';
-import { forgetGuest as forgetInJournal } from '../journal/forget';
-import { forgetGuest as forgetInNotices } from '../notices/forget';
-import { forgetGuest as forgetInOrders } from '../orders/forget';
-import { forgetGuest as forgetInVisits } from '../visits/forget';
-import { isMember, LEAVING_CLAIMS, tolerate } from './claims';
+import { forgetInJournal } from '../journal/forget';
+import { forgetInNotices } from '../notices/forget';
+import { forgetInOrders } from '../orders/forget';
+import { forgetInVisits } from '../visits/forget';
+import { LEAVING_CLAIMS, tolerate } from './claims';
 import { refuseIfLastAdmin } from './roles';
 
 /** From here on, functions and rules turn the account away, so nothing new can be added behind the deletion. */

@@ -2,9 +2,9 @@ import { addressSchema } from '../../../domain/account/credentials';
 import { MAX_PEOPLE_FOUND, type Person } from '../../../domain/account/operations';
 import { memberCodeOf, readMemberCode } from '../../../domain/account/profile';
 import { usersByAuthorId, usersByName, usersInRole, usersNamed } from '../../../domain/account/queries';
-import type { User } from '../../../domain/account/records';
+import { isMember, type User } from '../../../domain/account/records';
 import { procedure } from '../core/handler';
-import { findAuthUser, isMember, tolerate, type AccountServices } from './claims';
+import { findAuthUser, tolerate, type AccountServices } from './claims';
 
 const limit = MAX_PEOPLE_FOUND;
 

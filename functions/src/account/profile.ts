@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { isOfAge } from '../../../domain/account/age';
 import type { Standing } from '../../../domain/account/operations';
 import type { NewProfile } from '../../../domain/account/profile';
-import type { User } from '../../../domain/account/records';
+import { isMember, type User } from '../../../domain/account/records';
 import { refuse } from '../../../domain/refusal';
 import type { Instant } from '../../../domain/time';
 import { checkDisplayName } from '../community/wordFilter';
 import { procedure } from '../core/handler';
-import { alignClaims, findAuthUser, isMember, type AccountServices } from './claims';
+import { alignClaims, findAuthUser, type AccountServices } from './claims';
 
 export const newGuest = (userId: string, profile: NewProfile, now: Instant): User => ({
   ...profile,

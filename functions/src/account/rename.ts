@@ -1,10 +1,10 @@
+import { isMember } from '../../../domain/account/records';
 import { refuse } from '../../../domain/refusal';
-import { renameGuest as renameInReviews } from '../community/rename';
+import { renameInCommunity } from '../community/rename';
 import { checkDisplayName } from '../community/wordFilter';
 import { procedure } from '../core/handler';
-import { renameGuest as renameInOrders } from '../orders/rename';
-import { renameGuest as renameInVisits } from '../visits/rename';
-import { isMember } from './claims';
+import { renameInOrders } from '../orders/rename';
+import { renameInVisits } from '../visits/rename';
 
 export const renameProfile = procedure('renameProfile', async ({ displayName }, context) => {
   const { userId } = context.caller;
@@ -15,7 +15,7 @@ export const renameProfile = procedure('renameProfile', async ({ displayName }, 
     tx.set('users', userId, { ...user, displayName });
   });
   await Promise.all(
-    [renameInReviews, renameInOrders, renameInVisits].map((rename) => rename(context, userId, displayName)),
+    [renameInCommunity, renameInOrders, renameInVisits].map((rename) => rename(context, userId, displayName)),
   );
   return null;
 });

@@ -1,9 +1,9 @@
 import { usersInRole } from '../../../domain/account/queries';
-import type { Role, User } from '../../../domain/account/records';
+import { isMember, type Role, type User } from '../../../domain/account/records';
 import { refuse } from '../../../domain/refusal';
 import { procedure } from '../core/handler';
 import type { Reader } from '../database';
-import { alignClaims, isMember, type AccountServices } from './claims';
+import { alignClaims, type AccountServices } from './claims';
 
 export async function refuseIfLastAdmin(reader: Reader, user: User): Promise<void> {
   if (user.role !== 'admin') return;

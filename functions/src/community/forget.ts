@@ -22,7 +22,7 @@ async function withdrawReport(tx: Transaction, report: Report): Promise<void> {
 }
 
 /** Removes a guest's reviews, and the kanpais and reports that they gave or were given. */
-export async function forgetGuest({ db }: Pick<Services, 'db'>, userId: string): Promise<void> {
+export async function forgetInCommunity({ db }: Pick<Services, 'db'>, userId: string): Promise<void> {
   // Reviews go first, so that nobody can react to one after its reactions have been cleared.
   await eraseAll(db, reviewsOfGuest({ userId }));
   await Promise.all([

@@ -1,3 +1,4 @@
+import { isMember } from '../../../domain/account/records';
 import { businessDayOf } from '../../../domain/bar/businessDay';
 import type { Page, PublicPage } from '../../../domain/community/operations';
 import {
@@ -46,5 +47,5 @@ export const communityFeed = procedure('communityFeed', async ({ authorId, after
 
 export const reviewerName = procedure('reviewerName', async ({ authorId }, { db }) => {
   const [author] = await db.list(userByAuthorId({ authorId }, { limit: 1 }));
-  return { name: author && author.deletedAt === null ? author.displayName : null };
+  return { name: isMember(author) ? author.displayName : null };
 });

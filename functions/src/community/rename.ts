@@ -2,7 +2,7 @@ import { reviewsOfGuest } from '../../../domain/community/queries';
 import type { Services } from '../core/services';
 
 /** Reviews carry their author's name, so that a page of them costs no read of any profile. */
-export const renameGuest = (
+export const renameInCommunity = (
   { db }: Pick<Services, 'db'>,
   userId: string,
   displayName: string,

@@ -5,6 +5,7 @@ import {
   MAX_FILTERED_WORDS,
   STARTER_WORDS,
 } from '../../../domain/community/wordFilter';
+import { without } from '../../../domain/lists';
 import { refuse } from '../../../domain/refusal';
 import { atomic, procedure } from '../core/handler';
 import type { Reader } from '../database';
@@ -22,7 +23,7 @@ export const filteredWords = procedure('filteredWords', (_, { db }) => readFilte
 /** One word at a time, so that two members of staff never undo each other's edits. */
 export const setWordFiltered = atomic('setWordFiltered', async (input, { tx }) => {
   const word = foldWording(input.word) || refuse('invalid_input', { field: 'word' });
-  const others = (await readFilteredWords(tx)).filter((other) => other !== word);
+  const others = without(await readFilteredWords(tx), word);
   const words = input.filtered ? [word, ...others] : others;
   if (words.length > MAX_FILTERED_WORDS) refuse('too_many_words', { limit: MAX_FILTERED_WORDS });
   tx.set('wordFilter', CURRENT, { words });

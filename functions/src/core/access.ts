@@ -1,4 +1,4 @@
-import { hasRole, type Role } from '../../../domain/account/records';
+import { hasRole, isMember, type Role } from '../../../domain/account/records';
 import type { Access } from '../../../domain/operation';
 import { refuse } from '../../../domain/refusal';
 import type { Reader } from '../database';
@@ -21,7 +21,7 @@ export function checkToken(caller: Caller | null, access: Access): void {
 /** A token outlives a demotion or a deletion by up to an hour, so the user's record must agree with it. */
 export async function confirmedRole(reader: Reader, caller: Caller): Promise<Role> {
   const user = await reader.get('users', caller.userId);
-  if (!caller.role || !user || user.deletedAt !== null) refuse('no_profile');
+  if (!caller.role || !isMember(user)) refuse('no_profile');
   return hasRole(user.role, caller.role) ? caller.role : user.role;
 }
 

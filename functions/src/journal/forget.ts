@@ -9,7 +9,7 @@ import { eraseAll } from '../database/erase';
 import { rescore } from './scores';
 
 /** Removes a guest's ratings, history, notes, lists and badges, and takes their stars out of every average. */
-export async function forgetGuest({ db }: Pick<Services, 'db'>, userId: string): Promise<void> {
+export async function forgetInJournal({ db }: Pick<Services, 'db'>, userId: string): Promise<void> {
   await Promise.all([
     eraseAll(db, ratingsOfGuest({ userId }), (tx, before) => rescore(tx, before.sakeId, { before })),
     eraseAll(db, historyOfGuest({ userId })),

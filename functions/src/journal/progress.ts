@@ -1,3 +1,4 @@
+import { isMember } from '../../../domain/account/records';
 import { CURRENT } from '../../../domain/collections';
 import { awardBadges } from '../../../domain/journal/badges';
 import { afterPour, afterVisit, noProgress, type Pour } from '../../../domain/journal/progress';
@@ -42,7 +43,7 @@ export async function recordServed(tx: Transaction, order: Order, now: Instant):
     Promise.all(sakeIds.map((sakeId) => readPour(tx, userId, sakeId))),
   ]);
   // A glass served while its guest's account is being deleted must not start their journal again.
-  if (!guest || guest.deletedAt !== null) return;
+  if (!isMember(guest)) return;
 
   lines.forEach(({ id: orderLineId, sakeId, servingMl, qty }, index) => {
     const id = `served_${order.id}_${index}`;

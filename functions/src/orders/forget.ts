@@ -38,7 +38,7 @@ async function unsign(tx: Transaction, entries: TillEntry[], userId: string): Pr
 }
 
 /** Orders are kept for the accounts, with no trace of who ordered them or, for staff, who took the money. */
-export async function forgetGuest(
+export async function forgetInOrders(
   { db, clock }: Pick<Services, 'db' | 'clock'>,
   userId: string,
 ): Promise<void> {

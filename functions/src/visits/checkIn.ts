@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isMember } from '../../../domain/account/records';
 import { businessDayOf } from '../../../domain/bar/businessDay';
 import { CURRENT } from '../../../domain/collections';
 import type { Outcome } from '../../../domain/operations';
@@ -33,7 +34,7 @@ async function tryCode(tx: Transaction, userId: string, code: string, now: Insta
     tx.get('visits', userId),
     readSettings(tx),
   ]);
-  if (user?.deletedAt !== null) refuse('no_profile');
+  if (!isMember(user)) refuse('no_profile');
   if (lock && isLocked(lock, now)) return { ok: false, refusal: refusalUnder(lock) };
   if (!admits(passcode, code, now)) {
     const counted = afterFailure(lock, now);

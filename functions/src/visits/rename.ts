@@ -1,7 +1,7 @@
 import type { Services } from '../core/services';
 import { changeVisit } from './changeVisit';
 
-export async function renameGuest(
+export async function renameInVisits(
   { db }: Pick<Services, 'db'>,
   userId: string,
   guestName: string,

@@ -131,5 +131,4 @@ export const discover = {
       hint: 'Tap the heart on a sake. This list shows you when it’s on the menu.',
     },
   },
-  refusals: {},
 };

@@ -133,5 +133,4 @@ export const discover: Japanese<typeof english> = {
       hint: '気になるお酒のハートをタップしておくと、提供中かどうかがここでわかります。',
     },
   },
-  refusals: {},
 };

@@ -127,5 +127,4 @@ export const legal: Japanese<typeof english> = {
       },
     ],
   },
-  refusals: {},
 };

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { sumOf } from '../../../domain/orders/tab';
+import { sumOf } from '../../../domain/numbers';
 import { totalsOf } from '../../../domain/orders/totals';
 import { Button, Loadable, Row, Screen, Sheet, Stack, Text, TopBar } from '../../components/common';
 import { useWideScreen } from '../../components/floor/useWideScreen';
