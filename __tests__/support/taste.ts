@@ -1,6 +1,7 @@
 import { draftOffer, draftSake } from '../../dev/harness/sakes';
 import { sakeFrom } from '../../domain/catalogue/drafts';
 import type { Sake } from '../../domain/catalogue/records';
+import { byId } from '../../domain/lists';
 import { EMPTY_MENU, type Offer } from '../../domain/menu/records';
 import { suggest, type Wish } from '../../domain/taste/suggest';
 
@@ -16,6 +17,6 @@ export const suggestFrom = (
 ) =>
   suggest(
     { ...EMPTY_MENU, offers: Object.fromEntries(offers.map((offer) => [offer.sakeId, offer])) },
-    Object.fromEntries(sakes.map((sake) => [sake.id, sake])),
+    byId(sakes),
     wish,
   );
