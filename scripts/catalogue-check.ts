@@ -5,7 +5,7 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { createInstance } from 'i18next';
 import type { PlannedSake } from '../domain/catalogue/import/types';
-import type { Remark } from '../domain/catalogue/sheet/types';
+import type { Remark, SheetOutline } from '../domain/catalogue/sheet/types';
 import { styleOf } from '../domain/catalogue/vocabulary';
 import { Refused } from '../domain/refusal';
 import { planFile } from '../functions/src/catalogue/importFile';
@@ -34,6 +34,12 @@ const describeRemark = (remark: Remark) => ({
   message: `${remarkPlace(i18n.t, remark)}: ${remarkText(i18n.t, remark)}`,
 });
 
+/** In the app, staff see these and may choose otherwise. */
+const describeLeftOut = ({ tableName, tableNames, columns }: SheetOutline) => ({
+  sheets: tableNames.filter((name) => name !== tableName),
+  columns: columns.flatMap(({ field, heading, sample }) => (!field && sample ? heading : [])),
+});
+
 async function main(): Promise<void> {
   await i18n.init({
     lng: 'en',
@@ -54,6 +60,7 @@ async function main(): Promise<void> {
     sakes: plan.sakes.map(describeSake),
     problems: plan.problems.map(describeRemark),
     adjustments: plan.adjustments.map(describeRemark),
+    leftOut: describeLeftOut(plan.outline),
   };
   console.log(JSON.stringify(report, null, 2));
 }

@@ -1,21 +1,9 @@
 import Encoding from 'encoding-japanese';
-import { MB, type SheetChoices } from '../../domain/catalogue/sheet/types';
+import { MB } from '../../domain/catalogue/sheet/types';
 import { planFile } from '../../functions/src/catalogue/importFile';
 import type { SheetFile } from '../../functions/src/catalogue/tables';
+import { read, readCell } from '../support/readList';
 import { csv, xlsx } from '../support/sheets';
-
-async function read(file: SheetFile, choices?: Partial<SheetChoices>) {
-  const { sakes, problems, adjustments } = await planFile(file, choices);
-  const listings = sakes.map(({ after: { sake, brewery, offer } }) => ({
-    ...sake,
-    brewery,
-    prices: Object.fromEntries(offer.items.map((item) => [item.servingMl, item.priceJpy])),
-    stock: offer.items.map((item) => item.stockServings),
-  }));
-  return { listings, problems, adjustments };
-}
-
-const readCell = (heading: string, cell: string) => read(csv(`酒名,${heading}`, `雪灯,"${cell}"`));
 
 describe('a list as people save it', () => {
   const ROWS = [
@@ -78,6 +66,11 @@ test.each<[string, string, object]>([
   ['価格', '¥1,200', { prices: { 90: 1200 } }],
   ['値段', '\\1,200-', { prices: { 90: 1200 } }],
   ['一合', '１，２００円', { prices: { 180: 1200 } }],
+  ['価格', '880円（税込）', { prices: { 90: 800 } }],
+  ['価格（税込）', '800円+税', { prices: { 90: 800 } }],
+  ['一合半', '1500', { prices: { 270: 1500 } }],
+  ['価格 1/2合', '500', { prices: { 90: 500 } }],
+  ['Glass (4 oz)', '900', { prices: { 120: 900 } }],
   ['仕入価格', '3000', { stock: [] }],
   ['産地', '奈良', { brewery: { prefecture: 'nara' } }],
   ['都道府県', '奈良県', { brewery: { prefecture: 'nara' } }],
@@ -92,6 +85,12 @@ test.each<[string, string, object]>([
   ['Grade', 'Tokubetsu Honjōzō', { designation: 'tokubetsu_honjozo' }],
   ['class', 'Futsushu', { designation: null }],
   ['製法', '生酛、生貯蔵', { tags: ['namachozo', 'kimoto'] }],
+  ['製法', '生?', { tags: ['kimoto'] }],
+  ['火入れ', 'なし', { tags: ['nama'] }],
+  ['加水（あり/原酒）', 'あり', { tags: [] }],
+  ['無濾過', '○', { tags: ['muroka'] }],
+  ['無濾過', '×', { tags: [] }],
+  ['温度', '冷酒、飛び切り燗、45℃', { temperatures: ['hanabie', 'jokan', 'atsukan'] }],
   ['味わい（甘辛）', 'やや辛口', { sweetDry: 4, lightRich: null }],
   ['飲み方', '冷酒・常温・熱燗', { temperatures: ['hanabie', 'hiya', 'atsukan'] }],
   ['Temperature', '104°F', { temperatures: ['nurukan'] }],
@@ -111,7 +110,13 @@ test.each([
   ['度数', '43', 'out_of_range'],
   ['産地', '東北', 'not_prefecture'],
   ['種類', '芋焼酎', 'not_designation'],
+  ['Type', 'Non-junmai', 'not_designation'],
+  ['甘辛', '+3', 'not_level'],
+  ['甘辛', '辛口ではない', 'not_level'],
+  ['容量', '90ml/180ml', 'not_number'],
   ['よみ', '雪灯', 'not_kana'],
+  ['蔵元', '#N/A', 'formula_error'],
+  ['製法', '#REF!', 'formula_error'],
 ])('under %s, %s is reported by row and column, and nothing is guessed', async (column, value, code) => {
   const { listings, problems } = await readCell(column, value);
   expect(problems).toMatchObject([{ code, row: 2, column, value }]);

@@ -2,7 +2,9 @@
 module.exports = (rootDir, overrides) => ({
   rootDir,
   testRegex: '\\.test\\.ts$',
-  transform: { '\\.ts$': require.resolve('./transform') },
+  // saxen is published only as an ES module, which Node can require and Jest cannot.
+  transform: { '\\.ts$|/saxen/': require.resolve('./transform') },
+  transformIgnorePatterns: ['/node_modules/(?!saxen/)'],
   testTimeout: 120_000,
   ...overrides,
 });

@@ -4,27 +4,34 @@ import { columnLetter } from '../../domain/catalogue/sheet/layout';
 
 export const csv = (...lines: string[]) => ({ name: 'list.csv', bytes: Buffer.from(lines.join('\n')) });
 
-type Rows = (string | number)[][];
+/** Rows and cells may have holes. Text that starts with # is a formula's error. */
+export type Rows = (string | number)[][];
+type Worksheet = Rows | { rows: Rows; merges?: string[]; hidden?: true };
 
-function worksheet(rows: Rows): string {
-  const cell = (value: string | number, address: string) =>
-    typeof value === 'number'
-      ? `<c r="${address}"><v>${value}</v></c>`
+function worksheet(sheet: Worksheet): string {
+  const { rows, merges = [] } = Array.isArray(sheet) ? { rows: sheet } : sheet;
+  const cell = (value: string | number, address: string) => {
+    if (typeof value === 'number') return `<c r="${address}"><v>${value}</v></c>`;
+    return value.startsWith('#')
+      ? `<c r="${address}" t="e"><f>NA()</f><v>${value}</v></c>`
       : `<c r="${address}" t="inlineStr"><is><t>${value}</t></is></c>`;
+  };
   const lines = rows.map(
     (values, row) =>
       `<row r="${row + 1}">${values.map((value, column) => cell(value, `${columnLetter(column)}${row + 1}`)).join('')}</row>`,
   );
-  return `<worksheet><sheetData>${lines.join('')}</sheetData></worksheet>`;
+  const merged = merges.map((range) => `<mergeCell ref="${range}"/>`);
+  return `<worksheet><sheetData>${lines.join('')}</sheetData><mergeCells>${merged.join('')}</mergeCells></worksheet>`;
 }
 
 const RELATIONS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 
 /** The least of a workbook that a reader needs. */
-export function xlsx(sheets: Record<string, Rows>, extraFiles: Record<string, Uint8Array> = {}) {
+export function xlsx(sheets: Record<string, Worksheet>, extraFiles: Record<string, Uint8Array> = {}) {
   const each = (element: (name: string, id: number) => string) => Object.keys(sheets).map(element).join('');
+  const stateOf = (name: string) => ('hidden' in sheets[name]! ? 'hidden' : 'visible');
   const parts = {
-    'xl/workbook.xml': `<workbook xmlns:r="${RELATIONS}"><sheets>${each((name, id) => `<sheet name="${name}" sheetId="${id + 1}" r:id="s${id}"/>`)}</sheets></workbook>`,
+    'xl/workbook.xml': `<workbook xmlns:r="${RELATIONS}"><sheets>${each((name, id) => `<sheet name="${name}" sheetId="${id + 1}" state="${stateOf(name)}" r:id="s${id}"/>`)}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${each((_, id) => `<Relationship Id="s${id}" Type="${RELATIONS}/worksheet" Target="worksheets/sheet${id}.xml"/>`)}</Relationships>`,
     ...Object.fromEntries(
       Object.values(sheets).map((rows, id) => [`xl/worksheets/sheet${id}.xml`, worksheet(rows)]),

@@ -18,6 +18,7 @@ export type CatalogueRefusal =
   | 'file_unreadable'
   | 'file_garbled'
   | 'workbook_too_large'
+  | 'workbook_far_cell'
   | 'sheet_too_long'
   | 'sheet_empty'
   | 'sheet_open_quote'

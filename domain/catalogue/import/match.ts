@@ -29,33 +29,62 @@ const saysAsMuch = (a: Identity, b: Identity): boolean =>
   a.polishingRatio === b.polishingRatio &&
   !a.breweries[0] === !b.breweries[0];
 
+interface Known {
+  sake: StoredSake;
+  identity: Identity;
+}
+
+/** Thousands of sakes may be called just 純米吟醸, so they are shelved by brewery as well as by name. */
+function indexNamesakes({ sakes, breweries }: Catalogue): (identity: Identity) => Known[] {
+  const [ANY, NONE] = ['(any)', '(none)'];
+  const shelves = new Map<string, Known[]>();
+  const labelsOf = ({ nameJa, nameEn }: Identity, makers: string[]) =>
+    [nameJa, nameEn].flatMap((name) => (name ? makers.map((maker) => `${name} ${maker}`) : []));
+
+  for (const sake of sakes.values()) {
+    const identity = identityOf(sake, breweries.get(sake.breweryId));
+    const known = { sake, identity };
+    for (const label of labelsOf(identity, [ANY, ...(identity.breweries[0] ? identity.breweries : [NONE])])) {
+      const shelf = shelves.get(label) ?? [];
+      shelf.push(known);
+      shelves.set(label, shelf);
+    }
+  }
+  return (identity) => {
+    const labels = labelsOf(identity, identity.breweries[0] ? [...identity.breweries, NONE] : [ANY]);
+    return [...new Set(labels.flatMap((label) => shelves.get(label) ?? []))];
+  };
+}
+
 /**
  * The stored sakes that each row could mean: by exported id, else by name, brewery, designation and polishing ratio.
  * A row with some of those blank may mean any sake that agrees with the rest, unless another row has claimed it.
  */
-export function matchSakes(entries: Entry[], { sakes, breweries }: Catalogue): StoredSake[][] {
-  const byName = new Map<string | undefined, { sake: StoredSake; identity: Identity }[]>();
-  for (const sake of sakes.values()) {
-    const known = { sake, identity: identityOf(sake, breweries.get(sake.breweryId)) };
-    for (const name of [known.identity.nameJa, known.identity.nameEn]) {
-      if (name) byName.set(name, [...(byName.get(name) ?? []), known]);
-    }
-  }
+export function matchSakes(entries: Entry[], catalogue: Catalogue): StoredSake[][] {
+  const namesakesOf = indexNamesakes(catalogue);
+  // Rows that say the same are looked up once.
+  const searches = new Map<string, { exact: StoredSake[]; possible: StoredSake[] }>();
+  const claims = new Map<StoredSake, string>();
 
   const rows = entries.map((entry) => {
     const identity = identityOf(entry.sake, entry.brewery);
-    const namesakes = new Set([identity.nameJa, identity.nameEn].flatMap((name) => byName.get(name) ?? []));
-    const possible = [...namesakes].filter((known) => couldBe(identity, known.identity));
-    const exact = possible.filter((known) => saysAsMuch(identity, known.identity)).map(({ sake }) => sake);
-    const byId = sakes.get(entry.id ?? '');
-    return { key: JSON.stringify(identity), sure: byId ? [byId] : exact, possible };
+    const key = JSON.stringify(identity);
+    const byId = catalogue.sakes.get(entry.id ?? '');
+    if (byId) claims.set(byId, key);
+    else if (!searches.has(key)) {
+      const possible = namesakesOf(identity).filter((known) => couldBe(identity, known.identity));
+      const exact = possible.filter((known) => saysAsMuch(identity, known.identity)).map(({ sake }) => sake);
+      exact.forEach((sake) => claims.set(sake, key));
+      searches.set(key, { exact, possible: possible.map(({ sake }) => sake) });
+    }
+    return { key, byId };
   });
 
-  const claims = new Map(rows.flatMap(({ key, sure }) => sure.map((sake) => [sake, key])));
-  return rows.map(({ key, sure, possible }) => {
-    if (sure.length > 0) return sure;
-    const free = possible.map(({ sake }) => sake).filter((sake) => (claims.get(sake) ?? key) === key);
-    if (free.length === 1) free.forEach((sake) => claims.set(sake, key));
-    return free;
-  });
+  const found = new Map<string, StoredSake[]>();
+  for (const [key, { exact, possible }] of searches) {
+    const sakes = exact.length > 0 ? exact : possible.filter((sake) => (claims.get(sake) ?? key) === key);
+    if (sakes.length === 1) sakes.forEach((sake) => claims.set(sake, key));
+    found.set(key, sakes);
+  }
+  return rows.map(({ key, byId }) => (byId ? [byId] : (found.get(key) ?? [])));
 }

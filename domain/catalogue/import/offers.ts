@@ -22,20 +22,20 @@ export function planOffer(planned: PlannedSake, entry: Entry, { plan, includeTax
   const { sakeId, offer: earlier } = planned.sakeEdit;
   const servings = [...earlier.servings];
 
-  for (const { servingMl, price, priceColumn, stock } of entry.servings) {
+  for (const { servingMl, price, includesTax, priceColumn, stock } of entry.servings) {
     const cell = { row: entry.row, column: priceColumn, value: String(price) };
     const stored = items.find((item) => item.servingMl === servingMl);
-    const priceJpy = includeTax ? Math.max(1, withoutTax(price)) : price;
+    const taxed = includesTax ?? includeTax;
+    const priceJpy = taxed ? Math.max(1, withoutTax(price)) : price;
     if (stored && stock !== null && stock !== stored.stockServings) planned.keptStock = true;
-    if (stored && (stored.priceJpy === priceJpy || (includeTax && withTax(stored.priceJpy) === price)))
-      continue;
+    if (stored && (stored.priceJpy === priceJpy || (taxed && withTax(stored.priceJpy) === price))) continue;
 
     const sizes = new Set([...items, ...servings, { servingMl }].map((serving) => serving.servingMl));
     if (sizes.size > MAX_SERVING_SIZES) {
       plan.problems.push({ code: 'too_many_sizes', ...cell, details: { max: MAX_SERVING_SIZES } });
       continue;
     }
-    if (includeTax && withTax(priceJpy) !== price) {
+    if (taxed && withTax(priceJpy) !== price) {
       plan.adjustments.push({ code: 'price_lowered', ...cell, details: { result: withTax(priceJpy) } });
     }
     const id = stored?.id ?? idFrom([sakeId, servingMl, ...items.map((item) => item.id)].join());

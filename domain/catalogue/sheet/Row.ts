@@ -1,13 +1,6 @@
 import type { CellReader } from './numbers';
-import type { Column, ColumnField, ProblemCode, Sheet } from './types';
-import { isBlank, tidy } from './words';
-
-const QUOTED_LENGTH = 40;
-
-export function excerpt(text: string): string {
-  const letters = Array.from(tidy(text));
-  return letters.slice(0, QUOTED_LENGTH).join('') + (letters.length > QUOTED_LENGTH ? '…' : '');
-}
+import type { Column, ColumnField, ProblemCode, Remark, Sheet } from './types';
+import { excerpt, isFilled, isFormulaError } from './words';
 
 export interface Cell {
   column: Column;
@@ -19,15 +12,20 @@ type Remarks = Pick<Sheet, 'problems' | 'adjustments'>;
 /** One row's filled cells. Reading a cell notes whatever was wrong with it, by row and column. */
 export class Row {
   readonly number: number;
-  private readonly cells: Cell[];
+  readonly columns: Column[];
+  private readonly cells: Cell[] = [];
   private readonly remarks: Remarks;
 
   constructor(number: number, texts: string[], columns: Column[], remarks: Remarks) {
     this.number = number;
     this.remarks = remarks;
-    this.cells = columns
-      .map((column, index) => ({ column, text: texts[index] ?? '' }))
-      .filter(({ column, text }) => column.field && text && !isBlank(text));
+    this.columns = columns;
+    columns.forEach((column, index) => {
+      const cell = { column, text: texts[index] ?? '' };
+      if (!column.field || !isFilled(cell.text)) return;
+      if (isFormulaError(cell.text)) this.report(cell, 'formula_error');
+      this.cells.push(cell);
+    });
   }
 
   cellsOf(field: ColumnField): Cell[] {
@@ -40,17 +38,15 @@ export class Row {
   }
 
   read<Value>(cell: Cell, reader: CellReader<Value>): Value | undefined {
-    const reading = reader(cell.text);
-    if (!reading) return undefined;
-    if ('problem' in reading) return void this.report(cell, reading.problem, reading.details);
-    if (reading.adjusted) {
-      const details = { result: Number(reading.value) };
-      this.remarks.adjustments.push({ code: reading.adjusted, ...this.placeOf(cell), details });
-    }
-    return reading.value;
+    if (isFormulaError(cell.text)) return undefined;
+    const { value, problem, adjusted, details } = reader(cell.text);
+    if (problem) this.report(cell, problem, details);
+    if (adjusted)
+      this.remarks.adjustments.push({ code: adjusted, ...this.placeOf(cell), ...(details && { details }) });
+    return value;
   }
 
-  report(cell: Cell, code: ProblemCode, details?: Record<string, number>): void {
+  report(cell: Cell, code: ProblemCode, details?: Remark['details']): void {
     this.remarks.problems.push({ code, ...this.placeOf(cell), ...(details && { details }) });
   }
 

@@ -1,17 +1,10 @@
 import { RANGES } from '../fields';
+import { readMethods } from './methods';
 import { numberReader, readYear } from './numbers';
 import type { Row } from './Row';
 import { readServings, readStockMl } from './servings';
-import {
-  readDesignation,
-  readLightRich,
-  readPairings,
-  readPrefecture,
-  readSweetDry,
-  readTags,
-  readTemperatures,
-  readYesOrNo,
-} from './terms';
+import { readPairings, readTemperatures } from './termLists';
+import { readDesignation, readLightRich, readPrefecture, readSweetDry, readYesOrNo } from './terms';
 import { readHistory, readName, readNotes, readReading, readRice } from './texts';
 import type { Entry } from './types';
 import { isJapanese, squeezed } from './words';
@@ -50,7 +43,6 @@ function readNames(row: Row) {
 export function readEntry(row: Row, defaultMl: number): Entry | null {
   const names = readNames(row);
   if (!names.nameJa && !names.nameEn) return null;
-  const methods = [...row.cellsOf('tags'), ...row.cellsOf('designation')].map(({ text }) => text);
   return {
     row: row.number,
     id: row.valueOf('id', readName),
@@ -65,7 +57,7 @@ export function readEntry(row: Row, defaultMl: number): Entry | null {
       acidity: row.valueOf('acidity', readAcidity),
       sweetDry: row.valueOf('sweetDry', readSweetDry),
       lightRich: row.valueOf('lightRich', readLightRich),
-      tags: readTags(methods.join(', '))?.value,
+      tags: readMethods(row),
       temperatures: row.valueOf('temperatures', readTemperatures),
       pairings: row.valueOf('pairings', readPairings),
       notesJa: row.valueOf('notesJa', readNotes),

@@ -1,5 +1,5 @@
 import { servingMl } from '../../menu/offers';
-import { millilitresIn } from './numbers';
+import { sizesIn } from './numbers';
 import { isPerSize, isRepeatable, type ColumnField, type ColumnMatch } from './types';
 import { isJapanese, plain, squeezed } from './words';
 
@@ -33,7 +33,7 @@ const TOPICS: [Topic, RegExp][] = [
   ['stockMl', /^(在庫|残量|stock)ml$/],
   ['stock', /在庫|残数|杯数|stock|inventory|^(数量|qty|quantity)$/],
   ['price', /価格|値段|売価|単価|金額|料金|^税[込抜別]|price/],
-  ['price', /^(グラス|徳利|glass|carafe)?(\d+(ml|cc)|[半一二\d]合)$|^(グラス|glass)$/],
+  ['price', /^(グラス|徳利|glass|carafe)?(\d+(ml|cc|oz)|([半一二]|\d+)合半?)$|^(グラス|glass)$/],
   ['servingMl', /^(内?容量|提供量|サイズ|量|(serving|pour)(size)?|size|volume)(ml)?$|^ml$/],
   ['onMenu', /^(メニュー掲載|掲載|提供中|販売中|on(the)?menu)$/],
   ['archived', /^(アーカイブ|archived?)$/],
@@ -104,12 +104,17 @@ export function matchColumns(headings: string[], valuesOf: (column: number) => s
   if (fields.includes('brand')) assign(fields.indexOf('brand'), 'name');
 
   return fields.map((field, column) => {
-    const ml = isPerSize(field) ? millilitresIn(headings[column] ?? '') : null;
+    const [ml] = isPerSize(field) ? sizesIn(headings[column] ?? '') : [];
     return { field, servingMl: ml && servingMl().isValidSync(ml) ? ml : null };
   });
 }
 
 export function saysTaxIncluded(heading: string): boolean | null {
-  if (/税[抜別]|本体|外税|excl|(before|pre|ex|without|plus).?tax/.test(plain(heading))) return false;
+  if (
+    /税[抜別]|本体|外税|\+ ?(税|tax)|excl(?!usive (?!of))|(before|pre|ex|without|plus).?tax/.test(
+      plain(heading),
+    )
+  )
+    return false;
   return /税込|内税|incl|(with|after|inc).?tax/.test(plain(heading)) || null;
 }

@@ -1,4 +1,5 @@
 import { matchColumns } from './headings';
+import { isDitto } from './marginalia';
 import { namesSakes, SHEET_LIMITS } from './types';
 import { isBlank, plain, squeezed, tidy } from './words';
 
@@ -11,11 +12,23 @@ export interface Header {
   bodyStart: number;
   /** Higher for a row that looks more like the header of a sake list; 0 if nothing in it is known. */
   score: number;
+  /** The index of a lesser header further up, which starts a list of its own, or -1. */
+  earlierHeader: number;
 }
 
-function scoreOf(headings: string[]): number {
-  const matched = matchColumns(headings, () => []).filter(({ field }) => field);
-  return matched.length + (matched.some(namesSakes) ? 0.5 : 0);
+const matchesOf = (headings: string[]) => matchColumns(headings, () => []);
+const isKnown = (headings: string[]): boolean => matchesOf(headings).some(({ field }) => field);
+const hasNames = (headings: string[]): boolean => matchesOf(headings).some(namesSakes);
+const widthOf = (line: string[]): number => line.filter(Boolean).length;
+const isWide = (line: string[] = []): boolean => widthOf(line) > 1;
+
+function scoreOf(headings: string[], linesAbove: string[][]): number {
+  const matched = matchesOf(headings).filter(({ field }) => field);
+  if (matched.some(namesSakes)) return matched.length + 0.5;
+  // One known word, under rows that are as full, stands in the notes of a list with no header.
+  return matched.length === 1 && linesAbove.some((line) => widthOf(line) >= widthOf(headings))
+    ? 0
+    : matched.length;
 }
 
 /** Joins a header of two lines, such as 価格 across 90ml and 180ml. A merged cell has its text in its first column. */
@@ -25,7 +38,7 @@ function joinLines(upper: string[], lower: string[]): string[] {
     const [above = '', below = ''] = [upper[column], lower[column]];
     group = above || group;
     if (isBlank(below)) return above;
-    return scoreOf([below]) > 0 ? `${below} (${group})` : `${group} (${below})`;
+    return isKnown([below]) ? `${below} (${group})` : `${group} (${below})`;
   });
 }
 
@@ -33,29 +46,34 @@ const isUnit = (cell: string): boolean => /^(度|円|杯|年|yen|jpy|c)?$/.test(
 
 /** A line belongs to the header if it has neither a name nor a figure: it holds units, groups or sub-headings. */
 function continuesHeader(headings: string[], line: string[]): boolean {
-  const nameColumns = matchColumns(headings, () => []).map(namesSakes);
+  const nameColumns = matchesOf(headings).map(namesSakes);
   const isData = (cell: string, column: number) =>
     (nameColumns[column] && !isBlank(cell)) || /^[\d.,]+$/.test(plain(cell));
-  return !line.some(isData) && (scoreOf(line) > 0 || line.every(isUnit));
+  return !line.some(isData) && (isKnown(line) || line.every(isUnit));
 }
 
 /** Finds the header under any title. If no heading is known, it is the first row with several cells. */
 export function findHeader(rows: string[][]): Header {
-  const lines = rows.slice(0, HEADER_WITHIN).map((row) => row.slice(0, SHEET_LIMITS.columns).map(tidy));
-  const scores = lines.map(scoreOf);
+  const lines = rows
+    .slice(0, HEADER_WITHIN)
+    .map((row) => row.slice(0, SHEET_LIMITS.columns).map((cell) => (isDitto(cell) ? '' : tidy(cell))));
+  const scores = lines.map((line, index) => scoreOf(line, lines.slice(0, index)));
   const score = Math.max(0, ...scores);
-  const firstWide = lines.findIndex((line) => line.filter(Boolean).length > 1);
-  const at = score > 0 ? scores.indexOf(score) : Math.max(0, firstWide);
+  const at = score > 0 ? scores.indexOf(score) : Math.max(0, lines.findIndex(isWide));
   const [above = [], line = [], below = []] = [lines[at - 1], lines[at], lines[at + 1]];
 
-  const hasNames = (headings: string[]) => matchColumns(headings, () => []).some(namesSakes);
+  const earlierHeader = lines.findIndex(
+    (cells, index) => index < at - 1 && isWide(cells) && hasNames(cells) && isWide(lines[index + 1]),
+  );
+  const header = { headings: line, bodyStart: at + 1, score, earlierHeader };
+
   if (!hasNames(line) && hasNames(above) && continuesHeader(above, line)) {
-    return { headings: joinLines(above, line), bodyStart: at + 1, score };
+    return { ...header, headings: joinLines(above, line) };
   }
   if (hasNames(line) && continuesHeader(line, below)) {
-    return { headings: joinLines(line, below), bodyStart: at + 2, score };
+    return { ...header, headings: joinLines(line, below), bodyStart: at + 2 };
   }
-  return { headings: line, bodyStart: at + 1, score };
+  return header;
 }
 
 /** A, B … Z, AA: how a spreadsheet names a column. */

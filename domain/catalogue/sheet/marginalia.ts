@@ -1,11 +1,12 @@
 import { PLACES, REGION_NAMES } from '../places';
 import { DESIGNATION_TERMS } from '../vocabulary';
-import { isBlank, squeezed } from './words';
+import { isBlank, isFormulaError, squeezed } from './words';
 
 // What people write in a list besides its sakes. `first` and `rest` are a row's filled cells.
 
-const TOTAL = /^([総合小]*計|(sub|grand)?totals?|sum|平均|average)$/;
-const MARKED = /^([■□●◆◇▼※#*]|【.*】$|[^\p{L}\p{N}]{3,}$)/u;
+const TOTAL = /^([総合小]*計|(sub|grand)?totals?|sum|平均|average)(\d+(種類?|銘柄|[点件本品]|sakes|items))?$/;
+const MARKED = /^([■□●◆◇▼※#*]|[【《＜<[~～〜=-].*[】》＞>\]~～〜=-]$|[^\p{L}\p{N}]{3,}$)/u;
+const TAX_NOTE = /税[込抜別]|消費税|\btax\b/i;
 
 /** Lists are often grouped under a designation or a place. */
 const GROUPS = new Set(
@@ -16,9 +17,14 @@ const GROUPS = new Set(
 
 export const isCaption = (first: string, rest: string[]): boolean =>
   rest.length === 0 &&
-  (MARKED.test(first) || GROUPS.has(squeezed(first).replace(/([酒都府県]|地方|prefecture)$/, '')));
+  !isFormulaError(first) &&
+  (MARKED.test(first) ||
+    TAX_NOTE.test(first) ||
+    GROUPS.has(squeezed(first).replace(/([酒都府県]|地方|prefecture)$/, '')));
 
 export const isTotal = (first: string, rest: string[]): boolean =>
   TOTAL.test(squeezed(first)) && rest.every((cell) => /\p{N}/u.test(cell) || isBlank(cell));
 
-export const isDitto = (cell: string): boolean => /^\s*(〃|同上|ditto)\s*$/i.test(cell);
+export const DITTO = '〃';
+
+export const isDitto = (cell: string): boolean => /^\s*([〃々仝″”↑]|同上?|ditto)\s*$/i.test(cell);

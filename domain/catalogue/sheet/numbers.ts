@@ -1,16 +1,17 @@
 import { RANGES, type Range } from '../fields';
-import type { AdjustmentCode, ProblemCode } from './types';
+import type { AdjustmentCode, ProblemCode, Remark } from './types';
 import { plain } from './words';
 
-/** What a cell turned out to hold. Null means nothing that we keep. */
-export type Reading<Value> =
-  | { value: Value; adjusted?: AdjustmentCode }
-  | { problem: ProblemCode; details?: Record<string, number> }
-  | null;
+/** What we keep of a cell, if anything, and what staff should be told about it. */
+interface Reading<Value> extends Pick<Remark, 'details'> {
+  value?: Value;
+  problem?: ProblemCode;
+  adjusted?: AdjustmentCode;
+}
 
 export type CellReader<Value> = (cell: string) => Reading<Value>;
 
-const NUMBER = String.raw`[+-]?(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?`;
+const NUMBER = String.raw`[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?`;
 const NUMBER_OR_RANGE = new RegExp(`^(${NUMBER})(?:(?:[~〜-]|to|から|以上)(${NUMBER})(?:未満)?)?$`);
 const HEDGES = /^(約|approx\.?|about|ca\.?|~)|(前後|程度|以下)$/g;
 
@@ -41,7 +42,7 @@ interface NumberRule {
 
 export const numberReader =
   ({ range: [min, max], units = /^$/, whole, percentage }: NumberRule): CellReader<number> =>
-  (cell) => {
+  (cell): Reading<number> => {
     const [, from, to] = NUMBER_OR_RANGE.exec(digitsOf(cell, units)) ?? [];
     if (from === undefined || (to !== undefined && whole === 'exact')) return { problem: 'not_number' };
     const middle = (Number(from) + Number(to ?? from)) / 2;
@@ -51,29 +52,45 @@ export const numberReader =
 
     if (whole === 'exact' && value !== exact) return { problem: 'not_whole' };
     if (!(value >= min && value <= max)) return { problem: 'out_of_range', details: { min, max } };
-    if (to !== undefined) return { value, adjusted: 'middle_of_range' };
-    return value === exact ? { value } : { value, adjusted: 'rounded' };
+    if (to === undefined && value === exact) return { value };
+    return { value, adjusted: to === undefined ? 'rounded' : 'middle_of_range', details: { result: value } };
   };
 
 export const isForeignMoney = (text: string): boolean =>
   /[$€£₩]|ドル|\b(usd|eur|gbp|aud|cad|sgd|hkd)\b/.test(plain(text));
 
+/** Anything less is probably dollars, or 1,200 split at its comma. */
+const LOWEST_LIKELY_JPY = 100;
+
 export function priceReader(range: Range): CellReader<number> {
   // Shift_JIS has its yen sign where ASCII has the backslash.
   const readYen = numberReader({
     range,
-    units: /[¥\\円]|jpy|yen|\(?税[込抜別]み?き?\)?|-$/g,
+    units: /[¥\\円]|jpy|yen|\(?(税[込抜別]み?き?|\+ ?(税|tax))\)?|-$/g,
     whole: 'exact',
   });
   return (cell) => {
     if (isForeignMoney(cell)) return { problem: 'not_yen' };
     // 1.000 is a thousand in much of Europe.
-    return /^\D*\d{1,3}\.\d{3}\D*$/.test(plain(cell)) ? { problem: 'not_whole' } : readYen(cell);
+    if (/^\D*\d{1,3}\.\d{3}\D*$/.test(plain(cell))) return { problem: 'not_whole' };
+    const price = readYen(cell);
+    return price.value && price.value < LOWEST_LIKELY_JPY ? { ...price, problem: 'low_price' } : price;
   };
 }
 
-const MILLILITRES: Record<string, number> = { ml: 1, cc: 1, l: 1000, 勺: 18, 合: 180, 升: 1800 };
-const KANJI_AMOUNTS: Record<string, number> = {
+/** Bars count an ounce as 30 ml. */
+const MILLILITRES: Record<string, number> = {
+  ml: 1,
+  cc: 1,
+  cl: 10,
+  l: 1000,
+  oz: 30,
+  勺: 18,
+  合: 180,
+  升: 1800,
+};
+const AMOUNTS: Record<string, number> = {
+  '1/2': 0.5,
   半: 0.5,
   一: 1,
   二: 2,
@@ -85,11 +102,16 @@ const KANJI_AMOUNTS: Record<string, number> = {
   八: 8,
 };
 
-/** Finds a size such as "90ml", "1.8L" or "一合" in a cell or a heading. */
-export function millilitresIn(text: string): number | null {
-  const [, amount = '', unit = ''] =
-    /(\d+(?:\.\d+)?|[半一二三四五六七八]) ?(ml|cc|l\b|[勺合升])/.exec(plain(text).replaceAll(',', '')) ?? [];
-  return Math.round((KANJI_AMOUNTS[amount] ?? Number(amount)) * (MILLILITRES[unit] ?? 0)) || null;
+const SIZE =
+  /(?<![\d.])(1\/2|\d*\.\d+|\d+|[半一二三四五六七八]) ?(?:fl\.? ?)?(ml|cc|c?l\b|oz|[勺合升])(半)?/g;
+
+/** The different sizes that a cell or a heading names, such as "90ml", "1.8L" or "一合半", in millilitres. */
+export function sizesIn(text: string): number[] {
+  const matches = plain(text).replaceAll(',', '').replaceAll('⁄', '/').matchAll(SIZE);
+  const sizes = Array.from(matches, ([, amount = '', unit = '', half]) =>
+    Math.round(((AMOUNTS[amount] ?? Number(amount)) + (half ? 0.5 : 0)) * (MILLILITRES[unit] ?? 0)),
+  );
+  return [...new Set(sizes)];
 }
 
 /** The year before each modern era's first. Older breweries are listed with the Western year beside the era's. */

@@ -1,20 +1,21 @@
 import { refuse } from '../../refusal';
-import { readEntry } from './entry';
+import { readBody } from './body';
+import { doubtsAboutHeader, doubtsAboutRows, doubtsAboutWidth } from './doubts';
 import { matchColumns, saysTaxIncluded } from './headings';
 import { columnLetter, findHeader } from './layout';
-import { isCaption, isDitto, isTotal } from './marginalia';
-import { excerpt, Row } from './Row';
-import { namesSakes, SHEET_LIMITS, type Column, type Sheet, type SheetChoices, type Table } from './types';
-import { isBlank, tidy } from './words';
+import { isDitto } from './marginalia';
+import {
+  namesSakes,
+  SHEET_LIMITS,
+  type Column,
+  type Line,
+  type Sheet,
+  type SheetChoices,
+  type Table,
+} from './types';
+import { excerpt, isFilled } from './words';
 
 const SAMPLED_ROWS = 50;
-
-interface Line {
-  number: number;
-  cells: string[];
-}
-
-const isFilled = (cell: string): boolean => cell !== '' && !isBlank(cell);
 
 /** The sheet that staff chose, or else the one that looks most like a sake list. */
 function chooseTable(tables: Table[], name: string | null) {
@@ -24,16 +25,37 @@ function chooseTable(tables: Table[], name: string | null) {
     .reduce((best, table) => (table.score > best.score ? table : best));
 }
 
+function linesOf(rows: string[][], bodyStart: number): Line[] {
+  const lines: Line[] = [];
+  rows.forEach((cells, index) => {
+    if (index >= bodyStart && cells.some(isFilled)) lines.push({ number: index + 1, cells });
+    if (lines.length > SHEET_LIMITS.rows) refuse('sheet_too_long', { limit: SHEET_LIMITS.rows });
+  });
+  return lines;
+}
+
 function columnsOf(headings: string[], body: Line[], choices: SheetChoices): Column[] {
   const valuesOf = (column: number) =>
-    body.slice(0, SAMPLED_ROWS).flatMap(({ cells }) => cells.slice(column, column + 1).filter(isFilled));
+    body
+      .slice(0, SAMPLED_ROWS)
+      .map(({ cells }) => cells[column] ?? '')
+      .filter((cell) => isFilled(cell) && !isDitto(cell));
+  const isUsed = (column: number) => headings[column] || body.some(({ cells }) => cells[column]);
+  let width = headings.length;
+  while (width > 0 && !isUsed(width - 1)) width -= 1;
+
   const matches = choices.columns ?? matchColumns(headings, valuesOf);
-  return headings.map((heading, index) => ({
+  const taxes = headings.map((heading, index) =>
+    matches[index]?.field === 'price' ? saysTaxIncluded(heading) : null,
+  );
+  const taxesDiffer = taxes.includes(true) && taxes.includes(false);
+  return headings.slice(0, width).map((heading, index) => ({
     field: null,
     servingMl: null,
     ...matches[index],
     heading: excerpt(heading) || columnLetter(index),
     sample: excerpt(valuesOf(index)[0] ?? ''),
+    includesTax: taxesDiffer ? (taxes[index] ?? null) : null,
   }));
 }
 
@@ -42,49 +64,23 @@ function taxSaidBy(texts: string[]): boolean | null {
   return said.has(true) === said.has(false) ? null : said.has(true);
 }
 
-function readBody(body: Line[], columns: Column[], headerLines: string[][], defaultMl: number) {
-  const result: Pick<Sheet, 'entries' | 'problems' | 'adjustments'> = {
-    entries: [],
-    problems: [],
-    adjustments: [],
-  };
-  // A printed list repeats its header on every page.
-  const headers = new Set(headerLines.map((cells) => cells.join()));
-  let above: string[] = [];
-
-  for (const { number, cells: written } of body) {
-    const cells = written.map((cell, column) => (isDitto(cell) ? (above[column] ?? '') : cell));
-    above = cells;
-    const [first = '', ...rest] = cells.map(tidy).filter(Boolean);
-    const leaveOut = (code: 'not_a_sake' | 'extra_cells' | 'no_name') =>
-      result.problems.push({ code, row: number, column: '', value: excerpt(first) });
-
-    if (isTotal(first, rest) || headers.has(cells.join())) continue;
-    if (isCaption(first, rest)) leaveOut('not_a_sake');
-    else if (cells.slice(columns.length, SHEET_LIMITS.columns).some(isFilled)) leaveOut('extra_cells');
-    else {
-      const entry = readEntry(new Row(number, cells, columns, result), defaultMl);
-      if (entry) result.entries.push(entry);
-      else leaveOut('no_name');
-    }
-  }
-  return result;
-}
-
 /** Reads a sake list as a person would. It has no entries until some column is known to hold the names. */
 export function readSheet(allTables: Table[], choices: SheetChoices): Sheet {
   const tables = allTables.filter(({ rows }) => rows.some((cells) => cells.some(isFilled)));
   if (tables.length === 0) refuse('sheet_empty');
-  const { name, rows, headings, bodyStart } = chooseTable(tables, choices.tableName);
-  const body = rows.flatMap((cells, index) =>
-    index >= bodyStart && cells.some(isFilled) ? { number: index + 1, cells } : [],
-  );
-  if (body.length === 0) refuse('sheet_empty');
-  if (body.length > SHEET_LIMITS.rows) refuse('sheet_too_long', { limit: SHEET_LIMITS.rows });
+  const chosen = chooseTable(tables, choices.tableName);
+  const { name, rows, headings, bodyStart } = chosen;
+  const lines = linesOf(rows, bodyStart);
+  if (lines.length === 0) refuse('sheet_empty');
 
   const headerLines = rows.slice(0, bodyStart);
-  const columns = columnsOf(headings, body, choices);
+  const columns = columnsOf(headings, lines, choices);
+  const body = columns.some(namesSakes) ? lines : [];
+  const { entries, problems, adjustments } = readBody(body, columns, headerLines, choices.servingMl);
+  const sakeRows = new Set(entries.map(({ row }) => row));
+  const sakes = body.filter(({ number }) => sakeRows.has(number));
   const prices = columns.filter(({ field }) => field === 'price');
+  const captions = problems.flatMap(({ code, value }) => (code === 'not_a_sake' ? value : []));
   return {
     tableName: name,
     tableNames: tables.map((table) => table.name),
@@ -92,7 +88,14 @@ export function readSheet(allTables: Table[], choices: SheetChoices): Sheet {
     pricesIncludeTax:
       choices.pricesIncludeTax ??
       taxSaidBy(prices.map(({ heading }) => heading)) ??
-      taxSaidBy(headerLines.slice(0, -1).flat()),
-    ...readBody(columns.some(namesSakes) ? body : [], columns, headerLines, choices.servingMl),
+      taxSaidBy([...headerLines.slice(0, -1).flat(), ...captions]),
+    entries,
+    problems: [
+      ...doubtsAboutHeader(chosen, columns),
+      ...doubtsAboutWidth(body),
+      ...problems,
+      ...doubtsAboutRows(sakes, columns),
+    ],
+    adjustments,
   };
 }

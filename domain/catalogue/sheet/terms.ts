@@ -1,17 +1,9 @@
 import { RANGES } from '../fields';
 import { PLACES, PREFECTURES, type Prefecture } from '../places';
-import {
-  FOODS,
-  METHOD_TAGS,
-  TEMPERATURE_TERMS,
-  TEMPERATURES,
-  type Designation,
-  type Food,
-  type MethodTag,
-  type Temperature,
-} from '../vocabulary';
+import type { Designation } from '../vocabulary';
 import { numberReader, type CellReader } from './numbers';
-import { plain, squeezed } from './words';
+import { methodsIn } from './termLists';
+import { isNegated, plain, squeezed } from './words';
 
 // The trade's words as sake lists spell them, in Japanese and in English.
 
@@ -35,7 +27,7 @@ export const readPrefecture: CellReader<Prefecture> = (cell) => {
 
 export function designationIn(text: string): Designation | null {
   const letters = squeezed(text);
-  const junmai = /純[米吟大]|特純|jy?u[nm]mai/.test(letters);
+  const junmai = /純[米吟大]|特純|jy?u[nm]mai/.test(letters) && !/\bno[nt].?junmai/i.test(text);
   const tokubetsu = /特別(純米|本醸造)|特[純本]|tokubetsu|special(?=junmai|honjo)/.test(letters);
   if (/大吟|純大|daigin/.test(letters)) return junmai ? 'junmai_daiginjo' : 'daiginjo';
   if (/吟醸|純吟|ginjy?o/.test(letters)) return junmai ? 'junmai_ginjo' : 'ginjo';
@@ -51,74 +43,7 @@ export const readDesignation: CellReader<Designation | null> = (cell) => {
   const value = designationIn(cell);
   if (value || UNDESIGNATED.test(plain(cell))) return { value };
   // "Nigori" is a fair answer to "Type", but says nothing of the designation.
-  return readTags(cell) ? null : { problem: 'not_designation' };
-};
-
-/** Picks the terms that we know out of free text. */
-const termsReader =
-  <Term extends string>(terms: Term[], patterns: Record<Term, RegExp>) =>
-  (cell: string): { value: Term[] } | null => {
-    const text = plain(cell);
-    const value = terms.filter((term) => patterns[term].test(text));
-    return value.length > 0 ? { value } : null;
-  };
-
-export const readTags = termsReader<MethodTag>(METHOD_TAGS, {
-  nama: /生(酒|原酒|々)|本生|生(?![\p{L}])|\bnama(zake|genshu)?\b(?!.(chozo|zume))|unpasteuri/u,
-  namachozo: /生貯|nama.?chozo/,
-  namazume: /生詰|nama.?zume/,
-  genshu: /原酒|genshu|undiluted/,
-  muroka: /無[濾ろ]過|muroka/,
-  nigori: /にごり|濁り|nigori|cloudy/,
-  kimoto: /生酛|生もと|きもと|kimoto/,
-  yamahai: /山廃|yamahai/,
-  sparkling: /発泡|スパークリング|活性|sparkling/,
-  koshu: /古酒|熟成酒|長期熟成|koshu|\baged\b/,
-  taru: /樽|\btaru/,
-  kijoshu: /貴醸酒|kijoshu/,
-  shiboritate: /(しぼ|搾)り(たて|立て)|shiboritate/,
-  hiyaoroshi: /ひやおろし|冷や?(おろ|卸)し?|hiyaoroshi/,
-});
-
-export const readPairings = termsReader<Food>(FOODS, {
-  sashimi: /刺し?身|お造り|寿司|鮨|カルパッチョ|sashim|sushi|nigiri|carpaccio|ceviche/,
-  seafood: /魚|貝|牡蠣|海老|蟹|seafood|fish|oyster|scallop|lobster|crab|abalone|squid|tuna|\bcod\b|sea b/,
-  fried: /天ぷら|天麩羅|揚|フライ|tempura|fried|croquette/,
-  chicken: /鶏|鳥|鴨|チキン|chicken|yakitori|poultry|duck/,
-  meat: /(?<![鶏鳥鴨])肉|牛|豚|ステーキ|meat|beef|pork|wagyu|veal|lamb|\bham\b/,
-  simmered: /煮|鍋|おでん|stew|hot ?pot|braised|simmered/,
-  vegetables: /野菜|山菜|豆腐|冷奴|サラダ|vegetable|salad|tofu|edamame|asparagus|mushroom/,
-  cheese: /チーズ|cheese/,
-  spicy: /辛い|スパイ|エスニック|キムチ|spic[ey]|curry/,
-  dessert: /甘味|果物|デザート|フルーツ|菓子|チョコ|dessert|\bfruits?\b|chocolate/,
-});
-
-const readNamedTemperatures = termsReader<Temperature>(TEMPERATURES, {
-  yukibie: /雪冷|yukibie/,
-  hanabie: /花冷|冷酒|冷やして|(?<![雪花涼])冷(?![やえ])|hanabie|chilled|cold|reishu/,
-  suzubie: /涼冷|suzubie|cool/,
-  hiya: /冷や(?!し)|常温|hiya|room/,
-  nurukan: /ぬる燗|(?<![上熱])燗|nurukan|warm/,
-  jokan: /上燗|jokan/,
-  atsukan: /熱燗|atsukan|\bhot\b/,
-});
-
-function nearestTemperature(celsius: number): Temperature {
-  const distance = (term: Temperature) => Math.abs(TEMPERATURE_TERMS[term].celsius - celsius);
-  return TEMPERATURES.reduce((nearest, term) => (distance(term) < distance(nearest) ? term : nearest));
-}
-
-const CELSIUS = { min: 0, max: 60 };
-
-/** By name, or else in degrees. */
-export const readTemperatures: CellReader<Temperature[]> = (cell) => {
-  const named = readNamedTemperatures(cell);
-  const text = plain(cell);
-  const figures = text.match(/\d+(\.\d+)?/g)?.map(Number);
-  if (named || !figures) return named;
-  const degrees = /[\d°] ?f\b/.test(text) ? figures.map((figure) => (figure - 32) / 1.8) : figures;
-  if (degrees.some((celsius) => celsius > CELSIUS.max)) return { problem: 'out_of_range', details: CELSIUS };
-  return { value: TEMPERATURES.filter((term) => degrees.map(nearestTemperature).includes(term)) };
+  return methodsIn(plain(cell)) ? {} : { problem: 'not_designation' };
 };
 
 const readLevel = numberReader({ range: RANGES.flavour, whole: 'rounded' });
@@ -127,11 +52,13 @@ const scaleReader =
   (low: RegExp, high: RegExp): CellReader<number> =>
   (cell) => {
     const text = plain(cell);
+    // A figure with a sign is a sake meter value.
+    if (isNegated(text) || /^[+-]/.test(text)) return { problem: 'not_level' };
     const leaning = Number(high.test(text)) - Number(low.test(text));
     if (leaning) return { value: 3 + leaning * (/やや|中|slightly|medium|semi|off/.test(text) ? 1 : 2) };
-    return /^(中[口間庸]?|普通|ミディアム|medium|neutral|balanced)$/.test(text)
-      ? { value: 3 }
-      : readLevel(cell);
+    if (/^(中[口間庸]?|普通|ミディアム|medium|neutral|balanced)$/.test(text)) return { value: 3 };
+    const level = readLevel(cell);
+    return level.problem ? { problem: 'not_level' } : level;
   };
 
 export const readSweetDry = scaleReader(/甘|sweet/, /辛|dry/);

@@ -3,11 +3,15 @@ import { hasKanji, TEXT_LIMITS } from '../fields';
 import type { CellReader } from './numbers';
 import { tidy, unescaped } from './words';
 
+/** A CSV file from Japanese Excel has "?" for each character that Shift_JIS lacks. People type the full-width ？. */
+const LOST_CHARACTER = /[\u3040-\u9fff]\?|\?[\u3040-\u9fff]/;
+
 const textReader =
   (max: number, clean = tidy): CellReader<string> =>
   (cell) => {
     const value = unescaped(clean(cell));
-    return lengthOf(value) > max ? { problem: 'too_long', details: { max } } : { value };
+    if (lengthOf(value) > max) return { problem: 'too_long', details: { max } };
+    return LOST_CHARACTER.test(value) ? { value, problem: 'lost_character' } : { value };
   };
 
 const tidyLines = (text: string): string => text.split('\n').map(tidy).join('\n').trim();

@@ -1,6 +1,7 @@
 import type { BreweryFields, SakeFields } from '../fields';
 
-export const SHEET_LIMITS = { fileMb: 5, unpackedMb: 100, rows: 20_000, columns: 200 };
+/** `cells` counts a workbook's blank cells too, up to the last filled row and column of each sheet. */
+export const SHEET_LIMITS = { fileMb: 5, unpackedMb: 100, rows: 20_000, columns: 200, cells: 5_000_000 };
 export const MB = 1024 * 1024;
 
 /** Everything that a column can hold. */
@@ -54,6 +55,8 @@ export interface ColumnMatch {
 export interface Column extends ColumnMatch {
   heading: string;
   sample: string;
+  /** Said only where price columns differ in this, so that no one answer could be right for all. */
+  includesTax: boolean | null;
 }
 
 export const namesSakes = ({ field }: ColumnMatch): boolean => field === 'nameJa' || field === 'nameEn';
@@ -64,10 +67,20 @@ export interface Table {
   rows: string[][];
 }
 
+/** A row with something in it. */
+export interface Line {
+  number: number;
+  cells: string[];
+}
+
 /** The row is left out. */
-type RowProblem = 'no_name' | 'not_a_sake' | 'extra_cells' | 'clash' | 'ambiguous';
+type RowProblem =
+  'no_name' | 'not_a_sake' | 'extra_cells' | 'second_list' | 'taken_as_header' | 'clash' | 'ambiguous';
 /** The cell is left out, and the rest of its row is imported. */
 type CellProblem =
+  | 'formula_error'
+  | 'too_wide'
+  | 'not_level'
   | 'not_number'
   | 'not_whole'
   | 'not_yen'
@@ -82,10 +95,12 @@ type CellProblem =
   | 'two_prices'
   | 'too_many_sizes'
   | 'menu_full';
-export type ProblemCode = RowProblem | CellProblem;
+/** It is imported as written, which may not be what was meant. */
+type Doubt = 'name_only' | 'blank_under' | 'lost_character' | 'low_price';
+export type ProblemCode = RowProblem | CellProblem | Doubt;
 
 /** The cell is imported, but not quite as it was written. */
-export type AdjustmentCode = 'rounded' | 'middle_of_range' | 'price_lowered';
+export type AdjustmentCode = 'rounded' | 'middle_of_range' | 'price_lowered' | 'unknown_words';
 
 export interface Remark<Code = ProblemCode | AdjustmentCode> {
   code: Code;
@@ -94,13 +109,15 @@ export interface Remark<Code = ProblemCode | AdjustmentCode> {
   /** The column's heading and the cell's text; both empty when the remark is about the whole row. */
   column: string;
   value: string;
-  details?: Record<string, number>;
+  details?: Record<string, string | number>;
 }
 
 export interface SheetServing {
   servingMl: number;
   /** As written, with or without tax. */
   price: number;
+  /** Null unless this price says so for itself. */
+  includesTax: boolean | null;
   priceColumn: string;
   stock: number | null;
 }

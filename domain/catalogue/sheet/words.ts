@@ -20,5 +20,21 @@ export const isBlank = (text: string): boolean =>
     plain(text),
   );
 
+export const isFilled = (text: string): boolean => text !== '' && !isBlank(text);
+
+/** What a spreadsheet shows, and saves, where a formula has failed. */
+export const isFormulaError = (text: string): boolean => /^\s*#(N\/A|NAME\?|[A-Z/0]+!)\s*$/.test(text);
+
+/** 燗は不可 and "never hot" name a thing only to rule it out. Takes plain text. */
+export const isNegated = (text: string): boolean =>
+  /不可|不向き|以外|厳禁|ない|ません|×|\b(ng|no[nt]?|never|avoid|except|don.t)\b/.test(text);
+
+const QUOTED_LENGTH = 40;
+
+export function excerpt(text: string): string {
+  const letters = Array.from(tidy(text));
+  return letters.slice(0, QUOTED_LENGTH).join('') + (letters.length > QUOTED_LENGTH ? '…' : '');
+}
+
 /** An export puts an apostrophe before text that a spreadsheet would run as a formula. */
 export const unescaped = (text: string): string => text.replace(/^'(?=[=+\-@＝＋－＠])/, '');

@@ -10,7 +10,12 @@ import {
   type PlannedSake,
 } from '../../../domain/catalogue/import/types';
 import { readSheet } from '../../../domain/catalogue/sheet/readSheet';
-import { DEFAULT_CHOICES, namesSakes, type SheetChoices } from '../../../domain/catalogue/sheet/types';
+import {
+  DEFAULT_CHOICES,
+  namesSakes,
+  type SheetChoices,
+  type SheetOutline,
+} from '../../../domain/catalogue/sheet/types';
 import { refuse } from '../../../domain/refusal';
 import type { Database, Reader } from '../database';
 import { applyEdits } from './edits';
@@ -33,10 +38,10 @@ export async function planFile(
   file: SheetFile,
   choices: Partial<SheetChoices> = {},
   catalogue: () => Promise<Catalogue> | Catalogue = () => EMPTY_CATALOGUE,
-): Promise<ImportPlan> {
+): Promise<ImportPlan & { outline: SheetOutline }> {
   const sheet = readSheet(await readTables(file), { ...DEFAULT_CHOICES, ...choices });
   if (!sheet.columns.some(namesSakes)) refuse('sheet_without_names');
-  return planImport(sheet, await catalogue(), idFrom);
+  return { ...planImport(sheet, await catalogue(), idFrom), outline: sheet };
 }
 
 export async function previewFile(

@@ -1,9 +1,8 @@
 import Encoding from 'encoding-japanese';
-import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
-import readWorkbook from 'read-excel-file/universal';
 import { MB, SHEET_LIMITS, type Table } from '../../../domain/catalogue/sheet/types';
 import { refuse, Refused } from '../../../domain/refusal';
+import { readWorkbook } from './workbook';
 
 export interface SheetFile {
   name: string;
@@ -21,35 +20,11 @@ function readCsv(bytes: Uint8Array): Table[] {
   return [{ name: '', rows: data }];
 }
 
-/** Adds up the sizes in the archive's directory, without unpacking anything. */
-function unpackedSize(archive: Uint8Array): number {
-  let size = 0;
-  unzipSync(archive, {
-    filter({ originalSize }) {
-      size += originalSize;
-      return false;
-    },
-  });
-  return size;
-}
-
-async function readXlsx(bytes: Uint8Array): Promise<Table[]> {
-  const limit = SHEET_LIMITS.unpackedMb;
-  if (unpackedSize(bytes) > limit * MB) refuse('workbook_too_large', { limit });
-  const sheets = await readWorkbook(bytes);
-  return sheets.map(({ sheet, data }) => ({
-    name: sheet,
-    rows: data.map((row) =>
-      row.map((cell) => (cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? ''))),
-    ),
-  }));
-}
-
 /** A CSV file or an XLSX workbook, as text in rows. */
 export async function readTables({ name, bytes }: SheetFile): Promise<Table[]> {
   if (bytes.length > SHEET_LIMITS.fileMb * MB) refuse('file_too_large', { limit: SHEET_LIMITS.fileMb });
   if (/\.(csv|tsv|txt)$/i.test(name)) return readCsv(bytes);
-  return readXlsx(bytes).catch((error: unknown) => {
+  return readWorkbook(bytes).catch((error: unknown) => {
     throw error instanceof Refused ? error : new Refused({ code: 'file_unreadable' });
   });
 }

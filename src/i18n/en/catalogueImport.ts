@@ -79,6 +79,19 @@ export const catalogueImport = {
       '“{{value}}” has the same name, brewery, designation and polishing ratio as row {{otherRow}}, so it is left out. If they are two sakes, give them different names.',
     ambiguous:
       'Several of your sakes could be “{{value}}”, so it is left out. Add its brewery, designation or polishing ratio.',
+    second_list:
+      'Another list starts here, at “{{value}}”, and all of it is left out. Move it to a sheet of its own.',
+    taken_as_header: 'This row is taken as the header. If “{{value}}” is a sake, add a header row above it.',
+    low_price: '“{{value}}” is very little for a price in yen. It is imported, so check that it is right.',
+    name_only:
+      '“{{value}}” stands alone in its row, and is imported as a sake. If it is a caption, delete the row.',
+    blank_under:
+      'This cell is read as blank. If it means “{{value}}” again, write 〃. Merged cells are kept in a workbook (.xlsx), but not in CSV.',
+    lost_character:
+      '“{{value}}” is imported with its “?”. Saving as CSV can lose characters such as 酛; a workbook (.xlsx) keeps them.',
+    formula_error: 'This cell’s formula gives the error {{value}}, so it is left out.',
+    too_wide: 'Only the first {{max}} columns are read, so “{{value}}” and all else beyond them is left out.',
+    not_level: '“{{value}}” isn’t a level from 1 to 5 or a word such as “dry” or “light”, so it is left out.',
     not_number: '“{{value}}” isn’t a single number, so this cell is left out.',
     not_whole: '“{{value}}” isn’t clearly a whole number, so this cell is left out.',
     not_yen: '“{{value}}” isn’t in yen, so this price is left out.',
@@ -96,6 +109,8 @@ export const catalogueImport = {
       'Another column already prices {{ml}} ml, so “{{value}}” is left out. Give this column its own size.',
     too_many_sizes: 'A sake can have {{max}} sizes at most, so this price is left out.',
     menu_full: 'The menu holds {{max}} sakes, so “{{value}}” is imported but stays off it.',
+    unknown_words:
+      'The app has no choice that matches “{{words}}”, so that is left out. Tasting notes can hold it.',
     rounded: '“{{value}}” is rounded to {{result}}.',
     middle_of_range: '“{{value}}” is recorded as its middle, {{result}}.',
     price_lowered:

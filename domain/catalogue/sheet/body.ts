@@ -1,0 +1,61 @@
+import { readEntry } from './entry';
+import { isCaption, isDitto, isTotal } from './marginalia';
+import { Row } from './Row';
+import { namesSakes, SHEET_LIMITS, type Column, type Line, type ProblemCode, type Sheet } from './types';
+import { excerpt, isFilled, isFormulaError, tidy } from './words';
+
+const wordingOf = (cells: string[]): string =>
+  cells
+    .map((cell) => cell.trim())
+    .join('\t')
+    .trimEnd();
+
+/** A form is often numbered, and its formulas copied down, past the last sake. */
+const isSpare = (cells: string[], columns: Column[]): boolean =>
+  cells.every((cell, index) => {
+    const column = columns[index];
+    if (!cell.trim() || isDitto(cell)) return true;
+    if (column && namesSakes(column)) return false;
+    return isFormulaError(cell) || (column?.field ? cell === '0' : /^\d+$/.test(cell));
+  });
+
+/** Tells a list's sakes from whatever else is written among them. `headerLines` are all the rows above it. */
+export function readBody(body: Line[], columns: Column[], headerLines: string[][], defaultMl: number) {
+  const result: Pick<Sheet, 'entries' | 'problems' | 'adjustments'> = {
+    entries: [],
+    problems: [],
+    adjustments: [],
+  };
+  // A printed list repeats its header on every page.
+  const headers = new Set(headerLines.map(wordingOf));
+  const headings = new Set(columns.flatMap(({ field, heading }) => (field ? heading : [])));
+  const nameColumn = columns.findIndex(namesSakes);
+  const above: string[] = [];
+
+  for (const { number, cells: written } of body) {
+    const [first = '', ...rest] = written
+      .filter((cell) => cell && !isDitto(cell))
+      .map(tidy)
+      .filter(Boolean);
+    const leaveOut = (code: ProblemCode) =>
+      result.problems.push({ code, row: number, column: '', value: excerpt(first) });
+    if (isTotal(first, rest) || headers.has(wordingOf(written)) || isSpare(written, columns)) continue;
+    if (rest.length > 0 && headings.has(written[nameColumn] ?? '')) {
+      leaveOut('second_list');
+      break;
+    }
+
+    const cells = written.map((cell, column) => (isDitto(cell) ? (above[column] ?? '') : cell));
+    const caption = isCaption(first, rest) && !written.some(isDitto);
+    cells.forEach((cell, column) => (above[column] = caption ? cell || (above[column] ?? '') : cell));
+
+    if (caption) leaveOut('not_a_sake');
+    else if (cells.slice(columns.length, SHEET_LIMITS.columns).some(isFilled)) leaveOut('extra_cells');
+    else {
+      const entry = readEntry(new Row(number, cells, columns, result), defaultMl);
+      if (entry) result.entries.push(entry);
+      else leaveOut('no_name');
+    }
+  }
+  return result;
+}
