@@ -74,7 +74,7 @@ export const feedsFor = (role: Role): FeedName[] =>
   FEED_NAMES.filter((name) => hasRole(role, FEEDS[name].role));
 
 /** How far a phone has read a feed: the time of the latest write that it holds. */
-export interface FeedPosition {
+interface FeedPosition {
   feed: FeedName;
   cursor: Instant;
 }

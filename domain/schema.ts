@@ -4,7 +4,7 @@ import { isClockTime, isPlainDate } from './time';
 
 // The building blocks of every input, shared by the forms and the server.
 
-export type FieldProblem =
+type FieldProblem =
   | 'required'
   | 'invalid'
   | 'tooShort'

@@ -8,7 +8,7 @@ import { HOUR, type Instant } from '../../domain/time';
 import type { Visit } from '../../domain/visits/records';
 import { openDatabase } from '../../functions/src/database';
 import { APP_URL, FIRESTORE_URL, PROJECT_ID } from '../addresses';
-import { CONTROLS_HEADER, type Controls, type GatewayMode } from '../server/controls';
+import { CONTROLS_HEADER, timeOn, type Controls, type GatewayMode } from '../server/controls';
 import { appOf, firestoreOf } from '../server/firestores';
 import { callerWith, type Route, type TestCaller } from './callers';
 import { createLogin, emulatedAuth, type Login, type MemberOptions } from './members';
@@ -55,8 +55,7 @@ export async function openBar({
   const controls: Controls = { projectId, siteUrl: APP_URL, gateway: 'none', clock: { offset: 0 } };
   const firestore = firestoreOf(projectId);
   const db = openDatabase(firestore);
-  const now = (): Instant =>
-    'frozenAt' in controls.clock ? controls.clock.frozenAt : Date.now() + controls.clock.offset;
+  const now = (): Instant => timeOn(controls.clock);
   const setSettings = (changes: Partial<BarSettings>) =>
     db.atomically((tx) => tx.set('settings', CURRENT, { ...TEST_SETTINGS, ...changes }));
 

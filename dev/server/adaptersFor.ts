@@ -3,7 +3,7 @@ import type { Services } from '../../functions/src/core/services';
 import { openDatabase, type Database } from '../../functions/src/database';
 import { APP_URL, PROJECT_ID } from '../addresses';
 import { DEV_GATEWAYS, localPushSender } from './adapters';
-import { ANDROID_CERT_SHA256, CONTROLS_HEADER, GATEWAY_MODES, type Controls } from './controls';
+import { ANDROID_CERT_SHA256, CONTROLS_HEADER, GATEWAY_MODES, timeOn, type Controls } from './controls';
 import { firestoreOf } from './firestores';
 
 const SAMPLE_BAR: Controls = {
@@ -22,7 +22,7 @@ export function devAdapters(open = openDatabase) {
       typeof header === 'string' ? (JSON.parse(header) as Controls) : SAMPLE_BAR;
     return {
       db: (databases[projectId] ??= open(firestoreOf(projectId))),
-      clock: () => ('frozenAt' in clock ? clock.frozenAt : Date.now() + clock.offset),
+      clock: () => timeOn(clock),
       site: { url: siteUrl, androidCertSha256: [ANDROID_CERT_SHA256] },
       paymentGateway: DEV_GATEWAYS[gateway],
       pushSender: localPushSender,

@@ -11,6 +11,9 @@ export interface Controls {
   clock: { offset: number } | { frozenAt: Instant };
 }
 
+export const timeOn = (clock: Controls['clock']): Instant =>
+  'frozenAt' in clock ? clock.frozenAt : Date.now() + clock.offset;
+
 export const CONTROLS_HEADER = 'x-dev-controls';
 
 export const ANDROID_CERT_SHA256 = Array.from({ length: 32 }, () => 'AB').join(':');

@@ -1,3 +1,4 @@
+import { compareText } from '../text';
 import type { PlainDate } from '../time';
 import type { HistoryEntry, Rating } from './records';
 
@@ -18,6 +19,5 @@ export const withDayHeadings = (entries: readonly HistoryEntry[]): (PlainDate | 
 
 /** By day first, since a glass served after the cut-off still belongs to the night it was ordered. */
 export function newestFirst(a: HistoryEntry, b: HistoryEntry): number {
-  if (a.businessDay !== b.businessDay) return a.businessDay < b.businessDay ? 1 : -1;
-  return b.at - a.at || (a.id < b.id ? -1 : 1);
+  return compareText(b.businessDay, a.businessDay) || b.at - a.at || compareText(a.id, b.id);
 }

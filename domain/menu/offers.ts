@@ -7,7 +7,7 @@ import { withStock } from './stock';
 export const MAX_MENU_SAKES = 200;
 export const MAX_SERVING_SIZES = 6;
 
-export type Serving = Pick<MenuItem, 'id' | 'servingMl' | 'priceJpy'>;
+type Serving = Pick<MenuItem, 'id' | 'servingMl' | 'priceJpy'>;
 
 export const servingMl = () => whole(10, 1800);
 export const priceJpy = () => whole(1, 1_000_000);

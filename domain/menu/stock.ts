@@ -5,7 +5,7 @@ export const MAX_STOCK_SERVINGS = 9999;
 export const MAX_STOCK_ML = 999_999;
 
 /** What an order line takes from stock. */
-export interface Pour {
+interface Pour {
   menuItemId: string;
   servingMl: number;
   qty: number;

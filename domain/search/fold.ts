@@ -33,7 +33,7 @@ function wordsOf(text: string): string[] {
   return toRomaji(spaced).replaceAll("'", '').split(' ').filter(Boolean);
 }
 
-export interface Folded {
+interface Folded {
   words: string[];
   /** The words run together, since nobody agrees where the spaces in a Japanese name go. */
   phrase: string;

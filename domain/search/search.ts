@@ -19,7 +19,7 @@ interface Hit<Item> {
   penalty: number;
 }
 
-export interface Found<Item> {
+interface Found<Item> {
   /** Best match first. */
   matches: readonly Item[];
   /** Nothing fitted as typed, so these are close spellings. */

@@ -1,6 +1,7 @@
 import type { Sake } from '../catalogue/records';
 import type { Food } from '../catalogue/vocabulary';
 import type { Menu } from '../menu/records';
+import { compareText } from '../text';
 import { characterOf, type Character } from './character';
 import { spotOf, stepsBetween } from './flavourMap';
 import type { Taste, Verdict } from './taste';
@@ -89,7 +90,7 @@ export function suggest(menu: Menu, sakes: Readonly<Record<string, Sake>>, wish:
       last: Number(disliked.has(sake.id)),
       steps: remoteness(sake, wish.taste, wish.food),
     }))
-    .sort((a, b) => a.last - b.last || a.steps - b.steps || (a.sake.id < b.sake.id ? -1 : 1))
+    .sort((a, b) => a.last - b.last || a.steps - b.steps || compareText(a.sake.id, b.sake.id))
     .slice(0, SUGGESTIONS)
     .map(({ sake }) => ({ sake, reasons: reasonsFor(sake, wish) }));
 }

@@ -20,7 +20,7 @@ import type { Query } from '../../domain/query';
 import type { Instant } from '../../domain/time';
 import { client } from './client';
 
-export interface FeedObserver {
+interface FeedObserver {
   onDocuments: (documents: StoredDocument[]) => void;
   /** The connection is down. The listener stays, and delivers again when it is back. */
   onDropped: () => void;

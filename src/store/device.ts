@@ -5,7 +5,7 @@ import { newId } from '../device/ids';
 import { deviceLocale } from '../i18n/deviceLocale';
 
 /** What belongs to the phone rather than to an account. */
-export interface DevicePreferences {
+interface DevicePreferences {
   /** Random; tells this phone's device token from the guest's others. */
   deviceId: string;
   /** The language before sign-in. A member's is in their profile. */

@@ -9,7 +9,7 @@ import type { Database, Transaction } from '../database';
 // Anyone may ask for a challenge, so asking stores nothing: a challenge is random bytes and an expiry, signed
 // together with its purpose. Only one that was answered correctly is written down, and only until it expires.
 
-export type Purpose = 'sign-in' | `sign-up/${string}` | `add/${string}`;
+type Purpose = 'sign-in' | `sign-up/${string}` | `add/${string}`;
 
 const NONCE_BYTES = 24;
 const EXPIRY_BYTES = 6;
@@ -42,7 +42,7 @@ export async function issueChallenge(db: Database, purpose: Purpose, now: Instan
 }
 
 /** Uses a challenge up, in the transaction that acts on its answer. */
-export type Spend = (tx: Transaction) => Promise<void>;
+type Spend = (tx: Transaction) => Promise<void>;
 
 /** Refuses a challenge that is not ours, was issued for something else or has expired. */
 export async function acceptChallenge(

@@ -1,5 +1,6 @@
 import type { Brewery, Sake } from '../../../domain/catalogue/records';
 import type { Words } from '../../../domain/language';
+import { compareText } from '../../../domain/text';
 import { TERM_GROUP_IDS, TERM_GROUPS, type TermGroup, type TermId } from '../glossary';
 import { brewing } from './brewing';
 import { foodAndSeasons } from './foodAndSeasons';
@@ -57,7 +58,7 @@ export function examplesAmong(
   { examples }: Lesson,
 ): { sake: Sake; why: Words }[] {
   // The plainest sake shows a point best: an aged daiginjo says more about ageing than about polishing.
-  const unused = new Set([...sakes].sort((a, b) => a.tags.length - b.tags.length || (a.id < b.id ? -1 : 1)));
+  const unused = new Set([...sakes].sort((a, b) => a.tags.length - b.tags.length || compareText(a.id, b.id)));
   return examples.flatMap(({ why, fits }) => {
     const sake = [...unused].find((candidate) => fits(candidate, breweries[candidate.breweryId]));
     if (!sake) return [];

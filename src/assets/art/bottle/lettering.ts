@@ -1,7 +1,7 @@
 import { lengthOf, toHalfWidth } from '../../../../domain/text';
 
 /** A character, or a line of Latin letters, centred on a point measured from the middle of the label. */
-export interface Letters {
+interface Letters {
   text: string;
   x: number;
   y: number;
