@@ -42,7 +42,9 @@ export async function showNotification(
 
 // On Android, notifee reads titles and bodies as HTML.
 const asPlainText = (text: string): string =>
-  Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
+  Platform.OS === 'android'
+    ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('\n', '<br>')
+    : text;
 
 let onTap: ((target: PushTarget) => void) | undefined;
 /** A tap that launched the app comes before any screen can open. */

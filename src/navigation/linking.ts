@@ -1,4 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import type { Routes } from '../types/routes';
 
 /** Every screen's address: what the browser shows, and what a bottle's QR or a notification opens. */
@@ -69,5 +70,7 @@ const TAB_PATHS = { Home: '', Menu: 'menu', Search: 'search', Learn: 'learn', My
 
 export const linkingFor = (siteUrl: string): LinkingOptions<Routes> => ({
   prefixes: [siteUrl, 'mokkiri://'],
+  // The default gives up after 150 ms, so a slow start would forget the bottle that was scanned.
+  getInitialURL: () => Linking.getInitialURL(),
   config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: TAB_PATHS }, ...PATHS } },
 });

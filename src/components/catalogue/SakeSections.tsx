@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { flavourOf } from '../../../domain/catalogue/flavour';
 import type { SakeForm } from '../../../domain/catalogue/forms';
 import {
@@ -121,6 +122,8 @@ export function NameSection({ control, children }: Props & { children: ReactNode
   );
 }
 
+const KEYPAD_WITH_MINUS = Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
+
 export function BrewingSection({ control }: Props) {
   const { t } = useTranslation();
   const locale = useLocale();
@@ -149,8 +152,7 @@ export function BrewingSection({ control }: Props) {
         <FormNumberField {...measure('abv')} suffix="%" />
       </Row>
       <Row gap="md" align="flex-start">
-        {/* The decimal keypad has no minus. */}
-        <FormNumberField {...measure('smv')} inputMode={undefined} keyboardType="numbers-and-punctuation" />
+        <FormNumberField {...measure('smv')} inputMode={undefined} keyboardType={KEYPAD_WITH_MINUS} />
         <FormNumberField {...measure('acidity')} />
       </Row>
       <Checklist control={control} name="tags" options={termOptions(METHOD_TAGS, METHOD_TERMS, locale)} />

@@ -6,6 +6,7 @@ import { colors, radius } from '../../theme';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
   info: { icon: 'information-circle', color: 'accentText', fill: 'rule' },
@@ -16,6 +17,7 @@ const TONES = {
 
 export function Callout({ tone = 'info', text }: { tone?: keyof typeof TONES; text: string }) {
   const { icon, color, fill } = TONES[tone];
+  useAnnouncement(tone === 'info' ? null : text);
   return (
     <Row
       accessible

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDialogOutlet, type OpenQuestion } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
 import { colors, radius, space } from '../../theme';
 import { Button } from './Button';
 import { Card } from './Card';
+import { Overlay } from './Overlay';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -34,14 +35,7 @@ function Alert({
 }: OpenQuestion) {
   const { t } = useTranslation();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
+    <Overlay interrupts label={title} onDismiss={() => answer(false)}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
         <Card padding="xxl" gap="md" style={styles.alert}>
           <Text role="heading" variant="heading" align="center">
@@ -68,7 +62,7 @@ function Alert({
           </Row>
         </Card>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }
 

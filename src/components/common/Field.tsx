@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { colors, radius, space, typography } from '../../theme';
 import { Row, Stack } from './Stack';
 import { MAX_FONT_SCALE, Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 // No `maxLength`: it cuts Japanese off in the middle of composition. Schemas check lengths instead.
 export interface FieldProps extends Omit<TextInputProps, 'maxLength'> {
@@ -30,6 +31,7 @@ export function Field({
 }: FieldProps) {
   const [focused, setFocused] = useState(false);
   const restingBorder = focused ? colors.accentText : colors.outline;
+  useAnnouncement(error);
   return (
     <Stack gap="xs" fill={fill}>
       <Text aria-hidden>{label}</Text>
@@ -41,6 +43,8 @@ export function Field({
         ) : null}
         <BareInput
           aria-label={label}
+          // It grows instead. iOS leaves a field that scrolls by itself under the keyboard.
+          scrollEnabled={!input.multiline}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

@@ -1,11 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, COLUMN_WIDTH, radius, space } from '../../theme';
 import { DialogOutlet } from './DialogOutlet';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -29,15 +31,10 @@ export function Sheet({ title, onClose, children, footer, tall }: Props) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const still = useReducedMotion();
+  // A notification or a link can open another screen, which the sheet would cover.
+  if (!useIsFocused()) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onDismiss={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }, !still && RISE]}>
@@ -66,7 +63,7 @@ export function Sheet({ title, onClose, children, footer, tall }: Props) {
         </Animated.View>
       </KeyboardAvoidingView>
       <DialogOutlet />
-    </Modal>
+    </Overlay>
   );
 }
 

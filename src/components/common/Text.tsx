@@ -23,6 +23,8 @@ export function Text({ variant = 'body', color, align, fill, style, ...rest }: P
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Unlike a View, a Text passes no `aria-live` on to Android.
+      accessibilityLiveRegion={rest['aria-live'] || rest.role === 'alert' ? 'polite' : undefined}
       style={[typography[variant], look, fill ? { flex: 1 } : { flexShrink: 1 }, style]}
       {...rest}
     />

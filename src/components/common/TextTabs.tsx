@@ -11,6 +11,9 @@ interface Props<Value> {
   onChange: (value: Value) => void;
 }
 
+// React Native measures a sticky header where it would have scrolled to, and drops a tap that seems to slide off it.
+const ANYWHERE_BELOW = { bottom: Infinity };
+
 export function TextTabs<Value extends string>({ tabs, value, onChange }: Props<Value>) {
   return (
     <View style={styles.bar}>
@@ -21,6 +24,7 @@ export function TextTabs<Value extends string>({ tabs, value, onChange }: Props<
               key={tab.value}
               role="tab"
               aria-selected={tab.value === value}
+              pressRetentionOffset={ANYWHERE_BELOW}
               onPress={() => onChange(tab.value)}
               style={[styles.tab, tab.value === value && styles.current]}
             >

@@ -30,5 +30,6 @@ export * from './TextTabs';
 export * from './Toggle';
 export * from './TopBar';
 export * from './option';
+export * from './useAnnouncement';
 export * from './useDiscardGuard';
 export * from './useCramped';

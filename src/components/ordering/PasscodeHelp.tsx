@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Refusal } from '../../../domain/refusal';
 import { refusalText } from '../../i18n/messages';
-import { Card, Icon, Stack, Text } from '../common';
+import { Card, Icon, Stack, Text, useAnnouncement } from '../common';
 
 interface Props {
   problem: string | undefined;
@@ -15,6 +15,7 @@ const countdown = (seconds: number): string =>
 /** Beneath the passcode: what was wrong with it, or how long the lock still lasts. */
 export function PasscodeHelp({ problem, refusal, lockSeconds }: Props) {
   const { t } = useTranslation();
+  useAnnouncement(problem ?? (refusal && refusalText(t, refusal)));
   if (refusal && lockSeconds > 0) {
     return (
       <Card align="center" gap="sm" padding="xl" color="stage">

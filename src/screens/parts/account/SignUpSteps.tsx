@@ -45,8 +45,11 @@ export function SignUpSteps({ lastStep, finishLabel, onFinish, busy, refusal }: 
     resolver: yupResolver(typedBirthDateSchema),
     defaultValues: { year: '', month: '', day: '' },
   });
-  const { position, leaving, forward, back, leave } = useSteps(name.formState.isDirty);
   const [tooYoung, setTooYoung] = useState(false);
+  const { position, leaving, forward, back, leave } = useSteps(
+    name.formState.isDirty,
+    tooYoung ? correctDate : undefined,
+  );
 
   async function finish(): Promise<void> {
     if (busy) return;

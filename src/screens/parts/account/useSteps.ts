@@ -7,8 +7,11 @@ import { abandonSignUp } from '../../../store/account/signUp';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectUserId } from '../../../store/session';
 
-/** Moves through sign-up. The system's back gesture goes back one question, and leaving asks before typing is lost. */
-export function useSteps(typed: boolean) {
+/**
+ * Moves through sign-up, and asks before typing is lost. The system's back gesture goes back one question, or calls
+ * `uncover` while another page covers the questions.
+ */
+export function useSteps(typed: boolean, uncover?: () => void) {
   const { t } = useTranslation();
   const { confirm } = useDialogs();
   const navigation = useNavigation();
@@ -41,7 +44,7 @@ export function useSteps(typed: boolean) {
     else if (!(typed || signedIn) || (await mayLeave())) leave();
   }
 
-  usePreventRemove(!leaving && (typed || position.index > 0), () => void back());
+  usePreventRemove(!leaving && (typed || position.index > 0), uncover ?? (() => void back()));
 
   const forward = () => setPosition({ index: position.index + 1, heading: 'forward' });
   return { position, leaving, forward, back, leave };

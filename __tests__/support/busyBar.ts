@@ -1,0 +1,147 @@
+import { DEFAULT_SETTINGS } from '../../domain/bar/records';
+import type { OperationName, ResultOf } from '../../domain/operations';
+import { dayReportOf } from '../../domain/orders/report';
+import { paid } from '../../domain/orders/settlement';
+import { HOUR } from '../../domain/time';
+import { identityRenewed } from '../../src/store/session';
+import { selectVisit } from '../../src/store/visit';
+import { addToCart, storeAtBar } from './menu';
+import { FRIDAY_EVENING as at, placedOrder, served } from './orders';
+import { deliver, USER_ID as userId } from './renderScreen';
+import { SHELF } from './shelf';
+
+const sakeId = 'dassai';
+const businessDay = '2027-01-08';
+const stamps = { createdAt: at, updatedAt: at };
+const author = { id: 'author-ren', name: 'Ren' };
+const admin = { userId, role: 'admin', email: 'aoi@example.com', emailVerified: false } as const;
+
+const settings = {
+  ...DEFAULT_SETTINGS,
+  name: '酒亭 もっきり',
+  contact: '03-1234-5678',
+  seats: ['Counter 1', 'Table 2'],
+  weeklyHours: DEFAULT_SETTINGS.weeklyHours.map((_, day) =>
+    day ? { opens: '18:00', closes: '01:00' } : null,
+  ),
+};
+
+const payment = paid(
+  served(placedOrder({ number: 1, sakeId })),
+  { method: 'cash', paymentRef: 'till', issuer: settings },
+  { at, businessDay, by: userId },
+);
+const orders = [
+  payment.order,
+  served(placedOrder({ number: 2, sakeId })),
+  placedOrder({ number: 3, sakeId }),
+];
+const review = {
+  id: 'review',
+  author,
+  sakeId,
+  stars: 4,
+  text: 'Like a pear.',
+  date: businessDay,
+  kanpaiCount: 0,
+};
+
+const byId = <Item extends { id: string }>(...items: Item[]) =>
+  Object.fromEntries(items.map((item) => [item.id, item]));
+
+/** Route parameters that name this bar's records. */
+export const BUSY_BAR_IDS = {
+  sakeId,
+  businessDay,
+  qrToken: SHELF.sakes[sakeId]!.qrToken,
+  breweryId: 'yamaguchi',
+  orderId: payment.order.id,
+  authorId: author.id,
+  noticeId: 'notice',
+};
+
+export const BUSY_BAR_REPLIES: { [Name in OperationName]?: ResultOf<Name> } = {
+  resumeAccount: 'new',
+  listPasskeys: [{ id: 'key', platform: 'ios', createdAt: at, lastUsedAt: null }],
+  listStaff: [{ ...admin, displayName: 'Aoi', memberCode: 'A1B2C3' }],
+  communityFeed: { reviews: [{ ...review, raised: false }], next: null },
+  reviewerName: author,
+  reviewsToModerate: {
+    reviews: [{ ...review, hidden: false, reports: { abuse: 0, privacy: 0, spam: 1, other: 0 } }],
+    next: null,
+  },
+  filteredWords: ['spam'],
+  dayReport: { report: dayReportOf(businessDay, [payment.entry], orders), orders, staffNames: {} },
+};
+
+/** The store of an admin who is also drinking tonight, with something in every feed that a screen reads. */
+export function busyBarStore() {
+  const store = storeAtBar({ [sakeId]: {}, kokuryu: { stockMl: 720 } });
+  const visit = selectVisit(store.getState())!;
+  const calling = { ...visit, calls: [{ reason: 'water' as const, calledAt: Date.now(), answeredAt: null }] };
+  store.dispatch(identityRenewed(admin));
+  addToCart(store, sakeId);
+  deliver(store, {
+    settings: { current: settings },
+    catalogue: { pack: SHELF },
+    scores: { pack: { sakes: { [sakeId]: { ratingAvg: 4.5, ratingCount: 2, spread: [0, 0, 0, 1, 1] } } } },
+    notices: byId({
+      id: 'notice',
+      titleJa: '新酒入荷',
+      titleEn: '',
+      bodyJa: '今夜から。',
+      bodyEn: '',
+      publishedAt: at,
+      withdrawn: false,
+    }),
+    profile: byId({
+      id: userId,
+      authSubject: userId,
+      authorId: 'author-aoi',
+      displayName: 'Aoi',
+      birthDate: '1990-04-23',
+      role: 'admin',
+      locale: 'en',
+      notifyOrders: true,
+      notifyContent: false,
+      termsAcceptedAt: null,
+      createdAt: at,
+      deletedAt: null,
+    }),
+    visit: { [userId]: calling },
+    floor: { [userId]: calling },
+    orders: byId(...orders),
+    board: byId(...orders.filter(({ open }) => open)),
+    history: byId({
+      id: 'glass',
+      userId,
+      sakeId,
+      type: 'served',
+      orderLineId: 'line',
+      serving: { servingMl: 90, qty: 1 },
+      businessDay,
+      at,
+    }),
+    notes: { glass: { userId, text: 'With grilled mackerel.' } },
+    ratings: byId({
+      id: 'rating',
+      userId,
+      sakeId,
+      stars: 5,
+      text: '',
+      hidden: false,
+      deleted: false,
+      blockedWord: null,
+      reviewId: null,
+      ...stamps,
+    }),
+    lists: { [userId]: { wantToTry: ['kokuryu'], blockedAuthors: ['author-kai'] } },
+    passcode: {
+      current: { id: 'code', code: '482913', validFrom: at, validTo: at + HOUR, createdBy: userId },
+    },
+    progress: {},
+    badgeDefs: {},
+    cellar: {},
+  });
+  return store;
+}
