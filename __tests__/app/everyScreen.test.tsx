@@ -62,7 +62,7 @@ async function open(name: string, params: object) {
   );
   await act(() => jest.advanceTimersByTimeAsync(100));
   expect(screen.UNSAFE_queryAllByType(ActivityIndicator)).toHaveLength(0);
-  expect(textOutsideText(screen.toJSON())).toEqual([]);
+  expect([screen.toJSON()!].flat().flatMap(textOutsideText)).toEqual([]);
   expect(complaints.flatMap((spy) => spy.mock.calls)).toEqual([]);
   return navigation.getCurrentRoute()?.name;
 }
