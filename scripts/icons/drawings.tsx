@@ -1,4 +1,4 @@
-// Runs in the browser that scripts/icons.ts drives, so that the icons are made from the app's own artwork.
+// Runs in the browser that scripts/icons/index.ts drives, so that the icons are made from the app's own artwork.
 import { AppRegistry, View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { LAUNCH_MARK, Logo, LogoGround, LogoMark } from '../../src/assets/art/Logo';

@@ -1,8 +1,8 @@
 // Redraws every icon and launch image from src/assets/art/Logo.tsx.
 import { chromium } from '@playwright/test';
 import { build } from 'esbuild';
-import { findChromium } from './chromium.cjs';
-import type { Drawing } from './icons/drawings';
+import { findChromium } from '../chromium.cjs';
+import type { Drawing } from './drawings';
 
 type Picture = [path: string, drawing: Drawing, pixels: number];
 
