@@ -8,6 +8,8 @@ export interface FlavourReading {
 
 export type Flavour = Record<'sweetDry' | 'lightRich', FlavourReading | null>;
 
+export const FLAVOUR_ENDS = { sweetDry: ['sweet', 'dry'], lightRich: ['light', 'rich'] } as const;
+
 // The steps sit near the 10th, 35th, 65th and 90th percentiles of a catalogue of 1,289 real sakes.
 const SWEETNESS_STEPS = [0.1, -0.25, -0.55, -1.0];
 const RICHNESS_STEPS = [-0.9, -0.5, -0.1, 0.4];
@@ -32,3 +34,6 @@ export function flavourOf(sake: Pick<Sake, 'sweetDry' | 'lightRich' | 'smv' | 'a
   };
   return { sweetDry: read('sweetDry'), lightRich: read('lightRich') };
 }
+
+export const isEstimated = (flavour: Flavour): boolean =>
+  Object.values(flavour).some((reading) => reading?.estimated);

@@ -24,7 +24,7 @@ export const PATHS = {
   Rate: 'sakes/:sakeId/rate',
   History: 'history',
   Badges: 'badges',
-  Community: 'community',
+  CommunityFeed: 'community',
   Reviewer: 'community/:authorId',
   BlockedReviewers: 'settings/blocked',
   Notice: 'notices/:noticeId',

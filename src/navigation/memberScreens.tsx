@@ -43,7 +43,7 @@ export const memberScreens = (
     <Stack.Screen name="Rate" getComponent={() => RateScreen} />
     <Stack.Screen name="History" getComponent={() => HistoryScreen} />
     <Stack.Screen name="Badges" getComponent={() => BadgesScreen} />
-    <Stack.Screen name="Community" getComponent={() => CommunityFeedScreen} />
+    <Stack.Screen name="CommunityFeed" getComponent={() => CommunityFeedScreen} />
     <Stack.Screen name="Reviewer" getComponent={() => ReviewerScreen} />
     <Stack.Screen name="BlockedReviewers" getComponent={() => BlockedReviewersScreen} />
     <Stack.Screen name="Notice" getComponent={() => NoticeScreen} />

@@ -1,8 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Question } from '../components/account/Question';
-import { Button, Chip, EmptyState, Loadable, RefusalNote, Row, Screen, TopBar } from '../components/common';
+import {
+  Button,
+  Chip,
+  EmptyState,
+  Loadable,
+  Question,
+  RefusalNote,
+  Row,
+  Screen,
+  TopBar,
+} from '../components/common';
 import { useOnline } from '../context/online';
 import { selectSettings } from '../store/bar';
 import { useAppSelector, useFeedLoading, useOperation } from '../store/hooks';

@@ -7,7 +7,7 @@ import { GuestReview } from './parts/community/GuestReview';
 import { HouseRulesSheet } from './parts/community/HouseRulesSheet';
 import { usePublicReviews } from './parts/community/useReviewPages';
 
-export default function CommunityFeedScreen({ navigation }: ScreenProps<'Community'>) {
+export default function CommunityFeedScreen({ navigation }: ScreenProps<'CommunityFeed'>) {
   const { t } = useTranslation();
   const pages = usePublicReviews({ authorId: null });
   const [rulesOpen, setRulesOpen] = useState(false);

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ProgressBar, Row, Screen, Stack, TabTitle, Text } from '../components/common';
+import { LinkCard, ProgressBar, Row, Screen, Stack, TabTitle, Text } from '../components/common';
 import { LessonRow } from '../components/learn/LessonRow';
-import { LinkCard } from '../components/ordering/LinkCard';
 import { TERM_IDS } from '../data/glossary';
 import { LESSONS } from '../data/lessons';
 import { useAppSelector } from '../store/hooks';
@@ -31,7 +30,7 @@ export default function LearnScreen({ navigation }: TabProps<'Learn'>) {
           icon="people"
           title={t('community.title')}
           line={t('learn.course.communityLine')}
-          onPress={() => navigation.navigate('Community')}
+          onPress={() => navigation.navigate('CommunityFeed')}
         />
       </Stack>
       <Stack gap="lg" padding="xl">

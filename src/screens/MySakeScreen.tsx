@@ -77,7 +77,7 @@ export default function MySakeScreen({ navigation }: TabProps<'MySake'>) {
         <SettingsRow
           icon="people-outline"
           label={t('community.title')}
-          onPress={() => navigation.navigate('Community')}
+          onPress={() => navigation.navigate('CommunityFeed')}
         />
         {profile && (
           <SettingsRow

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Loadable, Screen, TopBar } from '../components/common';
+import { AwaitedRecord } from '../components/common';
 import { selectSake } from '../store/bar';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
 import type { ScreenProps } from '../types/routes';
@@ -10,11 +10,5 @@ export default function RateScreen({ route }: ScreenProps<'Rate'>) {
   const loading = useFeedLoading('catalogue', 'ratings', 'profile');
   const sake = useAppSelector((state) => selectSake(state, route.params.sakeId));
   if (sake && loading.status === 'ready') return <RatingForm key={sake.id} sake={sake} />;
-  return (
-    <Screen header={<TopBar closes title={t('journal.rate.title')} />}>
-      <Loadable {...loading}>
-        <EmptyState pose="sorry" title={t('common.refusals.not_found')} />
-      </Loadable>
-    </Screen>
-  );
+  return <AwaitedRecord closes title={t('journal.rate.title')} loading={loading} />;
 }

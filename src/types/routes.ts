@@ -34,7 +34,7 @@ export type Routes = {
   Rate: { sakeId: string };
   History: undefined;
   Badges: undefined;
-  Community: undefined;
+  CommunityFeed: undefined;
   Reviewer: { authorId: string };
   BlockedReviewers: undefined;
   Notice: { noticeId: string };

@@ -12,8 +12,8 @@ import {
 import { localised } from '../../../domain/language';
 import { useLocale } from '../../i18n';
 import { Card, ChipChoice, FormField, Rule, Stack } from '../common';
+import { termOptions } from '../sake/termOptions';
 import { PickerField } from './PickerField';
-import { termOptions } from './termOptions';
 
 interface Props {
   control: Control<BreweryFields>;

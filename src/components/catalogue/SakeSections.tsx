@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { flavourOf } from '../../../domain/catalogue/flavour';
+import { FLAVOUR_ENDS, flavourOf } from '../../../domain/catalogue/flavour';
 import type { SakeForm } from '../../../domain/catalogue/forms';
 import {
   DESIGNATION_TERMS,
@@ -27,7 +27,7 @@ import {
   Text,
   type Option,
 } from '../common';
-import { termOptions } from './termOptions';
+import { termOptions } from '../sake/termOptions';
 
 interface Props {
   control: Control<SakeForm>;
@@ -62,9 +62,7 @@ function Checklist({
   );
 }
 
-const SCALE_ENDS = { sweetDry: ['sweet', 'dry'], lightRich: ['light', 'rich'] } as const;
-
-function FlavourScale({ control, name }: Props & { name: keyof typeof SCALE_ENDS }) {
+function FlavourScale({ control, name }: Props & { name: keyof typeof FLAVOUR_ENDS }) {
   const { t } = useTranslation();
   const { field } = useController({ control, name });
   const [smv, acidity] = useWatch({ control, name: ['smv', 'acidity'] });
@@ -74,7 +72,7 @@ function FlavourScale({ control, name }: Props & { name: keyof typeof SCALE_ENDS
     ? t('catalogue.editor.estimated', { level: estimate.level })
     : t('common.notRecorded');
   const label = t(`catalogue.fields.${name}`);
-  const [low, high] = SCALE_ENDS[name];
+  const [low, high] = FLAVOUR_ENDS[name];
   return (
     <Stack gap="sm">
       <Text aria-hidden>{label}</Text>

@@ -4,8 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { LANES, type Lane } from '../../../domain/floor/board';
 import { colors, space, type Color } from '../../theme';
 import { joinFacts } from '../../utils/format';
-import { Icon, Row, Stack, Tappable, Text } from '../common';
-import { useWideScreen } from './useWideScreen';
+import { Icon, Row, Stack, Tappable, Text, useWideScreen } from '../common';
 
 const LANE_COLORS: Record<Lane, Color> = { in_preparation: 'warning', ready: 'success', served: 'info' };
 

@@ -6,10 +6,9 @@ import { useOnline } from '../../context/online';
 import { useLocale } from '../../i18n';
 import { space } from '../../theme';
 import { formatYen, joinFacts } from '../../utils/format';
-import { Button, Card, Icon, Row, Stack, Tappable, Text } from '../common';
+import { Button, Card, Icon, Row, Stack, Tappable, Text, useWideScreen } from '../common';
 import { guestLabel, placeLabel, whenLabel } from './labels';
 import { OrderFlags } from './OrderFlags';
-import { useWideScreen } from './useWideScreen';
 
 const LEAST_CARD_WIDTH = 340;
 

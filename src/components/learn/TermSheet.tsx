@@ -6,8 +6,7 @@ import { TERMS, type TermId } from '../../data/glossary';
 import { lessonOn, numberOf } from '../../data/lessons';
 import { useLocale } from '../../i18n';
 import { joinFacts } from '../../utils/format';
-import { Card, Sheet, Text } from '../common';
-import { LinkCard } from '../ordering/LinkCard';
+import { Card, LinkCard, Sheet, Text } from '../common';
 
 export function TermSheet({ term, onClose }: { term: TermId; onClose: () => void }) {
   const { t } = useTranslation();

@@ -5,8 +5,7 @@ import { japanTime } from '../../../domain/time';
 import { Bottle } from '../../assets/art/Bottle';
 import { useLocale } from '../../i18n';
 import { formatYen, joinFacts } from '../../utils/format';
-import { Row, Stack, Text, useCramped } from '../common';
-import { LinkCard } from './LinkCard';
+import { LinkCard, Row, Stack, Text, useCramped } from '../common';
 import { PaymentTag } from './PaymentTag';
 import { StatusChip } from './StatusChip';
 

@@ -22,7 +22,7 @@ export function ServingPicker({ sake, offer, value, onChange }: Props) {
   const left = offer.items.find((item) => item.id === value.menuItemId)?.stockServings ?? 0;
   return (
     <Stack gap="xl">
-      <Question label={joinFacts(t('ordering.serving.size'), t('common.taxIncluded'))}>
+      <Choice label={joinFacts(t('ordering.serving.size'), t('common.taxIncluded'))}>
         <Row wrap gap="sm" align="stretch">
           {offer.items.map((item) => (
             <Chip
@@ -38,8 +38,8 @@ export function ServingPicker({ sake, offer, value, onChange }: Props) {
             />
           ))}
         </Row>
-      </Question>
-      <Question label={t('ordering.serving.quantity')}>
+      </Choice>
+      <Choice label={t('ordering.serving.quantity')}>
         <NumberCircles
           label={t('ordering.serving.quantity')}
           value={value.qty}
@@ -48,21 +48,21 @@ export function ServingPicker({ sake, offer, value, onChange }: Props) {
         {left > 0 && value.qty > left && (
           <Callout tone="warning" text={t('ordering.serving.fewLeft', { count: left })} />
         )}
-      </Question>
+      </Choice>
       {sake.temperatures.length > 0 && (
-        <Question label={t('ordering.serving.temperature')}>
+        <Choice label={t('ordering.serving.temperature')}>
           <TemperaturePicker
             offered={sake.temperatures}
             value={value.temperature}
             onChange={(temperature) => onChange({ ...value, temperature })}
           />
-        </Question>
+        </Choice>
       )}
     </Stack>
   );
 }
 
-function Question({ label, children }: { label: string; children: ReactNode }) {
+function Choice({ label, children }: { label: string; children: ReactNode }) {
   return (
     <Stack gap="sm">
       <Text>{label}</Text>

@@ -1,16 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Flavour, FlavourReading } from '../../../domain/catalogue/flavour';
+import {
+  FLAVOUR_ENDS,
+  isEstimated,
+  type Flavour,
+  type FlavourReading,
+} from '../../../domain/catalogue/flavour';
 import { colors, radius, space } from '../../theme';
 import { joinFacts } from '../../utils/format';
 import { Row, Stack, Tag, Text } from '../common';
 
 const LEVELS = [1, 2, 3, 4, 5] as const;
-const ENDS = { sweetDry: ['sweet', 'dry'], lightRich: ['light', 'rich'] } as const;
 
 function Gauge({ axis, reading }: { axis: keyof Flavour; reading: FlavourReading | null }) {
   const { t } = useTranslation();
-  const [low, high] = ENDS[axis].map((end) => t(`common.flavour.${end}`));
+  const [low, high] = FLAVOUR_ENDS[axis].map((end) => t(`common.flavour.${end}`));
   const level = LEVELS.find((step) => step === reading?.level);
   const description = level ? t(`discover.gauges.${axis}.level${level}`) : t('common.notRecorded');
   const estimate = reading?.estimated ? t('discover.gauges.estimate') : null;
@@ -47,9 +51,7 @@ export function FlavourGauges({ flavour }: { flavour: Flavour }) {
     <Stack gap="md">
       <Gauge axis="sweetDry" reading={flavour.sweetDry} />
       <Gauge axis="lightRich" reading={flavour.lightRich} />
-      {Object.values(flavour).some((reading) => reading?.estimated) && (
-        <Text variant="caption">{t('discover.gauges.estimateHint')}</Text>
-      )}
+      {isEstimated(flavour) && <Text variant="caption">{t('discover.gauges.estimateHint')}</Text>}
     </Stack>
   );
 }

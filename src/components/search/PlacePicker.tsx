@@ -13,6 +13,7 @@ import { localised } from '../../../domain/language';
 import { useLocale } from '../../i18n';
 import { colors, space } from '../../theme';
 import { Chip, ChipChecklist, Row, Stack, Tag, Tappable, Text } from '../common';
+import { termOptions } from '../sake/termOptions';
 
 interface Props {
   value: readonly Prefecture[];
@@ -59,11 +60,7 @@ export function PlacePicker({ value, onChange }: Props) {
             onPress={() => onChange(whole ? elsewhere : [...elsewhere, ...here])}
           />
         )}
-        <ChipChecklist
-          options={here.map((code) => ({ value: code, label: localised(PLACES[code], 'name', locale) }))}
-          value={value}
-          onChange={onChange}
-        />
+        <ChipChecklist options={termOptions(here, PLACES, locale)} value={value} onChange={onChange} />
       </ScrollView>
     </Row>
   );

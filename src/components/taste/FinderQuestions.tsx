@@ -6,9 +6,7 @@ import { BODIES, SWEETNESSES } from '../../../domain/taste/flavourMap';
 import type { Answers } from '../../../domain/taste/taste';
 import { Picture, type PictureName } from '../../assets/art/Picture';
 import { hapticTap } from '../../device/haptics';
-import { Question } from '../account/Question';
-import { StepFrame, type Position } from '../account/StepFrame';
-import { ChoiceCard, Stack } from '../common';
+import { ChoiceCard, Question, Stack, StepFrame, type StepPosition } from '../common';
 
 const TOPICS = ['sweetness', 'body', 'character'] as const;
 const CHOICES = { sweetness: SWEETNESSES, body: BODIES, character: CHARACTERS };
@@ -33,7 +31,7 @@ interface Props {
 /** Three questions, each answered and left behind with a single tap. */
 export function FinderQuestions({ onAnswered, onLeave }: Props) {
   const { t } = useTranslation();
-  const [position, setPosition] = useState<Position>({ index: 0, heading: 'forward' });
+  const [position, setPosition] = useState<StepPosition>({ index: 0, heading: 'forward' });
   const [given, setGiven] = useState<Partial<Answers>>({});
   const { index } = position;
   const topic = TOPICS[index] ?? TOPICS[0];

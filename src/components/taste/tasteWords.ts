@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { flavourOf } from '../../../domain/catalogue/flavour';
+import { flavourOf, isEstimated } from '../../../domain/catalogue/flavour';
 import { namesOf } from '../../../domain/catalogue/names';
 import { PREFECTURES } from '../../../domain/catalogue/places';
 import type { Sake } from '../../../domain/catalogue/records';
@@ -47,7 +47,7 @@ export function reasonText(t: TFunction, locale: Locale, sake: Sake, reason: Rea
     default: {
       const spot = spotOf(sake);
       const leaning = spot && leaningText(t, spot);
-      const estimated = Object.values(flavourOf(sake)).some((reading) => reading?.estimated);
+      const estimated = isEstimated(flavourOf(sake));
       const flavour = estimated ? t('learn.finder.estimated', { leaning }) : leaning;
       return t(`learn.finder.reasons.${reason.kind}`, { flavour });
     }

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Brewery } from '../../../domain/catalogue/records';
-import { AwaitedRecord } from '../../components/catalogue/AwaitedRecord';
 import { BreweryIdentityFields } from '../../components/catalogue/BreweryIdentityFields';
 import {
+  AwaitedRecord,
   Button,
   FormField,
   FormNumberField,

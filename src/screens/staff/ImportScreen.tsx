@@ -2,6 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { namesSakes, type ColumnMatch } from '../../../domain/catalogue/sheet/types';
 import { hasRepeats } from '../../../domain/lists';
+import { ColumnsStep } from '../../components/catalogue/import/ColumnsStep';
+import { ImportIntro } from '../../components/catalogue/import/ImportIntro';
+import { PricesStep } from '../../components/catalogue/import/PricesStep';
+import { ReviewStep } from '../../components/catalogue/import/ReviewStep';
+import { SavingStep } from '../../components/catalogue/import/SavingStep';
 import {
   Button,
   Callout,
@@ -11,11 +16,6 @@ import {
   TopBar,
   useDiscardGuard,
 } from '../../components/common';
-import { ColumnsStep } from '../../components/import/ColumnsStep';
-import { ImportIntro } from '../../components/import/ImportIntro';
-import { PricesStep } from '../../components/import/PricesStep';
-import { ReviewStep } from '../../components/import/ReviewStep';
-import { SavingStep } from '../../components/import/SavingStep';
 import { space } from '../../theme';
 import { ImportDone } from '../parts/catalogue/ImportDone';
 import { useExport } from '../parts/catalogue/useExport';

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { AwaitedRecord } from '../../components/catalogue/AwaitedRecord';
 import { PhotoField } from '../../components/catalogue/PhotoField';
 import {
   BrewingSection,
@@ -8,7 +7,15 @@ import {
   TasteSection,
 } from '../../components/catalogue/SakeSections';
 import { ServingsSection } from '../../components/catalogue/ServingsSection';
-import { Button, Callout, IconButton, RefusalNote, Screen, TopBar } from '../../components/common';
+import {
+  AwaitedRecord,
+  Button,
+  Callout,
+  IconButton,
+  RefusalNote,
+  Screen,
+  TopBar,
+} from '../../components/common';
 import { selectSake } from '../../store/bar';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import type { ScreenProps } from '../../types/routes';

@@ -3,8 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { sumOf } from '../../../domain/numbers';
 import { totalsOf } from '../../../domain/orders/totals';
-import { Button, Loadable, Row, Screen, Sheet, Stack, Text, TopBar } from '../../components/common';
-import { useWideScreen } from '../../components/floor/useWideScreen';
+import {
+  Button,
+  Loadable,
+  Row,
+  Screen,
+  Sheet,
+  Stack,
+  Text,
+  TopBar,
+  useWideScreen,
+} from '../../components/common';
 import { lineAdded } from '../../store/cart';
 import { useFeedLoading } from '../../store/hooks';
 import { colors, space } from '../../theme';

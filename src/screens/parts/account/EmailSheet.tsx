@@ -7,8 +7,7 @@ import {
   NO_CREDENTIALS,
 } from '../../../../domain/account/credentials';
 import { CredentialFields } from '../../../components/account/CredentialFields';
-import { FormSheet } from '../../../components/account/FormSheet';
-import { Text } from '../../../components/common';
+import { FormSheet, Text } from '../../../components/common';
 import { useDialogs } from '../../../context/dialogs';
 import { addEmail, changeEmail } from '../../../store/account/email';
 import { useAction } from '../../../store/hooks';
@@ -25,7 +24,7 @@ export function EmailSheet({ task, onClose }: { task: EmailTask; onClose: () => 
   const { toast } = useDialogs();
   const { action, schema, password } = TASKS[task];
   const form = useForm({ resolver: yupResolver(schema), defaultValues: NO_CREDENTIALS });
-  const { run, ...sending } = useAction(action);
+  const { run, busy, refusal } = useAction(action);
   const submit = form.handleSubmit(async (credentials) => {
     if (!(await run(credentials)).ok) return;
     onClose();
@@ -34,10 +33,9 @@ export function EmailSheet({ task, onClose }: { task: EmailTask; onClose: () => 
   return (
     <FormSheet
       title={t(`account.methods.${task}Email.title`)}
-      actionLabel={t(`account.methods.${task}Email.action`)}
+      action={{ label: t(`account.methods.${task}Email.action`), busy, onPress: submit }}
       dirty={form.formState.isDirty}
-      {...sending}
-      onSubmit={submit}
+      refusal={refusal}
       onClose={onClose}
     >
       <Text color="dim">{t(`account.methods.${task}Email.hint`)}</Text>

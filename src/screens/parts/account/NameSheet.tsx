@@ -2,9 +2,8 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { nameSchema } from '../../../../domain/account/profile';
-import { FormSheet } from '../../../components/account/FormSheet';
 import { NameField } from '../../../components/account/ProfileFields';
-import { Text } from '../../../components/common';
+import { FormSheet, Text } from '../../../components/common';
 import { useDialogs } from '../../../context/dialogs';
 import { useOperation } from '../../../store/hooks';
 
@@ -12,7 +11,7 @@ export function NameSheet({ displayName, onClose }: { displayName: string; onClo
   const { t } = useTranslation();
   const { toast } = useDialogs();
   const form = useForm({ resolver: yupResolver(nameSchema), defaultValues: { displayName } });
-  const { run, ...saving } = useOperation('renameProfile');
+  const { run, busy, refusal } = useOperation('renameProfile');
   const submit = form.handleSubmit(async (name) => {
     if (!(await run(name)).ok) return;
     onClose();
@@ -21,10 +20,9 @@ export function NameSheet({ displayName, onClose }: { displayName: string; onClo
   return (
     <FormSheet
       title={t('account.settings.rename')}
-      actionLabel={t('common.save')}
+      action={{ label: t('common.save'), busy, onPress: submit }}
       dirty={form.formState.isDirty}
-      {...saving}
-      onSubmit={submit}
+      refusal={refusal}
       onClose={onClose}
     >
       <Text color="dim">{t('account.settings.renameHint')}</Text>

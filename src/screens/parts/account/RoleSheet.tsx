@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Person } from '../../../../domain/account/operations';
 import { ROLES } from '../../../../domain/account/records';
-import { FormSheet } from '../../../components/account/FormSheet';
 import { PersonFacts } from '../../../components/account/PersonRow';
-import { Callout, ChoiceCard, Stack } from '../../../components/common';
+import { Callout, ChoiceCard, FormSheet, Stack } from '../../../components/common';
 import { useOperation } from '../../../store/hooks';
 
 interface Props {
@@ -17,13 +16,16 @@ interface Props {
 export function RoleSheet({ person, isMe, onSaved, onClose }: Props) {
   const { t } = useTranslation();
   const [role, setRole] = useState(person.role);
-  const { run, ...saving } = useOperation('setRole');
+  const { run, busy, refusal } = useOperation('setRole');
   return (
     <FormSheet
       title={person.displayName}
-      actionLabel={t('common.save')}
-      {...saving}
-      onSubmit={async () => (await run({ userId: person.userId, role })).ok && onSaved()}
+      action={{
+        label: t('common.save'),
+        busy,
+        onPress: async () => (await run({ userId: person.userId, role })).ok && onSaved(),
+      }}
+      refusal={refusal}
       onClose={onClose}
     >
       <PersonFacts person={person} />

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Position } from '../../../components/account/StepFrame';
+import type { StepPosition } from '../../../components/common';
 import { useDialogs } from '../../../context/dialogs';
 import { abandonSignUp } from '../../../store/account/signUp';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -17,7 +17,7 @@ export function useSteps(typed: boolean, uncover?: () => void) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const signedIn = useAppSelector(selectUserId) !== null;
-  const [position, setPosition] = useState<Position>({ index: 0, heading: 'forward' });
+  const [position, setPosition] = useState<StepPosition>({ index: 0, heading: 'forward' });
   const [leaving, setLeaving] = useState(false);
 
   // Welcome is a route only once the session has ended.

@@ -4,16 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { reasonForm } from '../../../../domain/orders/operations';
 import type { Order } from '../../../../domain/orders/records';
 import { canWriteOff } from '../../../../domain/orders/tab';
-import {
-  Button,
-  ChipChoice,
-  FormField,
-  RefusalNote,
-  Sheet,
-  Stack,
-  Text,
-  useSheetGuard,
-} from '../../../components/common';
+import { ChipChoice, FormField, FormSheet, Stack, Text } from '../../../components/common';
 import { guestLabel } from '../../../components/floor/labels';
 import { useDialogs } from '../../../context/dialogs';
 import { useOnline } from '../../../context/online';
@@ -54,7 +45,7 @@ export function ReasonSheet({ operation, order, onDone, onClose }: Props) {
   });
   const typed = useWatch({ control, name: 'reason' });
   const usual = USUAL_REASONS[operation].map((reason) => t(`floor.reasons.${reason}`));
-  const close = useSheetGuard(typed !== '' && !usual.includes(typed), onClose);
+  const dirty = typed !== '' && !usual.includes(typed);
   const facts = { number: order.number, amount: formatYen(order.totalJpy) };
 
   const submit = handleSubmit(async ({ reason }) => {
@@ -65,21 +56,18 @@ export function ReasonSheet({ operation, order, onDone, onClose }: Props) {
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={t(`floor.${operation}.title`, facts)}
-      onClose={close}
-      footer={
-        <>
-          <RefusalNote refusal={refusal} />
-          <Button
-            kind="danger"
-            label={t(`floor.${operation}.confirm`, facts)}
-            busy={busy}
-            disabled={!online}
-            onPress={() => submit()}
-          />
-        </>
-      }
+      action={{
+        kind: 'danger',
+        label: t(`floor.${operation}.confirm`, facts),
+        busy,
+        disabled: !online,
+        onPress: () => submit(),
+      }}
+      dirty={dirty}
+      refusal={refusal}
+      onClose={onClose}
     >
       <Stack gap="xs">
         <Text variant="strong">
@@ -98,6 +86,6 @@ export function ReasonSheet({ operation, order, onDone, onClose }: Props) {
         onChange={(reason) => setValue('reason', reason, { shouldValidate: true })}
       />
       <FormField control={control} name="reason" label={t('floor.reason')} />
-    </Sheet>
+    </FormSheet>
   );
 }

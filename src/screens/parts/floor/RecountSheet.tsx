@@ -6,16 +6,7 @@ import { namesOf } from '../../../../domain/catalogue/names';
 import type { Sake } from '../../../../domain/catalogue/records';
 import { countsOf, recountForm, STOCK_UNITS, unitOf, type Recount } from '../../../../domain/floor/recount';
 import type { Offer } from '../../../../domain/menu/records';
-import {
-  Button,
-  ChipChoice,
-  FormNumberField,
-  RefusalNote,
-  Sheet,
-  Stack,
-  Text,
-  useSheetGuard,
-} from '../../../components/common';
+import { ChipChoice, FormNumberField, FormSheet, Stack, Text } from '../../../components/common';
 import { useDialogs } from '../../../context/dialogs';
 import { useOnline } from '../../../context/online';
 import { useLocale } from '../../../i18n';
@@ -44,10 +35,7 @@ export function RecountSheet({ sake, offer, onClose }: Props) {
     resolver: yupResolver(recountForm(counts, switching)),
   });
 
-  const close = useSheetGuard(
-    Object.values(useWatch({ control })).some((amount) => typeof amount === 'number'),
-    onClose,
-  );
+  const dirty = Object.values(useWatch({ control })).some((amount) => typeof amount === 'number');
 
   const submit = handleSubmit(async (amounts) => {
     // The count is held against the stock as it was when counting began, until staff have been told that it moved.
@@ -58,15 +46,12 @@ export function RecountSheet({ sake, offer, onClose }: Props) {
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={namesOf(sake, locale).primary}
-      onClose={close}
-      footer={
-        <>
-          <RefusalNote refusal={refusal} />
-          <Button label={t('common.save')} busy={busy} disabled={!online} onPress={() => submit()} />
-        </>
-      }
+      action={{ label: t('common.save'), busy, disabled: !online, onPress: () => submit() }}
+      dirty={dirty}
+      refusal={refusal}
+      onClose={onClose}
     >
       <Stack gap="sm">
         <ChipChoice
@@ -87,6 +72,6 @@ export function RecountSheet({ sake, offer, onClose }: Props) {
           inputMode="numeric"
         />
       ))}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { wantsToPay } from '../../../../domain/floor/board';
 import type { Order } from '../../../../domain/orders/records';
 import { grandTotalOf, type Tab } from '../../../../domain/orders/tab';
-import { Button, Callout, ChipChoice, RefusalNote, Sheet, Stack, Text } from '../../../components/common';
+import { Callout, ChipChoice, FormSheet, Stack, Text } from '../../../components/common';
 import { MethodChoice, type CounterMethod } from '../../../components/floor/MethodChoice';
 import { guestLabel } from '../../../components/floor/labels';
 import { useDialogs } from '../../../context/dialogs';
@@ -42,21 +42,17 @@ export function SettleSheet({ tab, only, onClose }: Bill & { onClose: () => void
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t('floor.payment.take')}
+      action={{
+        label: t('floor.payment.record'),
+        detail: formatYen(dueJpy),
+        busy,
+        disabled: !online,
+        onPress: record,
+      }}
+      refusal={refusal}
       onClose={onClose}
-      footer={
-        <>
-          <RefusalNote refusal={refusal} />
-          <Button
-            label={t('floor.payment.record')}
-            detail={formatYen(dueJpy)}
-            busy={busy}
-            disabled={!online}
-            onPress={record}
-          />
-        </>
-      }
     >
       <Stack align="center" gap="xxs">
         {customer && <Text align="center">{joinFacts(customer.seat, guestLabel(customer, t))}</Text>}
@@ -83,6 +79,6 @@ export function SettleSheet({ tab, only, onClose }: Bill & { onClose: () => void
       {tab.comingJpy > 0 && (
         <Callout text={t('floor.payment.notServed', { amount: formatYen(tab.comingJpy) })} />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { hasRole } from '../../../../domain/account/records';
-import { LinkCard } from '../../../components/ordering/LinkCard';
+import { LinkCard } from '../../../components/common';
 import { useAppSelector } from '../../../store/hooks';
 import { selectRole } from '../../../store/session';
 

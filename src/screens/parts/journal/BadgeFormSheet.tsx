@@ -6,18 +6,15 @@ import type { InferType } from 'yup';
 import { BADGE_RULES, type BadgeDef } from '../../../../domain/journal/records';
 import { badgeSchema } from '../../../../domain/journal/schemas';
 import {
-  Button,
   Card,
   ChipChoice,
   FormField,
   FormNumberField,
-  RefusalNote,
+  FormSheet,
   Row,
-  Sheet,
   Stack,
   Text,
   Toggle,
-  useSheetGuard,
 } from '../../../components/common';
 import { BadgeMedal } from '../../../components/journal/BadgeMedal';
 import { useBadgeWords } from '../../../components/journal/useBadgeWords';
@@ -40,7 +37,6 @@ export function BadgeFormSheet({ badge, onClose }: { badge?: BadgeDef; onClose: 
     resolver: yupResolver(badgeSchema, { stripUnknown: true }),
     defaultValues: badge ?? BLANK,
   });
-  const close = useSheetGuard(formState.isDirty, onClose);
 
   // Each title excuses the other and the rule bounds the goal, so any change may mend another field's error.
   const { isSubmitted } = formState;
@@ -56,15 +52,12 @@ export function BadgeFormSheet({ badge, onClose }: { badge?: BadgeDef; onClose: 
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t(badge ? 'journal.editor.edit' : 'journal.editor.add')}
-      onClose={close}
-      footer={
-        <>
-          <RefusalNote refusal={refusal} />
-          <Button label={t('common.save')} busy={busy} onPress={handleSubmit(save)} />
-        </>
-      }
+      action={{ label: t('common.save'), busy, onPress: handleSubmit(save) }}
+      dirty={formState.isDirty}
+      refusal={refusal}
+      onClose={onClose}
     >
       <FormField control={control} name="titleJa" label={t('journal.editor.titleJa')} />
       <FormField
@@ -75,7 +68,7 @@ export function BadgeFormSheet({ badge, onClose }: { badge?: BadgeDef; onClose: 
       />
       <Goal control={control} />
       {badge && <Offered control={control} />}
-    </Sheet>
+    </FormSheet>
   );
 }
 

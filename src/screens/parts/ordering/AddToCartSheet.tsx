@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ButtonPair } from '../../../components/ordering/ButtonPair';
+import { ButtonPair } from '../../../components/common';
 import { useDialogs } from '../../../context/dialogs';
 import { hapticTap } from '../../../device/haptics';
 import { selectMenu } from '../../../store/bar';

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { CALL_REASONS, type CallReason } from '../../../../domain/visits/records';
-import { RefusalNote, Sheet, Stack, type IconName } from '../../../components/common';
-import { LinkCard } from '../../../components/ordering/LinkCard';
+import { LinkCard, RefusalNote, Sheet, Stack, type IconName } from '../../../components/common';
 import { hapticTap } from '../../../device/haptics';
 import { useOperation } from '../../../store/hooks';
 

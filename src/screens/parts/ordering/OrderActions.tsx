@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Order } from '../../../../domain/orders/records';
 import { isPayable } from '../../../../domain/orders/tab';
-import { ButtonPair } from '../../../components/ordering/ButtonPair';
+import { ButtonPair } from '../../../components/common';
 import { useOnline } from '../../../context/online';
 import { hapticSuccess } from '../../../device/haptics';
 import { refillCart } from '../../../store/checkout';

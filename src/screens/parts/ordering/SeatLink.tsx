@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { LinkCard } from '../../../components/ordering/LinkCard';
+import { LinkCard } from '../../../components/common';
 import { selectSettings } from '../../../store/bar';
 import { useAppSelector } from '../../../store/hooks';
 import { useActiveVisit } from '../../../store/visit';

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Callout, RefusalNote } from '../../../components/common';
-import { ButtonPair } from '../../../components/ordering/ButtonPair';
+import { ButtonPair, Callout, RefusalNote } from '../../../components/common';
 import { useOnline } from '../../../context/online';
 import { useAppSelector, useOperation } from '../../../store/hooks';
 import { selectTab } from '../../../store/orders';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { LinkCard } from '../../../components/ordering/LinkCard';
+import { LinkCard } from '../../../components/common';
 import { basisText, leaningText } from '../../../components/taste/tasteWords';
 import { useAppSelector } from '../../../store/hooks';
 import { selectTaste } from '../../../store/taste';

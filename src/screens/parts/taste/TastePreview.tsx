@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Text } from '../../../components/common';
-import { LinkCard } from '../../../components/ordering/LinkCard';
+import { LinkCard, Text } from '../../../components/common';
 import { RadarShape } from '../../../components/taste/StyleRadar';
 import { leaningText, prefecturesText } from '../../../components/taste/tasteWords';
 import { useAppSelector } from '../../../store/hooks';

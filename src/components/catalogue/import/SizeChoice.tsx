@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { USUAL_SIZES } from '../../../domain/catalogue/forms';
-import { servingMl } from '../../../domain/menu/offers';
-import { toHalfWidth } from '../../../domain/text';
-import { ChipChoice, Field, Stack } from '../common';
+import { USUAL_SIZES } from '../../../../domain/catalogue/forms';
+import { servingMl } from '../../../../domain/menu/offers';
+import { toHalfWidth } from '../../../../domain/text';
+import { ChipChoice, Field, Stack } from '../../common';
 
 /** One of the usual sizes, or any other that is typed. */
 export function SizeChoice({ value, onChange }: { value: number | null; onChange: (ml: number) => void }) {

@@ -2,13 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { ImportPreview, PreviewedSake } from '../../../domain/catalogue/import/types';
-import type { Remark } from '../../../domain/catalogue/sheet/types';
-import { colors, radius, space } from '../../theme';
-import { formatNumber } from '../../utils/format';
-import { Row, Stack, Tappable, Text } from '../common';
+import type { ImportPreview, PreviewedSake } from '../../../../domain/catalogue/import/types';
+import type { Remark } from '../../../../domain/catalogue/sheet/types';
+import { colors, radius, space } from '../../../theme';
+import { formatNumber } from '../../../utils/format';
+import { Question, Row, Stack, Tappable, Text } from '../../common';
 import { Point } from './Point';
-import { Question } from './Question';
 import { PreviewedSakeRow, RemarkRow } from './ReviewRows';
 
 const TABS = ['added', 'changed', 'problems', 'adjustments'] as const;

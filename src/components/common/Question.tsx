@@ -1,8 +1,9 @@
-import { Stack, Text } from '../common';
+import { Stack } from './Stack';
+import { Text } from './Text';
 
 export function Question({ title, hint }: { title: string; hint: string }) {
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       <Text role="heading" variant="question">
         {title}
       </Text>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { formatNumber } from '../../utils/format';
-import { EmptyState, ProgressBar, Text } from '../common';
+import { formatNumber } from '../../../utils/format';
+import { EmptyState, ProgressBar, Text } from '../../common';
 
 export function SavingStep({ done, total, stopped }: { done: number; total: number; stopped: boolean }) {
   const { t } = useTranslation();

@@ -1,16 +1,16 @@
 import type { TFunction } from 'i18next';
-import type { ListingParts } from '../../../domain/catalogue/import/types';
-import { PLACES } from '../../../domain/catalogue/places';
-import { COLUMN_FIELDS, type ColumnField } from '../../../domain/catalogue/sheet/types';
+import type { ListingParts } from '../../../../domain/catalogue/import/types';
+import { PLACES } from '../../../../domain/catalogue/places';
+import { COLUMN_FIELDS, type ColumnField } from '../../../../domain/catalogue/sheet/types';
 import {
   DESIGNATION_TERMS,
   FOOD_TERMS,
   METHOD_TERMS,
   TEMPERATURE_TERMS,
-} from '../../../domain/catalogue/vocabulary';
-import { localised, type Bilingual, type Locale } from '../../../domain/language';
-import { withTax } from '../../../domain/orders/totals';
-import { formatYen } from '../../utils/format';
+} from '../../../../domain/catalogue/vocabulary';
+import { localised, type Bilingual, type Locale } from '../../../../domain/language';
+import { withTax } from '../../../../domain/orders/totals';
+import { formatYen } from '../../../utils/format';
 
 /** Each part that has a value, in words, by its label. Prices are those that guests see. */
 export function describeParts(

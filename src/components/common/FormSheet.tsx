@@ -1,29 +1,21 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import type { Refusal } from '../../../domain/refusal';
-import { Button, RefusalNote, Sheet, useSheetGuard } from '../common';
+import { Button } from './Button';
+import { RefusalNote } from './Callout';
+import { Sheet } from './Sheet';
+import { useSheetGuard } from './useDiscardGuard';
 
 interface Props {
   title: string;
-  actionLabel: string;
+  action: ComponentProps<typeof Button>;
   dirty?: boolean;
-  busy: boolean;
   refusal: Refusal | null;
-  onSubmit: () => void;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A short form in a sheet, which asks before typing is thrown away. */
-export function FormSheet({
-  title,
-  actionLabel,
-  dirty = false,
-  busy,
-  refusal,
-  onSubmit,
-  onClose,
-  children,
-}: Props) {
+export function FormSheet({ title, action, dirty = false, refusal, onClose, children }: Props) {
   return (
     <Sheet
       title={title}
@@ -31,7 +23,7 @@ export function FormSheet({
       footer={
         <>
           <RefusalNote refusal={refusal} />
-          <Button label={actionLabel} busy={busy} onPress={onSubmit} />
+          <Button {...action} />
         </>
       }
     >

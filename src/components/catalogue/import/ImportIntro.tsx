@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { SHEET_LIMITS } from '../../../domain/catalogue/sheet/types';
-import { Host } from '../../assets/art/Host';
-import { formatNumber } from '../../utils/format';
-import { Card, Stack } from '../common';
+import { SHEET_LIMITS } from '../../../../domain/catalogue/sheet/types';
+import { Host } from '../../../assets/art/Host';
+import { formatNumber } from '../../../utils/format';
+import { Card, Question, Stack } from '../../common';
 import { Point } from './Point';
-import { Question } from './Question';
 
 export function ImportIntro() {
   const { t } = useTranslation();

@@ -9,11 +9,10 @@ import {
   type ColumnMatch,
   type SheetChoices,
   type SheetOutline,
-} from '../../../domain/catalogue/sheet/types';
-import { colors, space } from '../../theme';
-import { joinFacts } from '../../utils/format';
-import { Button, ChipChoice, Icon, Sheet, Stack, Tappable, Text } from '../common';
-import { Question } from './Question';
+} from '../../../../domain/catalogue/sheet/types';
+import { colors, space } from '../../../theme';
+import { joinFacts } from '../../../utils/format';
+import { Button, ChipChoice, Icon, Question, Sheet, Stack, Tappable, Text } from '../../common';
 import { SizeChoice } from './SizeChoice';
 
 const LEFT_OUT: ColumnMatch = { field: null, servingMl: null };

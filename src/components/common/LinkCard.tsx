@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../theme';
-import { Icon, Stack, Tappable, Text, type IconName } from '../common';
+import { Icon, type IconName } from './Icon';
+import { Stack } from './Stack';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
 
 interface Props {
   title: string;

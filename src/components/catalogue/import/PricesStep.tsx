@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import type { SheetChoices } from '../../../domain/catalogue/sheet/types';
-import { ChoiceCard, Section, Stack, Text } from '../common';
-import { Question } from './Question';
+import type { SheetChoices } from '../../../../domain/catalogue/sheet/types';
+import { ChoiceCard, Question, Section, Stack, Text } from '../../common';
 import { SizeChoice } from './SizeChoice';
 
 interface Props {

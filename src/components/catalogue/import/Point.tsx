@@ -1,4 +1,4 @@
-import { Icon, Row, Text, type IconName } from '../common';
+import { Icon, Row, Text, type IconName } from '../../common';
 
 export function Point({ icon, text }: { icon: IconName; text: string }) {
   return (

@@ -1,7 +1,10 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius } from '../../theme';
-import { Button, IconButton, Row, useCramped } from '../common';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { Row } from './Stack';
+import { useCramped } from './useCramped';
 
 type ButtonProps = ComponentProps<typeof Button>;
 

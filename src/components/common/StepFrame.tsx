@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { space } from '../../theme';
-import { ProgressBar, Screen, TopBar } from '../common';
+import { ProgressBar } from './Progress';
+import { Screen } from './Screen';
+import { TopBar } from './TopBar';
 
 const slideFrom = (translateX: number) =>
   ({
@@ -14,13 +16,13 @@ const slideFrom = (translateX: number) =>
 
 const SLIDES = { forward: slideFrom(space.xxl), back: slideFrom(-space.xxl) };
 
-export interface Position {
+export interface StepPosition {
   index: number;
   heading: keyof typeof SLIDES;
 }
 
 interface Props {
-  position: Position;
+  position: StepPosition;
   total: number;
   onBack: () => void;
   footer: ReactNode;

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { PreviewedSake } from '../../../domain/catalogue/import/types';
-import type { Remark } from '../../../domain/catalogue/sheet/types';
-import { localised } from '../../../domain/language';
-import { useLocale } from '../../i18n';
-import { colors, space } from '../../theme';
-import { remarkPlace, remarkText } from '../../utils/importRemarks';
-import { Row, Stack, Text } from '../common';
+import type { PreviewedSake } from '../../../../domain/catalogue/import/types';
+import type { Remark } from '../../../../domain/catalogue/sheet/types';
+import { localised } from '../../../../domain/language';
+import { useLocale } from '../../../i18n';
+import { colors, space } from '../../../theme';
+import { remarkPlace, remarkText } from '../../../utils/importRemarks';
+import { Row, Stack, Text } from '../../common';
 import { describeParts } from './describeParts';
 
 function Fact({ label, children }: { label: string; children: ReactNode }) {
