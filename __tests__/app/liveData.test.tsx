@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import type { InputOf } from '../../domain/operations';
 import { HOUR, MINUTE, SECOND } from '../../domain/time';
 import { listen } from '../../src/api/feeds';
 import { callOperation } from '../../src/api/operations';
@@ -7,11 +8,19 @@ import { selectMenu } from '../../src/store/bar';
 import { call } from '../../src/store/call';
 import { networkChanged, selectClockOffset } from '../../src/store/device';
 import { keepFeedsLive } from '../../src/store/feeds/live';
+import { pollFeeds } from '../../src/store/feeds/poll';
+import { keepSendingEdits } from '../../src/store/outbox/sender';
 import { chooseLanguage } from '../../src/store/profile';
+import { rateSake, selectRating } from '../../src/store/ratings';
+import { accountChanged, selectIdentity } from '../../src/store/session';
 import { memberStore, renderScreen, USER_ID } from '../support/renderScreen';
 
 jest.mock('../../src/api/feeds');
 jest.mock('../../src/api/operations');
+
+const TIMEOUT = { ok: false, refusal: { code: 'timeout' } } as const;
+const answer = (result: object[]) =>
+  jest.mocked(callOperation).mockResolvedValue({ ok: true, result } as never);
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -21,8 +30,6 @@ test('back from a dead spot, the phone catches up even though its listeners neve
     observer.onDocuments([]);
     return () => undefined;
   });
-  const answer = (result: object[]) =>
-    jest.mocked(callOperation).mockResolvedValue({ ok: true, result } as never);
   answer([]);
   const store = memberStore();
   const stop = keepFeedsLive(store, USER_ID, 'guest');
@@ -34,6 +41,51 @@ test('back from a dead spot, the phone catches up even though its listeners neve
   await jest.advanceTimersByTimeAsync(SECOND);
   stop();
   expect(selectMenu(store.getState()).orderingPaused).toBe(true);
+});
+
+test('a catalogue that is slow to arrive is not fetched a second time, unless its listener drops', async () => {
+  const observers: Parameters<typeof listen>[2][] = [];
+  jest.mocked(listen).mockImplementation((_, __, observer) => {
+    observers.push(observer);
+    return () => undefined;
+  });
+  const polled = new Set<string>();
+  jest.mocked(callOperation).mockImplementation(async (_, input) => {
+    for (const { feed } of (input as InputOf<'poll'>).positions) polled.add(feed);
+    return TIMEOUT;
+  });
+  const stop = keepFeedsLive(memberStore(), USER_ID, 'guest');
+  await jest.advanceTimersByTimeAsync(MINUTE);
+  expect([polled.has('orders'), polled.has('catalogue')]).toEqual([true, false]);
+
+  observers.forEach((observer) => observer.onDropped());
+  await jest.advanceTimersByTimeAsync(15 * SECOND);
+  stop();
+  expect(polled).toContain('catalogue');
+});
+
+test('a poll from before signing out and in again does not pass an emptied History off as current', async () => {
+  const store = memberStore({ history: {} });
+  const { cursor } = store.getState().feeds.history;
+  answer([{ feed: 'history', cursor, records: {} }]);
+  const polling = store.dispatch(pollFeeds(['history']));
+  store.dispatch(accountChanged({ identity: selectIdentity(store.getState()), feeds: {}, slices: {} }));
+  await polling;
+  expect(store.getState().feeds.history).toMatchObject({ loaded: false, cursor: 0 });
+});
+
+test('a review stays on the phone when the signal goes just after it was sent', async () => {
+  jest
+    .mocked(callOperation)
+    .mockImplementation(async (name) =>
+      name === 'poll' ? TIMEOUT : { ok: true, result: null, serverTime: Date.now() },
+    );
+  const store = memberStore({ ratings: {} });
+  const stop = keepSendingEdits(store, USER_ID);
+  store.dispatch(rateSake('kawakaze', { stars: 4, text: 'Melon' }));
+  await jest.advanceTimersByTimeAsync(SECOND);
+  stop();
+  expect(selectRating(store.getState(), 'kawakaze')).toMatchObject({ text: 'Melon' });
 });
 
 test('a reply that waited while the phone slept does not set its clock back', async () => {

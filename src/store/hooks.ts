@@ -19,7 +19,7 @@ export const useAppSelector = useSelector.withTypes<RootState>();
 export function useFeedLoading(...feeds: FeedName[]): Loading {
   const dispatch = useAppDispatch();
   const status = useAppSelector((state) => selectLoadStatus(state, feeds));
-  return { status, retry: () => dispatch(pollFeeds(feeds)) };
+  return { status, retry: async () => void (await dispatch(pollFeeds(feeds))) };
 }
 
 /** The same for an RTK Query lookup. */

@@ -13,9 +13,11 @@ interface FeedState extends FeedContent {
   /** Tells "empty" from "not fetched yet". */
   loaded: boolean;
   link: FeedLink;
+  /** Nothing has come yet and its listener has not failed, so all of it may be on its way. */
+  arriving: boolean;
 }
 
-const UNLOADED: FeedState = { records: {}, cursor: 0, loaded: false, link: 'waiting' };
+const UNLOADED: FeedState = { records: {}, cursor: 0, loaded: false, link: 'waiting', arriving: true };
 
 const initialState = Object.fromEntries(FEED_NAMES.map((feed) => [feed, UNLOADED])) as Record<
   FeedName,
@@ -40,10 +42,12 @@ export const feedsSlice = createSlice({
           cursor,
           loaded: true,
           link: held.link === 'live' ? 'live' : payload.link,
+          arriving: false,
         };
       }
     },
     listenerDropped(state, { payload: feed }: PayloadAction<FeedName>) {
+      state[feed].arriving = false;
       if (state[feed].link === 'live') state[feed].link = 'waiting';
     },
     pollFailed(state, { payload: feeds }: PayloadAction<FeedName[]>) {
@@ -58,7 +62,7 @@ export const feedsSlice = createSlice({
     builder.addCase(accountChanged, (state, { payload }) => {
       for (const feed of FEED_NAMES) {
         const stored = payload.feeds[feed];
-        state[feed] = stored ? { ...UNLOADED, ...stored, loaded: true } : UNLOADED;
+        state[feed] = stored ? { ...UNLOADED, ...stored, loaded: true, arriving: false } : UNLOADED;
       }
     }),
 });

@@ -32,9 +32,8 @@ export function keepSendingEdits(store: StoreAccess, userId: string): () => void
     if (stopped || (!outcome.ok && (isPassing(outcome.refusal) || outcome.refusal.code === 'signed_out')))
       return;
 
-    // The stored record must be here before the edit stops covering it, or the old value would flash back.
-    await dispatch(pollFeeds([edit.feed]));
-    if (stopped) return;
+    // The stored record must be here before the edit stops covering it, or the old value would come back.
+    if (!(await dispatch(pollFeeds([edit.feed]))) || stopped) return;
     if (getState().outbox.edits[key] !== edit) return send(key);
     dispatch(editSettled({ key, refusal: outcome.ok ? null : outcome.refusal }));
   }
