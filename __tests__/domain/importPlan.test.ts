@@ -71,6 +71,11 @@ test('a row that could be several sakes changes none of them', async () => {
   expect(plan).toMatchObject({ sakes: [], problems: [{ code: 'ambiguous', row: 2 }] });
 });
 
+test('thousands of sakes with one name are told apart by their breweries', async () => {
+  const list = ['酒名,蔵元', ...Array.from({ length: 5000 }, (_, n) => `純米吟醸,第${n}酒造`)];
+  expect(verdicts(await planOver(list, list))).toEqual(Array(5000).fill('same'));
+});
+
 test('sakes past the menu’s limit are imported, and reported as staying off it', async () => {
   const rows = Array.from({ length: MAX_MENU_SAKES + 2 }, (_, n) => `Sake ${n},800,5`);
   const { sakes, problems } = await planFile(csv('Name,Price,Stock', ...rows));

@@ -54,6 +54,25 @@ test('a hidden sheet is not read in place of the one that shows', async () => {
   expect((await read(file)).listings).toMatchObject([{ nameEn: 'Snow' }]);
 });
 
+test('a sheet that is too long is refused, unless the list is on another', async () => {
+  const Sales = Array.from({ length: 21_000 }, (_, n) => [n]);
+  await expect(read(xlsx({ Sales, Spare: [] }))).rejects.toMatchObject({
+    refusal: { code: 'sheet_too_long' },
+  });
+  expect((await read(xlsx({ Sales, List: [['Name'], ['Snow']] }))).listings).toMatchObject([
+    { nameEn: 'Snow' },
+  ]);
+});
+
+test('empty rows that were formatted to the very bottom count towards the limit', async () => {
+  const rows: Rows = [['Name'], ['Snow']];
+  rows[1_048_575] = [];
+  expect((await read(xlsx({ Jan: rows }))).listings).toMatchObject([{ nameEn: 'Snow' }]);
+  await expect(read(xlsx({ Jan: rows, Feb: rows, Mar: rows, Apr: rows, May: rows }))).rejects.toMatchObject({
+    refusal: { code: 'workbook_far_cell', details: { sheet: 'Jan', cell: 'A1048576' } },
+  });
+});
+
 describe('a stray cell', () => {
   function withStray(row: number, column: number) {
     const rows: Rows = [['Name'], ['Snow']];

@@ -4,7 +4,7 @@ import { namesSakes, SHEET_LIMITS } from './types';
 import { isBlank, plain, squeezed, tidy } from './words';
 
 /** How far down a title, a date and a few remarks may push the header. */
-const HEADER_WITHIN = 30;
+export const HEADER_WITHIN = 30;
 
 export interface Header {
   headings: string[];

@@ -1,5 +1,6 @@
 import { unzipSync } from 'fflate';
 import readExcelFile, { type SheetData } from 'read-excel-file/universal';
+import { HEADER_WITHIN } from '../../../domain/catalogue/sheet/layout';
 import { DITTO } from '../../../domain/catalogue/sheet/marginalia';
 import { MB, SHEET_LIMITS, type Table } from '../../../domain/catalogue/sheet/types';
 import { refuse } from '../../../domain/refusal';
@@ -20,15 +21,27 @@ function unpackedSize(archive: Uint8Array): number {
   return size;
 }
 
-const spanOf = ({ lowest, rightmost }: SheetSurvey): number =>
-  (lowest.row + 1) * Math.max(rightmost.column + 1, NARROWEST_ROW);
+/** How many cells a sheet takes to read, and the one that is most to blame. */
+function spanOf({ name: sheet, lowest, rightmost, lastRow }: SheetSurvey) {
+  const cells = (lowest.row + 1) * Math.max(rightmost.column + 1, NARROWEST_ROW);
+  if (lastRow > cells) return { sheet, cells: lastRow, cell: `A${lastRow}` };
+  return { sheet, cells, cell: (rightmost.column < SHEET_LIMITS.columns ? lowest : rightmost).name };
+}
 
 /** read-excel-file builds every blank cell up to the furthest filled one, so one stray cell could take all memory. */
 function checkSpan(sheets: SheetSurvey[]): void {
-  if (sheets.reduce((sum, sheet) => sum + spanOf(sheet), 0) <= SHEET_LIMITS.cells) return;
-  const { name, lowest, rightmost } = sheets.reduce((a, b) => (spanOf(b) > spanOf(a) ? b : a));
-  const furthest = rightmost.column < SHEET_LIMITS.columns ? lowest : rightmost;
-  refuse('workbook_far_cell', { sheet: name, cell: furthest.name });
+  const spans = sheets.map(spanOf);
+  if (spans.reduce((sum, { cells }) => sum + cells, 0) <= SHEET_LIMITS.cells) return;
+  const { sheet, cell } = spans.reduce((widest, span) => (span.cells > widest.cells ? span : widest));
+  refuse('workbook_far_cell', { sheet, cell });
+}
+
+/** Saves reading a workbook in which whichever sheet staff chose would be refused. */
+function checkLength(sheets: SheetSurvey[]): void {
+  const limit = SHEET_LIMITS.rows;
+  if (sheets.length === 0) refuse('sheet_empty');
+  if (sheets.every(({ filledRows }) => filledRows > limit + HEADER_WITHIN))
+    refuse('sheet_too_long', { limit });
 }
 
 function rowsOf(data: SheetData, { errors, merges }: SheetSurvey): string[][] {
@@ -50,9 +63,9 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Table[]> {
   const limit = SHEET_LIMITS.unpackedMb;
   if (unpackedSize(bytes) > limit * MB) refuse('workbook_too_large', { limit });
   const surveys = surveyWorkbook(bytes);
+  const shown = surveys.filter(({ hidden, filledRows }) => !hidden && filledRows > 0);
+  checkLength(shown);
   checkSpan(surveys);
   const sheets = new Map((await readExcelFile(bytes)).map(({ sheet, data }) => [sheet, data]));
-  return surveys
-    .filter(({ hidden }) => !hidden)
-    .map((survey) => ({ name: survey.name, rows: rowsOf(sheets.get(survey.name) ?? [], survey) }));
+  return shown.map((survey) => ({ name: survey.name, rows: rowsOf(sheets.get(survey.name) ?? [], survey) }));
 }

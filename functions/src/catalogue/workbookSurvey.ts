@@ -14,6 +14,9 @@ interface Address {
 export interface SheetSurvey {
   name: string;
   hidden: boolean;
+  filledRows: number;
+  /** The last row that the sheet mentions, if only for its height or colour. */
+  lastRow: number;
   /** Of the cells that hold something. */
   lowest: Address;
   rightmost: Address;
@@ -29,6 +32,9 @@ function addressOf(name: string): Address {
 
 const unprefixed = (name: string): string => name.slice(name.indexOf(':') + 1);
 
+const attributeIn = (attributes: Record<string, string>, name: string): string =>
+  attributes[name] ?? Object.entries(attributes).find(([key]) => unprefixed(key) === name)?.[1] ?? '';
+
 function walk(
   part: Uint8Array = new Uint8Array(),
   onTag: (tag: string, attribute: (name: string) => string) => void,
@@ -36,9 +42,7 @@ function walk(
 ): void {
   new Parser()
     .on('openTag', (tag, attributes, decode) =>
-      onTag(unprefixed(tag), (name) =>
-        decode(Object.entries(attributes()).find(([key]) => unprefixed(key) === name)?.[1] ?? ''),
-      ),
+      onTag(unprefixed(tag), (name) => decode(attributeIn(attributes(), name))),
     )
     .on('text', onText)
     .parse(strFromU8(part));
@@ -46,13 +50,23 @@ function walk(
 
 function surveySheet(name: string, hidden: boolean, part: Uint8Array | undefined): SheetSurvey {
   const corner = addressOf('A1');
-  const survey: SheetSurvey = { name, hidden, lowest: corner, rightmost: corner, merges: [], errors: [] };
+  const survey: SheetSurvey = {
+    name,
+    hidden,
+    filledRows: 0,
+    lastRow: 0,
+    lowest: corner,
+    rightmost: corner,
+    merges: [],
+    errors: [],
+  };
   let cell = { at: corner, isError: false };
   let inValue = false;
   walk(
     part,
     (tag, attribute) => {
       inValue = tag === 'v' || tag === 't';
+      if (tag === 'row') survey.lastRow = Number(attribute('r'));
       if (tag === 'c') cell = { at: addressOf(attribute('r')), isError: attribute('t') === 'e' };
       if (tag !== 'mergeCell') return;
       const [from, to] = attribute('ref').split(':').map(addressOf);
@@ -61,7 +75,10 @@ function surveySheet(name: string, hidden: boolean, part: Uint8Array | undefined
     (text) => {
       if (!inValue || !text.trim()) return;
       const { at, isError } = cell;
-      if (at.row > survey.lowest.row) survey.lowest = at;
+      if (at.row > survey.lowest.row || survey.filledRows === 0) {
+        survey.lowest = at;
+        survey.filledRows += 1;
+      }
       if (at.column > survey.rightmost.column) survey.rightmost = at;
       if (isError) survey.errors.push({ at, text });
     },

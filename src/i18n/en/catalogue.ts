@@ -177,7 +177,7 @@ export const catalogue = {
       'This file holds control characters that garble its text. Open it in Excel and save it as a workbook (.xlsx).',
     workbook_too_large: 'This workbook unpacks to over {{limit}} MB. Save just the sake list as CSV.',
     workbook_far_cell:
-      'Sheet “{{sheet}}” reaches as far as cell {{cell}}, which is too much to read. Clear that cell if it is a stray, or save just the sake list as CSV.',
+      'Sheet “{{sheet}}” reaches as far as cell {{cell}}, which is too much to read. Delete the unused rows and columns, or save just the sake list as CSV.',
     sheet_too_long: 'This sheet has more than {{limit}} rows. Split it and import each part.',
     sheet_empty: 'This file has no rows of sakes. It needs a header row, then one sake to a row.',
     sheet_open_quote:

@@ -174,7 +174,7 @@ export const catalogue: Japanese<typeof english> = {
     workbook_too_large:
       'このブックは展開すると{{limit}}MBを超えます。お酒のリストだけをCSVで保存してください。',
     workbook_far_cell:
-      'シート「{{sheet}}」のセル{{cell}}まで入力があり、範囲が広すぎて読み込めません。不要ならそのセルを消すか、お酒のリストだけをCSVで保存してください。',
+      'シート「{{sheet}}」のセル{{cell}}まで使われており、範囲が広すぎて読み込めません。不要な行や列を削除するか、お酒のリストだけをCSVで保存してください。',
     sheet_too_long: '{{limit}}行を超えています。ファイルを分けて取り込んでください。',
     sheet_empty: 'お酒の行がありません。見出しの行の下に、1行に1種類ずつ入力してください。',
     sheet_open_quote:
