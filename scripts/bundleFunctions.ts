@@ -15,6 +15,6 @@ export async function bundleFunctions(entry: string, folder: string): Promise<vo
   const manifest = JSON.parse(await readFile('functions/package.json', 'utf8')) as object;
   await writeFile(
     join(folder, 'package.json'),
-    JSON.stringify({ ...manifest, engines: { node: '22' } }, null, 2),
+    JSON.stringify({ ...manifest, main: 'index.js', engines: { node: '22' } }, null, 2),
   );
 }

@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
-import { answer, button, expectHome, signInFromWelcome } from './steps/account';
-import { heading } from './steps/discover';
+import { button, heading } from '../support/locators';
+import { answer, expectHome, signInFromWelcome } from './steps/account';
 
 test('an address that needs an account opens once the guest has signed in', async ({ bar, open }) => {
   const page = await open(null, '/want-to-try');

@@ -1,7 +1,8 @@
 import { DAY } from '../../domain/time';
 import { expect, test } from '../support/fixtures';
 import { journalOf } from '../support/journal';
-import { button, field, loseOnce } from './steps/account';
+import { button, field } from '../support/locators';
+import { loseOnce } from './steps/account';
 import { openReviewsTab, reviewSaying, star } from './steps/journal';
 
 test('a review goes through kanpai, report, hide and block', async ({ bar, open }) => {

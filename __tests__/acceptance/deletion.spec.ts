@@ -3,13 +3,12 @@ import { TABLET } from '../../dev/harness/browser';
 import { LEAVING_CLAIMS } from '../../functions/src/account/claims';
 import { spendEvening } from '../support/evening';
 import { expect, test } from '../support/fixtures';
+import { button, field } from '../support/locators';
 import { tracesOf } from '../support/traces';
 import {
   answerQuestions,
-  button,
   confirmDeletion,
   expectHome,
-  field,
   fillCredentials,
   loseOnce,
   signInFromWelcome,

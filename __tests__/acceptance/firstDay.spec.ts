@@ -1,11 +1,12 @@
 import { memberCodeOf } from '../../domain/account/profile';
 import { makeAdmin } from '../../functions/src/account/makeAdmin';
 import { expect, test } from '../support/fixtures';
+import { button, field, heading, shown } from '../support/locators';
 import { OWNERS_LIST } from '../support/sheets';
-import { button, field, signUp } from './steps/account';
+import { signUp } from './steps/account';
+import { FAKE_CAMERA, holdUp } from './steps/camera';
 import { chooseFile, printLabels, storedSakes } from './steps/catalogue';
 import { describeBar, markReady, markServed, setPasscode } from './steps/console';
-import { FAKE_CAMERA, heading, holdUp, shown } from './steps/discover';
 import { guestAt, ordersOf } from './steps/ordering';
 
 test.use({ ...FAKE_CAMERA, barOptions: { settings: null } });

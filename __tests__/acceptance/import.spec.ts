@@ -1,9 +1,8 @@
 import { readOffer } from '../../functions/src/menu/offers';
 import { expect, test } from '../support/fixtures';
+import { button, shown } from '../support/locators';
 import { xlsx } from '../support/sheets';
-import { button } from './steps/account';
 import { chooseFile, storedSakes } from './steps/catalogue';
-import { shown } from './steps/discover';
 
 const WORKBOOK = xlsx({
   定番: [

@@ -3,7 +3,8 @@ import { japanDate, japanInstant } from '../../domain/time';
 import { formatDate } from '../../src/utils/format';
 import { expect, test } from '../support/fixtures';
 import { journalOf } from '../support/journal';
-import { answer, button, field } from './steps/account';
+import { button, field } from '../support/locators';
+import { answer } from './steps/account';
 import { openReviewsTab, ownStars, rateFromHistory, star } from './steps/journal';
 
 test('check 9: editing a rating from 3 to 5 leaves one rating and updates the average', async ({

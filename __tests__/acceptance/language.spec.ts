@@ -2,8 +2,7 @@ import type { Page } from '@playwright/test';
 import { en } from '../../src/i18n/en';
 import { ja } from '../../src/i18n/ja';
 import { expect, test } from '../support/fixtures';
-import { button } from './steps/account';
-import { heading, sakeRow, shown } from './steps/discover';
+import { button, heading, sakeRow, shown } from '../support/locators';
 
 const OTHER_SCREENS = [
   'check-in',

@@ -6,10 +6,11 @@ import { servingsLeft } from '../../dev/harness/service';
 import { sumOf } from '../../domain/numbers';
 import { japanInstant } from '../../domain/time';
 import { expect, test } from '../support/fixtures';
+import { button, fact } from '../support/locators';
 import * as floor from './steps/console';
 import { guestAt } from './steps/ordering';
 
-const { buttonIn, cardOf } = floor;
+const { cardOf } = floor;
 
 test.use({
   barOptions: {
@@ -20,11 +21,8 @@ test.use({
   },
 });
 
-const factIn = (scope: Page | Locator, label: string) =>
-  scope.getByText(label, { exact: true }).filter({ visible: true }).locator('..');
-
 async function yenBeside(scope: Page | Locator, label: string) {
-  const [, digits] = /¥([\d,]+)/.exec(await factIn(scope, label).innerText())!;
+  const [, digits] = /¥([\d,]+)/.exec(await fact(scope, label).innerText())!;
   return Number(digits!.replaceAll(',', ''));
 }
 
@@ -35,18 +33,18 @@ async function readReceipt(page: Page, number: number) {
   await openOrder(page, number);
   const sheet = page.getByRole('dialog', { name: `Order ${number}` });
   const receipt = {
-    number: (await factIn(sheet, 'Receipt no.').innerText()).split('\n').at(-1),
+    number: (await fact(sheet, 'Receipt no.').innerText()).split('\n').at(-1),
     tax: await yenBeside(sheet, 'Consumption tax 10%'),
     total: await yenBeside(sheet, 'Total'),
     refunded: await sheet.getByText('Refunded on').isVisible(),
   };
-  await buttonIn(sheet, 'Close').click();
+  await button(sheet, 'Close').click();
   return receipt;
 }
 
 async function shareCsv(page: Page, month: string) {
   const download = page.waitForEvent('download');
-  await buttonIn(page, `Share the CSV for ${month}`).click();
+  await button(page, `Share the CSV for ${month}`).click();
   const text = await readFile(await (await download).path(), 'utf8');
   return Papa.parse<Record<string, string>>(text, { header: true, skipEmptyLines: true }).data;
 }
@@ -105,7 +103,7 @@ test('night: across midnight, the receipts, the report and the CSV agree to the 
   await test.step('after midnight the numbers carry on, and a walk-in orders', async () => {
     bar.setClock(japanInstant('2031-02-01', '00:10'));
     await order(aoi, 'Yukiakari Nama', 1, 3);
-    await buttonIn(till, 'Walk-in order').click();
+    await button(till, 'Walk-in order').click();
     await floor.addToSlip(till, 'Kawakaze', 3);
     await till.getByRole('radio', { name: 'Table A' }).click();
     await till.getByRole('button', { name: 'Place order' }).click();
@@ -116,13 +114,13 @@ test('night: across midnight, the receipts, the report and the CSV agree to the 
 
   await test.step('one order is cancelled and one is written off', async () => {
     await order(sam, 'Yukiakari Nama', 2, 5);
-    await buttonIn(till, 'Cancel order 5').click();
+    await button(till, 'Cancel order 5').click();
     await floor.giveReason(till, 'Cancel order 5', 'Last train', 'Cancel the order');
     await expect(sam.page.getByText('Last train')).toBeVisible();
 
     await order(sam, 'Kawakaze', 1, 6);
     await floor.markReady(till, 6);
-    await buttonIn(till, 'Write off order 6').click();
+    await button(till, 'Write off order 6').click();
     await floor.giveReason(till, 'Write off order 6', 'Spilt', 'Write off ¥777');
   });
 
@@ -131,13 +129,13 @@ test('night: across midnight, the receipts, the report and the CSV agree to the 
     await floor.settleTab(till, 'Counter 1', 'Card');
     await floor.settleTab(till, 'Table A', 'Cash');
     await floor.showScreen(till, '/staff/closing');
-    await expect(buttonIn(till, 'Fri 31 Jan 2031')).toBeVisible();
+    await expect(button(till, 'Fri 31 Jan 2031')).toBeVisible();
     await till.getByRole('button', { name: 'Orders & Receipts' }).click();
     await openOrder(till, 2);
-    await buttonIn(till, 'Refund').click();
+    await button(till, 'Refund').click();
     await floor.giveReason(till, 'Refund order 2', 'The sake was off', 'Refund ¥1,553');
     await expect(till.getByText('Refunded on')).toBeVisible();
-    await buttonIn(till, 'Close').click();
+    await button(till, 'Close').click();
   });
 
   const receipts = [];
@@ -151,7 +149,7 @@ test('night: across midnight, the receipts, the report and the CSV agree to the 
   const kept = receipts.filter((receipt) => !receipt.refunded);
   const net = { tax: sumOf(kept, ({ tax }) => tax), total: sumOf(kept, ({ total }) => total) };
 
-  await buttonIn(till, 'Back').click();
+  await button(till, 'Back').click();
   const reported = {
     'Cash (2)': '¥3,883',
     'Card (2)': '¥1,880',
@@ -164,7 +162,7 @@ test('night: across midnight, the receipts, the report and the CSV agree to the 
     '0:00': '¥3,270',
   };
   for (const [label, amount] of Object.entries(reported))
-    await expect(factIn(till, label)).toHaveText(label + amount);
+    await expect(fact(till, label)).toHaveText(label + amount);
   expect({ tax: await yenBeside(till, 'Of which tax'), total: await yenBeside(till, 'Net takings') }).toEqual(
     net,
   );

@@ -2,7 +2,8 @@ import type { Bar } from '../../dev/harness';
 import { place, serve } from '../../dev/harness/service';
 import { localPushSender } from '../../dev/server/adapters';
 import { expect, test, type Open } from '../support/fixtures';
-import { button, field, signOut } from './steps/account';
+import { button, field } from '../support/locators';
+import { signOut } from './steps/account';
 import { tokensOf, watchNotifications } from './steps/phone';
 
 async function waitingGuest(bar: Bar, open: Open, permission?: NotificationPermission) {

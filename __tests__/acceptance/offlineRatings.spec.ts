@@ -4,7 +4,8 @@ import { ratingsOfGuest } from '../../domain/journal/queries';
 import { DAY, HOUR, SECOND } from '../../domain/time';
 import { expect, test, type Open } from '../support/fixtures';
 import { journalOf } from '../support/journal';
-import { button, expectHome, field, signInFromWelcome, signOut } from './steps/account';
+import { button, field } from '../support/locators';
+import { expectHome, signInFromWelcome, signOut } from './steps/account';
 import { ownStars, rateFromHistory, star } from './steps/journal';
 
 /** Longer than the error that a phone allows itself when it measures the server's clock. */

@@ -5,7 +5,8 @@ import { servingsLeft } from '../../dev/harness/service';
 import { mailboxOf } from '../../dev/server/adapters';
 import { japanTime } from '../../domain/time';
 import { expect, test, type Open } from '../support/fixtures';
-import { buttonIn, markReady, markServed, takePayment } from './steps/console';
+import { button } from '../support/locators';
+import { markReady, markServed, takePayment } from './steps/console';
 import { guestAt, ordersOf, seatedGuest } from './steps/ordering';
 import { tokensOf, watchNotifications } from './steps/phone';
 
@@ -45,7 +46,7 @@ test('check 6: two glasses at ¥800 come to ¥1,760, and Ready is pushed and sho
   await expect(guest.fact('Consumption tax 10%')).toContainText('¥160');
   await expect(guest.fact('Total')).toContainText('¥1,760');
 
-  await buttonIn(board, 'Ready').click();
+  await button(board, 'Ready').click();
   await Promise.all([
     expect(guest.page.getByRole('heading', { name: 'Order 1 is ready' })).toBeVisible({ timeout: 5000 }),
     expect.poll(tray.titles, { timeout: 5000 }).toEqual(['Order 1 is ready']),

@@ -2,10 +2,10 @@ import type { Page } from '@playwright/test';
 import { usersInRole } from '../../domain/account/queries';
 import { japanInstant } from '../../domain/time';
 import { expect, test, type Open } from '../support/fixtures';
+import { button } from '../support/locators';
 import {
   addAuthenticator,
   answerQuestions,
-  button,
   confirmDeletion,
   expectHome,
   fillCredentials,

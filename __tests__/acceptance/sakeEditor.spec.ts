@@ -6,9 +6,9 @@ import { bottleLink } from '../../domain/catalogue/links';
 import { PHOTO_LIMITS } from '../../domain/catalogue/operations';
 import { readOffer } from '../../functions/src/menu/offers';
 import { expect, test } from '../support/fixtures';
-import { button, field, loseOnce } from './steps/account';
+import { button, field, shown } from '../support/locators';
+import { loseOnce } from './steps/account';
 import { chooseFile, codesIn, createSake, printLabels } from './steps/catalogue';
-import { shown } from './steps/discover';
 
 const openRow = (page: Page, name: string) =>
   page.getByRole('button', { name: new RegExp(`^${name}`) }).click();

@@ -4,17 +4,10 @@ import { bottleLink } from '../../domain/catalogue/links';
 import type { Sake } from '../../domain/catalogue/records';
 import { notesOfGuest } from '../../domain/journal/queries';
 import { expect, test, textsIn } from '../support/fixtures';
-import {
-  answerQuestions,
-  button,
-  expectHome,
-  field,
-  fillCredentials,
-  newAddress,
-  signInFromWelcome,
-} from './steps/account';
+import { button, field, heading, sakeRow, shown } from '../support/locators';
+import { answerQuestions, expectHome, fillCredentials, newAddress, signInFromWelcome } from './steps/account';
+import { failCameraOnce, FAKE_CAMERA, holdUp } from './steps/camera';
 import { createSake } from './steps/catalogue';
-import { failCameraOnce, FAKE_CAMERA, heading, holdUp, sakeRow, shown } from './steps/discover';
 
 test.use(FAKE_CAMERA);
 

@@ -3,9 +3,8 @@ import { draftOffer } from '../../dev/harness/sakes';
 import { shelve } from '../../functions/src/catalogue/shelve';
 import { writeOffers } from '../../functions/src/menu/offers';
 import { expect, test, type Open } from '../support/fixtures';
+import { button, heading, sakeRow, shown } from '../support/locators';
 import { SHELF } from '../support/shelf';
-import { button } from './steps/account';
-import { heading, sakeRow, shown } from './steps/discover';
 
 async function openSearch(bar: Bar, open: Open) {
   await bar.db.atomically(async (tx) => {

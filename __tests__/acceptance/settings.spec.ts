@@ -1,6 +1,7 @@
 import { signIn } from '../../dev/harness';
 import { expect, test } from '../support/fixtures';
-import { button, field, mailedLink, newAddress } from './steps/account';
+import { button, field } from '../support/locators';
+import { mailedLink, newAddress } from './steps/account';
 
 test('a guest changes their name and language', async ({ bar, open }) => {
   const guest = await bar.member();

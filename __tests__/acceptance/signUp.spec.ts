@@ -2,12 +2,11 @@ import { signIn } from '../../dev/harness';
 import { usersInRole } from '../../domain/account/queries';
 import { japanInstant } from '../../domain/time';
 import { expect, test } from '../support/fixtures';
+import { button, field } from '../support/locators';
 import { tracesOf } from '../support/traces';
 import {
   answerQuestions,
-  button,
   expectHome,
-  field,
   fillCredentials,
   loseOnce,
   mailedLink,

@@ -1,8 +1,9 @@
 import { cartOf, place, serve, servingsLeft, verdictOf } from '../../dev/harness/service';
 import { openOrders } from '../../domain/orders/queries';
 import { expect, test } from '../support/fixtures';
+import { button } from '../support/locators';
 import { loseOnce } from './steps/account';
-import { addToSlip, buttonIn, partyAt, settleTab } from './steps/console';
+import { addToSlip, partyAt, settleTab } from './steps/console';
 
 test.use({ barOptions: { settings: { seats: ['Counter 1', 'Table A'] } } });
 
@@ -24,15 +25,15 @@ test('a tab follows its guest to another seat, and stays in sight after the visi
   await expect(partyAt(page, 'Counter 1')).toContainText('¥2,640 due');
 
   await page.getByRole('button', { name: 'Aoi' }).click();
-  await buttonIn(page, 'Move to another seat').click();
+  await button(page, 'Move to another seat').click();
   await page.getByRole('radio', { name: 'Table A' }).click();
   await expect(partyAt(page, 'Table A')).toContainText('¥2,640 due');
 
   await page.getByRole('button', { name: 'Aoi' }).click();
-  await buttonIn(page, 'End visit').click();
+  await button(page, 'End visit').click();
   const question = page.getByRole('dialog', { name: 'End this visit?' });
   await expect(question).toContainText('¥2,640 is still open');
-  await buttonIn(question, 'End visit').click();
+  await button(question, 'End visit').click();
   await expect(page.getByRole('heading', { name: 'Left with orders open' })).toBeVisible();
 
   await settleTab(page, 'Table A', 'E-money');
@@ -74,7 +75,7 @@ test('pausing holds back guests’ orders until it is switched off', async ({ ba
 test('a walk-in’s order whose reply is lost is placed once', async ({ bar, open }) => {
   const [staff, { item }] = await Promise.all([bar.member('staff'), bar.addSake()]);
   const page = await open(staff, '/staff/seats');
-  await buttonIn(page, 'Table A').click();
+  await button(page, 'Table A').click();
   await addToSlip(page, 'Yukiakari Nama', 2);
   await page.getByRole('button', { name: 'Review order' }).click();
   await loseOnce(page, 'placeWalkInOrder', 'reply');

@@ -2,8 +2,6 @@ import { signIn } from '../../dev/harness';
 import { LEAVING_CLAIMS } from '../../functions/src/account/claims';
 import {
   addAuthenticator,
-  button,
-  field,
   fillBirthDate,
   fillCredentials,
   loseOnce,
@@ -11,6 +9,7 @@ import {
 } from '../acceptance/steps/account';
 import { passkeyMember } from '../support/authenticator';
 import { spendEvening } from '../support/evening';
+import { button, field } from '../support/locators';
 import { scenes } from '../support/scenes';
 
 scenes('signing up', async ({ open, t, shot }) => {

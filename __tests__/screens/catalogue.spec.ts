@@ -2,10 +2,10 @@ import type { Page } from '@playwright/test';
 import { stockSampleBar } from '../../dev/harness';
 import { chooseFile } from '../acceptance/steps/catalogue';
 import { expect } from '../support/fixtures';
+import { heading } from '../support/locators';
 import { scenes } from '../support/scenes';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name }).first();
-const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 const scrollTo = (page: Page, name: string) =>
   heading(page, name).evaluate((title) => title.scrollIntoView());
 

@@ -1,7 +1,7 @@
 import { stockSampleBar } from '../../dev/harness';
-import { button, field } from '../acceptance/steps/account';
 import { expect } from '../support/fixtures';
 import { journalOf } from '../support/journal';
+import { button, field } from '../support/locators';
 import { scenes } from '../support/scenes';
 
 const REVIEWS = [

@@ -1,8 +1,8 @@
 import { stockSampleBar } from '../../dev/harness';
 import { namesOf } from '../../domain/catalogue/names';
-import { button } from '../acceptance/steps/account';
-import { failCameraOnce, FAKE_CAMERA, heading, holdUp, sakeRow, shown } from '../acceptance/steps/discover';
+import { failCameraOnce, FAKE_CAMERA, holdUp } from '../acceptance/steps/camera';
 import { test } from '../support/fixtures';
+import { button, heading, sakeRow, shown } from '../support/locators';
 import { scenes } from '../support/scenes';
 
 test.use(FAKE_CAMERA);

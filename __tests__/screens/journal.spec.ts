@@ -1,8 +1,8 @@
 import { stockSampleBar } from '../../dev/harness';
 import { recordVisit } from '../../functions/src/journal/progress';
-import { button, field } from '../acceptance/steps/account';
 import { expect } from '../support/fixtures';
 import { journalOf } from '../support/journal';
+import { button, field } from '../support/locators';
 import { scenes } from '../support/scenes';
 
 const REVIEW = {

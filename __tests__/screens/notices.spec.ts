@@ -1,7 +1,7 @@
 import { stockSampleBar } from '../../dev/harness';
 import { addRegulars } from '../../dev/sample/regulars';
-import { button } from '../acceptance/steps/account';
 import { blockFirestore, launchOffline } from '../acceptance/steps/phone';
+import { button } from '../support/locators';
 import { scenes } from '../support/scenes';
 
 scenes('notices', async ({ bar, open, t, shot }) => {

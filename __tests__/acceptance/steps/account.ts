@@ -4,13 +4,12 @@ import { AUTH_URL, PROJECT_ID } from '../../../dev/addresses';
 import { PASSWORD, signIn, type Bar, type Member } from '../../../dev/harness';
 import { DATE_PARTS } from '../../../domain/account/profile';
 import { expect, textsIn } from '../../support/fixtures';
+import { button, field } from '../../support/locators';
 
 const english = textsIn('en');
 
 export const newAddress = () => `${randomUUID().slice(0, 13)}@mokkiri.test`;
 
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 /** A dialog's button may repeat one on the page beneath it. */
 export const answer = (page: Page, name: string) => button(page, name).last().click();
 

@@ -6,13 +6,14 @@ import type { Bar } from '../../../dev/harness';
 import { allCataloguePacks } from '../../../domain/catalogue/queries';
 import type { Sake } from '../../../domain/catalogue/records';
 import { expect } from '../../support/fixtures';
+import { button, field } from '../../support/locators';
 
 export const storedSakes = async (bar: Bar): Promise<Sake[]> =>
   (await bar.db.list(allCataloguePacks({}))).flatMap((pack) => Object.values(pack.sakes));
 
 /** Taps a button that opens the file chooser, and answers it. */
-export async function chooseFile(button: Locator, name: string, content: string | Buffer): Promise<void> {
-  const [chooser] = await Promise.all([button.page().waitForEvent('filechooser'), button.click()]);
+export async function chooseFile(opener: Locator, name: string, content: string | Buffer): Promise<void> {
+  const [chooser] = await Promise.all([opener.page().waitForEvent('filechooser'), opener.click()]);
   await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
 }
 
@@ -29,8 +30,8 @@ export async function createSake(
   bar: Bar,
   { nameJa, nameEn, notesJa = '', notesEn = '' }: NewSake,
 ) {
-  const tap = (name: string) => page.getByRole('button', { name, exact: true }).click();
-  const type = (name: string, text: string) => page.getByRole('textbox', { name, exact: true }).fill(text);
+  const tap = (name: string) => button(page, name).click();
+  const type = (name: string, text: string) => field(page, name).fill(text);
 
   await tap('Add a sake');
   await type('Japanese name', nameJa);

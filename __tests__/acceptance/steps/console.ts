@@ -1,10 +1,8 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { expect } from '../../support/fixtures';
+import { button, radio, shown } from '../../support/locators';
 
 // What staff do, in English. Each step opens its own screen if it is not showing already.
-
-export const buttonIn = (scope: Page | Locator, name: string) =>
-  scope.getByRole('button', { name, exact: true });
 
 export async function showScreen(page: Page, path: string) {
   if (new URL(page.url()).pathname !== path) await page.goto(path);
@@ -13,8 +11,8 @@ export async function showScreen(page: Page, path: string) {
 export async function setPasscode(page: Page, code: string) {
   await showScreen(page, '/staff/passcode');
   await page.getByRole('textbox', { name: 'Six-digit code' }).fill(code);
-  await buttonIn(page, 'Set passcode').click();
-  await expect(page.getByText(code, { exact: true }).filter({ visible: true })).toBeVisible();
+  await button(page, 'Set passcode').click();
+  await expect(shown(page, code, { exact: true })).toBeVisible();
 }
 
 export const cardOf = (page: Page, number: number) =>
@@ -22,14 +20,14 @@ export const cardOf = (page: Page, number: number) =>
 
 export async function markReady(page: Page, number: number) {
   await showScreen(page, '/staff/board');
-  await buttonIn(cardOf(page, number), 'Ready').click();
-  await expect(buttonIn(cardOf(page, number), 'Served')).toBeVisible();
+  await button(cardOf(page, number), 'Ready').click();
+  await expect(button(cardOf(page, number), 'Served')).toBeVisible();
 }
 
 /** Waits out the time for undoing, until the server has it. */
 export async function markServed(page: Page, number: number) {
   await showScreen(page, '/staff/board');
-  await buttonIn(cardOf(page, number), 'Served').click();
+  await button(cardOf(page, number), 'Served').click();
   await page.waitForResponse((response) => response.request().postData()?.includes('"to":"served"') ?? false);
 }
 
@@ -45,7 +43,7 @@ async function confirmPayment(page: Page, method: Method) {
 
 export async function takePayment(page: Page, number: number, method: Method = 'Cash') {
   await showScreen(page, '/staff/board');
-  await buttonIn(cardOf(page, number), 'Take payment').click();
+  await button(cardOf(page, number), 'Take payment').click();
   await confirmPayment(page, method);
 }
 
@@ -55,9 +53,9 @@ export async function describeBar(page: Page, { name, seats }: { name: string; s
   await page.getByRole('textbox', { name: 'Bar name' }).fill(name);
   if (seats) {
     await page.getByRole('textbox', { name: 'Seat name' }).fill(seats);
-    await buttonIn(page, 'Add').click();
+    await button(page, 'Add').click();
   }
-  await buttonIn(page, 'Save').click();
+  await button(page, 'Save').click();
   await expect(page.getByRole('textbox', { name: 'Bar name' })).toBeHidden();
 }
 
@@ -65,7 +63,7 @@ export async function describeBar(page: Page, { name, seats }: { name: string; s
 export async function giveReason(page: Page, title: string, reason: string, confirmation: string) {
   const sheet = page.getByRole('dialog', { name: title });
   await sheet.getByRole('textbox', { name: 'Reason' }).fill(reason);
-  await buttonIn(sheet, confirmation).click();
+  await button(sheet, confirmation).click();
   await expect(sheet).toBeHidden();
 }
 
@@ -74,16 +72,13 @@ export const partyAt = (page: Page, seat: string) => page.getByRole('article', {
 
 export async function settleTab(page: Page, seat: string, method: Method) {
   await showScreen(page, '/staff/seats');
-  await buttonIn(partyAt(page, seat), 'Settle tab').click();
+  await button(partyAt(page, seat), 'Settle tab').click();
   await confirmPayment(page, method);
 }
 
 /** On the Walk-in order screen. */
 export async function addToSlip(page: Page, sakeName: string, qty: number) {
-  await buttonIn(page, `Add ${sakeName}`).click();
-  await page
-    .getByRole('dialog')
-    .getByRole('radio', { name: String(qty), exact: true })
-    .click();
+  await button(page, `Add ${sakeName}`).click();
+  await radio(page.getByRole('dialog'), String(qty)).click();
   await page.getByRole('button', { name: 'Add to order' }).click();
 }

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import type { Sake } from '../../../domain/catalogue/records';
-import { button } from './account';
+import { button } from '../../support/locators';
 
 export const star = (scope: Page | Locator, stars: number) =>
   scope.getByRole('radio', { name: `${stars} out of 5 stars` });

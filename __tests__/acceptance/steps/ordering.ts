@@ -3,17 +3,17 @@ import type { Bar, Member } from '../../../dev/harness';
 import type { SakeOptions } from '../../../dev/harness/sakes';
 import { ordersOfGuest } from '../../../domain/orders/queries';
 import { expect, textsIn, type Open } from '../../support/fixtures';
+import { fact, heading, radio, shown } from '../../support/locators';
 
 /** What a guest does on their phone, in the language of `t`. */
 export function guestAt(page: Page, t = textsIn('en')) {
   const button = (name: string) => page.getByRole('button', { name });
   const sheet = page.getByRole('dialog');
-  /** Screens lower in the stack stay in the page, hidden. */
-  const text = (words: string | RegExp) => page.getByText(words, { exact: true }).filter({ visible: true });
+  const text = (words: string | RegExp) => shown(page, words, { exact: true });
 
   async function choose(sakeName: string, qty = 1) {
     await button(t('ordering.menu.add', { name: sakeName })).click();
-    if (qty > 1) await sheet.getByRole('radio', { name: String(qty), exact: true }).click();
+    if (qty > 1) await radio(sheet, String(qty)).click();
   }
 
   return {
@@ -22,8 +22,7 @@ export function guestAt(page: Page, t = textsIn('en')) {
     button,
     text,
     choose,
-    /** A label with the value beside it. */
-    fact: (label: string) => text(label).locator('..'),
+    fact: (label: string) => fact(page, label),
 
     async enterPasscode(code: string) {
       await page.getByRole('textbox', { name: t('ordering.checkIn.passcode') }).fill(code);
@@ -31,7 +30,7 @@ export function guestAt(page: Page, t = textsIn('en')) {
     },
 
     async takeSeat(seat: string) {
-      await page.getByRole('radio', { name: seat, exact: true }).click();
+      await radio(page, seat).click();
       await button(t('ordering.seat.confirm')).click();
     },
 
@@ -44,7 +43,7 @@ export function guestAt(page: Page, t = textsIn('en')) {
 
     async seesOrder(number: number) {
       const name = t('ordering.orderNumber', { number });
-      await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+      await expect(heading(page, name)).toBeVisible();
     },
 
     openPayment: () => button(`${t('ordering.payment.pay')} · ¥`).click(),

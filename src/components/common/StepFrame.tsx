@@ -38,7 +38,7 @@ export function StepFrame({ position: { index, heading }, total, onBack, footer,
     <>
       <TopBar onBack={onBack} />
       <View style={styles.progress}>
-        <ProgressBar label={t('account.signUp.progress', { step, total })} done={step} total={total} />
+        <ProgressBar label={t('common.step', { step, total })} done={step} total={total} />
       </View>
     </>
   );

@@ -38,7 +38,6 @@ export const account = {
     again: 'Nothing arrived',
   },
   signUp: {
-    progress: 'Step {{step}} of {{total}}',
     language: {
       title: 'Which language\ndo you prefer?',
       hint: 'You can change it later in Settings.',

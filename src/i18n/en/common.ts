@@ -5,6 +5,7 @@ export const common = {
   close: 'Close',
   back: 'Back',
   next: 'Next',
+  step: 'Step {{step}} of {{total}}',
   done: 'Done',
   save: 'Save',
   saved: 'Saved',

@@ -41,7 +41,6 @@ export const account: Japanese<typeof english> = {
     again: 'メールが届かない場合',
   },
   signUp: {
-    progress: 'ステップ {{step}} / {{total}}',
     language: {
       title: 'どちらの言語で\nご案内しましょう？',
       hint: 'あとから設定で変更できます。',

@@ -8,6 +8,7 @@ export const common: Japanese<typeof english> = {
   close: '閉じる',
   back: '戻る',
   next: '次へ',
+  step: 'ステップ {{step}} / {{total}}',
   done: '完了',
   save: '保存',
   saved: '保存しました',

@@ -1,7 +1,7 @@
 import { PHONE, TABLET } from '../../dev/harness/browser';
-import { buttonIn } from '../acceptance/steps/console';
 import { busyNight, WORDS } from '../support/busyNight';
 import { expect } from '../support/fixtures';
+import { button } from '../support/locators';
 import { scenes } from '../support/scenes';
 
 scenes('running the night', async ({ bar, open, t, locale, shot }) => {
@@ -11,7 +11,7 @@ scenes('running the night', async ({ bar, open, t, locale, shot }) => {
     expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   async function sheetShot(name: string) {
     await shot(page, name);
-    await buttonIn(page.getByRole('dialog').last(), t('common.close')).click();
+    await button(page.getByRole('dialog').last(), t('common.close')).click();
   }
 
   await shown(t('floor.minutes', { minutes: 9 }));
@@ -21,7 +21,7 @@ scenes('running the night', async ({ bar, open, t, locale, shot }) => {
   await press(t('floor.cancelOrder.title', { number: 11 }));
   await sheetShot('board-cancel');
   await page.getByRole('tab', { name: t('common.orderStatus.ready') }).click();
-  await buttonIn(page, t('common.orderStatus.served')).click();
+  await button(page, t('common.orderStatus.served')).click();
   await shot(page, 'board-undo');
   await page.getByRole('tab', { name: t('common.orderStatus.served') }).click();
   await shot(page, 'board-served');
@@ -36,7 +36,7 @@ scenes('running the night', async ({ bar, open, t, locale, shot }) => {
   await press(t('floor.seats.move'));
   await sheetShot('seats-move');
 
-  await buttonIn(page, WORDS[locale].table + 2).click();
+  await button(page, WORDS[locale].table + 2).click();
   await page.getByRole('button', { name: '¥' }).first().click();
   await press(t('floor.walkIn.add'));
   await shot(page, 'walk-in');
@@ -79,7 +79,7 @@ scenes('running the night', async ({ bar, open, t, locale, shot }) => {
   await page.getByRole('radio', { name: t('floor.dayOrders.filters.paid') }).click();
   await press(t('floor.number', { number: 3 }));
   await shot(page, 'day-order');
-  await buttonIn(page, t('floor.dayOrders.refund')).click();
+  await button(page, t('floor.dayOrders.refund')).click();
   await shot(page, 'day-order-refund');
 
   await page.goto('/staff/settings');
@@ -91,7 +91,7 @@ scenes('running the night', async ({ bar, open, t, locale, shot }) => {
 
 scenes('the console before opening', async ({ bar, open, t, shot }) => {
   const page = await open(await bar.member('admin'), '/staff');
-  await expect(buttonIn(page, t('floor.setUp.firstSake'))).toBeVisible();
+  await expect(button(page, t('floor.setUp.firstSake'))).toBeVisible();
   await shot(page, 'console-empty');
   for (const [route, name, words] of [
     ['OrderBoard', 'board-empty', t('floor.board.empty.in_preparation')],

@@ -1,6 +1,6 @@
+import type { Page } from '@playwright/test';
 import { renameSync, writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
-import type { Page } from '@playwright/test';
 import { create } from 'qrcode';
 import { launchOptions } from '../../../dev/harness/browser';
 
@@ -47,8 +47,3 @@ export const failCameraOnce = (page: Page, error: 'NotAllowedError' | 'NotFoundE
       return Promise.reject(new DOMException('', name));
     };
   }, error);
-
-export const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
-export const sakeRow = (page: Page, name: string) => page.getByRole('button', { name }).last();
-/** Screens beneath the top one stay in the page, hidden. */
-export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
