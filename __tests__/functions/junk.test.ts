@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { openBar, type Bar, type Member } from '../../dev/harness';
-import { postCallable } from '../../dev/harness/callers';
+import { callerWith, postCallable } from '../../dev/harness/callers';
 import { endpointOf, OPERATIONS, type OperationName } from '../../domain/operations';
 import { CALLS_PER_MINUTE } from '../../functions/src/core/rateLimit';
 import { sampleInput } from '../support/sampleInput';
@@ -53,7 +53,9 @@ function* junkFor(name: OperationName) {
     JSON.stringify({ ...valid, [field]: '<junk>' }).replace('"<junk>"', json);
   yield withField('unheardOf', '1');
   for (const field of Object.keys(valid)) {
-    const badIds = /^id$|Id$/.test(field) ? ['"a/b"', '"../users/a"', '"__a__"', '""'] : [];
+    const badIds = /^id$|Id$/.test(field) ? ['"a/b"', '"../users/a"', '""'] : [];
+    // Firestore reserves this form. A passkey's credential id may have it, and is hashed before use.
+    if (badIds.length > 0 && field !== 'credentialId') badIds.push('"__a__"');
     yield* [...WRONG_ANYWHERE, ...badIds].map((json) => withField(field, json));
   }
 }
@@ -79,6 +81,11 @@ test.each(['', 'constructor', '__proto__', 'exportCatalogue'])(
     expect(await refusalOf(name, '{"locale":"en"}')).toBe('invalid_input');
   },
 );
+
+test('a token that does not verify counts as signed out', async () => {
+  const outcome = await callerWith(bar.route, 'not.a.token').call('paymentOptions', {});
+  expect(outcome).toEqual({ ok: false, refusal: { code: 'signed_out' } });
+});
 
 test('a request past 1 MB is refused for its size', async () => {
   expect(await refusalOf('checkWording', JSON.stringify({ text: 'a'.repeat(1_000_000) }))).toBe('too_large');

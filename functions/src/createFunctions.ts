@@ -1,16 +1,22 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { onCall, onRequest, type HttpsOptions } from 'firebase-functions/https';
+import { onRequest, type HttpsOptions } from 'firebase-functions/https';
 import type { IncomingMessage } from 'node:http';
 import type { Endpoint } from '../../domain/operation';
 import { answer } from './core/answer';
-import { screen } from './core/requestLimits';
 import type { Services } from './core/services';
 import { openDatabase } from './database';
 import { createSite } from './site';
 
 const region = 'asia-northeast1';
+
+/** Any origin may ask, since only the bearer token grants anything. Browsers then need not ask before each call. */
+const CORS_HEADERS = {
+  'Access-Control-Allow-Origin': '*',
+  'Access-Control-Allow-Headers': 'Authorization, *',
+  'Access-Control-Max-Age': '7200',
+};
 
 /** Builds the deployed functions. An entry point may hand in a gateway, a push sender or any other service. */
 export function createFunctions(adaptersFor: (request: IncomingMessage) => Partial<Services> = () => ({})) {
@@ -26,14 +32,13 @@ export function createFunctions(adaptersFor: (request: IncomingMessage) => Parti
   };
   const servicesFor = (request: IncomingMessage): Services => ({ ...standard, ...adaptersFor(request) });
 
-  function callable(endpoint: Endpoint, options: HttpsOptions) {
-    const call = onCall((request) => answer(endpoint, request, servicesFor(request.rawRequest)));
-    return onRequest({ region, ...options }, (request, response) => {
-      // The callable library decodes a body before we see it, and crashes on what `screen` takes out.
-      screen(endpoint, request);
-      return call(request, response);
+  // The callable protocol without `onCall`, whose decoder crashes on deep nesting before any check of ours can run.
+  const callable = (endpoint: Endpoint, options: HttpsOptions) =>
+    onRequest({ region, cors: false, ...options }, async (request, response) => {
+      response.set(CORS_HEADERS);
+      if (request.method === 'OPTIONS') response.sendStatus(204);
+      else response.json({ result: await answer(endpoint, request, servicesFor(request)) });
     });
-  }
 
   return {
     // One function for every operation: a bar's traffic keeps one instance warm, where forty would each start cold.

@@ -1,15 +1,21 @@
-import type { CallableRequest } from 'firebase-functions/https';
+import type { Request } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { ValidationError } from 'yup';
-import { asRole } from '../../../domain/account/records';
 import type { Endpoint, Operation } from '../../../domain/operation';
 import { endpointOf, isOperationName, OPERATIONS, type Reply } from '../../../domain/operations';
 import { refuse, Refused } from '../../../domain/refusal';
 import { HANDLERS } from '../handlers';
 import { checkToken, type Caller } from './access';
 import { checkRate } from './rateLimit';
-import { isTooLarge } from './requestLimits';
 import type { Services } from './services';
+import { callerOf } from './tokens';
+
+/** Room for a shrunken label photo, and for a 5 MB spreadsheet in base64. */
+const MAX_REQUEST_BYTES: Record<Endpoint, number> = { api: 1_000_000, imports: 8_000_000 };
+
+interface CallBody {
+  data?: { operation?: unknown; input?: unknown } | null;
+}
 
 type AnyHandler = (input: unknown, caller: Caller | null, services: Services) => Promise<unknown>;
 
@@ -21,18 +27,15 @@ function validated(operation: Operation, input: unknown): unknown {
   }
 }
 
-async function route(
-  endpoint: Endpoint,
-  request: CallableRequest<unknown>,
-  services: Services,
-): Promise<unknown> {
-  if (isTooLarge(endpoint, request.rawRequest)) refuse('too_large');
-  const { operation: name, input }: { operation?: unknown; input?: unknown } = request.data ?? {};
+async function route(endpoint: Endpoint, request: Request, services: Services): Promise<unknown> {
+  if (request.method !== 'POST' || !request.is('json')) refuse('invalid_input', { field: '' });
+  if (request.rawBody.length > MAX_REQUEST_BYTES[endpoint]) refuse('too_large');
+  const { operation: name, input } = (request.body as CallBody).data ?? {};
   if (!isOperationName(name) || endpointOf(name) !== endpoint)
     refuse('invalid_input', { field: 'operation' });
 
-  const caller = request.auth ? { userId: request.auth.uid, role: asRole(request.auth.token.role) } : null;
-  await checkRate(caller, request.rawRequest);
+  const caller = await callerOf(services.auth, request.get('authorization'));
+  await checkRate(caller, request);
   checkToken(caller, OPERATIONS[name].access);
   return (HANDLERS[name] as AnyHandler)(validated(OPERATIONS[name], input), caller, services);
 }
@@ -40,7 +43,7 @@ async function route(
 /** The one way in: checks size, rate, token and input, runs the handler, and turns any failure into a code. */
 export async function answer(
   endpoint: Endpoint,
-  request: CallableRequest<unknown>,
+  request: Request,
   services: Services,
 ): Promise<Reply<unknown>> {
   try {
