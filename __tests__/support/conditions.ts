@@ -7,7 +7,7 @@ type Condition = (page: Page, look: () => Promise<void>) => Promise<void>;
 /** The largest of the ordinary text sizes in iOS, and a little more than Android's. */
 const FONT_SCALE = 1.35;
 /** A browser reports no font scale, so only a narrow phone takes the layouts that large text calls for. */
-const NARROW_PHONE = { width: 360, height: 780 };
+const NARROW_PHONE = { width: 356, height: 780 };
 const KEYBOARD_HEIGHT = 336;
 const LARGEST_TYPE = 48;
 

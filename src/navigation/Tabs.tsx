@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FlaskIcon } from '../assets/art/FlaskIcon';
 import { Icon } from '../components/common';
@@ -8,7 +9,7 @@ import LearnScreen from '../screens/LearnScreen';
 import MenuScreen from '../screens/MenuScreen';
 import MySakeScreen from '../screens/MySakeScreen';
 import SearchScreen from '../screens/SearchScreen';
-import { colors, typography } from '../theme';
+import { colors, COLUMN_WIDTH, typography } from '../theme';
 import type { TabRoutes } from '../types/routes';
 import { useNotificationTaps } from './useNotificationTaps';
 
@@ -28,6 +29,7 @@ function TabIcon({ tab, focused }: { tab: keyof TabRoutes; focused: boolean }) {
 export function Tabs() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const besideColumn = Math.max(0, useWindowDimensions().width - COLUMN_WIDTH) / 2;
   useNotificationTaps();
   return (
     <Tab.Navigator
@@ -40,7 +42,7 @@ export function Tabs() {
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: LABEL,
         tabBarAllowFontScaling: false,
-        tabBarStyle: { height: BAR_HEIGHT + bottom },
+        tabBarStyle: { height: BAR_HEIGHT + bottom, paddingHorizontal: besideColumn },
       })}
     >
       <Tab.Screen name="Home" getComponent={() => HomeScreen} />

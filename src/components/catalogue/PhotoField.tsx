@@ -6,10 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import type { SakeForm } from '../../../domain/catalogue/forms';
 import { PHOTO_LIMITS } from '../../../domain/catalogue/operations';
 import { pickPhoto, type PhotoSource } from '../../device/photoPicker';
-import { Button, Callout, Card, IconButton, Row, Stack, Text } from '../common';
+import { Button, Callout, Card, IconButton, Row, Stack, Text, useCramped } from '../common';
 import { SakePicture } from '../sake/SakePicture';
 
 const STAGE = { width: 104, height: 150 };
+const ICONS = { camera: 'camera-outline', library: 'image-outline' } as const;
 
 interface Props {
   control: Control<SakeForm>;
@@ -23,6 +24,7 @@ export function PhotoField({ control, sakeId, storedPhotoId }: Props) {
   const { field } = useController({ control, name: 'photo' });
   const [nameJa, nameEn] = useWatch({ control, name: ['nameJa', 'nameEn'] });
   const [trouble, setTrouble] = useState<PhotoSource | 'size' | null>(null);
+  const cramped = useCramped();
   const picked = field.value?.base64;
   const photoId = field.value ? null : storedPhotoId;
 
@@ -72,7 +74,7 @@ export function PhotoField({ control, sakeId, storedPhotoId }: Props) {
               key={source}
               kind="secondary"
               size="small"
-              icon={source === 'camera' ? 'camera-outline' : 'image-outline'}
+              icon={cramped ? undefined : ICONS[source]}
               label={t(`catalogue.photo.${source}`)}
               onPress={() => pick(source)}
             />

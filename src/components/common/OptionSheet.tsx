@@ -20,14 +20,14 @@ export function OptionSheet<Value>({ title, options, value, onChoose, onClose }:
   return (
     <Sheet title={title} onClose={onClose}>
       <View>
-        {options.map((option) => {
+        {options.map((option, position) => {
           const chosen = option.value === value;
           const color = option.destructive ? 'dangerText' : 'heading';
           return (
             <Tappable
               key={option.label}
               {...(value !== undefined && { role: 'radio', 'aria-checked': chosen })}
-              style={styles.row}
+              style={[styles.row, position > 0 && styles.ruled]}
               onPress={() => {
                 onClose();
                 onChoose(option.value);
@@ -52,7 +52,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     paddingVertical: space.lg,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.rule,
   },
+  ruled: { borderTopWidth: 1, borderTopColor: colors.rule },
 });

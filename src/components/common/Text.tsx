@@ -17,12 +17,16 @@ const DEFAULT_COLORS: Partial<Record<TextVariant, Color>> = {
 };
 
 export const MAX_FONT_SCALE = 2;
+/** Headings are large already, so they grow less than body text does. */
+const LARGEST_TYPE = 38;
 
 export function Text({ variant = 'body', color, align, fill, style, ...rest }: Props) {
   const look = { color: colors[color ?? DEFAULT_COLORS[variant] ?? 'heading'], textAlign: align };
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, LARGEST_TYPE / typography[variant].fontSize)}
+      lineBreakStrategyIOS="standard"
+      textBreakStrategy={align === 'center' ? 'balanced' : 'highQuality'}
       // Unlike a View, a Text passes no `aria-live` on to Android.
       accessibilityLiveRegion={rest['aria-live'] || rest.role === 'alert' ? 'polite' : undefined}
       style={[typography[variant], look, fill ? { flex: 1 } : { flexShrink: 1 }, style]}

@@ -11,6 +11,7 @@ export * from './EmptyState';
 export * from './Field';
 export * from './FormField';
 export * from './FormSheet';
+export * from './Hero';
 export * from './Icon';
 export * from './IconButton';
 export * from './LinkCard';

@@ -1,9 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
-const ROOMY_WIDTH = 375;
-
 /** Whether a line holds few words, because the phone is narrow or its text is large. */
-export function useCramped(): boolean {
+export function useCramped(neededWidth = 375): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < ROOMY_WIDTH;
+  return width / fontScale < neededWidth;
 }

@@ -6,13 +6,16 @@ import { Row, Stack, Tappable, Text, useCramped } from '../common';
 import { StandingMedal } from './BadgeMedal';
 import { useBadgeWords } from './useBadgeWords';
 
+/** Any narrower, at the usual text size, and a Japanese date no longer fits a third of the screen. */
+const THREE_COLUMN_WIDTH = 360;
+
 interface Props {
   standings: readonly Standing[];
   onOpen: (badgeId: string) => void;
 }
 
 export function BadgeGrid({ standings, onOpen }: Props) {
-  const cramped = useCramped();
+  const cramped = useCramped(THREE_COLUMN_WIDTH);
   return (
     <Row wrap align="stretch" style={styles.grid}>
       {standings.map((standing) => (

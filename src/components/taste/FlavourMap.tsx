@@ -38,7 +38,7 @@ export function FlavourMap({ clusters, taste, isEnjoyed, onOpen }: Props) {
     </Row>
   );
   return (
-    <Stack gap="sm">
+    <Stack gap="sm" style={styles.figure}>
       {corners('rich')}
       <View style={styles.map}>
         <View style={[styles.axis, styles.across]} />
@@ -100,6 +100,7 @@ const marks = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
+  figure: { width: '100%', maxWidth: 380, alignSelf: 'center' },
   map: {
     width: '100%',
     aspectRatio: 1,

@@ -14,7 +14,7 @@ export const home = {
     action: 'Open menu',
   },
   tabDue: '{{amount}} due',
-  tabHint: 'Call staff, get water or the bill',
+  tabHint: 'Advice, water or the bill',
   tabLeftOpen: 'Still open from your last visit',
   menuPreview_one: '{{count}} sake by the glass',
   menuPreview_other: '{{count}} sakes by the glass',

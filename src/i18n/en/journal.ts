@@ -68,7 +68,7 @@ export const journal = {
     latest: 'Latest badge',
     next: 'Next badge',
     tally: '{{earned}} of {{total}} earned',
-    spirit: 'Badges are for curiosity, not quantity. Go at your own pace.',
+    spirit: 'Badges are for curiosity, not quantity.\nGo at your own pace.',
     none: 'No badges at this bar just now',
     earnedOn: 'Earned on {{date}}',
     earnedLabel: '{{title}}, earned on {{status}}',

@@ -35,7 +35,7 @@ export const notices = {
     notice: 'News from the bar',
     noticeHint: 'New sakes and events',
     off: 'Notifications are off',
-    offHint: 'Orders still update in the app. Tap to turn them on.',
+    offHint: 'Tap to turn them on.\nOrders still update in the app.',
     inBrowser: 'Allow notifications for this site in your browser’s settings.',
   },
 };

@@ -27,7 +27,7 @@ export const common: Japanese<typeof english> = {
   fewer: '{{name}}を減らす',
   stars: '星5つ中{{stars}}',
   sakes_other: '{{count}}種',
-  offlineBanner: 'オフラインです。注文・チェックイン・お支払いには接続が必要です。',
+  offlineBanner: 'オフラインです。注文・チェックイン・お支払いには、接続が必要です。',
   editNotSaved: '保存できなかった変更があります',
   crashed: { title: '問題が発生しました', hint: 'ご注文や飲んだ記録は失われていません。' },
   failed: { title: '読み込めませんでした', hint: '通信状況を確認して、もう一度お試しください。' },

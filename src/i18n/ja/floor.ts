@@ -269,6 +269,6 @@ export const floor: Japanese<typeof english> = {
     newSeat: '席の名前',
     newSeatHint: '「カウンター1-8」と入力すると、8席まとめて追加できます。',
     removeSeat: '{{seat}}を削除',
-    fix: '赤く表示された項目をご確認ください。',
+    fix: '赤枠の項目をご確認ください。',
   },
 };

@@ -13,11 +13,11 @@ export const home: Japanese<typeof english> = {
   here: {
     title: '次の一杯は\n何にしますか？',
     checkedIn: 'チェックイン中',
-    until: '〜{{time}}',
+    until: '{{time}}まで',
     action: 'メニューを見る',
   },
   tabDue: '未払い {{amount}}',
-  tabHint: 'スタッフ呼び出し・お水・お会計',
+  tabHint: '呼び出し・お水・お会計',
   tabLeftOpen: '前回のお会計が残っています',
   menuPreview_other: 'ただいま{{count}}種をご用意しています',
   console: 'スタッフコンソール',

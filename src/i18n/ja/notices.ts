@@ -38,7 +38,7 @@ export const notices: Japanese<typeof english> = {
     notice: 'お店からのお知らせ',
     noticeHint: '新入荷やイベントのご案内',
     off: '通知がオフになっています',
-    offHint: '注文の状況はアプリ内で確認できます。タップして通知をオンにできます。',
+    offHint: 'タップしてオンにできます。\n注文の状況はアプリでも確認できます。',
     inBrowser: 'ブラウザの設定で、このサイトの通知を許可してください。',
   },
 };

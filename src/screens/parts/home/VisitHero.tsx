@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { japanTime } from '../../../../domain/time';
-import { Hero } from '../../../components/common/Hero';
+import { Hero } from '../../../components/common';
 import { useActiveVisit } from '../../../store/visit';
 import { joinFacts } from '../../../utils/format';
 import { useOpenMenu } from '../ordering/useOpenMenu';

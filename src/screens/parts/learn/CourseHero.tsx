@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Hero } from '../../../components/common/Hero';
+import { Hero } from '../../../components/common';
 import { nextLesson } from '../../../data/lessons';
 import { useLocale } from '../../../i18n';
 import { useAppSelector } from '../../../store/hooks';

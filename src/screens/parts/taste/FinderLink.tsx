@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { LinkCard } from '../../../components/common';
-import { basisText, leaningText } from '../../../components/taste/tasteWords';
+import { leaningText } from '../../../components/taste/tasteWords';
 import { useAppSelector } from '../../../store/hooks';
 import { selectTaste } from '../../../store/taste';
-import { joinFacts } from '../../../utils/format';
 
 export function FinderLink() {
   const { t } = useTranslation();
@@ -14,7 +13,7 @@ export function FinderLink() {
     <LinkCard
       icon="compass"
       title={t(taste ? 'learn.finder.known' : 'learn.finder.invite')}
-      line={taste ? joinFacts(leaningText(t, taste.spot), basisText(t, taste)) : t('learn.finder.inviteLine')}
+      line={taste ? leaningText(t, taste.spot) : t('learn.finder.inviteLine')}
       onPress={() => navigation.navigate('TasteFinder')}
     />
   );
