@@ -1,6 +1,7 @@
 import { StatusBar } from 'react-native';
 import { connect, type FirebaseClient } from './src/api/client';
 import { CrashBoundary } from './src/components/CrashBoundary';
+import './src/device/atLaunch';
 import { startCrashReports } from './src/device/crashReports';
 import { Navigation } from './src/navigation/Navigation';
 import { Providers } from './src/navigation/Providers';

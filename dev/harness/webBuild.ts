@@ -16,11 +16,15 @@ function lastChange(path: string): number {
 }
 
 /** A release build of the app for the browser, wired to the emulators. It is kept until a source changes. */
-export default async function buildWeb(): Promise<void> {
-  const page = `${WEB_FOLDER}/index.html`;
+export async function exportWeb(folder: string, ...flags: string[]): Promise<void> {
+  const page = `${folder}/index.html`;
   if (existsSync(page) && SOURCES.every((source) => lastChange(source) < lastChange(page))) return;
-  await run('npx', ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', WEB_FOLDER], {
+  await run('npx', ['expo', 'export', '--platform', 'web', ...flags, '--output-dir', folder], {
     env: DEV_ENTRY,
     stdio: ['ignore', 'ignore', 'inherit'],
   });
+}
+
+export default function buildWeb(): Promise<void> {
+  return exportWeb(WEB_FOLDER, '--no-minify');
 }

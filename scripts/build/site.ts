@@ -31,15 +31,17 @@ function associationFiles({ APPLE_TEAM_ID, ANDROID_CERT_SHA256 }: ReleaseSetting
   };
 }
 
+export const compress = (content: Buffer): Promise<Buffer> =>
+  promisify(brotliCompress)(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } });
+
 /** Cloud Functions compresses nothing, and doing it once here beats doing it for every guest. */
 async function compressLargeFiles(folder: string): Promise<void> {
   const files = (await readdir(folder, { recursive: true })).filter((name) => /\.(js|ttf|wasm)$/.test(name));
-  const options = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
   await Promise.all(
     files
       .map((name) => join(folder, name))
       .map(async (file) =>
-        writeFile(`${file}.br`, await promisify(brotliCompress)(await readFile(file), options)),
+        writeFile(`${file}.br`, await compress(await readFile(file))),
       ),
   );
 }

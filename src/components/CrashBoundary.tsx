@@ -1,22 +1,32 @@
-import { ErrorBoundary } from '@sentry/react-native';
-import type { ReactNode } from 'react';
+import { Component, type ErrorInfo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { reportCrash } from '../device/crashReports';
 import { Button, EmptyState, Screen } from './common';
 
 /** The store lives above this, so the cart and unsent edits survive a restart from here. */
-export function CrashBoundary({ children }: { children: ReactNode }) {
+export class CrashBoundary extends Component<{ children: ReactNode }> {
+  override state = { crashed: false };
+
+  static getDerivedStateFromError() {
+    return { crashed: true };
+  }
+
+  override componentDidCatch(error: Error, { componentStack }: ErrorInfo) {
+    reportCrash(error, componentStack ?? '');
+  }
+
+  override render() {
+    return this.state.crashed ? <Crashed onRetry={() => this.setState({ crashed: false })} /> : this.props.children;
+  }
+}
+
+function Crashed({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
   return (
-    <ErrorBoundary
-      fallback={(crash) => (
-        <Screen>
-          <EmptyState pose="sorry" title={t('common.crashed.title')} hint={t('common.crashed.hint')}>
-            <Button label={t('common.retry')} onPress={() => crash.resetError()} />
-          </EmptyState>
-        </Screen>
-      )}
-    >
-      {children}
-    </ErrorBoundary>
+    <Screen>
+      <EmptyState pose="sorry" title={t('common.crashed.title')} hint={t('common.crashed.hint')}>
+        <Button label={t('common.retry')} onPress={onRetry} />
+      </EmptyState>
+    </Screen>
   );
 }

@@ -11,7 +11,7 @@ import { openProgress } from './progress';
 import { rescore } from './scores';
 
 /** One commit holds the rating, its review, the sake's average and the guest's badges. */
-async function editRating(tx: Transaction, edit: RatingEdit, now: Instant): Promise<void> {
+export async function editRating(tx: Transaction, edit: RatingEdit, now: Instant): Promise<void> {
   const { userId, sakeId } = edit;
   const [sake, before, words, { progress, saveProgress }] = await Promise.all([
     tx.get('sakes', sakeId),

@@ -10,9 +10,6 @@ const TROUBLES: Record<string, CameraTrouble> = {
   NotSupportedError: 'missing',
 };
 
-// Fetched with the app, so that scanning still works if the connection drops later.
-loadDecoder().catch(() => undefined);
-
 async function scanUntilAborted(video: HTMLVideoElement, onCodes: CodesListener, signal: AbortSignal) {
   const stream = await navigator.mediaDevices.getUserMedia({ video: { facingMode: 'environment' } });
   try {
