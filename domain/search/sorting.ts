@@ -1,5 +1,4 @@
-import { toHiragana } from 'wanakana';
-import { namesOf } from '../catalogue/names';
+import { spellingOf } from '../catalogue/names';
 import type { Sake } from '../catalogue/records';
 import type { Score } from '../journal/records';
 import type { Locale } from '../language';
@@ -15,16 +14,10 @@ function rankedBy<Item>(items: readonly Item[], rankOf: (item: Item) => number |
     .map(({ item }) => item);
 }
 
-/** Kana order in Japanese and A to Z in English. Kanji names with no reading come last. */
 export const sortByName = <Item extends Pick<Sake, 'nameJa' | 'nameEn' | 'reading'>>(
   items: readonly Item[],
   locale: Locale,
-): Item[] =>
-  rankedBy(items, (item) =>
-    locale === 'ja'
-      ? toHiragana(item.reading || item.nameJa || item.nameEn, { passRomaji: true })
-      : namesOf(item, locale).primary.normalize('NFKD').toLowerCase(),
-  );
+): Item[] => rankedBy(items, (item) => spellingOf(item, locale));
 
 /** Sakes with no rating or no ratio come last. */
 export function sortSakes(

@@ -40,9 +40,7 @@ async function compressLargeFiles(folder: string): Promise<void> {
   await Promise.all(
     files
       .map((name) => join(folder, name))
-      .map(async (file) =>
-        writeFile(`${file}.br`, await compress(await readFile(file))),
-      ),
+      .map(async (file) => writeFile(`${file}.br`, await compress(await readFile(file)))),
   );
 }
 

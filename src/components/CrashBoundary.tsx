@@ -16,7 +16,11 @@ export class CrashBoundary extends Component<{ children: ReactNode }> {
   }
 
   override render() {
-    return this.state.crashed ? <Crashed onRetry={() => this.setState({ crashed: false })} /> : this.props.children;
+    return this.state.crashed ? (
+      <Crashed onRetry={() => this.setState({ crashed: false })} />
+    ) : (
+      this.props.children
+    );
   }
 }
 

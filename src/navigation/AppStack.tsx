@@ -4,6 +4,7 @@ import { useAppSelector } from '../store/hooks';
 import { selectRole, selectUserId } from '../store/session';
 import { memberScreens } from './memberScreens';
 import { Stack } from './stack';
+import { stackSetup } from './stackSetup';
 import { adminScreens, staffScreens } from './staffScreens';
 import { legalScreens, noProfileScreen, signedOutScreens, signUpScreen } from './visitorScreens';
 
@@ -26,7 +27,7 @@ export function AppStack() {
   const role = useAppSelector(selectRole);
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      {...stackSetup}
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       UNSTABLE_router={withWayBack}
     >

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 import type { Sake } from '../../domain/catalogue/records';
@@ -23,6 +23,7 @@ import { useAppDispatch, useAppSelector, useFeedLoading } from '../store/hooks';
 import { searchMade } from '../store/recents';
 import { space } from '../theme';
 import type { TabProps } from '../types/routes';
+import { useSteadyCallback } from '../utils/useSteadyCallback';
 import { EmptyCatalogue } from './parts/discover/EmptyCatalogue';
 import { ListedSake } from './parts/discover/ListedSake';
 import { SearchRecents } from './parts/discover/SearchRecents';
@@ -54,14 +55,11 @@ export default function SearchScreen({ navigation, route }: TabProps<'Search'>) 
     navigation.replaceParams({});
   }, [focusAsked, navigation]);
 
-  const openSake = useCallback(
-    (sakeId: string) => {
-      Keyboard.dismiss();
-      dispatch(searchMade(text));
-      navigation.navigate('SakeDetail', { sakeId });
-    },
-    [dispatch, navigation, text],
-  );
+  const openSake = useSteadyCallback((sakeId: string) => {
+    Keyboard.dismiss();
+    dispatch(searchMade(text));
+    navigation.navigate('SakeDetail', { sakeId });
+  });
 
   const sorts = SAKE_SORTS.map((value) => ({
     value,

@@ -1,27 +1,20 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { toHiragana } from 'wanakana';
 import { lacksReading } from '../../domain/catalogue/names';
 import { MAX_IMPORT_STEP, MAX_READINGS_AT_ONCE } from '../../domain/catalogue/operations';
 import type { Brewery, Sake } from '../../domain/catalogue/records';
 import type { InputOf, Outcome } from '../../domain/operations';
+import { sortByName } from '../../domain/search/sorting';
 import { selectBreweries, selectMenu, selectSakes } from './bar';
 import { perform } from './perform';
 import type { AppThunk } from './types';
 
 // The catalogue as staff work on it.
 
-/** In kana order, followed by the names in kanji whose reading is not known. */
-function inNameOrder<Item extends Sake | Brewery>(records: Readonly<Record<string, Item>>): Item[] {
-  const keyOf = ({ reading, nameJa, nameEn }: Item) =>
-    reading ? toHiragana(reading, { passRomaji: true }) : (nameJa || nameEn).toLowerCase();
-  return Object.values(records)
-    .map((record) => ({ record, key: keyOf(record) }))
-    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
-    .map(({ record }) => record);
-}
+const inKanaOrder = <Item extends Sake | Brewery>(records: Readonly<Record<string, Item>>): Item[] =>
+  sortByName(Object.values(records), 'ja');
 
-export const selectSakesByName = createSelector([selectSakes], inNameOrder<Sake>);
-export const selectBreweriesByName = createSelector([selectBreweries], inNameOrder<Brewery>);
+export const selectSakesByName = createSelector([selectSakes], inKanaOrder<Sake>);
+export const selectBreweriesByName = createSelector([selectBreweries], inKanaOrder<Brewery>);
 
 /** By brewery id, archived sakes included. */
 export const selectSakeCounts = createSelector([selectSakes], (sakes) => {

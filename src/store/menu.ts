@@ -1,11 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { toHiragana } from 'wanakana';
 import { flavourOf } from '../../domain/catalogue/flavour';
-import { latinName } from '../../domain/catalogue/names';
+import { spellingOf } from '../../domain/catalogue/names';
 import type { Sake } from '../../domain/catalogue/records';
 import { matchesStyle, type Style } from '../../domain/catalogue/vocabulary';
 import type { Score } from '../../domain/journal/records';
-import type { Locale } from '../../domain/language';
 import type { Offer } from '../../domain/menu/records';
 import { remoteness } from '../../domain/taste/suggest';
 import type { Taste } from '../../domain/taste/taste';
@@ -46,12 +44,6 @@ function rankOf(entry: MenuEntry, sort: MenuSort): number {
   return value === undefined ? Number.MAX_SAFE_INTEGER : value * SORTS[sort].direction;
 }
 
-/** Sorts as plain text, since `localeCompare` is slow on Hermes. The id settles two sakes of one name. */
-function spellingOf(sake: Sake, locale: Locale): string {
-  const spoken = locale === 'ja' ? toHiragana(sake.reading) : latinName(sake).toLowerCase();
-  return `${(spoken || sake.nameJa || sake.nameEn).normalize('NFD')}\n${sake.id}`;
-}
-
 export const selectOrderingPaused = (state: RootState): boolean => selectMenu(state).orderingPaused;
 
 export const selectSoldOutIds = createSelector([selectMenu], ({ offers }) =>
@@ -78,7 +70,8 @@ export const selectMenuSakeIds = createSelector(
         return {
           id: sake.id,
           rank: rankOf({ sake, offer, score: scores[sake.id], taste }, sort),
-          spelling: spellingOf(sake, locale),
+          // The id settles two sakes of one name.
+          spelling: `${spellingOf(sake, locale)}\n${sake.id}`,
         };
       })
       .sort((a, b) => a.rank - b.rank || (a.spelling < b.spelling ? -1 : 1))

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Sake } from '../../../domain/catalogue/records';
@@ -22,6 +22,7 @@ import { selectAllOffers, selectBreweries, selectSakes } from '../../store/bar';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import { space } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
+import { useSteadyCallback } from '../../utils/useSteadyCallback';
 import { joinFacts } from '../../utils/format';
 import { RecountSheet } from '../parts/floor/RecountSheet';
 import { StockRow } from '../parts/floor/StockRow';
@@ -65,6 +66,11 @@ function Shelf({ sakes }: { sakes: Sake[] }) {
   const shelf = useMemo(() => shelfOf(sakes, pinned, filter), [sakes, pinned, filter]);
   const { matches } = useMemo(() => search(text, shelf, breweries), [text, shelf, breweries]);
   const countedOffer = counting && offers[counting.id];
+  const pin = useSteadyCallback(() => setView({ pinned: offers, ...view }));
+  const renderRow = useCallback(
+    ({ item }: { item: Sake }) => <StockRow sake={item} onTouch={pin} onCount={setCounting} />,
+    [pin],
+  );
 
   return (
     <>
@@ -92,14 +98,7 @@ function Shelf({ sakes }: { sakes: Sake[] }) {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item: sake }) => (
-          <StockRow
-            sake={sake}
-            offer={offers[sake.id]}
-            onTouch={() => setView({ pinned: offers, ...view })}
-            onCount={() => setCounting(sake)}
-          />
-        )}
+        renderItem={renderRow}
         ListEmptyComponent={<NoMatch searching={text !== ''} onReset={() => setView(EVERYTHING)} />}
       />
       {counting && countedOffer && (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PublicReview } from '../../../../domain/community/records';
 import { IconButton, Row } from '../../../components/common';
@@ -21,7 +21,7 @@ interface Props {
   on: 'feed' | 'sake' | 'reviewer';
 }
 
-export function GuestReview({ review, on }: Props) {
+export const GuestReview = memo(function GuestReview({ review, on }: Props) {
   const { sakeId, author } = review;
   const navigation = useNavigation();
   const sake = useAppSelector((state) => selectSake(state, sakeId));
@@ -38,7 +38,7 @@ export function GuestReview({ review, on }: Props) {
       {own ? <KanpaiTally count={review.kanpaiCount} /> : <Reactions review={review} />}
     </ReviewPanel>
   );
-}
+});
 
 function Reactions({ review }: { review: PublicReview }) {
   const { t } = useTranslation();

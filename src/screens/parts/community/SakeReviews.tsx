@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { REVIEW_ORDERS, type ReviewOrder } from '../../../../domain/community/operations';
 import { Loadable, Row, SortButton, Stack, Text } from '../../../components/common';
@@ -11,6 +11,8 @@ import { GuestReview } from './GuestReview';
 import { OwnReview } from './OwnReview';
 import { usePublicReviews } from './useReviewPages';
 
+const FIRST_SCREENFUL = 3;
+
 /** Sake Detail's reviews tab. It scrolls with the page that holds it. */
 export function SakeReviews({ sakeId }: { sakeId: string }) {
   const { t } = useTranslation();
@@ -20,6 +22,8 @@ export function SakeReviews({ sakeId }: { sakeId: string }) {
   const { loading, reviews, next } = usePublicReviews({ sakeId, order });
   const own = reviews.find(({ author }) => author !== null && author.id === ownId);
   const others = reviews.filter((review) => review !== own);
+  // The rest of a page follows in the background, where it holds up no touch.
+  const drawn = Math.max(FIRST_SCREENFUL, useDeferredValue(others.length, 0));
   const none = loading.status === 'ready' && others.length === 0 && !next;
   return (
     <Stack gap="lg">
@@ -40,7 +44,7 @@ export function SakeReviews({ sakeId }: { sakeId: string }) {
         </Row>
         <Loadable {...loading}>
           {none && <Text color="dim">{t('community.noneFromOthers')}</Text>}
-          {others.map((review) => (
+          {others.slice(0, drawn).map((review) => (
             <GuestReview key={review.id} review={review} on="sake" />
           ))}
           {next && <MoreReviews {...next} />}

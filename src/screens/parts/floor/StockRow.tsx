@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { namesOf } from '../../../../domain/catalogue/names';
@@ -11,19 +12,21 @@ import { SakeThumbnail } from '../../../components/sake/SakePicture';
 import { useOnline } from '../../../context/online';
 import { newId } from '../../../device/ids';
 import { useLocale } from '../../../i18n';
+import { selectAllOffers } from '../../../store/bar';
+import { useAppSelector } from '../../../store/hooks';
 import { colors, space } from '../../../theme';
 import { isInStock } from '../../../utils/servings';
 import { useQuickOperation } from './useQuickOperation';
 
 interface Props {
   sake: Sake;
-  offer: Offer | undefined;
   /** Called before any change to this row. */
   onTouch: () => void;
-  onCount: () => void;
+  onCount: (sake: Sake) => void;
 }
 
-export function StockRow({ sake, offer, onTouch, onCount }: Props) {
+/** Each row watches its own offer, so that a sale redraws this row and no other. */
+export const StockRow = memo(function StockRow({ sake, onTouch, onCount }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
@@ -31,6 +34,7 @@ export function StockRow({ sake, offer, onTouch, onCount }: Props) {
   const adjust = useQuickOperation('adjustStock');
   const toggle = useQuickOperation('setOnMenu');
   const sakeId = sake.id;
+  const offer = useAppSelector((state) => selectAllOffers(state)[sakeId]);
   const priced = offer !== undefined && offer.items.length > 0;
 
   return (
@@ -57,7 +61,7 @@ export function StockRow({ sake, offer, onTouch, onCount }: Props) {
               label={t('floor.stock.countOf', { name })}
               onPress={() => {
                 onTouch();
-                onCount();
+                onCount(sake);
               }}
             />
             <Toggle
@@ -92,7 +96,7 @@ export function StockRow({ sake, offer, onTouch, onCount }: Props) {
       )}
     </Stack>
   );
-}
+});
 
 function Shortage({ offer }: { offer: Offer }) {
   const { t } = useTranslation();

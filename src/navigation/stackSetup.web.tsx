@@ -1,0 +1,18 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import type * as native from './stackSetup';
+
+function HiddenWhenCovered({ children }: { children: ReactNode }) {
+  return (
+    <div style={{ display: 'contents', visibility: useIsFocused() ? undefined : 'hidden' }}>{children}</div>
+  );
+}
+
+/**
+ * In a browser the stack hides a covered screen with `display: none`. Its list then measures every row as flat,
+ * renders all of them and loses its place. Beneath a transparent screen it keeps its layout, so we hide it ourselves.
+ */
+export const stackSetup: typeof native.stackSetup = {
+  screenOptions: { headerShown: false, presentation: 'transparentModal' },
+  screenLayout: ({ children }) => <HiddenWhenCovered>{children}</HiddenWhenCovered>,
+};
