@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import type { Order } from '../../domain/orders/records';
 import { advanced } from '../../domain/orders/transitions';
-import { UNDO_WINDOW } from '../../src/components/floor/UndoButton';
+import { UNDO_WINDOW } from '../../src/components/console/UndoButton';
 import OrderBoardScreen from '../../src/screens/staff/OrderBoardScreen';
 import type { AppStore } from '../../src/store';
 import { networkChanged } from '../../src/store/device';

@@ -1,6 +1,7 @@
 import type { Sake } from '../catalogue/records';
 import type { Food } from '../catalogue/vocabulary';
 import type { Menu } from '../menu/records';
+import { isInStock } from '../menu/servings';
 import { compareText } from '../text';
 import { characterOf, type Character } from './character';
 import { spotOf, stepsBetween } from './flavourMap';
@@ -38,7 +39,7 @@ const isDisliked = ({ stars }: Verdict): boolean => stars <= 2;
 export const pourableSakes = ({ offers }: Menu, sakes: Readonly<Record<string, Sake>>): Sake[] =>
   Object.values(offers).flatMap(({ sakeId, onMenu, items }) => {
     const sake = sakes[sakeId];
-    return sake && !sake.archived && onMenu && items.some((item) => item.stockServings > 0) ? sake : [];
+    return sake && !sake.archived && onMenu && items.some(isInStock) ? sake : [];
   });
 
 const hasCharacter = (sake: Sake, { character }: Taste): boolean =>

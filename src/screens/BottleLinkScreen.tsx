@@ -6,7 +6,7 @@ import { selectLink } from '../store/feeds/selectors';
 import { useAppDispatch, useAppSelector, useFeedLoading } from '../store/hooks';
 import { recordScan, selectSakeIdsByToken } from '../store/scans';
 import type { ScreenProps } from '../types/routes';
-import { SearchButton } from './parts/discover/SearchButton';
+import { SearchButton } from './parts/search/SearchButton';
 
 /** Where a bottle's QR leads when the phone's own camera reads it. It gives way to that sake's detail. */
 export default function BottleLinkScreen({ navigation, route }: ScreenProps<'BottleLink'>) {

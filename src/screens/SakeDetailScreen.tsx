@@ -14,10 +14,10 @@ import { useAppDispatch, useAppSelector, useFeedLoading } from '../store/hooks';
 import { sakeViewed } from '../store/recents';
 import type { ScreenProps } from '../types/routes';
 import { SakeReviews } from './parts/community/SakeReviews';
-import { SearchButton } from './parts/discover/SearchButton';
 import { BreweryPanel } from './parts/sakeDetail/BreweryPanel';
 import { SakeActions } from './parts/sakeDetail/SakeActions';
 import { WantToTryHeart } from './parts/sakeDetail/WantToTryHeart';
+import { SearchButton } from './parts/search/SearchButton';
 
 const TABS = ['flavour', 'brewery', 'reviews'] as const;
 

@@ -24,10 +24,10 @@ import { searchMade } from '../store/recents';
 import { space } from '../theme';
 import type { TabProps } from '../types/routes';
 import { useSteadyCallback } from '../utils/useSteadyCallback';
-import { EmptyCatalogue } from './parts/discover/EmptyCatalogue';
-import { ListedSake } from './parts/discover/ListedSake';
-import { SearchRecents } from './parts/discover/SearchRecents';
-import { useSakeSearch } from './parts/discover/useSakeSearch';
+import { EmptyCatalogue } from './parts/search/EmptyCatalogue';
+import { ListedSake } from './parts/search/ListedSake';
+import { SearchRecents } from './parts/search/SearchRecents';
+import { useSakeSearch } from './parts/search/useSakeSearch';
 
 export default function SearchScreen({ navigation, route }: TabProps<'Search'>) {
   const { t } = useTranslation();

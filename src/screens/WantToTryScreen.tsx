@@ -1,16 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isInStock } from '../../domain/menu/servings';
 import { CountLine, EmptyState, Loadable, Screen, TopBar } from '../components/common';
 import { selectMenu, selectSakes } from '../store/bar';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
 import { selectList } from '../store/lists';
 import type { ScreenProps } from '../types/routes';
 import { joinFacts } from '../utils/format';
-import { isInStock } from '../utils/servings';
-import { ListedSake } from './parts/discover/ListedSake';
-import { SearchButton } from './parts/discover/SearchButton';
 import { WantToTryHeart } from './parts/sakeDetail/WantToTryHeart';
+import { ListedSake } from './parts/search/ListedSake';
+import { SearchButton } from './parts/search/SearchButton';
 
 export default function WantToTryScreen({ navigation }: ScreenProps<'WantToTry'>) {
   const { t } = useTranslation();

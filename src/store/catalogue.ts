@@ -2,6 +2,8 @@ import { createSelector } from '@reduxjs/toolkit';
 import { lacksReading } from '../../domain/catalogue/names';
 import { MAX_IMPORT_STEP, MAX_READINGS_AT_ONCE } from '../../domain/catalogue/operations';
 import type { Brewery, Sake } from '../../domain/catalogue/records';
+import { chunksOf, putFirst } from '../../domain/lists';
+import { clamp } from '../../domain/numbers';
 import type { InputOf, Outcome } from '../../domain/operations';
 import { sortByName } from '../../domain/search/sorting';
 import { selectBreweries, selectMenu, selectSakes } from './bar';
@@ -28,7 +30,7 @@ export const selectSakesWithoutReading = createSelector(
   [selectSakesByName, selectMenu],
   (sakes, { offers }) => {
     const lacking = sakes.filter((sake) => !sake.archived && lacksReading(sake));
-    return [...lacking.filter(({ id }) => offers[id]), ...lacking.filter(({ id }) => !offers[id])];
+    return putFirst(lacking, ({ id }) => id in offers);
   },
 );
 
@@ -37,8 +39,7 @@ type Done = AppThunk<Promise<Outcome<null>>>;
 export const saveReadings =
   (all: InputOf<'saveReadings'>['readings']): Done =>
   async (dispatch) => {
-    for (let start = 0; start < all.length; start += MAX_READINGS_AT_ONCE) {
-      const readings = all.slice(start, start + MAX_READINGS_AT_ONCE);
+    for (const readings of chunksOf(all, MAX_READINGS_AT_ONCE)) {
       const outcome = await dispatch(perform('saveReadings', { readings }));
       if (!outcome.ok) return outcome;
     }
@@ -52,7 +53,7 @@ const SMALLEST_STEP = 100;
 export const importInSteps =
   (upload: InputOf<'previewImport'>, total: number, onSaved: (sakes: number) => void): Done =>
   async (dispatch) => {
-    const most = Math.min(MAX_IMPORT_STEP, Math.max(SMALLEST_STEP, Math.ceil(total / IMPORT_STEPS)));
+    const most = clamp(Math.ceil(total / IMPORT_STEPS), SMALLEST_STEP, MAX_IMPORT_STEP);
     const runFrom = (fromRow: number) => dispatch(perform('runImport', { ...upload, fromRow, most }));
     for (let row: number | null = 1; row !== null;) {
       const outcome = await runFrom(row);

@@ -1,5 +1,5 @@
-import { countsOf, unitOf, type Recount, type StockUnit } from '../../domain/floor/recount';
 import type { Offer } from '../../domain/menu/records';
+import { countsOf, unitOf, type Recount, type StockUnit } from '../../domain/menu/recount';
 import type { Outcome } from '../../domain/operations';
 import { newId } from '../device/ids';
 import { perform } from './perform';

@@ -1,4 +1,5 @@
 import { emptyOffer, MAX_MENU_SAKES, MAX_SERVING_SIZES } from '../../menu/offers';
+import { isInStock } from '../../menu/servings';
 import { withoutTax, withTax } from '../../orders/totals';
 import { editOffer, type OfferEdit } from '../edits';
 import type { Entry } from '../sheet/types';
@@ -58,7 +59,7 @@ export function planMenu(plan: ImportPlan, { offers }: Catalogue): void {
 
   for (const planned of plan.sakes) {
     const { row, before, after, sakeEdit } = planned;
-    const firstPour = !before?.offer.items.length && after.offer.items.some((item) => item.stockServings > 0);
+    const firstPour = !before?.offer.items.length && after.offer.items.some(isInStock);
     if (firstPour && sakeEdit.offer.onMenu === null) revise(planned, { onMenu: true });
     // Rows are saved in order, so a place that one frees is only there for later ones.
     if (before?.offer.onMenu && !after.offer.onMenu) room += 1;

@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Sake } from '../../../domain/catalogue/records';
 import type { Offer } from '../../../domain/menu/records';
+import { isInStock, type ServingChoice } from '../../../domain/menu/servings';
 import { withTax } from '../../../domain/orders/totals';
 import { formatYen, joinFacts } from '../../utils/format';
-import { isInStock, type Serving } from '../../utils/servings';
 import { Callout, Chip, NumberCircles, Row, Stack, Text } from '../common';
 import { TemperaturePicker } from './TemperaturePicker';
 
 interface Props {
   sake: Sake;
   offer: Offer;
-  value: Serving;
-  onChange: (value: Serving) => void;
+  value: ServingChoice;
+  onChange: (value: ServingChoice) => void;
 }
 
 /** Size, quantity and temperature. Low stock warns but never caps the quantity: the server decides. */

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { settingsForm } from '../../../domain/bar/forms';
 import type { BarSettings } from '../../../domain/bar/records';
-import { withSeats } from '../../../domain/floor/seatRuns';
+import { withSeats } from '../../../domain/bar/seatRuns';
 import {
   Button,
   Callout,
@@ -17,8 +17,8 @@ import {
   TopBar,
   useDiscardGuard,
 } from '../../components/common';
-import { HoursEditor } from '../../components/floor/HoursEditor';
-import { SeatsEditor } from '../../components/floor/SeatsEditor';
+import { HoursEditor } from '../../components/console/HoursEditor';
+import { SeatsEditor } from '../../components/console/SeatsEditor';
 import { useDialogs } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
 import { selectSettings } from '../../store/bar';

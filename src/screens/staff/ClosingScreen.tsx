@@ -4,15 +4,15 @@ import { businessDayOf } from '../../../domain/bar/businessDay';
 import { grandTotalOf } from '../../../domain/orders/tab';
 import { MINUTE, type PlainDate } from '../../../domain/time';
 import { EmptyState, LinkCard, Loadable, Rule, Screen, Stack, Text, TopBar } from '../../components/common';
-import { DayPicker } from '../../components/floor/DayPicker';
-import { DayReportView, NetTakings } from '../../components/floor/DayReportView';
+import { DayPicker } from '../../components/console/DayPicker';
+import { DayReportView, NetTakings } from '../../components/console/DayReportView';
 import { selectSettings } from '../../store/bar';
-import { selectBoardOrders } from '../../store/floor';
+import { selectBoardOrders } from '../../store/console';
 import { useAppSelector, useNow } from '../../store/hooks';
 import type { ScreenProps } from '../../types/routes';
 import { formatYen } from '../../utils/format';
-import { ShareMonthButton } from '../parts/floor/ShareMonthButton';
-import { useDayReport } from '../parts/floor/useDayReport';
+import { ShareMonthButton } from '../parts/console/ShareMonthButton';
+import { useDayReport } from '../parts/console/useDayReport';
 
 export default function ClosingScreen({ navigation }: ScreenProps<'Closing'>) {
   const { t } = useTranslation();

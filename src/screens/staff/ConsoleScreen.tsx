@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { passcodeStateOf } from '../../../domain/floor/passcodeWindow';
-import { isRunningLow } from '../../../domain/floor/shelf';
+import { isRunningLow } from '../../../domain/menu/shelf';
 import { SECOND } from '../../../domain/time';
+import { passcodeStateOf } from '../../../domain/visits/passcodeWindow';
 import { Screen, SettingsGroup, SettingsRow, TopBar, type IconName } from '../../components/common';
 import { selectMenu } from '../../store/bar';
-import { selectPasscode } from '../../store/floor';
+import { selectPasscode } from '../../store/console';
 import { useAppSelector, useFeedLoading, useNow } from '../../store/hooks';
 import { selectRole } from '../../store/session';
 import type { Routes, ScreenProps } from '../../types/routes';
 import { useReportedLine } from '../parts/community/useReportedLine';
-import { ServiceTiles } from '../parts/floor/ServiceTiles';
-import { SetUpChecklist } from '../parts/floor/SetUpChecklist';
+import { ServiceTiles } from '../parts/console/ServiceTiles';
+import { SetUpChecklist } from '../parts/console/SetUpChecklist';
 
 const ROWS = {
   tonight: [

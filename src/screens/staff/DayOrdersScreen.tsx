@@ -16,13 +16,13 @@ import {
   Text,
   TopBar,
 } from '../../components/common';
-import { guestLabel } from '../../components/floor/labels';
+import { guestLabel } from '../../components/console/labels';
 import { useLocale } from '../../i18n';
 import { colors, space } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
 import { formatDateTime, formatDateWithWeekday, formatYen, joinFacts } from '../../utils/format';
-import { PastOrderSheet } from '../parts/floor/PastOrderSheet';
-import { useDayReport } from '../parts/floor/useDayReport';
+import { PastOrderSheet } from '../parts/console/PastOrderSheet';
+import { useDayReport } from '../parts/console/useDayReport';
 
 const FILTERS = ['all', 'paid', 'open', 'refunded', 'writtenOff', 'cancelled'] as const;
 type Filter = (typeof FILTERS)[number];

@@ -2,16 +2,16 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton, Loadable, Row, Screen, Tag, Text } from '../../components/common';
-import { LiveIndicator } from '../../components/floor/LiveIndicator';
+import { LiveIndicator } from '../../components/console/LiveIndicator';
 import { useScreenAwake } from '../../device/keepAwake';
 import { askToNotify } from '../../device/notifications';
-import { selectBoardLink } from '../../store/floor';
+import { selectBoardLink } from '../../store/console';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import { selectOrderingPaused } from '../../store/menu';
 import { colors, space } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
-import { Board } from '../parts/floor/Board';
-import { Calls } from '../parts/floor/Calls';
+import { Board } from '../parts/console/Board';
+import { Calls } from '../parts/console/Calls';
 
 export default function OrderBoardScreen({ navigation }: ScreenProps<'OrderBoard'>) {
   const { t } = useTranslation();

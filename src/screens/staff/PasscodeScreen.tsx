@@ -2,8 +2,8 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { passcodeForm, passcodeHours, windowOf } from '../../../domain/floor/passcodeWindow';
 import { SECOND } from '../../../domain/time';
+import { passcodeForm, passcodeHours, windowOf } from '../../../domain/visits/passcodeWindow';
 import {
   Button,
   Callout,
@@ -16,15 +16,15 @@ import {
   TopBar,
   useDiscardGuard,
 } from '../../components/common';
-import { windowLabel } from '../../components/floor/labels';
-import { PasscodeCard } from '../../components/floor/PasscodeCard';
-import { WindowEdge } from '../../components/floor/WindowEdge';
+import { windowLabel } from '../../components/console/labels';
+import { PasscodeCard } from '../../components/console/PasscodeCard';
+import { WindowEdge } from '../../components/console/WindowEdge';
 import { useDialogs } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
 import { randomDigits } from '../../device/randomDigits';
 import { useLocale } from '../../i18n';
 import { selectSettings } from '../../store/bar';
-import { changePasscode, selectPasscode } from '../../store/floor';
+import { changePasscode, selectPasscode } from '../../store/console';
 import { useAction, useAppSelector, useFeedLoading, useNow } from '../../store/hooks';
 import { formatDateTime } from '../../utils/format';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Party } from '../../../domain/floor/parties';
+import type { Party } from '../../../domain/visits/parties';
 import {
   EmptyState,
   IconButton,
@@ -15,15 +15,15 @@ import {
   Text,
   TopBar,
 } from '../../components/common';
-import { PartyCards } from '../../components/floor/PartyCards';
-import { useParties } from '../../store/floor';
+import { PartyCards } from '../../components/console/PartyCards';
+import { useParties } from '../../store/console';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import { selectOrderingPaused } from '../../store/menu';
 import { space } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
-import { PartySheet } from '../parts/floor/PartySheet';
-import { SettleSheet, type Bill } from '../parts/floor/SettleSheet';
-import { useQuickOperation } from '../parts/floor/useQuickOperation';
+import { PartySheet } from '../parts/console/PartySheet';
+import { SettleSheet, type Bill } from '../parts/console/SettleSheet';
+import { useQuickOperation } from '../parts/console/useQuickOperation';
 
 export default function SeatsScreen({ navigation }: ScreenProps<'Seats'>) {
   const { t } = useTranslation();

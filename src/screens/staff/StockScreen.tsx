@@ -3,8 +3,8 @@ import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Sake } from '../../../domain/catalogue/records';
-import { SHELF_FILTERS, shelfOf, type ShelfFilter } from '../../../domain/floor/shelf';
 import type { Offer } from '../../../domain/menu/records';
+import { SHELF_FILTERS, shelfOf, type ShelfFilter } from '../../../domain/menu/shelf';
 import { search } from '../../../domain/search/search';
 import {
   Button,
@@ -17,15 +17,15 @@ import {
   Text,
   TopBar,
 } from '../../components/common';
-import { NoMatch } from '../../components/floor/NoMatch';
+import { NoMatch } from '../../components/console/NoMatch';
 import { selectAllOffers, selectBreweries, selectSakes } from '../../store/bar';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import { space } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
-import { useSteadyCallback } from '../../utils/useSteadyCallback';
 import { joinFacts } from '../../utils/format';
-import { RecountSheet } from '../parts/floor/RecountSheet';
-import { StockRow } from '../parts/floor/StockRow';
+import { useSteadyCallback } from '../../utils/useSteadyCallback';
+import { RecountSheet } from '../parts/console/RecountSheet';
+import { StockRow } from '../parts/console/StockRow';
 
 export default function StockScreen({ navigation }: ScreenProps<'Stock'>) {
   const { t } = useTranslation();

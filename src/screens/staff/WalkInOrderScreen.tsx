@@ -19,9 +19,9 @@ import { useFeedLoading } from '../../store/hooks';
 import { colors, space } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
 import { formatYen, joinFacts } from '../../utils/format';
-import { useWalkInDraft, type WalkInDraft } from '../parts/floor/useWalkInDraft';
-import { WalkInMenu } from '../parts/floor/WalkInMenu';
-import { PlaceWalkInButton, WalkInSlip } from '../parts/floor/WalkInSlip';
+import { useWalkInDraft, type WalkInDraft } from '../parts/console/useWalkInDraft';
+import { WalkInMenu } from '../parts/console/WalkInMenu';
+import { PlaceWalkInButton, WalkInSlip } from '../parts/console/WalkInSlip';
 import { ServingSheet } from '../parts/ordering/ServingSheet';
 
 /** The slip lies beside the menu on a tablet, and in a sheet on a phone. */

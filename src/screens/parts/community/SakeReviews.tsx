@@ -1,6 +1,7 @@
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { REVIEW_ORDERS, type ReviewOrder } from '../../../../domain/community/operations';
+import { without } from '../../../../domain/lists';
 import { Loadable, Row, SortButton, Stack, Text } from '../../../components/common';
 import { MoreReviews } from '../../../components/community/PagedReviews';
 import { StarSpread } from '../../../components/community/StarSpread';
@@ -21,7 +22,7 @@ export function SakeReviews({ sakeId }: { sakeId: string }) {
   const ownId = useAppSelector(selectProfile)?.authorId;
   const { loading, reviews, next } = usePublicReviews({ sakeId, order });
   const own = reviews.find(({ author }) => author !== null && author.id === ownId);
-  const others = reviews.filter((review) => review !== own);
+  const others = without(reviews, own);
   // The rest of a page follows in the background, where it holds up no touch.
   const drawn = Math.max(FIRST_SCREENFUL, useDeferredValue(others.length, 0));
   const none = loading.status === 'ready' && others.length === 0 && !next;

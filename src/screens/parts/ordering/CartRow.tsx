@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isInStock } from '../../../../domain/menu/servings';
 import { withTax } from '../../../../domain/orders/totals';
 import { Callout, OptionSheet } from '../../../components/common';
 import { CartLineView } from '../../../components/ordering/CartLineView';
@@ -11,7 +12,6 @@ import type { CheckedLine } from '../../../store/checkout';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { formatYen, joinFacts } from '../../../utils/format';
 import { plainTemperature, temperatureName } from '../../../utils/orderText';
-import { isInStock } from '../../../utils/servings';
 
 function warningsAbout({ line, current, item, short }: CheckedLine, t: TFunction): string[] {
   if (!item) return [t('ordering.serving.offMenu')];

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { namesOf } from '../../../../domain/catalogue/names';
 import type { Offer } from '../../../../domain/menu/records';
+import { firstServing, isInStock, type ServingChoice } from '../../../../domain/menu/servings';
 import { MAX_LINES, MAX_QTY } from '../../../../domain/orders/records';
 import { Button, Callout, Sheet } from '../../../components/common';
 import { ServingPicker } from '../../../components/ordering/ServingPicker';
@@ -9,7 +10,6 @@ import { useLocale } from '../../../i18n';
 import { selectMenuOffer, selectSake } from '../../../store/bar';
 import { findLine, type CartLine } from '../../../store/cart';
 import { useAppSelector } from '../../../store/hooks';
-import { firstServing, isInStock, type Serving } from '../../../utils/servings';
 
 interface Basket {
   /** What has been chosen already, which limits how much more can be. */
@@ -22,7 +22,7 @@ interface Props extends Basket {
   onClose: () => void;
 }
 
-function toCartLine({ sakeId, items }: Offer, serving: Serving): CartLine | undefined {
+function toCartLine({ sakeId, items }: Offer, serving: ServingChoice): CartLine | undefined {
   const item = items.filter(isInStock).find(({ id }) => id === serving.menuItemId);
   return item && { ...serving, sakeId, servingMl: item.servingMl, unitPriceJpy: item.priceJpy };
 }

@@ -7,7 +7,7 @@ import { BreweryStory } from '../../../components/sakeDetail/BreweryStory';
 import { selectBreweryOf, selectSakes } from '../../../store/bar';
 import { useAppSelector } from '../../../store/hooks';
 import { space } from '../../../theme';
-import { ListedSake } from '../discover/ListedSake';
+import { ListedSake } from '../search/ListedSake';
 
 const SAKES_AT_A_TIME = 10;
 

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Sake } from '../../../../domain/catalogue/records';
+import { isInStock, leadItem } from '../../../../domain/menu/servings';
 import { withTax } from '../../../../domain/orders/totals';
 import { Button, ButtonPair, Row, Text } from '../../../components/common';
 import { selectMenuOffer } from '../../../store/bar';
 import { useAppSelector } from '../../../store/hooks';
 import { selectRating } from '../../../store/ratings';
 import { formatYen, joinFacts } from '../../../utils/format';
-import { isInStock, leadItem } from '../../../utils/servings';
 import { AddToCartSheet } from '../ordering/AddToCartSheet';
 import { CartButton } from '../ordering/CartButton';
 

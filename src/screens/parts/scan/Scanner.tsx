@@ -4,8 +4,8 @@ import { Card, Stack, Text } from '../../../components/common';
 import { CameraHelp } from '../../../components/scan/CameraHelp';
 import { Viewfinder } from '../../../components/scan/Viewfinder';
 import { useQrCamera } from '../../../device/camera/useQrCamera';
-import { ListedSake } from '../discover/ListedSake';
-import { SearchButton } from '../discover/SearchButton';
+import { ListedSake } from '../search/ListedSake';
+import { SearchButton } from '../search/SearchButton';
 import { useBottleScans } from './useBottleScans';
 
 export function Scanner() {

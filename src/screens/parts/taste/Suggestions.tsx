@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FOOD_TERMS, FOODS, type Food } from '../../../../domain/catalogue/vocabulary';
 import { localised } from '../../../../domain/language';
+import { leadItem } from '../../../../domain/menu/servings';
 import { suggest } from '../../../../domain/taste/suggest';
 import type { Taste } from '../../../../domain/taste/taste';
 import { Button, PillFilter, Row, Stack, Text } from '../../../components/common';
@@ -15,7 +16,6 @@ import { selectMenu, selectSakes } from '../../../store/bar';
 import { useAppSelector } from '../../../store/hooks';
 import { selectVerdicts } from '../../../store/taste';
 import { space } from '../../../theme';
-import { leadItem } from '../../../utils/servings';
 import { AddToCartSheet } from '../ordering/AddToCartSheet';
 
 export function Suggestions({ taste, onAsk }: { taste: Taste; onAsk: () => void }) {

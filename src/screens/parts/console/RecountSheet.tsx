@@ -1,0 +1,77 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { namesOf } from '../../../../domain/catalogue/names';
+import type { Sake } from '../../../../domain/catalogue/records';
+import type { Offer } from '../../../../domain/menu/records';
+import { countsOf, recountForm, STOCK_UNITS, unitOf, type Recount } from '../../../../domain/menu/recount';
+import { ChipChoice, FormNumberField, FormSheet, Stack, Text } from '../../../components/common';
+import { useDialogs } from '../../../context/dialogs';
+import { useOnline } from '../../../context/online';
+import { useLocale } from '../../../i18n';
+import { useAction } from '../../../store/hooks';
+import { recountStock } from '../../../store/stock';
+import { formatNumber } from '../../../utils/format';
+
+interface Props {
+  sake: Sake;
+  offer: Offer;
+  onClose: () => void;
+}
+
+export function RecountSheet({ sake, offer, onClose }: Props) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const online = useOnline();
+  const { toast } = useDialogs();
+  const { run, busy, refusal } = useAction(recountStock);
+  const [opened] = useState(offer);
+  const [warned, setWarned] = useState(false);
+  const [unit, setUnit] = useState(unitOf(offer));
+  const switching = unit !== unitOf(opened);
+  const counts = countsOf(offer, unit);
+  const { control, handleSubmit } = useForm<Recount>({
+    resolver: yupResolver(recountForm(counts, switching)),
+  });
+
+  const dirty = Object.values(useWatch({ control })).some((amount) => typeof amount === 'number');
+
+  const submit = handleSubmit(async (amounts) => {
+    // The count is held against the stock as it was when counting began, until staff have been told that it moved.
+    const outcome = await run(warned ? offer : opened, unit, amounts);
+    if (!outcome.ok) return setWarned(warned || outcome.refusal.code === 'stock_changed');
+    onClose();
+    toast(t('floor.stock.saved'));
+  });
+
+  return (
+    <FormSheet
+      title={namesOf(sake, locale).primary}
+      action={{ label: t('common.save'), busy, disabled: !online, onPress: () => submit() }}
+      dirty={dirty}
+      refusal={refusal}
+      onClose={onClose}
+    >
+      <Stack gap="sm">
+        <ChipChoice
+          options={STOCK_UNITS.map((value) => ({ value, label: t(`floor.stock.units.${value}.label`) }))}
+          value={unit}
+          onChange={setUnit}
+        />
+        <Text variant="small">{t(`floor.stock.units.${unit}.hint`)}</Text>
+      </Stack>
+      {counts.map(({ field, size, left }) => (
+        <FormNumberField
+          key={field}
+          control={control}
+          name={field}
+          label={size ? t('floor.stock.servingsOf', { ml: size.servingMl }) : t('floor.stock.mlLeft')}
+          hint={switching ? t('floor.stock.afresh') : t('floor.stock.now', { left: formatNumber(left) })}
+          suffix={size ? undefined : 'ml'}
+          inputMode="numeric"
+        />
+      ))}
+    </FormSheet>
+  );
+}
