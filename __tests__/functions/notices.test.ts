@@ -58,6 +58,15 @@ test('a notice reaches only those who opted in, once, in the language that exist
   expect([await keen.pushed(), await usual.pushed()]).toEqual([['新酒入荷'], []]);
 });
 
+test('a notice corrected after a lost reply takes the correction, and is not pushed again', async () => {
+  const keen = await guestWithPhone({ notifyContent: true });
+  const notice = { id: randomUUID(), titleJa: '', titleEn: 'Tasting', bodyJa: '', bodyEn: 'On Friday' };
+  await staff.ok('publishNotice', notice);
+  await staff.ok('publishNotice', { ...notice, bodyEn: 'On Saturday' });
+  expect(await bar.db.get('notices', notice.id)).toMatchObject({ bodyEn: 'On Saturday' });
+  expect(await keen.pushed()).toEqual(['Tasting']);
+});
+
 test.each<[string, PushSender['send']]>([
   ['fails', () => Promise.reject(new Error('The push service is down'))],
   ['never answers', () => new Promise(() => undefined)],

@@ -4,10 +4,11 @@ import { announceNotice } from './announce';
 
 export const noticeHandlers = {
   publishNotice: atomic('publishNotice', async (input, { tx, services, now }) => {
-    if (await tx.get('notices', input.id)) return null;
-    const notice = { ...input, publishedAt: now, withdrawn: false };
+    // After a lost reply, staff may correct the wording before they try again.
+    const earlier = await tx.get('notices', input.id);
+    const notice = { publishedAt: now, withdrawn: false, ...earlier, ...input };
     tx.set('notices', notice.id, notice);
-    announceNotice(tx, services, notice);
+    if (!earlier) announceNotice(tx, services, notice);
     return null;
   }),
 
