@@ -110,6 +110,24 @@ test('going back keeps each answer, and an address in use can be corrected', asy
   await expectHome(page);
 });
 
+test('a name with a filtered word leads back to that question, and the other answers are kept', async ({
+  bar,
+  open,
+}) => {
+  const page = await open(null);
+  await submitSignUp(page, { displayName: 'Holy Shit' });
+  await expect(page.getByText('That name can’t be used here')).toBeVisible();
+
+  await field(page, 'Display name').fill('Yamashita');
+  await button(page, 'Next').click();
+  await expect(field(page, 'Year')).toHaveValue('1990');
+  await button(page, 'Next').click();
+  await expect(page.getByText('That name can’t be used here')).toBeHidden();
+  await button(page, 'Try again').click();
+  await expectHome(page);
+  expect(await bar.db.list(usersInRole({ role: 'guest' }))).toMatchObject([{ displayName: 'Yamashita' }]);
+});
+
 test.describe('someone signed in with no profile', () => {
   test('finishes signing up', async ({ bar, open }) => {
     const newcomer = await bar.member(null);

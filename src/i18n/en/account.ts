@@ -68,8 +68,8 @@ export const account = {
       instead: 'Use e-mail instead',
     },
     halfway: {
-      title: 'We couldn’t quite finish',
-      hint: 'Check your connection and try again. There’s nothing to retype.',
+      title: 'Not quite finished',
+      hint: 'Your answers are kept, so there’s nothing to retype.',
       action: 'Try again',
     },
     finish: 'Finish signing up',

@@ -72,7 +72,7 @@ export const account: Japanese<typeof english> = {
     },
     halfway: {
       title: '登録がまだ\n完了していません',
-      hint: '通信状況をご確認ください。\n入力し直す必要はありません。',
+      hint: 'もう一度お試しください。\n入力し直す必要はありません。',
       action: 'もう一度試す',
     },
     finish: '登録を完了する',

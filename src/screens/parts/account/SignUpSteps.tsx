@@ -44,7 +44,7 @@ export function SignUpSteps({ lastStep, finishLabel, onFinish, busy, refusal }: 
     defaultValues: { year: '', month: '', day: '' },
   });
   const [tooYoung, setTooYoung] = useState(false);
-  const { position, leaving, forward, back, leave } = useSteps(
+  const { position, leaving, forward, back, backTo, leave } = useSteps(
     name.formState.isDirty,
     tooYoung ? correctDate : undefined,
   );
@@ -53,7 +53,11 @@ export function SignUpSteps({ lastStep, finishLabel, onFinish, busy, refusal }: 
     if (busy) return;
     const birthDate = toPlainDate(typedBirthDateSchema.cast(date.getValues()));
     const outcome = await onFinish({ ...nameSchema.cast(name.getValues()), birthDate, locale });
-    setTooYoung(outcome?.ok === false && outcome.refusal.code === 'under_age');
+    const code = outcome?.ok === false && outcome.refusal.code;
+    setTooYoung(code === 'under_age');
+    if (code !== 'name_not_allowed') return;
+    name.setError('displayName', { message: `account.refusals.${code}` });
+    backTo(QUESTIONS.indexOf('name'));
   }
 
   const answers = {
@@ -68,6 +72,7 @@ export function SignUpSteps({ lastStep, finishLabel, onFinish, busy, refusal }: 
   const question = QUESTIONS[position.index];
   const total = QUESTIONS.length + (lastStep ? 1 : 0);
   const isLast = position.index === total - 1;
+  const toldElsewhere = refusal?.code === 'under_age' || refusal?.code === 'name_not_allowed';
 
   function correctDate(): void {
     setTooYoung(false);
@@ -82,7 +87,7 @@ export function SignUpSteps({ lastStep, finishLabel, onFinish, busy, refusal }: 
       onBack={back}
       footer={
         <>
-          {isLast && refusal?.code !== 'under_age' && <RefusalNote refusal={refusal} />}
+          {isLast && !toldElsewhere && <RefusalNote refusal={refusal} />}
           <Button
             size="large"
             label={isLast ? finishLabel : t('common.next')}

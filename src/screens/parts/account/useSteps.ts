@@ -39,13 +39,15 @@ export function useSteps(typed: boolean, uncover?: () => void) {
       destructive: true,
     });
 
+  const backTo = (index: number) => setPosition({ index, heading: 'back' });
+
   async function back(): Promise<void> {
-    if (position.index > 0) setPosition({ index: position.index - 1, heading: 'back' });
+    if (position.index > 0) backTo(position.index - 1);
     else if (!(typed || signedIn) || (await mayLeave())) leave();
   }
 
   usePreventRemove(!leaving && (typed || position.index > 0), uncover ?? (() => void back()));
 
   const forward = () => setPosition({ index: position.index + 1, heading: 'forward' });
-  return { position, leaving, forward, back, leave };
+  return { position, leaving, forward, back, backTo, leave };
 }
