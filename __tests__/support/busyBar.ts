@@ -1,4 +1,5 @@
 import { DEFAULT_SETTINGS } from '../../domain/bar/records';
+import { byId } from '../../domain/lists';
 import type { OperationName, ResultOf } from '../../domain/operations';
 import { dayReportOf } from '../../domain/orders/report';
 import { paid } from '../../domain/orders/settlement';
@@ -46,9 +47,6 @@ const review = {
   kanpaiCount: 0,
 };
 
-const byId = <Item extends { id: string }>(...items: Item[]) =>
-  Object.fromEntries(items.map((item) => [item.id, item]));
-
 /** Route parameters that name this bar's records. */
 export const BUSY_BAR_IDS = {
   sakeId,
@@ -85,56 +83,64 @@ export function busyBarStore() {
     settings: { current: settings },
     catalogue: { pack: SHELF },
     scores: { pack: { sakes: { [sakeId]: { ratingAvg: 4.5, ratingCount: 2, spread: [0, 0, 0, 1, 1] } } } },
-    notices: byId({
-      id: 'notice',
-      titleJa: '新酒入荷',
-      titleEn: '',
-      bodyJa: '今夜から。',
-      bodyEn: '',
-      publishedAt: at,
-      withdrawn: false,
-    }),
-    profile: byId({
-      id: userId,
-      authSubject: userId,
-      authorId: 'author-aoi',
-      displayName: 'Aoi',
-      birthDate: '1990-04-23',
-      role: 'admin',
-      locale: 'en',
-      notifyOrders: true,
-      notifyContent: false,
-      termsAcceptedAt: null,
-      createdAt: at,
-      deletedAt: null,
-    }),
+    notices: byId([
+      {
+        id: 'notice',
+        titleJa: '新酒入荷',
+        titleEn: '',
+        bodyJa: '今夜から。',
+        bodyEn: '',
+        publishedAt: at,
+        withdrawn: false,
+      },
+    ]),
+    profile: byId([
+      {
+        id: userId,
+        authSubject: userId,
+        authorId: 'author-aoi',
+        displayName: 'Aoi',
+        birthDate: '1990-04-23',
+        role: 'admin',
+        locale: 'en',
+        notifyOrders: true,
+        notifyContent: false,
+        termsAcceptedAt: null,
+        createdAt: at,
+        deletedAt: null,
+      },
+    ]),
     visit: { [userId]: calling },
     floor: { [userId]: calling },
-    orders: byId(...orders),
-    board: byId(...orders.filter(({ open }) => open)),
-    history: byId({
-      id: 'glass',
-      userId,
-      sakeId,
-      type: 'served',
-      orderLineId: 'line',
-      serving: { servingMl: 90, qty: 1 },
-      businessDay,
-      at,
-    }),
+    orders: byId(orders),
+    board: byId(orders.filter(({ open }) => open)),
+    history: byId([
+      {
+        id: 'glass',
+        userId,
+        sakeId,
+        type: 'served',
+        orderLineId: 'line',
+        serving: { servingMl: 90, qty: 1 },
+        businessDay,
+        at,
+      },
+    ]),
     notes: { glass: { userId, text: 'With grilled mackerel.' } },
-    ratings: byId({
-      id: 'rating',
-      userId,
-      sakeId,
-      stars: 5,
-      text: '',
-      hidden: false,
-      deleted: false,
-      blockedWord: null,
-      reviewId: null,
-      ...stamps,
-    }),
+    ratings: byId([
+      {
+        id: 'rating',
+        userId,
+        sakeId,
+        stars: 5,
+        text: '',
+        hidden: false,
+        deleted: false,
+        blockedWord: null,
+        reviewId: null,
+        ...stamps,
+      },
+    ]),
     lists: { [userId]: { wantToTry: ['kokuryu'], blockedAuthors: ['author-kai'] } },
     passcode: {
       current: { id: 'code', code: '482913', validFrom: at, validTo: at + HOUR, createdBy: userId },

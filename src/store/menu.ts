@@ -8,6 +8,7 @@ import type { Offer } from '../../domain/menu/records';
 import { isInStock, usualItem } from '../../domain/menu/servings';
 import { remoteness } from '../../domain/taste/suggest';
 import type { Taste } from '../../domain/taste/taste';
+import { compareText } from '../../domain/text';
 import { selectMenu, selectSakes, selectScores } from './bar';
 import { selectLocale } from './profile';
 import type { RootState } from './reducer';
@@ -74,6 +75,6 @@ export const selectMenuSakeIds = createSelector(
           spelling: `${spellingOf(sake, locale)}\n${sake.id}`,
         };
       })
-      .sort((a, b) => a.rank - b.rank || (a.spelling < b.spelling ? -1 : 1))
+      .sort((a, b) => a.rank - b.rank || compareText(a.spelling, b.spelling))
       .map(({ id }) => id),
 );
