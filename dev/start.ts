@@ -42,13 +42,13 @@ function startBundler(): ChildProcess {
 
 /** Resolves once the browser's bundle is built, so that the printed address opens at once. */
 async function warmUp(bundler: ChildProcess): Promise<void> {
+  const download = (path: string) =>
+    fetch(APP_URL + path)
+      .then((reply) => reply.text())
+      .catch(() => '');
   while (bundler.exitCode === null) {
-    const page = await fetch(APP_URL).then(
-      (reply) => reply.text(),
-      () => '',
-    );
-    const [, bundle] = /<script src="(\/[^"]+)"/.exec(page) ?? [];
-    if (bundle) return void (await (await fetch(APP_URL + bundle)).arrayBuffer());
+    const [, bundle] = /<script src="(\/[^"]+)"/.exec(await download('/')) ?? [];
+    if (bundle && (await download(bundle))) return;
     await pause(500);
   }
   throw new Advice('The bundler stopped: see the error above.');

@@ -41,6 +41,9 @@ export async function launchOffline(page: Page, path: string) {
     (url) => url.origin !== origin || /^\/(functions|photos)\//.test(url.pathname),
     (route) => route.abort('internetdisconnected'),
   );
+  await page.route(`${origin}/`, (route) =>
+    route.request().method() === 'HEAD' ? route.abort() : route.fallback(),
+  );
   await page.goto(path);
 }
 
