@@ -28,6 +28,10 @@
         line-break: strict;
         word-break: auto-phrase;
       }
+      /* Japanese breaks between phrases, unless one phrase is longer than its line. */
+      :where([dir]) {
+        max-width: 100%;
+      }
       [style*='text-align: center'] {
         text-wrap-style: balance;
       }

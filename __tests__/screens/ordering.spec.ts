@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Bar, Member } from '../../dev/harness';
 import type { SakeOptions } from '../../dev/harness/sakes';
 import { namesOf } from '../../domain/catalogue/names';
-import { HOUR } from '../../domain/time';
+import { HOUR, japanInstant } from '../../domain/time';
 import { guestAt, ordersOf } from '../acceptance/steps/ordering';
 import { expect } from '../support/fixtures';
 import { scenes } from '../support/scenes';
@@ -112,6 +112,7 @@ scenes('arriving', async ({ bar, open, t, locale, shot }) => {
 });
 
 scenes('ordering', async ({ bar, open, t, locale, shot }) => {
+  bar.setClock(japanInstant('2031-01-31', '20:14'));
   const [member, admin, sakes] = await Promise.all([bar.member('guest'), bar.member('admin'), stock(bar)]);
   const [kawakaze, sasanaki] = sakes.map((sake) => namesOf(sake, locale).primary) as [string, string];
   await Promise.all([bar.setSettings({ seats: SEATS[locale] }), bar.seat(member, SEATS[locale][2])]);

@@ -9,16 +9,15 @@ const FONT_SCALE = 1.35;
 /** A browser reports no font scale, so only a narrow phone takes the layouts that large text calls for. */
 const NARROW_PHONE = { width: 356, height: 780 };
 const KEYBOARD_HEIGHT = 336;
-const LARGEST_TYPE = 48;
+/** From the smallest type to the tallest line. Anything smaller is lettering in a picture. */
+const TYPE_SIZES = Array.from({ length: 28 }, (_, step) => 11 + step);
 
-/** On a phone, icons, the tab bar and the lettering of pictures keep their size. */
-const SCALING_TEXT = ':not([style*=Ionicons], a[role=tab] *, [role=img] *)';
+/** On a phone, icons and the tab bar keep their size. */
+const SCALING_TEXT = ':not([style*=Ionicons], a[role=tab] *)';
 
 const scaled = (property: string) =>
-  Array.from(
-    { length: LARGEST_TYPE },
-    (_, px) =>
-      `[style*="${property}: ${px}px"]${SCALING_TEXT} { ${property}: ${px * FONT_SCALE}px !important }`,
+  TYPE_SIZES.map(
+    (px) => `[style*="${property}: ${px}px"]${SCALING_TEXT} { ${property}: ${px * FONT_SCALE}px !important }`,
   );
 
 const LARGE_TEXT = [

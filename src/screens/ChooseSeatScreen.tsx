@@ -1,14 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   Button,
-  Chip,
+  ChipGrid,
   EmptyState,
   Loadable,
   Question,
   RefusalNote,
-  Row,
   Screen,
   TopBar,
 } from '../components/common';
@@ -16,7 +14,6 @@ import { useOnline } from '../context/online';
 import { selectSettings } from '../store/bar';
 import { useAppSelector, useFeedLoading, useOperation } from '../store/hooks';
 import { useActiveVisit } from '../store/visit';
-import { space } from '../theme';
 import type { ScreenProps } from '../types/routes';
 import { CheckInButton } from './parts/ordering/CheckInButton';
 
@@ -64,19 +61,12 @@ export default function ChooseSeatScreen({ navigation }: ScreenProps<'ChooseSeat
   return (
     <Screen scroll color="deepPage" padding="xxl" gap="xxl" header={<TopBar />} footer={footer}>
       <Question title={t('ordering.seat.title')} hint={t('ordering.seat.lead')} />
-      <Row role="radiogroup" aria-label={t('ordering.seat.label')} wrap align="stretch" style={styles.grid}>
-        {seats.map((name) => (
-          <Row key={name} align="stretch" padding="xs" style={styles.third}>
-            <Chip label={name} selected={name === seat} onPress={() => setPicked(name)} style={styles.seat} />
-          </Row>
-        ))}
-      </Row>
+      <ChipGrid
+        label={t('ordering.seat.label')}
+        options={seats.map((name) => ({ value: name, label: name }))}
+        value={seat ?? null}
+        onChange={setPicked}
+      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { margin: -space.xs },
-  third: { width: '33.33%' },
-  seat: { flex: 1, minHeight: 56, paddingHorizontal: space.xs },
-});

@@ -22,7 +22,7 @@ export const describeLine = (line: OrderLine, t: TFunction, locale: Locale) => (
   id: line.id,
   name: localised(line.nameSnapshot, 'name', locale),
   serving: joinFacts(
-    `${t('common.ml', { ml: line.servingMl })} × ${line.qty}`,
+    `${t('common.ml', { ml: line.servingMl })}\u00a0×\u00a0${line.qty}`,
     line.temperature && temperatureName(line.temperature, locale),
   ),
   amount: formatYen(line.unitPriceJpy * line.qty),

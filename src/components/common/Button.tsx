@@ -67,7 +67,7 @@ export function Button({
         {label}
       </Text>
       {detail ? (
-        <Text variant={variant} color={text}>
+        <Text variant={variant} color={text} style={styles.detail}>
           {detail}
         </Text>
       ) : null}
@@ -86,5 +86,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   fill: { flex: 1 },
+  detail: { flexShrink: 0 },
   busy: { opacity: 0.8 },
 });

@@ -5,6 +5,7 @@ import type { Option } from './option';
 import { Row } from './Stack';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
+import { useCramped } from './useCramped';
 
 interface ChipProps extends Omit<TappableProps, 'children'> {
   label: string;
@@ -37,15 +38,32 @@ interface GroupProps<Value, Held> {
   value: Held;
 }
 
-export function ChipChoice<Value>({
-  options,
-  value: chosen,
-  onChange,
-}: GroupProps<Value, Value | null> & { onChange: (value: Value) => void }) {
+type ChoiceProps<Value> = GroupProps<Value, Value | null> & { onChange: (value: Value) => void };
+
+export function ChipChoice<Value>({ options, value: chosen, onChange }: ChoiceProps<Value>) {
   return (
     <Row wrap gap="sm" align="stretch">
       {options.map(({ value, ...text }) => (
         <Chip key={text.label} {...text} selected={value === chosen} onPress={() => onChange(value)} />
+      ))}
+    </Row>
+  );
+}
+
+/** A choice among things of one kind, such as seats, in even columns. */
+export function ChipGrid<Value>({
+  label,
+  options,
+  value: chosen,
+  onChange,
+}: ChoiceProps<Value> & { label: string }) {
+  const width = useCramped() ? '50%' : '33.33%';
+  return (
+    <Row role="radiogroup" aria-label={label} wrap align="stretch" style={styles.grid}>
+      {options.map(({ value, ...text }) => (
+        <Row key={text.label} align="stretch" padding="xs" style={{ width }}>
+          <Chip {...text} selected={value === chosen} onPress={() => onChange(value)} style={styles.cell} />
+        </Row>
       ))}
     </Row>
   );
@@ -83,5 +101,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
+  grid: { margin: -space.xs },
+  cell: { flex: 1, minHeight: 56, paddingHorizontal: space.xs },
   selected: { borderColor: colors.accentText, backgroundColor: colors.plum },
 });

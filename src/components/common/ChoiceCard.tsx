@@ -5,6 +5,7 @@ import { Icon } from './Icon';
 import { Stack } from './Stack';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { useCramped } from './useCramped';
 
 interface Props {
   title: string;
@@ -16,12 +17,13 @@ interface Props {
 
 /** One answer to a step's question. */
 export function ChoiceCard({ title, line, picture, selected, onPress }: Props) {
+  const cramped = useCramped();
   return (
     <Tappable
       role="radio"
       aria-checked={selected}
       onPress={onPress}
-      style={[styles.card, selected && styles.selected]}
+      style={[styles.card, cramped && styles.tight, selected && styles.selected]}
     >
       {picture}
       <Stack fill gap="xxs">
@@ -48,5 +50,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.panel,
     backgroundColor: colors.stage,
   },
+  tight: { gap: space.sm, padding: space.md },
   selected: { borderColor: colors.accentText, backgroundColor: colors.selected },
 });

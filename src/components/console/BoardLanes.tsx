@@ -89,10 +89,11 @@ const styles = StyleSheet.create({
   gutter: { paddingHorizontal: space.sm },
   heading: { paddingHorizontal: space.sm, paddingTop: space.lg },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingVertical: space.sm,
+    padding: space.sm,
     borderBottomWidth: 2,
     borderBottomColor: colors.rule,
   },

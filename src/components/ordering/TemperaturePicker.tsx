@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { TEMPERATURES, type Temperature } from '../../../domain/catalogue/vocabulary';
 import { useLocale } from '../../i18n';
-import { space } from '../../theme';
 import { plainTemperature, temperatureName } from '../../utils/orderText';
-import { Chip, Row, Stack, Text } from '../common';
+import { ChipGrid, Stack, Text } from '../common';
 
 interface Props {
   offered: readonly Temperature[];
@@ -16,20 +14,19 @@ interface Props {
 export function TemperaturePicker({ offered, value, onChange }: Props) {
   const { t } = useTranslation();
   const locale = useLocale();
+  const options = TEMPERATURES.filter((temperature) => offered.includes(temperature)).map((temperature) => ({
+    value: temperature,
+    label: temperatureName(temperature, locale),
+    detail: plainTemperature(temperature, t),
+  }));
   return (
     <Stack gap="sm">
-      <Row wrap gap="sm" align="stretch">
-        {TEMPERATURES.filter((temperature) => offered.includes(temperature)).map((temperature) => (
-          <Chip
-            key={temperature}
-            label={temperatureName(temperature, locale)}
-            detail={plainTemperature(temperature, t)}
-            selected={temperature === value}
-            onPress={() => onChange(temperature)}
-            style={styles.third}
-          />
-        ))}
-      </Row>
+      <ChipGrid
+        label={t('ordering.serving.temperature')}
+        options={options}
+        value={value}
+        onChange={onChange}
+      />
       {value && (
         <Text variant="small" aria-live="polite">
           {t(`ordering.temperatures.${value}.story`)}
@@ -38,7 +35,3 @@ export function TemperaturePicker({ offered, value, onChange }: Props) {
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  third: { flexGrow: 1, minWidth: '30%', paddingHorizontal: space.xs },
-});

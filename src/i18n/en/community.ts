@@ -20,7 +20,7 @@ export const community = {
   kanpai: 'Kanpai',
   kanpaiTally_one: '{{count}} guest raised a cup to this',
   kanpaiTally_other: '{{count}} guests raised a cup to this',
-  contact: 'If something worries you, tell any member of staff or contact the bar: {{contact}}',
+  contact: 'If something worries you, tell any member of staff or contact the bar:\n{{contact}}',
   contactStaff: 'If something worries you, please tell any member of staff.',
   rules: {
     title: 'House rules for reviews',

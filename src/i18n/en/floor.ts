@@ -129,8 +129,8 @@ export const floor = {
     done: 'The passcode is now {{code}}',
   },
   seats: {
-    parties_one: '{{count}} party at the bar',
-    parties_other: '{{count}} parties at the bar',
+    parties_one: '{{count}} party seated',
+    parties_other: '{{count}} parties seated',
     pause: 'Pause ordering',
     pauseHint: 'Stops new orders from guests’ phones',
     pausedHint: 'Guests can’t order until you switch this off',

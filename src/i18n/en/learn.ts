@@ -119,7 +119,7 @@ export const learn = {
   taste: {
     title: 'My taste',
     unknown: 'Still to be discovered',
-    unknownLine: 'Answer three questions, or rate {{ratings}} sakes.',
+    unknownLine: 'Answer a few questions, or rate {{ratings}} sakes.',
     sayIt: 'Say this at any sake bar',
     map: 'Flavour map',
     mapHint: 'Tap a circle to see its sakes.',

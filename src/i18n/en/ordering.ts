@@ -17,7 +17,7 @@ export const ordering = {
   },
   seat: {
     title: 'Where are\nyou sitting?',
-    lead: 'We’ll bring your sake there. You can change it if you move.',
+    lead: 'We’ll bring your sake there.\nYou can change it if you move.',
     label: 'Seat',
     confirm: 'This is my seat',
     choose: 'Choose your seat',
@@ -62,12 +62,12 @@ export const ordering = {
     offMenu: 'No longer on tonight’s menu',
   },
   temperatures: {
-    yukibie: { plain: 'Ice-cold', story: '“Snow-chilled”: crisp and clean, with the aroma held back.' },
+    yukibie: { plain: 'Ice-cold', story: '“Snow-cold”: crisp and clean, with the aroma held back.' },
     hanabie: {
       plain: 'Chilled',
-      story: '“Blossom-chilled”: cool as a spring evening. The aroma opens as you sip.',
+      story: '“Blossom-cold”: like a spring evening. The aroma opens as you sip.',
     },
-    suzubie: { plain: 'Cool', story: '“Breeze-chilled”: just cool enough for fruit and flowers to show.' },
+    suzubie: { plain: 'Cool', story: '“Breeze-cool”: just enough chill for fruit and flowers to show.' },
     hiya: { plain: 'Room temp.', story: '“Unwarmed”: at room temperature, the sake just as it is.' },
     nurukan: { plain: 'Gently warm', story: '“Lukewarm”: like a mild bath. The rice turns round and sweet.' },
     jokan: { plain: 'Warm', story: '“Well warmed”: a wisp of steam, and a firm, savoury finish.' },

@@ -8,7 +8,7 @@ export const service = {
   refusals: {
     passcode_invalid: 'Passcode not valid',
     passcode_window: 'The passcode must end after it starts, and later than now.',
-    check_in_locked: 'Too many wrong passcodes. Check-in is locked for five minutes.',
+    check_in_locked: 'Too many wrong passcodes.\nCheck-in is locked for five minutes.',
     no_visit: 'Please check in at the bar first.',
     visit_ended: 'That visit has already ended.',
     unknown_seat: 'That seat is no longer on the list. Please choose another.',

@@ -20,7 +20,7 @@ export const community: Japanese<typeof english> = {
   moreFailed: '続きを読み込めませんでした。もう一度お試しください。',
   kanpai: '乾杯',
   kanpaiTally_other: '{{count}}人が乾杯しました',
-  contact: 'お困りのことがあれば、スタッフまたはお店までご連絡ください：{{contact}}',
+  contact: 'お困りのことがあれば、スタッフまたはお店までご連絡ください。\n{{contact}}',
   contactStaff: 'お困りのことがあれば、スタッフにお声がけください。',
   rules: {
     title: 'レビューの投稿ルール',
@@ -65,7 +65,7 @@ export const community: Japanese<typeof english> = {
   },
   moderation: {
     title: 'レビュー管理',
-    views: { all: 'すべて（報告を優先）', hidden: '非表示中' },
+    views: { all: 'すべて（報告優先）', hidden: '非表示中' },
     lead: '非表示にしたレビューは、一覧と平均点から外れます。非表示にしたことは投稿者にも伝わります。',
     empty: { all: 'レビューはまだありません', hidden: '非表示のレビューはありません' },
     reportedFor: '報告：{{reason}} {{count}}件',

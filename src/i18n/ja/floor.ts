@@ -50,7 +50,7 @@ export const floor: Japanese<typeof english> = {
     Passcode: { label: 'パスコードを決める', hint: 'お客様が注文の前に入力します' },
   },
   board: {
-    link: { live: 'リアルタイム', polling: '15秒ごとに更新', waiting: '接続しています', down: '更新停止中' },
+    link: { live: '自動更新中', polling: '15秒ごとに更新', waiting: '接続しています', down: '更新停止中' },
     empty: {
       in_preparation: '準備中の注文はありません。新しい注文は自動で表示されます。',
       ready: '提供待ちの注文はありません。',

@@ -32,7 +32,7 @@ export const learn: Japanese<typeof english> = {
     raise: '{{name}}を上げる',
     temperature: '温度',
     polishing: '精米歩合',
-    milled: '外側の{{percent}}%を削る',
+    milled: '{{percent}}%を削る',
     brownRice: '玄米のまま',
     tableRice: 'ご飯用の白米くらい',
     pureRice: '米と米麹だけ',
@@ -67,7 +67,7 @@ export const learn: Japanese<typeof english> = {
     known: 'あなたへのおすすめ',
     questions: {
       sweetness: {
-        title: '甘めと辛め、どちらが好き？',
+        title: '甘めと辛め、\nどちらが好き？',
         hint: 'ふだん好きな飲みものを思い浮かべてください。',
       },
       body: { title: '飲みごたえは？', hint: '口に含んだときの、好みの重さを選んでください。' },
@@ -119,7 +119,7 @@ export const learn: Japanese<typeof english> = {
   taste: {
     title: 'わたしの好み',
     unknown: 'これから見つけましょう',
-    unknownLine: '3つの質問に答えるか、お酒を{{ratings}}種評価するとわかります。',
+    unknownLine: '3つの質問に答えるか、\nお酒を{{ratings}}種評価するとわかります。',
     sayIt: 'お店では、こう伝えましょう',
     map: '味わいマップ',
     mapHint: '丸をタップすると、お酒の一覧が開きます。',

@@ -11,7 +11,7 @@ export const service: Japanese<typeof english> = {
   refusals: {
     passcode_invalid: 'パスコードが正しくありません',
     passcode_window: '終了日時は、開始日時と現在時刻より後にしてください。',
-    check_in_locked: 'パスコードを続けて間違えたため、5分間チェックインできません。',
+    check_in_locked: 'パスコードを続けて間違えたため、\n5分間チェックインできません。',
     no_visit: '先にお店でチェックインしてください。',
     visit_ended: 'このお客様はすでに退店されています。',
     unknown_seat: 'このお席は現在ご利用いただけません。別のお席をお選びください。',

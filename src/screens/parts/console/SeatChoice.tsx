@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ChipChoice } from '../../../components/common';
+import { ChipGrid } from '../../../components/common';
 import { selectSettings } from '../../../store/bar';
 import { useParties } from '../../../store/console';
 import { useAppSelector } from '../../../store/hooks';
@@ -14,5 +14,5 @@ export function SeatChoice({ value, onChange }: { value: string | null; onChange
     label: seat,
     detail: t(freeSeats.includes(seat) ? 'floor.seats.vacant' : 'floor.seats.taken'),
   }));
-  return <ChipChoice options={options} value={value} onChange={onChange} />;
+  return <ChipGrid label={t('floor.walkIn.seat')} options={options} value={value} onChange={onChange} />;
 }
