@@ -35,6 +35,6 @@ export function EmptyState({ title, hint, pose = 'waiting', children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1 },
+  page: { flexGrow: 1, maxWidth: '100%' },
   actions: { width: '100%', maxWidth: 280, marginTop: space.lg },
 });

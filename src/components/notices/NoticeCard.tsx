@@ -9,7 +9,7 @@ import { Tokkuri } from '../../assets/art/Tokkuri';
 import { useLocale } from '../../i18n';
 import { colors, radius, space } from '../../theme';
 import { formatDate } from '../../utils/format';
-import { Stack, Tag, Tappable, Text } from '../common';
+import { Stack, Tag, Tappable, Text, useCramped } from '../common';
 
 const NEW_FOR = 7 * DAY;
 
@@ -33,6 +33,7 @@ interface Props {
 export function NoticeCard({ notice, position, now, width, onPress }: Props) {
   const { t } = useTranslation();
   const locale = useLocale();
+  const cramped = useCramped();
   const { backgroundColor, Art } = noticeLook(position);
   const when =
     now - notice.publishedAt < NEW_FOR ? t('notices.new') : formatDate(japanDate(notice.publishedAt), locale);
@@ -40,7 +41,7 @@ export function NoticeCard({ notice, position, now, width, onPress }: Props) {
     <Tappable onPress={onPress} style={[styles.card, { width, backgroundColor }]}>
       <Stack fill gap="xs" align="flex-start">
         <Tag label={when} color="veil" textColor="heading" />
-        <Text variant="heading" numberOfLines={2}>
+        <Text variant="heading" numberOfLines={3}>
           {localised(notice, 'title', locale)}
         </Text>
         <Text variant="caption" color="body" numberOfLines={2}>
@@ -48,7 +49,7 @@ export function NoticeCard({ notice, position, now, width, onPress }: Props) {
         </Text>
       </Stack>
       <View style={styles.art}>
-        <Art size={Math.min(120, width / 3)} />
+        <Art size={cramped ? 56 : 116} />
       </View>
     </Tappable>
   );

@@ -30,7 +30,7 @@ export const common: Japanese<typeof english> = {
   offlineBanner: 'オフラインです。注文・チェックイン・お支払いには、接続が必要です。',
   editNotSaved: '保存できなかった変更があります',
   crashed: { title: '問題が発生しました', hint: 'ご注文や飲んだ記録は失われていません。' },
-  failed: { title: '読み込めませんでした', hint: '通信状況を確認して、もう一度お試しください。' },
+  failed: { title: '読み込めませんでした', hint: '通信状況を確認して、\nもう一度お試しください。' },
   offline: { title: 'オフラインです', hint: '接続が戻ると自動で読み込みます。' },
   discard: {
     title: '変更を破棄しますか？',

@@ -52,7 +52,7 @@ export const floor: Japanese<typeof english> = {
   board: {
     link: { live: '自動更新中', polling: '15秒ごとに更新', waiting: '接続しています', down: '更新停止中' },
     empty: {
-      in_preparation: '準備中の注文はありません。新しい注文は自動で表示されます。',
+      in_preparation: '準備中の注文はありません。\n新しい注文は自動で表示されます。',
       ready: '提供待ちの注文はありません。',
       served: '未払いの注文はありません。',
     },

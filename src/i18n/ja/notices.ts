@@ -9,7 +9,7 @@ export const notices: Japanese<typeof english> = {
   openMenu: '本日のメニューを見る',
   write: 'お知らせを作成',
   empty: 'お知らせはまだありません',
-  emptyHint: '新入荷やイベントをお客様に伝えましょう。最新の5件がホームに表示されます。',
+  emptyHint: '新入荷やイベントをお客様に伝えましょう。\n最新の5件がホームに表示されます。',
   withdraw: {
     label: '「{{title}}」の掲載を終了',
     question: '掲載を終了しますか？',
