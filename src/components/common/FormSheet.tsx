@@ -1,13 +1,13 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { Refusal } from '../../../domain/refusal';
-import { Button } from './Button';
 import { RefusalNote } from './Callout';
 import { Sheet } from './Sheet';
 import { useSheetGuard } from './useDiscardGuard';
 
 interface Props {
   title: string;
-  action: ComponentProps<typeof Button>;
+  /** The button that sends the form. */
+  action: ReactNode;
   dirty?: boolean;
   refusal: Refusal | null;
   onClose: () => void;
@@ -23,7 +23,7 @@ export function FormSheet({ title, action, dirty = false, refusal, onClose, chil
       footer={
         <>
           <RefusalNote refusal={refusal} />
-          <Button {...action} />
+          {action}
         </>
       }
     >

@@ -7,7 +7,7 @@ import {
   NO_CREDENTIALS,
 } from '../../../../domain/account/credentials';
 import { CredentialFields } from '../../../components/account/CredentialFields';
-import { FormSheet, Text } from '../../../components/common';
+import { Button, FormSheet, Text } from '../../../components/common';
 import { useDialogs } from '../../../context/dialogs';
 import { addEmail, changeEmail } from '../../../store/account/email';
 import { useAction } from '../../../store/hooks';
@@ -33,7 +33,7 @@ export function EmailSheet({ task, onClose }: { task: EmailTask; onClose: () => 
   return (
     <FormSheet
       title={t(`account.methods.${task}Email.title`)}
-      action={{ label: t(`account.methods.${task}Email.action`), busy, onPress: submit }}
+      action={<Button label={t(`account.methods.${task}Email.action`)} busy={busy} onPress={submit} />}
       dirty={form.formState.isDirty}
       refusal={refusal}
       onClose={onClose}

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { nameSchema } from '../../../../domain/account/profile';
 import { NameField } from '../../../components/account/ProfileFields';
-import { FormSheet, Text } from '../../../components/common';
+import { Button, FormSheet, Text } from '../../../components/common';
 import { useDialogs } from '../../../context/dialogs';
 import { useOperation } from '../../../store/hooks';
 
@@ -20,7 +20,7 @@ export function NameSheet({ displayName, onClose }: { displayName: string; onClo
   return (
     <FormSheet
       title={t('account.settings.rename')}
-      action={{ label: t('common.save'), busy, onPress: submit }}
+      action={<Button label={t('common.save')} busy={busy} onPress={submit} />}
       dirty={form.formState.isDirty}
       refusal={refusal}
       onClose={onClose}

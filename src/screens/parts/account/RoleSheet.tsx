@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Person } from '../../../../domain/account/operations';
 import { ROLES } from '../../../../domain/account/records';
 import { PersonFacts } from '../../../components/account/PersonRow';
-import { Callout, ChoiceCard, FormSheet, Stack } from '../../../components/common';
+import { Button, Callout, ChoiceCard, FormSheet, Stack } from '../../../components/common';
 import { useOperation } from '../../../store/hooks';
 
 interface Props {
@@ -20,11 +20,13 @@ export function RoleSheet({ person, isMe, onSaved, onClose }: Props) {
   return (
     <FormSheet
       title={person.displayName}
-      action={{
-        label: t('common.save'),
-        busy,
-        onPress: async () => (await run({ userId: person.userId, role })).ok && onSaved(),
-      }}
+      action={
+        <Button
+          label={t('common.save')}
+          busy={busy}
+          onPress={async () => (await run({ userId: person.userId, role })).ok && onSaved()}
+        />
+      }
       refusal={refusal}
       onClose={onClose}
     >

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { reasonForm } from '../../../../domain/orders/operations';
 import type { Order } from '../../../../domain/orders/records';
 import { canWriteOff } from '../../../../domain/orders/tab';
-import { ChipChoice, FormField, FormSheet, Stack, Text } from '../../../components/common';
+import { Button, ChipChoice, FormField, FormSheet, Stack, Text } from '../../../components/common';
 import { guestLabel } from '../../../components/console/labels';
 import { useDialogs } from '../../../context/dialogs';
 import { useOnline } from '../../../context/online';
@@ -58,13 +58,15 @@ export function ReasonSheet({ operation, order, onDone, onClose }: Props) {
   return (
     <FormSheet
       title={t(`floor.${operation}.title`, facts)}
-      action={{
-        kind: 'danger',
-        label: t(`floor.${operation}.confirm`, facts),
-        busy,
-        disabled: !online,
-        onPress: () => submit(),
-      }}
+      action={
+        <Button
+          kind="danger"
+          label={t(`floor.${operation}.confirm`, facts)}
+          busy={busy}
+          disabled={!online}
+          onPress={() => submit()}
+        />
+      }
       dirty={dirty}
       refusal={refusal}
       onClose={onClose}

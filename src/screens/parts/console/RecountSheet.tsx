@@ -6,7 +6,7 @@ import { namesOf } from '../../../../domain/catalogue/names';
 import type { Sake } from '../../../../domain/catalogue/records';
 import type { Offer } from '../../../../domain/menu/records';
 import { countsOf, recountForm, STOCK_UNITS, unitOf, type Recount } from '../../../../domain/menu/recount';
-import { ChipChoice, FormNumberField, FormSheet, Stack, Text } from '../../../components/common';
+import { Button, ChipChoice, FormNumberField, FormSheet, Stack, Text } from '../../../components/common';
 import { useDialogs } from '../../../context/dialogs';
 import { useOnline } from '../../../context/online';
 import { useLocale } from '../../../i18n';
@@ -48,7 +48,7 @@ export function RecountSheet({ sake, offer, onClose }: Props) {
   return (
     <FormSheet
       title={namesOf(sake, locale).primary}
-      action={{ label: t('common.save'), busy, disabled: !online, onPress: () => submit() }}
+      action={<Button label={t('common.save')} busy={busy} disabled={!online} onPress={() => submit()} />}
       dirty={dirty}
       refusal={refusal}
       onClose={onClose}

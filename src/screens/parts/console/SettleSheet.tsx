@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { wantsToPay } from '../../../../domain/orders/board';
 import type { Order } from '../../../../domain/orders/records';
 import { grandTotalOf, type Tab } from '../../../../domain/orders/tab';
-import { Callout, ChipChoice, FormSheet, Stack, Text } from '../../../components/common';
+import { Button, Callout, ChipChoice, FormSheet, Stack, Text } from '../../../components/common';
 import { guestLabel } from '../../../components/console/labels';
 import { MethodChoice, type CounterMethod } from '../../../components/console/MethodChoice';
 import { useDialogs } from '../../../context/dialogs';
@@ -44,13 +44,15 @@ export function SettleSheet({ tab, only, onClose }: Bill & { onClose: () => void
   return (
     <FormSheet
       title={t('floor.payment.take')}
-      action={{
-        label: t('floor.payment.record'),
-        detail: formatYen(dueJpy),
-        busy,
-        disabled: !online,
-        onPress: record,
-      }}
+      action={
+        <Button
+          label={t('floor.payment.record')}
+          detail={formatYen(dueJpy)}
+          busy={busy}
+          disabled={!online}
+          onPress={record}
+        />
+      }
       refusal={refusal}
       onClose={onClose}
     >

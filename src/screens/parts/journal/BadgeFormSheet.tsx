@@ -6,6 +6,7 @@ import type { InferType } from 'yup';
 import { BADGE_RULES, type BadgeDef } from '../../../../domain/journal/records';
 import { badgeSchema } from '../../../../domain/journal/schemas';
 import {
+  Button,
   Card,
   ChipChoice,
   FormField,
@@ -54,7 +55,7 @@ export function BadgeFormSheet({ badge, onClose }: { badge?: BadgeDef; onClose: 
   return (
     <FormSheet
       title={t(badge ? 'journal.editor.edit' : 'journal.editor.add')}
-      action={{ label: t('common.save'), busy, onPress: handleSubmit(save) }}
+      action={<Button label={t('common.save')} busy={busy} onPress={handleSubmit(save)} />}
       dirty={formState.isDirty}
       refusal={refusal}
       onClose={onClose}
