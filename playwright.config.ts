@@ -6,7 +6,7 @@ export default defineConfig({
   outputDir: '.cache/test-results',
   reporter: 'list',
   forbidOnly: true,
-  workers: 1,
+  workers: '50%',
   timeout: 240_000,
   expect: { timeout: 30_000 },
   use: { launchOptions: launchOptions(), actionTimeout: 30_000 },

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { deleteApp } from 'firebase-admin/app';
+import { setTimeout as pause } from 'node:timers/promises';
 import type { Role } from '../../domain/account/records';
+import { visitEndFor } from '../../domain/bar/businessDay';
 import { DEFAULT_SETTINGS, type BarSettings } from '../../domain/bar/records';
 import { CURRENT } from '../../domain/collections';
-import { HOUR, type Instant } from '../../domain/time';
+import { HOUR, MINUTE, type Instant } from '../../domain/time';
 import type { Visit } from '../../domain/visits/records';
 import { openDatabase } from '../../functions/src/database';
 import { APP_URL, FIRESTORE_URL, PROJECT_ID } from '../addresses';
@@ -45,6 +47,12 @@ async function askEmulator(method: string, path: string, body?: object): Promise
   if (!reply.ok) throw new Error(await reply.text());
 }
 
+/** Order numbers start again at the cut-off, which would fail whichever test ran across it on the real clock. */
+async function letCutOffPass(): Promise<void> {
+  const remaining = visitEndFor(Date.now(), DEFAULT_SETTINGS) - Date.now();
+  if (remaining < MINUTE) await pause(remaining);
+}
+
 /** A bar of one's own on the emulators, for a test or a benchmark. */
 export async function openBar({
   projectId = `${PROJECT_ID}-${randomUUID().slice(0, 8)}`,
@@ -52,6 +60,7 @@ export async function openBar({
   functionsUrl,
   settings = {},
 }: BarOptions = {}) {
+  await letCutOffPass();
   const controls: Controls = { projectId, siteUrl: APP_URL, gateway: 'none', clock: { offset: 0 } };
   const firestore = firestoreOf(projectId);
   const db = openDatabase(firestore);

@@ -17,9 +17,15 @@ async function verify(auth: Auth, token: string): Promise<DecodedIdToken> {
   return claims;
 }
 
+/** The library gives one code to a forged token and to Google's keys being out of reach, which is worth a retry. */
+function unlessOurFault(error: unknown): null {
+  if (/fetching public keys|while making request/.test(String(error))) throw error;
+  return null;
+}
+
 /** A token that is missing, forged or expired is nobody's. */
 export async function callerOf(auth: Auth, authorization: string | undefined): Promise<Caller | null> {
   const [, token] = /^Bearer (.+)$/i.exec(authorization ?? '') ?? [];
-  const claims = token ? await verify(auth, token).catch(() => null) : null;
+  const claims = token ? await verify(auth, token).catch(unlessOurFault) : null;
   return claims && { userId: claims.uid, role: asRole(claims.role) };
 }
