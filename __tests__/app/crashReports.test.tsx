@@ -1,11 +1,15 @@
-import { init } from '@sentry/react-native';
+import { captureException, init } from '@sentry/react-native';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Text } from '../../src/components/common';
 import { CrashBoundary } from '../../src/components/CrashBoundary';
 import { startCrashReports } from '../../src/device/crashReports';
 import { renderScreen } from '../support/renderScreen';
 
-jest.mock('@sentry/react-native', () => ({ ...jest.requireActual('@sentry/react-native'), init: jest.fn() }));
+jest.mock('@sentry/react-native', () => ({
+  ...jest.requireActual('@sentry/react-native'),
+  init: jest.fn(),
+  captureException: jest.fn(),
+}));
 
 test('without a DSN, Sentry is never started', () => {
   startCrashReports(null);
@@ -38,7 +42,7 @@ test('a report keeps the stack and loses names, addresses, birth dates and revie
   });
 });
 
-test('a screen that crashes offers a way back in', () => {
+test('a screen that crashes is reported, and offers a way back in', () => {
   jest.spyOn(console, 'error').mockImplementation();
   let broken = true;
   function Fragile() {
@@ -51,6 +55,9 @@ test('a screen that crashes offers a way back in', () => {
     </CrashBoundary>
   ));
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  expect(captureException).toHaveBeenCalledWith(new Error('Broken'), {
+    contexts: { react: { componentStack: expect.stringContaining('Fragile') } },
+  });
 
   broken = false;
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));

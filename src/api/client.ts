@@ -18,7 +18,10 @@ export function connect({ firebase, functionsUrl }: AppConfig): FirebaseClient {
   const app = initializeApp(firebase);
   connected = {
     auth: initializeAuth(app, { persistence: authPersistence }),
-    firestore: getFirestore(app),
+    // Home opens from the phone's storage, so Firestore's code need not run before it.
+    get firestore() {
+      return getFirestore(app);
+    },
     functions: getFunctions(app),
     functionsUrl,
   };

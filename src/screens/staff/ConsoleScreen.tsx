@@ -45,7 +45,7 @@ function useRowValues(): Partial<Record<keyof Routes, string>> {
   const { t } = useTranslation();
   const now = useNow(30 * SECOND);
   const passcode = useAppSelector(selectPasscode);
-  const low = Object.values(useAppSelector(selectMenu).offers).filter(isRunningLow).length;
+  const low = useAppSelector((state) => Object.values(selectMenu(state).offers).filter(isRunningLow).length);
   const state = passcode && passcodeStateOf(passcode, now);
   const reported = useReportedLine();
   return {

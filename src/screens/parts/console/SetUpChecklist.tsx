@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { createSelector } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { Host } from '../../../assets/art/Host';
 import { Button, Card, Row, SettingsGroup, SettingsRow, Stack, Tag, Text } from '../../../components/common';
 import { selectMenu, selectSakes, selectSettings } from '../../../store/bar';
@@ -25,7 +26,7 @@ const selectSetUp = createSelector(
 export function SetUpChecklist() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const done = useAppSelector(selectSetUp);
+  const done = useAppSelector(selectSetUp, shallowEqual);
   const admin = useAppSelector(selectRole) === 'admin';
   const finished = STEPS.filter((step) => done[step]).length;
   if (finished === STEPS.length) return null;
