@@ -8,30 +8,28 @@ import { useCramped } from './useCramped';
 
 type ButtonProps = ComponentProps<typeof Button>;
 
-/** A footer's two buttons: side by side where both labels fit, otherwise stacked. */
+/** A footer's two buttons: side by side where both labels fit. Otherwise the minor one shrinks to its icon, or they stack. */
 export function ButtonPair({ minor, main }: { minor?: ButtonProps; main: ButtonProps }) {
+  if (useCramped() && minor?.icon) {
+    return (
+      <Row gap="sm" align="stretch">
+        <IconButton
+          icon={minor.icon}
+          label={minor.label}
+          disc="rule"
+          disabled={minor.disabled}
+          onPress={minor.onPress}
+          style={styles.square}
+        />
+        <Button fill {...main} />
+      </Row>
+    );
+  }
   return (
-    <Row wrap gap="sm" align="stretch">
-      {minor && <MinorButton {...minor} />}
+    <Row wrap gap="sm">
+      {minor && <Button kind="secondary" style={styles.minor} {...minor} />}
       <Button style={styles.main} {...main} />
     </Row>
-  );
-}
-
-/** Shrinks to its icon rather than take a second line from a small screen. */
-function MinorButton(button: ButtonProps) {
-  const { icon, label, disabled, busy, onPress } = button;
-  return useCramped() && icon ? (
-    <IconButton
-      icon={icon}
-      label={label}
-      disc="rule"
-      disabled={disabled || busy}
-      onPress={onPress}
-      style={styles.square}
-    />
-  ) : (
-    <Button kind="secondary" style={styles.minor} {...button} />
   );
 }
 

@@ -34,7 +34,7 @@ export function Hero({ title, line, action, pose, onPress }: Props) {
           </Tappable>
         </Stack>
         <Stack justify="flex-end" style={styles.host}>
-          <Host pose={pose} size={cramped ? 112 : 164} />
+          <Host pose={pose} size={cramped ? 102 : 164} />
         </Stack>
       </Row>
     </Stack>
@@ -43,7 +43,7 @@ export function Hero({ title, line, action, pose, onPress }: Props) {
 
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', borderRadius: radius.hero, backgroundColor: colors.accent },
-  host: { marginTop: -space.md, marginRight: -space.xxl, marginBottom: -space.break },
+  host: { marginTop: -space.lg, marginRight: -space.xxl, marginBottom: -space.section },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -27,8 +27,10 @@ export function OrderHeadline({ order }: { order: Order }) {
   const { t } = useTranslation();
   const stage = order.writeOff ? 'writtenOff' : order.status;
   return (
-    <Stack align="center" gap="sm">
-      <Host pose={POSES[stage]} size={140} />
+    <Stack gap="sm">
+      <Row justify="center">
+        <Host pose={POSES[stage]} size={140} />
+      </Row>
       <Stack gap="xxs">
         <Text role="heading" variant="question" align="center">
           {t(`ordering.status.headlines.${stage}`, { number: order.number })}

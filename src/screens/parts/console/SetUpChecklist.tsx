@@ -3,7 +3,17 @@ import { createSelector } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { Host } from '../../../assets/art/Host';
-import { Button, Card, Row, SettingsGroup, SettingsRow, Stack, Tag, Text } from '../../../components/common';
+import {
+  Button,
+  Card,
+  Row,
+  SettingsGroup,
+  SettingsRow,
+  Stack,
+  Tag,
+  Text,
+  useCramped,
+} from '../../../components/common';
 import { selectMenu, selectSakes, selectSettings } from '../../../store/bar';
 import { selectPasscode } from '../../../store/console';
 import { useAppSelector } from '../../../store/hooks';
@@ -56,6 +66,7 @@ export function SetUpChecklist() {
 function FirstSake() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const cramped = useCramped();
   return (
     <Stack padding="xl" style={{ paddingBottom: 0 }}>
       <Card color="plum" padding="xl" gap="md">
@@ -66,7 +77,7 @@ function FirstSake() {
             </Text>
             <Text>{t('floor.setUp.lead')}</Text>
           </Stack>
-          <Host pose="greeting" size={96} />
+          {!cramped && <Host pose="greeting" size={96} />}
         </Row>
         <Button
           kind="light"
