@@ -12,8 +12,8 @@ const KEYBOARD_HEIGHT = 336;
 /** From the smallest type to the tallest line. Anything smaller is lettering in a picture. */
 const TYPE_SIZES = Array.from({ length: 28 }, (_, step) => 11 + step);
 
-/** On a phone, icons and the tab bar keep their size. */
-const SCALING_TEXT = ':not([style*=Ionicons], a[role=tab] *)';
+/** On a phone, icons, pictures and the tab bar keep their size. */
+const SCALING_TEXT = ':not([style*=Ionicons], a[role=tab] *, svg *)';
 
 const scaled = (property: string) =>
   TYPE_SIZES.map(

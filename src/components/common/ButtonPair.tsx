@@ -35,6 +35,6 @@ export function ButtonPair({ minor, main }: { minor?: ButtonProps; main: ButtonP
 
 const styles = StyleSheet.create({
   minor: { flexGrow: 1, maxWidth: '100%' },
-  square: { minWidth: 56, borderRadius: radius.card },
+  square: { minWidth: 50, borderRadius: radius.card },
   main: { flexGrow: 6, maxWidth: '100%' },
 });

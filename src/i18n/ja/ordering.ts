@@ -89,7 +89,7 @@ export const ordering: Japanese<typeof english> = {
   },
   status: {
     headlines: {
-      in_preparation: 'ただいまご用意しています',
+      in_preparation: 'ただいまご用意中です',
       ready: 'ご用意ができました',
       served: '乾杯！ごゆっくりどうぞ',
       cancelled: 'キャンセルされました',
