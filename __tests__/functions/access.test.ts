@@ -1,4 +1,5 @@
 import { openBar, type Bar, type TestCaller } from '../../dev/harness';
+import { callerWith } from '../../dev/harness/callers';
 import type { Role } from '../../domain/account/records';
 import { OPERATIONS, type OperationName } from '../../domain/operations';
 import { sampleInput } from '../support/sampleInput';
@@ -58,4 +59,9 @@ test.each<[string, () => Promise<TestCaller>, string[]]>([
       reached.push(name);
   }
   expect(reached.sort()).toEqual(upTo(level));
+});
+
+test('a token that does not verify counts as signed out', async () => {
+  const outcome = await callerWith(bar.route, 'not.a.token').call('paymentOptions', {});
+  expect(outcome).toEqual({ ok: false, refusal: { code: 'signed_out' } });
 });

@@ -3,10 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { chromium } from '@playwright/test';
 import { getAuth } from 'firebase-admin/auth';
 import { API_KEY, HOST, PORTS, PROJECT_ID } from '../../dev/addresses';
 import { FUNCTIONS_FOLDER } from '../../dev/emulators';
 import { openBar, PASSWORD, type Bar } from '../../dev/harness';
+import { launchOptions, newPhone } from '../../dev/harness/browser';
 import { callerWith } from '../../dev/harness/callers';
 import { startFunctionServer, type FunctionServer } from '../../dev/harness/servers';
 import { paymentFor, place, serve } from '../../dev/harness/service';
@@ -139,6 +141,27 @@ describe('the functions package, installed outside the checkout', () => {
     });
     expect(script.headers.get('content-encoding')).toBe('br');
     expect(await script.text()).toContain('__d');
+  });
+
+  test('serves an app that starts in a browser, under the site’s own security policy', async () => {
+    const browser = await chromium.launch(launchOptions());
+    try {
+      const page = await newPhone(browser, SETTINGS.SITE_URL, null);
+      const complaints: string[] = [];
+      page.on('pageerror', (error) => complaints.push(error.message));
+      page.on('console', (message) => message.type() === 'error' && complaints.push(message.text()));
+      await page.route(`${SETTINGS.SITE_URL}/**`, async (route) => {
+        const url = route.request().url().replace(SETTINGS.SITE_URL, `${server.url}/site`);
+        await route.fulfill({ response: await route.fetch({ url }) });
+      });
+      await page.goto('/s/0123456789abcdef');
+      await page.getByRole('button', { name: 'Sign up with e-mail' }).click();
+      await page.evaluate('document.fonts.ready');
+      await page.unrouteAll({ behavior: 'wait' });
+      expect(complaints).toEqual([]);
+    } finally {
+      await browser.close();
+    }
   });
 
   test.each([

@@ -171,7 +171,7 @@ scenes('ordering', async ({ bar, open, t, locale, shot }) => {
   await admin.ok('clearCall', { holderId: member.userId, reason: 'water' });
 
   const secondId = await orderIdOf(bar, member, 2);
-  await admin.ok('cancelOrder', { orderId: secondId, reason: t('floor.reasons.ranOut') });
+  await admin.ok('cancelOrder', { orderId: secondId, reason: t('staff.reasons.ranOut') });
   await page.goto(`/orders/${secondId}`);
   await showing(t('ordering.status.nothingToPay'), 'order-cancelled');
 
@@ -184,7 +184,7 @@ scenes('ordering', async ({ bar, open, t, locale, shot }) => {
   await showing(t('ordering.payment.waiting'), 'payment-counter');
   await admin.ok('recordPayment', { paymentId: randomUUID(), orderIds: [orderId], method: 'cash' });
   await showing(t('ordering.receipt.share'), 'receipt');
-  await admin.ok('refund', { orderId, reason: t('floor.reasons.wrongSake') });
+  await admin.ok('refund', { orderId, reason: t('staff.reasons.wrongSake') });
   await showing(t('ordering.receipt.refundedAt'), 'receipt-refunded');
   await guest.shareReceipt(`.cache/screenshots/receipt.${locale}.pdf`);
   await page.goto('/orders');

@@ -50,7 +50,7 @@ scenes('showcase: a guest’s evening', async ({ bar, open, t, locale, shot }) =
 scenes('showcase: the order board', async ({ bar, open, t, locale, shot }) => {
   const page = await open(await busyNight(bar, locale), '/staff/board', { viewport: TABLET, ...SHARP });
   await page
-    .getByText(t('floor.minutes', { minutes: 9 }))
+    .getByText(t('staff.minutes', { minutes: 9 }))
     .first()
     .waitFor();
   await shot(page, 'showcase-board');

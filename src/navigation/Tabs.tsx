@@ -45,11 +45,11 @@ export function Tabs() {
         tabBarStyle: { height: BAR_HEIGHT + bottom, paddingHorizontal: besideColumn },
       })}
     >
-      <Tab.Screen name="Home" getComponent={() => HomeScreen} />
-      <Tab.Screen name="Menu" getComponent={() => MenuScreen} />
-      <Tab.Screen name="Search" getComponent={() => SearchScreen} />
-      <Tab.Screen name="Learn" getComponent={() => LearnScreen} />
-      <Tab.Screen name="MySake" getComponent={() => MySakeScreen} />
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Menu" component={MenuScreen} />
+      <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Learn" component={LearnScreen} />
+      <Tab.Screen name="MySake" component={MySakeScreen} />
     </Tab.Navigator>
   );
 }

@@ -29,30 +29,30 @@ import { Tabs } from './Tabs';
 export const memberScreens = (
   <>
     <Stack.Screen name="Tabs" component={Tabs} />
-    <Stack.Screen name="CheckIn" getComponent={() => CheckInScreen} />
-    <Stack.Screen name="ChooseSeat" getComponent={() => ChooseSeatScreen} />
-    <Stack.Screen name="Cart" getComponent={() => CartScreen} />
-    <Stack.Screen name="OrderStatus" getComponent={() => OrderStatusScreen} />
-    <Stack.Screen name="Tonight" getComponent={() => TonightScreen} />
-    <Stack.Screen name="Orders" getComponent={() => OrdersScreen} />
-    <Stack.Screen name="Receipt" getComponent={() => ReceiptScreen} />
-    <Stack.Screen name="Scan" getComponent={() => ScanScreen} />
-    <Stack.Screen name="BottleLink" getComponent={() => BottleLinkScreen} />
-    <Stack.Screen name="SakeDetail" getComponent={() => SakeDetailScreen} />
-    <Stack.Screen name="WantToTry" getComponent={() => WantToTryScreen} />
-    <Stack.Screen name="Rate" getComponent={() => RateScreen} />
-    <Stack.Screen name="History" getComponent={() => HistoryScreen} />
-    <Stack.Screen name="Badges" getComponent={() => BadgesScreen} />
-    <Stack.Screen name="CommunityFeed" getComponent={() => CommunityFeedScreen} />
-    <Stack.Screen name="Reviewer" getComponent={() => ReviewerScreen} />
-    <Stack.Screen name="BlockedReviewers" getComponent={() => BlockedReviewersScreen} />
-    <Stack.Screen name="Notice" getComponent={() => NoticeScreen} />
-    <Stack.Screen name="Lesson" getComponent={() => LessonScreen} />
-    <Stack.Screen name="Glossary" getComponent={() => GlossaryScreen} />
-    <Stack.Screen name="TasteFinder" getComponent={() => TasteFinderScreen} />
-    <Stack.Screen name="MyTaste" getComponent={() => MyTasteScreen} />
-    <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
-    <Stack.Screen name="SignInMethods" getComponent={() => SignInMethodsScreen} />
-    <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+    <Stack.Screen name="CheckIn" component={CheckInScreen} />
+    <Stack.Screen name="ChooseSeat" component={ChooseSeatScreen} />
+    <Stack.Screen name="Cart" component={CartScreen} />
+    <Stack.Screen name="OrderStatus" component={OrderStatusScreen} />
+    <Stack.Screen name="Tonight" component={TonightScreen} />
+    <Stack.Screen name="Orders" component={OrdersScreen} />
+    <Stack.Screen name="Receipt" component={ReceiptScreen} />
+    <Stack.Screen name="Scan" component={ScanScreen} />
+    <Stack.Screen name="BottleLink" component={BottleLinkScreen} />
+    <Stack.Screen name="SakeDetail" component={SakeDetailScreen} />
+    <Stack.Screen name="WantToTry" component={WantToTryScreen} />
+    <Stack.Screen name="Rate" component={RateScreen} />
+    <Stack.Screen name="History" component={HistoryScreen} />
+    <Stack.Screen name="Badges" component={BadgesScreen} />
+    <Stack.Screen name="CommunityFeed" component={CommunityFeedScreen} />
+    <Stack.Screen name="Reviewer" component={ReviewerScreen} />
+    <Stack.Screen name="BlockedReviewers" component={BlockedReviewersScreen} />
+    <Stack.Screen name="Notice" component={NoticeScreen} />
+    <Stack.Screen name="Lesson" component={LessonScreen} />
+    <Stack.Screen name="Glossary" component={GlossaryScreen} />
+    <Stack.Screen name="TasteFinder" component={TasteFinderScreen} />
+    <Stack.Screen name="MyTaste" component={MyTasteScreen} />
+    <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="SignInMethods" component={SignInMethodsScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
   </>
 );

@@ -25,33 +25,33 @@ import { Stack } from './stack';
 
 export const staffScreens = (
   <>
-    <Stack.Screen name="Console" getComponent={() => ConsoleScreen} />
-    <Stack.Screen name="OrderBoard" getComponent={() => OrderBoardScreen} />
-    <Stack.Screen name="Seats" getComponent={() => SeatsScreen} />
-    <Stack.Screen name="WalkInOrder" getComponent={() => WalkInOrderScreen} />
-    <Stack.Screen name="Stock" getComponent={() => StockScreen} />
-    <Stack.Screen name="Passcode" getComponent={() => PasscodeScreen} />
-    <Stack.Screen name="Closing" getComponent={() => ClosingScreen} />
-    <Stack.Screen name="DayOrders" getComponent={() => DayOrdersScreen} />
-    <Stack.Screen name="Sakes" getComponent={() => SakesScreen} />
-    <Stack.Screen name="SakeEditor" getComponent={() => SakeEditorScreen} />
-    <Stack.Screen name="Breweries" getComponent={() => BreweriesScreen} />
-    <Stack.Screen name="BreweryEditor" getComponent={() => BreweryEditorScreen} />
-    <Stack.Screen name="BottleQr" getComponent={() => BottleQrScreen} />
-    <Stack.Screen name="Labels" getComponent={() => LabelsScreen} />
-    <Stack.Screen name="Import" getComponent={() => ImportScreen} />
-    <Stack.Screen name="Readings" getComponent={() => ReadingsScreen} />
-    <Stack.Screen name="Moderation" getComponent={() => ModerationScreen} />
-    <Stack.Screen name="WordFilter" getComponent={() => WordFilterScreen} />
-    <Stack.Screen name="Notices" getComponent={() => NoticesScreen} />
-    <Stack.Screen name="NoticeEditor" getComponent={() => NoticeEditorScreen} />
+    <Stack.Screen name="Console" component={ConsoleScreen} />
+    <Stack.Screen name="OrderBoard" component={OrderBoardScreen} />
+    <Stack.Screen name="Seats" component={SeatsScreen} />
+    <Stack.Screen name="WalkInOrder" component={WalkInOrderScreen} />
+    <Stack.Screen name="Stock" component={StockScreen} />
+    <Stack.Screen name="Passcode" component={PasscodeScreen} />
+    <Stack.Screen name="Closing" component={ClosingScreen} />
+    <Stack.Screen name="DayOrders" component={DayOrdersScreen} />
+    <Stack.Screen name="Sakes" component={SakesScreen} />
+    <Stack.Screen name="SakeEditor" component={SakeEditorScreen} />
+    <Stack.Screen name="Breweries" component={BreweriesScreen} />
+    <Stack.Screen name="BreweryEditor" component={BreweryEditorScreen} />
+    <Stack.Screen name="BottleQr" component={BottleQrScreen} />
+    <Stack.Screen name="Labels" component={LabelsScreen} />
+    <Stack.Screen name="Import" component={ImportScreen} />
+    <Stack.Screen name="Readings" component={ReadingsScreen} />
+    <Stack.Screen name="Moderation" component={ModerationScreen} />
+    <Stack.Screen name="WordFilter" component={WordFilterScreen} />
+    <Stack.Screen name="Notices" component={NoticesScreen} />
+    <Stack.Screen name="NoticeEditor" component={NoticeEditorScreen} />
   </>
 );
 
 export const adminScreens = (
   <>
-    <Stack.Screen name="BadgeEditor" getComponent={() => BadgeEditorScreen} />
-    <Stack.Screen name="StaffAccounts" getComponent={() => StaffAccountsScreen} />
-    <Stack.Screen name="BarSettings" getComponent={() => BarSettingsScreen} />
+    <Stack.Screen name="BadgeEditor" component={BadgeEditorScreen} />
+    <Stack.Screen name="StaffAccounts" component={StaffAccountsScreen} />
+    <Stack.Screen name="BarSettings" component={BarSettingsScreen} />
   </>
 );

@@ -11,22 +11,22 @@ import { Stack } from './stack';
 
 export const signedOutScreens = (
   <>
-    <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
-    <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
-    <Stack.Screen name="ResetPassword" getComponent={() => ResetPasswordScreen} />
+    <Stack.Screen name="Welcome" component={WelcomeScreen} />
+    <Stack.Screen name="SignIn" component={SignInScreen} />
+    <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
   </>
 );
 
-export const noProfileScreen = <Stack.Screen name="CreateProfile" getComponent={() => CreateProfileScreen} />;
+export const noProfileScreen = <Stack.Screen name="CreateProfile" component={CreateProfileScreen} />;
 
 /** Stays registered between the Auth user being made and the profile, so that it keeps what was typed. */
-export const signUpScreen = <Stack.Screen name="SignUp" getComponent={() => SignUpScreen} />;
+export const signUpScreen = <Stack.Screen name="SignUp" component={SignUpScreen} />;
 
 export const legalScreens = (
   <>
-    <Stack.Screen name="About" getComponent={() => AboutScreen} />
-    <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
-    <Stack.Screen name="Terms" getComponent={() => TermsScreen} />
-    <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
+    <Stack.Screen name="About" component={AboutScreen} />
+    <Stack.Screen name="Privacy" component={PrivacyScreen} />
+    <Stack.Screen name="Terms" component={TermsScreen} />
+    <Stack.Screen name="Licences" component={LicencesScreen} />
   </>
 );

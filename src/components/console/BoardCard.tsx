@@ -47,16 +47,16 @@ export function BoardCard({ order, now, children }: Props) {
             <Icon name={urgency === 'late' ? 'alert-circle' : 'time-outline'} size={16} color={age} />
             <Text variant="label" color={age}>
               {order.servedAt === null
-                ? t('floor.minutes', { minutes: minutesSince(waitingSince(order), now) })
+                ? t('staff.minutes', { minutes: minutesSince(waitingSince(order), now) })
                 : whenLabel(order.servedAt, now, locale)}
             </Text>
           </Row>
         </Row>
         <Text color="dim">
           {joinFacts(
-            t('floor.number', { number: order.number }),
+            t('staff.number', { number: order.number }),
             order.seat !== null && guestLabel(order, t),
-            order.status === 'served' && t('floor.due', { amount: formatYen(order.totalJpy) }),
+            order.status === 'served' && t('staff.due', { amount: formatYen(order.totalJpy) }),
           )}
         </Text>
       </Stack>

@@ -35,10 +35,10 @@ export function CallStrip({ calls, now, onPress }: Props) {
               {callLabel(call, t)}
             </Text>
             <Text variant="small" color={color}>
-              {t('floor.minutes', { minutes: minutesSince(call.calledAt, now) })}
+              {t('staff.minutes', { minutes: minutesSince(call.calledAt, now) })}
             </Text>
             <Tag
-              label={t(answered ? 'floor.calls.clear' : 'floor.calls.answer')}
+              label={t(answered ? 'staff.calls.clear' : 'staff.calls.answer')}
               color={answered ? 'strongRule' : 'lavender'}
               textColor={answered ? 'heading' : 'ink'}
             />

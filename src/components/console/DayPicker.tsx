@@ -25,7 +25,7 @@ export function DayPicker({ value, today, onChange }: Props) {
     <Row padding="xs">
       <IconButton
         icon="chevron-back"
-        label={t('floor.closing.previous')}
+        label={t('staff.closing.previous')}
         onPress={() => onChange(addDays(value, -1))}
       />
       <Tappable onPress={() => setChoosing(true)} style={styles.day}>
@@ -36,13 +36,13 @@ export function DayPicker({ value, today, onChange }: Props) {
       </Tappable>
       <IconButton
         icon="chevron-forward"
-        label={t('floor.closing.next')}
+        label={t('staff.closing.next')}
         disabled={value >= today}
         onPress={() => onChange(addDays(value, 1))}
       />
       {choosing && (
         <OptionSheet
-          title={t('floor.closing.chooseDay')}
+          title={t('staff.closing.chooseDay')}
           options={[...days].map((day) => ({ value: day, label: formatDateWithWeekday(day, locale) }))}
           value={value}
           onChoose={onChange}

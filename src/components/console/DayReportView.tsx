@@ -11,10 +11,10 @@ export function NetTakings({ report: { net } }: { report: DayReport }) {
   const { t } = useTranslation();
   return (
     <Card accessible color="accent" padding="xl" gap="xxs">
-      <Text variant="label">{t('floor.closing.net')}</Text>
+      <Text variant="label">{t('staff.closing.net')}</Text>
       <Text variant="display">{formatYen(net.totalJpy)}</Text>
       <Text variant="small" color="heading">
-        {t('floor.closing.netHint')}
+        {t('staff.closing.netHint')}
       </Text>
     </Card>
   );
@@ -26,36 +26,36 @@ export function DayReportView({ report }: { report: DayReport }) {
   const methods = report.byMethod.filter(({ method, count }) => method !== 'gateway' || count > 0);
   return (
     <>
-      <Section title={t('floor.closing.takings')}>
+      <Section title={t('staff.closing.takings')}>
         <Card gap="md" padding="xl">
           {methods.map((tally) => (
             <TallyRow key={tally.method} label={t(`common.paymentMethods.${tally.method}`)} tally={tally} />
           ))}
-          <TallyRow label={t('floor.closing.refunds')} tally={report.refunds} />
+          <TallyRow label={t('staff.closing.refunds')} tally={report.refunds} />
           <Rule color="strongRule" />
           <FactRow strong label={t('ordering.totals.total')} value={formatYen(report.net.totalJpy)} />
-          <FactRow label={t('floor.closing.tax')} value={formatYen(report.net.taxJpy)} />
+          <FactRow label={t('staff.closing.tax')} value={formatYen(report.net.taxJpy)} />
         </Card>
         <Card gap="xs" padding="xl">
-          <FactRow strong label={t('floor.closing.cashExpected')} value={formatYen(report.cashExpectedJpy)} />
-          <Text variant="small">{t('floor.closing.cashHint')}</Text>
+          <FactRow strong label={t('staff.closing.cashExpected')} value={formatYen(report.cashExpectedJpy)} />
+          <Text variant="small">{t('staff.closing.cashHint')}</Text>
         </Card>
       </Section>
-      <Section title={t('floor.closing.notTaken')}>
+      <Section title={t('staff.closing.notTaken')}>
         <Card gap="md" padding="xl">
           {(['unpaid', 'writeOffs', 'cancelled'] as const).map((kind) => (
-            <TallyRow key={kind} label={t(`floor.closing.${kind}`)} tally={report[kind]} />
+            <TallyRow key={kind} label={t(`staff.closing.${kind}`)} tally={report[kind]} />
           ))}
         </Card>
       </Section>
       {report.byHour.length > 0 && (
         <>
-          <Section title={t('floor.closing.byHour')}>
+          <Section title={t('staff.closing.byHour')}>
             <HourChart hours={report.byHour} />
           </Section>
           <Section
-            title={t('floor.closing.bestSellers')}
-            right={<Text variant="small">{t('floor.closing.beforeTax')}</Text>}
+            title={t('staff.closing.bestSellers')}
+            right={<Text variant="small">{t('staff.closing.beforeTax')}</Text>}
           >
             {report.bestSellers.map((seller) => (
               <SellerRow key={seller.sakeId} {...seller} />
@@ -71,7 +71,7 @@ function TallyRow({ label, tally: { count, totalJpy } }: { label: string; tally:
   const { t } = useTranslation();
   return (
     <FactRow
-      label={t('floor.closing.counted', { label, orders: count })}
+      label={t('staff.closing.counted', { label, orders: count })}
       value={formatYen(totalJpy)}
       color={count === 0 ? 'dim' : undefined}
     />
@@ -87,7 +87,7 @@ function SellerRow({ sakeId, nameSnapshot, servings, ml, subtotalJpy }: BestSell
         <Text variant="label">{localised(nameSnapshot, 'name', useLocale())}</Text>
         <Text variant="small">
           {joinFacts(
-            t('floor.closing.servings', { count: servings }),
+            t('staff.closing.servings', { count: servings }),
             t('common.ml', { ml: formatNumber(ml) }),
           )}
         </Text>

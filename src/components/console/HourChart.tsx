@@ -14,7 +14,7 @@ export function HourChart({ hours }: { hours: DayReport['byHour'] }) {
       {hours.map(({ hour, totalJpy }, index) => (
         <Row key={index} accessible gap="sm">
           <Text variant="small" align="right" style={styles.hour}>
-            {t('floor.closing.hour', { hour })}
+            {t('staff.closing.hour', { hour })}
           </Text>
           <View style={styles.track}>
             <View style={[styles.bar, { width: `${(100 * totalJpy) / peakJpy}%` }]} />

@@ -23,14 +23,14 @@ export function HoursEditor({ form: { control, setValue } }: { form: UseFormRetu
   return (
     <Stack gap="sm">
       {MONDAY_FIRST.map((day) => {
-        const name = t(`floor.settings.weekdays.${WEEKDAYS[day]}`);
+        const name = t(`staff.settings.weekdays.${WEEKDAYS[day]}`);
         return (
           <Stack key={day} role="group" aria-label={name} gap="sm">
             <Row gap="md">
               <Text variant="lead" fill>
                 {name}
               </Text>
-              {!week[day] && <Text color="dim">{t('floor.settings.dayOff')}</Text>}
+              {!week[day] && <Text color="dim">{t('staff.settings.dayOff')}</Text>}
               <Toggle
                 label={name}
                 value={Boolean(week[day])}
@@ -45,7 +45,7 @@ export function HoursEditor({ form: { control, setValue } }: { form: UseFormRetu
                     fill
                     control={control}
                     name={`weeklyHours.${day}.${edge}`}
-                    label={t(`floor.settings.${edge}`)}
+                    label={t(`staff.settings.${edge}`)}
                     inputMode="numeric"
                     selectTextOnFocus
                   />
@@ -61,7 +61,7 @@ export function HoursEditor({ form: { control, setValue } }: { form: UseFormRetu
           kind="plain"
           size="small"
           icon="copy-outline"
-          label={t('floor.settings.copyHours', { day: t(`floor.settings.weekdays.${WEEKDAYS[leadDay]}`) })}
+          label={t('staff.settings.copyHours', { day: t(`staff.settings.weekdays.${WEEKDAYS[leadDay]}`) })}
           onPress={() => differing.forEach((day) => setHours(day, lead))}
         />
       )}

@@ -15,7 +15,7 @@ export function LiveIndicator({ link }: { link: keyof typeof COLORS }) {
     <Row accessible aria-live="polite" gap="xs">
       <Icon name="ellipse" size={10} color={COLORS[link]} />
       <Text variant="small" color={link === 'live' ? 'dim' : COLORS[link]}>
-        {t(`floor.board.link.${link}`)}
+        {t(`staff.board.link.${link}`)}
       </Text>
     </Row>
   );

@@ -45,13 +45,13 @@ function Change({ dueJpy }: { dueJpy: number }) {
         fill
         control={control}
         name="receivedJpy"
-        label={t('floor.payment.received')}
+        label={t('staff.payment.received')}
         prefix="¥"
         inputMode="numeric"
         error={readable ? undefined : t('common.problems.notWhole')}
       />
       <Stack fill gap="md" align="flex-end" accessible aria-live="polite">
-        <Text>{t(changeJpy < 0 ? 'floor.payment.short' : 'floor.payment.change')}</Text>
+        <Text>{t(changeJpy < 0 ? 'staff.payment.short' : 'staff.payment.change')}</Text>
         <Text variant="hero" color={changeJpy < 0 ? 'dangerText' : 'heading'}>
           {readable ? formatYen(Math.abs(changeJpy)) : '–'}
         </Text>

@@ -4,8 +4,8 @@ import { Button, EmptyState } from '../common';
 export function NoMatch({ searching, onReset }: { searching: boolean; onReset: () => void }) {
   const { t } = useTranslation();
   return (
-    <EmptyState title={t('floor.noMatch.title')} hint={searching ? t('floor.noMatch.hint') : undefined}>
-      <Button kind="secondary" label={t('floor.noMatch.reset')} onPress={onReset} />
+    <EmptyState title={t('staff.noMatch.title')} hint={searching ? t('staff.noMatch.hint') : undefined}>
+      <Button kind="secondary" label={t('staff.noMatch.reset')} onPress={onReset} />
     </EmptyState>
   );
 }

@@ -31,10 +31,10 @@ export function OrderEvents({ order, staffNames }: { order: Order; staffNames: R
         .filter((event) => event !== null)
         .map(({ kind, at, by, reason }) => {
           const name = by && staffNames[by];
-          const detail = joinFacts(reason, name && t('floor.dayOrders.by', { name }));
+          const detail = joinFacts(reason, name && t('staff.dayOrders.by', { name }));
           return (
             <Stack key={kind}>
-              <FactRow label={t(`floor.dayOrders.events.${kind}`)} value={formatDateTime(at, locale)} />
+              <FactRow label={t(`staff.dayOrders.events.${kind}`)} value={formatDateTime(at, locale)} />
               {detail ? <Text variant="small">{detail}</Text> : null}
             </Stack>
           );

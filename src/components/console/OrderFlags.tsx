@@ -24,7 +24,7 @@ export function OrderFlags({ orders, now }: { orders: readonly Order[]; now: Ins
   return (
     <Row wrap gap="xs">
       {flags.map(({ name, color }) => (
-        <Tag key={name} label={t(`floor.flags.${name}`)} color={color} />
+        <Tag key={name} label={t(`staff.flags.${name}`)} color={color} />
       ))}
     </Row>
   );

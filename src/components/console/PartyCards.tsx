@@ -54,22 +54,22 @@ function PartyCard({ party, now, onOpen, onSettle }: Props & { party: Party }) {
           <Icon name="chevron-forward" size={18} color="dim" />
         </Row>
         <Text color="dim">
-          {joinFacts(party.seat !== null && guestLabel(party, t), t('floor.seats.since', { time }))}
+          {joinFacts(party.seat !== null && guestLabel(party, t), t('staff.seats.since', { time }))}
         </Text>
       </Tappable>
       <OrderFlags orders={party.orders} now={now} />
       <Row wrap gap="sm" justify="space-between">
         <Stack>
           {payable.length > 0 && (
-            <Text variant="strong">{t('floor.due', { amount: formatYen(dueJpy) })}</Text>
+            <Text variant="strong">{t('staff.due', { amount: formatYen(dueJpy) })}</Text>
           )}
-          {comingJpy > 0 && <Text>{t('floor.seats.coming', { amount: formatYen(comingJpy) })}</Text>}
-          {party.orders.length === 0 && <Text color="dim">{t('floor.seats.nothingDue')}</Text>}
+          {comingJpy > 0 && <Text>{t('staff.seats.coming', { amount: formatYen(comingJpy) })}</Text>}
+          {party.orders.length === 0 && <Text color="dim">{t('staff.seats.nothingDue')}</Text>}
         </Stack>
         {payable.length > 0 && (
           <Button
             size="small"
-            label={t('floor.seats.settle')}
+            label={t('staff.seats.settle')}
             disabled={!online}
             onPress={() => onSettle(party)}
           />

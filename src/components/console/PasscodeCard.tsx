@@ -13,11 +13,11 @@ const TAG_COLORS = { valid: 'paper', upcoming: 'warning', expired: 'slate' } as 
 export function PasscodeCard({ passcode, now }: { passcode: Passcode | undefined; now: Instant }) {
   const { t } = useTranslation();
   const locale = useLocale();
-  if (!passcode) return <Callout tone="warning" text={t('floor.passcode.none')} />;
+  if (!passcode) return <Callout tone="warning" text={t('staff.passcode.none')} />;
   const state = passcodeStateOf(passcode, now);
   return (
     <Card accessible color={state === 'valid' ? 'accent' : 'card'} align="center" gap="sm" padding="xl">
-      <Tag label={t(`floor.passcode.states.${state}`)} color={TAG_COLORS[state]} />
+      <Tag label={t(`staff.passcode.states.${state}`)} color={TAG_COLORS[state]} />
       <Text
         variant="display"
         color={state === 'expired' ? 'dim' : 'heading'}

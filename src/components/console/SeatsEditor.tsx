@@ -21,13 +21,13 @@ export function SeatsEditor({ control, typed, onType, onAdd }: Props) {
   const problem = problemText(t, (errors?.find?.(Boolean) ?? errors)?.message);
   return (
     <Stack gap="sm">
-      {field.value.length === 0 && <Text variant="small">{t('floor.settings.noSeats')}</Text>}
+      {field.value.length === 0 && <Text variant="small">{t('staff.settings.noSeats')}</Text>}
       <Row wrap style={styles.seats}>
         {field.value.map((seat) => (
           <Pill
             key={seat}
             label={seat}
-            aria-label={t('floor.settings.removeSeat', { seat })}
+            aria-label={t('staff.settings.removeSeat', { seat })}
             trailingIcon="close"
             onPress={() => field.onChange(without(field.value, seat))}
           />
@@ -36,7 +36,7 @@ export function SeatsEditor({ control, typed, onType, onAdd }: Props) {
       <Row gap="sm" align="flex-end">
         <Field
           fill
-          label={t('floor.settings.newSeat')}
+          label={t('staff.settings.newSeat')}
           value={typed}
           onChangeText={onType}
           onSubmitEditing={onAdd}
@@ -45,7 +45,7 @@ export function SeatsEditor({ control, typed, onType, onAdd }: Props) {
         <Button kind="secondary" label={t('common.add')} disabled={!typed.trim()} onPress={onAdd} />
       </Row>
       <Text variant="caption" role={problem ? 'alert' : undefined} color={problem ? 'dangerText' : 'dim'}>
-        {problem ?? t('floor.settings.newSeatHint')}
+        {problem ?? t('staff.settings.newSeatHint')}
       </Text>
     </Stack>
   );

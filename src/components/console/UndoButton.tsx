@@ -25,7 +25,7 @@ export function UndoButton({ onPress }: { onPress: () => void }) {
         <Icon name="checkmark-circle" color="success" />
         <Text variant="strong">{t('common.orderStatus.served')}</Text>
       </Row>
-      <Button kind="plain" icon="arrow-undo" label={t('floor.board.undo')} onPress={onPress} />
+      <Button kind="plain" icon="arrow-undo" label={t('staff.board.undo')} onPress={onPress} />
     </Row>
   );
 }

@@ -16,12 +16,12 @@ export function WindowEdge({ control, edge }: Props) {
   const { field } = useController({ control, name });
   const timed = field.value !== null;
   return (
-    <Stack gap="sm" role="group" aria-label={t(`floor.passcode.${edge}.label`)}>
-      <Text>{t(`floor.passcode.${edge}.label`)}</Text>
+    <Stack gap="sm" role="group" aria-label={t(`staff.passcode.${edge}.label`)}>
+      <Text>{t(`staff.passcode.${edge}.label`)}</Text>
       <ChipChoice
         options={[
-          { value: false, label: t(`floor.passcode.${edge}.usual`) },
-          { value: true, label: t('floor.passcode.setTime') },
+          { value: false, label: t(`staff.passcode.${edge}.usual`) },
+          { value: true, label: t('staff.passcode.setTime') },
         ]}
         value={timed}
         onChange={(wanted) => field.onChange(wanted ? (field.value ?? '') : null)}
@@ -31,8 +31,8 @@ export function WindowEdge({ control, edge }: Props) {
           autoFocus
           control={control}
           name={name}
-          label={t(`floor.passcode.${edge}.time`)}
-          hint={t('floor.timeHint')}
+          label={t(`staff.passcode.${edge}.time`)}
+          hint={t('staff.timeHint')}
           inputMode="numeric"
         />
       )}

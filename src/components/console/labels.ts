@@ -9,7 +9,7 @@ import { formatDateTime } from '../../utils/format';
 type Customer = Pick<Order, 'seat' | 'guestName' | 'walkIn'>;
 
 export const guestLabel = ({ guestName, walkIn }: Customer, t: TFunction): string =>
-  guestName ?? t(walkIn ? 'floor.walkInGuest' : 'floor.deletedGuest');
+  guestName ?? t(walkIn ? 'staff.walkInGuest' : 'staff.deletedGuest');
 
 /** What staff look for first: the seat, or where there is none, the guest. */
 export const placeLabel = (customer: Customer, t: TFunction): string =>
@@ -20,10 +20,10 @@ export const whenLabel = (instant: Instant, now: Instant, locale: Locale): strin
   now - instant < 12 * HOUR ? japanTime(instant) : formatDateTime(instant, locale);
 
 export const callLabel = ({ reason, visit }: OpenCall, t: TFunction): string =>
-  t(`floor.calls.${reason}`, { who: visit.seat ?? visit.guestName });
+  t(`staff.calls.${reason}`, { who: visit.seat ?? visit.guestName });
 
 export const windowLabel = ({ validFrom, validTo }: PasscodeWindow, t: TFunction, locale: Locale): string =>
-  t('floor.passcode.window', {
+  t('staff.passcode.window', {
     from: formatDateTime(validFrom, locale),
     to: formatDateTime(validTo, locale),
   });

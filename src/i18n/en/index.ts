@@ -3,7 +3,7 @@ import { catalogue } from './catalogue';
 import { common } from './common';
 import { community } from './community';
 import { discover } from './discover';
-import { floor } from './floor';
+import { staff } from './staff';
 import { home } from './home';
 import { journal } from './journal';
 import { learn } from './learn';
@@ -18,7 +18,7 @@ export const en = {
   catalogue,
   community,
   discover,
-  floor,
+  staff,
   home,
   journal,
   learn,

@@ -58,7 +58,7 @@ export default function BarSettingsScreen() {
   const footer = loading.status === 'ready' && (
     <>
       {formState.isSubmitted && Object.keys(formState.errors).length > 0 && (
-        <Callout tone="danger" text={t('floor.settings.fix')} />
+        <Callout tone="danger" text={t('staff.settings.fix')} />
       )}
       <RefusalNote refusal={refusal} />
       <Button
@@ -78,39 +78,39 @@ export default function BarSettingsScreen() {
       scroll
       padding="xl"
       gap="section"
-      header={<TopBar closes title={t('floor.routes.BarSettings')} />}
+      header={<TopBar closes title={t('staff.routes.BarSettings')} />}
       footer={footer}
     >
       <Loadable {...loading}>
-        <Section title={t('floor.settings.receipt')}>
-          <FormField control={control} name="name" label={t('floor.settings.name')} />
-          <FormField control={control} name="address" label={t('floor.settings.address')} />
+        <Section title={t('staff.settings.receipt')}>
+          <FormField control={control} name="name" label={t('staff.settings.name')} />
+          <FormField control={control} name="address" label={t('staff.settings.address')} />
           <FormField
             control={control}
             name="contact"
-            label={t('floor.settings.contact')}
+            label={t('staff.settings.contact')}
             autoCapitalize="none"
           />
           <FormField
             control={control}
             name="registrationNumber"
-            label={t('floor.settings.registration')}
-            hint={t('floor.settings.registrationHint')}
+            label={t('staff.settings.registration')}
+            hint={t('staff.settings.registrationHint')}
             autoCapitalize="characters"
             autoCorrect={false}
           />
         </Section>
-        <Section title={t('floor.settings.seats')}>
+        <Section title={t('staff.settings.seats')}>
           <SeatsEditor control={control} typed={typedSeat} onType={setTypedSeat} onAdd={addSeats} />
         </Section>
-        <Section title={t('floor.settings.hours')}>
-          <Text variant="small">{`${t('floor.settings.hoursHint')} ${t('floor.timeHint')}`}</Text>
+        <Section title={t('staff.settings.hours')}>
+          <Text variant="small">{`${t('staff.settings.hoursHint')} ${t('staff.timeHint')}`}</Text>
           <HoursEditor form={form} />
           <FormField
             control={control}
             name="dayCutOff"
-            label={t('floor.settings.cutOff')}
-            hint={t('floor.settings.cutOffHint')}
+            label={t('staff.settings.cutOff')}
+            hint={t('staff.settings.cutOffHint')}
             inputMode="numeric"
             selectTextOnFocus
           />

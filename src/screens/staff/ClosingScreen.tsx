@@ -24,7 +24,7 @@ export default function ClosingScreen({ navigation }: ScreenProps<'Closing'>) {
 
   const header = (
     <>
-      <TopBar title={t('floor.routes.Closing')} />
+      <TopBar title={t('staff.routes.Closing')} />
       <DayPicker value={businessDay} today={today} onChange={setBusinessDay} />
       <Rule />
     </>
@@ -32,8 +32,8 @@ export default function ClosingScreen({ navigation }: ScreenProps<'Closing'>) {
   const reminder = stillOpen.length > 0 && (
     <LinkCard
       icon="alert"
-      title={t('floor.closing.stillOpen', { count: stillOpen.length })}
-      line={t('floor.closing.stillOpenHint', { amount: formatYen(grandTotalOf(stillOpen)) })}
+      title={t('staff.closing.stillOpen', { count: stillOpen.length })}
+      line={t('staff.closing.stillOpenHint', { amount: formatYen(grandTotalOf(stillOpen)) })}
       onPress={() => navigation.navigate('OrderBoard')}
     />
   );
@@ -53,18 +53,18 @@ export default function ClosingScreen({ navigation }: ScreenProps<'Closing'>) {
               {reminder}
               <LinkCard
                 icon="receipt-outline"
-                title={t('floor.routes.DayOrders')}
+                title={t('staff.routes.DayOrders')}
                 line={t('ordering.orders.count', { count: day.orders.length })}
                 onPress={() => navigation.navigate('DayOrders', { businessDay })}
               />
             </Stack>
             <DayReportView report={day.report} />
-            <Text variant="small">{t('floor.closing.csvHint')}</Text>
+            <Text variant="small">{t('staff.closing.csvHint')}</Text>
           </>
         ) : (
           <>
             {reminder}
-            <EmptyState title={t('floor.closing.quiet')} hint={t('floor.closing.quietHint')} />
+            <EmptyState title={t('staff.closing.quiet')} hint={t('staff.closing.quietHint')} />
           </>
         )}
       </Loadable>

@@ -50,8 +50,8 @@ function useRowValues(): Partial<Record<keyof Routes, string>> {
   const reported = useReportedLine();
   return {
     Moderation: reported,
-    Stock: low > 0 ? t('floor.console.low', { sakes: low }) : undefined,
-    Passcode: state === 'valid' ? passcode?.code : state && t(`floor.passcode.states.${state}`),
+    Stock: low > 0 ? t('staff.console.low', { sakes: low }) : undefined,
+    Passcode: state === 'valid' ? passcode?.code : state && t(`staff.passcode.states.${state}`),
   };
 }
 
@@ -61,16 +61,16 @@ export default function ConsoleScreen({ navigation }: ScreenProps<'Console'>) {
   const { status } = useFeedLoading('settings', 'catalogue', 'menu', 'passcode');
   const values = useRowValues();
   return (
-    <Screen scroll header={<TopBar title={t('floor.routes.Console')} />}>
+    <Screen scroll header={<TopBar title={t('staff.routes.Console')} />}>
       {status === 'ready' && <SetUpChecklist />}
       <ServiceTiles />
       {groups.map((group) => (
-        <SettingsGroup key={group} title={t(`floor.console.groups.${group}`)}>
+        <SettingsGroup key={group} title={t(`staff.console.groups.${group}`)}>
           {ROWS[group].map(([route, icon]) => (
             <SettingsRow
               key={route}
               icon={icon}
-              label={t(`floor.routes.${route}`)}
+              label={t(`staff.routes.${route}`)}
               value={values[route]}
               onPress={() => navigation.navigate(route)}
             />

@@ -52,11 +52,11 @@ export default function DayOrdersScreen({ route }: ScreenProps<'DayOrders'>) {
   const opened = day?.orders.find((order) => order.id === openId);
 
   return (
-    <Screen header={<TopBar title={t('floor.routes.DayOrders')} />}>
+    <Screen header={<TopBar title={t('staff.routes.DayOrders')} />}>
       <Loadable {...loading}>
         <View style={styles.filters}>
           <PillFilter
-            options={FILTERS.map((value) => ({ value, label: t(`floor.dayOrders.filters.${value}`) }))}
+            options={FILTERS.map((value) => ({ value, label: t(`staff.dayOrders.filters.${value}`) }))}
             value={filter}
             onChange={setFilter}
           />
@@ -78,7 +78,7 @@ export default function DayOrdersScreen({ route }: ScreenProps<'DayOrders'>) {
               onPress={() => setOpenId(item.id)}
             />
           )}
-          ListEmptyComponent={<EmptyState title={t('floor.dayOrders.none')} />}
+          ListEmptyComponent={<EmptyState title={t('staff.dayOrders.none')} />}
         />
       </Loadable>
       {day && opened && (
@@ -107,7 +107,7 @@ function OrderRow({
   return (
     <Tappable onPress={onPress} style={styles.row}>
       <Stack fill gap="xxs">
-        <Text variant="strong">{joinFacts(t('floor.number', { number: order.number }), order.seat)}</Text>
+        <Text variant="strong">{joinFacts(t('staff.number', { number: order.number }), order.seat)}</Text>
         <Text variant="small">
           {joinFacts(
             carriedOver ? formatDateTime(order.createdAt, locale) : japanTime(order.createdAt),
@@ -118,7 +118,7 @@ function OrderRow({
       </Stack>
       <Stack align="flex-end" gap="xxs">
         <Text variant="strong">{formatYen(order.totalJpy)}</Text>
-        <Tag label={t(`floor.dayOrders.filters.${fateOf(order)}`)} color={FATE_COLORS[fateOf(order)]} />
+        <Tag label={t(`staff.dayOrders.filters.${fateOf(order)}`)} color={FATE_COLORS[fateOf(order)]} />
       </Stack>
     </Tappable>
   );

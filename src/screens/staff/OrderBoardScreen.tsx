@@ -26,19 +26,19 @@ export default function OrderBoardScreen({ navigation }: ScreenProps<'OrderBoard
       <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />
       <Row fill wrap style={styles.title}>
         <Text role="heading" variant="heading">
-          {t('floor.routes.OrderBoard')}
+          {t('staff.routes.OrderBoard')}
         </Text>
         <LiveIndicator link={link} />
-        {paused && <Tag label={t('floor.board.paused')} color="warning" />}
+        {paused && <Tag label={t('staff.board.paused')} color="warning" />}
       </Row>
       <IconButton
         icon="people-outline"
-        label={t('floor.routes.Seats')}
+        label={t('staff.routes.Seats')}
         onPress={() => navigation.navigate('Seats')}
       />
       <IconButton
         icon="add"
-        label={t('floor.routes.WalkInOrder')}
+        label={t('staff.routes.WalkInOrder')}
         onPress={() => navigation.navigate('WalkInOrder')}
       />
     </Row>

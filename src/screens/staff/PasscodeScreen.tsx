@@ -50,7 +50,7 @@ export default function PasscodeScreen() {
     if (!(await run(form)).ok) return;
     Keyboard.dismiss();
     reset();
-    toast(t('floor.passcode.done', { code: form.code }));
+    toast(t('staff.passcode.done', { code: form.code }));
   });
 
   return (
@@ -58,13 +58,13 @@ export default function PasscodeScreen() {
       scroll
       padding="xl"
       gap="xxl"
-      header={<TopBar title={t('floor.routes.Passcode')} />}
+      header={<TopBar title={t('staff.routes.Passcode')} />}
       footer={
         loading.status === 'ready' && (
           <>
             <RefusalNote refusal={refusal} />
             <Button
-              label={t('floor.passcode.submit')}
+              label={t('staff.passcode.submit')}
               busy={busy}
               disabled={!online}
               onPress={() => submit()}
@@ -76,28 +76,28 @@ export default function PasscodeScreen() {
       <Loadable {...loading}>
         <PasscodeCard passcode={passcode} now={now} />
         <Section
-          title={t('floor.passcode.new')}
+          title={t('staff.passcode.new')}
           right={
             <Button
               kind="secondary"
               size="small"
               icon="shuffle"
-              label={t('floor.passcode.random')}
+              label={t('staff.passcode.random')}
               onPress={() => setValue('code', randomDigits(6), { shouldDirty: true, shouldValidate: true })}
             />
           }
         >
-          <FormField control={control} name="code" label={t('floor.passcode.code')} inputMode="numeric" />
+          <FormField control={control} name="code" label={t('staff.passcode.code')} inputMode="numeric" />
           <WindowEdge control={control} edge="from" />
           <WindowEdge control={control} edge="until" />
           {planned && <Text color="heading">{windowLabel(planned, t, locale)}</Text>}
           {planned && planned.validFrom > now ? (
             <Callout
               tone="warning"
-              text={t('floor.passcode.startsLater', { from: formatDateTime(planned.validFrom, locale) })}
+              text={t('staff.passcode.startsLater', { from: formatDateTime(planned.validFrom, locale) })}
             />
           ) : (
-            <Text variant="small">{t('floor.passcode.effect')}</Text>
+            <Text variant="small">{t('staff.passcode.effect')}</Text>
           )}
         </Section>
       </Loadable>

@@ -41,26 +41,26 @@ export default function SeatsScreen({ navigation }: ScreenProps<'Seats'>) {
   const walkIn = (
     <IconButton
       icon="add"
-      label={t('floor.routes.WalkInOrder')}
+      label={t('staff.routes.WalkInOrder')}
       onPress={() => navigation.navigate('WalkInOrder')}
     />
   );
   return (
-    <Screen wide scroll header={<TopBar title={t('floor.routes.Seats')} right={walkIn} />}>
+    <Screen wide scroll header={<TopBar title={t('staff.routes.Seats')} right={walkIn} />}>
       <Loadable {...loading}>
         <PauseSwitch />
         <Stack gap="section" padding="lg">
           {gone.length > 0 && (
-            <Section title={t('floor.seats.gone')}>
+            <Section title={t('staff.seats.gone')}>
               <PartyCards parties={gone} {...cardProps} />
             </Section>
           )}
           {present.length > 0 ? (
-            <Section title={t('floor.seats.parties', { count: present.length })}>
+            <Section title={t('staff.seats.parties', { count: present.length })}>
               <PartyCards parties={present} {...cardProps} />
             </Section>
           ) : (
-            <EmptyState title={t('floor.seats.empty')} hint={t('floor.seats.emptyHint')} />
+            <EmptyState title={t('staff.seats.empty')} hint={t('staff.seats.emptyHint')} />
           )}
           {freeSeats.length > 0 && (
             <FreeSeats seats={freeSeats} onPress={(seat) => navigation.navigate('WalkInOrder', { seat })} />
@@ -81,8 +81,8 @@ function PauseSwitch() {
     <SettingsGroup>
       <SettingsSwitch
         icon="pause-circle-outline"
-        label={t('floor.seats.pause')}
-        hint={t(paused ? 'floor.seats.pausedHint' : 'floor.seats.pauseHint')}
+        label={t('staff.seats.pause')}
+        hint={t(paused ? 'staff.seats.pausedHint' : 'staff.seats.pauseHint')}
         destructive={paused}
         value={paused}
         disabled={busy}
@@ -95,9 +95,9 @@ function PauseSwitch() {
 function FreeSeats({ seats, onPress }: { seats: string[]; onPress: (seat: string) => void }) {
   const { t } = useTranslation();
   return (
-    <Section title={t('floor.seats.free')}>
+    <Section title={t('staff.seats.free')}>
       <Stack gap="sm">
-        <Text variant="small">{t('floor.seats.freeHint')}</Text>
+        <Text variant="small">{t('staff.seats.freeHint')}</Text>
         <Row wrap style={{ columnGap: space.sm }}>
           {seats.map((seat) => (
             <Pill key={seat} label={seat} trailingIcon="add" onPress={() => onPress(seat)} />

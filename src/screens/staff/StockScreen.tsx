@@ -33,13 +33,13 @@ export default function StockScreen({ navigation }: ScreenProps<'Stock'>) {
   const byId = useAppSelector(selectSakes);
   const sakes = useMemo(() => Object.values(byId).filter((sake) => !sake.archived), [byId]);
   return (
-    <Screen header={<TopBar title={t('floor.routes.Stock')} />}>
+    <Screen header={<TopBar title={t('staff.routes.Stock')} />}>
       <Loadable {...loading}>
         {sakes.length > 0 ? (
           <Shelf sakes={sakes} />
         ) : (
-          <EmptyState title={t('floor.stock.empty')} hint={t('floor.stock.emptyHint')}>
-            <Button label={t('floor.setUp.firstSake')} onPress={() => navigation.navigate('SakeEditor')} />
+          <EmptyState title={t('staff.stock.empty')} hint={t('staff.stock.emptyHint')}>
+            <Button label={t('staff.setUp.firstSake')} onPress={() => navigation.navigate('SakeEditor')} />
           </EmptyState>
         )}
       </Loadable>
@@ -76,20 +76,20 @@ function Shelf({ sakes }: { sakes: Sake[] }) {
     <>
       <View style={styles.search}>
         <SearchField
-          placeholder={t('floor.stock.search')}
+          placeholder={t('staff.stock.search')}
           value={view.text}
           onChangeText={(typed) => setView({ text: typed, filter: view.filter })}
         />
       </View>
       <PillFilter
-        options={SHELF_FILTERS.map((value) => ({ value, label: t(`floor.stock.filters.${value}`) }))}
+        options={SHELF_FILTERS.map((value) => ({ value, label: t(`staff.stock.filters.${value}`) }))}
         value={view.filter}
         onChange={(chosen) => setView({ text: view.text, filter: chosen })}
       />
       <CountLine
-        text={joinFacts(t('common.sakes', { count: matches.length }), !text && t('floor.stock.order'))}
+        text={joinFacts(t('common.sakes', { count: matches.length }), !text && t('staff.stock.order'))}
       >
-        <Text variant="small">{t('floor.stock.filters.onMenu')}</Text>
+        <Text variant="small">{t('staff.stock.filters.onMenu')}</Text>
       </CountLine>
       <FlashList
         key={`${filter}/${text}`}

@@ -36,7 +36,7 @@ export default function WalkInOrderScreen({ route }: ScreenProps<'WalkInOrder'>)
 
   const reviewButton = !tablet && glasses > 0 && (
     <Button
-      label={t('floor.walkIn.review', { count: glasses })}
+      label={t('staff.walkIn.review', { count: glasses })}
       detail={formatYen(draft.totals.totalJpy)}
       onPress={() => setReviewing(true)}
     />
@@ -44,7 +44,7 @@ export default function WalkInOrderScreen({ route }: ScreenProps<'WalkInOrder'>)
   return (
     <Screen
       wide={tablet}
-      header={<TopBar closes title={joinFacts(t('floor.routes.WalkInOrder'), draft.seat)} />}
+      header={<TopBar closes title={joinFacts(t('staff.routes.WalkInOrder'), draft.seat)} />}
       footer={reviewButton}
     >
       <Loadable {...loading}>
@@ -55,7 +55,7 @@ export default function WalkInOrderScreen({ route }: ScreenProps<'WalkInOrder'>)
       </Loadable>
       {reviewing && (
         <Sheet
-          title={t('floor.walkIn.order')}
+          title={t('staff.walkIn.order')}
           onClose={() => setReviewing(false)}
           footer={<PlaceWalkInButton draft={draft} />}
         >
@@ -69,7 +69,7 @@ export default function WalkInOrderScreen({ route }: ScreenProps<'WalkInOrder'>)
           onClose={() => setSakeId(undefined)}
           renderButtons={(line, disabled) => (
             <Button
-              label={t('floor.walkIn.add')}
+              label={t('staff.walkIn.add')}
               detail={formatYen(totalsOf([line]).totalJpy)}
               disabled={disabled || draft.busy}
               onPress={() => {
@@ -90,7 +90,7 @@ function SlipPane({ draft }: { draft: WalkInDraft }) {
     <Stack style={styles.pane}>
       <ScrollView contentContainerStyle={styles.slip} keyboardShouldPersistTaps="handled">
         <Text role="heading" variant="heading">
-          {t('floor.walkIn.order')}
+          {t('staff.walkIn.order')}
         </Text>
         <WalkInSlip draft={draft} />
       </ScrollView>

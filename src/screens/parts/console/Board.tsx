@@ -29,7 +29,7 @@ export function Board() {
   const [bill, setBill] = useState<Bill>();
   const [dropping, setDropping] = useState<Reasoned>();
   useArrivalSignal(lanes.in_preparation, (order) =>
-    t('floor.board.arrived', { number: order.number, who: placeLabel(order, t) }),
+    t('staff.board.arrived', { number: order.number, who: placeLabel(order, t) }),
   );
 
   const renderCard = ({ item: order }: { item: Order }) => (
@@ -71,7 +71,7 @@ export function Board() {
             ListEmptyComponent={
               <Stack padding="section" style={styles.empty}>
                 <Text color="dim" align="center">
-                  {t(`floor.board.empty.${lane}`)}
+                  {t(`staff.board.empty.${lane}`)}
                 </Text>
               </Stack>
             }

@@ -37,7 +37,7 @@ export function OrderButtons({ order, onServe, onSettle, onDrop }: Props) {
         <Button
           fill
           kind={wantsToPay(order) ? 'primary' : 'secondary'}
-          label={t('floor.payment.take')}
+          label={t('staff.payment.take')}
           disabled={!online}
           onPress={onSettle}
           style={!wantsToPay(order) && styles.quiet}
@@ -48,7 +48,7 @@ export function OrderButtons({ order, onServe, onSettle, onDrop }: Props) {
         size={20}
         color="dim"
         disc="rule"
-        label={t(`floor.${drop.operation}.title`, { number: order.number })}
+        label={t(`staff.${drop.operation}.title`, { number: order.number })}
         disabled={!online}
         onPress={() => onDrop(drop)}
         style={styles.square}

@@ -30,12 +30,12 @@ export function PartySheet({ party, onClose }: Props) {
   const [bill, setBill] = useState<Bill>();
   const { tab } = party;
   const settle = tab.payable.length > 0 && (
-    <Button label={t('floor.seats.settle')} detail={formatYen(tab.dueJpy)} onPress={() => setBill({ tab })} />
+    <Button label={t('staff.seats.settle')} detail={formatYen(tab.dueJpy)} onPress={() => setBill({ tab })} />
   );
   return (
     <Sheet title={joinFacts(party.seat, guestLabel(party, t))} onClose={onClose} footer={settle}>
       <Stack gap="sm">
-        {party.orders.length === 0 && <Text color="dim">{t('floor.seats.noOrders')}</Text>}
+        {party.orders.length === 0 && <Text color="dim">{t('staff.seats.noOrders')}</Text>}
         {party.orders.map((order) => (
           <OpenOrder key={order.id} order={order} onDrop={setDropping} />
         ))}
@@ -57,7 +57,7 @@ function OpenOrder({ order, onDrop }: { order: Order; onDrop: (drop: Reasoned) =
         <Stack fill gap="xs">
           <Row wrap gap="sm">
             <Text variant="strong">
-              {joinFacts(t('floor.number', { number: order.number }), formatYen(order.totalJpy))}
+              {joinFacts(t('staff.number', { number: order.number }), formatYen(order.totalJpy))}
             </Text>
             <StatusChip status={order.status} />
           </Row>
@@ -74,7 +74,7 @@ function OpenOrder({ order, onDrop }: { order: Order; onDrop: (drop: Reasoned) =
           icon="trash-outline"
           size={20}
           color="dim"
-          label={t(`floor.${drop.operation}.title`, { number: order.number })}
+          label={t(`staff.${drop.operation}.title`, { number: order.number })}
           onPress={() => onDrop(drop)}
         />
       </Row>
@@ -99,17 +99,17 @@ function VisitActions({ party, visit: { id: visitId, holderId, seat }, onClose }
   async function moveTo(next: string) {
     if (!(await move.run({ holderId, seat: next }))) return;
     onClose();
-    toast(t('floor.seats.moved', { seat: next }));
+    toast(t('staff.seats.moved', { seat: next }));
   }
 
   async function endVisit() {
     const confirmed = await confirm({
-      title: t('floor.seats.endTitle'),
+      title: t('staff.seats.endTitle'),
       message:
         party.orders.length > 0
-          ? t('floor.seats.endWithDebt', { amount: formatYen(grandTotalOf(party.orders)) })
-          : t('floor.seats.endMessage'),
-      confirmLabel: t('floor.seats.end'),
+          ? t('staff.seats.endWithDebt', { amount: formatYen(grandTotalOf(party.orders)) })
+          : t('staff.seats.endMessage'),
+      confirmLabel: t('staff.seats.end'),
       destructive: true,
     });
     if (confirmed && (await end.run({ holderId, visitId }))) onClose();
@@ -118,7 +118,7 @@ function VisitActions({ party, visit: { id: visitId, holderId, seat }, onClose }
   if (moving) {
     return (
       <Stack gap="sm">
-        <Text variant="label">{t('floor.seats.move')}</Text>
+        <Text variant="label">{t('staff.seats.move')}</Text>
         <SeatChoice value={seat} onChange={moveTo} />
         <Button kind="plain" label={t('common.cancel')} onPress={() => setMoving(false)} />
       </Stack>
@@ -127,20 +127,20 @@ function VisitActions({ party, visit: { id: visitId, holderId, seat }, onClose }
   return (
     <Stack gap="sm">
       {party.walkIn && seat !== null && (
-        <Button kind="secondary" icon="add" label={t('floor.seats.addOrder')} onPress={addOrder} />
+        <Button kind="secondary" icon="add" label={t('staff.seats.addOrder')} onPress={addOrder} />
       )}
       {seats.length > 0 && (
         <Button
           kind="secondary"
           icon="swap-horizontal"
-          label={t('floor.seats.move')}
+          label={t('staff.seats.move')}
           onPress={() => setMoving(true)}
         />
       )}
       <Button
         kind="plainDanger"
         icon="exit-outline"
-        label={t('floor.seats.end')}
+        label={t('staff.seats.end')}
         busy={end.busy}
         onPress={endVisit}
       />

@@ -26,12 +26,12 @@ export function PastOrderSheet({ order, staffNames, onRefunded, onClose }: Props
     <Button
       kind="plainDanger"
       size="small"
-      label={t('floor.dayOrders.refund')}
+      label={t('staff.dayOrders.refund')}
       onPress={() => setRefunding(true)}
     />
   ) : (
     <Text variant="small" align="center">
-      {t('floor.dayOrders.adminRefunds')}
+      {t('staff.dayOrders.adminRefunds')}
     </Text>
   );
   return (

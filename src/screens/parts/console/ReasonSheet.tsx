@@ -44,7 +44,7 @@ export function ReasonSheet({ operation, order, onDone, onClose }: Props) {
     defaultValues: { reason: '' },
   });
   const typed = useWatch({ control, name: 'reason' });
-  const usual = USUAL_REASONS[operation].map((reason) => t(`floor.reasons.${reason}`));
+  const usual = USUAL_REASONS[operation].map((reason) => t(`staff.reasons.${reason}`));
   const dirty = typed !== '' && !usual.includes(typed);
   const facts = { number: order.number, amount: formatYen(order.totalJpy) };
 
@@ -52,16 +52,16 @@ export function ReasonSheet({ operation, order, onDone, onClose }: Props) {
     if (!(await run({ orderId: order.id, reason })).ok) return;
     onClose();
     onDone?.();
-    toast(t(`floor.${operation}.done`, facts));
+    toast(t(`staff.${operation}.done`, facts));
   });
 
   return (
     <FormSheet
-      title={t(`floor.${operation}.title`, facts)}
+      title={t(`staff.${operation}.title`, facts)}
       action={
         <Button
           kind="danger"
-          label={t(`floor.${operation}.confirm`, facts)}
+          label={t(`staff.${operation}.confirm`, facts)}
           busy={busy}
           disabled={!online}
           onPress={() => submit()}
@@ -80,14 +80,14 @@ export function ReasonSheet({ operation, order, onDone, onClose }: Props) {
             order.receipt && t(`common.paymentMethods.${order.receipt.method}`),
           )}
         </Text>
-        <Text>{t(`floor.${operation}.effect`)}</Text>
+        <Text>{t(`staff.${operation}.effect`)}</Text>
       </Stack>
       <ChipChoice
         options={usual.map((label) => ({ label, value: label }))}
         value={typed}
         onChange={(reason) => setValue('reason', reason, { shouldValidate: true })}
       />
-      <FormField control={control} name="reason" label={t('floor.reason')} />
+      <FormField control={control} name="reason" label={t('staff.reason')} />
     </FormSheet>
   );
 }

@@ -42,7 +42,7 @@ export function RecountSheet({ sake, offer, onClose }: Props) {
     const outcome = await run(warned ? offer : opened, unit, amounts);
     if (!outcome.ok) return setWarned(warned || outcome.refusal.code === 'stock_changed');
     onClose();
-    toast(t('floor.stock.saved'));
+    toast(t('staff.stock.saved'));
   });
 
   return (
@@ -55,19 +55,19 @@ export function RecountSheet({ sake, offer, onClose }: Props) {
     >
       <Stack gap="sm">
         <ChipChoice
-          options={STOCK_UNITS.map((value) => ({ value, label: t(`floor.stock.units.${value}.label`) }))}
+          options={STOCK_UNITS.map((value) => ({ value, label: t(`staff.stock.units.${value}.label`) }))}
           value={unit}
           onChange={setUnit}
         />
-        <Text variant="small">{t(`floor.stock.units.${unit}.hint`)}</Text>
+        <Text variant="small">{t(`staff.stock.units.${unit}.hint`)}</Text>
       </Stack>
       {counts.map(({ field, size, left }) => (
         <FormNumberField
           key={field}
           control={control}
           name={field}
-          label={size ? t('floor.stock.servingsOf', { ml: size.servingMl }) : t('floor.stock.mlLeft')}
-          hint={switching ? t('floor.stock.afresh') : t('floor.stock.now', { left: formatNumber(left) })}
+          label={size ? t('staff.stock.servingsOf', { ml: size.servingMl }) : t('staff.stock.mlLeft')}
+          hint={switching ? t('staff.stock.afresh') : t('staff.stock.now', { left: formatNumber(left) })}
           suffix={size ? undefined : 'ml'}
           inputMode="numeric"
         />

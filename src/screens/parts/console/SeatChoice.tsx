@@ -12,7 +12,7 @@ export function SeatChoice({ value, onChange }: { value: string | null; onChange
   const options = seats.map((seat) => ({
     value: seat,
     label: seat,
-    detail: t(freeSeats.includes(seat) ? 'floor.seats.vacant' : 'floor.seats.taken'),
+    detail: t(freeSeats.includes(seat) ? 'staff.seats.vacant' : 'staff.seats.taken'),
   }));
-  return <ChipGrid label={t('floor.walkIn.seat')} options={options} value={value} onChange={onChange} />;
+  return <ChipGrid label={t('staff.walkIn.seat')} options={options} value={value} onChange={onChange} />;
 }

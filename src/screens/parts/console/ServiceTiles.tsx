@@ -21,28 +21,28 @@ export function ServiceTiles() {
   const orderingPaused = useAppSelector(selectOrderingPaused);
 
   const boardFacts = [
-    t('floor.console.toServe', { orders: lanes.in_preparation.length + lanes.ready.length }),
-    t('floor.console.calls', { count: openCallsOf(visits, now).length }),
+    t('staff.console.toServe', { orders: lanes.in_preparation.length + lanes.ready.length }),
+    t('staff.console.calls', { count: openCallsOf(visits, now).length }),
   ];
   const seatFacts = [
-    t('floor.seats.parties', { count: visits.filter((visit) => isActive(visit, now)).length }),
-    t('floor.due', { amount: formatYen(grandTotalOf(lanes.served)) }),
+    t('staff.seats.parties', { count: visits.filter((visit) => isActive(visit, now)).length }),
+    t('staff.due', { amount: formatYen(grandTotalOf(lanes.served)) }),
   ];
   return (
     <Stack gap="md" padding="xl" style={{ paddingBottom: 0 }}>
-      {orderingPaused && <Callout tone="warning" text={t('floor.console.paused')} />}
+      {orderingPaused && <Callout tone="warning" text={t('staff.console.paused')} />}
       <Row gap="md" align="stretch">
         <ConsoleTile
           color="accent"
           icon="albums"
-          title={t('floor.routes.OrderBoard')}
+          title={t('staff.routes.OrderBoard')}
           facts={known ? boardFacts : []}
           onPress={() => navigation.navigate('OrderBoard')}
         />
         <ConsoleTile
           color="card"
           icon="people"
-          title={t('floor.routes.Seats')}
+          title={t('staff.routes.Seats')}
           facts={known ? seatFacts : []}
           onPress={() => navigation.navigate('Seats')}
         />

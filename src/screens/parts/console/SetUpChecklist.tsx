@@ -43,15 +43,15 @@ export function SetUpChecklist() {
   return (
     <>
       {!done.Sakes && <FirstSake />}
-      <SettingsGroup title={t('floor.setUp.title', { finished, steps: STEPS.length })}>
+      <SettingsGroup title={t('staff.setUp.title', { finished, steps: STEPS.length })}>
         {STEPS.map((step) => {
           const allowed = admin || step !== 'BarSettings';
-          const hint = t(allowed ? `floor.setUp.${step}.hint` : 'floor.setUp.askAdmin');
+          const hint = t(allowed ? `staff.setUp.${step}.hint` : 'staff.setUp.askAdmin');
           return (
             <SettingsRow
               key={step}
               icon={done[step] ? 'checkmark-circle' : 'ellipse-outline'}
-              label={t(`floor.setUp.${step}.label`)}
+              label={t(`staff.setUp.${step}.label`)}
               hint={done[step] ? undefined : hint}
               right={done[step] ? <Tag label={t('common.done')} color="success" /> : undefined}
               onPress={allowed && !done[step] ? () => navigation.navigate(step) : undefined}
@@ -73,21 +73,21 @@ function FirstSake() {
         <Row gap="sm">
           <Stack fill gap="xs">
             <Text role="heading" variant="title">
-              {t('floor.setUp.welcome')}
+              {t('staff.setUp.welcome')}
             </Text>
-            <Text>{t('floor.setUp.lead')}</Text>
+            <Text>{t('staff.setUp.lead')}</Text>
           </Stack>
           {!cramped && <Host pose="greeting" size={96} />}
         </Row>
         <Button
           kind="light"
           icon="add"
-          label={t('floor.setUp.firstSake')}
+          label={t('staff.setUp.firstSake')}
           onPress={() => navigation.navigate('SakeEditor')}
         />
         <Button
           icon="document-text-outline"
-          label={t('floor.setUp.import')}
+          label={t('staff.setUp.import')}
           onPress={() => navigation.navigate('Import')}
         />
       </Card>

@@ -37,16 +37,16 @@ export function SettleSheet({ tab, only, onClose }: Bill & { onClose: () => void
     hapticSuccess();
     onClose();
     toast(
-      t('floor.payment.done', { amount: formatYen(dueJpy), method: t(`common.paymentMethods.${method}`) }),
+      t('staff.payment.done', { amount: formatYen(dueJpy), method: t(`common.paymentMethods.${method}`) }),
     );
   }
 
   return (
     <FormSheet
-      title={t('floor.payment.take')}
+      title={t('staff.payment.take')}
       action={
         <Button
-          label={t('floor.payment.record')}
+          label={t('staff.payment.record')}
           detail={formatYen(dueJpy)}
           busy={busy}
           disabled={!online}
@@ -60,16 +60,16 @@ export function SettleSheet({ tab, only, onClose }: Bill & { onClose: () => void
         {customer && <Text align="center">{joinFacts(customer.seat, guestLabel(customer, t))}</Text>}
         <Text variant="display">{formatYen(dueJpy)}</Text>
         <Text variant="small" align="center">
-          {joinFacts(...orders.map(({ number }) => t('floor.number', { number })))}
+          {joinFacts(...orders.map(({ number }) => t('staff.number', { number })))}
         </Text>
       </Stack>
       {only && tab.payable.length > 1 && (
         <ChipChoice
           options={[
-            { value: false, label: t('floor.payment.thisOrder'), detail: formatYen(only.totalJpy) },
+            { value: false, label: t('staff.payment.thisOrder'), detail: formatYen(only.totalJpy) },
             {
               value: true,
-              label: t('floor.payment.wholeTab', { orders: tab.payable.length }),
+              label: t('staff.payment.wholeTab', { orders: tab.payable.length }),
               detail: formatYen(tab.dueJpy),
             },
           ]}
@@ -79,7 +79,7 @@ export function SettleSheet({ tab, only, onClose }: Bill & { onClose: () => void
       )}
       <MethodChoice dueJpy={dueJpy} value={method} onChange={setMethod} />
       {tab.comingJpy > 0 && (
-        <Callout text={t('floor.payment.notServed', { amount: formatYen(tab.comingJpy) })} />
+        <Callout text={t('staff.payment.notServed', { amount: formatYen(tab.comingJpy) })} />
       )}
     </FormSheet>
   );

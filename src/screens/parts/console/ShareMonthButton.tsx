@@ -19,7 +19,7 @@ export function ShareMonthButton({ month }: { month: string }) {
     const outcome = await run({ month, locale });
     if (!outcome.ok) return;
     await shareFile(outcome.result).catch(() =>
-      inform({ title: t('floor.notDone'), message: t('floor.closing.shareFailed') }),
+      inform({ title: t('staff.notDone'), message: t('staff.closing.shareFailed') }),
     );
   }
 
@@ -29,7 +29,7 @@ export function ShareMonthButton({ month }: { month: string }) {
       <Button
         kind="secondary"
         icon="share-outline"
-        label={t('floor.closing.csv', { month: formatMonth(month, locale) })}
+        label={t('staff.closing.csv', { month: formatMonth(month, locale) })}
         busy={busy}
         disabled={!online}
         onPress={share}

@@ -58,14 +58,14 @@ export const StockRow = memo(function StockRow({ sake, onTouch, onCount }: Props
               icon="create-outline"
               size={22}
               color="accentText"
-              label={t('floor.stock.countOf', { name })}
+              label={t('staff.stock.countOf', { name })}
               onPress={() => {
                 onTouch();
                 onCount(sake);
               }}
             />
             <Toggle
-              label={t('floor.stock.onMenu', { name })}
+              label={t('staff.stock.onMenu', { name })}
               value={offer.onMenu}
               disabled={!online}
               onChange={(onMenu) => {
@@ -78,7 +78,7 @@ export const StockRow = memo(function StockRow({ sake, onTouch, onCount }: Props
           <Button
             kind="secondary"
             size="small"
-            label={t('floor.stock.setPrices')}
+            label={t('staff.stock.setPrices')}
             onPress={() => navigation.navigate('SakeEditor', { sakeId })}
           />
         )}
@@ -102,7 +102,7 @@ function Shortage({ offer }: { offer: Offer }) {
   const { t } = useTranslation();
   if (!isRunningLow(offer)) return null;
   return offer.items.some(isInStock) ? (
-    <Tag label={t('floor.stock.low')} color="warning" />
+    <Tag label={t('staff.stock.low')} color="warning" />
   ) : (
     <Tag label={t('common.soldOut')} color="dangerText" />
   );

@@ -21,8 +21,8 @@ export function WalkInMenu({ onChoose }: { onChoose: (sakeId: string) => void })
 
   if (sakeIds.length === 0) {
     return (
-      <EmptyState title={t('floor.walkIn.emptyMenu')} hint={t('floor.walkIn.emptyMenuHint')}>
-        <Button label={t('floor.routes.Stock')} onPress={() => navigation.navigate('Stock')} />
+      <EmptyState title={t('staff.walkIn.emptyMenu')} hint={t('staff.walkIn.emptyMenuHint')}>
+        <Button label={t('staff.routes.Stock')} onPress={() => navigation.navigate('Stock')} />
       </EmptyState>
     );
   }
@@ -30,7 +30,7 @@ export function WalkInMenu({ onChoose }: { onChoose: (sakeId: string) => void })
   return (
     <Stack fill>
       <Stack padding="lg" style={{ paddingBottom: 0 }}>
-        <SearchField placeholder={t('floor.walkIn.search')} value={text} onChangeText={setText} />
+        <SearchField placeholder={t('staff.walkIn.search')} value={text} onChangeText={setText} />
       </Stack>
       <FlashList
         key={text}

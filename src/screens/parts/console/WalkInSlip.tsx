@@ -22,17 +22,17 @@ export function WalkInSlip({ draft }: Props) {
   const { seats } = useAppSelector(selectSettings);
   return (
     <>
-      {draft.lines.length === 0 && <Text color="dim">{t('floor.walkIn.nothingYet')}</Text>}
+      {draft.lines.length === 0 && <Text color="dim">{t('staff.walkIn.nothingYet')}</Text>}
       {draft.lines.map((line) => (
         <SlipLine key={keyOfLine(line)} line={line} draft={draft} />
       ))}
       {seats.length > 0 && (
         <Stack gap="xs">
-          <Text>{t('floor.walkIn.seat')}</Text>
+          <Text>{t('staff.walkIn.seat')}</Text>
           <SeatChoice value={draft.seat} onChange={draft.setSeat} />
         </Stack>
       )}
-      <FormField control={draft.control} name="note" label={t('floor.walkIn.note')} />
+      <FormField control={draft.control} name="note" label={t('staff.walkIn.note')} />
       <Card padding="xl">
         <OrderTotals totals={draft.totals} />
       </Card>
@@ -75,7 +75,7 @@ export function PlaceWalkInButton({ draft }: Props) {
     <>
       <RefusalNote refusal={draft.refusal} />
       <Button
-        label={seatMissing ? t('floor.walkIn.chooseSeat') : joinFacts(t('ordering.cart.place'), draft.seat)}
+        label={seatMissing ? t('staff.walkIn.chooseSeat') : joinFacts(t('ordering.cart.place'), draft.seat)}
         detail={formatYen(draft.totals.totalJpy)}
         busy={draft.busy}
         disabled={!online || seatMissing || draft.lines.length === 0}

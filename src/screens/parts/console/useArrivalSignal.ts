@@ -21,7 +21,7 @@ export function useArrivalSignal<Item extends { id: string }>(
     if (id === undefined) return;
     arrivals.forEach((item) => known.add(item.id));
 
-    const title = t('floor.routes.OrderBoard');
+    const title = t('staff.routes.OrderBoard');
     const body = arrivals.slice(-MOST_NAMED).map(describe).join('\n');
     hapticAttention();
     toast(body);

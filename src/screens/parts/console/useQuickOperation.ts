@@ -15,7 +15,7 @@ export function useQuickOperation<Name extends OperationName>(name: Name) {
     run: async (input: InputOf<Name>): Promise<boolean> => {
       hapticTap();
       const outcome = await run(input);
-      if (!outcome.ok) void inform({ title: t('floor.notDone'), message: refusalText(t, outcome.refusal) });
+      if (!outcome.ok) void inform({ title: t('staff.notDone'), message: refusalText(t, outcome.refusal) });
       return outcome.ok;
     },
   };

@@ -43,12 +43,12 @@ export function useWalkInDraft(firstSeat: string | null, onPlaced: () => void) {
     edit(orderPlaced(order));
     // An earlier try got through although its reply did not.
     if (placed?.changedSince || order.seat !== seat) {
-      const title = t('floor.walkIn.placed', { number: order.number });
-      return inform({ title, message: t('floor.walkIn.changed') });
+      const title = t('staff.walkIn.placed', { number: order.number });
+      return inform({ title, message: t('staff.walkIn.changed') });
     }
     hapticSuccess();
     onPlaced();
-    toast(t('floor.walkIn.placed', { number: order.number }));
+    toast(t('staff.walkIn.placed', { number: order.number }));
     leave();
   });
 

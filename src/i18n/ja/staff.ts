@@ -1,7 +1,7 @@
-import type { floor as english } from '../en/floor';
+import type { staff as english } from '../en/staff';
 import type { Japanese } from '../types';
 
-export const floor: Japanese<typeof english> = {
+export const staff: Japanese<typeof english> = {
   routes: {
     Console: 'スタッフコンソール',
     OrderBoard: '注文ボード',

@@ -1,4 +1,4 @@
-export const floor = {
+export const staff = {
   routes: {
     Console: 'Staff Console',
     OrderBoard: 'Order board',
