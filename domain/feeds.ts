@@ -92,6 +92,8 @@ export function toDelivery({ feed, cursor }: FeedPosition, documents: StoredDocu
 }
 
 export const feedOperations = {
+  /** Does nothing and costs nothing; like every reply, its own carries the server's time. */
+  ping: { access: 'anyone', input: shape({}), result: returns() },
   poll: {
     access: 'guest',
     input: shape({

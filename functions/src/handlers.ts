@@ -8,7 +8,7 @@ import { noticeHandlers } from './notices';
 import { orderHandlers } from './orders';
 import { visitHandlers } from './visits';
 import type { HandlerTable } from './core/handler';
-import { poll } from './poll';
+import { ping, poll } from './poll';
 
 export const HANDLERS: HandlerTable = {
   ...accountHandlers,
@@ -20,5 +20,6 @@ export const HANDLERS: HandlerTable = {
   ...noticeHandlers,
   ...orderHandlers,
   ...visitHandlers,
+  ping,
   poll,
 };

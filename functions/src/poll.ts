@@ -15,3 +15,5 @@ export const poll = procedure('poll', async ({ positions }, { db, caller, now })
       }),
   );
 });
+
+export const ping = procedure('ping', () => Promise.resolve(null));

@@ -3,6 +3,7 @@ import type { Role } from '../../../domain/account/records';
 import { FEEDS, feedsFor, toDelivery, type Feed, type FeedName } from '../../../domain/feeds';
 import { SECOND } from '../../../domain/time';
 import { listen } from '../../api/feeds';
+import { call } from '../call';
 import { serverNow } from '../clock';
 import { selectOnline } from '../device';
 import type { StoreAccess } from '../types';
@@ -48,8 +49,8 @@ export function keepFeedsLive(store: StoreAccess, userId: string, role: Role): (
   }
 
   startMissingListeners();
-  // Any call measures this phone's clock, which must be known before it edits a rating offline.
-  void dispatch(pollFeeds(['profile']));
+  // This phone's clock must have been measured before it edits a rating offline.
+  void dispatch(call('ping', {}));
   const firstPoll = setTimeout(fallBack, FIRST_POLL_DELAY);
   const polling = setInterval(fallBack, POLL_INTERVAL);
   // After a suspension or a dead spot, listeners can be dead without knowing it.
