@@ -50,8 +50,8 @@ test('a catalogue that is slow to arrive is not fetched a second time, unless it
     return () => undefined;
   });
   const polled = new Set<string>();
-  jest.mocked(callOperation).mockImplementation(async (_, input) => {
-    for (const { feed } of (input as InputOf<'poll'>).positions) polled.add(feed);
+  jest.mocked(callOperation).mockImplementation(async (name, input) => {
+    if (name === 'poll') for (const { feed } of (input as InputOf<'poll'>).positions) polled.add(feed);
     return TIMEOUT;
   });
   const stop = keepFeedsLive(memberStore(), USER_ID, 'guest');
