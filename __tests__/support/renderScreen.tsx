@@ -8,7 +8,6 @@ import type { FeedName, FeedRecord } from '../../domain/feeds';
 import { Providers } from '../../src/navigation/Providers';
 import { createStore, type AppStore } from '../../src/store';
 import { feedsDelivered } from '../../src/store/feeds/slice';
-import { lookups } from '../../src/store/lookups';
 import { accountChanged } from '../../src/store/session';
 
 export const USER_ID = 'user-1';
@@ -25,14 +24,9 @@ export function deliver(store: AppStore, feeds: Feeds) {
   store.dispatch(feedsDelivered({ deliveries, link: 'live' }));
 }
 
-const stores: AppStore[] = [];
-// Each unused lookup holds a one-minute timer, which would keep Jest waiting.
-afterAll(() => stores.forEach((store) => store.dispatch(lookups.util.resetApiState())));
-
 /** The real store, signed in, with no server behind it. */
 export function memberStore(feeds: Feeds = {}, role: Role = 'guest') {
   const store = createStore();
-  stores.push(store);
   const identity = { userId: USER_ID, role, email: null, emailVerified: false };
   store.dispatch(accountChanged({ identity, feeds: {}, slices: {} }));
   deliver(store, feeds);
