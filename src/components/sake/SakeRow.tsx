@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { namesOf } from '../../../domain/catalogue/names';
 import type { Brewery, Sake } from '../../../domain/catalogue/records';
-import { useLocale } from '../../i18n';
 import { colors, space } from '../../theme';
-import { Row, Stack, Tappable, Text, useCramped } from '../common';
+import { Row, Stack, Tappable, useCramped } from '../common';
+import { SakeNames } from './SakeNames';
 import { SakeOrigin } from './SakeOrigin';
 import { SakeThumbnail } from './SakePicture';
 
@@ -24,23 +23,14 @@ interface Props {
 
 /** The one row for every list of sakes. */
 export function SakeRow({ sake, brewery, detail, aside, action, muted, onPress }: Props) {
-  const locale = useLocale();
   const cramped = useCramped();
-  const { primary, secondary } = namesOf(sake, locale);
   const content = (
     <>
       <View style={muted && styles.muted}>
         <SakeThumbnail sake={sake} size={cramped ? 48 : 64} />
       </View>
       <Stack fill gap="xxs">
-        <Text variant="strong" color={muted ? 'dim' : 'heading'} numberOfLines={2}>
-          {primary}
-        </Text>
-        {secondary ? (
-          <Text variant="small" numberOfLines={1}>
-            {secondary}
-          </Text>
-        ) : null}
+        <SakeNames sake={sake} muted={muted} />
         {detail ?? <SakeOrigin sake={sake} brewery={brewery} />}
       </Stack>
       {aside}
