@@ -1,12 +1,12 @@
 import { StatusBar } from 'react-native';
 import { connect, type FirebaseClient } from './src/api/client';
-import { CrashBoundary } from './src/components/CrashBoundary';
+import { CrashBoundary } from './src/components/common/CrashBoundary';
 import './src/device/atLaunch';
 import { startCrashReports } from './src/device/crashReports';
 import { Navigation } from './src/navigation/Navigation';
 import { Providers } from './src/navigation/Providers';
 import { createStore } from './src/store';
-import { startStore } from './src/store/start';
+import { startStore } from './src/store/sync/start';
 import type { Adapters } from './src/store/types';
 import type { AppConfig } from './src/types/config';
 

@@ -9,7 +9,7 @@ const packages = (...names) => ({ regex: `^(${names.join('|')})(/|$)` });
 const serverOnly = packages('node:.*', 'firebase-admin', 'firebase-functions');
 const firebase = packages('firebase');
 
-/** Imports run one way: navigation → screens → store → api → domain, and functions → domain. */
+/** Imports run one way: navigation → screens → components → store → api → domain, and functions → domain. */
 const layer = (files, ...forbidden) => ({
   files,
   rules: {
@@ -68,10 +68,11 @@ export default defineConfig(
   layer(['functions/**'], firebase, packages('react.*'), folders('src')),
   appLayer(['App.tsx', 'index.js', 'src/**'], firebase),
   appLayer(['src/screens/**'], firebase, folders('navigation', 'api')),
+  appLayer(['src/components/**'], firebase, folders('navigation', 'screens', 'api')),
   appLayer(['src/store/**'], firebase, folders('navigation', 'screens', 'components')),
   appLayer(['src/api/**'], folders('navigation', 'screens', 'components', 'store')),
   appLayer(
-    ['src/{assets,components,context,device,i18n,theme,utils}/**'],
+    ['src/{assets,components/common,context,device,i18n,theme,utils}/**'],
     firebase,
     packages('react-redux'),
     folders('navigation', 'screens', 'store', 'api'),

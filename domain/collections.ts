@@ -6,6 +6,7 @@ import type { JournalCollections } from './journal/records';
 import type { MenuCollections } from './menu/records';
 import type { NoticeCollections } from './notices/records';
 import type { OrderCollections } from './orders/records';
+import type { TillCollections } from './till/records';
 import type { VisitCollections } from './visits/records';
 
 /** Every Firestore collection and the record it holds. */
@@ -17,6 +18,7 @@ type Collections = AccountCollections &
   MenuCollections &
   NoticeCollections &
   OrderCollections &
+  TillCollections &
   VisitCollections & { ledger: object };
 
 export type CollectionName = keyof Collections;

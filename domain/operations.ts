@@ -3,15 +3,16 @@ import { accountOperations } from './account/operations';
 import { barOperations } from './bar/operations';
 import { catalogueOperations } from './catalogue/operations';
 import { communityOperations } from './community/operations';
+import { feedOperations } from './feeds';
 import { journalOperations } from './journal/operations';
 import { menuOperations } from './menu/operations';
 import { noticeOperations } from './notices/operations';
-import { orderOperations } from './orders/operations';
-import { visitOperations } from './visits/operations';
-import { feedOperations } from './feeds';
 import type { Endpoint, Operation } from './operation';
+import { orderOperations } from './orders/operations';
 import type { Refusal } from './refusal';
+import { tillOperations } from './till/operations';
 import type { Instant } from './time';
+import { visitOperations } from './visits/operations';
 
 /** Everything that the server does. The phone's calls and the server's handlers are both typed from here. */
 export const OPERATIONS = {
@@ -23,6 +24,7 @@ export const OPERATIONS = {
   ...menuOperations,
   ...noticeOperations,
   ...orderOperations,
+  ...tillOperations,
   ...visitOperations,
   ...feedOperations,
 };
@@ -35,7 +37,7 @@ export type ResultOf<Name extends OperationName> = Exclude<
   undefined
 >;
 
-export type OperationCall = {
+export type OperationRequest = {
   [Name in OperationName]: { operation: Name; input: InputOf<Name> };
 }[OperationName];
 

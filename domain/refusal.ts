@@ -5,13 +5,14 @@ import type { CommunityRefusal } from './community/operations';
 import type { JournalRefusal } from './journal/operations';
 import type { MenuRefusal } from './menu/operations';
 import type { OrderRefusal } from './orders/operations';
+import type { TillRefusal } from './till/operations';
 import type { VisitRefusal } from './visits/operations';
 
 /** No verdict was reached, so the same request may be sent again. */
-const PASSING_REFUSALS = ['offline', 'timeout', 'unavailable', 'rate_limited'] as const;
+const TEMPORARY_REFUSALS = ['offline', 'timeout', 'unavailable', 'rate_limited'] as const;
 
 export type CommonRefusal =
-  | (typeof PASSING_REFUSALS)[number]
+  | (typeof TEMPORARY_REFUSALS)[number]
   | 'signed_out'
   | 'no_profile'
   | 'forbidden'
@@ -28,6 +29,7 @@ export type RefusalCode =
   | JournalRefusal
   | MenuRefusal
   | OrderRefusal
+  | TillRefusal
   | VisitRefusal;
 
 /** Why something was not done. The phone turns the code and its details into words. */
@@ -49,4 +51,5 @@ export function refuse(code: RefusalCode, details?: Refusal['details']): never {
   throw new Refused(details ? { code, details } : { code });
 }
 
-export const isPassing = ({ code }: Refusal): boolean => PASSING_REFUSALS.some((passing) => passing === code);
+export const isTemporary = ({ code }: Refusal): boolean =>
+  TEMPORARY_REFUSALS.some((temporary) => temporary === code);

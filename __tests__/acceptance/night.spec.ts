@@ -8,7 +8,7 @@ import { japanInstant } from '../../domain/time';
 import { expect, test } from '../support/fixtures';
 import { button, fact } from '../support/locators';
 import * as floor from './steps/console';
-import { guestAt } from './steps/ordering';
+import { guestAt } from './steps/orders';
 
 const { cardOf } = floor;
 

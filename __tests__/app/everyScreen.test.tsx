@@ -2,13 +2,13 @@ import { createNavigationContainerRef, NavigationContainer } from '@react-naviga
 import { act, render, screen } from '@testing-library/react-native';
 import { ActivityIndicator } from 'react-native';
 import { devConfig } from '../../dev/app/config';
-import { callOperation } from '../../src/api/operations';
-import { LESSONS } from '../../src/data/lessons';
+import { LESSONS } from '../../domain/learn/lessons';
+import { sendRequest } from '../../src/api/operations';
 import { AppStack } from '../../src/navigation/AppStack';
 import { PATHS } from '../../src/navigation/linking';
 import { Providers } from '../../src/navigation/Providers';
 import { createStore, type AppStore } from '../../src/store';
-import { identityRenewed } from '../../src/store/session';
+import { identityRenewed } from '../../src/store/account/session';
 import { BUSY_BAR_IDS, BUSY_BAR_REPLIES, busyBarStore } from '../support/busyBar';
 import { memberStore } from '../support/renderScreen';
 
@@ -27,7 +27,7 @@ const complaints = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
 
 beforeEach(() => {
   complaints.forEach((spy) => spy.mockClear());
-  jest.mocked(callOperation).mockImplementation(async (name) => {
+  jest.mocked(sendRequest).mockImplementation(async (name) => {
     const result = BUSY_BAR_REPLIES[name];
     if (result === undefined) throw new Error(`No reply for ${name}`);
     return { ok: true, result, serverTime: Date.now() };

@@ -54,7 +54,7 @@ scenes('community', async ({ bar, open, t, shot }) => {
 
   await journal.rate(await bar.member(), sake, 5, t('journal.rate.verdicts.superb'));
   await page.goto(`/sakes/${sake.id}`);
-  await page.getByRole('tab', { name: t('discover.detail.tabs.reviews') }).click();
+  await page.getByRole('tab', { name: t('catalogue.detail.tabs.reviews') }).click();
   await button(page, t('journal.rate.write')).click();
   await page.getByRole('radio').nth(3).click();
   await field(page, t('journal.rate.text')).fill(t('journal.rate.verdicts.great'));

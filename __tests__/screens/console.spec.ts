@@ -14,33 +14,33 @@ scenes('running the night', async ({ bar, open, t, locale, shot }) => {
     await button(page.getByRole('dialog').last(), t('common.close')).click();
   }
 
-  await shown(t('staff.minutes', { minutes: 9 }));
+  await shown(t('common.minutes', { minutes: 9 }));
   await shot(page, 'board-tablet');
   await page.setViewportSize(PHONE);
   await shot(page, 'board');
-  await press(t('staff.cancelOrder.title', { number: 11 }));
+  await press(t('orders.cancelOrder.title', { number: 11 }));
   await sheetShot('board-cancel');
   await page.getByRole('tab', { name: t('common.orderStatus.ready') }).click();
   await button(page, t('common.orderStatus.served')).click();
   await shot(page, 'board-undo');
   await page.getByRole('tab', { name: t('common.orderStatus.served') }).click();
   await shot(page, 'board-served');
-  await press(t('staff.payment.take'));
-  await page.getByRole('textbox', { name: t('staff.payment.received') }).fill('5000');
+  await press(t('till.counter.take'));
+  await page.getByRole('textbox', { name: t('till.counter.received') }).fill('5000');
   await sheetShot('board-payment');
 
-  await press(t('staff.routes.Seats'));
+  await press(t('bar.routes.Seats'));
   await shot(page, 'seats');
   await press(WORDS[locale].names[2]!);
   await shot(page, 'seats-party');
-  await press(t('staff.seats.move'));
+  await press(t('visits.seats.move'));
   await sheetShot('seats-move');
 
   await button(page, WORDS[locale].table + 2).click();
   await page.getByRole('button', { name: '¥' }).first().click();
-  await press(t('staff.walkIn.add'));
+  await press(t('orders.walkIn.add'));
   await shot(page, 'walk-in');
-  await press(t('staff.walkIn.review', { count: 1 }));
+  await press(t('orders.walkIn.review', { count: 1 }));
   await sheetShot('walk-in-slip');
   await page.setViewportSize(TABLET);
   await shot(page, 'walk-in-tablet');
@@ -49,58 +49,58 @@ scenes('running the night', async ({ bar, open, t, locale, shot }) => {
   await page.goto('/staff');
   await shown('482913');
   await shot(page, 'console');
-  await press(t('staff.routes.Stock'));
-  await shown(t('staff.stock.order'));
+  await press(t('bar.routes.Stock'));
+  await shown(t('menu.stock.order'));
   await shot(page, 'stock');
-  await press(t('staff.stock.countOf', { name: '' }));
+  await press(t('menu.stock.countOf', { name: '' }));
   await sheetShot('stock-count');
-  await page.getByRole('textbox', { name: t('staff.stock.search') }).fill('ゆきあかり');
+  await page.getByRole('textbox', { name: t('menu.stock.search') }).fill('ゆきあかり');
   await shot(page, 'stock-search');
   await press(t('common.back'));
 
-  await press(t('staff.routes.Passcode'));
-  await press(t('staff.passcode.random'));
+  await press(t('bar.routes.Passcode'));
+  await press(t('visits.passcode.random'));
   await shot(page, 'passcode');
   await page
-    .getByRole('radio', { name: t('staff.passcode.setTime') })
+    .getByRole('radio', { name: t('visits.passcode.setTime') })
     .first()
     .click();
-  await page.getByRole('textbox', { name: t('staff.passcode.from.time') }).fill('2300');
+  await page.getByRole('textbox', { name: t('visits.passcode.from.time') }).fill('2300');
   await page.mouse.wheel(0, 600);
   await shot(page, 'passcode-later');
 
   await page.goto('/staff/closing');
-  await shown(t('staff.closing.net'));
+  await shown(t('till.closing.net'));
   await shot(page, 'closing');
-  await page.getByText(t('staff.closing.byHour')).evaluate((heading) => heading.scrollIntoView());
+  await page.getByText(t('till.closing.byHour')).evaluate((heading) => heading.scrollIntoView());
   await shot(page, 'closing-chart');
-  await press(t('staff.routes.DayOrders'));
+  await press(t('bar.routes.DayOrders'));
   await shot(page, 'day-orders');
-  await page.getByRole('radio', { name: t('staff.dayOrders.filters.paid') }).click();
-  await press(t('staff.number', { number: 3 }));
+  await page.getByRole('radio', { name: t('till.dayOrders.filters.paid') }).click();
+  await press(t('orders.shortNumber', { number: 3 }));
   await shot(page, 'day-order');
-  await button(page, t('staff.dayOrders.refund')).click();
+  await button(page, t('till.dayOrders.refund')).click();
   await shot(page, 'day-order-refund');
 
   await page.goto('/staff/settings');
-  await shown(t('staff.settings.receipt'));
+  await shown(t('bar.settings.receipt'));
   await shot(page, 'bar-settings');
-  await page.getByText(t('staff.settings.cutOffHint')).scrollIntoViewIfNeeded();
+  await page.getByText(t('bar.settings.cutOffHint')).scrollIntoViewIfNeeded();
   await shot(page, 'bar-settings-hours');
 });
 
 scenes('the console before opening', async ({ bar, open, t, shot }) => {
   const page = await open(await bar.member('admin'), '/staff');
-  await expect(button(page, t('staff.setUp.firstSake'))).toBeVisible();
+  await expect(button(page, t('bar.setUp.firstSake'))).toBeVisible();
   await shot(page, 'console-empty');
   for (const [route, name, words] of [
-    ['OrderBoard', 'board-empty', t('staff.board.empty.in_preparation')],
-    ['Seats', 'seats-empty', t('staff.seats.empty')],
-    ['WalkInOrder', 'walk-in-empty', t('staff.walkIn.emptyMenu')],
-    ['Stock', 'stock-empty', t('staff.stock.empty')],
-    ['Closing', 'closing-empty', t('staff.closing.quiet')],
+    ['OrderBoard', 'board-empty', t('orders.board.empty.in_preparation')],
+    ['Seats', 'seats-empty', t('visits.seats.empty')],
+    ['WalkInOrder', 'walk-in-empty', t('orders.walkIn.emptyMenu')],
+    ['Stock', 'stock-empty', t('menu.stock.empty')],
+    ['Closing', 'closing-empty', t('till.closing.quiet')],
   ] as const) {
-    await page.getByText(t(`staff.routes.${route}`), { exact: true }).click();
+    await page.getByText(t(`bar.routes.${route}`), { exact: true }).click();
     await expect(page.getByText(words, { exact: true }).filter({ visible: true })).toBeVisible();
     await shot(page, name);
     await page.goBack();

@@ -15,7 +15,7 @@ scenes('search and sake detail', async ({ bar, open, t, locale, shot }) => {
   };
   const tab = (name: string) => page.getByRole('tab', { name }).click();
   const back = () => button(page, t('common.back')).click();
-  await shotOnce(t('discover.search.empty.add'), 'search-empty-catalogue');
+  await shotOnce(t('search.empty.add'), 'search-empty-catalogue');
 
   const sake = (await stockSampleBar(bar.db)).sakes[0]!;
   const { sake: imported } = await bar.addSake({
@@ -47,11 +47,11 @@ scenes('search and sake detail', async ({ bar, open, t, locale, shot }) => {
   await sakeRow(page, namesOf(sake, locale).primary).click();
   await page.getByRole('checkbox').click();
   await shot(page, 'sake-detail');
-  await tab(t('discover.detail.tabs.flavour'));
+  await tab(t('catalogue.detail.tabs.flavour'));
   await shot(page, 'sake-flavour');
-  await tab(t('discover.detail.tabs.brewery'));
+  await tab(t('catalogue.detail.tabs.brewery'));
   await shot(page, 'sake-brewery');
-  await tab(t('discover.detail.tabs.reviews'));
+  await tab(t('catalogue.detail.tabs.reviews'));
   await shotOnce(text, 'sake-reviews');
   await back();
 
@@ -60,13 +60,13 @@ scenes('search and sake detail', async ({ bar, open, t, locale, shot }) => {
   await sakeRow(page, imported.nameJa).click();
   await page.getByRole('checkbox').click();
   await shot(page, 'sake-imported');
-  await tab(t('discover.detail.tabs.flavour'));
+  await tab(t('catalogue.detail.tabs.flavour'));
   await shot(page, 'sake-estimated');
   await back();
   await field.fill('chardonnay');
-  await shotOnce(t('discover.search.nothing.hint'), 'search-nothing');
+  await shotOnce(t('search.nothing.hint'), 'search-nothing');
   await field.fill('');
-  await shotOnce(t('discover.search.recentlyViewed'), 'search');
+  await shotOnce(t('search.recentlyViewed'), 'search');
 
   for (const [filter, role] of [
     ['styles', 'checkbox'],
@@ -74,12 +74,12 @@ scenes('search and sake detail', async ({ bar, open, t, locale, shot }) => {
     ['breweryId', 'radio'],
     ['polishing', 'radio'],
   ] as const) {
-    await button(page, t(`discover.filters.${filter}`)).click();
+    await button(page, t(`search.filters.${filter}`)).click();
     await page.getByRole('dialog').getByRole(role).first().click();
     await shot(page, `search-filter-${filter}`);
     await button(page, t('common.close')).click();
   }
-  await shotOnce(t('discover.search.filteredOut.title'), 'search-filtered-out');
+  await shotOnce(t('search.filteredOut.title'), 'search-filtered-out');
 
   await page.goto('/want-to-try');
   await shotOnce(imported.nameJa, 'want-to-try');
@@ -90,25 +90,25 @@ scenes('scan', async ({ bar, open, t, locale, shot }) => {
   holdUp('https://brewery.example/our-story');
   const page = await open(await bar.member(), '/search');
   await failCameraOnce(page, 'NotFoundError');
-  await button(page, t('discover.scan.title')).click();
-  await shown(page, t('discover.scan.missing.title')).waitFor();
+  await button(page, t('catalogue.scan.title')).click();
+  await shown(page, t('catalogue.scan.missing.title')).waitFor();
   await shot(page, 'scan-no-camera');
 
-  await button(page, t('discover.scan.searchInstead')).click();
+  await button(page, t('catalogue.scan.searchInstead')).click();
   await failCameraOnce(page, 'NotAllowedError');
-  await button(page, t('discover.scan.title')).click();
-  await shown(page, t('discover.scan.denied.title')).waitFor();
+  await button(page, t('catalogue.scan.title')).click();
+  await shown(page, t('catalogue.scan.denied.title')).waitFor();
   await shot(page, 'scan-denied');
 
   await button(page, t('common.retry')).click();
-  await shown(page, t('discover.scan.unknown.title')).waitFor();
+  await shown(page, t('catalogue.scan.unknown.title')).waitFor();
   await shot(page, 'scan-unknown');
 
   await page.goto('/s/0000000000000000');
-  await shown(page, t('discover.scan.unknown.title')).waitFor();
+  await shown(page, t('catalogue.scan.unknown.title')).waitFor();
   await shot(page, 'bottle-link-unknown');
   await page.goto('/want-to-try');
-  await shown(page, t('discover.wantToTry.empty.title')).waitFor();
+  await shown(page, t('journal.wantToTry.empty.title')).waitFor();
   await shot(page, 'want-to-try-empty');
 
   holdUp(sake.qrToken);

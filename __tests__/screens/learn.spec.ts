@@ -1,9 +1,9 @@
 import type { Locator } from '@playwright/test';
 import { stockSampleBar } from '../../dev/harness';
 import { localised } from '../../domain/language';
-import { TERMS } from '../../src/data/glossary';
-import { LESSONS } from '../../src/data/lessons';
-import { polishing } from '../../src/data/lessons/polishing';
+import { TERMS } from '../../domain/learn/glossary';
+import { LESSONS } from '../../domain/learn/lessons';
+import { polishing } from '../../domain/learn/lessons/polishing';
 import { giveStars, learnerAt } from '../acceptance/steps/learn';
 import { scenes } from '../support/scenes';
 
@@ -57,10 +57,10 @@ scenes('taste', async ({ bar, open, t, locale, shot }) => {
   const [member, { sakes }] = await Promise.all([bar.member('guest'), stockSampleBar(bar.db)]);
   const guest = learnerAt(await open(member, '/my-taste'), locale);
   const { page } = guest;
-  await guest.text(t('learn.taste.unknown')).waitFor();
+  await guest.text(t('taste.mine.unknown')).waitFor();
   await shot(page, 'my-taste-empty');
 
-  await guest.button(t('learn.finder.open')).click();
+  await guest.button(t('taste.finder.open')).click();
   await shot(page, 'finder-question');
   await guest.prefer('dry', 'light', 'fruity');
   await page.getByRole('radio').nth(1).click();
@@ -69,11 +69,11 @@ scenes('taste', async ({ bar, open, t, locale, shot }) => {
   const tried = sakes.filter((_, position) => position % 2 === 0);
   await Promise.all(tried.map(({ id, lightRich }) => giveStars(member, id, 6 - (lightRich ?? 3))));
   await guest.button(t('common.back')).click();
-  await guest.text(t('learn.finder.basis.both', { count: tried.length })).waitFor();
+  await guest.text(t('taste.finder.basis.both', { count: tried.length })).waitFor();
   await shot(page, 'my-taste');
-  await scrollTo(guest.text(t('learn.taste.styles')));
+  await scrollTo(guest.text(t('taste.mine.styles')));
   await shot(page, 'my-taste-places');
-  await guest.button(t('learn.taste.legend.enjoyed')).first().click();
+  await guest.button(t('taste.mine.legend.enjoyed')).first().click();
   await shot(page, 'my-taste-sakes');
 });
 
@@ -83,6 +83,6 @@ scenes('terms on Sake Detail', async ({ bar, open, t, locale, shot }) => {
   await guest.explain(localised(TERMS.nama, 'name', locale));
   await shot(guest.page, 'detail-term');
   await guest.button(t('common.close')).click();
-  await scrollTo(guest.text(t('discover.detail.figures')));
+  await scrollTo(guest.text(t('catalogue.detail.figures')));
   await shot(guest.page, 'detail-figures');
 });

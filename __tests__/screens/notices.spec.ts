@@ -31,7 +31,7 @@ scenes('loading', async ({ bar, open, t, shot }) => {
   await blockFirestore(page);
   await page.route('**/functions/api', (route) => route.abort());
   await page.goto('/menu');
-  await page.getByRole('heading', { name: t('ordering.menu.title') }).waitFor();
+  await page.getByRole('heading', { name: t('menu.list.title') }).waitFor();
   await shot(page, 'state-loading');
   await page.getByText(t('common.failed.title')).waitFor();
   await shot(page, 'state-failed');

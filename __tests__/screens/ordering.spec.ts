@@ -3,7 +3,7 @@ import type { Bar, Member } from '../../dev/harness';
 import type { SakeOptions } from '../../dev/harness/sakes';
 import { namesOf } from '../../domain/catalogue/names';
 import { HOUR, japanInstant } from '../../domain/time';
-import { guestAt, ordersOf } from '../acceptance/steps/ordering';
+import { guestAt, ordersOf } from '../acceptance/steps/orders';
 import { expect } from '../support/fixtures';
 import { scenes } from '../support/scenes';
 
@@ -76,10 +76,10 @@ scenes('arriving', async ({ bar, open, t, locale, shot }) => {
   const { page, button, text } = guest;
 
   for (const [path, words] of [
-    ['menu', t('ordering.menu.empty')],
-    ['cart', t('ordering.cart.empty')],
-    ['orders', t('ordering.orders.empty')],
-    ['tonight', t('ordering.tonight.away')],
+    ['menu', t('menu.list.empty')],
+    ['cart', t('orders.cart.empty')],
+    ['orders', t('orders.list.empty')],
+    ['tonight', t('visits.tonight.away')],
   ] as const) {
     await page.goto(`/${path}`);
     await expect(text(words)).toBeVisible();
@@ -89,11 +89,11 @@ scenes('arriving', async ({ bar, open, t, locale, shot }) => {
   await button(t('common.back')).click();
   await shot(page, 'home-away');
 
-  await button(t('home.away.action')).click();
+  await button(t('visits.away.action')).click();
   await page.getByRole('textbox').fill('482');
   await shot(page, 'check-in');
   await guest.enterPasscode('111111');
-  await expect(text(t('service.refusals.passcode_invalid'))).toBeVisible();
+  await expect(text(t('visits.refusals.passcode_invalid'))).toBeVisible();
   await shot(page, 'check-in-wrong');
   for (const code of ['222222', '333333', '444444']) await member.call('checkIn', { code });
   await guest.enterPasscode('555555');
@@ -105,9 +105,9 @@ scenes('arriving', async ({ bar, open, t, locale, shot }) => {
   await guest.enterPasscode(PASSCODE);
   await page.getByRole('radio', { name: SEATS[locale][2] }).click();
   await shot(page, 'seat');
-  await button(t('ordering.seat.confirm')).click();
+  await button(t('visits.seat.confirm')).click();
   await staff.ok('pauseOrdering', { paused: true });
-  await expect(text(t('ordering.paused'))).toBeVisible();
+  await expect(text(t('menu.paused'))).toBeVisible();
   await shot(page, 'menu-paused');
 });
 
@@ -133,7 +133,7 @@ scenes('ordering', async ({ bar, open, t, locale, shot }) => {
 
   await guest.choose(kawakaze, 2);
   await shot(page, 'add-to-cart');
-  await button(t('ordering.serving.addToCart')).click();
+  await button(t('orders.serving.addToCart')).click();
   await expect(page.getByRole('status')).toBeHidden();
   await shot(page, 'menu');
   await guest.order(sasanaki, 3);
@@ -142,51 +142,51 @@ scenes('ordering', async ({ bar, open, t, locale, shot }) => {
   await button(t('common.fewer', { name: sasanaki })).click();
   await page.getByRole('textbox').fill({ en: 'Two cups, please', ja: 'お猪口を2つください' }[locale]);
   await shot(page, 'cart');
-  await button(t('ordering.cart.place')).click();
-  await showing(t('ordering.status.preparing'), 'order-preparing');
+  await button(t('orders.cart.place')).click();
+  await showing(t('orders.status.preparing'), 'order-preparing');
 
   const orderId = await orderIdOf(bar, member, 1);
   await admin.ok('advanceOrder', { orderId, to: 'ready' });
-  await showing(t('ordering.status.headlines.ready', { number: 1 }), 'order-ready');
-  await button(t('ordering.calls.title')).click();
+  await showing(t('orders.status.headlines.ready', { number: 1 }), 'order-ready');
+  await button(t('visits.calls.title')).click();
   await shot(page, 'call-staff');
   await sheet.getByRole('button', { name: t('common.close') }).click();
   await admin.ok('advanceOrder', { orderId, to: 'served' });
-  await showing(t('ordering.status.payLater'), 'order-served');
+  await showing(t('orders.status.payLater'), 'order-served');
 
-  await button(t('ordering.status.again')).click();
-  await button(t('ordering.cart.remove', { name: sasanaki })).click();
-  await button(t('ordering.cart.place')).click();
+  await button(t('orders.status.again')).click();
+  await button(t('orders.cart.remove', { name: sasanaki })).click();
+  await button(t('orders.cart.place')).click();
   await guest.seesOrder(2);
   await page.goto('/');
-  await showing(t('ordering.tonight.title'), 'home');
-  await button(t('ordering.tonight.title')).click();
-  await button(t('ordering.calls.water.label')).click();
-  const call = t('ordering.calls.water.name');
-  await expect(text(t('ordering.calls.waiting', { call }))).toBeVisible();
+  await showing(t('visits.tonight.title'), 'home');
+  await button(t('visits.tonight.title')).click();
+  await button(t('visits.calls.water.label')).click();
+  const call = t('visits.calls.water.name');
+  await expect(text(t('visits.calls.waiting', { call }))).toBeVisible();
   await admin.ok('answerCall', { holderId: member.userId, reason: 'water' });
-  await showing(t('ordering.calls.coming', { call }), 'tonight');
-  await button(t('ordering.tonight.checkOut')).click();
+  await showing(t('visits.calls.coming', { call }), 'tonight');
+  await button(t('visits.tonight.checkOut')).click();
   await shot(page, 'check-out-debt');
   await admin.ok('clearCall', { holderId: member.userId, reason: 'water' });
 
   const secondId = await orderIdOf(bar, member, 2);
-  await admin.ok('cancelOrder', { orderId: secondId, reason: t('staff.reasons.ranOut') });
+  await admin.ok('cancelOrder', { orderId: secondId, reason: t('orders.reasons.ranOut') });
   await page.goto(`/orders/${secondId}`);
-  await showing(t('ordering.status.nothingToPay'), 'order-cancelled');
+  await showing(t('orders.status.nothingToPay'), 'order-cancelled');
 
   await page.goto(`/orders/${orderId}`);
   await guest.openPayment();
-  await showing(t('ordering.payment.inApp'), 'payment');
-  await button(t('ordering.payment.inApp')).click();
-  await showing(t('ordering.payment.declined'), 'payment-declined');
-  await button(t('ordering.payment.counter')).click();
-  await showing(t('ordering.payment.waiting'), 'payment-counter');
+  await showing(t('till.payment.inApp'), 'payment');
+  await button(t('till.payment.inApp')).click();
+  await showing(t('till.payment.declined'), 'payment-declined');
+  await button(t('till.payment.counter')).click();
+  await showing(t('till.payment.waiting'), 'payment-counter');
   await admin.ok('recordPayment', { paymentId: randomUUID(), orderIds: [orderId], method: 'cash' });
-  await showing(t('ordering.receipt.share'), 'receipt');
-  await admin.ok('refund', { orderId, reason: t('staff.reasons.wrongSake') });
-  await showing(t('ordering.receipt.refundedAt'), 'receipt-refunded');
+  await showing(t('till.receipt.share'), 'receipt');
+  await admin.ok('refund', { orderId, reason: t('orders.reasons.wrongSake') });
+  await showing(t('till.receipt.refundedAt'), 'receipt-refunded');
   await guest.shareReceipt(`.cache/screenshots/receipt.${locale}.pdf`);
   await page.goto('/orders');
-  await showing(t('ordering.orders.count', { count: 2 }), 'orders');
+  await showing(t('orders.list.count', { count: 2 }), 'orders');
 });

@@ -3,8 +3,8 @@ import { stockSampleBar } from '../../dev/harness';
 import { TABLET } from '../../dev/harness/browser';
 import { place } from '../../dev/harness/service';
 import { addRegulars } from '../../dev/sample/regulars';
+import { polishing } from '../../domain/learn/lessons/polishing';
 import { HOUR, japanInstant } from '../../domain/time';
-import { polishing } from '../../src/data/lessons/polishing';
 import { giveStars } from '../acceptance/steps/learn';
 import { busyNight, WORDS } from '../support/busyNight';
 import { scenes } from '../support/scenes';
@@ -36,10 +36,10 @@ scenes('showcase: a guest’s evening', async ({ bar, open, t, locale, shot }) =
   for (const [name, path, words] of [
     ['home', '/', t('notices.new')],
     ['menu', '/menu', t('common.taxIncluded')],
-    ['sake', `/sakes/${sakeIds[0]}`, t('ordering.serving.addToCart')],
-    ['order', `/orders/${order.id}`, t('ordering.status.toSeat', { seat })],
+    ['sake', `/sakes/${sakeIds[0]}`, t('orders.serving.addToCart')],
+    ['order', `/orders/${order.id}`, t('orders.status.toSeat', { seat })],
     ['lesson', `/lessons/${polishing.id}`, polishing.title[locale]],
-    ['taste', '/my-taste', t('learn.taste.sayIt')],
+    ['taste', '/my-taste', t('taste.mine.sayIt')],
   ] as const) {
     await page.goto(path);
     await page.getByText(words).filter({ visible: true }).first().waitFor();
@@ -50,7 +50,7 @@ scenes('showcase: a guest’s evening', async ({ bar, open, t, locale, shot }) =
 scenes('showcase: the order board', async ({ bar, open, t, locale, shot }) => {
   const page = await open(await busyNight(bar, locale), '/staff/board', { viewport: TABLET, ...SHARP });
   await page
-    .getByText(t('staff.minutes', { minutes: 9 }))
+    .getByText(t('common.minutes', { minutes: 9 }))
     .first()
     .waitFor();
   await shot(page, 'showcase-board');

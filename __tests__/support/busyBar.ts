@@ -1,15 +1,15 @@
 import { DEFAULT_SETTINGS } from '../../domain/bar/records';
 import { byId } from '../../domain/lists';
 import type { OperationName, ResultOf } from '../../domain/operations';
-import { dayReportOf } from '../../domain/orders/report';
-import { paid } from '../../domain/orders/settlement';
+import { dayReportOf } from '../../domain/till/report';
+import { paid } from '../../domain/till/settlement';
 import { HOUR } from '../../domain/time';
-import { identityRenewed } from '../../src/store/session';
-import { selectVisit } from '../../src/store/visit';
+import { identityRenewed } from '../../src/store/account/session';
+import { selectVisit } from '../../src/store/visits/ownVisit';
+import { CATALOGUE } from './catalogue';
 import { addToCart, storeAtBar } from './menu';
 import { FRIDAY_EVENING as at, placedOrder, served } from './orders';
 import { deliver, USER_ID as userId } from './renderScreen';
-import { SHELF } from './shelf';
 
 const sakeId = 'dassai';
 const businessDay = '2027-01-08';
@@ -51,7 +51,7 @@ const review = {
 export const BUSY_BAR_IDS = {
   sakeId,
   businessDay,
-  qrToken: SHELF.sakes[sakeId]!.qrToken,
+  qrToken: CATALOGUE.sakes[sakeId]!.qrToken,
   breweryId: 'yamaguchi',
   orderId: payment.order.id,
   authorId: author.id,
@@ -81,7 +81,7 @@ export function busyBarStore() {
   addToCart(store, sakeId);
   deliver(store, {
     settings: { current: settings },
-    catalogue: { pack: SHELF },
+    catalogue: { pack: CATALOGUE },
     scores: { pack: { sakes: { [sakeId]: { ratingAvg: 4.5, ratingCount: 2, spread: [0, 0, 0, 1, 1] } } } },
     notices: byId([
       {

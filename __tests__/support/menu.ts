@@ -7,9 +7,10 @@ import { decideOrder, type OrderRequest } from '../../domain/orders/placement';
 import { HOUR } from '../../domain/time';
 import { startVisit } from '../../domain/visits/lifecycle';
 import type { AppStore } from '../../src/store';
-import { selectMenu, selectSakes } from '../../src/store/bar';
-import { lineAdded, type CartLine } from '../../src/store/cart';
-import { selectVisit } from '../../src/store/visit';
+import { selectSakes } from '../../src/store/catalogue';
+import { selectMenu } from '../../src/store/menu/offers';
+import { lineAdded, type CartLine } from '../../src/store/orders/cart';
+import { selectVisit } from '../../src/store/visits/ownVisit';
 import { FRIDAY_EVENING } from './orders';
 import { deliver, memberStore, USER_ID } from './renderScreen';
 

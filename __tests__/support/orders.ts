@@ -1,5 +1,5 @@
-import { DEFAULT_SETTINGS } from '../../domain/bar/records';
 import { businessDayOf } from '../../domain/bar/businessDay';
+import { DEFAULT_SETTINGS } from '../../domain/bar/records';
 import { emptyOffer, withServings } from '../../domain/menu/offers';
 import type { Offer } from '../../domain/menu/records';
 import { withStock } from '../../domain/menu/stock';

@@ -7,8 +7,8 @@ import type { Role } from '../../domain/account/records';
 import type { FeedName, FeedRecord } from '../../domain/feeds';
 import { Providers } from '../../src/navigation/Providers';
 import { createStore, type AppStore } from '../../src/store';
-import { feedsDelivered } from '../../src/store/feeds/slice';
-import { accountChanged } from '../../src/store/session';
+import { accountChanged } from '../../src/store/account/session';
+import { feedsDelivered } from '../../src/store/sync/feeds';
 
 export const USER_ID = 'user-1';
 

@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import type { BreweryDraft, SakeDraft } from '../../domain/catalogue/drafts';
 import { BLANK_BREWERY, BLANK_SAKE } from '../../domain/catalogue/fields';
 import type { MenuItem, Offer } from '../../domain/menu/records';
-import { shelve } from '../../functions/src/catalogue/shelve';
+import { saveToCatalogue } from '../../functions/src/catalogue/packs';
 import type { Database } from '../../functions/src/database';
 import { writeOffers } from '../../functions/src/menu/offers';
 
@@ -66,7 +66,7 @@ export function addSake(
   const draft = draftSake({ breweryId: breweryDraft.id, ...fields });
   const offer = draftOffer(draft.id, { onMenu, stockMl, items });
   return db.atomically(async (tx) => {
-    await shelve(tx, { sakes: [draft], breweries: fields.breweryId ? [] : [breweryDraft] });
+    await saveToCatalogue(tx, { sakes: [draft], breweries: fields.breweryId ? [] : [breweryDraft] });
     await writeOffers(tx, [offer]);
     const [sake, brewery, item] = [
       await tx.get('sakes', draft.id),

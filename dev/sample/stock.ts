@@ -1,5 +1,5 @@
 import type { Offer } from '../../domain/menu/records';
-import { shelve } from '../../functions/src/catalogue/shelve';
+import { saveToCatalogue } from '../../functions/src/catalogue/packs';
 import type { Database } from '../../functions/src/database';
 import { writeOffers } from '../../functions/src/menu/offers';
 import { draftBrewery, draftOffer, draftSake } from '../harness/sakes';
@@ -48,7 +48,7 @@ export async function stockSampleBar(db: Database) {
     offers: priced.map(({ sake, glassJpy }, position) => inventOffer(sake.id, glassJpy, position)),
   };
   await db.atomically(async (tx) => {
-    await shelve(tx, stock);
+    await saveToCatalogue(tx, stock);
     await writeOffers(tx, stock.offers);
   });
   return stock;

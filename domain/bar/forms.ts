@@ -20,12 +20,12 @@ export const settingsForm = shape({
   contact: text(0, 100),
   registrationNumber: string()
     .transform(typed((number) => number.replace(/[\s-]/g, '').toUpperCase() || null))
-    .matches(/^T\d{13}$/, 'service.problems.registrationNumber')
+    .matches(/^T\d{13}$/, 'bar.problems.registrationNumber')
     .nullable()
     .defined(),
   weeklyHours: list(shape({ opens: typedTime(), closes: typedTime() }).nullable(), 7, 7),
   seats: list(seatName(), 0, MAX_SEATS).test({
-    message: 'service.problems.repeatedSeat',
+    message: 'bar.problems.repeatedSeat',
     skipAbsent: true,
     test: (seats) => !hasRepeats(seats),
   }),

@@ -2,7 +2,7 @@ import type { SearchKey } from '../search/keys';
 import type { Prefecture, Region } from './places';
 import type { Designation, Food, MethodTag, Style, Temperature } from './vocabulary';
 
-interface Shelved {
+interface Catalogued {
   id: string;
   nameJa: string;
   nameEn: string;
@@ -14,7 +14,7 @@ interface Shelved {
 }
 
 /** What rarely changes. `onMenu` and stock are in the sake's Offer, `ratingAvg` and `ratingCount` in its Score. */
-export interface Sake extends Shelved {
+export interface Sake extends Catalogued {
   qrToken: string;
   breweryId: string;
   designation: Designation | null;
@@ -37,7 +37,7 @@ export interface Sake extends Shelved {
   archived: boolean;
 }
 
-export interface Brewery extends Shelved {
+export interface Brewery extends Catalogued {
   /** Null when an imported sheet did not say. */
   prefecture: Prefecture | null;
   region: Region | null;

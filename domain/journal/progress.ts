@@ -3,7 +3,7 @@ import type { Style } from '../catalogue/vocabulary';
 import type { PlainDate } from '../time';
 import type { Progress } from './records';
 
-export interface Pour {
+export interface Tasting {
   /** The guest has never been served this sake before. */
   first: boolean;
   style: Style | null;
@@ -24,7 +24,7 @@ export const noProgress = (userId: string): Progress => ({
 const including = <Item>(items: Item[], item: Item | null): Item[] =>
   item === null || items.includes(item) ? items : [...items, item];
 
-export const afterPour = (progress: Progress, { first, style, region }: Pour): Progress => ({
+export const afterTasting = (progress: Progress, { first, style, region }: Tasting): Progress => ({
   ...progress,
   distinctSakes: progress.distinctSakes + Number(first),
   styles: including(progress.styles, style),

@@ -14,7 +14,7 @@ export const priceJpy = () => whole(1, 1_000_000);
 
 export const servingList = () =>
   list(shape({ id: id(), servingMl: servingMl(), priceJpy: priceJpy() }), 0, MAX_SERVING_SIZES).test({
-    message: 'service.problems.repeatedSize',
+    message: 'menu.problems.repeatedSize',
     skipAbsent: true,
     // A list's own test runs before its items are checked, so an item may be anything.
     test: (servings: (Partial<Serving> | null)[]) =>

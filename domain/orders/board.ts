@@ -1,6 +1,4 @@
 import { MINUTE, type Instant } from '../time';
-import { liveCalls } from '../visits/calls';
-import { isActive, type StaffCall, type Visit } from '../visits/records';
 import type { Order } from './records';
 
 export const LANES = ['in_preparation', 'ready', 'served'] as const;
@@ -38,21 +36,3 @@ export function lanesOf(orders: readonly Order[]): Record<Lane, Order[]> {
   const lane = (status: Lane) => queue.filter((order) => order.status === status);
   return { in_preparation: lane('in_preparation'), ready: lane('ready'), served: lane('served') };
 }
-
-export interface OpenCall extends StaffCall {
-  id: string;
-  visit: Visit;
-}
-
-/** Oldest first. Answering a call does not move it, so a second tap never lands on another. */
-export const openCallsOf = (visits: readonly Visit[], now: Instant): OpenCall[] =>
-  visits
-    .filter((visit) => isActive(visit, now))
-    .flatMap((visit) =>
-      liveCalls(visit, now).map((call) => ({
-        ...call,
-        id: `${visit.id}/${call.reason}/${call.calledAt}`,
-        visit,
-      })),
-    )
-    .sort((a, b) => a.calledAt - b.calledAt);

@@ -1,11 +1,8 @@
-import { string } from 'yup';
 import { seatName } from '../bar/forms';
 import { TEMPERATURES } from '../catalogue/vocabulary';
-import { LOCALES } from '../language';
 import { returns, type OperationTable } from '../operation';
-import { choice, id, list, plainDate, shape, text, whole } from '../schema';
-import { COUNTER_METHODS, MAX_LINES, MAX_QTY, type Order } from './records';
-import type { DayReport } from './report';
+import { choice, id, list, shape, text, whole } from '../schema';
+import { MAX_LINES, MAX_QTY, type Order } from './records';
 
 export type OrderRefusal =
   | 'sold_out'
@@ -15,13 +12,8 @@ export type OrderRefusal =
   | 'order_cancelled'
   | 'order_written_off'
   | 'order_not_ready'
-  | 'order_not_served'
-  | 'order_not_paid'
   | 'too_late_to_cancel'
-  | 'reason_required'
-  | 'already_paid'
-  | 'payment_pending'
-  | 'refund_unavailable';
+  | 'reason_required';
 
 export interface Placement {
   order: Order;
@@ -29,11 +21,8 @@ export interface Placement {
   repeated: boolean;
 }
 
-export type PayResult = { status: 'paid' } | { status: 'failed'; reason: 'no_gateway' | 'declined' };
-
 const MAX_ORDER_NOTE = 100;
-const MAX_REASON = 200;
-const MAX_TAB_ORDERS = 100;
+export const MAX_REASON = 200;
 
 export const orderNoteForm = shape({ note: text(0, MAX_ORDER_NOTE) });
 export const reasonForm = shape({ reason: text(1, MAX_REASON) });
@@ -50,8 +39,6 @@ const cart = {
   note: text(0, MAX_ORDER_NOTE),
   expectedTotalJpy: whole(0, Number.MAX_SAFE_INTEGER),
 };
-const orderIds = list(id(), 1, MAX_TAB_ORDERS);
-const orderWithReason = shape({ orderId: id(), reason: text(1, MAX_REASON) });
 
 export const orderOperations = {
   placeOrder: { access: 'guest', input: shape(cart), result: returns<Placement>() },
@@ -70,31 +57,5 @@ export const orderOperations = {
     access: 'guest',
     input: shape({ orderId: id(), reason: text(0, MAX_REASON) }),
     result: returns(),
-  },
-  paymentOptions: { access: 'guest', input: shape({}), result: returns<{ inApp: boolean }>() },
-  pay: { access: 'guest', input: shape({ orderId: id() }), result: returns<PayResult>() },
-  payAtCounter: { access: 'guest', input: shape({ orderIds }), result: returns() },
-  recordPayment: {
-    access: 'staff',
-    input: shape({ paymentId: id(), orderIds, method: choice(COUNTER_METHODS) }),
-    result: returns(),
-  },
-  writeOff: { access: 'staff', input: orderWithReason, result: returns() },
-  refund: { access: 'admin', input: orderWithReason, result: returns() },
-  dayReport: {
-    access: 'staff',
-    input: shape({ businessDay: plainDate() }),
-    /** `orders` were placed, settled or refunded that day, newest first. `staffNames` is by a stamp's `by`. */
-    result: returns<{ report: DayReport; orders: Order[]; staffNames: Record<string, string> }>(),
-  },
-  monthReport: {
-    access: 'staff',
-    input: shape({
-      month: string()
-        .required()
-        .matches(/^\d{4}-(0[1-9]|1[0-2])$/),
-      locale: choice(LOCALES),
-    }),
-    result: returns<{ fileName: string; mimeType: string; base64: string }>(),
   },
 } satisfies OperationTable;

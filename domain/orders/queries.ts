@@ -5,6 +5,3 @@ export const openOrders = defineQuery('orders', { match: ['open'] });
 export const openOrdersOfGuest = defineQuery('orders', { match: ['userId', 'open'] });
 export const openOrdersOfVisit = defineQuery('orders', { match: ['visitId', 'open'] });
 export const ordersOfDay = defineQuery('orders', { match: ['businessDay'] });
-
-export const tillEntriesByDay = defineQuery('tillEntries', { sort: { businessDay: 'asc' } });
-export const tillEntriesOfStaff = defineQuery('tillEntries', { match: ['by'] });

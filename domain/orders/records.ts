@@ -1,13 +1,9 @@
-import type { BarSettings } from '../bar/records';
 import type { Temperature } from '../catalogue/vocabulary';
+import type { Adjustment, Receipt } from '../till/records';
 import type { Instant, PlainDate } from '../time';
 
 export type OrderStatus = 'in_preparation' | 'ready' | 'served' | 'cancelled';
 type PaymentStatus = 'unpaid' | 'paid' | 'failed' | 'refunded';
-
-/** What staff can record at the counter. */
-export const COUNTER_METHODS = ['cash', 'card_terminal', 'e_money'] as const;
-export type PaymentMethod = (typeof COUNTER_METHODS)[number] | 'gateway';
 
 export const MAX_QTY = 5;
 export const MAX_LINES = 20;
@@ -31,25 +27,6 @@ export interface Totals {
   taxRatePercent: number;
   taxJpy: number;
   totalJpy: number;
-}
-
-/** Who did something to an order's money, and when. `by` is null for the gateway or a deleted account. */
-export interface TillStamp {
-  at: Instant;
-  businessDay: PlainDate;
-  by: string | null;
-}
-
-/** Frozen when the order is paid. */
-export interface Receipt extends TillStamp {
-  /** The order's business day and number, such as `20270108-042`. */
-  number: string;
-  method: PaymentMethod;
-  issuer: Pick<BarSettings, 'name' | 'address' | 'contact' | 'registrationNumber'>;
-}
-
-export interface Adjustment extends TillStamp {
-  reason: string;
 }
 
 export interface Order extends Totals {
@@ -84,23 +61,8 @@ export interface Order extends Totals {
   refund: Adjustment | null;
 }
 
-/** A line of the till's journal, from which reports are added up. A refund's amounts are negative. */
-export interface TillEntry extends TillStamp, Totals {
-  id: string;
-  kind: 'payment' | 'refund' | 'write_off';
-  orderId: string;
-  /** The order's business day and number, as on its receipt. */
-  reference: string;
-  /** Null for a write-off. */
-  method: PaymentMethod | null;
-  reason: string;
-}
-
 export interface OrderCollections {
   orders: Order;
-  tillEntries: TillEntry;
-  /** By order id: a charge whose answer is not yet recorded. Nothing else may settle the order meanwhile. */
-  pendingCharges: { idempotencyKey: string };
   /** By business day. */
   orderCounters: { lastNumber: number };
 }

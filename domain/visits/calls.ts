@@ -1,11 +1,29 @@
 import { MINUTE, type Instant } from '../time';
-import type { CallReason, StaffCall, Visit } from './records';
+import { isActive, type CallReason, type StaffCall, type Visit } from './records';
 
 const ANSWERED_CALL_MS = 3 * MINUTE;
 
 /** An answered call lapses by itself, so that a guest can ask again even if nobody cleared it. */
 export const liveCalls = ({ calls }: Pick<Visit, 'calls'>, now: Instant): StaffCall[] =>
   calls.filter(({ answeredAt }) => answeredAt === null || now < answeredAt + ANSWERED_CALL_MS);
+
+export interface OpenCall extends StaffCall {
+  id: string;
+  visit: Visit;
+}
+
+/** Oldest first. Answering a call does not move it, so a second tap never lands on another. */
+export const openCallsOf = (visits: readonly Visit[], now: Instant): OpenCall[] =>
+  visits
+    .filter((visit) => isActive(visit, now))
+    .flatMap((visit) =>
+      liveCalls(visit, now).map((call) => ({
+        ...call,
+        id: `${visit.id}/${call.reason}/${call.calledAt}`,
+        visit,
+      })),
+    )
+    .sort((a, b) => a.calledAt - b.calledAt);
 
 // Each returns the very same visit when there is nothing to change.
 

@@ -11,9 +11,9 @@ const LOCK_MS = 5 * MINUTE;
 export const sixDigits = () =>
   string()
     .transform(typed((code) => code.replace(/\s/g, '')))
-    .required('service.problems.sixDigits')
+    .required('visits.problems.sixDigits')
     .test({
-      message: 'service.problems.sixDigits',
+      message: 'visits.problems.sixDigits',
       skipAbsent: true,
       test: (code) => /^[0-9０-９]{6}$/.test(code),
     });

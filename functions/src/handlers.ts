@@ -2,13 +2,14 @@ import { accountHandlers } from './account';
 import { barHandlers } from './bar';
 import { catalogueHandlers } from './catalogue';
 import { communityHandlers } from './community';
+import type { HandlerTable } from './core/handler';
 import { journalHandlers } from './journal';
 import { menuHandlers } from './menu';
 import { noticeHandlers } from './notices';
 import { orderHandlers } from './orders';
-import { visitHandlers } from './visits';
-import type { HandlerTable } from './core/handler';
 import { ping, poll } from './poll';
+import { tillHandlers } from './till';
+import { visitHandlers } from './visits';
 
 export const HANDLERS: HandlerTable = {
   ...accountHandlers,
@@ -19,6 +20,7 @@ export const HANDLERS: HandlerTable = {
   ...menuHandlers,
   ...noticeHandlers,
   ...orderHandlers,
+  ...tillHandlers,
   ...visitHandlers,
   ping,
   poll,

@@ -15,7 +15,7 @@ import { DEADLINE_MS, withDeadline } from './deadline';
 const DEADLINES: Record<Endpoint, number> = { api: DEADLINE_MS, imports: 2 * MINUTE };
 
 /** Never throws: a call that fails on the way comes back as a refusal too. */
-export function callOperation<Name extends OperationName>(
+export function sendRequest<Name extends OperationName>(
   operation: Name,
   input: InputOf<Name>,
 ): Promise<Reply<ResultOf<Name>> | Outcome<never>> {

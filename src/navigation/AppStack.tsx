@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { hasRole } from '../../domain/account/records';
+import { selectRole, selectUserId } from '../store/account/session';
 import { useAppSelector } from '../store/hooks';
-import { selectRole, selectUserId } from '../store/session';
 import { memberScreens } from './memberScreens';
 import { Stack } from './stack';
 import { stackSetup } from './stackSetup';

@@ -1,11 +1,11 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BadgeCelebration } from '../components/journal/BadgeCelebration';
 import { useConfig } from '../context/config';
 import LaunchScreen from '../screens/LaunchScreen';
-import { BadgeCelebration } from '../screens/parts/journal/BadgeCelebration';
+import { selectRestored } from '../store/account/session';
 import { useAppSelector } from '../store/hooks';
-import { selectRestored } from '../store/session';
 import { colors } from '../theme';
 import { AppStack } from './AppStack';
 import { linkingFor } from './linking';

@@ -9,8 +9,8 @@ import { DialogProvider } from '../context/dialogs';
 import { OnlineContext } from '../context/online';
 import { i18n } from '../i18n';
 import type { AppStore } from '../store';
-import { selectOnline } from '../store/device';
 import { useAppSelector } from '../store/hooks';
+import { selectOnline } from '../store/sync/device';
 import type { AppConfig } from '../types/config';
 
 function OnlineProvider({ children }: { children: ReactNode }) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../context/dialogs';
 import { refusalText } from '../i18n/messages';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { refusalShown, selectEditRefusal } from '../store/outbox/slice';
+import { refusalShown, selectEditRefusal } from '../store/sync/outbox';
 
 /** A queued edit can be refused long after its screen has closed, so the app itself says so. */
 export function useRefusedEditAlerts(): void {

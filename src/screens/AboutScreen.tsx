@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { version } from '../assets/about.json';
 import { Logo } from '../assets/art/Logo';
+import { AgeWarning } from '../components/bar/AgeWarning';
+import { BarContact } from '../components/bar/BarContact';
 import { Rule, Screen, SettingsGroup, SettingsRow, Stack, Text, TopBar } from '../components/common';
-import { AgeWarning } from '../components/legal/AgeWarning';
 import type { ScreenProps } from '../types/routes';
-import { BarContact } from './parts/legal/BarContact';
 
 const PAGES = [
   { route: 'Terms', icon: 'document-text-outline' },
@@ -15,14 +15,14 @@ const PAGES = [
 export default function AboutScreen({ navigation }: ScreenProps<'About'>) {
   const { t } = useTranslation();
   return (
-    <Screen scroll header={<TopBar title={t('legal.titles.About')} />}>
+    <Screen scroll header={<TopBar title={t('bar.legal.titles.About')} />}>
       <Stack gap="xl" padding="xxl">
         <Stack align="center" gap="sm">
           <Logo size={96} />
           <Text variant="hero">{t('common.appName')}</Text>
-          <Text variant="small">{t('legal.version', { version })}</Text>
+          <Text variant="small">{t('bar.legal.version', { version })}</Text>
         </Stack>
-        <Text variant="prose">{t('legal.meaning')}</Text>
+        <Text variant="prose">{t('bar.legal.meaning')}</Text>
         <AgeWarning />
       </Stack>
       <Rule />
@@ -31,7 +31,7 @@ export default function AboutScreen({ navigation }: ScreenProps<'About'>) {
           <SettingsRow
             key={route}
             icon={icon}
-            label={t(`legal.titles.${route}`)}
+            label={t(`bar.legal.titles.${route}`)}
             onPress={() => navigation.navigate(route)}
           />
         ))}

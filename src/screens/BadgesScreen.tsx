@@ -13,8 +13,8 @@ import {
 } from '../components/common';
 import { BadgeGrid } from '../components/journal/BadgeGrid';
 import { BadgeSheet } from '../components/journal/BadgeSheet';
-import { selectEarned, selectStandings } from '../store/badges';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
+import { selectEarned, selectStandings } from '../store/journal/badges';
 
 export default function BadgesScreen() {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Loadable, Row, Rule, Screen, Text, TopBar } from '../components/common';
 import { Monogram } from '../components/community/Monogram';
+import { useBlocking } from '../components/community/useBlocking';
 import { useReviewerNameQuery } from '../store/community';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
-import { selectList } from '../store/lists';
-import { useBlocking } from './parts/community/useBlocking';
+import { selectList } from '../store/journal/lists';
 
 export default function BlockedReviewersScreen() {
   const { t } = useTranslation();

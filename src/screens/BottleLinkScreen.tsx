@@ -1,12 +1,13 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Loadable, Screen, Spinner, TopBar } from '../components/common';
+import { SearchButton } from '../components/search/SearchButton';
 import { useOnline } from '../context/online';
-import { selectLink } from '../store/feeds/selectors';
+import { selectSakeIdsByToken } from '../store/catalogue';
 import { useAppDispatch, useAppSelector, useFeedLoading } from '../store/hooks';
-import { recordScan, selectSakeIdsByToken } from '../store/scans';
+import { recordScan } from '../store/journal/scans';
+import { selectLink } from '../store/sync/records';
 import type { ScreenProps } from '../types/routes';
-import { SearchButton } from './parts/search/SearchButton';
 
 /** Where a bottle's QR leads when the phone's own camera reads it. It gives way to that sake's detail. */
 export default function BottleLinkScreen({ navigation, route }: ScreenProps<'BottleLink'>) {
@@ -31,8 +32,8 @@ export default function BottleLinkScreen({ navigation, route }: ScreenProps<'Bot
         ) : (
           <EmptyState
             pose="sorry"
-            title={t('discover.scan.unknown.title')}
-            hint={t('discover.scan.unknown.hint')}
+            title={t('catalogue.scan.unknown.title')}
+            hint={t('catalogue.scan.unknown.hint')}
           >
             <SearchButton />
           </EmptyState>

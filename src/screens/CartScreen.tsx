@@ -5,8 +5,14 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { orderNoteForm } from '../../domain/orders/operations';
 import { Button, Card, EmptyState, FormField, Loadable, Screen, Spinner, TopBar } from '../components/common';
-import { OrderTotals } from '../components/ordering/OrderTotals';
+import { useOpenMenu } from '../components/menu/useOpenMenu';
+import { CartRow } from '../components/orders/cart/CartRow';
+import { ChangedCartNote } from '../components/orders/cart/ChangedCartNote';
+import { OrderButton } from '../components/orders/cart/OrderButton';
+import { OrderTotals } from '../components/orders/OrderTotals';
+import { SeatLink } from '../components/visits/SeatLink';
 import { hapticSuccess } from '../device/haptics';
+import { useAction, useAppDispatch, useAppSelector, useFeedLoading } from '../store/hooks';
 import {
   keyOfLine,
   noteChanged,
@@ -14,15 +20,9 @@ import {
   selectCartNote,
   selectGlassCount,
   selectPlaced,
-} from '../store/cart';
-import { placeCart, selectCartTotals, selectCheckedLines } from '../store/checkout';
-import { useAction, useAppDispatch, useAppSelector, useFeedLoading } from '../store/hooks';
+} from '../store/orders/cart';
+import { placeCart, selectCartTotals, selectCheckedLines } from '../store/orders/checkout';
 import type { ScreenProps } from '../types/routes';
-import { CartRow } from './parts/ordering/CartRow';
-import { ChangedCartNote } from './parts/ordering/ChangedCartNote';
-import { OrderButton } from './parts/ordering/OrderButton';
-import { SeatLink } from './parts/ordering/SeatLink';
-import { useOpenMenu } from './parts/ordering/useOpenMenu';
 
 export default function CartScreen({ navigation }: ScreenProps<'Cart'>) {
   const { t } = useTranslation();
@@ -44,13 +44,13 @@ export default function CartScreen({ navigation }: ScreenProps<'Cart'>) {
   if (filled)
     return <Checkout key={placed?.orderId} onSeatNeeded={() => navigation.navigate('ChooseSeat')} />;
   return (
-    <Screen scroll padding="lg" header={<TopBar title={t('ordering.cart.title')} />}>
+    <Screen scroll padding="lg" header={<TopBar title={t('orders.cart.title')} />}>
       <ChangedCartNote />
       {newOrderId ? (
         <Spinner />
       ) : (
-        <EmptyState title={t('ordering.cart.empty')} hint={t('ordering.cart.emptyHint')}>
-          <Button label={t('ordering.openMenu')} onPress={openMenu} />
+        <EmptyState title={t('orders.cart.empty')} hint={t('orders.cart.emptyHint')}>
+          <Button label={t('menu.open')} onPress={openMenu} />
         </EmptyState>
       )}
     </Screen>
@@ -87,7 +87,7 @@ function Checkout({ onSeatNeeded }: { onSeatNeeded: () => void }) {
       scroll
       padding="lg"
       gap="lg"
-      header={<TopBar title={t('ordering.cart.title')} />}
+      header={<TopBar title={t('orders.cart.title')} />}
       footer={
         <OrderButton
           totalJpy={totals.totalJpy}
@@ -105,8 +105,8 @@ function Checkout({ onSeatNeeded }: { onSeatNeeded: () => void }) {
         <FormField
           control={form.control}
           name="note"
-          label={t('ordering.cart.note')}
-          placeholder={t('ordering.cart.notePlaceholder')}
+          label={t('orders.cart.note')}
+          placeholder={t('orders.cart.notePlaceholder')}
           enterKeyHint="done"
           readOnly={busy}
           onChangeText={editNote}

@@ -2,21 +2,21 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useEffectEvent } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { isPassing } from '../../domain/refusal';
+import { isTemporary } from '../../domain/refusal';
 import { SECOND } from '../../domain/time';
 import { checkInForm } from '../../domain/visits/operations';
 import { Button, Question, Screen, TopBar } from '../components/common';
-import { PasscodeHelp } from '../components/ordering/PasscodeHelp';
-import { PasscodeInput } from '../components/ordering/PasscodeInput';
+import { useOpenMenu } from '../components/menu/useOpenMenu';
+import { PasscodeHelp } from '../components/visits/PasscodeHelp';
+import { PasscodeInput } from '../components/visits/PasscodeInput';
 import { useOnline } from '../context/online';
 import { hapticAttention, hapticSuccess } from '../device/haptics';
 import { problemText } from '../i18n/messages';
 import { selectSettings } from '../store/bar';
-import { selectLockedUntil } from '../store/checkInLock';
 import { useAction, useAppSelector, useNow } from '../store/hooks';
-import { checkIn, useActiveVisit } from '../store/visit';
+import { selectLockedUntil } from '../store/visits/checkInLock';
+import { checkIn, useActiveVisit } from '../store/visits/ownVisit';
 import type { ScreenProps } from '../types/routes';
-import { useOpenMenu } from './parts/ordering/useOpenMenu';
 
 export default function CheckInScreen({ navigation }: ScreenProps<'CheckIn'>) {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ export default function CheckInScreen({ navigation }: ScreenProps<'CheckIn'>) {
   const submit = form.handleSubmit(async (input) => {
     if (blocked || busy) return;
     const outcome = await run(input);
-    if (outcome.ok || isPassing(outcome.refusal)) return;
+    if (outcome.ok || isTemporary(outcome.refusal)) return;
     hapticAttention();
     form.reset();
   });
@@ -50,16 +50,16 @@ export default function CheckInScreen({ navigation }: ScreenProps<'CheckIn'>) {
       footer={
         <Button
           size="large"
-          label={t('ordering.checkIn.submit')}
+          label={t('visits.checkIn.submit')}
           busy={busy}
           disabled={blocked}
           onPress={submit}
         />
       }
     >
-      <Question title={t('ordering.checkIn.title')} hint={t('ordering.checkIn.lead')} />
+      <Question title={t('visits.checkIn.title')} hint={t('visits.checkIn.lead')} />
       <PasscodeInput
-        label={t('ordering.checkIn.passcode')}
+        label={t('visits.checkIn.passcode')}
         value={field.value}
         wrong={problem !== undefined || (refusal?.code === 'passcode_invalid' && field.value === '')}
         locked={lockSeconds > 0}

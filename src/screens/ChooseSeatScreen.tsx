@@ -10,12 +10,12 @@ import {
   Screen,
   TopBar,
 } from '../components/common';
+import { CheckInButton } from '../components/visits/CheckInButton';
 import { useOnline } from '../context/online';
 import { selectSettings } from '../store/bar';
 import { useAppSelector, useFeedLoading, useOperation } from '../store/hooks';
-import { useActiveVisit } from '../store/visit';
+import { useActiveVisit } from '../store/visits/ownVisit';
 import type { ScreenProps } from '../types/routes';
-import { CheckInButton } from './parts/ordering/CheckInButton';
 
 export default function ChooseSeatScreen({ navigation }: ScreenProps<'ChooseSeat'>) {
   const { t } = useTranslation();
@@ -36,9 +36,9 @@ export default function ChooseSeatScreen({ navigation }: ScreenProps<'ChooseSeat
       <Screen scroll color="deepPage" header={<TopBar />}>
         <Loadable {...loading}>
           {visit ? (
-            <EmptyState pose="serving" title={t('ordering.seat.counter')} hint={t('ordering.seat.noSeats')} />
+            <EmptyState pose="serving" title={t('visits.seat.counter')} hint={t('visits.seat.noSeats')} />
           ) : (
-            <EmptyState title={t('ordering.seat.needsVisit')}>
+            <EmptyState title={t('visits.seat.needsVisit')}>
               <CheckInButton />
             </EmptyState>
           )}
@@ -51,7 +51,7 @@ export default function ChooseSeatScreen({ navigation }: ScreenProps<'ChooseSeat
       <RefusalNote refusal={refusal} />
       <Button
         size="large"
-        label={t('ordering.seat.confirm')}
+        label={t('visits.seat.confirm')}
         busy={busy}
         disabled={!seat || !online}
         onPress={sit}
@@ -60,9 +60,9 @@ export default function ChooseSeatScreen({ navigation }: ScreenProps<'ChooseSeat
   );
   return (
     <Screen scroll color="deepPage" padding="xxl" gap="xxl" header={<TopBar />} footer={footer}>
-      <Question title={t('ordering.seat.title')} hint={t('ordering.seat.lead')} />
+      <Question title={t('visits.seat.title')} hint={t('visits.seat.lead')} />
       <ChipGrid
-        label={t('ordering.seat.label')}
+        label={t('visits.seat.label')}
         options={seats.map((name) => ({ value: name, label: name }))}
         value={seat ?? null}
         onChange={setPicked}

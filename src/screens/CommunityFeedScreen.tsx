@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, IconButton, Screen, Text, TopBar } from '../components/common';
+import { GuestReview } from '../components/community/GuestReview';
+import { HouseRulesSheet } from '../components/community/HouseRulesSheet';
 import { PagedReviews } from '../components/community/PagedReviews';
+import { usePublicReviews } from '../components/community/useReviewPages';
 import type { ScreenProps } from '../types/routes';
-import { GuestReview } from './parts/community/GuestReview';
-import { HouseRulesSheet } from './parts/community/HouseRulesSheet';
-import { usePublicReviews } from './parts/community/useReviewPages';
 
 export default function CommunityFeedScreen({ navigation }: ScreenProps<'CommunityFeed'>) {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import type { NewProfile } from '../../domain/account/profile';
+import { SignOutButton } from '../components/account/SignOut';
+import { SignUpSteps } from '../components/account/SignUpSteps';
+import { UnfinishedDeletion } from '../components/account/UnfinishedDeletion';
 import { Loadable, Screen, Spinner } from '../components/common';
 import { useDialogs } from '../context/dialogs';
 import { useStandingQuery } from '../store/account/lookups';
 import { createProfile } from '../store/account/signUp';
 import { useAction, useLookupLoading } from '../store/hooks';
-import { SignOutButton } from './parts/account/SignOut';
-import { SignUpSteps } from './parts/account/SignUpSteps';
-import { UnfinishedDeletion } from './parts/account/UnfinishedDeletion';
 
 function UnfinishedSignUp() {
   const { t } = useTranslation();

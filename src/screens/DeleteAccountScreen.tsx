@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { grandTotalOf } from '../../domain/orders/tab';
+import { useMarkDeletionLinkFollowed } from '../components/account/deletionLink';
 import { Interlude } from '../components/account/Interlude';
 import { DeletionPoints } from '../components/account/Points';
+import { useDeletion } from '../components/account/useDeletion';
 import { Button, Callout, RefusalNote, Screen, Stack, TopBar } from '../components/common';
 import { useDialogs } from '../context/dialogs';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
-import { selectOpenOrders } from '../store/orders';
-import { useActiveVisit } from '../store/visit';
+import { selectOpenOrders } from '../store/orders/ownOrders';
+import { useActiveVisit } from '../store/visits/ownVisit';
 import type { ScreenProps } from '../types/routes';
 import { formatYen } from '../utils/format';
-import { useMarkDeletionLinkFollowed } from './parts/account/deletionLink';
-import { useDeletion } from './parts/account/useDeletion';
 
 /** What is still open at the bar. None of it stands in the way. */
 function LooseEnds() {

@@ -2,11 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { TERM_GROUP_IDS, TERM_GROUPS, type TermGroup, type TermId } from '../../domain/learn/glossary';
+import { findTerms } from '../../domain/learn/glossary/findTerms';
 import { Button, CountLine, EmptyState, PillFilter, Screen, SearchField, TopBar } from '../components/common';
 import { TermRow } from '../components/learn/TermRow';
 import { TermSheet } from '../components/learn/TermSheet';
-import { TERM_GROUP_IDS, TERM_GROUPS, type TermGroup, type TermId } from '../data/glossary';
-import { findTerms } from '../data/glossary/findTerms';
 import { useLocale } from '../i18n';
 import { space } from '../theme';
 

@@ -14,14 +14,14 @@ import {
   Sheet,
   TopBar,
 } from '../components/common';
-import { selectHistory } from '../store/history';
+import { HistoryList } from '../components/journal/HistoryList';
+import { NoteSheet } from '../components/journal/NoteSheet';
+import { QuickRating } from '../components/journal/QuickRating';
+import { useOpenMenu } from '../components/menu/useOpenMenu';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
+import { selectHistory } from '../store/journal/history';
 import type { RootState } from '../store/reducer';
 import { space } from '../theme';
-import { HistoryList } from './parts/journal/HistoryList';
-import { NoteSheet } from './parts/journal/NoteSheet';
-import { QuickRating } from './parts/journal/QuickRating';
-import { useOpenMenu } from './parts/ordering/useOpenMenu';
 
 /** A guest who has only scanned so far should not be told to scan a bottle. */
 const selectOpeningView = (state: RootState): HistoryView =>

@@ -1,18 +1,18 @@
 import { StyleSheet } from 'react-native';
+import { VerifyEmailNote } from '../components/account/VerifyEmailNote';
+import { ConsoleLink } from '../components/bar/ConsoleLink';
+import { HomeBar } from '../components/bar/HomeBar';
 import { Screen, Stack } from '../components/common';
-import { HomeBar } from '../components/home/HomeBar';
+import { JournalTiles } from '../components/journal/JournalTiles';
+import { MenuPreview } from '../components/menu/MenuPreview';
+import { NoticeBanners } from '../components/notices/NoticeBanners';
+import { ActiveOrders } from '../components/orders/ActiveOrders';
+import { FinderLink } from '../components/taste/FinderLink';
+import { StaffCalls } from '../components/visits/StaffCalls';
+import { TabLink } from '../components/visits/TabLink';
+import { VisitHero } from '../components/visits/VisitHero';
 import { space } from '../theme';
 import type { TabProps } from '../types/routes';
-import { VerifyEmailNote } from './parts/account/VerifyEmailNote';
-import { ActiveOrders } from './parts/home/ActiveOrders';
-import { ConsoleLink } from './parts/home/ConsoleLink';
-import { MenuPreview } from './parts/home/MenuPreview';
-import { TabLink } from './parts/home/TabLink';
-import { VisitHero } from './parts/home/VisitHero';
-import { JournalTiles } from './parts/journal/JournalTiles';
-import { NoticeBanners } from './parts/notices/NoticeBanners';
-import { StaffCalls } from './parts/ordering/StaffCalls';
-import { FinderLink } from './parts/taste/FinderLink';
 
 export default function HomeScreen({ navigation }: TabProps<'Home'>) {
   return (

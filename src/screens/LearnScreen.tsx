@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { TERM_IDS } from '../../domain/learn/glossary';
+import { LESSONS } from '../../domain/learn/lessons';
 import { LinkCard, ProgressBar, Row, Screen, Stack, TabTitle, Text } from '../components/common';
+import { CourseHero } from '../components/learn/CourseHero';
 import { LessonRow } from '../components/learn/LessonRow';
-import { TERM_IDS } from '../data/glossary';
-import { LESSONS } from '../data/lessons';
+import { FinderLink } from '../components/taste/FinderLink';
 import { useAppSelector } from '../store/hooks';
-import { selectFinishedLessons } from '../store/lessons';
+import { selectFinishedLessons } from '../store/learn';
 import { space } from '../theme';
 import type { TabProps } from '../types/routes';
-import { CourseHero } from './parts/learn/CourseHero';
-import { FinderLink } from './parts/taste/FinderLink';
 
 export default function LearnScreen({ navigation }: TabProps<'Learn'>) {
   const { t } = useTranslation();

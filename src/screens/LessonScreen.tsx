@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { localised } from '../../domain/language';
+import { TERMS } from '../../domain/learn/glossary';
+import { LESSONS, nextLesson, numberOf } from '../../domain/learn/lessons';
+import { FactTags } from '../components/catalogue/detail/FactTags';
 import { Button, EmptyState, Screen, Section, TopBar } from '../components/common';
+import { AllLessonsButton } from '../components/learn/AllLessonsButton';
+import { LessonExamples } from '../components/learn/LessonExamples';
+import { LessonQuizzes } from '../components/learn/LessonQuizzes';
 import { LessonText } from '../components/learn/LessonText';
-import { FactTags } from '../components/sakeDetail/FactTags';
-import { TERMS } from '../data/glossary';
-import { LESSONS, nextLesson, numberOf } from '../data/lessons';
 import { useLocale } from '../i18n';
 import { useAppSelector } from '../store/hooks';
-import { selectFinishedLessons } from '../store/lessons';
+import { selectFinishedLessons } from '../store/learn';
 import type { ScreenProps } from '../types/routes';
-import { AllLessonsButton } from './parts/learn/AllLessonsButton';
-import { LessonExamples } from './parts/learn/LessonExamples';
-import { LessonQuizzes } from './parts/learn/LessonQuizzes';
 
 export default function LessonScreen({ navigation, route }: ScreenProps<'Lesson'>) {
   const { t } = useTranslation();

@@ -9,9 +9,9 @@ export default function LicencesScreen() {
   const { t } = useTranslation();
   const [opened, setOpened] = useState<(typeof WORKS)[number] | null>(null);
   return (
-    <Screen scroll header={<TopBar title={t('legal.titles.Licences')} />}>
+    <Screen scroll header={<TopBar title={t('bar.legal.titles.Licences')} />}>
       <Stack padding="xxl">
-        <Text variant="prose">{t('legal.licencesLead')}</Text>
+        <Text variant="prose">{t('bar.legal.licencesLead')}</Text>
       </Stack>
       <Rule />
       <SettingsGroup>

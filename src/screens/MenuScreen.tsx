@@ -15,19 +15,20 @@ import {
   Stack,
   TabTitle,
 } from '../components/common';
-import { selectGlassCount } from '../store/cart';
+import { MenuRow } from '../components/menu/MenuRow';
+import { useMenuOrder } from '../components/menu/useMenuOrder';
+import { AddToCartSheet } from '../components/orders/cart/AddToCartSheet';
+import { CartButton } from '../components/orders/cart/CartButton';
+import { FinderLink } from '../components/taste/FinderLink';
+import { CheckInButton } from '../components/visits/CheckInButton';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
-import { MENU_SORTS, selectOrderingPaused, type MenuSort } from '../store/menu';
+import { selectOrderingPaused } from '../store/menu/offers';
+import { MENU_SORTS, type MenuSort } from '../store/menu/sorting';
+import { selectGlassCount } from '../store/orders/cart';
 import { selectTaste } from '../store/taste';
-import { useActiveVisit } from '../store/visit';
+import { useActiveVisit } from '../store/visits/ownVisit';
 import type { TabProps } from '../types/routes';
 import { joinFacts } from '../utils/format';
-import { AddToCartSheet } from './parts/ordering/AddToCartSheet';
-import { CartButton } from './parts/ordering/CartButton';
-import { CheckInButton } from './parts/ordering/CheckInButton';
-import { MenuRow } from './parts/ordering/MenuRow';
-import { useMenuOrder } from './parts/ordering/useMenuOrder';
-import { FinderLink } from './parts/taste/FinderLink';
 
 export default function MenuScreen({ navigation }: TabProps<'Menu'>) {
   const { t } = useTranslation();
@@ -37,17 +38,21 @@ export default function MenuScreen({ navigation }: TabProps<'Menu'>) {
   const [addingId, setAddingId] = useState<string | null>(null);
 
   const scanButton = (
-    <IconButton icon="scan-outline" label={t('home.scan')} onPress={() => navigation.navigate('Scan')} />
+    <IconButton
+      icon="scan-outline"
+      label={t('catalogue.scan.title')}
+      onPress={() => navigation.navigate('Scan')}
+    />
   );
   const footer = (paused || hasCart || !visit) && (
     <>
-      {paused && <Callout tone="warning" text={t('ordering.paused')} />}
+      {paused && <Callout tone="warning" text={t('menu.paused')} />}
       <CartButton kind={visit ? 'primary' : 'secondary'} />
       {!visit && <CheckInButton />}
     </>
   );
   return (
-    <Screen header={<TabTitle title={t('ordering.menu.title')} right={scanButton} />} footer={footer}>
+    <Screen header={<TabTitle title={t('menu.list.title')} right={scanButton} />} footer={footer}>
       <Loadable {...useFeedLoading('menu', 'catalogue')}>
         <MenuList onAdd={setAddingId} onBrowse={() => navigation.navigate('Search')} />
       </Loadable>
@@ -65,8 +70,8 @@ function MenuList({ onAdd, onBrowse }: { onAdd: (sakeId: string) => void; onBrow
 
   if (sakeIds.length === 0 && style === null) {
     return (
-      <EmptyState title={t('ordering.menu.empty')} hint={t('ordering.menu.emptyHint')}>
-        <Button kind="secondary" label={t('ordering.menu.browse')} onPress={onBrowse} />
+      <EmptyState title={t('menu.list.empty')} hint={t('menu.list.emptyHint')}>
+        <Button kind="secondary" label={t('menu.list.browse')} onPress={onBrowse} />
       </EmptyState>
     );
   }
@@ -74,7 +79,7 @@ function MenuList({ onAdd, onBrowse }: { onAdd: (sakeId: string) => void; onBrow
     value,
     label: t(value ? `common.styles.${value}` : 'common.all'),
   }));
-  const sorts = MENU_SORTS.map((value) => ({ value, label: t(`ordering.menu.sorts.${value}`) }));
+  const sorts = MENU_SORTS.map((value) => ({ value, label: t(`menu.list.sorts.${value}`) }));
   return (
     <>
       <PillFilter options={styles} value={style} onChange={setStyle} />
@@ -95,8 +100,8 @@ function MenuList({ onAdd, onBrowse }: { onAdd: (sakeId: string) => void; onBrow
         keyExtractor={(sakeId) => sakeId}
         renderItem={({ item }) => <MenuRow sakeId={item} onAdd={onAdd} />}
         ListEmptyComponent={
-          <EmptyState title={t('ordering.menu.noneOfStyle')}>
-            <Button kind="secondary" label={t('ordering.menu.showAll')} onPress={() => setStyle(null)} />
+          <EmptyState title={t('menu.list.noneOfStyle')}>
+            <Button kind="secondary" label={t('menu.list.showAll')} onPress={() => setStyle(null)} />
           </EmptyState>
         }
       />

@@ -11,18 +11,18 @@ import {
   TabTitle,
 } from '../components/common';
 import { PersonHeading } from '../components/community/PersonHeading';
+import { JournalTiles } from '../components/journal/JournalTiles';
+import { RecentGlasses } from '../components/journal/RecentGlasses';
+import { Tallies } from '../components/journal/Tallies';
+import { TastePreview } from '../components/taste/TastePreview';
 import { useLocale } from '../i18n';
+import { selectProfile } from '../store/account/profile';
+import { selectRole } from '../store/account/session';
 import { useAppSelector } from '../store/hooks';
-import { selectList } from '../store/lists';
-import { selectProfile } from '../store/profile';
-import { selectRole } from '../store/session';
+import { selectList } from '../store/journal/lists';
 import { space } from '../theme';
 import type { TabProps } from '../types/routes';
 import { formatMonth } from '../utils/format';
-import { JournalTiles } from './parts/journal/JournalTiles';
-import { RecentGlasses } from './parts/journal/RecentGlasses';
-import { Tallies } from './parts/journal/Tallies';
-import { TastePreview } from './parts/taste/TastePreview';
 
 export default function MySakeScreen({ navigation }: TabProps<'MySake'>) {
   const { t } = useTranslation();

@@ -8,10 +8,10 @@ import { PrefectureCard } from '../components/taste/PrefectureCard';
 import { StyleRadar } from '../components/taste/StyleRadar';
 import { TasteHeading } from '../components/taste/TasteHeading';
 import { leaningText } from '../components/taste/tasteWords';
+import { TriedSheet, type Tried } from '../components/taste/TriedSheet';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
 import { selectExplored, selectTaste, selectVerdicts } from '../store/taste';
 import type { ScreenProps } from '../types/routes';
-import { TriedSheet, type Tried } from './parts/taste/TriedSheet';
 
 export default function MyTasteScreen({ navigation }: ScreenProps<'MyTaste'>) {
   const { t } = useTranslation();
@@ -24,18 +24,18 @@ export default function MyTasteScreen({ navigation }: ScreenProps<'MyTaste'>) {
       scroll
       padding="xl"
       gap="section"
-      header={<TopBar title={t('learn.taste.title')} />}
-      footer={<Button label={t('learn.finder.open')} onPress={() => navigation.navigate('TasteFinder')} />}
+      header={<TopBar title={t('taste.mine.title')} />}
+      footer={<Button label={t('taste.finder.open')} onPress={() => navigation.navigate('TasteFinder')} />}
     >
       <Loadable {...useFeedLoading('catalogue', 'history', 'ratings')}>
         <Stack gap="lg">
           <TasteHeading taste={taste} />
           {taste && <PhraseCard taste={taste.spot} />}
         </Stack>
-        <Section title={t('learn.taste.map')}>
+        <Section title={t('taste.mine.map')}>
           <Text color="dim">
-            {t(explored.clusters.length > 0 ? 'learn.taste.mapHint' : 'learn.taste.mapEmpty')}{' '}
-            {explored.unmapped > 0 && t('learn.taste.unmapped', { count: explored.unmapped })}
+            {t(explored.clusters.length > 0 ? 'taste.mine.mapHint' : 'taste.mine.mapEmpty')}{' '}
+            {explored.unmapped > 0 && t('taste.mine.unmapped', { count: explored.unmapped })}
           </Text>
           <Card color="stage">
             <FlavourMap
@@ -46,12 +46,12 @@ export default function MyTasteScreen({ navigation }: ScreenProps<'MyTaste'>) {
             />
           </Card>
         </Section>
-        <Section title={t('learn.taste.styles')}>
+        <Section title={t('taste.mine.styles')}>
           <Card color="stage">
             <StyleRadar counts={explored.styles} />
           </Card>
         </Section>
-        <Section title={t('learn.taste.prefectures')}>
+        <Section title={t('taste.mine.prefectures')}>
           <PrefectureCard explored={explored} onOpen={(title, sakes) => setOpened({ title, sakes })} />
         </Section>
       </Loadable>

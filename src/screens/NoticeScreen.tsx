@@ -5,7 +5,7 @@ import { Button, EmptyState, Loadable, Screen, Stack, Text, TopBar } from '../co
 import { noticeLook } from '../components/notices/NoticeCard';
 import { useLocale } from '../i18n';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
-import { selectNotices } from '../store/notices';
+import { selectNotices } from '../store/notices/published';
 import type { ScreenProps } from '../types/routes';
 import { formatDateWithWeekday } from '../utils/format';
 

@@ -2,19 +2,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sakeIdsOf } from '../../domain/orders/placement';
 import { IconButton, Screen, Text, TopBar } from '../components/common';
-import { OrderHeadline } from '../components/ordering/OrderHeadline';
-import { OrderSummary } from '../components/ordering/OrderSummary';
-import { OrderTimeline } from '../components/ordering/OrderTimeline';
+import { QuickRating } from '../components/journal/QuickRating';
+import { CancelOrderButton } from '../components/orders/CancelOrderButton';
+import { MissingOrder } from '../components/orders/MissingOrder';
+import { OrderActions } from '../components/orders/OrderActions';
+import { OrderHeadline } from '../components/orders/OrderHeadline';
+import { OrderSummary } from '../components/orders/OrderSummary';
+import { OrderTimeline } from '../components/orders/OrderTimeline';
+import { CallStaffSheet } from '../components/visits/CallStaffSheet';
+import { StaffCalls } from '../components/visits/StaffCalls';
 import { useAppSelector } from '../store/hooks';
-import { selectOrder } from '../store/orders';
-import { useActiveVisit } from '../store/visit';
+import { selectOrder } from '../store/orders/ownOrders';
+import { useActiveVisit } from '../store/visits/ownVisit';
 import type { ScreenProps } from '../types/routes';
-import { QuickRating } from './parts/journal/QuickRating';
-import { CallStaffSheet } from './parts/ordering/CallStaffSheet';
-import { CancelOrderButton } from './parts/ordering/CancelOrderButton';
-import { MissingOrder } from './parts/ordering/MissingOrder';
-import { OrderActions } from './parts/ordering/OrderActions';
-import { StaffCalls } from './parts/ordering/StaffCalls';
 
 export default function OrderStatusScreen({ route }: ScreenProps<'OrderStatus'>) {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export default function OrderStatusScreen({ route }: ScreenProps<'OrderStatus'>)
   // While the guest waits, calling has a place in the footer; afterwards it moves up to the bar.
   const waiting = order.open && order.status !== 'served';
   const callButton = callStaff && !waiting && (
-    <IconButton icon="hand-left-outline" label={t('ordering.calls.title')} onPress={callStaff} />
+    <IconButton icon="hand-left-outline" label={t('visits.calls.title')} onPress={callStaff} />
   );
   return (
     <Screen
@@ -35,7 +35,7 @@ export default function OrderStatusScreen({ route }: ScreenProps<'OrderStatus'>)
       scroll
       padding="lg"
       gap="md"
-      header={<TopBar title={t('ordering.orderNumber', { number: order.number })} right={callButton} />}
+      header={<TopBar title={t('orders.orderNumber', { number: order.number })} right={callButton} />}
       footer={
         <>
           <StaffCalls />
@@ -48,7 +48,7 @@ export default function OrderStatusScreen({ route }: ScreenProps<'OrderStatus'>)
         sakeIdsOf(order.lines).map((sakeId) => <QuickRating key={sakeId} sakeId={sakeId} />)}
       <OrderTimeline order={order} />
       <OrderSummary order={order}>
-        {order.note ? <Text variant="small">{t('ordering.status.note', { note: order.note })}</Text> : null}
+        {order.note ? <Text variant="small">{t('orders.status.note', { note: order.note })}</Text> : null}
       </OrderSummary>
       {order.status === 'in_preparation' && <CancelOrderButton order={order} />}
       {calling && <CallStaffSheet onClose={() => setCalling(false)} />}

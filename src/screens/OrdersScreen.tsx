@@ -14,14 +14,14 @@ import {
   Text,
   TopBar,
 } from '../components/common';
-import { OrderCard } from '../components/ordering/OrderCard';
+import { useOpenMenu } from '../components/menu/useOpenMenu';
+import { OrderCard } from '../components/orders/OrderCard';
 import { useLocale } from '../i18n';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
-import { selectOrders } from '../store/orders';
+import { selectOrders } from '../store/orders/ownOrders';
 import { space } from '../theme';
 import type { ScreenProps } from '../types/routes';
 import { formatDateWithWeekday } from '../utils/format';
-import { useOpenMenu } from './parts/ordering/useOpenMenu';
 
 const FILTERS = ['all', 'open', 'receipts'] as const;
 type Filter = (typeof FILTERS)[number];
@@ -37,7 +37,7 @@ export default function OrdersScreen({ navigation }: ScreenProps<'Orders'>) {
   const openMenu = useOpenMenu();
   const orders = useAppSelector(selectOrders);
   return (
-    <Screen header={<TopBar title={t('ordering.orders.title')} />}>
+    <Screen header={<TopBar title={t('orders.list.title')} />}>
       <Loadable {...useFeedLoading('orders')}>
         {orders.length > 0 ? (
           <OrderList
@@ -47,8 +47,8 @@ export default function OrdersScreen({ navigation }: ScreenProps<'Orders'>) {
             }
           />
         ) : (
-          <EmptyState title={t('ordering.orders.empty')} hint={t('ordering.orders.emptyHint')}>
-            <Button label={t('ordering.openMenu')} onPress={openMenu} />
+          <EmptyState title={t('orders.list.empty')} hint={t('orders.list.emptyHint')}>
+            <Button label={t('menu.open')} onPress={openMenu} />
           </EmptyState>
         )}
       </Loadable>
@@ -61,11 +61,11 @@ function OrderList({ orders, onOpen }: { orders: Order[]; onOpen: (order: Order)
   const locale = useLocale();
   const [filter, setFilter] = useState<Filter>('all');
   const shown = orders.filter(KEEPS[filter]);
-  const options = FILTERS.map((value) => ({ value, label: t(`ordering.orders.filters.${value}`) }));
+  const options = FILTERS.map((value) => ({ value, label: t(`orders.list.filters.${value}`) }));
   return (
     <Stack fill style={styles.page}>
       <PillFilter options={options} value={filter} onChange={setFilter} />
-      <CountLine text={t('ordering.orders.count', { count: shown.length })} />
+      <CountLine text={t('orders.list.count', { count: shown.length })} />
       <FlashList
         key={filter}
         data={shown}
@@ -81,9 +81,7 @@ function OrderList({ orders, onOpen }: { orders: Order[]; onOpen: (order: Order)
             <OrderCard order={item} onPress={() => onOpen(item)} />
           </Stack>
         )}
-        ListEmptyComponent={
-          filter === 'all' ? null : <EmptyState title={t(`ordering.orders.none.${filter}`)} />
-        }
+        ListEmptyComponent={filter === 'all' ? null : <EmptyState title={t(`orders.list.none.${filter}`)} />}
       />
     </Stack>
   );

@@ -1,21 +1,21 @@
 import { useTranslation } from 'react-i18next';
+import { BarContact } from '../components/bar/BarContact';
+import { Clauses } from '../components/bar/Clauses';
 import { Button, Screen, TopBar } from '../components/common';
-import { Clauses } from '../components/legal/Clauses';
+import { selectRole } from '../store/account/session';
 import { useAppSelector } from '../store/hooks';
-import { selectRole } from '../store/session';
 import type { ScreenProps } from '../types/routes';
-import { BarContact } from './parts/legal/BarContact';
 
 export default function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
   const { t } = useTranslation();
   const isMember = useAppSelector(selectRole) !== null;
   return (
-    <Screen scroll padding="xxl" gap="section" header={<TopBar title={t('legal.titles.Privacy')} />}>
-      <Clauses {...t('legal.privacy', { returnObjects: true })} />
+    <Screen scroll padding="xxl" gap="section" header={<TopBar title={t('bar.legal.titles.Privacy')} />}>
+      <Clauses {...t('bar.legal.privacy', { returnObjects: true })} />
       {isMember && (
         <Button
           kind="secondary"
-          label={t('legal.deleteData')}
+          label={t('bar.legal.deleteData')}
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       )}

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { AwaitedRecord } from '../components/common';
-import { selectSake } from '../store/bar';
+import { RatingForm } from '../components/journal/RatingForm';
+import { selectSake } from '../store/catalogue';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
 import type { ScreenProps } from '../types/routes';
-import { RatingForm } from './parts/journal/RatingForm';
 
 export default function RateScreen({ route }: ScreenProps<'Rate'>) {
   const { t } = useTranslation();

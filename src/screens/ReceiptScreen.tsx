@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Screen, TopBar } from '../components/common';
-import { ReceiptView } from '../components/ordering/ReceiptView';
-import { ShareReceiptButton } from '../components/ordering/ShareReceiptButton';
+import { MissingOrder } from '../components/orders/MissingOrder';
+import { ReceiptView } from '../components/till/ReceiptView';
+import { ShareReceiptButton } from '../components/till/ShareReceiptButton';
 import { useAppSelector } from '../store/hooks';
-import { selectOrder } from '../store/orders';
+import { selectOrder } from '../store/orders/ownOrders';
 import type { ScreenProps } from '../types/routes';
-import { MissingOrder } from './parts/ordering/MissingOrder';
 
 export default function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export default function ReceiptScreen({ navigation, route }: ScreenProps<'Receip
   const orderLink = (
     <Button
       kind={receipt ? 'plain' : 'primary'}
-      label={t('ordering.viewOrder', { number: order.number })}
+      label={t('orders.viewOrder', { number: order.number })}
       onPress={() => navigation.popTo('OrderStatus', { orderId: order.id })}
     />
   );
@@ -25,7 +25,7 @@ export default function ReceiptScreen({ navigation, route }: ScreenProps<'Receip
       scroll
       padding="lg"
       gap="sm"
-      header={<TopBar title={t('ordering.receipt.title')} />}
+      header={<TopBar title={t('till.receipt.title')} />}
       footer={receipt && <ShareReceiptButton order={order} receipt={receipt} />}
     >
       {receipt ? (
@@ -34,7 +34,7 @@ export default function ReceiptScreen({ navigation, route }: ScreenProps<'Receip
           {orderLink}
         </>
       ) : (
-        <EmptyState title={t('ordering.receipt.notYet')} hint={t('ordering.receipt.notYetHint')}>
+        <EmptyState title={t('till.receipt.notYet')} hint={t('till.receipt.notYetHint')}>
           {orderLink}
         </EmptyState>
       )}

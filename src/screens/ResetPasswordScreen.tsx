@@ -4,12 +4,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { addressSchema } from '../../domain/account/credentials';
 import { EMAIL_INPUT } from '../components/account/CredentialFields';
+import { useHandedOver } from '../components/account/handover';
 import { Interlude } from '../components/account/Interlude';
 import { Button, FormField, Question, RefusalNote, Screen, TopBar } from '../components/common';
 import { sendPasswordReset } from '../store/account/email';
 import { useAction } from '../store/hooks';
 import type { ScreenProps } from '../types/routes';
-import { useHandedOver } from './parts/account/handover';
 
 export default function ResetPasswordScreen({ navigation }: ScreenProps<'ResetPassword'>) {
   const { t } = useTranslation();

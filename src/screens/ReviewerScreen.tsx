@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, IconButton, Loadable, Screen, TopBar } from '../components/common';
+import { GuestReview } from '../components/community/GuestReview';
 import { PagedReviews } from '../components/community/PagedReviews';
 import { PersonHeading } from '../components/community/PersonHeading';
+import { useBlocking } from '../components/community/useBlocking';
+import { usePublicReviews } from '../components/community/useReviewPages';
+import { selectProfile } from '../store/account/profile';
 import { useReviewerNameQuery } from '../store/community';
 import { useAppSelector, useLookupLoading } from '../store/hooks';
-import { selectProfile } from '../store/profile';
 import type { ScreenProps } from '../types/routes';
-import { GuestReview } from './parts/community/GuestReview';
-import { useBlocking } from './parts/community/useBlocking';
-import { usePublicReviews } from './parts/community/useReviewPages';
 
 export default function ReviewerScreen({ route }: ScreenProps<'Reviewer'>) {
   const { authorId } = route.params;

@@ -2,22 +2,24 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { namesOf } from '../../domain/catalogue/names';
 import type { Sake } from '../../domain/catalogue/records';
+import { BreweryPanel } from '../components/catalogue/detail/BreweryPanel';
+import { FlavourPanel } from '../components/catalogue/detail/FlavourPanel';
+import { Overview } from '../components/catalogue/detail/Overview';
+import { SakeActions } from '../components/catalogue/detail/SakeActions';
+import { Servings } from '../components/catalogue/detail/Servings';
+import { Stage } from '../components/catalogue/detail/Stage';
+import { TabbedPage } from '../components/catalogue/detail/TabbedPage';
 import { Band, EmptyState, Loadable, Screen, TopBar } from '../components/common';
-import { FlavourPanel } from '../components/sakeDetail/FlavourPanel';
-import { Overview } from '../components/sakeDetail/Overview';
-import { Servings } from '../components/sakeDetail/Servings';
-import { Stage } from '../components/sakeDetail/Stage';
-import { TabbedPage } from '../components/sakeDetail/TabbedPage';
+import { SakeReviews } from '../components/community/SakeReviews';
+import { WantToTryHeart } from '../components/journal/WantToTryHeart';
+import { SearchButton } from '../components/search/SearchButton';
 import { useLocale } from '../i18n';
-import { selectBreweryOf, selectMenuOffer, selectSake, selectScore } from '../store/bar';
+import { selectBreweryOf, selectSake } from '../store/catalogue';
 import { useAppDispatch, useAppSelector, useFeedLoading } from '../store/hooks';
-import { sakeViewed } from '../store/recents';
+import { selectScore } from '../store/journal/ratings';
+import { selectMenuOffer } from '../store/menu/offers';
+import { sakeViewed } from '../store/search';
 import type { ScreenProps } from '../types/routes';
-import { SakeReviews } from './parts/community/SakeReviews';
-import { BreweryPanel } from './parts/sakeDetail/BreweryPanel';
-import { SakeActions } from './parts/sakeDetail/SakeActions';
-import { WantToTryHeart } from './parts/sakeDetail/WantToTryHeart';
-import { SearchButton } from './parts/search/SearchButton';
 
 const TABS = ['flavour', 'brewery', 'reviews'] as const;
 
@@ -27,7 +29,7 @@ export default function SakeDetailScreen({ navigation, route }: ScreenProps<'Sak
   const loading = useFeedLoading('catalogue', 'menu');
   const locale = useLocale();
   const [nameHidden, setNameHidden] = useState(false);
-  const title = sake && nameHidden ? namesOf(sake, locale).primary : t('discover.detail.title');
+  const title = sake && nameHidden ? namesOf(sake, locale).primary : t('catalogue.detail.title');
   return (
     <Screen
       scroll={!sake}
@@ -45,8 +47,8 @@ export default function SakeDetailScreen({ navigation, route }: ScreenProps<'Sak
         ) : (
           <EmptyState
             pose="sorry"
-            title={t('discover.detail.missing.title')}
-            hint={t('discover.detail.missing.hint')}
+            title={t('catalogue.detail.missing.title')}
+            hint={t('catalogue.detail.missing.hint')}
           >
             <SearchButton />
           </EmptyState>
@@ -85,7 +87,7 @@ function SakePage({ sake, onScrolled, onOpen }: PageProps) {
           <Band />
         </>
       }
-      tabs={TABS.map((value) => ({ value, label: t(`discover.detail.tabs.${value}`) }))}
+      tabs={TABS.map((value) => ({ value, label: t(`catalogue.detail.tabs.${value}`) }))}
       value={tab}
       onChange={setTab}
       onScrolled={onScrolled}

@@ -16,18 +16,18 @@ import {
   SortButton,
   Stack,
 } from '../components/common';
+import { EmptyCatalogue } from '../components/search/EmptyCatalogue';
 import { FilterBar } from '../components/search/FilterBar';
+import { ListedSake } from '../components/search/ListedSake';
 import { NoResults } from '../components/search/NoResults';
-import { selectBreweries } from '../store/bar';
+import { SearchRecents } from '../components/search/SearchRecents';
+import { useSakeSearch } from '../components/search/useSakeSearch';
+import { selectBreweries } from '../store/catalogue';
 import { useAppDispatch, useAppSelector, useFeedLoading } from '../store/hooks';
-import { searchMade } from '../store/recents';
+import { searchMade } from '../store/search';
 import { space } from '../theme';
 import type { TabProps } from '../types/routes';
 import { useSteadyCallback } from '../utils/useSteadyCallback';
-import { EmptyCatalogue } from './parts/search/EmptyCatalogue';
-import { ListedSake } from './parts/search/ListedSake';
-import { SearchRecents } from './parts/search/SearchRecents';
-import { useSakeSearch } from './parts/search/useSakeSearch';
 
 export default function SearchScreen({ navigation, route }: TabProps<'Search'>) {
   const { t } = useTranslation();
@@ -63,7 +63,7 @@ export default function SearchScreen({ navigation, route }: TabProps<'Search'>) 
 
   const sorts = SAKE_SORTS.map((value) => ({
     value,
-    label: t(`discover.search.sorts.${value === 'match' && !text ? 'tonight' : value}`),
+    label: t(`search.sorts.${value === 'match' && !text ? 'tonight' : value}`),
   }));
   return (
     <Screen
@@ -72,7 +72,7 @@ export default function SearchScreen({ navigation, route }: TabProps<'Search'>) 
           <Stack fill>
             <SearchField
               ref={field}
-              placeholder={t('discover.search.placeholder')}
+              placeholder={t('search.placeholder')}
               value={typed}
               onChangeText={setTyped}
               onSubmitEditing={() => dispatch(searchMade(typed))}
@@ -80,7 +80,7 @@ export default function SearchScreen({ navigation, route }: TabProps<'Search'>) 
           </Stack>
           <IconButton
             icon="scan"
-            label={t('discover.scan.title')}
+            label={t('catalogue.scan.title')}
             onPress={() => navigation.navigate('Scan')}
           />
         </Row>
@@ -107,9 +107,7 @@ export default function SearchScreen({ navigation, route }: TabProps<'Search'>) 
                     <SearchRecents onSearch={setTyped} onOpen={openSake} />
                   )}
                   {count > 0 && (
-                    <CountLine
-                      text={t(approximate ? 'discover.search.approximate' : 'common.sakes', { count })}
-                    >
+                    <CountLine text={t(approximate ? 'search.approximate' : 'common.sakes', { count })}>
                       <SortButton options={sorts} value={sort} onChange={setSort} />
                     </CountLine>
                   )}

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { AccountGroup } from '../components/account/AccountGroup';
+import { ContactRow } from '../components/account/ContactRow';
+import { LanguageRow } from '../components/account/LanguageRow';
+import { SignOutRow } from '../components/account/SignOut';
 import { Screen, SettingsGroup, SettingsRow, TopBar } from '../components/common';
+import { NotificationSettings } from '../components/notices/NotificationSettings';
 import type { ScreenProps } from '../types/routes';
-import { AccountGroup } from './parts/account/AccountGroup';
-import { ContactRow } from './parts/account/ContactRow';
-import { LanguageRow } from './parts/account/LanguageRow';
-import { SignOutRow } from './parts/account/SignOut';
-import { NotificationSettings } from './parts/notices/NotificationSettings';
 
 export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { EmailGroup } from '../components/account/EmailGroup';
+import { PasskeyGroup } from '../components/account/PasskeyGroup';
 import { Loadable, Screen, TopBar } from '../components/common';
 import { usePasskeysQuery } from '../store/account/lookups';
 import { useLookupLoading } from '../store/hooks';
-import { EmailGroup } from './parts/account/EmailGroup';
-import { PasskeyGroup } from './parts/account/PasskeyGroup';
 
 export default function SignInMethodsScreen() {
   const { t } = useTranslation();

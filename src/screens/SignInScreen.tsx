@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { credentialsSchema, NO_CREDENTIALS } from '../../domain/account/credentials';
 import { CredentialFields } from '../components/account/CredentialFields';
+import { useHandOver, type WayIn } from '../components/account/handover';
 import { Button, Question, RefusalNote, Row, Rule, Screen, Stack, Text, TopBar } from '../components/common';
 import { supportsPasskeys } from '../device/passkey';
 import { signInWithEmail } from '../store/account/email';
 import { signInWithPasskey } from '../store/account/passkeys';
 import { useAction } from '../store/hooks';
 import type { ScreenProps } from '../types/routes';
-import { useHandOver, type WayIn } from './parts/account/handover';
 
 function OrRule() {
   const { t } = useTranslation();

@@ -6,16 +6,16 @@ import { newCredentialsSchema } from '../../domain/account/credentials';
 import type { NewProfile } from '../../domain/account/profile';
 import type { Outcome } from '../../domain/operations';
 import { CredentialFields } from '../components/account/CredentialFields';
+import { useHandedOver } from '../components/account/handover';
 import { Interlude } from '../components/account/Interlude';
 import { PasskeyPoints } from '../components/account/Points';
+import { SignUpSteps } from '../components/account/SignUpSteps';
 import { Button, Question } from '../components/common';
 import { supportsPasskeys } from '../device/passkey';
 import { newPasskeySignUp } from '../store/account/passkeys';
+import { selectUserId } from '../store/account/session';
 import { createProfile, signUpWithEmail } from '../store/account/signUp';
 import { useAction, useAppSelector } from '../store/hooks';
-import { selectUserId } from '../store/session';
-import { useHandedOver } from './parts/account/handover';
-import { SignUpSteps } from './parts/account/SignUpSteps';
 
 export default function SignUpScreen() {
   const { t } = useTranslation();

@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { tasteOf, type Answers } from '../../domain/taste/taste';
 import { Button, EmptyState, Loadable, Screen, TopBar } from '../components/common';
+import { AllLessonsButton } from '../components/learn/AllLessonsButton';
+import { CartButton } from '../components/orders/cart/CartButton';
 import { FinderQuestions } from '../components/taste/FinderQuestions';
-import { selectGlassCount } from '../store/cart';
+import { Suggestions } from '../components/taste/Suggestions';
 import { useAppDispatch, useAppSelector, useFeedLoading } from '../store/hooks';
-import { finderAnswered } from '../store/lessons';
+import { finderAnswered } from '../store/learn';
+import { selectGlassCount } from '../store/orders/cart';
 import { selectPourableSakes, selectTaste } from '../store/taste';
 import type { ScreenProps } from '../types/routes';
-import { AllLessonsButton } from './parts/learn/AllLessonsButton';
-import { CartButton } from './parts/ordering/CartButton';
-import { Suggestions } from './parts/taste/Suggestions';
 
 export default function TasteFinderScreen({ navigation }: ScreenProps<'TasteFinder'>) {
   const { t } = useTranslation();
@@ -39,14 +39,14 @@ export default function TasteFinderScreen({ navigation }: ScreenProps<'TasteFind
     );
   }
   return (
-    <Screen scroll header={<TopBar title={t('learn.finder.title')} />} footer={hasCart && <CartButton />}>
+    <Screen scroll header={<TopBar title={t('taste.finder.title')} />} footer={hasCart && <CartButton />}>
       <Loadable {...loading}>
         {taste && pouring ? (
           <Suggestions taste={taste} onAsk={() => setAsking(true)} />
         ) : (
-          <EmptyState title={t('learn.finder.empty')} hint={t('learn.finder.emptyHint')}>
+          <EmptyState title={t('taste.finder.empty')} hint={t('taste.finder.emptyHint')}>
             <AllLessonsButton />
-            <Button kind="secondary" label={t('learn.finder.again')} onPress={() => setAsking(true)} />
+            <Button kind="secondary" label={t('taste.finder.again')} onPress={() => setAsking(true)} />
           </EmptyState>
         )}
       </Loadable>

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { AgeWarning } from '../components/bar/AgeWarning';
+import { BarContact } from '../components/bar/BarContact';
+import { Clauses } from '../components/bar/Clauses';
 import { Screen, TopBar } from '../components/common';
-import { AgeWarning } from '../components/legal/AgeWarning';
-import { Clauses } from '../components/legal/Clauses';
-import { BarContact } from './parts/legal/BarContact';
 
 export default function TermsScreen() {
   const { t } = useTranslation();
   return (
-    <Screen scroll padding="xxl" gap="section" header={<TopBar title={t('legal.titles.Terms')} />}>
-      <Clauses {...t('legal.terms', { returnObjects: true })} />
+    <Screen scroll padding="xxl" gap="section" header={<TopBar title={t('bar.legal.titles.Terms')} />}>
+      <Clauses {...t('bar.legal.terms', { returnObjects: true })} />
       <AgeWarning />
       <BarContact />
     </Screen>

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState, IconButton, Loadable, Screen, Section, Stack, Text, TopBar } from '../components/common';
-import { OrderCard } from '../components/ordering/OrderCard';
-import { TabTotal } from '../components/ordering/TabTotal';
+import { OrderCard } from '../components/orders/OrderCard';
+import { AlcoholCard } from '../components/visits/AlcoholCard';
+import { CheckInButton } from '../components/visits/CheckInButton';
+import { CheckOutButton } from '../components/visits/CheckOutButton';
+import { SeatLink } from '../components/visits/SeatLink';
+import { TabActions } from '../components/visits/TabActions';
+import { TabTotal } from '../components/visits/TabTotal';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
-import { selectTab, selectTabOrders } from '../store/orders';
-import { useActiveVisit } from '../store/visit';
+import { selectTab, selectTabOrders } from '../store/orders/ownOrders';
+import { useActiveVisit } from '../store/visits/ownVisit';
 import type { ScreenProps } from '../types/routes';
-import { AlcoholCard } from './parts/ordering/AlcoholCard';
-import { CheckOutButton } from './parts/ordering/CheckOutButton';
-import { CheckInButton } from './parts/ordering/CheckInButton';
-import { SeatLink } from './parts/ordering/SeatLink';
-import { TabActions } from './parts/ordering/TabActions';
 
 export default function TonightScreen({ navigation }: ScreenProps<'Tonight'>) {
   const { t } = useTranslation();
@@ -21,11 +21,11 @@ export default function TonightScreen({ navigation }: ScreenProps<'Tonight'>) {
 
   const header = (
     <TopBar
-      title={t('ordering.tonight.title')}
+      title={t('visits.tonight.title')}
       right={
         <IconButton
           icon="time-outline"
-          label={t('ordering.orders.title')}
+          label={t('orders.list.title')}
           onPress={() => navigation.navigate('Orders')}
         />
       }
@@ -36,7 +36,7 @@ export default function TonightScreen({ navigation }: ScreenProps<'Tonight'>) {
     return (
       <Screen scroll header={header}>
         <Loadable {...loading}>
-          <EmptyState title={t('ordering.tonight.away')} hint={t('ordering.tonight.awayHint')}>
+          <EmptyState title={t('visits.tonight.away')} hint={t('visits.tonight.awayHint')}>
             <CheckInButton />
           </EmptyState>
         </Loadable>
@@ -49,7 +49,7 @@ export default function TonightScreen({ navigation }: ScreenProps<'Tonight'>) {
         <TabTotal tab={tab} />
         {visit && <AlcoholCard />}
       </Stack>
-      <Section title={t('ordering.tonight.orders')}>
+      <Section title={t('visits.tonight.orders')}>
         <Stack gap="md">
           {orders.map((order) => (
             <OrderCard
@@ -58,7 +58,7 @@ export default function TonightScreen({ navigation }: ScreenProps<'Tonight'>) {
               onPress={() => navigation.navigate('OrderStatus', { orderId: order.id })}
             />
           ))}
-          {orders.length === 0 && <Text color="dim">{t('ordering.tonight.noOrders')}</Text>}
+          {orders.length === 0 && <Text color="dim">{t('visits.tonight.noOrders')}</Text>}
         </Stack>
       </Section>
       {visit && (

@@ -3,14 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isInStock } from '../../domain/menu/servings';
 import { CountLine, EmptyState, Loadable, Screen, TopBar } from '../components/common';
-import { selectMenu, selectSakes } from '../store/bar';
+import { WantToTryHeart } from '../components/journal/WantToTryHeart';
+import { ListedSake } from '../components/search/ListedSake';
+import { SearchButton } from '../components/search/SearchButton';
+import { selectSakes } from '../store/catalogue';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
-import { selectList } from '../store/lists';
+import { selectList } from '../store/journal/lists';
+import { selectMenu } from '../store/menu/offers';
 import type { ScreenProps } from '../types/routes';
 import { joinFacts } from '../utils/format';
-import { WantToTryHeart } from './parts/sakeDetail/WantToTryHeart';
-import { ListedSake } from './parts/search/ListedSake';
-import { SearchButton } from './parts/search/SearchButton';
 
 export default function WantToTryScreen({ navigation }: ScreenProps<'WantToTry'>) {
   const { t } = useTranslation();
@@ -29,13 +30,13 @@ export default function WantToTryScreen({ navigation }: ScreenProps<'WantToTry'>
   const available = wanted.filter((id) => offers[id]?.items.some(isInStock)).length;
   const counts = joinFacts(
     t('common.sakes', { count: wanted.length }),
-    available > 0 && t('discover.wantToTry.tonight', { available }),
+    available > 0 && t('journal.wantToTry.tonight', { available }),
   );
   return (
-    <Screen scroll={rows.length === 0} header={<TopBar title={t('discover.wantToTry.title')} />}>
+    <Screen scroll={rows.length === 0} header={<TopBar title={t('journal.wantToTry.title')} />}>
       <Loadable {...useFeedLoading('catalogue', 'menu', 'lists')}>
         {rows.length === 0 ? (
-          <EmptyState title={t('discover.wantToTry.empty.title')} hint={t('discover.wantToTry.empty.hint')}>
+          <EmptyState title={t('journal.wantToTry.empty.title')} hint={t('journal.wantToTry.empty.hint')}>
             <SearchButton />
           </EmptyState>
         ) : (

@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Logo } from '../assets/art/Logo';
+import { useCameToDelete } from '../components/account/deletionLink';
 import { DriftingCircles } from '../components/account/DriftingCircles';
+import { useHandOver, type WayIn } from '../components/account/handover';
 import { LANGUAGE_NAMES } from '../components/account/languages';
 import { LegalLinks } from '../components/account/LegalLinks';
 import { WelcomeCarousel } from '../components/account/WelcomeCarousel';
 import { Button, Callout, Row, Screen, Stack, Text } from '../components/common';
 import { supportsPasskeys } from '../device/passkey';
 import { useLocale } from '../i18n';
+import { chooseLanguage } from '../store/account/profile';
 import { useAppDispatch } from '../store/hooks';
-import { chooseLanguage } from '../store/profile';
 import { space } from '../theme';
 import type { ScreenProps } from '../types/routes';
-import { useCameToDelete } from './parts/account/deletionLink';
-import { useHandOver, type WayIn } from './parts/account/handover';
 
 function Masthead() {
   const { t } = useTranslation();

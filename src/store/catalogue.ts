@@ -6,11 +6,34 @@ import { chunksOf, putFirst } from '../../domain/lists';
 import { clamp } from '../../domain/numbers';
 import type { InputOf, Outcome } from '../../domain/operations';
 import { sortByName } from '../../domain/search/sorting';
-import { selectBreweries, selectMenu, selectSakes } from './bar';
-import { perform } from './perform';
+import { selectMenu } from './menu/offers';
+import type { RootState } from './reducer';
+import { askAndRefresh } from './sync/poll';
+import { recordsOf, unpack } from './sync/records';
 import type { AppThunk } from './types';
 
-// The catalogue as staff work on it.
+const selectPacks = recordsOf('catalogue');
+
+/** By id, archived ones included. */
+export const selectSakes = createSelector([selectPacks], (packs) =>
+  unpack(Object.values(packs).map((pack) => pack.sakes)),
+);
+export const selectBreweries = createSelector([selectPacks], (packs) =>
+  unpack(Object.values(packs).map((pack) => pack.breweries)),
+);
+export const selectSake = (state: RootState, sakeId: string): Sake | undefined => selectSakes(state)[sakeId];
+
+export function selectBreweryOf(state: RootState, sakeId: string): Brewery | undefined {
+  const sake = selectSake(state, sakeId);
+  return sake && selectBreweries(state)[sake.breweryId];
+}
+
+/** Archived sakes are here too: their labels are still on bottles. */
+export const selectSakeIdsByToken = createSelector(
+  [selectSakes],
+  (sakes): ReadonlyMap<string | null, string> =>
+    new Map(Object.values(sakes).map(({ qrToken, id }) => [qrToken, id])),
+);
 
 const inKanaOrder = <Item extends Sake | Brewery>(records: Readonly<Record<string, Item>>): Item[] =>
   sortByName(Object.values(records), 'ja');
@@ -40,7 +63,7 @@ export const saveReadings =
   (all: InputOf<'saveReadings'>['readings']): Done =>
   async (dispatch) => {
     for (const readings of chunksOf(all, MAX_READINGS_AT_ONCE)) {
-      const outcome = await dispatch(perform('saveReadings', { readings }));
+      const outcome = await dispatch(askAndRefresh('saveReadings', { readings }));
       if (!outcome.ok) return outcome;
     }
     return { ok: true, result: null };
@@ -54,7 +77,7 @@ export const importInSteps =
   (upload: InputOf<'previewImport'>, total: number, onSaved: (sakes: number) => void): Done =>
   async (dispatch) => {
     const most = clamp(Math.ceil(total / IMPORT_STEPS), SMALLEST_STEP, MAX_IMPORT_STEP);
-    const runFrom = (fromRow: number) => dispatch(perform('runImport', { ...upload, fromRow, most }));
+    const runFrom = (fromRow: number) => dispatch(askAndRefresh('runImport', { ...upload, fromRow, most }));
     for (let row: number | null = 1; row !== null;) {
       const outcome = await runFrom(row);
       if (!outcome.ok) return outcome;

@@ -9,9 +9,9 @@ import type {
 import type { PublicReview } from '../../domain/community/records';
 import { NO_REPORTS } from '../../domain/community/reviews';
 import type { InputOf, Outcome, ResultOf } from '../../domain/operations';
-import { call } from './call';
-import { lookups } from './lookups';
-import { perform } from './perform';
+import { lookups } from './sync/lookups';
+import { askAndRefresh } from './sync/poll';
+import { askServer } from './sync/requests';
 import type { AppThunk } from './types';
 
 export type ReviewSource = { sakeId: string; order: ReviewOrder } | { authorId: string | null };
@@ -76,7 +76,7 @@ export const toggleKanpai =
   ({ id, raised, kanpaiCount }: PublicReview): AppThunk<Promise<Outcome<unknown>>> =>
   async (dispatch) => {
     dispatch(patchPublicPages(id, { raised: !raised, kanpaiCount: kanpaiCount + (raised ? -1 : 1) }));
-    const outcome = await dispatch(call('setKanpai', { reviewId: id, raised: !raised }));
+    const outcome = await dispatch(askServer('setKanpai', { reviewId: id, raised: !raised }));
     dispatch(patchPublicPages(id, outcome.ok ? outcome.result : { raised, kanpaiCount }));
     return outcome;
   };
@@ -85,7 +85,7 @@ export const toggleKanpai =
 export const ruleOnReview =
   ({ reviewId, hidden }: InputOf<'setReviewHidden'>): AppThunk<Promise<Outcome<unknown>>> =>
   async (dispatch, getState) => {
-    const outcome = await dispatch(perform('setReviewHidden', { reviewId, hidden }));
+    const outcome = await dispatch(askAndRefresh('setReviewHidden', { reviewId, hidden }));
     if (!outcome.ok) return outcome;
     if (hidden) dispatch(patchPublicPages(reviewId, null));
     for (const view of selectCachedArgsForQuery(getState(), 'moderation')) {
@@ -103,7 +103,7 @@ export const ruleOnReview =
 export const filterWord =
   (input: InputOf<'setWordFiltered'>): AppThunk<Promise<Outcome<unknown>>> =>
   async (dispatch) => {
-    const outcome = await dispatch(call('setWordFiltered', input));
+    const outcome = await dispatch(askServer('setWordFiltered', input));
     if (outcome.ok) dispatch(updateQueryData('filteredWords', undefined, () => outcome.result));
     return outcome;
   };

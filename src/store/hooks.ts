@@ -5,11 +5,10 @@ import type { InputOf, OperationName, Outcome } from '../../domain/operations';
 import type { Refusal } from '../../domain/refusal';
 import type { Instant } from '../../domain/time';
 import type { Loading } from '../types/loading';
-import { selectClockOffset, selectOnline } from './device';
-import { pollFeeds } from './feeds/poll';
-import { selectLoadStatus } from './feeds/selectors';
-import { perform } from './perform';
 import type { RootState } from './reducer';
+import { selectClockOffset, selectOnline } from './sync/device';
+import { askAndRefresh, pollFeeds } from './sync/poll';
+import { selectLoadStatus } from './sync/records';
 import type { AppDispatch, AppThunk } from './types';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
@@ -57,7 +56,7 @@ export function useAction<Args extends unknown[], Result>(
 }
 
 export const useOperation = <Name extends OperationName>(name: Name) =>
-  useAction(useCallback((input: InputOf<Name>) => perform(name, input), [name]));
+  useAction(useCallback((input: InputOf<Name>) => askAndRefresh(name, input), [name]));
 
 /** The server's time, redrawn at the given interval. */
 export function useNow(intervalMs: number): Instant {

@@ -1,7 +1,7 @@
 import { configureStore, type Middleware } from '@reduxjs/toolkit';
-import { lookups } from './lookups';
+import { accountChanged } from './account/session';
 import { rootReducer } from './reducer';
-import { accountChanged } from './session';
+import { lookups } from './sync/lookups';
 import type { Adapters } from './types';
 
 // RTK Query keeps subscriptions outside the state, and drops them only for its own reset action.

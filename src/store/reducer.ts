@@ -1,13 +1,13 @@
 import { combineSlices, type Reducer } from '@reduxjs/toolkit';
-import { cartSlice } from './cart';
-import { checkInLockSlice } from './checkInLock';
-import { deviceSlice } from './device';
-import { feedsSlice } from './feeds/slice';
-import { lessonsSlice } from './lessons';
-import { lookups } from './lookups';
-import { outboxSlice } from './outbox/slice';
-import { recentsSlice } from './recents';
-import { accountChanged, sessionSlice } from './session';
+import { accountChanged, sessionSlice } from './account/session';
+import { lessonsSlice } from './learn';
+import { cartSlice } from './orders/cart';
+import { recentsSlice } from './search';
+import { deviceSlice } from './sync/device';
+import { feedsSlice } from './sync/feeds';
+import { lookups } from './sync/lookups';
+import { outboxSlice } from './sync/outbox';
+import { checkInLockSlice } from './visits/checkInLock';
 
 /** State that exists only on this phone, stored for each account. */
 const storedSlices = [outboxSlice, cartSlice, checkInLockSlice, recentsSlice, lessonsSlice] as const;

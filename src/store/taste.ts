@@ -2,10 +2,11 @@ import { createSelector } from '@reduxjs/toolkit';
 import { exploredBy } from '../../domain/taste/explored';
 import { pourableSakes } from '../../domain/taste/suggest';
 import { tasteOf, type Verdict } from '../../domain/taste/taste';
-import { selectBreweries, selectMenu, selectSakes } from './bar';
-import { selectServedSakeIds } from './history';
-import { selectFinderAnswers } from './lessons';
-import { selectRatings } from './ratings';
+import { selectBreweries, selectSakes } from './catalogue';
+import { selectServedSakeIds } from './journal/history';
+import { selectRatings } from './journal/ratings';
+import { selectFinderAnswers } from './learn';
+import { selectMenu } from './menu/offers';
 
 /** Newest first. */
 export const selectVerdicts = createSelector([selectRatings, selectSakes], (ratings, sakes): Verdict[] =>

@@ -15,7 +15,7 @@ export const temperatureName = (temperature: Temperature, locale: Locale): strin
 /** What a traditional name means in plain words, such as "Chilled 10°C". */
 export function plainTemperature(temperature: Temperature, t: TFunction): string {
   const { celsius } = TEMPERATURE_TERMS[temperature];
-  return `${t(`ordering.temperatures.${temperature}.plain`)} ${t('ordering.serving.celsius', { celsius })}`;
+  return `${t(`orders.temperatures.${temperature}.plain`)} ${t('orders.serving.celsius', { celsius })}`;
 }
 
 export const describeLine = (line: OrderLine, t: TFunction, locale: Locale) => ({
@@ -29,7 +29,7 @@ export const describeLine = (line: OrderLine, t: TFunction, locale: Locale) => (
 });
 
 export const describeTotals = (totals: Totals, t: TFunction): Record<'subtotal' | 'tax' | 'total', Fact> => ({
-  subtotal: { label: t('ordering.totals.subtotal'), value: formatYen(totals.subtotalJpy) },
-  tax: { label: t('ordering.totals.tax', { rate: totals.taxRatePercent }), value: formatYen(totals.taxJpy) },
-  total: { label: t('ordering.totals.total'), value: formatYen(totals.totalJpy) },
+  subtotal: { label: t('orders.totals.subtotal'), value: formatYen(totals.subtotalJpy) },
+  tax: { label: t('orders.totals.tax', { rate: totals.taxRatePercent }), value: formatYen(totals.taxJpy) },
+  total: { label: t('orders.totals.total'), value: formatYen(totals.totalJpy) },
 });

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Locale } from '../../domain/language';
-import type { Order, Receipt } from '../../domain/orders/records';
+import type { Order } from '../../domain/orders/records';
+import type { Receipt } from '../../domain/till/records';
 import { html, printablePage } from './html';
 import { describeLine, describeTotals, type Fact } from './orderText';
 import { describeReceipt } from './receiptText';
@@ -40,7 +41,7 @@ export function receiptHtml(order: Order, receipt: Receipt, t: TFunction, locale
   });
   const body = html`<main>
     <header>
-      <h1>${t('ordering.receipt.title')}</h1>
+      <h1>${t('till.receipt.title')}</h1>
       <p>${words.kind}</p>
     </header>
     <div class="amount"><strong>${total.value}</strong>${stamps}</div>
@@ -52,10 +53,10 @@ export function receiptHtml(order: Order, receipt: Receipt, t: TFunction, locale
       ${row(words.ratedTotal)}
     </section>
     <footer>
-      <p class="thanks">${t('ordering.receipt.thanks')}</p>
+      <p class="thanks">${t('till.receipt.thanks')}</p>
       <h2>${words.issuer}</h2>
       ${words.issuerDetails.map((detail) => html`<p>${detail}</p>`)}
     </footer>
   </main>`;
-  return printablePage({ locale, title: `${t('ordering.receipt.title')} ${receipt.number}`, css, body });
+  return printablePage({ locale, title: `${t('till.receipt.title')} ${receipt.number}`, css, body });
 }

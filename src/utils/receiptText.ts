@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Locale } from '../../domain/language';
-import type { Order, Receipt } from '../../domain/orders/records';
+import type { Order } from '../../domain/orders/records';
+import type { Receipt } from '../../domain/till/records';
 import { japanDate, type Instant } from '../../domain/time';
 import { formatDateTime, formatYen } from './format';
 import type { Fact } from './orderText';
@@ -12,35 +13,35 @@ export function describeReceipt(order: Order, receipt: Receipt, t: TFunction, lo
   const { name, address, contact, registrationNumber } = receipt.issuer;
   const { refund } = order;
   const facts: Fact[] = [
-    { label: t('ordering.receipt.number'), value: receipt.number },
-    { label: t('ordering.receipt.order'), value: String(order.number) },
+    { label: t('till.receipt.number'), value: receipt.number },
+    { label: t('till.receipt.order'), value: String(order.number) },
     {
-      label: t('ordering.receipt.servedAt'),
+      label: t('till.receipt.servedAt'),
       value: formatDateTime(order.servedAt ?? order.createdAt, locale),
     },
-    { label: t('ordering.receipt.paidAt'), value: formatDateTime(receipt.at, locale) },
-    { label: t('ordering.receipt.method'), value: t(`common.paymentMethods.${receipt.method}`) },
+    { label: t('till.receipt.paidAt'), value: formatDateTime(receipt.at, locale) },
+    { label: t('till.receipt.method'), value: t(`common.paymentMethods.${receipt.method}`) },
   ];
   if (refund) {
     facts.push(
-      { label: t('ordering.receipt.refundedAt'), value: formatDateTime(refund.at, locale) },
-      { label: t('ordering.receipt.refundReason'), value: refund.reason },
+      { label: t('till.receipt.refundedAt'), value: formatDateTime(refund.at, locale) },
+      { label: t('till.receipt.refundReason'), value: refund.reason },
     );
   }
   const registration = registrationNumber
-    ? t('ordering.receipt.registration', { number: registrationNumber })
+    ? t('till.receipt.registration', { number: registrationNumber })
     : '';
   return {
     // Only a registered issuer may call its receipt a qualified invoice.
-    kind: registrationNumber ? t('ordering.receipt.qualified') : null,
+    kind: registrationNumber ? t('till.receipt.qualified') : null,
     issuer: name || t('common.appName'),
     issuerDetails: [address, contact, registration].filter(Boolean),
     facts,
     ratedTotal: {
-      label: t('ordering.receipt.ratedTotal', { rate: order.taxRatePercent }),
+      label: t('till.receipt.ratedTotal', { rate: order.taxRatePercent }),
       value: formatYen(order.totalJpy),
     },
-    paidStamp: stamp(t('ordering.receipt.paidStamp'), receipt.at),
-    refundStamp: refund && stamp(t('ordering.receipt.refundStamp'), refund.at),
+    paidStamp: stamp(t('till.receipt.paidStamp'), receipt.at),
+    refundStamp: refund && stamp(t('till.receipt.refundStamp'), refund.at),
   };
 }

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { Member } from '../../../dev/harness';
 import type { Locale } from '../../../domain/language';
+import type { Lesson, Quiz } from '../../../domain/learn/lessons/lesson';
 import type { Answers } from '../../../domain/taste/taste';
-import type { Lesson, Quiz } from '../../../src/data/lessons/lesson';
 import { textsIn } from '../../support/fixtures';
-import { guestAt } from './ordering';
+import { guestAt } from './orders';
 
 /** What a guest does to learn about sake, and about their own taste. */
 export function learnerAt(page: Page, locale: Locale = 'en') {
@@ -21,7 +21,7 @@ export function learnerAt(page: Page, locale: Locale = 'en') {
     explain: (label: string) => guest.button(t('learn.glossary.explain', { label })).first().click(),
 
     async prefer(...choices: Answers[keyof Answers][]) {
-      for (const choice of choices) await radio(t(`learn.finder.choices.${choice}.title`)).click();
+      for (const choice of choices) await radio(t(`taste.finder.choices.${choice}.title`)).click();
     },
 
     async pass({ quizzes }: Lesson) {

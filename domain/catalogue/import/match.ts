@@ -34,10 +34,10 @@ interface Known {
   identity: Identity;
 }
 
-/** Thousands of sakes may be called just 純米吟醸, so they are shelved by brewery as well as by name. */
+/** Thousands of sakes may be called just 純米吟醸, so they are indexed by brewery as well as by name. */
 function indexNamesakes({ sakes, breweries }: Catalogue): (identity: Identity) => Known[] {
   const [ANY, NONE] = ['(any)', '(none)'];
-  const shelves = new Map<string, Known[]>();
+  const byLabel = new Map<string, Known[]>();
   const labelsOf = ({ nameJa, nameEn }: Identity, makers: string[]) =>
     [nameJa, nameEn].flatMap((name) => (name ? makers.map((maker) => `${name} ${maker}`) : []));
 
@@ -45,14 +45,14 @@ function indexNamesakes({ sakes, breweries }: Catalogue): (identity: Identity) =
     const identity = identityOf(sake, breweries.get(sake.breweryId));
     const known = { sake, identity };
     for (const label of labelsOf(identity, [ANY, ...(identity.breweries[0] ? identity.breweries : [NONE])])) {
-      const shelf = shelves.get(label) ?? [];
-      shelf.push(known);
-      shelves.set(label, shelf);
+      const namesakes = byLabel.get(label) ?? [];
+      namesakes.push(known);
+      byLabel.set(label, namesakes);
     }
   }
   return (identity) => {
     const labels = labelsOf(identity, identity.breweries[0] ? [...identity.breweries, NONE] : [ANY]);
-    return [...new Set(labels.flatMap((label) => shelves.get(label) ?? []))];
+    return [...new Set(labels.flatMap((label) => byLabel.get(label) ?? []))];
   };
 }
 

@@ -9,7 +9,7 @@ import { emptyOffer, MAX_SERVING_SIZES } from '../../../domain/menu/offers';
 import { refuse } from '../../../domain/refusal';
 import type { Transaction } from '../database';
 import { readOffer, writeOffers } from '../menu/offers';
-import { shelve } from './shelve';
+import { saveToCatalogue } from './packs';
 
 type SakeChange = SakeEdit & { fields: Partial<Pick<Sake, 'photoId'>> };
 
@@ -56,5 +56,5 @@ export async function applyEdits(
   const offers = edited.flatMap((result) => result.offers);
   const breweries = editedBreweries.flat();
   if (offers.length > 0) await writeOffers(tx, offers);
-  if (sakes.length + breweries.length > 0) await shelve(tx, { sakes, breweries });
+  if (sakes.length + breweries.length > 0) await saveToCatalogue(tx, { sakes, breweries });
 }

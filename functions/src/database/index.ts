@@ -3,15 +3,15 @@ import { CHANGED_AT, type CollectionName, type RecordOf } from '../../../domain/
 import { toStoredDocument } from '../../../domain/documents';
 import type { Query } from '../../../domain/query';
 import { recordIn, toFirestoreQuery } from './documents';
-import { Ledger } from './Ledger';
 import type { Database } from './types';
+import { WriteQueue } from './WriteQueue';
 
 export type { Database, Reader, Transaction } from './types';
 
 export function openDatabase(firestore: Firestore): Database {
-  const ledger = new Ledger(firestore);
+  const queue = new WriteQueue(firestore);
   return {
-    atomically: (work) => ledger.run(work),
+    atomically: (work) => queue.run(work),
 
     async get<Name extends CollectionName>(collection: Name, id: string) {
       return recordIn(await firestore.collection(collection).doc(id).get()) as RecordOf<Name> | undefined;

@@ -1,7 +1,7 @@
 import { isMember } from '../../../domain/account/records';
 import { CURRENT } from '../../../domain/collections';
 import { awardBadges } from '../../../domain/journal/badges';
-import { afterPour, afterVisit, noProgress, type Pour } from '../../../domain/journal/progress';
+import { afterTasting, afterVisit, noProgress, type Tasting } from '../../../domain/journal/progress';
 import type { BadgeDef, Progress } from '../../../domain/journal/records';
 import { STARTER_BADGES } from '../../../domain/journal/starterBadges';
 import { sakeIdsOf } from '../../../domain/orders/placement';
@@ -23,7 +23,7 @@ export async function openProgress(tx: Transaction, userId: string, now: Instant
 
 const tastingIdOf = (userId: string, sakeId: string): string => `${userId}_${sakeId}`;
 
-async function readPour(reader: Reader, userId: string, sakeId: string): Promise<Pour> {
+async function readTasting(reader: Reader, userId: string, sakeId: string): Promise<Tasting> {
   const [sake, tasting] = await Promise.all([
     reader.get('sakes', sakeId),
     reader.get('tastings', tastingIdOf(userId, sakeId)),
@@ -37,10 +37,10 @@ export async function recordServed(tx: Transaction, order: Order, now: Instant):
   const { userId, businessDay, lines } = order;
   if (userId === null) return;
   const sakeIds = sakeIdsOf(lines);
-  const [guest, { progress, saveProgress }, pours] = await Promise.all([
+  const [guest, { progress, saveProgress }, tastings] = await Promise.all([
     tx.get('users', userId),
     openProgress(tx, userId, now),
-    Promise.all(sakeIds.map((sakeId) => readPour(tx, userId, sakeId))),
+    Promise.all(sakeIds.map((sakeId) => readTasting(tx, userId, sakeId))),
   ]);
   // A glass served while its guest's account is being deleted must not start their journal again.
   if (!isMember(guest)) return;
@@ -51,7 +51,7 @@ export async function recordServed(tx: Transaction, order: Order, now: Instant):
     tx.set('history', id, { id, userId, sakeId, type: 'served', orderLineId, serving, businessDay, at: now });
     tx.set('tastings', tastingIdOf(userId, sakeId), { userId, sakeId });
   });
-  saveProgress(pours.reduce(afterPour, progress));
+  saveProgress(tastings.reduce(afterTasting, progress));
 }
 
 /** Counts a check-in. A guest's first visit lasts the whole of that business day. */

@@ -1,6 +1,8 @@
-import { ordersOfGuest, tillEntriesOfStaff } from '../../../domain/orders/queries';
-import type { Order, TillEntry, TillStamp } from '../../../domain/orders/records';
+import { ordersOfGuest } from '../../../domain/orders/queries';
+import type { Order } from '../../../domain/orders/records';
 import { cancelled } from '../../../domain/orders/transitions';
+import { tillEntriesOfStaff } from '../../../domain/till/queries';
+import type { TillEntry, TillStamp } from '../../../domain/till/records';
 import type { Instant } from '../../../domain/time';
 import type { Services } from '../core/services';
 import type { Transaction } from '../database';

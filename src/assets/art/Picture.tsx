@@ -1,4 +1,5 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
+import type { PictureName } from '../../../domain/learn/lessons/pictures';
 import { MasuDrawing } from './Masu';
 import { OchokoDrawing } from './Ochoko';
 import { Label, Press, Steamer, Vat } from './pictures/brewery';
@@ -9,7 +10,7 @@ import { Blossom, Maple, Mountains, Snowflake, Sun } from './pictures/seasons';
 import { Canvas, GOLD, SAKE } from './shading';
 import { TokkuriDrawing } from './Tokkuri';
 
-const DRAWINGS = {
+const DRAWINGS: Record<PictureName, ReactNode> = {
   ear: <Ear />,
   sakeRice: <SakeRice />,
   tableRice: <TableRice />,
@@ -51,8 +52,6 @@ const DRAWINGS = {
   maple: <Maple />,
   mountains: <Mountains />,
 };
-
-export type PictureName = keyof typeof DRAWINGS;
 
 /** The lessons' small illustrations, by name, so that a lesson can be plain data. */
 export const Picture = memo(function Picture({ name, size }: { name: PictureName; size: number }) {

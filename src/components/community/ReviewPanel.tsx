@@ -6,8 +6,8 @@ import type { ReviewFace } from '../../../domain/community/records';
 import { useLocale } from '../../i18n';
 import { colors, radius, space } from '../../theme';
 import { formatDate } from '../../utils/format';
+import { SakeSummary } from '../catalogue/SakeSummary';
 import { Card, Row, Stack, Stars, Tappable, Text } from '../common';
-import { SakeSummary } from '../sake/SakeSummary';
 import { Monogram } from './Monogram';
 import { ReviewText } from './ReviewText';
 

@@ -7,8 +7,8 @@ import { japanTime } from '../../../domain/time';
 import { useLocale } from '../../i18n';
 import { colors, radius, space } from '../../theme';
 import { joinFacts } from '../../utils/format';
+import { SakeRow } from '../catalogue/SakeRow';
 import { Icon, Row, Stack, Tappable, Text } from '../common';
-import { SakeRow } from '../sake/SakeRow';
 import { WaitingMark } from './RatingStatus';
 
 interface Props {

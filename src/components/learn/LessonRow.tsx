@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { numberOf } from '../../../domain/learn/lessons';
+import type { Lesson } from '../../../domain/learn/lessons/lesson';
 import { Picture } from '../../assets/art/Picture';
-import { numberOf } from '../../data/lessons';
-import type { Lesson } from '../../data/lessons/lesson';
 import { useLocale } from '../../i18n';
 import { joinFacts } from '../../utils/format';
 import { Card, Icon, Row, Stack, Tappable, Text } from '../common';

@@ -1,5 +1,5 @@
+import type { Figure, Lesson } from '../../../domain/learn/lessons/lesson';
 import { Picture } from '../../assets/art/Picture';
-import type { Figure, Lesson } from '../../data/lessons/lesson';
 import { useLocale } from '../../i18n';
 import { Row, Section, Stack, Text } from '../common';
 import { Gallery } from './figures/Gallery';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Quiz } from '../../data/lessons/lesson';
+import type { Quiz } from '../../../domain/learn/lessons/lesson';
 import { useLocale } from '../../i18n';
 import { Callout, Card, Chip, Stack, Text } from '../common';
 

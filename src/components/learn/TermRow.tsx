@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { TERMS, type TermId } from '../../data/glossary';
+import { TERMS, type TermId } from '../../../domain/learn/glossary';
 import { useLocale } from '../../i18n';
 import { colors, space } from '../../theme';
 import { joinFacts } from '../../utils/format';

@@ -1,9 +1,9 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { localised } from '../../../domain/language';
+import { TERMS, type TermId } from '../../../domain/learn/glossary';
+import { lessonOn, numberOf } from '../../../domain/learn/lessons';
 import { Picture } from '../../assets/art/Picture';
-import { TERMS, type TermId } from '../../data/glossary';
-import { lessonOn, numberOf } from '../../data/lessons';
 import { useLocale } from '../../i18n';
 import { joinFacts } from '../../utils/format';
 import { Card, LinkCard, Sheet, Text } from '../common';

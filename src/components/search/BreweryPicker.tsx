@@ -29,7 +29,7 @@ export function BreweryPicker({ breweries, value, onChoose }: Props) {
     <>
       <View style={styles.field}>
         <SearchField
-          placeholder={t('discover.filters.breweryPlaceholder')}
+          placeholder={t('search.filters.breweryPlaceholder')}
           value={text}
           onChangeText={setText}
         />
@@ -43,7 +43,7 @@ export function BreweryPicker({ breweries, value, onChoose }: Props) {
         ListEmptyComponent={
           <Stack padding="section">
             <Text color="dim" align="center">
-              {t('discover.filters.noBrewery')}
+              {t('search.filters.noBrewery')}
             </Text>
           </Stack>
         }

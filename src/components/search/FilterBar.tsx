@@ -29,19 +29,19 @@ export function FilterBar(props: FilterProps) {
           <IconButton
             icon="close-circle-outline"
             color="accentText"
-            label={t('discover.filters.clearAll')}
+            label={t('search.filters.clearAll')}
             onPress={() => onChange(NO_FILTERS)}
           />
         )}
         <Pill
           role="checkbox"
           aria-checked={filters.onMenu}
-          label={t('discover.filters.onMenu')}
+          label={t('search.filters.onMenu')}
           selected={filters.onMenu}
           onPress={() => onChange({ ...filters, onMenu: !filters.onMenu })}
         />
         {SHEET_FILTERS.map((name) => {
-          const [title, choice] = [t(`discover.filters.${name}`), choices[name]];
+          const [title, choice] = [t(`search.filters.${name}`), choices[name]];
           return (
             <Pill
               key={name}

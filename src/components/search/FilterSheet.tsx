@@ -31,7 +31,7 @@ export function FilterSheet({
   const change = (part: Partial<SakeFilters>) => onChange({ ...filters, ...part });
   return (
     <Sheet
-      title={t(`discover.filters.${name}`)}
+      title={t(`search.filters.${name}`)}
       tall={name === 'prefectures' || name === 'breweryId'}
       onClose={onClose}
       footer={
@@ -41,13 +41,13 @@ export function FilterSheet({
             label={t('common.clear')}
             onPress={() => change({ [name]: NO_FILTERS[name] })}
           />
-          <Button fill label={t('discover.filters.show', { count })} onPress={onClose} />
+          <Button fill label={t('search.filters.show', { count })} onPress={onClose} />
         </Row>
       }
     >
       {name === 'styles' && (
         <>
-          <Text color="dim">{t('discover.filters.junmaiHint')}</Text>
+          <Text color="dim">{t('search.filters.junmaiHint')}</Text>
           <ChipChecklist
             options={STYLES.map((style) => ({ value: style, label: t(`common.styles.${style}`) }))}
             value={filters.styles}

@@ -11,16 +11,10 @@ interface Props {
 export function NoResults({ text, unfilteredCount: count, onClearFilters }: Props) {
   const { t } = useTranslation();
   return count === 0 ? (
-    <EmptyState
-      title={t('discover.search.nothing.title', { text })}
-      hint={t('discover.search.nothing.hint')}
-    />
+    <EmptyState title={t('search.nothing.title', { text })} hint={t('search.nothing.hint')} />
   ) : (
-    <EmptyState
-      title={t('discover.search.filteredOut.title')}
-      hint={t('discover.search.filteredOut.hint', { count })}
-    >
-      <Button label={t('discover.filters.clearAll')} onPress={onClearFilters} />
+    <EmptyState title={t('search.filteredOut.title')} hint={t('search.filteredOut.hint', { count })}>
+      <Button label={t('search.filters.clearAll')} onPress={onClearFilters} />
     </EmptyState>
   );
 }

@@ -12,8 +12,8 @@ import {
 import { localised } from '../../../domain/language';
 import { useLocale } from '../../i18n';
 import { colors, space } from '../../theme';
+import { termOptions } from '../catalogue/termOptions';
 import { Chip, ChipChecklist, Row, Stack, Tag, Tappable, Text } from '../common';
-import { termOptions } from '../sake/termOptions';
 
 interface Props {
   value: readonly Prefecture[];
@@ -53,7 +53,7 @@ export function PlacePicker({ value, onChange }: Props) {
         {here.length > 1 && (
           <Chip
             role="checkbox"
-            label={t('discover.filters.wholeRegion', {
+            label={t('search.filters.wholeRegion', {
               region: localised(REGION_NAMES[open], 'name', locale),
             })}
             selected={whole}

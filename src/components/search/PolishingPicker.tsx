@@ -25,7 +25,7 @@ export function PolishingPicker({ value, onChange }: Props) {
   const change = (next: PolishingRange) => onChange(isSame(next, ANY_POLISHING) ? null : next);
   return (
     <>
-      <Text color="dim">{t('discover.filters.polishingHint')}</Text>
+      <Text color="dim">{t('search.filters.polishingHint')}</Text>
       <ChipChoice
         options={PRESETS.map((preset) => ({ value: preset, label: polishingLabel(t, preset) }))}
         value={PRESETS.find((preset) => isSame(preset, range)) ?? null}
@@ -34,10 +34,10 @@ export function PolishingPicker({ value, onChange }: Props) {
       {(['min', 'max'] as const).map((end) => (
         <Row key={end} gap="md">
           <Text variant="lead" fill>
-            {t(`discover.filters.${end}`)}
+            {t(`search.filters.${end}`)}
           </Text>
           <Stepper
-            name={t(`discover.filters.${end}`)}
+            name={t(`search.filters.${end}`)}
             value={range[end]}
             {...limits[end]}
             onStep={(step) => change({ ...range, [end]: range[end] + step * STEP })}

@@ -4,8 +4,8 @@ import { namesOf } from '../../../domain/catalogue/names';
 import type { Sake } from '../../../domain/catalogue/records';
 import { useLocale } from '../../i18n';
 import { colors, radius, space, TOUCH_TARGET } from '../../theme';
+import { SakeThumbnail } from '../catalogue/SakePicture';
 import { Button, IconButton, PillRow, Row, Stack, Tappable, Text } from '../common';
-import { SakeThumbnail } from '../sake/SakePicture';
 
 const TILE_SIZE = 92;
 
@@ -22,7 +22,7 @@ export function RecentSearches({ searches, onChoose, onForget }: SearchesProps) 
     <Stack>
       <Row style={styles.heading}>
         <Text role="heading" variant="strong">
-          {t('discover.search.recentSearches')}
+          {t('search.recentSearches')}
         </Text>
       </Row>
       <PillRow>
@@ -35,7 +35,7 @@ export function RecentSearches({ searches, onChoose, onForget }: SearchesProps) 
               icon="close"
               size={16}
               color="dim"
-              label={t('discover.search.forget', { text })}
+              label={t('search.forget', { text })}
               onPress={() => onForget(text)}
             />
           </Row>
@@ -59,13 +59,13 @@ export function RecentlyViewed({ sakes, onOpen, onClear }: ViewedProps) {
     <Stack style={styles.viewed}>
       <Row style={styles.heading}>
         <Text role="heading" variant="strong" fill>
-          {t('discover.search.recentlyViewed')}
+          {t('search.recentlyViewed')}
         </Text>
         <Button
           kind="plain"
           size="small"
           label={t('common.clear')}
-          aria-label={t('discover.search.forgetViewed')}
+          aria-label={t('search.forgetViewed')}
           onPress={onClear}
         />
       </Row>

@@ -11,7 +11,7 @@ import { ANY_POLISHING, type PolishingRange } from '../../../domain/search/filte
 
 /** Empty when nothing is chosen. */
 export const firstAndMore = (t: TFunction, [first = '', ...rest]: string[]): string =>
-  rest.length > 0 ? t('discover.filters.andMore', { first, more: rest.length }) : first;
+  rest.length > 0 ? t('search.filters.andMore', { first, more: rest.length }) : first;
 
 /** A region whose prefectures are all chosen goes by its own name. */
 export const placeNames = (chosen: readonly Prefecture[], locale: Locale): string[] =>
@@ -23,7 +23,7 @@ export const placeNames = (chosen: readonly Prefecture[], locale: Locale): strin
 
 export function polishingLabel(t: TFunction, { min, max }: PolishingRange): string {
   if (min === max) return `${min}%`;
-  if (min === ANY_POLISHING.min) return t('discover.filters.atMost', { max });
-  if (max === ANY_POLISHING.max) return t('discover.filters.atLeast', { min });
-  return t('discover.filters.between', { min, max });
+  if (min === ANY_POLISHING.min) return t('search.filters.atMost', { max });
+  if (max === ANY_POLISHING.max) return t('search.filters.atLeast', { min });
+  return t('search.filters.between', { min, max });
 }

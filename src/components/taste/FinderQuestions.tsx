@@ -1,10 +1,11 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { PictureName } from '../../../domain/learn/lessons/pictures';
 import { CHARACTERS } from '../../../domain/taste/character';
 import { BODIES, SWEETNESSES } from '../../../domain/taste/flavourMap';
 import type { Answers } from '../../../domain/taste/taste';
-import { Picture, type PictureName } from '../../assets/art/Picture';
+import { Picture } from '../../assets/art/Picture';
 import { hapticTap } from '../../device/haptics';
 import { ChoiceCard, Question, Stack, StepFrame, type StepPosition } from '../common';
 
@@ -48,7 +49,7 @@ export function FinderQuestions({ onAnswered, onLeave }: Props) {
     setPosition({ index: index + 1, heading: 'forward' });
   }
 
-  const title = t(`learn.finder.questions.${topic}.title`);
+  const title = t(`taste.finder.questions.${topic}.title`);
   return (
     <StepFrame
       position={position}
@@ -56,14 +57,14 @@ export function FinderQuestions({ onAnswered, onLeave }: Props) {
       onBack={index > 0 ? stepBack : onLeave}
       footer={null}
     >
-      <Question title={title} hint={t(`learn.finder.questions.${topic}.hint`)} />
+      <Question title={title} hint={t(`taste.finder.questions.${topic}.hint`)} />
       <Stack role="radiogroup" aria-label={title} gap="md">
         {CHOICES[topic].map((choice) => (
           <ChoiceCard
             key={choice}
             picture={<Picture name={PICTURES[choice]} size={52} />}
-            title={t(`learn.finder.choices.${choice}.title`)}
-            line={t(`learn.finder.choices.${choice}.line`)}
+            title={t(`taste.finder.choices.${choice}.title`)}
+            line={t(`taste.finder.choices.${choice}.line`)}
             selected={given[topic] === choice}
             onPress={() => choose(choice)}
           />

@@ -30,10 +30,10 @@ export function FlavourMap({ clusters, taste, isEnjoyed, onOpen }: Props) {
   const corners = (body: 'rich' | 'light') => (
     <Row justify="space-between" gap="sm">
       <Text variant="caption" color="body">
-        {t(`learn.leanings.sweet.${body}`)}
+        {t(`taste.leanings.sweet.${body}`)}
       </Text>
       <Text variant="caption" color="body" align="right">
-        {t(`learn.leanings.dry.${body}`)}
+        {t(`taste.leanings.dry.${body}`)}
       </Text>
     </Row>
   );
@@ -58,7 +58,7 @@ export function FlavourMap({ clusters, taste, isEnjoyed, onOpen }: Props) {
         {(['enjoyed', 'tried', 'taste'] as const).map((mark) => (
           <Row key={mark} gap="xs">
             <View style={[styles.swatch, styles.round, marks[mark]]} />
-            <Text variant="caption">{t(`learn.taste.legend.${mark}`)}</Text>
+            <Text variant="caption">{t(`taste.mine.legend.${mark}`)}</Text>
           </Row>
         ))}
       </Row>
@@ -79,8 +79,8 @@ function Bubble({
   const size = Math.min(48, 20 + 10 * Math.sqrt(sakes.length));
   const label = joinFacts(
     t('common.sakes', { count: sakes.length }),
-    t('learn.taste.cluster', { ...spot }),
-    t(`learn.taste.legend.${mark}`),
+    t('taste.mine.cluster', { ...spot }),
+    t(`taste.mine.legend.${mark}`),
   );
   return (
     <Tappable aria-label={label} onPress={onPress} style={[around(spot, 1), styles.round]}>

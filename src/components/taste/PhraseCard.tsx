@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { leaningOf, type Spot } from '../../../domain/taste/flavourMap';
-import { phraseFor } from '../../data/phrases';
+import { phraseFor } from '../../../domain/taste/phrases';
 import { useLocale } from '../../i18n';
 import { Card, Text } from '../common';
 
@@ -11,7 +11,7 @@ export function PhraseCard({ taste }: { taste: Spot }) {
   return (
     <Card color="selected" gap="xs">
       <Text variant="small" color="lavender">
-        {t('learn.taste.sayIt')}
+        {t('taste.mine.sayIt')}
       </Text>
       <Text variant="heading">{written}</Text>
       {locale === 'en' && <Text>{spoken}</Text>}

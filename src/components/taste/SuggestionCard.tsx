@@ -8,9 +8,9 @@ import type { Reason, Suggestion } from '../../../domain/taste/suggest';
 import { useLocale } from '../../i18n';
 import { colors } from '../../theme';
 import { formatYen, joinFacts } from '../../utils/format';
+import { DesignationTag } from '../catalogue/DesignationTag';
+import { SakeThumbnail } from '../catalogue/SakePicture';
 import { Button, Card, Icon, Row, Stack, Tag, Tappable, Text, type IconName } from '../common';
-import { DesignationTag } from '../sake/DesignationTag';
-import { SakeThumbnail } from '../sake/SakePicture';
 import { reasonText } from './tasteWords';
 
 const ICONS: Record<Reason['kind'], IconName> = {
@@ -43,7 +43,7 @@ export function SuggestionCard({ sake, reasons, glass, best, onOpen, onAdd }: Pr
           <SakeThumbnail sake={sake} size={72} />
           <Stack fill gap="xxs">
             <Row wrap gap="xs">
-              {best && <Tag label={t('learn.finder.best')} color="accent" textColor="heading" />}
+              {best && <Tag label={t('taste.finder.best')} color="accent" textColor="heading" />}
               <DesignationTag designation={sake.designation} />
             </Row>
             <Text variant="strong">{primary}</Text>
@@ -77,7 +77,7 @@ export function SuggestionCard({ sake, reasons, glass, best, onOpen, onAdd }: Pr
           size="small"
           icon="add"
           label={t('common.add')}
-          aria-label={t('ordering.menu.add', { name: primary })}
+          aria-label={t('menu.list.add', { name: primary })}
           onPress={onAdd}
         />
       </Row>

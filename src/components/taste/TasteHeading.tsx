@@ -8,10 +8,10 @@ export function TasteHeading({ taste }: { taste: Taste | null }) {
   return (
     <Stack gap="xxs" style={{ maxWidth: '100%' }}>
       <Text role="heading" variant="hero">
-        {taste ? leaningText(t, taste.spot) : t('learn.taste.unknown')}
+        {taste ? leaningText(t, taste.spot) : t('taste.mine.unknown')}
       </Text>
       <Text color="dim">
-        {taste ? basisText(t, taste) : t('learn.taste.unknownLine', { ratings: RATINGS_TO_TELL })}
+        {taste ? basisText(t, taste) : t('taste.mine.unknownLine', { ratings: RATINGS_TO_TELL })}
       </Text>
     </Stack>
   );

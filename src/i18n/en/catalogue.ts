@@ -1,3 +1,4 @@
+import { catalogueDetail } from './catalogueDetail';
 import { catalogueImport } from './catalogueImport';
 
 export const catalogue = {
@@ -39,7 +40,7 @@ export const catalogue = {
     archived: 'Archived',
     id: 'ID from an export',
   },
-  shelves: { all: 'All', onMenu: 'On menu', unpriced: 'No price', archived: 'Archived' },
+  filters: { all: 'All', onMenu: 'On menu', unpriced: 'No price', archived: 'Archived' },
   sakes: {
     title: 'Sakes',
     search: 'Sake, brewery or region',
@@ -158,6 +159,7 @@ export const catalogue = {
     noneHint: 'Guests can say and search every name.',
   },
   import: catalogueImport,
+  ...catalogueDetail,
   problems: {
     noBrewery: 'Choose a brewery',
     breweryExists: 'This prefecture already has a brewery of that name',

@@ -41,6 +41,9 @@ export const common = {
   flavour: { sweet: 'Sweet', dry: 'Dry', light: 'Light', rich: 'Rich' },
   orderStatus: { in_preparation: 'In Preparation', ready: 'Ready', served: 'Served', cancelled: 'Cancelled' },
   paymentMethods: { cash: 'Cash', card_terminal: 'Card', e_money: 'E-money', gateway: 'In the app' },
+  minutes: '{{minutes}} min',
+  notDone: 'That didn’t go through',
+  timeHint: 'Type 1830 for 18:30.',
   problems: {
     required: 'Please fill this in',
     invalid: 'That doesn’t look right',

@@ -116,6 +116,15 @@ export const journal = {
     offeredHint: 'When off, only guests who have earned it see it.',
     retired: 'Retired',
   },
+  wantToTry: {
+    title: 'Want to try',
+    tonight: '{{available}} on tonight’s menu',
+    toggle: 'Want to try: {{name}}',
+    empty: {
+      title: 'Nothing on your list yet',
+      hint: 'Tap the heart on a sake. This list shows you when it’s on the menu.',
+    },
+  },
   refusals: {
     rating_superseded:
       'You changed your rating of {{nameEn}} more recently on another device, so we kept that one.',

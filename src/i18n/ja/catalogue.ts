@@ -1,5 +1,6 @@
 import type { catalogue as english } from '../en/catalogue';
 import type { Japanese } from '../types';
+import { catalogueDetail } from './catalogueDetail';
 import { catalogueImport } from './catalogueImport';
 
 export const catalogue: Japanese<typeof english> = {
@@ -41,7 +42,7 @@ export const catalogue: Japanese<typeof english> = {
     archived: 'アーカイブ',
     id: '書き出し時のID',
   },
-  shelves: { all: 'すべて', onMenu: '提供中', unpriced: '価格なし', archived: 'アーカイブ' },
+  filters: { all: 'すべて', onMenu: '提供中', unpriced: '価格なし', archived: 'アーカイブ' },
   sakes: {
     title: 'お酒の一覧',
     search: '銘柄・蔵元・産地で検索',
@@ -154,6 +155,7 @@ export const catalogue: Japanese<typeof english> = {
     noneHint: 'どのお酒も、かなやローマ字で検索できます。',
   },
   import: catalogueImport,
+  ...catalogueDetail,
   problems: {
     noBrewery: '蔵元を選んでください',
     breweryExists: '同じ都道府県に同名の蔵元があります',

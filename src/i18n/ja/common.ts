@@ -48,6 +48,9 @@ export const common: Japanese<typeof english> = {
     cancelled: 'キャンセル済み',
   },
   paymentMethods: { cash: '現金', card_terminal: 'カード', e_money: '電子マネー', gateway: 'アプリ決済' },
+  minutes: '{{minutes}}分',
+  notDone: '操作を完了できませんでした',
+  timeHint: '18:30は「1830」と入力できます。',
   problems: {
     required: '入力してください',
     invalid: '入力内容をご確認ください',

@@ -1,29 +1,31 @@
 import { account } from './account';
+import { bar } from './bar';
 import { catalogue } from './catalogue';
 import { common } from './common';
 import { community } from './community';
-import { discover } from './discover';
-import { staff } from './staff';
-import { home } from './home';
 import { journal } from './journal';
 import { learn } from './learn';
-import { legal } from './legal';
+import { menu } from './menu';
 import { notices } from './notices';
-import { ordering } from './ordering';
-import { service } from './service';
+import { orders } from './orders';
+import { search } from './search';
+import { taste } from './taste';
+import { till } from './till';
+import { visits } from './visits';
 
 export const ja = {
   common,
   account,
+  bar,
   catalogue,
   community,
-  discover,
-  staff,
-  home,
   journal,
   learn,
-  legal,
+  menu,
   notices,
-  ordering,
-  service,
+  orders,
+  search,
+  taste,
+  till,
+  visits,
 };

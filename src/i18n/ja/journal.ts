@@ -115,6 +115,15 @@ export const journal: Japanese<typeof english> = {
     offeredHint: 'オフにすると、獲得済みのお客様にだけ表示されます。',
     retired: '配布終了',
   },
+  wantToTry: {
+    title: '飲みたいリスト',
+    tonight: '本日提供中 {{available}}種',
+    toggle: '飲みたいリスト：{{name}}',
+    empty: {
+      title: 'リストはまだ空です',
+      hint: '気になるお酒のハートをタップしておくと、提供中かどうかがここでわかります。',
+    },
+  },
   refusals: {
     rating_superseded: '「{{nameJa}}」は別の端末でより新しい評価が保存されていたため、そちらを残しました。',
     terms_not_accepted: 'レビューを投稿するには、投稿ルールへの同意が必要です。',

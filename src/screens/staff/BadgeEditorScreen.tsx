@@ -15,11 +15,11 @@ import {
   Text,
   TopBar,
 } from '../../components/common';
+import { BadgeFormSheet } from '../../components/journal/BadgeFormSheet';
 import { BadgeMedal } from '../../components/journal/BadgeMedal';
 import { useBadgeWords } from '../../components/journal/useBadgeWords';
-import { selectBadges } from '../../store/badges';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
-import { BadgeFormSheet } from '../parts/journal/BadgeFormSheet';
+import { selectBadges } from '../../store/journal/badges';
 
 export default function BadgeEditorScreen() {
   const { t } = useTranslation();

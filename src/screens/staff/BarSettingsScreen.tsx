@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { settingsForm } from '../../../domain/bar/forms';
 import type { BarSettings } from '../../../domain/bar/records';
 import { withSeats } from '../../../domain/bar/seatRuns';
+import { HoursEditor } from '../../components/bar/HoursEditor';
+import { SeatsEditor } from '../../components/bar/SeatsEditor';
 import {
   Button,
   Callout,
@@ -17,8 +19,6 @@ import {
   TopBar,
   useDiscardGuard,
 } from '../../components/common';
-import { HoursEditor } from '../../components/console/HoursEditor';
-import { SeatsEditor } from '../../components/console/SeatsEditor';
 import { useDialogs } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
 import { selectSettings } from '../../store/bar';
@@ -58,7 +58,7 @@ export default function BarSettingsScreen() {
   const footer = loading.status === 'ready' && (
     <>
       {formState.isSubmitted && Object.keys(formState.errors).length > 0 && (
-        <Callout tone="danger" text={t('staff.settings.fix')} />
+        <Callout tone="danger" text={t('bar.settings.fix')} />
       )}
       <RefusalNote refusal={refusal} />
       <Button
@@ -78,39 +78,39 @@ export default function BarSettingsScreen() {
       scroll
       padding="xl"
       gap="section"
-      header={<TopBar closes title={t('staff.routes.BarSettings')} />}
+      header={<TopBar closes title={t('bar.routes.BarSettings')} />}
       footer={footer}
     >
       <Loadable {...loading}>
-        <Section title={t('staff.settings.receipt')}>
-          <FormField control={control} name="name" label={t('staff.settings.name')} />
-          <FormField control={control} name="address" label={t('staff.settings.address')} />
+        <Section title={t('bar.settings.receipt')}>
+          <FormField control={control} name="name" label={t('bar.settings.name')} />
+          <FormField control={control} name="address" label={t('bar.settings.address')} />
           <FormField
             control={control}
             name="contact"
-            label={t('staff.settings.contact')}
+            label={t('bar.settings.contact')}
             autoCapitalize="none"
           />
           <FormField
             control={control}
             name="registrationNumber"
-            label={t('staff.settings.registration')}
-            hint={t('staff.settings.registrationHint')}
+            label={t('bar.settings.registration')}
+            hint={t('bar.settings.registrationHint')}
             autoCapitalize="characters"
             autoCorrect={false}
           />
         </Section>
-        <Section title={t('staff.settings.seats')}>
+        <Section title={t('bar.settings.seats')}>
           <SeatsEditor control={control} typed={typedSeat} onType={setTypedSeat} onAdd={addSeats} />
         </Section>
-        <Section title={t('staff.settings.hours')}>
-          <Text variant="small">{`${t('staff.settings.hoursHint')} ${t('staff.timeHint')}`}</Text>
+        <Section title={t('bar.settings.hours')}>
+          <Text variant="small">{`${t('bar.settings.hoursHint')} ${t('common.timeHint')}`}</Text>
           <HoursEditor form={form} />
           <FormField
             control={control}
             name="dayCutOff"
-            label={t('staff.settings.cutOff')}
-            hint={t('staff.settings.cutOffHint')}
+            label={t('bar.settings.cutOff')}
+            hint={t('bar.settings.cutOffHint')}
             inputMode="numeric"
             selectTextOnFocus
           />

@@ -2,14 +2,14 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type View } from 'react-native';
 import { namesOf } from '../../../domain/catalogue/names';
-import { QrCard } from '../../components/catalogue/QrCard';
+import { QrCard } from '../../components/catalogue/editor/QrCard';
+import { useSharing } from '../../components/catalogue/editor/useSharing';
 import { AwaitedRecord, Button, Screen, Stack, Text, TopBar } from '../../components/common';
 import { shareSnapshot } from '../../device/snapshot';
 import { useLocale } from '../../i18n';
-import { selectSake } from '../../store/bar';
+import { selectSake } from '../../store/catalogue';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import type { ScreenProps } from '../../types/routes';
-import { useSharing } from '../parts/catalogue/useSharing';
 
 export default function BottleQrScreen({ navigation, route }: ScreenProps<'BottleQr'>) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BreweryList } from '../../components/catalogue/editor/BreweryList';
 import { Button, Loadable, Screen, TopBar } from '../../components/common';
 import { useFeedLoading } from '../../store/hooks';
 import type { ScreenProps } from '../../types/routes';
-import { BreweryList } from '../parts/catalogue/BreweryList';
 
 export default function BreweriesScreen({ navigation }: ScreenProps<'Breweries'>) {
   const { t } = useTranslation();

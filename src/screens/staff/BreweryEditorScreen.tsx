@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Brewery } from '../../../domain/catalogue/records';
-import { BreweryIdentityFields } from '../../components/catalogue/BreweryIdentityFields';
+import { BreweryIdentityFields } from '../../components/catalogue/editor/BreweryIdentityFields';
+import { useBreweryForm } from '../../components/catalogue/editor/useBreweryForm';
 import {
   AwaitedRecord,
   Button,
@@ -16,11 +17,9 @@ import {
   useDiscardGuard,
 } from '../../components/common';
 import { useDialogs } from '../../context/dialogs';
-import { selectBreweries } from '../../store/bar';
-import { selectSakeCounts } from '../../store/catalogue';
+import { selectBreweries, selectSakeCounts } from '../../store/catalogue';
 import { useAppSelector, useFeedLoading, useOperation } from '../../store/hooks';
 import type { ScreenProps } from '../../types/routes';
-import { useBreweryForm } from '../parts/catalogue/useBreweryForm';
 
 /** Only a brewery with no sakes can go. */
 function DeleteButton({ breweryId, onDeleted }: { breweryId: string; onDeleted: () => void }) {

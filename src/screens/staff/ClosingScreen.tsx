@@ -4,15 +4,15 @@ import { businessDayOf } from '../../../domain/bar/businessDay';
 import { grandTotalOf } from '../../../domain/orders/tab';
 import { MINUTE, type PlainDate } from '../../../domain/time';
 import { EmptyState, LinkCard, Loadable, Rule, Screen, Stack, Text, TopBar } from '../../components/common';
-import { DayPicker } from '../../components/console/DayPicker';
-import { DayReportView, NetTakings } from '../../components/console/DayReportView';
+import { DayPicker } from '../../components/till/DayPicker';
+import { DayReportView, NetTakings } from '../../components/till/DayReportView';
+import { ShareMonthButton } from '../../components/till/ShareMonthButton';
+import { useDayReport } from '../../components/till/useDayReport';
 import { selectSettings } from '../../store/bar';
-import { selectBoardOrders } from '../../store/console';
 import { useAppSelector, useNow } from '../../store/hooks';
+import { selectBoardOrders } from '../../store/orders/board';
 import type { ScreenProps } from '../../types/routes';
 import { formatYen } from '../../utils/format';
-import { ShareMonthButton } from '../parts/console/ShareMonthButton';
-import { useDayReport } from '../parts/console/useDayReport';
 
 export default function ClosingScreen({ navigation }: ScreenProps<'Closing'>) {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export default function ClosingScreen({ navigation }: ScreenProps<'Closing'>) {
 
   const header = (
     <>
-      <TopBar title={t('staff.routes.Closing')} />
+      <TopBar title={t('bar.routes.Closing')} />
       <DayPicker value={businessDay} today={today} onChange={setBusinessDay} />
       <Rule />
     </>
@@ -32,8 +32,8 @@ export default function ClosingScreen({ navigation }: ScreenProps<'Closing'>) {
   const reminder = stillOpen.length > 0 && (
     <LinkCard
       icon="alert"
-      title={t('staff.closing.stillOpen', { count: stillOpen.length })}
-      line={t('staff.closing.stillOpenHint', { amount: formatYen(grandTotalOf(stillOpen)) })}
+      title={t('till.closing.stillOpen', { count: stillOpen.length })}
+      line={t('till.closing.stillOpenHint', { amount: formatYen(grandTotalOf(stillOpen)) })}
       onPress={() => navigation.navigate('OrderBoard')}
     />
   );
@@ -53,18 +53,18 @@ export default function ClosingScreen({ navigation }: ScreenProps<'Closing'>) {
               {reminder}
               <LinkCard
                 icon="receipt-outline"
-                title={t('staff.routes.DayOrders')}
-                line={t('ordering.orders.count', { count: day.orders.length })}
+                title={t('bar.routes.DayOrders')}
+                line={t('orders.list.count', { count: day.orders.length })}
                 onPress={() => navigation.navigate('DayOrders', { businessDay })}
               />
             </Stack>
             <DayReportView report={day.report} />
-            <Text variant="small">{t('staff.closing.csvHint')}</Text>
+            <Text variant="small">{t('till.closing.csvHint')}</Text>
           </>
         ) : (
           <>
             {reminder}
-            <EmptyState title={t('staff.closing.quiet')} hint={t('staff.closing.quietHint')} />
+            <EmptyState title={t('till.closing.quiet')} hint={t('till.closing.quietHint')} />
           </>
         )}
       </Loadable>

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { isRunningLow } from '../../../domain/menu/shelf';
+import { isRunningLow } from '../../../domain/menu/stockList';
 import { SECOND } from '../../../domain/time';
 import { passcodeStateOf } from '../../../domain/visits/passcodeWindow';
+import { ServiceTiles } from '../../components/bar/ServiceTiles';
+import { SetUpChecklist } from '../../components/bar/SetUpChecklist';
 import { Screen, SettingsGroup, SettingsRow, TopBar, type IconName } from '../../components/common';
-import { selectMenu } from '../../store/bar';
-import { selectPasscode } from '../../store/console';
+import { useReportedLine } from '../../components/community/useReportedLine';
+import { selectRole } from '../../store/account/session';
 import { useAppSelector, useFeedLoading, useNow } from '../../store/hooks';
-import { selectRole } from '../../store/session';
+import { selectMenu } from '../../store/menu/offers';
+import { selectPasscode } from '../../store/visits/floor';
 import type { Routes, ScreenProps } from '../../types/routes';
-import { useReportedLine } from '../parts/community/useReportedLine';
-import { ServiceTiles } from '../parts/console/ServiceTiles';
-import { SetUpChecklist } from '../parts/console/SetUpChecklist';
 
 const ROWS = {
   tonight: [
@@ -50,8 +50,8 @@ function useRowValues(): Partial<Record<keyof Routes, string>> {
   const reported = useReportedLine();
   return {
     Moderation: reported,
-    Stock: low > 0 ? t('staff.console.low', { sakes: low }) : undefined,
-    Passcode: state === 'valid' ? passcode?.code : state && t(`staff.passcode.states.${state}`),
+    Stock: low > 0 ? t('bar.console.low', { sakes: low }) : undefined,
+    Passcode: state === 'valid' ? passcode?.code : state && t(`visits.passcode.states.${state}`),
   };
 }
 
@@ -61,16 +61,16 @@ export default function ConsoleScreen({ navigation }: ScreenProps<'Console'>) {
   const { status } = useFeedLoading('settings', 'catalogue', 'menu', 'passcode');
   const values = useRowValues();
   return (
-    <Screen scroll header={<TopBar title={t('staff.routes.Console')} />}>
+    <Screen scroll header={<TopBar title={t('bar.routes.Console')} />}>
       {status === 'ready' && <SetUpChecklist />}
       <ServiceTiles />
       {groups.map((group) => (
-        <SettingsGroup key={group} title={t(`staff.console.groups.${group}`)}>
+        <SettingsGroup key={group} title={t(`bar.console.groups.${group}`)}>
           {ROWS[group].map(([route, icon]) => (
             <SettingsRow
               key={route}
               icon={icon}
-              label={t(`staff.routes.${route}`)}
+              label={t(`bar.routes.${route}`)}
               value={values[route]}
               onPress={() => navigation.navigate(route)}
             />

@@ -16,13 +16,13 @@ import {
   Text,
   TopBar,
 } from '../../components/common';
-import { guestLabel } from '../../components/console/labels';
+import { PastOrderSheet } from '../../components/till/PastOrderSheet';
+import { useDayReport } from '../../components/till/useDayReport';
+import { guestLabel } from '../../components/visits/labels';
 import { useLocale } from '../../i18n';
 import { colors, space } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
 import { formatDateTime, formatDateWithWeekday, formatYen, joinFacts } from '../../utils/format';
-import { PastOrderSheet } from '../parts/console/PastOrderSheet';
-import { useDayReport } from '../parts/console/useDayReport';
 
 const FILTERS = ['all', 'paid', 'open', 'refunded', 'writtenOff', 'cancelled'] as const;
 type Filter = (typeof FILTERS)[number];
@@ -52,11 +52,11 @@ export default function DayOrdersScreen({ route }: ScreenProps<'DayOrders'>) {
   const opened = day?.orders.find((order) => order.id === openId);
 
   return (
-    <Screen header={<TopBar title={t('staff.routes.DayOrders')} />}>
+    <Screen header={<TopBar title={t('bar.routes.DayOrders')} />}>
       <Loadable {...loading}>
         <View style={styles.filters}>
           <PillFilter
-            options={FILTERS.map((value) => ({ value, label: t(`staff.dayOrders.filters.${value}`) }))}
+            options={FILTERS.map((value) => ({ value, label: t(`till.dayOrders.filters.${value}`) }))}
             value={filter}
             onChange={setFilter}
           />
@@ -64,7 +64,7 @@ export default function DayOrdersScreen({ route }: ScreenProps<'DayOrders'>) {
         <CountLine
           text={joinFacts(
             formatDateWithWeekday(businessDay, locale),
-            t('ordering.orders.count', { count: orders.length }),
+            t('orders.list.count', { count: orders.length }),
           )}
         />
         <FlashList
@@ -78,7 +78,7 @@ export default function DayOrdersScreen({ route }: ScreenProps<'DayOrders'>) {
               onPress={() => setOpenId(item.id)}
             />
           )}
-          ListEmptyComponent={<EmptyState title={t('staff.dayOrders.none')} />}
+          ListEmptyComponent={<EmptyState title={t('till.dayOrders.none')} />}
         />
       </Loadable>
       {day && opened && (
@@ -107,7 +107,9 @@ function OrderRow({
   return (
     <Tappable onPress={onPress} style={styles.row}>
       <Stack fill gap="xxs">
-        <Text variant="strong">{joinFacts(t('staff.number', { number: order.number }), order.seat)}</Text>
+        <Text variant="strong">
+          {joinFacts(t('orders.shortNumber', { number: order.number }), order.seat)}
+        </Text>
         <Text variant="small">
           {joinFacts(
             carriedOver ? formatDateTime(order.createdAt, locale) : japanTime(order.createdAt),
@@ -118,7 +120,7 @@ function OrderRow({
       </Stack>
       <Stack align="flex-end" gap="xxs">
         <Text variant="strong">{formatYen(order.totalJpy)}</Text>
-        <Tag label={t(`staff.dayOrders.filters.${fateOf(order)}`)} color={FATE_COLORS[fateOf(order)]} />
+        <Tag label={t(`till.dayOrders.filters.${fateOf(order)}`)} color={FATE_COLORS[fateOf(order)]} />
       </Stack>
     </Tappable>
   );

@@ -3,10 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { namesSakes, type ColumnMatch } from '../../../domain/catalogue/sheet/types';
 import { hasRepeats } from '../../../domain/lists';
 import { ColumnsStep } from '../../components/catalogue/import/ColumnsStep';
+import { ImportDone } from '../../components/catalogue/import/ImportDone';
 import { ImportIntro } from '../../components/catalogue/import/ImportIntro';
 import { PricesStep } from '../../components/catalogue/import/PricesStep';
 import { ReviewStep } from '../../components/catalogue/import/ReviewStep';
 import { SavingStep } from '../../components/catalogue/import/SavingStep';
+import { useExport } from '../../components/catalogue/import/useExport';
+import {
+  questionsOf,
+  sakesToSave,
+  useImport,
+  type ImportDraft,
+} from '../../components/catalogue/import/useImport';
 import {
   Button,
   Callout,
@@ -17,9 +25,6 @@ import {
   useDiscardGuard,
 } from '../../components/common';
 import { space } from '../../theme';
-import { ImportDone } from '../parts/catalogue/ImportDone';
-import { useExport } from '../parts/catalogue/useExport';
-import { questionsOf, sakesToSave, useImport, type ImportDraft } from '../parts/catalogue/useImport';
 
 type Flow = ReturnType<typeof useImport>;
 

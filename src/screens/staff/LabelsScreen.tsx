@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Sake } from '../../../domain/catalogue/records';
-import { TextLink } from '../../components/catalogue/TextLink';
+import { SakeList } from '../../components/catalogue/editor/SakeList';
+import { TextLink } from '../../components/catalogue/editor/TextLink';
+import { useSakeList } from '../../components/catalogue/editor/useSakeList';
+import { useSharing } from '../../components/catalogue/editor/useSharing';
+import { SakeRow } from '../../components/catalogue/SakeRow';
 import { Button, Icon, Loadable, Screen, Tappable, Text, TopBar } from '../../components/common';
-import { SakeRow } from '../../components/sake/SakeRow';
 import { useConfig } from '../../context/config';
 import { sharePdf } from '../../device/pdf';
 import { selectSakesByName } from '../../store/catalogue';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import { LABELS_PER_PAGE, labelsHtml, MAX_LABELS } from '../../utils/labelsHtml';
-import { SakeList } from '../parts/catalogue/SakeList';
-import { useSakeList } from '../parts/catalogue/useSakeList';
-import { useSharing } from '../parts/catalogue/useSharing';
 
 interface FooterProps {
   chosen: ReadonlySet<string>;

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { MODERATION_VIEWS, type ModerationView } from '../../../domain/community/operations';
 import { EmptyState, IconButton, Screen, Text, TextTabs, TopBar } from '../../components/common';
 import { PagedReviews } from '../../components/community/PagedReviews';
+import { StaffReview } from '../../components/community/StaffReview';
+import { useReviewPages } from '../../components/community/useReviewPages';
 import { useModerationInfiniteQuery } from '../../store/community';
 import type { ScreenProps } from '../../types/routes';
-import { StaffReview } from '../parts/community/StaffReview';
-import { useReviewPages } from '../parts/community/useReviewPages';
 
 export default function ModerationScreen({ navigation }: ScreenProps<'Moderation'>) {
   const { t } = useTranslation();

@@ -18,7 +18,7 @@ import {
 import { useDialogs } from '../../context/dialogs';
 import { useLocale } from '../../i18n';
 import { useAppSelector, useFeedLoading, useOperation } from '../../store/hooks';
-import { selectNotices } from '../../store/notices';
+import { selectNotices } from '../../store/notices/published';
 import { space } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
 import { formatDateTime } from '../../utils/format';

@@ -2,16 +2,16 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton, Loadable, Row, Screen, Tag, Text } from '../../components/common';
-import { LiveIndicator } from '../../components/console/LiveIndicator';
+import { Board } from '../../components/orders/board/Board';
+import { LiveIndicator } from '../../components/orders/board/LiveIndicator';
+import { Calls } from '../../components/visits/Calls';
 import { useScreenAwake } from '../../device/keepAwake';
 import { askToNotify } from '../../device/notifications';
-import { selectBoardLink } from '../../store/console';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
-import { selectOrderingPaused } from '../../store/menu';
+import { selectOrderingPaused } from '../../store/menu/offers';
+import { selectBoardLink } from '../../store/orders/board';
 import { colors, space } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
-import { Board } from '../parts/console/Board';
-import { Calls } from '../parts/console/Calls';
 
 export default function OrderBoardScreen({ navigation }: ScreenProps<'OrderBoard'>) {
   const { t } = useTranslation();
@@ -26,19 +26,19 @@ export default function OrderBoardScreen({ navigation }: ScreenProps<'OrderBoard
       <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />
       <Row fill wrap style={styles.title}>
         <Text role="heading" variant="heading">
-          {t('staff.routes.OrderBoard')}
+          {t('bar.routes.OrderBoard')}
         </Text>
         <LiveIndicator link={link} />
-        {paused && <Tag label={t('staff.board.paused')} color="warning" />}
+        {paused && <Tag label={t('orders.board.paused')} color="warning" />}
       </Row>
       <IconButton
         icon="people-outline"
-        label={t('staff.routes.Seats')}
+        label={t('bar.routes.Seats')}
         onPress={() => navigation.navigate('Seats')}
       />
       <IconButton
         icon="add"
-        label={t('staff.routes.WalkInOrder')}
+        label={t('bar.routes.WalkInOrder')}
         onPress={() => navigation.navigate('WalkInOrder')}
       />
     </Row>

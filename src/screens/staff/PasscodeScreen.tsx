@@ -16,16 +16,16 @@ import {
   TopBar,
   useDiscardGuard,
 } from '../../components/common';
-import { windowLabel } from '../../components/console/labels';
-import { PasscodeCard } from '../../components/console/PasscodeCard';
-import { WindowEdge } from '../../components/console/WindowEdge';
+import { windowLabel } from '../../components/visits/labels';
+import { PasscodeCard } from '../../components/visits/PasscodeCard';
+import { WindowEdge } from '../../components/visits/WindowEdge';
 import { useDialogs } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
 import { randomDigits } from '../../device/randomDigits';
 import { useLocale } from '../../i18n';
 import { selectSettings } from '../../store/bar';
-import { changePasscode, selectPasscode } from '../../store/console';
 import { useAction, useAppSelector, useFeedLoading, useNow } from '../../store/hooks';
+import { changePasscode, selectPasscode } from '../../store/visits/floor';
 import { formatDateTime } from '../../utils/format';
 
 export default function PasscodeScreen() {
@@ -50,7 +50,7 @@ export default function PasscodeScreen() {
     if (!(await run(form)).ok) return;
     Keyboard.dismiss();
     reset();
-    toast(t('staff.passcode.done', { code: form.code }));
+    toast(t('visits.passcode.done', { code: form.code }));
   });
 
   return (
@@ -58,13 +58,13 @@ export default function PasscodeScreen() {
       scroll
       padding="xl"
       gap="xxl"
-      header={<TopBar title={t('staff.routes.Passcode')} />}
+      header={<TopBar title={t('bar.routes.Passcode')} />}
       footer={
         loading.status === 'ready' && (
           <>
             <RefusalNote refusal={refusal} />
             <Button
-              label={t('staff.passcode.submit')}
+              label={t('visits.passcode.submit')}
               busy={busy}
               disabled={!online}
               onPress={() => submit()}
@@ -76,28 +76,28 @@ export default function PasscodeScreen() {
       <Loadable {...loading}>
         <PasscodeCard passcode={passcode} now={now} />
         <Section
-          title={t('staff.passcode.new')}
+          title={t('visits.passcode.new')}
           right={
             <Button
               kind="secondary"
               size="small"
               icon="shuffle"
-              label={t('staff.passcode.random')}
+              label={t('visits.passcode.random')}
               onPress={() => setValue('code', randomDigits(6), { shouldDirty: true, shouldValidate: true })}
             />
           }
         >
-          <FormField control={control} name="code" label={t('staff.passcode.code')} inputMode="numeric" />
+          <FormField control={control} name="code" label={t('visits.passcode.code')} inputMode="numeric" />
           <WindowEdge control={control} edge="from" />
           <WindowEdge control={control} edge="until" />
           {planned && <Text color="heading">{windowLabel(planned, t, locale)}</Text>}
           {planned && planned.validFrom > now ? (
             <Callout
               tone="warning"
-              text={t('staff.passcode.startsLater', { from: formatDateTime(planned.validFrom, locale) })}
+              text={t('visits.passcode.startsLater', { from: formatDateTime(planned.validFrom, locale) })}
             />
           ) : (
-            <Text variant="small">{t('staff.passcode.effect')}</Text>
+            <Text variant="small">{t('visits.passcode.effect')}</Text>
           )}
         </Section>
       </Loadable>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, type TextInput } from 'react-native';
 import { reading } from '../../../domain/catalogue/fields';
 import type { Sake } from '../../../domain/catalogue/records';
-import { ReadingRow } from '../../components/catalogue/ReadingRow';
+import { ReadingRow } from '../../components/catalogue/editor/ReadingRow';
 import {
   Button,
   EmptyState,
@@ -17,9 +17,9 @@ import {
   useDiscardGuard,
 } from '../../components/common';
 import { useDialogs } from '../../context/dialogs';
-import { selectBreweries, selectMenu } from '../../store/bar';
-import { saveReadings, selectSakesWithoutReading } from '../../store/catalogue';
+import { saveReadings, selectBreweries, selectSakesWithoutReading } from '../../store/catalogue';
 import { useAction, useAppSelector, useFeedLoading } from '../../store/hooks';
+import { selectMenu } from '../../store/menu/offers';
 
 export default function ReadingsScreen() {
   const { t } = useTranslation();

@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { PhotoField } from '../../components/catalogue/PhotoField';
+import { ArchiveButton } from '../../components/catalogue/editor/ArchiveButton';
+import { BreweryField } from '../../components/catalogue/editor/BreweryField';
+import { PhotoField } from '../../components/catalogue/editor/PhotoField';
 import {
   BrewingSection,
   EnjoyingSection,
   NameSection,
   TasteSection,
-} from '../../components/catalogue/SakeSections';
-import { ServingsSection } from '../../components/catalogue/ServingsSection';
+} from '../../components/catalogue/editor/SakeSections';
+import { ServingsSection } from '../../components/catalogue/editor/ServingsSection';
+import { useSakeForm } from '../../components/catalogue/editor/useSakeForm';
 import {
   AwaitedRecord,
   Button,
@@ -16,12 +19,9 @@ import {
   Screen,
   TopBar,
 } from '../../components/common';
-import { selectSake } from '../../store/bar';
+import { selectSake } from '../../store/catalogue';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import type { ScreenProps } from '../../types/routes';
-import { ArchiveButton } from '../parts/catalogue/ArchiveButton';
-import { BreweryField } from '../parts/catalogue/BreweryField';
-import { useSakeForm } from '../parts/catalogue/useSakeForm';
 
 type Props = ScreenProps<'SakeEditor'>;
 

@@ -4,7 +4,12 @@ import { namesOf } from '../../../domain/catalogue/names';
 import type { Sake } from '../../../domain/catalogue/records';
 import type { Offer } from '../../../domain/menu/records';
 import { withTax } from '../../../domain/orders/totals';
-import { TextLink } from '../../components/catalogue/TextLink';
+import { DesignationTag } from '../../components/catalogue/DesignationTag';
+import { SakeList } from '../../components/catalogue/editor/SakeList';
+import { TextLink } from '../../components/catalogue/editor/TextLink';
+import { useSakeList } from '../../components/catalogue/editor/useSakeList';
+import { useExport } from '../../components/catalogue/import/useExport';
+import { SakeRow } from '../../components/catalogue/SakeRow';
 import {
   Button,
   IconButton,
@@ -16,17 +21,12 @@ import {
   Text,
   TopBar,
 } from '../../components/common';
-import { DesignationTag } from '../../components/sake/DesignationTag';
-import { SakeRow } from '../../components/sake/SakeRow';
 import { useDialogs } from '../../context/dialogs';
 import { useLocale } from '../../i18n';
 import { selectSakesWithoutReading } from '../../store/catalogue';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import type { ScreenProps } from '../../types/routes';
 import { formatYen } from '../../utils/format';
-import { SakeList } from '../parts/catalogue/SakeList';
-import { useExport } from '../parts/catalogue/useExport';
-import { useSakeList } from '../parts/catalogue/useSakeList';
 
 type Props = ScreenProps<'Sakes'>;
 
@@ -64,7 +64,7 @@ function SaleFacts({ sake, offer }: { sake: Sake; offer: Offer | undefined }) {
     <>
       <Row wrap gap="xs">
         <DesignationTag designation={sake.designation} />
-        {offer?.onMenu && <Tag label={t('catalogue.shelves.onMenu')} color="plum" textColor="lavender" />}
+        {offer?.onMenu && <Tag label={t('catalogue.filters.onMenu')} color="plum" textColor="lavender" />}
       </Row>
       <Text variant="caption">
         {smallest
@@ -72,7 +72,7 @@ function SaleFacts({ sake, offer }: { sake: Sake; offer: Offer | undefined }) {
               ml: smallest.servingMl,
               price: formatYen(withTax(smallest.priceJpy)),
             })
-          : t('catalogue.shelves.unpriced')}
+          : t('catalogue.filters.unpriced')}
       </Text>
     </>
   );

@@ -15,15 +15,15 @@ import {
   Text,
   TopBar,
 } from '../../components/common';
-import { PartyCards } from '../../components/console/PartyCards';
-import { useParties } from '../../store/console';
+import { useQuickOperation } from '../../components/orders/board/useQuickOperation';
+import { SettleSheet, type Bill } from '../../components/till/SettleSheet';
+import { PartyCards } from '../../components/visits/PartyCards';
+import { PartySheet } from '../../components/visits/PartySheet';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
-import { selectOrderingPaused } from '../../store/menu';
+import { selectOrderingPaused } from '../../store/menu/offers';
+import { useParties } from '../../store/visits/floor';
 import { space } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
-import { PartySheet } from '../parts/console/PartySheet';
-import { SettleSheet, type Bill } from '../parts/console/SettleSheet';
-import { useQuickOperation } from '../parts/console/useQuickOperation';
 
 export default function SeatsScreen({ navigation }: ScreenProps<'Seats'>) {
   const { t } = useTranslation();
@@ -41,26 +41,26 @@ export default function SeatsScreen({ navigation }: ScreenProps<'Seats'>) {
   const walkIn = (
     <IconButton
       icon="add"
-      label={t('staff.routes.WalkInOrder')}
+      label={t('bar.routes.WalkInOrder')}
       onPress={() => navigation.navigate('WalkInOrder')}
     />
   );
   return (
-    <Screen wide scroll header={<TopBar title={t('staff.routes.Seats')} right={walkIn} />}>
+    <Screen wide scroll header={<TopBar title={t('bar.routes.Seats')} right={walkIn} />}>
       <Loadable {...loading}>
         <PauseSwitch />
         <Stack gap="section" padding="lg">
           {gone.length > 0 && (
-            <Section title={t('staff.seats.gone')}>
+            <Section title={t('visits.seats.gone')}>
               <PartyCards parties={gone} {...cardProps} />
             </Section>
           )}
           {present.length > 0 ? (
-            <Section title={t('staff.seats.parties', { count: present.length })}>
+            <Section title={t('visits.seats.parties', { count: present.length })}>
               <PartyCards parties={present} {...cardProps} />
             </Section>
           ) : (
-            <EmptyState title={t('staff.seats.empty')} hint={t('staff.seats.emptyHint')} />
+            <EmptyState title={t('visits.seats.empty')} hint={t('visits.seats.emptyHint')} />
           )}
           {freeSeats.length > 0 && (
             <FreeSeats seats={freeSeats} onPress={(seat) => navigation.navigate('WalkInOrder', { seat })} />
@@ -81,8 +81,8 @@ function PauseSwitch() {
     <SettingsGroup>
       <SettingsSwitch
         icon="pause-circle-outline"
-        label={t('staff.seats.pause')}
-        hint={t(paused ? 'staff.seats.pausedHint' : 'staff.seats.pauseHint')}
+        label={t('visits.seats.pause')}
+        hint={t(paused ? 'visits.seats.pausedHint' : 'visits.seats.pauseHint')}
         destructive={paused}
         value={paused}
         disabled={busy}
@@ -95,9 +95,9 @@ function PauseSwitch() {
 function FreeSeats({ seats, onPress }: { seats: string[]; onPress: (seat: string) => void }) {
   const { t } = useTranslation();
   return (
-    <Section title={t('staff.seats.free')}>
+    <Section title={t('visits.seats.free')}>
       <Stack gap="sm">
-        <Text variant="small">{t('staff.seats.freeHint')}</Text>
+        <Text variant="small">{t('visits.seats.freeHint')}</Text>
         <Row wrap style={{ columnGap: space.sm }}>
           {seats.map((seat) => (
             <Pill key={seat} label={seat} trailingIcon="add" onPress={() => onPress(seat)} />

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_PEOPLE_FOUND, type Person } from '../../../domain/account/operations';
 import { PersonRow } from '../../components/account/PersonRow';
+import { RoleSheet } from '../../components/account/RoleSheet';
 import {
   CountLine,
   EmptyState,
@@ -15,9 +16,8 @@ import {
 } from '../../components/common';
 import { useDialogs } from '../../context/dialogs';
 import { usePeopleQuery } from '../../store/account/lookups';
+import { selectUserId } from '../../store/account/session';
 import { useAppSelector, useLookupLoading } from '../../store/hooks';
-import { selectUserId } from '../../store/session';
-import { RoleSheet } from '../parts/account/RoleSheet';
 
 const TYPING_PAUSE_MS = 400;
 

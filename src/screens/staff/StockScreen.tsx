@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Sake } from '../../../domain/catalogue/records';
 import type { Offer } from '../../../domain/menu/records';
-import { SHELF_FILTERS, shelfOf, type ShelfFilter } from '../../../domain/menu/shelf';
+import { STOCK_FILTERS, stockListOf, type StockFilter } from '../../../domain/menu/stockList';
 import { search } from '../../../domain/search/search';
 import {
   Button,
@@ -17,15 +17,16 @@ import {
   Text,
   TopBar,
 } from '../../components/common';
-import { NoMatch } from '../../components/console/NoMatch';
-import { selectAllOffers, selectBreweries, selectSakes } from '../../store/bar';
+import { RecountSheet } from '../../components/menu/RecountSheet';
+import { StockRow } from '../../components/menu/StockRow';
+import { NoMatch } from '../../components/search/NoMatch';
+import { selectBreweries, selectSakes } from '../../store/catalogue';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
+import { selectAllOffers } from '../../store/menu/offers';
 import { space } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
 import { joinFacts } from '../../utils/format';
 import { useSteadyCallback } from '../../utils/useSteadyCallback';
-import { RecountSheet } from '../parts/console/RecountSheet';
-import { StockRow } from '../parts/console/StockRow';
 
 export default function StockScreen({ navigation }: ScreenProps<'Stock'>) {
   const { t } = useTranslation();
@@ -33,13 +34,13 @@ export default function StockScreen({ navigation }: ScreenProps<'Stock'>) {
   const byId = useAppSelector(selectSakes);
   const sakes = useMemo(() => Object.values(byId).filter((sake) => !sake.archived), [byId]);
   return (
-    <Screen header={<TopBar title={t('staff.routes.Stock')} />}>
+    <Screen header={<TopBar title={t('bar.routes.Stock')} />}>
       <Loadable {...loading}>
         {sakes.length > 0 ? (
-          <Shelf sakes={sakes} />
+          <StockList sakes={sakes} />
         ) : (
-          <EmptyState title={t('staff.stock.empty')} hint={t('staff.stock.emptyHint')}>
-            <Button label={t('staff.setUp.firstSake')} onPress={() => navigation.navigate('SakeEditor')} />
+          <EmptyState title={t('menu.stock.empty')} hint={t('menu.stock.emptyHint')}>
+            <Button label={t('bar.setUp.firstSake')} onPress={() => navigation.navigate('SakeEditor')} />
           </EmptyState>
         )}
       </Loadable>
@@ -47,24 +48,24 @@ export default function StockScreen({ navigation }: ScreenProps<'Stock'>) {
   );
 }
 
-interface ShelfView {
+interface StockView {
   text: string;
-  filter: ShelfFilter;
+  filter: StockFilter;
   /** The stock when staff began to change it. Rows keep their places by it, so that none slides from under a thumb. */
   pinned?: Readonly<Record<string, Offer>>;
 }
 
-const EVERYTHING: ShelfView = { text: '', filter: 'all' };
+const EVERYTHING: StockView = { text: '', filter: 'all' };
 
-function Shelf({ sakes }: { sakes: Sake[] }) {
+function StockList({ sakes }: { sakes: Sake[] }) {
   const { t } = useTranslation();
   const offers = useAppSelector(selectAllOffers);
   const breweries = useAppSelector(selectBreweries);
   const [view, setView] = useState(EVERYTHING);
   const [counting, setCounting] = useState<Sake>();
   const { text, filter, pinned = offers } = useDeferredValue(view);
-  const shelf = useMemo(() => shelfOf(sakes, pinned, filter), [sakes, pinned, filter]);
-  const { matches } = useMemo(() => search(text, shelf, breweries), [text, shelf, breweries]);
+  const listed = useMemo(() => stockListOf(sakes, pinned, filter), [sakes, pinned, filter]);
+  const { matches } = useMemo(() => search(text, listed, breweries), [text, listed, breweries]);
   const countedOffer = counting && offers[counting.id];
   const pin = useSteadyCallback(() => setView({ pinned: offers, ...view }));
   const renderRow = useCallback(
@@ -76,20 +77,20 @@ function Shelf({ sakes }: { sakes: Sake[] }) {
     <>
       <View style={styles.search}>
         <SearchField
-          placeholder={t('staff.stock.search')}
+          placeholder={t('menu.stock.search')}
           value={view.text}
           onChangeText={(typed) => setView({ text: typed, filter: view.filter })}
         />
       </View>
       <PillFilter
-        options={SHELF_FILTERS.map((value) => ({ value, label: t(`staff.stock.filters.${value}`) }))}
+        options={STOCK_FILTERS.map((value) => ({ value, label: t(`menu.stock.filters.${value}`) }))}
         value={view.filter}
         onChange={(chosen) => setView({ text: view.text, filter: chosen })}
       />
       <CountLine
-        text={joinFacts(t('common.sakes', { count: matches.length }), !text && t('staff.stock.order'))}
+        text={joinFacts(t('common.sakes', { count: matches.length }), !text && t('menu.stock.order'))}
       >
-        <Text variant="small">{t('staff.stock.filters.onMenu')}</Text>
+        <Text variant="small">{t('menu.stock.filters.onMenu')}</Text>
       </CountLine>
       <FlashList
         key={`${filter}/${text}`}

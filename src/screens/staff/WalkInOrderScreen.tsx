@@ -14,15 +14,15 @@ import {
   TopBar,
   useWideScreen,
 } from '../../components/common';
-import { lineAdded } from '../../store/cart';
+import { useWalkInDraft, type WalkInDraft } from '../../components/orders/board/useWalkInDraft';
+import { WalkInMenu } from '../../components/orders/board/WalkInMenu';
+import { PlaceWalkInButton, WalkInSlip } from '../../components/orders/board/WalkInSlip';
+import { ServingSheet } from '../../components/orders/cart/ServingSheet';
 import { useFeedLoading } from '../../store/hooks';
+import { lineAdded } from '../../store/orders/cart';
 import { colors, space } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
 import { formatYen, joinFacts } from '../../utils/format';
-import { useWalkInDraft, type WalkInDraft } from '../parts/console/useWalkInDraft';
-import { WalkInMenu } from '../parts/console/WalkInMenu';
-import { PlaceWalkInButton, WalkInSlip } from '../parts/console/WalkInSlip';
-import { ServingSheet } from '../parts/ordering/ServingSheet';
 
 /** The slip lies beside the menu on a tablet, and in a sheet on a phone. */
 export default function WalkInOrderScreen({ route }: ScreenProps<'WalkInOrder'>) {
@@ -36,7 +36,7 @@ export default function WalkInOrderScreen({ route }: ScreenProps<'WalkInOrder'>)
 
   const reviewButton = !tablet && glasses > 0 && (
     <Button
-      label={t('staff.walkIn.review', { count: glasses })}
+      label={t('orders.walkIn.review', { count: glasses })}
       detail={formatYen(draft.totals.totalJpy)}
       onPress={() => setReviewing(true)}
     />
@@ -44,7 +44,7 @@ export default function WalkInOrderScreen({ route }: ScreenProps<'WalkInOrder'>)
   return (
     <Screen
       wide={tablet}
-      header={<TopBar closes title={joinFacts(t('staff.routes.WalkInOrder'), draft.seat)} />}
+      header={<TopBar closes title={joinFacts(t('bar.routes.WalkInOrder'), draft.seat)} />}
       footer={reviewButton}
     >
       <Loadable {...loading}>
@@ -55,7 +55,7 @@ export default function WalkInOrderScreen({ route }: ScreenProps<'WalkInOrder'>)
       </Loadable>
       {reviewing && (
         <Sheet
-          title={t('staff.walkIn.order')}
+          title={t('orders.walkIn.order')}
           onClose={() => setReviewing(false)}
           footer={<PlaceWalkInButton draft={draft} />}
         >
@@ -69,7 +69,7 @@ export default function WalkInOrderScreen({ route }: ScreenProps<'WalkInOrder'>)
           onClose={() => setSakeId(undefined)}
           renderButtons={(line, disabled) => (
             <Button
-              label={t('staff.walkIn.add')}
+              label={t('orders.walkIn.add')}
               detail={formatYen(totalsOf([line]).totalJpy)}
               disabled={disabled || draft.busy}
               onPress={() => {
@@ -90,7 +90,7 @@ function SlipPane({ draft }: { draft: WalkInDraft }) {
     <Stack style={styles.pane}>
       <ScrollView contentContainerStyle={styles.slip} keyboardShouldPersistTaps="handled">
         <Text role="heading" variant="heading">
-          {t('staff.walkIn.order')}
+          {t('orders.walkIn.order')}
         </Text>
         <WalkInSlip draft={draft} />
       </ScrollView>

@@ -9,9 +9,9 @@ import {
   setMailLanguage,
 } from '../../api/auth';
 import { renewIdentity } from '../../api/identity';
-import { selectOnline } from '../device';
-import { selectLocale } from '../profile';
+import { selectOnline } from '../sync/device';
 import type { AppThunk } from '../types';
+import { selectLocale } from './profile';
 
 /** Makes a thunk of a request to Firebase Auth: refused at once when offline, and mailing in the guest's language. */
 export const authRequest =

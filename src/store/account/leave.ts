@@ -1,12 +1,12 @@
 import type { Outcome } from '../../../domain/operations';
 import { endSession, hasSession } from '../../api/auth';
 import { renewIdentity } from '../../api/identity';
-import { call } from '../call';
-import { stopPush } from '../push';
-import { selectUserId } from '../session';
-import { eraseAccountStorage } from '../storage/AccountStorage';
-import { storedAccountIds } from '../storage/entries';
+import { stopPush } from '../notices/push';
+import { eraseAccountStorage } from '../sync/AccountStorage';
+import { storedAccountIds } from '../sync/entries';
+import { askServer } from '../sync/requests';
 import type { AppThunk } from '../types';
+import { selectUserId } from './session';
 
 export const signOut = (): AppThunk<Promise<Outcome<null>>> => async (dispatch) => {
   await dispatch(stopPush());
@@ -16,7 +16,7 @@ export const signOut = (): AppThunk<Promise<Outcome<null>>> => async (dispatch) 
 export const deleteAccount = (): AppThunk<Promise<Outcome<null>>> => async (dispatch, getState) => {
   const userId = selectUserId(getState());
   if (!userId) return { ok: false, refusal: { code: 'signed_out' } };
-  const outcome = await dispatch(call('deleteAccount', {}));
+  const outcome = await dispatch(askServer('deleteAccount', {}));
   if (!outcome.ok && ['offline', 'last_admin', 'rate_limited'].includes(outcome.refusal.code)) return outcome;
 
   // Perhaps only the reply was lost. Renewing the token of a deleted user ends the session, which settles it.
@@ -30,7 +30,7 @@ export const deleteAccount = (): AppThunk<Promise<Outcome<null>>> => async (disp
 export const forgetDeletedAccounts = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   for (const userId of await storedAccountIds()) {
     if (userId === selectUserId(getState())) continue;
-    const exists = await dispatch(call('accountExists', { userId }));
+    const exists = await dispatch(askServer('accountExists', { userId }));
     if (exists.ok && !exists.result) await eraseAccountStorage(userId);
   }
 };

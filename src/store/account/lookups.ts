@@ -2,12 +2,12 @@ import type { ResultOf } from '../../../domain/operations';
 import type { Refusal } from '../../../domain/refusal';
 import { endSession } from '../../api/auth';
 import { renewIdentity } from '../../api/identity';
-import { callOperation } from '../../api/operations';
-import { lookups } from '../lookups';
+import { sendRequest } from '../../api/operations';
+import { lookups } from '../sync/lookups';
 
 /** A member goes straight on into the app, and someone whose account is gone back to Welcome. */
 async function resumeAccount(): Promise<{ data: ResultOf<'resumeAccount'> } | { error: Refusal }> {
-  const outcome = await callOperation('resumeAccount', {});
+  const outcome = await sendRequest('resumeAccount', {});
   if (!outcome.ok) {
     if (outcome.refusal.code === 'signed_out') await endSession();
     return { error: outcome.refusal };

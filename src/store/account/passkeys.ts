@@ -1,9 +1,9 @@
 import type { NewProfile } from '../../../domain/account/profile';
 import type { InputOf, Outcome } from '../../../domain/operations';
-import { isPassing } from '../../../domain/refusal';
+import { isTemporary } from '../../../domain/refusal';
 import { enterWithToken } from '../../api/auth';
 import { createPasskey, presentPasskey, retirePasskey } from '../../device/passkey';
-import { call } from '../call';
+import { askServer } from '../sync/requests';
 import type { AppThunk } from '../types';
 
 /** Null once it is done. */
@@ -12,13 +12,13 @@ type Ceremony = AppThunk<Promise<Outcome<'dismissed' | null>>>;
 const DISMISSED = { ok: true, result: 'dismissed' } as const;
 
 export const signInWithPasskey = (): Ceremony => async (dispatch) => {
-  const begun = await dispatch(call('beginPasskeySignIn', {}));
+  const begun = await dispatch(askServer('beginPasskeySignIn', {}));
   if (!begun.ok) return begun;
   const presented = await presentPasskey(begun.result);
   if (!presented.ok) return presented;
   if (!presented.result) return DISMISSED;
 
-  const finished = await dispatch(call('finishPasskeySignIn', presented.result));
+  const finished = await dispatch(askServer('finishPasskeySignIn', presented.result));
   if (finished.ok) return enterWithToken(finished.result.token);
   if (finished.refusal.code === 'passkey_unknown')
     void retirePasskey(begun.result.rpId, presented.result.credentialId);
@@ -33,25 +33,25 @@ export function newPasskeySignUp(): (profile: NewProfile) => Ceremony {
   let made: Omit<InputOf<'finishPasskeySignUp'>, 'profile'> | undefined;
   return (profile) => async (dispatch) => {
     if (!made) {
-      const begun = await dispatch(call('beginPasskeySignUp', profile));
+      const begun = await dispatch(askServer('beginPasskeySignUp', profile));
       if (!begun.ok) return begun;
       const created = await createPasskey(begun.result.options);
       if (!created.ok) return created;
       if (!created.result) return DISMISSED;
       made = { userId: begun.result.userId, attestation: created.result };
     }
-    const finished = await dispatch(call('finishPasskeySignUp', { ...made, profile }));
+    const finished = await dispatch(askServer('finishPasskeySignUp', { ...made, profile }));
     if (finished.ok) return enterWithToken(finished.result.token);
     if (finished.refusal.code === 'passkey_exists') return dispatch(signInWithPasskey());
-    if (!isPassing(finished.refusal)) made = undefined;
+    if (!isTemporary(finished.refusal)) made = undefined;
     return finished;
   };
 }
 
 export const addPasskey = (): Ceremony => async (dispatch) => {
-  const begun = await dispatch(call('beginAddingPasskey', {}));
+  const begun = await dispatch(askServer('beginAddingPasskey', {}));
   if (!begun.ok) return begun;
   const created = await createPasskey(begun.result);
   if (!created.ok) return created;
-  return created.result ? dispatch(call('finishAddingPasskey', created.result)) : DISMISSED;
+  return created.result ? dispatch(askServer('finishAddingPasskey', created.result)) : DISMISSED;
 };

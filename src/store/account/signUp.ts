@@ -2,10 +2,10 @@ import type { Credentials } from '../../../domain/account/credentials';
 import type { NewProfile } from '../../../domain/account/profile';
 import type { Outcome } from '../../../domain/operations';
 import { createEmailUser, endSession } from '../../api/auth';
-import { call } from '../call';
-import { selectIdentity } from '../session';
+import { askServer } from '../sync/requests';
 import type { AppThunk } from '../types';
 import { authRequest, refreshIdentity, sendVerification } from './email';
+import { selectIdentity } from './session';
 
 type Attempt = AppThunk<Promise<Outcome<null>>>;
 
@@ -13,7 +13,7 @@ type Attempt = AppThunk<Promise<Outcome<null>>>;
 export const createProfile =
   (profile: NewProfile): Attempt =>
   async (dispatch, getState) => {
-    const created = await dispatch(call('createProfile', profile));
+    const created = await dispatch(askServer('createProfile', profile));
     if (!created.ok) {
       // With either of these, the server no longer has the Auth user.
       if (['under_age', 'signed_out'].includes(created.refusal.code)) await endSession();
@@ -33,6 +33,6 @@ export const signUpWithEmail =
 
 /** Takes back the Auth user of a sign-up that got no further. Offline it stays, for the next sign-in to finish. */
 export const abandonSignUp = (): Attempt => async (dispatch) => {
-  await dispatch(call('abandonSignUp', {}));
+  await dispatch(askServer('abandonSignUp', {}));
   return endSession();
 };

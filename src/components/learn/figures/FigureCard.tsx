@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Exhibit } from '../../../data/lessons/lesson';
+import type { Exhibit } from '../../../../domain/learn/lessons/lesson';
 import { useLocale } from '../../../i18n';
 import { Card, Rule, Stack, Text } from '../../common';
 

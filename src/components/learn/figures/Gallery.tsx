@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import type { FigureOf } from '../../../../domain/learn/lessons/lesson';
 import { Picture } from '../../../assets/art/Picture';
-import type { FigureOf } from '../../../data/lessons/lesson';
 import { useLocale } from '../../../i18n';
 import { colors, radius, space } from '../../../theme';
 import { Row, Tappable, Text } from '../../common';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { FigureOf, LabelPart } from '../../../../domain/learn/lessons/lesson';
 import { INK, PAPER, VERMILION } from '../../../assets/art/shading';
-import type { FigureOf, LabelPart } from '../../../data/lessons/lesson';
 import { useLocale } from '../../../i18n';
 import { colors, radius, space } from '../../../theme';
 import { joinFacts } from '../../../utils/format';

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styleOf, type Designation } from '../../../../domain/catalogue/vocabulary';
 import { localised } from '../../../../domain/language';
+import { TERMS } from '../../../../domain/learn/glossary';
 import { PolishedGrain } from '../../../assets/art/PolishedGrain';
-import { TERMS } from '../../../data/glossary';
 import { useLocale } from '../../../i18n';
+import { STYLE_COLORS } from '../../catalogue/DesignationTag';
 import { Card, Row, Rule, Stack, Tag, Text } from '../../common';
-import { STYLE_COLORS } from '../../sake/DesignationTag';
 import { Scale } from './Scale';
 
 const RATIOS = [20, 30, 40, 50, 60, 70, 80, 90, 100];

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { FigureOf } from '../../../data/lessons/lesson';
+import type { FigureOf } from '../../../../domain/learn/lessons/lesson';
 import { useLocale } from '../../../i18n';
 import { ChipChoice } from '../../common';
 import { PrefectureMap } from '../../taste/PrefectureMap';

@@ -1,0 +1,71 @@
+import type { Page } from '@playwright/test';
+import type { Bar, Member } from '../../../dev/harness';
+import type { SakeOptions } from '../../../dev/harness/sakes';
+import { ordersOfGuest } from '../../../domain/orders/queries';
+import { expect, textsIn, type Open } from '../../support/fixtures';
+import { fact, heading, radio, shown } from '../../support/locators';
+
+/** What a guest does on their phone, in the language of `t`. */
+export function guestAt(page: Page, t = textsIn('en')) {
+  const button = (name: string) => page.getByRole('button', { name });
+  const sheet = page.getByRole('dialog');
+  const text = (words: string | RegExp) => shown(page, words, { exact: true });
+
+  async function choose(sakeName: string, qty = 1) {
+    await button(t('menu.list.add', { name: sakeName })).click();
+    if (qty > 1) await radio(sheet, String(qty)).click();
+  }
+
+  return {
+    page,
+    sheet,
+    button,
+    text,
+    choose,
+    fact: (label: string) => fact(page, label),
+
+    async enterPasscode(code: string) {
+      await page.getByRole('textbox', { name: t('visits.checkIn.passcode') }).fill(code);
+      await page.getByRole('button', { name: t('visits.checkIn.submit'), exact: true }).click();
+    },
+
+    async takeSeat(seat: string) {
+      await radio(page, seat).click();
+      await button(t('visits.seat.confirm')).click();
+    },
+
+    /** From the Menu. For one glass this is three taps. */
+    async order(sakeName: string, qty = 1) {
+      await choose(sakeName, qty);
+      await button(t('orders.serving.orderNow')).click();
+      await button(t('orders.cart.place')).click();
+    },
+
+    async seesOrder(number: number) {
+      const name = t('orders.orderNumber', { number });
+      await expect(heading(page, name)).toBeVisible();
+    },
+
+    openPayment: () => button(`${t('till.payment.pay')} · ¥`).click(),
+
+    /** From the Receipt: prints what the app hands to the browser's print dialog, as "Save as PDF" would. */
+    async shareReceipt(path?: string) {
+      await button(t('till.receipt.share')).click();
+      const paper = await page.context().newPage();
+      await paper.setContent((await page.locator('#printed-page').getAttribute('srcdoc'))!);
+      const pdf = await paper.pdf({ path, preferCSSPageSize: true });
+      const words = await paper.locator('body').innerText();
+      await paper.close();
+      return { pdf, words: words.replace(/\s+/g, ' ') };
+    },
+  };
+}
+
+/** A checked-in guest, with the Menu open on its one sake. */
+export async function seatedGuest(bar: Bar, open: Open, sakeOptions?: SakeOptions) {
+  const [member, { item }] = await Promise.all([bar.member('guest'), bar.addSake(sakeOptions)]);
+  await bar.seat(member);
+  return { member, item, guest: guestAt(await open(member, '/menu')) };
+}
+
+export const ordersOf = (bar: Bar, { userId }: Member) => bar.db.list(ordersOfGuest({ userId }));

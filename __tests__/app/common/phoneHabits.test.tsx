@@ -1,0 +1,71 @@
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
+import Share from 'react-native-share';
+import { devConfig } from '../../../dev/app/config';
+import { bottleLink } from '../../../domain/catalogue/links';
+import { RefusalNote } from '../../../src/components/common';
+import { shareFile } from '../../../src/device/share';
+import { i18n } from '../../../src/i18n';
+import { AppStack } from '../../../src/navigation/AppStack';
+import { linkingFor } from '../../../src/navigation/linking';
+import { Providers } from '../../../src/navigation/Providers';
+import { createStore, type AppStore } from '../../../src/store';
+import { BUSY_BAR_IDS, busyBarStore } from '../../support/busyBar';
+import { renderScreen } from '../../support/renderScreen';
+
+jest.mock('react-native-vision-camera', () => ({}));
+jest.useFakeTimers();
+
+const { t } = i18n;
+const navigation = createNavigationContainerRef();
+const press = (name: string) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+/** Starts the app from a link that the phone takes half a second to hand over. */
+async function launch(url: string, store: AppStore) {
+  jest
+    .mocked(Linking.getInitialURL)
+    .mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 500, url)));
+  render(
+    <Providers store={store} config={devConfig}>
+      <NavigationContainer ref={navigation} linking={linkingFor(devConfig.siteUrl)}>
+        <AppStack />
+      </NavigationContainer>
+    </Providers>,
+  );
+  await act(() => jest.advanceTimersByTimeAsync(500));
+}
+
+test('a bottle scanned with the phone’s own camera opens, however slowly the app starts', async () => {
+  await launch(bottleLink(devConfig.siteUrl, BUSY_BAR_IDS.qrToken), busyBarStore());
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'SakeDetail',
+    params: { sakeId: BUSY_BAR_IDS.sakeId },
+  });
+});
+
+test('the system’s back leads from the age refusal to the date as it was typed', async () => {
+  await launch('mokkiri://sign-up', createStore());
+  await press(t('common.next'));
+  fireEvent.changeText(screen.getByLabelText(t('account.displayName')), 'Aoi');
+  await press(t('common.next'));
+  const year = String(new Date().getFullYear() - 18);
+  for (const [label, text] of Object.entries({ Year: year, Month: '4', Day: '23' }))
+    fireEvent.changeText(screen.getByLabelText(label), text);
+  await press(t('common.next'));
+  expect(screen.getByText(t('account.refusals.under_age'))).toBeOnTheScreen();
+
+  await act(async () => navigation.goBack());
+  expect(screen.getByLabelText('Year')).toHaveDisplayValue(year);
+});
+
+test('VoiceOver reads a refusal as it appears', () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
+  renderScreen(() => <RefusalNote refusal={{ code: 'offline' }} />);
+  expect(announce).toHaveBeenLastCalledWith(t('common.refusals.offline'), { queue: true });
+});
+
+test('a file named after any sake gets an address that Android accepts', async () => {
+  await shareFile({ fileName: 'No.6[S/type].png', mimeType: 'image/png', base64: btoa('picture') });
+  expect(jest.mocked(Share.open).mock.lastCall![0].url).toMatch(/\/No\.6_S_type_\.png$/);
+});

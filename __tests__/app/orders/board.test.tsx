@@ -1,0 +1,106 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { trigger } from 'react-native-haptic-feedback';
+import type { Order } from '../../../domain/orders/records';
+import { advanced } from '../../../domain/orders/transitions';
+import { UNDO_WINDOW } from '../../../src/components/orders/board/UndoButton';
+import OrderBoardScreen from '../../../src/screens/staff/OrderBoardScreen';
+import type { AppStore } from '../../../src/store';
+import { networkChanged } from '../../../src/store/sync/device';
+import { listenerDropped } from '../../../src/store/sync/feeds';
+import { FRIDAY_EVENING, placedOrder, served } from '../../support/orders';
+import { deliver, memberStore, renderScreen } from '../../support/renderScreen';
+
+jest.mock('../../../src/api/operations', () => ({ sendRequest: () => new Promise(() => undefined) }));
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: FRIDAY_EVENING });
+  jest.clearAllMocks();
+});
+afterEach(() => jest.useRealTimers());
+
+const ready = advanced(placedOrder(), 'ready', FRIDAY_EVENING);
+const SERVE = { operation: 'advanceOrder', input: { orderId: ready.id, to: 'served' } };
+
+const boardOf = (...orders: Order[]) => ({
+  board: Object.fromEntries(orders.map((order) => [order.id, order])),
+});
+const showBoard = (...orders: Order[]) =>
+  renderScreen(OrderBoardScreen, { store: memberStore({ ...boardOf(...orders), floor: {} }, 'staff') });
+const press = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
+const wait = (ms: number) => act(() => jest.advanceTimersByTime(ms));
+const queuedCalls = (store: AppStore) =>
+  Object.values(store.getState().outbox.edits).map((edit) => edit.call);
+
+test('Served is sent only when the time for undoing has passed', () => {
+  const store = showBoard(ready);
+  press('Served');
+  expect(trigger).toHaveBeenCalledWith('impactLight');
+  wait(UNDO_WINDOW - 1);
+  expect(queuedCalls(store)).toEqual([]);
+  wait(1);
+  expect(queuedCalls(store)).toEqual([SERVE]);
+  expect(screen.getByRole('button', { name: 'Take payment' })).toBeOnTheScreen();
+});
+
+test('an undone Served is never sent', () => {
+  const store = showBoard(ready);
+  press('Served');
+  press('Undo');
+  wait(2 * UNDO_WINDOW);
+  expect(screen.getByRole('button', { name: 'Served' })).toBeOnTheScreen();
+  screen.unmount();
+  expect(queuedCalls(store)).toEqual([]);
+});
+
+test.each([
+  ['the board', () => screen.unmount()],
+  [
+    'the app',
+    () =>
+      act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, tell]) => tell('background'))),
+  ],
+])('leaving %s sends a held Served at once', (_, leave) => {
+  const store = showBoard(ready);
+  press('Served');
+  leave();
+  expect(queuedCalls(store)).toEqual([SERVE]);
+});
+
+test('an unsent Served does not bring back an order that was settled elsewhere', () => {
+  const store = showBoard(ready);
+  press('Served');
+  wait(UNDO_WINDOW);
+  act(() => deliver(store, boardOf()));
+  expect(screen.getByText('Nothing is waiting to be paid.')).toBeOnTheScreen();
+});
+
+test('a new order is signalled once, and those already there are not', () => {
+  const [first, second] = [placedOrder(), placedOrder({ number: 2 })];
+  const store = showBoard(first);
+  expect(trigger).not.toHaveBeenCalled();
+  act(() => deliver(store, boardOf(first, second)));
+  expect(screen.getByText('New order 2: Aoi')).toBeOnTheScreen();
+  act(() => deliver(store, boardOf(ready, second)));
+  expect(trigger).toHaveBeenCalledTimes(1);
+});
+
+test('the board says when it has stopped being live', () => {
+  const store = showBoard();
+  expect(screen.getByText('Live')).toBeOnTheScreen();
+  act(() => void store.dispatch(listenerDropped('floor')));
+  expect(screen.getByText('Connecting')).toBeOnTheScreen();
+  act(() => void store.dispatch(networkChanged(false)));
+  expect(screen.getByText('Not live')).toBeOnTheScreen();
+});
+
+test('the sum being paid does not move when another glass is served, and the change is worked out', () => {
+  const first = served(placedOrder());
+  const store = showBoard({ ...first, paymentStatus: 'failed', counterRequestedAt: FRIDAY_EVENING });
+  expect(screen.getByLabelText('Order 1')).toHaveTextContent(/Payment failed.*Paying at counter/);
+  press('Take payment');
+  act(() => deliver(store, boardOf(first, served(placedOrder({ number: 2 })))));
+  fireEvent.changeText(screen.getByLabelText('Amount received'), '１０００');
+  expect(screen.getByRole('button', { name: /Record payment/ })).toHaveTextContent(/¥880$/);
+  expect(screen.getByText('¥120')).toBeOnTheScreen();
+});

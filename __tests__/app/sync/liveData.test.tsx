@@ -1,0 +1,111 @@
+import { screen } from '@testing-library/react-native';
+import type { InputOf } from '../../../domain/operations';
+import { HOUR, MINUTE, SECOND } from '../../../domain/time';
+import { listen } from '../../../src/api/feeds';
+import { sendRequest } from '../../../src/api/operations';
+import MySakeScreen from '../../../src/screens/MySakeScreen';
+import { chooseLanguage } from '../../../src/store/account/profile';
+import { accountChanged, selectIdentity } from '../../../src/store/account/session';
+import { rateSake, selectRating } from '../../../src/store/journal/ratings';
+import { selectMenu } from '../../../src/store/menu/offers';
+import { networkChanged, selectClockOffset } from '../../../src/store/sync/device';
+import { keepFeedsLive } from '../../../src/store/sync/live';
+import { pollFeeds } from '../../../src/store/sync/poll';
+import { askServer } from '../../../src/store/sync/requests';
+import { keepSendingEdits } from '../../../src/store/sync/sendEdits';
+import { memberStore, renderScreen, USER_ID } from '../../support/renderScreen';
+
+jest.mock('../../../src/api/feeds');
+jest.mock('../../../src/api/operations');
+
+const TIMEOUT = { ok: false, refusal: { code: 'timeout' } } as const;
+const answer = (result: object[]) =>
+  jest.mocked(sendRequest).mockResolvedValue({ ok: true, result } as never);
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('back from a dead spot, the phone catches up even though its listeners never noticed', async () => {
+  jest.mocked(listen).mockImplementation((_, __, observer) => {
+    observer.onDocuments([]);
+    return () => undefined;
+  });
+  answer([]);
+  const store = memberStore();
+  const stop = keepFeedsLive(store, USER_ID, 'guest');
+  store.dispatch(networkChanged(false));
+  await jest.advanceTimersByTimeAsync(20 * SECOND);
+
+  answer([{ feed: 'menu', cursor: 1, records: { current: { offers: {}, orderingPaused: true } } }]);
+  store.dispatch(networkChanged(true));
+  await jest.advanceTimersByTimeAsync(SECOND);
+  stop();
+  expect(selectMenu(store.getState()).orderingPaused).toBe(true);
+});
+
+test('a catalogue that is slow to arrive is not fetched a second time, unless its listener drops', async () => {
+  const observers: Parameters<typeof listen>[2][] = [];
+  jest.mocked(listen).mockImplementation((_, __, observer) => {
+    observers.push(observer);
+    return () => undefined;
+  });
+  const polled = new Set<string>();
+  jest.mocked(sendRequest).mockImplementation(async (name, input) => {
+    if (name === 'poll') for (const { feed } of (input as InputOf<'poll'>).positions) polled.add(feed);
+    return TIMEOUT;
+  });
+  const stop = keepFeedsLive(memberStore(), USER_ID, 'guest');
+  await jest.advanceTimersByTimeAsync(MINUTE);
+  expect([polled.has('orders'), polled.has('catalogue')]).toEqual([true, false]);
+
+  observers.forEach((observer) => observer.onDropped());
+  await jest.advanceTimersByTimeAsync(15 * SECOND);
+  stop();
+  expect(polled).toContain('catalogue');
+});
+
+test('a poll from before signing out and in again does not pass an emptied History off as current', async () => {
+  const store = memberStore({ history: {} });
+  const { cursor } = store.getState().feeds.history;
+  answer([{ feed: 'history', cursor, records: {} }]);
+  const polling = store.dispatch(pollFeeds(['history']));
+  store.dispatch(accountChanged({ identity: selectIdentity(store.getState()), feeds: {}, slices: {} }));
+  await polling;
+  expect(store.getState().feeds.history).toMatchObject({ loaded: false, cursor: 0 });
+});
+
+test('a review stays on the phone when the signal goes just after it was sent', async () => {
+  jest
+    .mocked(sendRequest)
+    .mockImplementation(async (name) =>
+      name === 'poll' ? TIMEOUT : { ok: true, result: null, serverTime: Date.now() },
+    );
+  const store = memberStore({ ratings: {} });
+  const stop = keepSendingEdits(store, USER_ID);
+  store.dispatch(rateSake('kawakaze', { stars: 4, text: 'Melon' }));
+  await jest.advanceTimersByTimeAsync(SECOND);
+  stop();
+  expect(selectRating(store.getState(), 'kawakaze')).toMatchObject({ text: 'Melon' });
+});
+
+test('a reply that waited while the phone slept does not set its clock back', async () => {
+  const store = memberStore();
+  async function callTaking(duration: number) {
+    jest.mocked(sendRequest).mockImplementation(async () => {
+      const serverTime = Date.now() + HOUR;
+      jest.setSystemTime(Date.now() + duration);
+      return { ok: true, result: null, serverTime };
+    });
+    await store.dispatch(askServer('callStaff', { reason: 'water' }));
+    return selectClockOffset(store.getState());
+  }
+  expect(await callTaking(0)).toBe(HOUR);
+  expect(await callTaking(10 * MINUTE)).toBe(HOUR);
+});
+
+test('a language chosen before the profile has arrived is not taken for the profile', () => {
+  const store = memberStore();
+  store.dispatch(chooseLanguage('en'));
+  renderScreen(MySakeScreen, { store });
+  expect(screen.getByText('Want to try')).toBeOnTheScreen();
+});

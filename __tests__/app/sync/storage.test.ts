@@ -1,0 +1,108 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createStore } from '../../../src/store';
+import { accountChanged } from '../../../src/store/account/session';
+import { selectSakes } from '../../../src/store/catalogue';
+import { AccountStorage } from '../../../src/store/sync/AccountStorage';
+import { editQueued } from '../../../src/store/sync/outbox';
+import { deliver } from '../../support/renderScreen';
+
+const NOTE = { feed: 'notes', id: 'entry', fields: { text: 'Melon' } } as const;
+const CATALOGUE_KEY = 'mokkiri/v1/shared/feed/catalogue/';
+
+const settled = () => new Promise((resolve) => setTimeout(resolve));
+
+function packs(count: number, notesJa = '') {
+  const sakesOf = (pack: number) =>
+    Array.from({ length: 50 }, (_, index) => [`${pack}-${index}`, { notesJa }]);
+  return Object.fromEntries(
+    Array.from({ length: count }, (_, pack) => [
+      `pack-${pack}`,
+      { sakes: Object.fromEntries(sakesOf(pack)), breweries: {} },
+    ]),
+  );
+}
+
+async function launch(userId = 'aoi') {
+  await settled();
+  const [store, storage] = [createStore(), new AccountStorage(userId)];
+  const identity = { userId, role: 'guest', email: null, emailVerified: false } as const;
+  store.dispatch(accountChanged({ identity, ...(await storage.read()) }));
+  storage.follow(store);
+  return Object.assign(store, { signOut: () => storage.close() });
+}
+
+async function launchWithData() {
+  const store = await launch();
+  deliver(store, { catalogue: packs(3), lists: { aoi: { wantToTry: ['0-1'] } } });
+  store.dispatch(editQueued(NOTE));
+  await settled();
+  return store;
+}
+
+beforeEach(() => AsyncStorage.clear());
+
+test('a restart brings back feeds, cursors and unsent edits', async () => {
+  const before = (await launchWithData()).getState();
+  const { feeds, outbox } = (await launch()).getState();
+  expect(feeds.catalogue).toEqual({ ...before.feeds.catalogue, link: 'waiting' });
+  expect(feeds.lists.records).toEqual({ aoi: { wantToTry: ['0-1'] } });
+  expect(Object.values(outbox.edits)).toEqual([NOTE]);
+});
+
+test('another account shares the catalogue and nothing personal', async () => {
+  await launchWithData();
+  const state = (await launch('sam')).getState();
+  expect(Object.keys(selectSakes(state))).toHaveLength(150);
+  expect([state.feeds.lists.loaded, state.outbox.edits]).toEqual([false, {}]);
+});
+
+test('signing out removes personal caches and keeps unsent edits for that account', async () => {
+  await (await launchWithData()).signOut();
+  const { feeds, outbox } = (await launch()).getState();
+  expect([feeds.lists.loaded, Object.values(outbox.edits)]).toEqual([false, [NOTE]]);
+});
+
+test('a disk that fails does not stop an account from being signed out', async () => {
+  const store = await launchWithData();
+  jest.mocked(AsyncStorage.getAllKeys).mockRejectedValueOnce(new Error('disk I/O error'));
+  await expect(store.signOut()).resolves.toBeUndefined();
+});
+
+test.each([
+  ['cut short', () => AsyncStorage.setItem(`${CATALOGUE_KEY}1`, '{"pack-1":{"sak')],
+  ['missing', () => AsyncStorage.removeItem(`${CATALOGUE_KEY}1`)],
+])('with a piece %s, that feed is fetched anew and the queue is kept', async (_, damage) => {
+  await launchWithData();
+  await damage();
+  const { feeds, outbox } = (await launch()).getState();
+  expect(feeds.catalogue).toMatchObject({ loaded: false, cursor: 0 });
+  expect([feeds.lists.loaded, Object.values(outbox.edits)]).toEqual([true, [NOTE]]);
+});
+
+test('on a full phone, caches give up their room to an unsent edit', async () => {
+  const store = await launch();
+  deliver(store, { catalogue: packs(3) });
+  await settled();
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
+  store.dispatch(editQueued(NOTE));
+
+  const { feeds, outbox } = (await launch()).getState();
+  expect([feeds.catalogue.loaded, Object.values(outbox.edits)]).toEqual([false, [NOTE]]);
+});
+
+test('10,000 sakes are stored in entries that Android can read, and an edit rewrites one', async () => {
+  const store = await launch();
+  deliver(store, { catalogue: packs(200, '香'.repeat(300)) });
+  await settled();
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(Math.max(...entries.map(([, value]) => Buffer.byteLength(value!)))).toBeLessThan(2_000_000);
+
+  jest.mocked(AsyncStorage.setItem).mockClear();
+  deliver(store, { catalogue: packs(1, 'Edited') });
+  const sakes = selectSakes((await launch()).getState());
+  expect(jest.mocked(AsyncStorage.setItem).mock.calls.map(([key]) => key)).toEqual([
+    `${CATALOGUE_KEY}0`,
+    `${CATALOGUE_KEY}manifest`,
+  ]);
+  expect([Object.keys(sakes).length, sakes['0-0']?.notesJa]).toEqual([10_000, 'Edited']);
+});

@@ -1,0 +1,139 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { generatePDF } from 'react-native-html-to-pdf';
+import Share from 'react-native-share';
+import type { Order } from '../../../domain/orders/records';
+import { paid, refunded } from '../../../domain/till/settlement';
+import { DAY } from '../../../domain/time';
+import { i18n } from '../../../src/i18n';
+import CartScreen from '../../../src/screens/CartScreen';
+import ReceiptScreen from '../../../src/screens/ReceiptScreen';
+import { requestedLines, selectCartTotals } from '../../../src/store/orders/checkout';
+import { receiptHtml } from '../../../src/utils/receiptHtml';
+import { addToCart, orderFrom, storeAtBar } from '../../support/menu';
+import { FRIDAY_EVENING, placedOrder, served } from '../../support/orders';
+import { memberStore, renderScreen } from '../../support/renderScreen';
+
+const ISSUER = {
+  name: '酒亭 もっきり',
+  address: '東京都台東区',
+  contact: '',
+  registrationNumber: 'T1234567890123',
+};
+const STAMP = { at: FRIDAY_EVENING, businessDay: '2027-01-08', by: 'haru' };
+
+const settled = (order: Order, issuer = {}) =>
+  paid(served(order), { method: 'cash', paymentRef: 'till', issuer: { ...ISSUER, ...issuer } }, STAMP).order;
+
+const openReceipt = (order: Order) =>
+  renderScreen(ReceiptScreen, {
+    store: memberStore({ orders: { [order.id]: order } }),
+    params: { orderId: order.id },
+  });
+
+/** The HTML that the PDF is made from. */
+async function share() {
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Share as PDF' })));
+  return jest.mocked(generatePDF).mock.lastCall![0].html;
+}
+
+const wordsOf = (html: string) => html.replace(/<[^>]+>/g, ' ').replace(/\s+/g, ' ');
+
+beforeEach(() => {
+  jest.mocked(generatePDF).mockResolvedValue({ filePath: '/cache/random.pdf', base64: btoa('%PDF') });
+});
+
+test.each([
+  { prices: [854], tax: '¥85', total: '¥939' },
+  { prices: [855], tax: '¥85', total: '¥940' },
+  { prices: [856], tax: '¥86', total: '¥942' },
+  { prices: [106, 106], tax: '¥21', total: '¥233' },
+])(
+  'lines of $prices yen carry $tax of tax in the cart, the receipt and the PDF',
+  async ({ prices, tax, total }) => {
+    const menu = Object.fromEntries(
+      prices.map((priceJpy, index) => [`Sake${index}`, { items: [{ priceJpy }] }]),
+    );
+    const store = storeAtBar(menu);
+    const lines = requestedLines(Object.keys(menu).map((sakeId) => addToCart(store, sakeId)));
+    const totals = new RegExp(`Consumption tax 10% ?${tax} ?Total ?${total}`);
+
+    renderScreen(CartScreen, { store });
+    expect(screen.root).toHaveTextContent(totals);
+
+    const expectedTotalJpy = selectCartTotals(store.getState()).totalJpy;
+    openReceipt(settled(orderFrom(store, { orderId: 'order', lines, note: '', expectedTotalJpy })));
+    expect(screen.root).toHaveTextContent(totals);
+    expect(wordsOf(await share())).toMatch(totals);
+  },
+);
+
+test('a sake, a bar and a refund reason named like markup stay text', async () => {
+  const name = '<b>&"';
+  const store = storeAtBar({ Odd: { nameEn: name } });
+  const lines = requestedLines([addToCart(store, 'Odd')]);
+  renderScreen(CartScreen, { store });
+  expect(screen.getByText(name)).toBeVisible();
+
+  const order = settled(orderFrom(store, { orderId: 'order', lines, note: '', expectedTotalJpy: 880 }), {
+    name,
+  });
+  openReceipt(refunded(order, { ...STAMP, reason: name }).order);
+  expect(screen.getAllByText(name)).toHaveLength(3);
+  const html = await share();
+  expect(html).not.toContain('<b>');
+  expect(html.match(/&#60;b&#62;&#38;&#34;/g)).toHaveLength(3);
+});
+
+test('a Japanese receipt carries all that a simplified qualified invoice needs', () => {
+  const order = settled(placedOrder({ number: 42, qty: 2 }));
+  const words = wordsOf(receiptHtml(order, order.receipt!, i18n.getFixedT('ja'), 'ja'));
+  for (const needed of [
+    '適格簡易請求書',
+    '酒亭 もっきり',
+    '登録番号 T1234567890123',
+    '領収書番号 20270108-042',
+    '提供日時 2027年1月8日 19:00',
+    '川風 90 ml × 2 ¥1,600',
+    '10%対象（税込） ¥1,760',
+    '消費税（10%） ¥160',
+  ]) {
+    expect(words).toContain(needed);
+  }
+});
+
+test('without a registration number, nothing claims to be a qualified invoice', async () => {
+  openReceipt(settled(placedOrder(), { registrationNumber: null }));
+  expect(screen.getByText('Paid')).toBeVisible();
+  expect(screen.queryByText(/qualified|Registration/)).toBeNull();
+  expect(await share()).not.toMatch(/qualified|Registration/);
+});
+
+test('a refunded receipt is stamped with both dates', async () => {
+  const refund = { ...STAMP, at: FRIDAY_EVENING + 2 * DAY, reason: 'Wrong sake' };
+  openReceipt(refunded(settled(placedOrder()), refund).order);
+  const stamps = /Paid ?2027\.01\.08 ?Refunded ?2027\.01\.10/;
+  expect(screen.root).toHaveTextContent(stamps);
+  expect(wordsOf(await share())).toMatch(stamps);
+});
+
+test('an unpaid order has no receipt to share', () => {
+  openReceipt(served(placedOrder()));
+  expect(screen.getByText('No receipt yet')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Share as PDF' })).toBeNull();
+});
+
+test('the share sheet gets the PDF under the receipt’s number', async () => {
+  openReceipt(settled(placedOrder({ number: 42 })));
+  await share();
+  const { url, type } = jest.mocked(Share.open).mock.lastCall![0];
+  expect([url, type]).toEqual([expect.stringMatching(/\/receipt-20270108-042\.pdf$/), 'application/pdf']);
+  expect(await new File(url!).text()).toBe('%PDF');
+});
+
+test('a PDF that cannot be made is reported', async () => {
+  jest.mocked(generatePDF).mockRejectedValue(new Error('No space left'));
+  openReceipt(settled(placedOrder()));
+  await share();
+  expect(screen.getByText(/The PDF couldn’t be made/)).toBeVisible();
+});

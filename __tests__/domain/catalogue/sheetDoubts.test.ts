@@ -1,0 +1,73 @@
+import { read, readCell } from '../../support/readList';
+import { csv } from '../../support/sheets';
+
+test.each<[string, string, string, object]>([
+  ['造り', '袋吊り・無濾過生原酒', '袋吊り', { tags: ['nama', 'genshu', 'muroka'] }],
+  ['種類', '純米 辛口', '辛口', { designation: 'junmai' }],
+  ['合う料理', '刺身、塩辛、からすみ', '塩辛, からすみ', { pairings: ['sashimi'] }],
+  ['Food', 'Sea bream and pizza', 'pizza', { pairings: ['seafood'] }],
+  ['温度', '冷酒（燗は不可）', '燗は不可', { temperatures: ['hanabie'] }],
+  ['Temperature', 'Chilled, never hot', 'never hot', { temperatures: ['hanabie'] }],
+])('under %s, the preview says that %s loses %s', async (column, cell, words, kept) => {
+  expect(await readCell(column, cell)).toMatchObject({
+    listings: [kept],
+    adjustments: [{ code: 'unknown_words', row: 2, column, details: { words } }],
+  });
+});
+
+test.each<[string, string[], object]>([
+  [
+    'a merged cell that CSV has left blank',
+    ['蔵元,酒名,価格', '雪灯酒造,雪灯,800', ',初雪,700'],
+    { code: 'blank_under', row: 3, column: '蔵元', value: '雪灯酒造' },
+  ],
+  [
+    'a name that may be a caption',
+    ['酒名,価格', '季節のおすすめ,', '雪灯,800'],
+    { code: 'name_only', row: 2 },
+  ],
+  ['a character that Shift_JIS lacks', ['酒名', '雪灯 生?', '山眠？'], { code: 'lost_character', row: 2 }],
+  ['a price split at its comma', ['酒名,価格,備考', '雪灯,1,200', '山眠,700'], { code: 'low_price', row: 2 }],
+])('%s is imported as written, and pointed out', async (_, lines, doubt) => {
+  const { listings, problems } = await read(csv(...lines));
+  expect(listings).toHaveLength(2);
+  expect(problems).toMatchObject([doubt]);
+});
+
+test.each<[string, string[], object]>([
+  ['beneath', ['酒名,蔵元', '雪灯,雪灯酒造', '', '蔵元,酒名', '山眠酒造,山眠'], { row: 4 }],
+  ['above', ['酒名,価格', '山眠,700', '', '酒名,蔵元,価格', '雪灯,雪灯酒造,800'], { row: 1 }],
+  ['beside', ['酒名,蔵元,,酒名,蔵元', '雪灯,雪灯酒造,,山眠,山眠酒造'], { row: 1, column: 'D' }],
+])('another list %s the one that is read is reported, not mixed into it', async (_, lines, place) => {
+  expect(await read(csv(...lines))).toMatchObject({
+    listings: [{ nameJa: '雪灯', brewery: { nameJa: '雪灯酒造' } }],
+    problems: [{ code: 'second_list', ...place }],
+  });
+});
+
+test('a list with no header loses only its first row, and says so', async () => {
+  const file = csv('雪灯,軽い', '山眠,料理に合う', '月舟,重い');
+  expect(await read(file, { columns: [{ field: 'nameJa', servingMl: null }] })).toMatchObject({
+    listings: [{ nameJa: '山眠' }, { nameJa: '月舟' }],
+    problems: [{ code: 'taken_as_header', row: 1, value: '雪灯' }],
+  });
+});
+
+test('a ditto mark reaches past a caption and a repeated header', async () => {
+  const { listings } = await read(csv('酒名,蔵元', '雪灯,雪灯酒造', '～ 燗酒 ～,', '酒名,蔵元', '初雪,↑'));
+  expect(listings.map(({ brewery }) => brewery.nameJa)).toEqual(['雪灯酒造', '雪灯酒造']);
+});
+
+test('a bottle’s price never stands in for a missing price of a glass', async () => {
+  expect(await read(csv('酒名,ボトル価格,90ml', '雪灯,6000,800', '山眠,5000,'))).toMatchObject({
+    listings: [{ prices: { 90: 800 } }, { stock: [] }],
+    problems: [2, 3].map((row) => ({ code: 'two_prices', row, column: 'ボトル価格' })),
+  });
+});
+
+test.each([
+  ['each heading', ['酒名,90ml（税込）,180ml（税抜）', '雪灯,880,1500']],
+  ['a footnote', ['酒名,90ml,180ml', '雪灯,880,1650', '価格はすべて税込です']],
+])('tax may be stated in %s', async (_, lines) => {
+  expect((await read(csv(...lines))).listings).toMatchObject([{ prices: { 90: 800, 180: 1500 } }]);
+});

@@ -1,0 +1,88 @@
+import { openBar, type Bar, type Member } from '../../../dev/harness';
+import { place, serve, servingsLeft, verdictOf } from '../../../dev/harness/service';
+import { historyOfGuest } from '../../../domain/journal/queries';
+import type { MenuItem } from '../../../domain/menu/records';
+import type { Order } from '../../../domain/orders/records';
+
+let bar: Bar;
+let staff: Member;
+let guest: Member;
+let item: MenuItem;
+let order: Order;
+
+const stored = () => bar.db.get('orders', order.id);
+const history = () => bar.db.list(historyOfGuest({ userId: guest.userId }));
+const advance = (to: 'ready' | 'served', by = staff) =>
+  by.call('advanceOrder', { orderId: order.id, to }).then(verdictOf);
+const cancel = (by: Member, reason = '') =>
+  by.call('cancelOrder', { orderId: order.id, reason }).then(verdictOf);
+const writeOff = (reason: string) => staff.call('writeOff', { orderId: order.id, reason }).then(verdictOf);
+
+beforeAll(async () => {
+  bar = await openBar();
+  staff = await bar.member('staff');
+});
+beforeEach(async () => {
+  [guest, { item }] = await Promise.all([bar.member(), bar.addSake()]);
+  await bar.seat(guest);
+  order = await place(guest, [item, 2]);
+});
+afterAll(() => bar.close());
+
+test('an order cannot skip Ready or go back, and serving it twice records it once', async () => {
+  expect(await advance('served')).toBe('order_not_ready');
+  await serve(staff, order);
+  const served = await stored();
+  expect(served).toMatchObject({ status: 'served', open: true, servedAt: expect.any(Number) });
+
+  expect([await advance('ready'), await advance('served')]).toEqual(['ok', 'ok']);
+  expect(await stored()).toEqual(served);
+  expect(await history()).toMatchObject([{ type: 'served', orderLineId: order.lines[0]!.id }]);
+});
+
+test('a guest cancels their own order, and its stock returns even to a sake now off the menu', async () => {
+  await staff.ok('setOnMenu', { sakeId: item.sakeId, onMenu: false });
+  expect([await cancel(guest), await cancel(guest)]).toEqual(['ok', 'ok']);
+  expect(await stored()).toMatchObject({ status: 'cancelled', cancelReason: null, open: false });
+  expect(await servingsLeft(bar, item)).toBe(10);
+  expect(await advance('ready')).toBe('order_cancelled');
+});
+
+test('staff must say why they cancel', async () => {
+  expect([await cancel(staff), await cancel(staff, 'Corked')]).toEqual(['reason_required', 'ok']);
+  expect(await stored()).toMatchObject({ cancelReason: 'Corked' });
+});
+
+test('nobody cancels an order that is Ready', async () => {
+  await advance('ready');
+  expect([await cancel(guest), await cancel(staff, 'Late')]).toEqual([
+    'too_late_to_cancel',
+    'too_late_to_cancel',
+  ]);
+  expect(await servingsLeft(bar, item)).toBe(8);
+});
+
+test('neither another guest nor demoted staff can touch an order', async () => {
+  const [other, demoted] = await Promise.all([bar.member(), bar.member('staff', { role: 'guest' })]);
+  for (const outsider of [other, demoted]) {
+    expect([await cancel(outsider, 'Why not'), await advance('ready', outsider)]).toEqual([
+      'not_found',
+      'forbidden',
+    ]);
+  }
+  expect(await stored()).toEqual(order);
+});
+
+test('a spilt Ready order is written off once: it keeps its status, and stock and history stay as they were', async () => {
+  expect(await writeOff('Too soon')).toBe('order_not_ready');
+  await advance('ready');
+  expect([await writeOff('Spilt'), await writeOff('Again')]).toEqual(['ok', 'ok']);
+
+  expect(await stored()).toMatchObject({
+    status: 'ready',
+    open: false,
+    writeOff: { reason: 'Spilt', by: staff.userId },
+  });
+  expect(await advance('served')).toBe('order_written_off');
+  expect([await servingsLeft(bar, item), await history()]).toEqual([8, []]);
+});

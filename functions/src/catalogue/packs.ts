@@ -1,0 +1,48 @@
+import { breweryFrom, sakeFrom, type BreweryDraft, type SakeDraft } from '../../../domain/catalogue/drafts';
+import type { Brewery, CataloguePack, Sake } from '../../../domain/catalogue/records';
+import { CURRENT } from '../../../domain/collections';
+import { byId } from '../../../domain/lists';
+import type { Transaction } from '../database';
+
+/** Fifty records with every text at its limit still fit Firestore's 1 MiB document. */
+export const PACK_SIZE = 50;
+
+/** Saves sakes and breweries together with the packs that carry them to phones. */
+export async function saveToCatalogue(
+  tx: Transaction,
+  { sakes = [], breweries = [] }: { sakes?: readonly SakeDraft[]; breweries?: readonly BreweryDraft[] },
+): Promise<void> {
+  const [size, storedSakes, storedBreweries] = await Promise.all([
+    tx.get('catalogueSize', CURRENT),
+    Promise.all(sakes.map(({ id }) => tx.get('sakes', id))),
+    Promise.all(breweries.map(({ id }) => tx.get('breweries', id))),
+  ]);
+  let records = size?.records ?? 0;
+  const nextPackId = () => `pack-${Math.floor(records++ / PACK_SIZE)}`;
+
+  const savedBreweries = breweries.map((draft, index) =>
+    breweryFrom(draft, storedBreweries[index]?.packId ?? nextPackId()),
+  );
+  const savedSakes = sakes.map((draft, index) => sakeFrom(draft, storedSakes[index]?.packId ?? nextPackId()));
+
+  savedBreweries.forEach((brewery) => tx.set('breweries', brewery.id, brewery));
+  savedSakes.forEach((sake) => tx.set('sakes', sake.id, sake));
+  if (records !== size?.records) tx.set('catalogueSize', CURRENT, { records });
+  await repack(tx, savedSakes, savedBreweries);
+}
+
+async function repack(tx: Transaction, sakes: Sake[], breweries: Brewery[]): Promise<void> {
+  const packIds = new Set([...sakes, ...breweries].map(({ packId }) => packId));
+  await Promise.all(
+    [...packIds].map(async (packId) => {
+      const inPack = <Item extends Sake | Brewery>(items: Item[]) =>
+        byId(items.filter((item) => item.packId === packId));
+      const stored = await tx.get('catalogue', packId);
+      const pack: CataloguePack = {
+        sakes: { ...stored?.sakes, ...inPack(sakes) },
+        breweries: { ...stored?.breweries, ...inPack(breweries) },
+      };
+      tx.set('catalogue', packId, pack);
+    }),
+  );
+}

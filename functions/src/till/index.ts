@@ -1,0 +1,14 @@
+import { pay, paymentOptions } from './charges';
+import { payAtCounter, recordPayment, refund, writeOff } from './counter';
+import { dayReport, monthReport } from './reports';
+
+export const tillHandlers = {
+  paymentOptions,
+  pay,
+  payAtCounter,
+  recordPayment,
+  writeOff,
+  refund,
+  dayReport,
+  monthReport,
+};

@@ -1,0 +1,53 @@
+import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDialogs } from '../../context/dialogs';
+import { selectUserId } from '../../store/account/session';
+import { abandonSignUp } from '../../store/account/signUp';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import type { StepPosition } from '../common';
+
+/**
+ * Moves through sign-up, and asks before typing is lost. The system's back gesture goes back one question, or calls
+ * `uncover` while another page covers the questions.
+ */
+export function useSteps(typed: boolean, uncover?: () => void) {
+  const { t } = useTranslation();
+  const { confirm } = useDialogs();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const signedIn = useAppSelector(selectUserId) !== null;
+  const [position, setPosition] = useState<StepPosition>({ index: 0, heading: 'forward' });
+  const [leaving, setLeaving] = useState(false);
+
+  // Welcome is a route only once the session has ended.
+  useEffect(() => {
+    if (leaving && !signedIn) navigation.dispatch(StackActions.popTo('Welcome'));
+  }, [leaving, signedIn, navigation]);
+
+  function leave(): void {
+    setLeaving(true);
+    if (signedIn) void dispatch(abandonSignUp());
+  }
+
+  const mayLeave = () =>
+    confirm({
+      title: t('account.signUp.stop.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('account.signUp.stop.confirm'),
+      cancelLabel: t('account.signUp.stop.keep'),
+      destructive: true,
+    });
+
+  const backTo = (index: number) => setPosition({ index, heading: 'back' });
+
+  async function back(): Promise<void> {
+    if (position.index > 0) backTo(position.index - 1);
+    else if (!(typed || signedIn) || (await mayLeave())) leave();
+  }
+
+  usePreventRemove(!leaving && (typed || position.index > 0), uncover ?? (() => void back()));
+
+  const forward = () => setPosition({ index: position.index + 1, heading: 'forward' });
+  return { position, leaving, forward, back, backTo, leave };
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { grandTotalOf } from '../../../domain/orders/tab';
+import { SECOND } from '../../../domain/time';
+import { openCallsOf } from '../../../domain/visits/calls';
+import { isActive } from '../../../domain/visits/records';
+import { useAppSelector, useFeedLoading, useNow } from '../../store/hooks';
+import { selectOrderingPaused } from '../../store/menu/offers';
+import { selectLanes } from '../../store/orders/board';
+import { selectFloorVisits } from '../../store/visits/floor';
+import { formatYen } from '../../utils/format';
+import { Callout, Row, Stack } from '../common';
+import { ConsoleTile } from './ConsoleTile';
+
+export function ServiceTiles() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow(30 * SECOND);
+  const known = useFeedLoading('board', 'floor').status === 'ready';
+  const lanes = useAppSelector(selectLanes);
+  const visits = useAppSelector(selectFloorVisits);
+  const orderingPaused = useAppSelector(selectOrderingPaused);
+
+  const boardFacts = [
+    t('bar.console.toServe', { orders: lanes.in_preparation.length + lanes.ready.length }),
+    t('bar.console.calls', { count: openCallsOf(visits, now).length }),
+  ];
+  const seatFacts = [
+    t('visits.seats.parties', { count: visits.filter((visit) => isActive(visit, now)).length }),
+    t('till.due', { amount: formatYen(grandTotalOf(lanes.served)) }),
+  ];
+  return (
+    <Stack gap="md" padding="xl" style={{ paddingBottom: 0 }}>
+      {orderingPaused && <Callout tone="warning" text={t('bar.console.paused')} />}
+      <Row gap="md" align="stretch">
+        <ConsoleTile
+          color="accent"
+          icon="albums"
+          title={t('bar.routes.OrderBoard')}
+          facts={known ? boardFacts : []}
+          onPress={() => navigation.navigate('OrderBoard')}
+        />
+        <ConsoleTile
+          color="card"
+          icon="people"
+          title={t('bar.routes.Seats')}
+          facts={known ? seatFacts : []}
+          onPress={() => navigation.navigate('Seats')}
+        />
+      </Row>
+    </Stack>
+  );
+}

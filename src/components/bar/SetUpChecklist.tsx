@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { createSelector } from '@reduxjs/toolkit';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+import { Host } from '../../assets/art/Host';
+import { selectRole } from '../../store/account/session';
+import { selectSettings } from '../../store/bar';
+import { selectSakes } from '../../store/catalogue';
+import { useAppSelector } from '../../store/hooks';
+import { selectMenu } from '../../store/menu/offers';
+import { selectPasscode } from '../../store/visits/floor';
+import { Button, Card, Row, SettingsGroup, SettingsRow, Stack, Tag, Text, useCramped } from '../common';
+
+const STEPS = ['BarSettings', 'Sakes', 'Stock', 'Passcode'] as const;
+
+/** Whether each step is done, by the screen where it is done. */
+const selectSetUp = createSelector(
+  [selectSettings, selectSakes, selectMenu, selectPasscode],
+  (settings, sakes, menu, passcode) => ({
+    BarSettings: settings.name !== '',
+    Sakes: Object.keys(sakes).length > 0,
+    Stock: Object.keys(menu.offers).length > 0,
+    Passcode: passcode !== undefined,
+  }),
+);
+
+/** What stands between a new bar and its first order. Nothing once it is all done. */
+export function SetUpChecklist() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const done = useAppSelector(selectSetUp, shallowEqual);
+  const admin = useAppSelector(selectRole) === 'admin';
+  const finished = STEPS.filter((step) => done[step]).length;
+  if (finished === STEPS.length) return null;
+  return (
+    <>
+      {!done.Sakes && <FirstSake />}
+      <SettingsGroup title={t('bar.setUp.title', { finished, steps: STEPS.length })}>
+        {STEPS.map((step) => {
+          const allowed = admin || step !== 'BarSettings';
+          const hint = t(allowed ? `bar.setUp.${step}.hint` : 'bar.setUp.askAdmin');
+          return (
+            <SettingsRow
+              key={step}
+              icon={done[step] ? 'checkmark-circle' : 'ellipse-outline'}
+              label={t(`bar.setUp.${step}.label`)}
+              hint={done[step] ? undefined : hint}
+              right={done[step] ? <Tag label={t('common.done')} color="success" /> : undefined}
+              onPress={allowed && !done[step] ? () => navigation.navigate(step) : undefined}
+            />
+          );
+        })}
+      </SettingsGroup>
+    </>
+  );
+}
+
+function FirstSake() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const cramped = useCramped();
+  return (
+    <Stack padding="xl" style={{ paddingBottom: 0 }}>
+      <Card color="plum" padding="xl" gap="md">
+        <Row gap="sm">
+          <Stack fill gap="xs">
+            <Text role="heading" variant="title">
+              {t('bar.setUp.welcome')}
+            </Text>
+            <Text>{t('bar.setUp.lead')}</Text>
+          </Stack>
+          {!cramped && <Host pose="greeting" size={96} />}
+        </Row>
+        <Button
+          kind="light"
+          icon="add"
+          label={t('bar.setUp.firstSake')}
+          onPress={() => navigation.navigate('SakeEditor')}
+        />
+        <Button
+          icon="document-text-outline"
+          label={t('bar.setUp.import')}
+          onPress={() => navigation.navigate('Import')}
+        />
+      </Card>
+    </Stack>
+  );
+}

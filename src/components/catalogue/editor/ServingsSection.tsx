@@ -1,0 +1,167 @@
+import { useController, useFieldArray, useFormState, useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { USUAL_SIZES, type SakeForm } from '../../../../domain/catalogue/forms';
+import { hasRepeats } from '../../../../domain/lists';
+import { MAX_SERVING_SIZES, priceJpy } from '../../../../domain/menu/offers';
+import type { Offer } from '../../../../domain/menu/records';
+import { withTax } from '../../../../domain/orders/totals';
+import { newId } from '../../../device/ids';
+import { problemText } from '../../../i18n/messages';
+import { formatYen } from '../../../utils/format';
+import {
+  Button,
+  Callout,
+  Card,
+  FormNumberField,
+  IconButton,
+  Row,
+  Section,
+  Stack,
+  Text,
+  Toggle,
+} from '../../common';
+
+/** Tax on a multiple of this is whole yen. */
+const PRICE_STEP = 10;
+
+interface Props {
+  control: Control<SakeForm>;
+  /** Live, so the stock shown follows sales while the editor is open. */
+  offer: Offer | undefined;
+}
+
+function PriceSteps({ price, onChoose }: { price: number; onChoose: (price: number) => void }) {
+  const { t } = useTranslation();
+  const below = price - (price % PRICE_STEP);
+  if (below === price) return null;
+  return (
+    <Stack gap="sm">
+      <Text variant="caption">{t('catalogue.servings.stepHint')}</Text>
+      <Row wrap gap="sm">
+        {[below, below + PRICE_STEP].filter(Boolean).map((step) => (
+          <Button
+            kind="secondary"
+            size="small"
+            key={step}
+            label={`${formatYen(step)} → ${formatYen(withTax(step))}`}
+            onPress={() => onChoose(step)}
+          />
+        ))}
+      </Row>
+    </Stack>
+  );
+}
+
+function ServingCard({ control, offer, index, onRemove }: Props & { index: number; onRemove: () => void }) {
+  const { t } = useTranslation();
+  const id = useWatch({ control, name: `servings.${index}.id` });
+  const { field } = useController({ control, name: `servings.${index}.priceJpy` });
+  const price = priceJpy().isValidSync(field.value) ? field.value : null;
+  const stored = offer?.items.find((item) => item.id === id);
+  const sharesBottle = typeof offer?.stockMl === 'number';
+
+  return (
+    <Card color="stage" gap="md">
+      <Row gap="md" align="flex-start">
+        <FormNumberField
+          control={control}
+          name={`servings.${index}.servingMl`}
+          label={t('catalogue.fields.servingMl')}
+          suffix="ml"
+          inputMode="numeric"
+          fill
+        />
+        <FormNumberField
+          control={control}
+          name={`servings.${index}.priceJpy`}
+          label={t('catalogue.servings.price')}
+          prefix="¥"
+          inputMode="numeric"
+          fill
+        />
+      </Row>
+      <Row gap="sm">
+        <Stack fill>
+          {price !== null && (
+            <Text variant="strong" color="accentText">
+              {t('catalogue.servings.guestsSee', { price: formatYen(withTax(price)) })}
+            </Text>
+          )}
+          {stored && (
+            <Text variant="caption">{t('catalogue.servings.left', { left: stored.stockServings })}</Text>
+          )}
+        </Stack>
+        <IconButton
+          icon="trash-outline"
+          size={20}
+          color="dim"
+          label={t('catalogue.servings.remove')}
+          onPress={onRemove}
+        />
+      </Row>
+      {price !== null && <PriceSteps price={price} onChoose={field.onChange} />}
+      {!stored && !sharesBottle && (
+        <FormNumberField
+          control={control}
+          name={`servings.${index}.openingStock`}
+          label={t('catalogue.servings.openingStock')}
+          suffix={t('catalogue.servings.unit')}
+          placeholder="0"
+          inputMode="numeric"
+        />
+      )}
+    </Card>
+  );
+}
+
+export function ServingsSection({ control, offer, archived }: Props & { archived: boolean }) {
+  const { t } = useTranslation();
+  const { fields, append, remove } = useFieldArray({ control, name: 'servings' });
+  const { field: onMenu } = useController({ control, name: 'onMenu' });
+  const { errors } = useFormState({ control, name: 'servings' });
+  const sizes = useWatch({ control, name: 'servings' }).map(({ servingMl }) => servingMl);
+  const repeats = hasRepeats(sizes);
+  const error = problemText(t, errors.servings?.root?.message ?? errors.servings?.message);
+
+  const add = (servingMl: number | null) =>
+    append(
+      { id: newId(), servingMl, priceJpy: null, openingStock: null },
+      { focusName: `servings.${fields.length}.${servingMl ? 'priceJpy' : 'servingMl'}` },
+    );
+
+  return (
+    <Section title={t('catalogue.servings.title')}>
+      {fields.length === 0 && <Text color="dim">{t('catalogue.servings.none')}</Text>}
+      {fields.map(({ id }, index) => (
+        <ServingCard key={id} control={control} offer={offer} index={index} onRemove={() => remove(index)} />
+      ))}
+      {repeats && error ? <Callout tone="danger" text={error} /> : null}
+      {fields.length < MAX_SERVING_SIZES && (
+        <Row wrap gap="sm">
+          {[...USUAL_SIZES.filter((ml) => !sizes.includes(ml)), null].map((ml) => {
+            const size = ml ? t('common.ml', { ml }) : t('catalogue.servings.other');
+            return (
+              <Button
+                kind="secondary"
+                size="small"
+                key={size}
+                label={size}
+                aria-label={t('catalogue.servings.add', { size })}
+                icon="add"
+                onPress={() => add(ml)}
+              />
+            );
+          })}
+        </Row>
+      )}
+      {fields.length > 0 && !archived && (
+        <Row gap="md">
+          <Text variant="lead" aria-hidden fill>
+            {t('catalogue.fields.onMenu')}
+          </Text>
+          <Toggle label={t('catalogue.fields.onMenu')} value={onMenu.value} onChange={onMenu.onChange} />
+        </Row>
+      )}
+    </Section>
+  );
+}

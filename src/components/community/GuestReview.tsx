@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PublicReview } from '../../../domain/community/records';
+import { useDialogs } from '../../context/dialogs';
+import { useOnline } from '../../context/online';
+import { hapticTap } from '../../device/haptics';
+import { refusalText } from '../../i18n/messages';
+import { selectProfile } from '../../store/account/profile';
+import { selectSake } from '../../store/catalogue';
+import { toggleKanpai } from '../../store/community';
+import { useAction, useAppSelector } from '../../store/hooks';
+import { IconButton, Row } from '../common';
+import { KanpaiButton, KanpaiTally } from './KanpaiButton';
+import { ReportSheet } from './ReportSheet';
+import { ReviewPanel } from './ReviewPanel';
+
+interface Props {
+  review: PublicReview;
+  /** A review does not lead to the page that it is already on. */
+  on: 'feed' | 'sake' | 'reviewer';
+}
+
+export const GuestReview = memo(function GuestReview({ review, on }: Props) {
+  const { sakeId, author } = review;
+  const navigation = useNavigation();
+  const sake = useAppSelector((state) => selectSake(state, sakeId));
+  const own = useAppSelector((state) => author !== null && author.id === selectProfile(state)?.authorId);
+  return (
+    <ReviewPanel
+      review={review}
+      sake={on === 'sake' ? undefined : sake}
+      onOpenSake={() => navigation.navigate('SakeDetail', { sakeId })}
+      onOpenAuthor={
+        on === 'reviewer' ? undefined : (authorId) => navigation.navigate('Reviewer', { authorId })
+      }
+    >
+      {own ? <KanpaiTally count={review.kanpaiCount} /> : <Reactions review={review} />}
+    </ReviewPanel>
+  );
+});
+
+function Reactions({ review }: { review: PublicReview }) {
+  const { t } = useTranslation();
+  const { toast } = useDialogs();
+  const online = useOnline();
+  const kanpai = useAction(toggleKanpai);
+  // Holds the review itself, because the list may hand this row another one while the sheet is open.
+  const [reporting, setReporting] = useState<PublicReview>();
+
+  async function raise() {
+    if (kanpai.busy) return;
+    hapticTap();
+    const outcome = await kanpai.run(review);
+    if (!outcome.ok) toast(refusalText(t, outcome.refusal));
+  }
+
+  return (
+    <Row justify="space-between">
+      <KanpaiButton count={review.kanpaiCount} raised={review.raised} disabled={!online} onPress={raise} />
+      <IconButton
+        icon="flag-outline"
+        size={18}
+        color="dim"
+        label={t('community.report.title')}
+        onPress={() => setReporting(review)}
+      />
+      {reporting && <ReportSheet review={reporting} onClose={() => setReporting(undefined)} />}
+    </Row>
+  );
+}

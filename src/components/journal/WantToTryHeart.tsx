@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { namesOf } from '../../../domain/catalogue/names';
+import type { Sake } from '../../../domain/catalogue/records';
+import { hapticTap } from '../../device/haptics';
+import { useLocale } from '../../i18n';
+import { useAppDispatch, useAppSelector, useFeedLoading } from '../../store/hooks';
+import { selectList, setListed } from '../../store/journal/lists';
+import { IconButton } from '../common';
+
+export function WantToTryHeart({ sake }: { sake: Sake }) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const dispatch = useAppDispatch();
+  const { status } = useFeedLoading('lists');
+  const wanted = useAppSelector((state) => selectList(state, 'wantToTry').includes(sake.id));
+  return (
+    <IconButton
+      role="checkbox"
+      aria-checked={wanted}
+      label={t('journal.wantToTry.toggle', { name: namesOf(sake, locale).primary })}
+      icon={wanted ? 'heart' : 'heart-outline'}
+      color={wanted ? 'accentText' : 'heading'}
+      disabled={status !== 'ready'}
+      onPress={() => {
+        hapticTap();
+        dispatch(setListed('wantToTry', sake.id, !wanted));
+      }}
+    />
+  );
+}

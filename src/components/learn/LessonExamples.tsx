@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { examplesAmong } from '../../../domain/learn/lessons';
+import type { Lesson } from '../../../domain/learn/lessons/lesson';
+import { useLocale } from '../../i18n';
+import { selectBreweries } from '../../store/catalogue';
+import { useAppSelector, useFeedLoading } from '../../store/hooks';
+import { selectPourableSakes } from '../../store/taste';
+import { space } from '../../theme';
+import { Loadable, Section, Text } from '../common';
+import { MenuRow } from '../menu/MenuRow';
+import { AddToCartSheet } from '../orders/cart/AddToCartSheet';
+import { CartButton } from '../orders/cart/CartButton';
+
+/** Sakes in stock tonight that show the lesson's point. */
+export function LessonExamples({ lesson }: { lesson: Lesson }) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const examples = examplesAmong(
+    useAppSelector(selectPourableSakes),
+    useAppSelector(selectBreweries),
+    lesson,
+  );
+  const [addingId, setAddingId] = useState<string | null>(null);
+  const taxNote = examples.length > 0 && <Text variant="caption">{t('common.taxIncluded')}</Text>;
+  return (
+    <Section title={t('learn.lesson.examples')} right={taxNote}>
+      <Loadable {...useFeedLoading('menu', 'catalogue')}>
+        {examples.length === 0 && <Text color="dim">{t('learn.lesson.noExamples')}</Text>}
+        {examples.map(({ sake, why }) => (
+          <View key={sake.id}>
+            <Text variant="label" color="lavender">
+              {why[locale]}
+            </Text>
+            <View style={styles.flush}>
+              <MenuRow sakeId={sake.id} onAdd={setAddingId} />
+            </View>
+          </View>
+        ))}
+      </Loadable>
+      <CartButton kind="secondary" />
+      {addingId !== null && <AddToCartSheet sakeId={addingId} onClose={() => setAddingId(null)} />}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A menu row brings side margins of its own.
+  flush: { marginHorizontal: -space.lg },
+});

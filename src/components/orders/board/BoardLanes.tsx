@@ -1,0 +1,100 @@
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { LANES, type Lane } from '../../../../domain/orders/board';
+import { colors, space, type Color } from '../../../theme';
+import { joinFacts } from '../../../utils/format';
+import { Icon, Row, Stack, Tappable, Text, useWideScreen } from '../../common';
+
+const LANE_COLORS: Record<Lane, Color> = { in_preparation: 'warning', ready: 'success', served: 'info' };
+
+interface Props {
+  countOf: (lane: Lane) => number;
+  renderLane: (lane: Lane) => ReactNode;
+}
+
+/** Three columns on a tablet, and three pages on a phone. */
+export function BoardLanes(props: Props) {
+  const { width, tablet } = useWideScreen();
+  return tablet ? <Columns {...props} /> : <Pages {...props} width={width} />;
+}
+
+function Columns({ countOf, renderLane }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Row fill align="stretch" style={styles.gutter}>
+      {LANES.map((lane) => (
+        <Stack key={lane} fill>
+          <Row gap="sm" style={styles.heading}>
+            <Icon name="ellipse" size={12} color={LANE_COLORS[lane]} />
+            <Text role="heading" variant="heading">
+              {joinFacts(t(`common.orderStatus.${lane}`), String(countOf(lane)))}
+            </Text>
+          </Row>
+          {renderLane(lane)}
+        </Stack>
+      ))}
+    </Row>
+  );
+}
+
+function Pages({ countOf, renderLane, width }: Props & { width: number }) {
+  const { t } = useTranslation();
+  const pager = useRef<ScrollView>(null);
+  const [page, setPage] = useState(0);
+  const turnTo = (index: number) => pager.current?.scrollTo({ x: index * width, animated: false });
+  const keepPage = useEffectEvent(() => turnTo(page));
+  useEffect(() => keepPage(), [width]);
+
+  return (
+    <>
+      <Row role="tablist" align="stretch">
+        {LANES.map((lane, index) => (
+          <Tappable
+            key={lane}
+            role="tab"
+            aria-selected={index === page}
+            onPress={() => turnTo(index)}
+            style={[styles.tab, index === page && { borderBottomColor: colors[LANE_COLORS[lane]] }]}
+          >
+            <Text variant="label" color={index === page ? 'heading' : 'dim'} align="center">
+              {t(`common.orderStatus.${lane}`)}
+            </Text>
+            <Text variant="title" color={countOf(lane) > 0 ? LANE_COLORS[lane] : 'dim'}>
+              {countOf(lane)}
+            </Text>
+          </Tappable>
+        ))}
+      </Row>
+      <ScrollView
+        ref={pager}
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / width))}
+        tabIndex={0}
+      >
+        {LANES.map((lane) => (
+          <View key={lane} style={[styles.gutter, { width }]}>
+            {renderLane(lane)}
+          </View>
+        ))}
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  gutter: { paddingHorizontal: space.sm },
+  heading: { paddingHorizontal: space.sm, paddingTop: space.lg },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: space.sm,
+    borderBottomWidth: 2,
+    borderBottomColor: colors.rule,
+  },
+});

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import { SECOND } from '../../../../domain/time';
+import { colors, radius, space } from '../../../theme';
+import { Button, Icon, Row, Text } from '../../common';
+
+export const UNDO_WINDOW = 4 * SECOND;
+
+const DRAIN = {
+  animationName: { from: { width: '100%' }, to: { width: '0%' } },
+  animationDuration: UNDO_WINDOW,
+  animationTimingFunction: 'linear',
+  animationFillMode: 'forwards',
+} satisfies CSSAnimationProperties;
+
+/** Its colour drains away with the time left. The button keeps to one side, clear of a double tap on Served. */
+export function UndoButton({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation();
+  const still = useReducedMotion();
+  return (
+    <Row fill style={styles.track}>
+      <Animated.View style={[styles.timeLeft, !still && DRAIN]} />
+      <Row fill gap="sm" style={styles.state}>
+        <Icon name="checkmark-circle" color="success" />
+        <Text variant="strong">{t('common.orderStatus.served')}</Text>
+      </Row>
+      <Button kind="plain" icon="arrow-undo" label={t('orders.board.undo')} onPress={onPress} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.rule },
+  timeLeft: { position: 'absolute', width: '100%', height: '100%', backgroundColor: colors.plum },
+  state: { paddingLeft: space.md },
+});

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../../store/hooks';
+import { selectGlassCount } from '../../../store/orders/cart';
+import { selectCartTotals } from '../../../store/orders/checkout';
+import { formatYen } from '../../../utils/format';
+import { Button } from '../../common';
+
+/** Nothing while the cart is empty. */
+export function CartButton({ kind }: { kind?: 'primary' | 'secondary' }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useAppSelector(selectGlassCount);
+  const totalJpy = useAppSelector((state) => selectCartTotals(state).totalJpy);
+  if (count === 0) return null;
+  return (
+    <Button
+      kind={kind}
+      label={t('menu.list.viewCart', { count })}
+      detail={formatYen(totalJpy)}
+      onPress={() => navigation.navigate('Cart')}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Order } from '../../../domain/orders/records';
+import { Host } from '../../assets/art/Host';
+import { useOnline } from '../../context/online';
+import { useOperation } from '../../store/hooks';
+import { formatYen, joinFacts } from '../../utils/format';
+import { Button, Callout, RefusalNote, Sheet, Stack, Text } from '../common';
+
+interface Props {
+  order: Order;
+  /** Whether the server has a payment gateway; undefined until it has said. */
+  inAppOffered: boolean | undefined;
+  onClose: () => void;
+}
+
+export function PaymentSheet({ order, inAppOffered, onClose }: Props) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const inApp = useOperation('pay');
+  const atCounter = useOperation('payAtCounter');
+  const [noGateway, setNoGateway] = useState(false);
+
+  const declined = order.paymentStatus === 'failed';
+  const staffTold = order.counterRequestedAt !== null;
+  const canPayInApp = !noGateway && (inAppOffered ?? declined);
+  const blocked = !online || inApp.busy || atCounter.busy;
+
+  async function pay() {
+    const outcome = await inApp.run({ orderId: order.id });
+    // Nothing was refused, so this is no error: the counter is simply the one way left.
+    setNoGateway(outcome.ok && outcome.result.status === 'failed' && outcome.result.reason === 'no_gateway');
+  }
+
+  const footer = (
+    <>
+      <RefusalNote refusal={online ? (atCounter.refusal ?? inApp.refusal) : { code: 'offline' }} />
+      {staffTold ? (
+        <Button kind="secondary" label={t('common.done')} onPress={onClose} />
+      ) : (
+        <Button
+          icon="storefront-outline"
+          label={t('till.payment.counter')}
+          busy={atCounter.busy}
+          disabled={blocked}
+          onPress={() => atCounter.run({ orderIds: [order.id] })}
+        />
+      )}
+      {canPayInApp && (
+        <Button
+          kind={staffTold ? 'plain' : 'secondary'}
+          icon={declined ? 'refresh' : 'phone-portrait-outline'}
+          label={t(declined ? 'till.payment.retry' : 'till.payment.inApp')}
+          busy={inApp.busy}
+          disabled={blocked}
+          onPress={pay}
+        />
+      )}
+    </>
+  );
+  return (
+    <Sheet title={t('till.payment.title')} onClose={onClose} footer={footer}>
+      <Stack accessible align="center">
+        {staffTold && <Host pose="waiting" size={120} />}
+        <Text color="dim">
+          {joinFacts(t('orders.orderNumber', { number: order.number }), t('common.taxIncluded'))}
+        </Text>
+        <Text variant="display">{formatYen(order.totalJpy)}</Text>
+      </Stack>
+      <Guidance staffTold={staffTold} declined={declined && !inApp.busy} />
+    </Sheet>
+  );
+}
+
+function Guidance({ staffTold, declined }: { staffTold: boolean; declined: boolean }) {
+  const { t } = useTranslation();
+  if (staffTold) {
+    return (
+      <Stack gap="xxs" aria-live="polite">
+        <Text variant="heading" align="center">
+          {t('till.payment.waiting')}
+        </Text>
+        <Text align="center">{t('till.payment.waitingHint')}</Text>
+      </Stack>
+    );
+  }
+  if (declined) return <Callout tone="danger" text={t('till.payment.declined')} />;
+  return <Text align="center">{t('till.payment.counterHint')}</Text>;
+}

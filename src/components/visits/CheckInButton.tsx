@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useOnline } from '../../context/online';
+import { Button } from '../common';
+
+export function CheckInButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const online = useOnline();
+  return (
+    <Button
+      label={t('visits.checkInToOrder')}
+      disabled={!online}
+      onPress={() => navigation.navigate('CheckIn')}
+    />
+  );
+}

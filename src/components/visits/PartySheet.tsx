@@ -1,0 +1,153 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Order } from '../../../domain/orders/records';
+import { grandTotalOf } from '../../../domain/orders/tab';
+import type { Party } from '../../../domain/visits/parties';
+import type { Visit } from '../../../domain/visits/records';
+import { useDialogs } from '../../context/dialogs';
+import { useLocale } from '../../i18n';
+import { selectSettings } from '../../store/bar';
+import { useAppSelector } from '../../store/hooks';
+import { formatYen, joinFacts } from '../../utils/format';
+import { describeLine } from '../../utils/orderText';
+import { Button, Card, IconButton, Row, Sheet, Stack, Text } from '../common';
+import { dropOf, WORDS_OF, ReasonSheet, type Reasoned } from '../orders/board/ReasonSheet';
+import { useQuickOperation } from '../orders/board/useQuickOperation';
+import { StatusChip } from '../orders/StatusChip';
+import { SettleSheet, type Bill } from '../till/SettleSheet';
+import { guestLabel } from './labels';
+import { SeatChoice } from './SeatChoice';
+
+interface Props {
+  party: Party;
+  onClose: () => void;
+}
+
+export function PartySheet({ party, onClose }: Props) {
+  const { t } = useTranslation();
+  const [dropping, setDropping] = useState<Reasoned>();
+  const [bill, setBill] = useState<Bill>();
+  const { tab } = party;
+  const settle = tab.payable.length > 0 && (
+    <Button
+      label={t('visits.seats.settle')}
+      detail={formatYen(tab.dueJpy)}
+      onPress={() => setBill({ tab })}
+    />
+  );
+  return (
+    <Sheet title={joinFacts(party.seat, guestLabel(party, t))} onClose={onClose} footer={settle}>
+      <Stack gap="sm">
+        {party.orders.length === 0 && <Text color="dim">{t('visits.seats.noOrders')}</Text>}
+        {party.orders.map((order) => (
+          <OpenOrder key={order.id} order={order} onDrop={setDropping} />
+        ))}
+      </Stack>
+      {party.visit && <VisitActions party={party} visit={party.visit} onClose={onClose} />}
+      {bill && <SettleSheet {...bill} onClose={() => setBill(undefined)} />}
+      {dropping && <ReasonSheet {...dropping} onClose={() => setDropping(undefined)} />}
+    </Sheet>
+  );
+}
+
+function OpenOrder({ order, onDrop }: { order: Order; onDrop: (drop: Reasoned) => void }) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const drop = dropOf(order);
+  return (
+    <Card padding="md">
+      <Row gap="sm">
+        <Stack fill gap="xs">
+          <Row wrap gap="sm">
+            <Text variant="strong">
+              {joinFacts(t('orders.shortNumber', { number: order.number }), formatYen(order.totalJpy))}
+            </Text>
+            <StatusChip status={order.status} />
+          </Row>
+          {order.lines.map((line) => {
+            const { name, serving } = describeLine(line, t, locale);
+            return (
+              <Text key={line.id} variant="small">
+                {joinFacts(name, serving)}
+              </Text>
+            );
+          })}
+        </Stack>
+        <IconButton
+          icon="trash-outline"
+          size={20}
+          color="dim"
+          label={t(`${WORDS_OF[drop.operation]}.title`, { number: order.number })}
+          onPress={() => onDrop(drop)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+function VisitActions({ party, visit: { id: visitId, holderId, seat }, onClose }: Props & { visit: Visit }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { confirm, toast } = useDialogs();
+  const { seats } = useAppSelector(selectSettings);
+  const move = useQuickOperation('moveGuest');
+  const end = useQuickOperation('endVisit');
+  const [moving, setMoving] = useState(false);
+
+  function addOrder() {
+    onClose();
+    navigation.navigate('WalkInOrder', { seat: seat ?? undefined });
+  }
+
+  async function moveTo(next: string) {
+    if (!(await move.run({ holderId, seat: next }))) return;
+    onClose();
+    toast(t('visits.seats.moved', { seat: next }));
+  }
+
+  async function endVisit() {
+    const confirmed = await confirm({
+      title: t('visits.seats.endTitle'),
+      message:
+        party.orders.length > 0
+          ? t('visits.seats.endWithDebt', { amount: formatYen(grandTotalOf(party.orders)) })
+          : t('visits.seats.endMessage'),
+      confirmLabel: t('visits.seats.end'),
+      destructive: true,
+    });
+    if (confirmed && (await end.run({ holderId, visitId }))) onClose();
+  }
+
+  if (moving) {
+    return (
+      <Stack gap="sm">
+        <Text variant="label">{t('visits.seats.move')}</Text>
+        <SeatChoice value={seat} onChange={moveTo} />
+        <Button kind="plain" label={t('common.cancel')} onPress={() => setMoving(false)} />
+      </Stack>
+    );
+  }
+  return (
+    <Stack gap="sm">
+      {party.walkIn && seat !== null && (
+        <Button kind="secondary" icon="add" label={t('visits.seats.addOrder')} onPress={addOrder} />
+      )}
+      {seats.length > 0 && (
+        <Button
+          kind="secondary"
+          icon="swap-horizontal"
+          label={t('visits.seats.move')}
+          onPress={() => setMoving(true)}
+        />
+      )}
+      <Button
+        kind="plainDanger"
+        icon="exit-outline"
+        label={t('visits.seats.end')}
+        busy={end.busy}
+        onPress={endVisit}
+      />
+    </Stack>
+  );
+}

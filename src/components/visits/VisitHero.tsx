@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { japanTime } from '../../../domain/time';
+import { useActiveVisit } from '../../store/visits/ownVisit';
+import { joinFacts } from '../../utils/format';
+import { Hero } from '../common';
+import { useOpenMenu } from '../menu/useOpenMenu';
+
+export function VisitHero() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openMenu = useOpenMenu();
+  const visit = useActiveVisit();
+  if (!visit) {
+    return (
+      <Hero
+        pose="greeting"
+        title={t('visits.away.title')}
+        line={t('visits.away.line')}
+        action={t('visits.away.action')}
+        onPress={() => navigation.navigate('CheckIn')}
+      />
+    );
+  }
+  return (
+    <Hero
+      pose="serving"
+      title={t('visits.here.title')}
+      line={joinFacts(
+        visit.seat ?? t('visits.here.checkedIn'),
+        t('visits.here.until', { time: japanTime(visit.endsAt) }),
+      )}
+      action={t('visits.here.action')}
+      onPress={openMenu}
+    />
+  );
+}

@@ -1,9 +1,0 @@
-import type { Bilingual, Words } from '../../../domain/language';
-
-export interface Term extends Bilingual<'name'> {
-  /** In kana. */
-  reading: string;
-  /** What the word says in plain English, for those who read no Japanese. */
-  gloss: string;
-  meaning: Words;
-}

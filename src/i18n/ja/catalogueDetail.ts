@@ -1,0 +1,76 @@
+import type { catalogueDetail as english } from '../en/catalogueDetail';
+import type { Japanese } from '../types';
+
+export const catalogueDetail: Japanese<typeof english> = {
+  scan: {
+    title: 'ボトルをスキャン',
+    aim: 'QRコードを枠に合わせてください',
+    torch: 'ライト',
+    searchInstead: '名前でさがす',
+    openSettings: '設定を開く',
+    browserSettings: 'アドレスバー横のアイコンから、このサイトのカメラを許可してください。',
+    unknown: {
+      title: '当店のリストにないボトルです',
+      hint: '当店のQRラベルをお探しいただくか、スタッフにお尋ねください。',
+    },
+    denied: {
+      title: 'カメラの使用を許可してください',
+      hint: 'カメラはボトルのQRコードの読み取りにのみ使います。画像の保存や送信は行いません。',
+    },
+    missing: { title: 'カメラが見つかりません', hint: 'お酒は名前からもさがせます。' },
+    failed: {
+      title: 'カメラを起動できませんでした',
+      hint: 'カメラを使用中のアプリを閉じて、もう一度お試しください。',
+    },
+  },
+  detail: {
+    title: 'お酒の詳細',
+    tabs: { flavour: '味わい', brewery: '蔵元', reviews: 'レビュー' },
+    unrated: '評価はまだありません',
+    polishedTo: '精米歩合{{ratio}}%',
+    strength: 'アルコール{{abv}}度',
+    tonight: '本日',
+    rate: '評価する',
+    editRating: '評価を編集',
+    offMenu: '本日の提供なし',
+    archived: '取り扱い終了',
+    missing: { title: 'お酒が見つかりませんでした', hint: 'リンクが途中で切れている可能性があります。' },
+    notes: 'テイスティングノート',
+    noNotes: 'ノートはまだありません。味わいはスタッフにお気軽にお尋ねください。',
+    temperatures: 'ご提供温度',
+    pairings: 'よく合う料理',
+    figures: 'ラベルの情報',
+    style: 'タイプ',
+    rice: '原料米',
+    polishingRatio: '精米歩合',
+    abv: 'アルコール度数',
+    smv: '日本酒度',
+    acidity: '酸度',
+  },
+  gauges: {
+    scale: '{{low}}〜{{high}}',
+    level: '5段階中{{level}}',
+    estimate: '推定',
+    estimateHint: '「推定」は、日本酒度と酸度から計算した目安です。',
+    sweetDry: {
+      level1: '完熟メロンのような甘さ',
+      level2: '梨のような、やさしい甘み',
+      level3: '甘すぎず、辛すぎず',
+      level4: '後味すっきり、やや辛口',
+      level5: 'きりっと冴えた辛口',
+    },
+    lightRich: {
+      level1: '湧き水のような軽やかさ',
+      level2: 'さらりと、なめらか',
+      level3: 'ほどよいふくらみ',
+      level4: '米の旨味がしっかり',
+      level5: '出汁のように深いコク',
+    },
+  },
+  brewery: {
+    founded: '{{year}}年創業',
+    noHistory: '蔵元の紹介はまだ登録されていません。',
+    others: 'この蔵元のほかのお酒',
+    more: 'もっと見る',
+  },
+};

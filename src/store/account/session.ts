@@ -1,0 +1,38 @@
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Identity } from '../../api/identity';
+import type { StoredFeeds } from '../sync/feeds';
+
+/** The one event that clears everything personal, and brings in what the phone holds for the next account. */
+export const accountChanged = createAction<{
+  identity: Identity | null;
+  feeds: StoredFeeds;
+  slices: Record<string, unknown>;
+}>('session/accountChanged');
+
+interface SessionState {
+  restored: boolean;
+  identity: Identity | null;
+}
+
+const initialState: SessionState = { restored: false, identity: null };
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    identityRenewed(state, { payload }: PayloadAction<Identity>) {
+      state.identity = payload;
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(accountChanged, (_, { payload }) => ({ restored: true, identity: payload.identity })),
+  selectors: {
+    selectRestored: (state) => state.restored,
+    selectIdentity: (state) => state.identity,
+    selectUserId: (state) => state.identity?.userId ?? null,
+    selectRole: (state) => state.identity?.role ?? null,
+  },
+});
+
+export const { identityRenewed } = sessionSlice.actions;
+export const { selectRestored, selectIdentity, selectUserId, selectRole } = sessionSlice.selectors;

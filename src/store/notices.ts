@@ -1,9 +1,0 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { recordsOf } from './feeds/selectors';
-
-/** Newest first, without those that staff have withdrawn. */
-export const selectNotices = createSelector([recordsOf('notices')], (notices) =>
-  Object.values(notices)
-    .filter(({ withdrawn }) => !withdrawn)
-    .sort((a, b) => b.publishedAt - a.publishedAt),
-);

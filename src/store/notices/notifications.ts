@@ -1,0 +1,66 @@
+import type { FeedRecord } from '../../../domain/feeds';
+import { noticeMessage, orderMessage } from '../../../domain/notices/messages';
+import type { PushMessage } from '../../../domain/notices/push';
+import { askToNotify, showNotification } from '../../device/notifications';
+import { i18n } from '../../i18n';
+import { selectLocale, selectProfile } from '../account/profile';
+import { selectOnline } from '../sync/device';
+import { watch } from '../sync/watch';
+import type { StoreAccess } from '../types';
+import { listenToPush, registerPush } from './push';
+
+const SWITCHES = { order: 'notifyOrders', notice: 'notifyContent' } as const;
+
+/** Reports records that change after the feed has caught up. What changed while the app was closed is old news. */
+function watchNews<Name extends 'orders' | 'notices'>(
+  store: StoreAccess,
+  feed: Name,
+  onNews: (record: FeedRecord<Name>, before: FeedRecord<Name> | undefined) => void,
+): () => void {
+  let caughtUp = false;
+  return watch(
+    store,
+    ({ feeds }) => feeds[feed],
+    ({ records }, previous) => {
+      caughtUp ||= previous.link === 'live' || previous.link === 'polling';
+      if (!caughtUp) return;
+      for (const [id, record] of Object.entries(records)) {
+        const before = previous.records[id];
+        if (record !== before) onNews(record as FeedRecord<Name>, before as FeedRecord<Name> | undefined);
+      }
+    },
+  );
+}
+
+/** Tells the guest of each event once, whether the push channel or a listener brings it first. */
+export function keepNotifying(store: StoreAccess): () => void {
+  const { dispatch, getState } = store;
+  const told = new Set<string>();
+  const wants = (kind: keyof typeof SWITCHES) => selectProfile(getState())?.[SWITCHES[kind]] ?? false;
+
+  function tell(message: PushMessage): void {
+    const { kind } = message.target;
+    if (kind === 'board' || told.has(message.key) || !wants(kind)) return;
+    told.add(message.key);
+    // Some phone browsers grant the permission and still refuse to show anything. The screens tell the same news.
+    showNotification(message, i18n.t(`notices.settings.${kind}`)).catch(() => undefined);
+  }
+
+  let registered = dispatch(registerPush());
+  const stops = [
+    dispatch(listenToPush(tell)),
+    watch(store, selectOnline, (online) => {
+      if (online) registered = registered.then((done) => done || dispatch(registerPush()));
+    }),
+    watchNews(store, 'orders', (order, before) => {
+      if (order.status === before?.status) return;
+      if (order.status !== 'in_preparation') tell(orderMessage(order, selectLocale(getState())));
+      // Just after ordering is when the system's question makes sense.
+      else if (wants('order')) void askToNotify();
+    }),
+    watchNews(store, 'notices', (notice) => {
+      if (!notice.withdrawn) tell(noticeMessage(notice, selectLocale(getState())));
+    }),
+  ];
+  return () => stops.forEach((stop) => stop?.());
+}

@@ -1,0 +1,36 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { lanesOf } from '../../../domain/orders/board';
+import type { RootState } from '../reducer';
+import { selectOnline, serverNow } from '../sync/device';
+import type { FeedLink } from '../sync/feeds';
+import { editQueued } from '../sync/outbox';
+import { recordsOf, selectLink } from '../sync/records';
+import type { AppThunk } from '../types';
+
+/** A queued edit can outlive its order's place on the board, and is then a fragment with no `open`. */
+export const selectBoardOrders = createSelector([recordsOf('board')], (orders) =>
+  Object.values(orders).filter((order) => order.open),
+);
+
+export const selectLanes = createSelector([selectBoardOrders], lanesOf);
+
+/** The board is live only while both its orders and its calls are. */
+export function selectBoardLink(state: RootState): FeedLink {
+  if (!selectOnline(state)) return 'down';
+  const orders = selectLink(state, 'board');
+  return orders === 'live' ? selectLink(state, 'floor') : orders;
+}
+
+/** Goes by the outbox: the glass is on the table, so neither a lost connection nor a restart may drop it. */
+export const serveOrder =
+  (orderId: string): AppThunk =>
+  (dispatch, getState) => {
+    dispatch(
+      editQueued({
+        feed: 'board',
+        id: orderId,
+        fields: { status: 'served', servedAt: serverNow(getState()) },
+        call: { operation: 'advanceOrder', input: { orderId, to: 'served' } },
+      }),
+    );
+  };

@@ -1,0 +1,71 @@
+import { FEED_NAMES, FEEDS, type FeedName } from '../../../domain/feeds';
+import { STORED_SLICES } from '../reducer';
+import type { StoreAccess } from '../types';
+import { accountScope, readEntry, removeEntries, SHARED_SCOPE, writeEntry } from './entries';
+import { FeedCache, feedPrefix } from './FeedCache';
+import type { StoredFeeds } from './feeds';
+import { watch } from './watch';
+
+/** What the phone keeps for one account: caches of its feeds, and what exists nowhere else, such as the cart. */
+export class AccountStorage {
+  private readonly scope: string;
+  private readonly caches: [FeedName, FeedCache][];
+  private stops: (() => void)[] = [];
+  private cacheWrites: Promise<void> = Promise.resolve();
+
+  constructor(userId: string) {
+    this.scope = accountScope(userId);
+    this.caches = FEED_NAMES.filter((feed) => FEEDS[feed].keep !== 'never').map((feed) => [
+      feed,
+      new FeedCache(FEEDS[feed].keep === 'shared' ? SHARED_SCOPE : this.scope, feed),
+    ]);
+  }
+
+  async read(): Promise<{ feeds: StoredFeeds; slices: Record<string, unknown> }> {
+    const [feeds, slices] = await Promise.all([
+      Promise.all(this.caches.map(async ([feed, cache]) => [feed, await cache.read()] as const)),
+      Promise.all(STORED_SLICES.map(async (name) => [name, await readEntry(this.scope + name)] as const)),
+    ]);
+    return { feeds: Object.fromEntries(feeds), slices: Object.fromEntries(slices) };
+  }
+
+  follow(store: StoreAccess): void {
+    const saveFeed = (feed: FeedName, cache: FeedCache) => {
+      const content = store.getState().feeds[feed];
+      this.cacheWrites = this.cacheWrites.then(() => cache.write(content)).catch(() => undefined);
+    };
+    this.stops = [
+      ...STORED_SLICES.map((name) =>
+        watch(
+          store,
+          (state) => state[name],
+          (value) => void this.saveSlice(name, value),
+        ),
+      ),
+      ...this.caches.map(([feed, cache]) =>
+        watch(
+          store,
+          ({ feeds }) => feeds[feed].loaded && feeds[feed].records,
+          () => saveFeed(feed, cache),
+        ),
+      ),
+    ];
+  }
+
+  /** Personal caches leave with the account. Unsent edits and the cart stay, for its next sign-in. */
+  async close(): Promise<void> {
+    this.stops.forEach((stop) => stop());
+    await this.cacheWrites;
+    await removeEntries(feedPrefix(this.scope));
+  }
+
+  private async saveSlice(name: string, value: object): Promise<void> {
+    if (await writeEntry(this.scope + name, value)) return;
+    // Caches can be fetched again and this cannot, so they give up their room.
+    await removeEntries(feedPrefix(SHARED_SCOPE));
+    await writeEntry(this.scope + name, value);
+  }
+}
+
+/** For a deleted account, once it is signed out. */
+export const eraseAccountStorage = (userId: string): Promise<void> => removeEntries(accountScope(userId));

@@ -1,0 +1,64 @@
+import type { FeedName } from '../../../domain/feeds';
+import { chunksOf } from '../../../domain/lists';
+import { readEntry, removeEntries, writeEntry } from './entries';
+import type { FeedContent } from './feeds';
+
+type Piece = [id: string, record: object][];
+
+interface Manifest {
+  cursor: number;
+  pieces: number;
+  records: number;
+}
+
+export const feedPrefix = (scope: string): string => `${scope}feed/`;
+
+const samePiece = (piece: Piece, other: Piece | undefined): boolean =>
+  piece.length === other?.length && piece.every(([, record], index) => record === other[index]?.[1]);
+
+/** One feed on the phone's disk, in pieces, because Android cannot read an entry past about 2 MB. */
+export class FeedCache {
+  private readonly prefix: string;
+  private readonly recordsPerPiece: number;
+  private onDisk: Piece[] = [];
+
+  constructor(scope: string, feed: FeedName) {
+    this.prefix = `${feedPrefix(scope)}${feed}/`;
+    this.recordsPerPiece = feed === 'catalogue' ? 1 : 100;
+  }
+
+  /** All of it or nothing: with a piece missing, the cursor would hide that gap for ever. */
+  async read(): Promise<FeedContent | undefined> {
+    const {
+      cursor,
+      pieces = 0,
+      records: count,
+    }: Partial<Manifest> = (await readEntry(`${this.prefix}manifest`)) ?? {};
+    if (cursor === undefined) return undefined;
+    const stored = await Promise.all(
+      Array.from({ length: pieces }, (_, index) => readEntry(this.prefix + index)),
+    );
+    const found = stored.map((piece): Piece => Object.entries(piece ?? {}));
+    const records = Object.fromEntries(found.flat());
+    if (Object.keys(records).length !== count) return undefined;
+    this.onDisk = found;
+    return { cursor, records: Object.freeze(records) };
+  }
+
+  /** Writes the pieces that changed, then the manifest. If they do not fit, the feed is fetched anew next time. */
+  async write({ cursor, records }: FeedContent): Promise<void> {
+    const entries = Object.entries(records);
+    const pieces = chunksOf(entries, this.recordsPerPiece);
+    const written = await Promise.all(
+      pieces.flatMap((piece, index) =>
+        samePiece(piece, this.onDisk[index])
+          ? []
+          : writeEntry(this.prefix + index, Object.fromEntries(piece)),
+      ),
+    );
+    const manifest: Manifest = { cursor, pieces: pieces.length, records: entries.length };
+    const fits = written.every(Boolean) && (await writeEntry(`${this.prefix}manifest`, manifest));
+    this.onDisk = fits ? pieces : [];
+    if (!fits) await removeEntries(this.prefix);
+  }
+}

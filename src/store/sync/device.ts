@@ -1,0 +1,50 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Locale } from '../../../domain/language';
+import { SECOND, type Instant } from '../../../domain/time';
+import { newId } from '../../device/ids';
+import { deviceLocale } from '../../i18n/deviceLocale';
+import type { RootState } from '../reducer';
+
+/** What belongs to the phone rather than to an account. */
+interface DevicePreferences {
+  /** Random; tells this phone's device token from the guest's others. */
+  deviceId: string;
+  /** The language before sign-in. A member's is in their profile. */
+  locale: Locale;
+  /** Server time less this phone's time, as last measured. */
+  clockOffset: number;
+}
+
+// A measurement includes the reply's travel time, so small differences are noise.
+const OFFSET_TOLERANCE = 2 * SECOND;
+
+export const deviceSlice = createSlice({
+  name: 'device',
+  initialState: () => ({
+    online: true,
+    preferences: { deviceId: newId(), locale: deviceLocale(), clockOffset: 0 },
+  }),
+  reducers: {
+    networkChanged(state, { payload }: PayloadAction<boolean>) {
+      state.online = payload;
+    },
+    preferencesChanged(state, { payload }: PayloadAction<Partial<DevicePreferences>>) {
+      Object.assign(state.preferences, payload);
+    },
+    /** A call only bounds the offset, and loosely if the phone slept while its reply waited. */
+    clockMeasured({ preferences }, { payload }: PayloadAction<{ least: number; most: number }>) {
+      const error = Math.max(payload.least - preferences.clockOffset, preferences.clockOffset - payload.most);
+      if (error > OFFSET_TOLERANCE) preferences.clockOffset = payload.least;
+    },
+  },
+  selectors: {
+    selectOnline: (state) => state.online,
+    selectClockOffset: (state) => state.preferences.clockOffset,
+  },
+});
+
+export const { networkChanged, preferencesChanged, clockMeasured } = deviceSlice.actions;
+export const { selectOnline, selectClockOffset } = deviceSlice.selectors;
+
+/** The server's time as this phone best knows it. Not a selector: it differs every time. */
+export const serverNow = (state: RootState): Instant => Date.now() + selectClockOffset(state);

@@ -1,0 +1,69 @@
+import { AppState } from 'react-native';
+import type { Role } from '../../../domain/account/records';
+import { FEEDS, feedsFor, toDelivery, type Feed, type FeedName } from '../../../domain/feeds';
+import { SECOND } from '../../../domain/time';
+import { listen } from '../../api/feeds';
+import type { StoreAccess } from '../types';
+import { selectOnline, serverNow } from './device';
+import { feedsDelivered, listenerDropped } from './feeds';
+import { pollFeeds } from './poll';
+import { askServer } from './requests';
+import { watch } from './watch';
+
+const POLL_INTERVAL = 15 * SECOND;
+/** How long listeners get to connect at launch before polling steps in. */
+const FIRST_POLL_DELAY = 4 * SECOND;
+
+/** Keeps every feed of a member current: by listeners, by polling while they are down, and after any absence. */
+export function keepFeedsLive(store: StoreAccess, userId: string, role: Role): () => void {
+  const { dispatch, getState } = store;
+  const feeds = feedsFor(role);
+  const listeners = new Map<FeedName, () => void>();
+
+  function startListener(feed: FeedName): () => void {
+    const { source, fetch }: Feed = FEEDS[feed];
+    const cursor = () => getState().feeds[feed].cursor;
+    return listen(source({ userId, now: serverNow(getState()) }), fetch === 'changes' ? cursor() : null, {
+      onDocuments(documents) {
+        const position = { feed, cursor: cursor() };
+        const news =
+          fetch === 'changes' ? documents.filter(({ changedAt }) => changedAt > position.cursor) : documents;
+        dispatch(feedsDelivered({ deliveries: [toDelivery(position, news)], link: 'live' }));
+      },
+      onDropped: () => dispatch(listenerDropped(feed)),
+      onEnded() {
+        listeners.delete(feed);
+        dispatch(listenerDropped(feed));
+      },
+    });
+  }
+
+  function startMissingListeners(): void {
+    for (const feed of feeds) if (!listeners.has(feed)) listeners.set(feed, startListener(feed));
+  }
+
+  function fallBack(): void {
+    startMissingListeners();
+    void dispatch(pollFeeds());
+  }
+
+  startMissingListeners();
+  // This phone's clock must have been measured before it edits a rating offline.
+  void dispatch(askServer('ping', {}));
+  const firstPoll = setTimeout(fallBack, FIRST_POLL_DELAY);
+  const polling = setInterval(fallBack, POLL_INTERVAL);
+  // After a suspension or a dead spot, listeners can be dead without knowing it.
+  const catchUpIf = (back: boolean) => {
+    if (back) void dispatch(pollFeeds(feeds));
+  };
+  const foreground = AppState.addEventListener('change', (state) => catchUpIf(state === 'active'));
+  const stopWatchingNetwork = watch(store, selectOnline, catchUpIf);
+
+  return () => {
+    clearTimeout(firstPoll);
+    clearInterval(polling);
+    foreground.remove();
+    stopWatchingNetwork();
+    listeners.forEach((stop) => stop());
+  };
+}

@@ -1,0 +1,53 @@
+import { feedsFor, type FeedName } from '../../../domain/feeds';
+import { without } from '../../../domain/lists';
+import type { InputOf, OperationName, Outcome, ResultOf } from '../../../domain/operations';
+import { selectRole, selectUserId } from '../account/session';
+import type { RootState } from '../reducer';
+import type { AppThunk } from '../types';
+import { feedsDelivered, pollFailed } from './feeds';
+import { askServer } from './requests';
+
+function selectUnheardFeeds(state: RootState): FeedName[] {
+  const role = selectRole(state);
+  const unheard = role ? feedsFor(role).filter((feed) => state.feeds[feed].link !== 'live') : [];
+  // On a slow connection, each further copy of the whole catalogue would only starve the first.
+  return state.feeds.catalogue.arriving ? without(unheard, 'catalogue') : unheard;
+}
+
+/** Asks the server for feeds in one call; by default, those whose listeners are down. False if it could not. */
+export const pollFeeds =
+  (wanted?: readonly FeedName[]): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState) => {
+    const before = getState();
+    const feeds = wanted ? [...wanted] : selectUnheardFeeds(before);
+    if (feeds.length === 0) return true;
+
+    const positions = feeds.map((feed) => ({ feed, cursor: before.feeds[feed].cursor }));
+    const outcome = await dispatch(askServer('poll', { positions }));
+    const after = getState();
+    if (selectUserId(after) !== selectUserId(before)) return false;
+    if (!outcome.ok) {
+      dispatch(pollFailed(feeds));
+      return false;
+    }
+
+    const overtaken = (feed: FeedName) =>
+      after.feeds[feed].link === 'live' && after.feeds[feed].records !== before.feeds[feed].records;
+    // After signing out and in again, the phone no longer holds what these changes follow on from.
+    const emptied = (feed: FeedName) => after.feeds[feed].cursor < before.feeds[feed].cursor;
+    const deliveries = outcome.result.filter(({ feed }) => !overtaken(feed) && !emptied(feed));
+    dispatch(feedsDelivered({ deliveries, link: 'polling' }));
+    return true;
+  };
+
+/** For an operation that changes something. If listeners are down, its effect is fetched without waiting a turn. */
+export const askAndRefresh =
+  <Name extends OperationName>(
+    name: Name,
+    input: InputOf<Name>,
+  ): AppThunk<Promise<Outcome<ResultOf<Name>>>> =>
+  async (dispatch) => {
+    const outcome = await dispatch(askServer(name, input));
+    void dispatch(pollFeeds());
+    return outcome;
+  };

@@ -1,0 +1,33 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { FeedName, FeedRecord } from '../../../domain/feeds';
+import type { LoadStatus } from '../../types/loading';
+import type { RootState } from '../reducer';
+
+/** Makes a selector of a feed's records by id, with this phone's unsent edits laid over them. */
+export const recordsOf = <Name extends FeedName>(feed: Name) =>
+  createSelector(
+    [(state: RootState) => state.feeds[feed].records, (state: RootState) => state.outbox.edits],
+    (records, edits) =>
+      Object.values(edits)
+        .filter((edit) => edit.feed === feed)
+        .reduce((all, { id, fields }) => ({ ...all, [id]: { ...all[id], ...fields } }), records) as Readonly<
+        Record<string, FeedRecord<Name>>
+      >,
+  );
+
+/** Makes a selector for a feed of one document. */
+export const onlyRecordOf = <Name extends FeedName>(feed: Name) =>
+  createSelector([recordsOf(feed)], (records) => Object.values(records).at(0));
+
+export function selectLoadStatus(state: RootState, feeds: readonly FeedName[]): LoadStatus {
+  const missing = feeds.map((feed) => state.feeds[feed]).filter(({ loaded }) => !loaded);
+  if (missing.length === 0) return 'ready';
+  if (!state.device.online) return 'offline';
+  return missing.some(({ link }) => link === 'down') ? 'failed' : 'loading';
+}
+
+export const selectLink = (state: RootState, feed: FeedName) => state.feeds[feed].link;
+
+/** Joins what several packs hold into one record by id. */
+export const unpack = <Item>(parts: Record<string, Item>[]): Readonly<Record<string, Item>> =>
+  parts.reduce((all, part) => Object.assign(all, part), {});

@@ -1,0 +1,58 @@
+import { FEEDS, type Feed } from '../../../domain/feeds';
+import { isTemporary } from '../../../domain/refusal';
+import { SECOND } from '../../../domain/time';
+import { fieldsOfListing, writeOwnDocument } from '../../api/ownDocuments';
+import type { StoreAccess } from '../types';
+import { selectOnline, serverNow } from './device';
+import { editSettled, selectIsWaiting } from './outbox';
+import { pollFeeds } from './poll';
+import { askServer } from './requests';
+import { watch } from './watch';
+
+const RETRY_INTERVAL = 15 * SECOND;
+
+/** Sends one account's queued edits for as long as that account is signed in. */
+export function keepSendingEdits(store: StoreAccess, userId: string): () => void {
+  const { dispatch, getState } = store;
+  const inFlight = new Set<string>();
+  let stopped = false;
+
+  async function send(key: string): Promise<void> {
+    const edit = getState().outbox.edits[key];
+    if (!edit || stopped) return;
+    const { source }: Feed = FEEDS[edit.feed];
+    const outcome = edit.call
+      ? await dispatch(askServer(edit.call.operation, edit.call.input))
+      : await writeOwnDocument(
+          source({ userId, now: serverNow(getState()) }).collection,
+          edit.id,
+          edit.listing ? fieldsOfListing(edit.listing) : edit.fields,
+        );
+    if (stopped || (!outcome.ok && (isTemporary(outcome.refusal) || outcome.refusal.code === 'signed_out')))
+      return;
+
+    // The stored record must be here before the edit stops covering it, or the old value would come back.
+    if (!(await dispatch(pollFeeds([edit.feed]))) || stopped) return;
+    if (getState().outbox.edits[key] !== edit) return send(key);
+    dispatch(editSettled({ key, refusal: outcome.ok ? null : outcome.refusal }));
+  }
+
+  function flush(): void {
+    if (!selectOnline(getState())) return;
+    for (const [key, { id, waitsFor }] of Object.entries(getState().outbox.edits)) {
+      if (inFlight.has(key) || (waitsFor && selectIsWaiting(getState(), waitsFor, id))) continue;
+      inFlight.add(key);
+      void send(key).finally(() => inFlight.delete(key));
+    }
+  }
+
+  const stops = [watch(store, (state) => state.outbox.edits, flush), watch(store, selectOnline, flush)];
+  const retrying = setInterval(flush, RETRY_INTERVAL);
+  flush();
+
+  return () => {
+    stopped = true;
+    clearInterval(retrying);
+    stops.forEach((stop) => stop());
+  };
+}

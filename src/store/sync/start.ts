@@ -1,0 +1,103 @@
+import { setupListeners } from '@reduxjs/toolkit/query';
+import { renewIdentity, watchIdentity, type Identity, type ReportedIdentity } from '../../api/identity';
+import { watchNetwork } from '../../device/network';
+import { i18n } from '../../i18n';
+import { forgetDeletedAccounts } from '../account/leave';
+import { selectLocale, selectProfile } from '../account/profile';
+import {
+  accountChanged,
+  identityRenewed,
+  selectIdentity,
+  selectRestored,
+  selectRole,
+} from '../account/session';
+import { keepNotifying } from '../notices/notifications';
+import type { StoreAccess } from '../types';
+import { AccountStorage } from './AccountStorage';
+import { networkChanged, preferencesChanged, selectOnline } from './device';
+import { readEntry, SHARED_SCOPE, writeEntry } from './entries';
+import { keepFeedsLive } from './live';
+import { keepSendingEdits } from './sendEdits';
+import { watch } from './watch';
+
+const PREFERENCES_KEY = `${SHARED_SCOPE}preferences`;
+const IDENTITY_KEY = `${SHARED_SCOPE}identity`;
+
+/** Connects the store to the phone and to Firebase, for the life of the app. */
+export async function startStore(store: StoreAccess): Promise<void> {
+  followNetwork(store);
+  await followPreferences(store);
+  await followAccount(store);
+}
+
+function followNetwork(store: StoreAccess): void {
+  watchNetwork((online) => store.dispatch(networkChanged(online)));
+  setupListeners(store.dispatch, (dispatch, { onOnline, onOffline }) =>
+    watch(store, selectOnline, (online) => dispatch(online ? onOnline() : onOffline())),
+  );
+}
+
+async function followPreferences(store: StoreAccess): Promise<void> {
+  watch(store, selectLocale, (locale) => {
+    void i18n.changeLanguage(locale);
+    store.dispatch(preferencesChanged({ locale }));
+  });
+  store.dispatch(preferencesChanged((await readEntry(PREFERENCES_KEY)) ?? {}));
+  const save = () => void writeEntry(PREFERENCES_KEY, store.getState().device.preferences);
+  watch(store, ({ device }) => device.preferences, save);
+  save();
+}
+
+async function followAccount(store: StoreAccess): Promise<void> {
+  let storage: AccountStorage | undefined;
+  let running: { role: Identity['role']; stops: (() => void)[] } | undefined;
+
+  function stopRunning(): void {
+    running?.stops.forEach((stop) => stop());
+    running = undefined;
+  }
+
+  async function switchTo(identity: Identity | null): Promise<void> {
+    stopRunning();
+    await storage?.close();
+    storage = identity ? new AccountStorage(identity.userId) : undefined;
+    store.dispatch(accountChanged({ identity, feeds: {}, slices: {}, ...(await storage?.read()) }));
+    storage?.follow(store);
+  }
+
+  async function confirm(reported: ReportedIdentity | null): Promise<void> {
+    const known = selectIdentity(store.getState());
+    const sameAccount = known?.userId === reported?.userId;
+    const identity = reported && { role: sameAccount ? (known?.role ?? null) : null, ...reported };
+    await writeEntry(IDENTITY_KEY, identity);
+    if (!sameAccount || !selectRestored(store.getState())) await switchTo(identity);
+    else if (identity) store.dispatch(identityRenewed(identity));
+    void store.dispatch(forgetDeletedAccounts());
+
+    if (running?.role === identity?.role) return;
+    stopRunning();
+    if (!identity?.role) return;
+    const { userId, role } = identity;
+    running = {
+      role,
+      stops: [keepFeedsLive(store, userId, role), keepSendingEdits(store, userId), keepNotifying(store)],
+    };
+  }
+
+  // Firebase Auth asks its server before it names the user. The last known identity opens Home without that wait.
+  const lastKnown = await readEntry(IDENTITY_KEY);
+  if (lastKnown) await switchTo(lastKnown as Identity);
+
+  let confirming = Promise.resolve();
+  watchIdentity((reported) => {
+    const next = () => confirm(reported);
+    confirming = confirming.then(next, next);
+  });
+  // A promotion, demotion or deletion reaches the profile at once, and the token only when it is renewed.
+  const renewIfStale = () => {
+    const state = store.getState();
+    const stale = state.feeds.profile.loaded && selectProfile(state)?.role !== selectRole(state);
+    if (running && stale) void renewIdentity();
+  };
+  watch(store, ({ feeds }) => feeds.profile, renewIfStale);
+}
