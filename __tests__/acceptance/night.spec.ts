@@ -7,10 +7,10 @@ import { sumOf } from '../../domain/numbers';
 import { japanInstant } from '../../domain/time';
 import { expect, test } from '../support/fixtures';
 import { button, fact } from '../support/locators';
-import * as floor from './steps/console';
-import { guestAt } from './steps/orders';
-
-const { cardOf } = floor;
+import { addToSlip, cardOf, giveReason, guestAt, markReady, markServed } from './steps/orders';
+import { showScreen } from './steps/phone';
+import { settleTab, takePayment } from './steps/till';
+import { setPasscode } from './steps/visits';
 
 test.use({
   barOptions: {
@@ -68,19 +68,19 @@ test('night: across midnight, the receipts, the report and the CSV agree to the 
   const sam = guestAt(await open(samLogin, '/check-in'));
 
   async function order(guest: typeof aoi, sakeName: string, qty: number, number: number) {
-    await floor.showScreen(guest.page, '/menu');
+    await showScreen(guest.page, '/menu');
     await guest.order(sakeName, qty);
     await guest.seesOrder(number);
   }
 
   async function serve(number: number) {
-    await floor.markReady(till, number);
-    await floor.markServed(till, number);
+    await markReady(till, number);
+    await markServed(till, number);
   }
 
   await test.step('two guests check in and order', async () => {
-    await floor.setPasscode(till, '482913');
-    await floor.showScreen(till, '/staff/board');
+    await setPasscode(till, '482913');
+    await showScreen(till, '/staff/board');
     await aoi.enterPasscode('482913');
     await aoi.takeSeat('Counter 1');
     await aoi.order('Yukiakari Nama');
@@ -104,7 +104,7 @@ test('night: across midnight, the receipts, the report and the CSV agree to the 
     bar.setClock(japanInstant('2031-02-01', '00:10'));
     await order(aoi, 'Yukiakari Nama', 1, 3);
     await button(till, 'Walk-in order').click();
-    await floor.addToSlip(till, 'Kawakaze', 3);
+    await addToSlip(till, 'Kawakaze', 3);
     await till.getByRole('radio', { name: 'Table A' }).click();
     await till.getByRole('button', { name: 'Place order' }).click();
     await expect(cardOf(till, 4)).toContainText(/Table A.*Walk-in/);
@@ -115,25 +115,25 @@ test('night: across midnight, the receipts, the report and the CSV agree to the 
   await test.step('one order is cancelled and one is written off', async () => {
     await order(sam, 'Yukiakari Nama', 2, 5);
     await button(till, 'Cancel order 5').click();
-    await floor.giveReason(till, 'Cancel order 5', 'Last train', 'Cancel the order');
+    await giveReason(till, 'Cancel order 5', 'Last train', 'Cancel the order');
     await expect(sam.page.getByText('Last train')).toBeVisible();
 
     await order(sam, 'Kawakaze', 1, 6);
-    await floor.markReady(till, 6);
+    await markReady(till, 6);
     await button(till, 'Write off order 6').click();
-    await floor.giveReason(till, 'Write off order 6', 'Spilt', 'Write off ¥777');
+    await giveReason(till, 'Write off order 6', 'Spilt', 'Write off ¥777');
   });
 
   await test.step('everyone pays, and one order is refunded', async () => {
-    await floor.takePayment(till, 2, 'Cash');
-    await floor.settleTab(till, 'Counter 1', 'Card');
-    await floor.settleTab(till, 'Table A', 'Cash');
-    await floor.showScreen(till, '/staff/closing');
+    await takePayment(till, 2, 'Cash');
+    await settleTab(till, 'Counter 1', 'Card');
+    await settleTab(till, 'Table A', 'Cash');
+    await showScreen(till, '/staff/closing');
     await expect(button(till, 'Fri 31 Jan 2031')).toBeVisible();
     await till.getByRole('button', { name: 'Orders & Receipts' }).click();
     await openOrder(till, 2);
     await button(till, 'Refund').click();
-    await floor.giveReason(till, 'Refund order 2', 'The sake was off', 'Refund ¥1,553');
+    await giveReason(till, 'Refund order 2', 'The sake was off', 'Refund ¥1,553');
     await expect(till.getByText('Refunded on')).toBeVisible();
     await button(till, 'Close').click();
   });

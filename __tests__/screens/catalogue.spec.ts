@@ -1,61 +1,63 @@
 import type { Page } from '@playwright/test';
 import { stockSampleBar } from '../../dev/harness';
+import { namesOf } from '../../domain/catalogue/names';
+import { failCameraOnce, FAKE_CAMERA, holdUp } from '../acceptance/steps/camera';
 import { chooseFile } from '../acceptance/steps/catalogue';
-import { expect } from '../support/fixtures';
-import { heading } from '../support/locators';
+import { expect, test } from '../support/fixtures';
+import { button, heading, scrollTo, shown } from '../support/locators';
 import { scenes } from '../support/scenes';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name }).first();
-const scrollTo = (page: Page, name: string) =>
-  heading(page, name).evaluate((title) => title.scrollIntoView());
+test.use(FAKE_CAMERA);
+
+const firstButton = (page: Page, name: string) => page.getByRole('button', { name }).first();
 
 scenes('sake editors', async ({ bar, open, t, shot }) => {
   const page = await open(await bar.member('staff'), '/staff/sakes');
   await page.getByText(t('catalogue.sakes.first')).waitFor();
   await shot(page, 'sakes-empty');
 
-  await button(page, t('catalogue.sakes.add')).click();
-  await button(page, t('common.save')).click();
+  await firstButton(page, t('catalogue.sakes.add')).click();
+  await firstButton(page, t('common.save')).click();
   await shot(page, 'sake-editor-new');
-  await button(page, t('catalogue.servings.add', { size: '90 ml' })).click();
+  await firstButton(page, t('catalogue.servings.add', { size: '90 ml' })).click();
   await page.getByLabel(t('catalogue.servings.price')).fill('855');
-  await scrollTo(page, t('catalogue.servings.title'));
+  await scrollTo(heading(page, t('catalogue.servings.title')));
   await shot(page, 'sake-editor-price');
 
   const { sakes } = await stockSampleBar(bar.db);
-  await button(page, `${t('catalogue.editor.brewery')}: `).click();
-  await button(page, '酒造').waitFor();
+  await firstButton(page, `${t('catalogue.editor.brewery')}: `).click();
+  await firstButton(page, '酒造').waitFor();
   await shot(page, 'brewery-picker');
-  await button(page, t('catalogue.breweries.add')).click();
+  await firstButton(page, t('catalogue.breweries.add')).click();
   await shot(page, 'brewery-picker-new');
-  await button(page, t('catalogue.fields.prefecture')).click();
+  await firstButton(page, t('catalogue.fields.prefecture')).click();
   await page.getByRole('dialog').getByRole('radio').nth(1).click();
   await shot(page, 'prefecture-picker');
 
   await page.goto(`/staff/sakes/edit?sakeId=${sakes[0]!.id}`);
   await heading(page, t('catalogue.editor.names')).waitFor();
   await shot(page, 'sake-editor');
-  await scrollTo(page, t('catalogue.servings.title'));
+  await scrollTo(heading(page, t('catalogue.servings.title')));
   await shot(page, 'sake-editor-servings');
   for (const section of ['brewing', 'taste', 'enjoying'] as const) {
-    await scrollTo(page, t(`catalogue.editor.${section}`));
+    await scrollTo(heading(page, t(`catalogue.editor.${section}`)));
     await shot(page, `sake-editor-${section}`);
   }
-  await button(page, t('catalogue.qr.title')).click();
+  await firstButton(page, t('catalogue.qr.title')).click();
   await shot(page, 'bottle-qr');
 
   await page.goto('/staff/sakes');
   await page.getByText(t('common.sakes', { count: sakes.length }), { exact: true }).waitFor();
   await shot(page, 'sakes');
-  await button(page, t('catalogue.sakes.more')).click();
+  await firstButton(page, t('catalogue.sakes.more')).click();
   await shot(page, 'sakes-actions');
-  await button(page, t('catalogue.breweries.title')).click();
+  await firstButton(page, t('catalogue.breweries.title')).click();
   await shot(page, 'breweries');
-  await button(page, '酒造').click();
+  await firstButton(page, '酒造').click();
   await shot(page, 'brewery-editor');
 
   await page.goto('/staff/labels');
-  await button(page, t('catalogue.labels.selectAll')).click();
+  await firstButton(page, t('catalogue.labels.selectAll')).click();
   await page.getByRole('checkbox').nth(1).click();
   await shot(page, 'labels');
 });
@@ -71,37 +73,71 @@ const LIST = `酒亭もっきり 日本酒リスト
 scenes('import', async ({ bar, open, t, shot }) => {
   await bar.addSake();
   const page = await open(await bar.member('staff'), '/staff/import');
-  await button(page, t('catalogue.import.chooseFile')).waitFor();
+  await firstButton(page, t('catalogue.import.chooseFile')).waitFor();
   await shot(page, 'import');
-  await chooseFile(button(page, t('catalogue.import.chooseFile')), '日本酒リスト.csv', LIST);
+  await chooseFile(firstButton(page, t('catalogue.import.chooseFile')), '日本酒リスト.csv', LIST);
   await heading(page, t('catalogue.import.columns.title')).waitFor();
   await shot(page, 'import-columns');
-  await button(page, '一合').click();
+  await firstButton(page, '一合').click();
   await shot(page, 'import-column');
   await page.getByRole('radio', { name: t('catalogue.fields.price') }).click();
   await shot(page, 'import-column-size');
-  await button(page, t('common.done')).click();
+  await firstButton(page, t('common.done')).click();
 
-  await button(page, t('common.next')).click();
+  await firstButton(page, t('common.next')).click();
   await page.getByRole('radio', { name: t('catalogue.import.prices.included') }).click();
   await shot(page, 'import-prices');
-  await button(page, t('common.next')).click();
+  await firstButton(page, t('common.next')).click();
   for (const tab of ['problems', 'added', 'changed', 'adjustments'] as const) {
     await page.getByRole('tab', { name: t(`catalogue.import.review.${tab}`) }).click();
     await shot(page, `import-${tab}`);
   }
 
   await page.route('**/imports', (route) => route.abort(), { times: 1 });
-  await button(page, t('catalogue.import.confirm', { count: 5 })).click();
-  await expect(button(page, t('catalogue.import.carryOn'))).toBeVisible();
+  await firstButton(page, t('catalogue.import.confirm', { count: 5 })).click();
+  await expect(firstButton(page, t('catalogue.import.carryOn'))).toBeVisible();
   await shot(page, 'import-stopped');
-  await button(page, t('catalogue.import.carryOn')).click();
-  await button(page, t('catalogue.import.done.readings')).waitFor();
+  await firstButton(page, t('catalogue.import.carryOn')).click();
+  await firstButton(page, t('catalogue.import.done.readings')).waitFor();
   await shot(page, 'import-done');
 
-  await button(page, t('catalogue.import.done.readings')).click();
+  await firstButton(page, t('catalogue.import.done.readings')).click();
   await page.getByLabel(t('catalogue.readings.of', { name: '山眠 生酛' })).fill('やまねむり きもと');
   await page.keyboard.press('Enter');
   await expect(page.getByLabel(t('catalogue.readings.of', { name: '月の舟 三割五分' }))).toBeFocused();
   await shot(page, 'readings');
+});
+
+scenes('scan', async ({ bar, open, t, locale, shot }) => {
+  const { sake } = await bar.addSake();
+  holdUp('https://brewery.example/our-story');
+  const page = await open(await bar.member(), '/search');
+  await failCameraOnce(page, 'NotFoundError');
+  await button(page, t('catalogue.scan.title')).click();
+  await shown(page, t('catalogue.scan.missing.title')).waitFor();
+  await shot(page, 'scan-no-camera');
+
+  await button(page, t('catalogue.scan.searchInstead')).click();
+  await failCameraOnce(page, 'NotAllowedError');
+  await button(page, t('catalogue.scan.title')).click();
+  await shown(page, t('catalogue.scan.denied.title')).waitFor();
+  await shot(page, 'scan-denied');
+
+  await button(page, t('common.retry')).click();
+  await shown(page, t('catalogue.scan.unknown.title')).waitFor();
+  await shot(page, 'scan-unknown');
+
+  await page.goto('/s/0000000000000000');
+  await shown(page, t('catalogue.scan.unknown.title')).waitFor();
+  await shot(page, 'bottle-link-unknown');
+  await page.goto('/want-to-try');
+  await shown(page, t('journal.wantToTry.empty.title')).waitFor();
+  await shot(page, 'want-to-try-empty');
+
+  holdUp(sake.qrToken);
+  await page.goto('/scan');
+  await heading(page, namesOf(sake, locale).primary).waitFor();
+  await button(page, t('common.back')).click();
+  await page.waitForFunction(() => (document.querySelector('video')?.srcObject as MediaStream).active);
+  await shot(page, 'scan');
 });

@@ -1,13 +1,11 @@
-import type { Locator } from '@playwright/test';
 import { stockSampleBar } from '../../dev/harness';
 import { localised } from '../../domain/language';
 import { TERMS } from '../../domain/learn/glossary';
 import { LESSONS } from '../../domain/learn/lessons';
 import { polishing } from '../../domain/learn/lessons/polishing';
-import { giveStars, learnerAt } from '../acceptance/steps/learn';
+import { learnerAt } from '../acceptance/steps/learn';
+import { scrollTo } from '../support/locators';
 import { scenes } from '../support/scenes';
-
-const scrollTo = (target: Locator) => target.evaluate((element) => element.scrollIntoView());
 
 scenes('learn', async ({ bar, open, t, locale, shot }) => {
   const [member] = await Promise.all([bar.member('guest'), stockSampleBar(bar.db)]);
@@ -52,30 +50,6 @@ for (const half of [LESSONS.slice(0, 5), LESSONS.slice(5)]) {
     }
   });
 }
-
-scenes('taste', async ({ bar, open, t, locale, shot }) => {
-  const [member, { sakes }] = await Promise.all([bar.member('guest'), stockSampleBar(bar.db)]);
-  const guest = learnerAt(await open(member, '/my-taste'), locale);
-  const { page } = guest;
-  await guest.text(t('taste.mine.unknown')).waitFor();
-  await shot(page, 'my-taste-empty');
-
-  await guest.button(t('taste.finder.open')).click();
-  await shot(page, 'finder-question');
-  await guest.prefer('dry', 'light', 'fruity');
-  await page.getByRole('radio').nth(1).click();
-  await shot(page, 'finder-suggestions');
-
-  const tried = sakes.filter((_, position) => position % 2 === 0);
-  await Promise.all(tried.map(({ id, lightRich }) => giveStars(member, id, 6 - (lightRich ?? 3))));
-  await guest.button(t('common.back')).click();
-  await guest.text(t('taste.finder.basis.both', { count: tried.length })).waitFor();
-  await shot(page, 'my-taste');
-  await scrollTo(guest.text(t('taste.mine.styles')));
-  await shot(page, 'my-taste-places');
-  await guest.button(t('taste.mine.legend.enjoyed')).first().click();
-  await shot(page, 'my-taste-sakes');
-});
 
 scenes('terms on Sake Detail', async ({ bar, open, t, locale, shot }) => {
   const { sake } = await bar.addSake({ tags: ['nama'], rice: '五百万石', smv: 4, acidity: 1.3 });

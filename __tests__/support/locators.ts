@@ -18,3 +18,5 @@ export const fact = (scope: Page | Locator, label: string) =>
   shown(scope, label, { exact: true }).locator('..');
 
 export const sakeRow = (page: Page, name: string) => page.getByRole('button', { name }).last();
+
+export const scrollTo = (target: Locator) => target.evaluate((element) => element.scrollIntoView());

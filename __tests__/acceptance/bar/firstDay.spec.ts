@@ -4,10 +4,11 @@ import { expect, test } from '../../support/fixtures';
 import { button, field, heading, shown } from '../../support/locators';
 import { OWNERS_LIST } from '../../support/sheets';
 import { signUp } from '../steps/account';
+import { describeBar } from '../steps/bar';
 import { FAKE_CAMERA, holdUp } from '../steps/camera';
 import { chooseFile, printLabels, storedSakes } from '../steps/catalogue';
-import { describeBar, markReady, markServed, setPasscode } from '../steps/console';
-import { guestAt, ordersOf } from '../steps/orders';
+import { guestAt, markReady, markServed, ordersOf } from '../steps/orders';
+import { setPasscode } from '../steps/visits';
 
 test.use({ ...FAKE_CAMERA, barOptions: { settings: null } });
 

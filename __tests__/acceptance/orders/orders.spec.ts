@@ -6,9 +6,9 @@ import { mailboxOf } from '../../../dev/server/adapters';
 import { japanTime } from '../../../domain/time';
 import { expect, test, type Open } from '../../support/fixtures';
 import { button } from '../../support/locators';
-import { markReady, markServed, takePayment } from '../steps/console';
-import { guestAt, ordersOf, seatedGuest } from '../steps/orders';
+import { guestAt, markReady, markServed, ordersOf, seatedGuest } from '../steps/orders';
 import { tokensOf, watchNotifications } from '../steps/phone';
+import { takePayment } from '../steps/till';
 
 const SAKE = 'Yukiakari Nama';
 

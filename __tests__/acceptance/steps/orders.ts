@@ -3,7 +3,8 @@ import type { Bar, Member } from '../../../dev/harness';
 import type { SakeOptions } from '../../../dev/harness/sakes';
 import { ordersOfGuest } from '../../../domain/orders/queries';
 import { expect, textsIn, type Open } from '../../support/fixtures';
-import { fact, heading, radio, shown } from '../../support/locators';
+import { button, fact, heading, radio, shown } from '../../support/locators';
+import { showScreen } from './phone';
 
 /** What a guest does on their phone, in the language of `t`. */
 export function guestAt(page: Page, t = textsIn('en')) {
@@ -69,3 +70,36 @@ export async function seatedGuest(bar: Bar, open: Open, sakeOptions?: SakeOption
 }
 
 export const ordersOf = (bar: Bar, { userId }: Member) => bar.db.list(ordersOfGuest({ userId }));
+
+// What staff do, in English.
+
+export const cardOf = (page: Page, number: number) =>
+  page.getByRole('article', { name: `Order ${number}`, exact: true });
+
+export async function markReady(page: Page, number: number) {
+  await showScreen(page, '/staff/board');
+  await button(cardOf(page, number), 'Ready').click();
+  await expect(button(cardOf(page, number), 'Served')).toBeVisible();
+}
+
+/** Waits out the time for undoing, until the server has it. */
+export async function markServed(page: Page, number: number) {
+  await showScreen(page, '/staff/board');
+  await button(cardOf(page, number), 'Served').click();
+  await page.waitForResponse((response) => response.request().postData()?.includes('"to":"served"') ?? false);
+}
+
+/** In the sheet for cancelling, writing off or refunding, once it is open. */
+export async function giveReason(page: Page, title: string, reason: string, confirmation: string) {
+  const sheet = page.getByRole('dialog', { name: title });
+  await sheet.getByRole('textbox', { name: 'Reason' }).fill(reason);
+  await button(sheet, confirmation).click();
+  await expect(sheet).toBeHidden();
+}
+
+/** On the Walk-in order screen. */
+export async function addToSlip(page: Page, sakeName: string, qty: number) {
+  await button(page, `Add ${sakeName}`).click();
+  await radio(page.getByRole('dialog'), String(qty)).click();
+  await page.getByRole('button', { name: 'Add to order' }).click();
+}

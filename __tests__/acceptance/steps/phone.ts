@@ -52,3 +52,8 @@ export const setVisibility = (page: Page, state: DocumentVisibilityState) =>
     Object.defineProperty(document, 'visibilityState', { value, configurable: true });
     document.dispatchEvent(new Event('visibilitychange'));
   }, state);
+
+/** Opens a screen, unless it is showing already. */
+export async function showScreen(page: Page, path: string) {
+  if (new URL(page.url()).pathname !== path) await page.goto(path);
+}

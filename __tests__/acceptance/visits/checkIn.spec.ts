@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR, MINUTE } from '../../../domain/time';
 import { expect, test } from '../../support/fixtures';
-import { setPasscode } from '../steps/console';
 import { guestAt } from '../steps/orders';
+import { setPasscode } from '../steps/visits';
 
 test('check 2: the fifth wrong passcode locks entry for five minutes', async ({ bar, open }) => {
   const [member, staff] = await Promise.all([bar.member('guest'), bar.member('staff')]);

@@ -3,7 +3,9 @@ import { openOrders } from '../../../domain/orders/queries';
 import { expect, test } from '../../support/fixtures';
 import { button } from '../../support/locators';
 import { loseOnce } from '../steps/account';
-import { addToSlip, partyAt, settleTab } from '../steps/console';
+import { addToSlip } from '../steps/orders';
+import { settleTab } from '../steps/till';
+import { partyAt } from '../steps/visits';
 
 test.use({ barOptions: { settings: { seats: ['Counter 1', 'Table A'] } } });
 

@@ -1,11 +1,7 @@
 import { stockSampleBar } from '../../dev/harness';
 import { namesOf } from '../../domain/catalogue/names';
-import { failCameraOnce, FAKE_CAMERA, holdUp } from '../acceptance/steps/camera';
-import { test } from '../support/fixtures';
-import { button, heading, sakeRow, shown } from '../support/locators';
+import { button, sakeRow, shown } from '../support/locators';
 import { scenes } from '../support/scenes';
-
-test.use(FAKE_CAMERA);
 
 scenes('search and sake detail', async ({ bar, open, t, locale, shot }) => {
   const page = await open(await bar.member('staff'), '/search');
@@ -83,38 +79,4 @@ scenes('search and sake detail', async ({ bar, open, t, locale, shot }) => {
 
   await page.goto('/want-to-try');
   await shotOnce(imported.nameJa, 'want-to-try');
-});
-
-scenes('scan', async ({ bar, open, t, locale, shot }) => {
-  const { sake } = await bar.addSake();
-  holdUp('https://brewery.example/our-story');
-  const page = await open(await bar.member(), '/search');
-  await failCameraOnce(page, 'NotFoundError');
-  await button(page, t('catalogue.scan.title')).click();
-  await shown(page, t('catalogue.scan.missing.title')).waitFor();
-  await shot(page, 'scan-no-camera');
-
-  await button(page, t('catalogue.scan.searchInstead')).click();
-  await failCameraOnce(page, 'NotAllowedError');
-  await button(page, t('catalogue.scan.title')).click();
-  await shown(page, t('catalogue.scan.denied.title')).waitFor();
-  await shot(page, 'scan-denied');
-
-  await button(page, t('common.retry')).click();
-  await shown(page, t('catalogue.scan.unknown.title')).waitFor();
-  await shot(page, 'scan-unknown');
-
-  await page.goto('/s/0000000000000000');
-  await shown(page, t('catalogue.scan.unknown.title')).waitFor();
-  await shot(page, 'bottle-link-unknown');
-  await page.goto('/want-to-try');
-  await shown(page, t('journal.wantToTry.empty.title')).waitFor();
-  await shot(page, 'want-to-try-empty');
-
-  holdUp(sake.qrToken);
-  await page.goto('/scan');
-  await heading(page, namesOf(sake, locale).primary).waitFor();
-  await button(page, t('common.back')).click();
-  await page.waitForFunction(() => (document.querySelector('video')?.srcObject as MediaStream).active);
-  await shot(page, 'scan');
 });

@@ -1,119 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import type { Bar, Member } from '../../dev/harness';
-import type { SakeOptions } from '../../dev/harness/sakes';
 import { namesOf } from '../../domain/catalogue/names';
-import { HOUR, japanInstant } from '../../domain/time';
+import { japanInstant } from '../../domain/time';
 import { guestAt, ordersOf } from '../acceptance/steps/orders';
 import { expect } from '../support/fixtures';
 import { scenes } from '../support/scenes';
-
-const PASSCODE = '482913';
-const SEATS = {
-  en: ['Counter 1', 'Counter 2', 'Counter 3', 'Counter 4', 'Counter 5', 'Table A', 'Table B', 'Tatami room'],
-  ja: [
-    'カウンター1',
-    'カウンター2',
-    'カウンター3',
-    'カウンター4',
-    'カウンター5',
-    'テーブルA',
-    'テーブルB',
-    '小上がり',
-  ],
-};
-
-const sizesAround = (priceJpy: number) => [
-  { servingMl: 60, priceJpy: priceJpy - 200 },
-  { servingMl: 90, priceJpy },
-  { servingMl: 180, priceJpy: 2 * priceJpy - 100 },
-];
-
-const sake = (
-  nameJa: string,
-  reading: string,
-  stockMl: number,
-  priceJpy: number,
-  more?: SakeOptions,
-): SakeOptions => ({
-  id: `sake-${priceJpy}`,
-  nameJa,
-  reading,
-  stockMl,
-  items: sizesAround(priceJpy),
-  ...more,
-});
-
-const MENU = [
-  sake('川風 辛口', 'かわかぜ からくち', 1800, 800, { temperatures: ['hanabie', 'hiya', 'nurukan'] }),
-  sake('笹鳴 生酛', 'ささなき きもと', 200, 700, { designation: 'junmai', brewery: { prefecture: 'akita' } }),
-  sake('月の舟 三割五分 袋吊り斗瓶囲い', 'つきのふね さんわりごぶ ふくろつり', 720, 1400, {
-    designation: 'junmai_daiginjo',
-  }),
-  sake('初雪 しぼりたて', 'はつゆき しぼりたて', 0, 600, { designation: 'honjozo' }),
-  sake('雪灯 生酒', 'ゆきあかり なま', 1080, 900, { items: [{}] }),
-];
-
-async function stock(bar: Bar) {
-  const added = await Promise.all(MENU.map((options) => bar.addSake(options)));
-  return added.map(({ sake }) => sake);
-}
+import { SEATS, stockSmallBar } from '../support/smallBar';
 
 async function orderIdOf(bar: Bar, member: Member, number: number) {
   const orders = await ordersOf(bar, member);
   return orders.find((order) => order.number === number)!.id;
 }
 
-scenes('arriving', async ({ bar, open, t, locale, shot }) => {
-  const [member, staff] = await Promise.all([bar.member('guest'), bar.member('staff')]);
-  await bar.setSettings({ seats: SEATS[locale] });
-  await staff.ok('setPasscode', {
-    passcodeId: randomUUID(),
-    code: PASSCODE,
-    validFrom: 0,
-    validTo: bar.now() + HOUR,
-  });
-  const guest = guestAt(await open(member, '/menu'), t);
-  const { page, button, text } = guest;
-
-  for (const [path, words] of [
-    ['menu', t('menu.list.empty')],
-    ['cart', t('orders.cart.empty')],
-    ['orders', t('orders.list.empty')],
-    ['tonight', t('visits.tonight.away')],
-  ] as const) {
-    await page.goto(`/${path}`);
-    await expect(text(words)).toBeVisible();
-    await shot(page, `${path}-empty`);
-  }
-  await stock(bar);
-  await button(t('common.back')).click();
-  await shot(page, 'home-away');
-
-  await button(t('visits.away.action')).click();
-  await page.getByRole('textbox').fill('482');
-  await shot(page, 'check-in');
-  await guest.enterPasscode('111111');
-  await expect(text(t('visits.refusals.passcode_invalid'))).toBeVisible();
-  await shot(page, 'check-in-wrong');
-  for (const code of ['222222', '333333', '444444']) await member.call('checkIn', { code });
-  await guest.enterPasscode('555555');
-  await expect(page.getByRole('timer')).toBeVisible();
-  await shot(page, 'check-in-locked');
-
-  bar.setClock(bar.now() + HOUR / 10);
-  await page.reload();
-  await guest.enterPasscode(PASSCODE);
-  await page.getByRole('radio', { name: SEATS[locale][2] }).click();
-  await shot(page, 'seat');
-  await button(t('visits.seat.confirm')).click();
-  await staff.ok('pauseOrdering', { paused: true });
-  await expect(text(t('menu.paused'))).toBeVisible();
-  await shot(page, 'menu-paused');
-});
-
 scenes('ordering', async ({ bar, open, t, locale, shot }) => {
   bar.setClock(japanInstant('2031-01-31', '20:14'));
-  const [member, admin, sakes] = await Promise.all([bar.member('guest'), bar.member('admin'), stock(bar)]);
+  const [member, admin, sakes] = await Promise.all([
+    bar.member('guest'),
+    bar.member('admin'),
+    stockSmallBar(bar),
+  ]);
   const [kawakaze, sasanaki] = sakes.map((sake) => namesOf(sake, locale).primary) as [string, string];
   await Promise.all([bar.setSettings({ seats: SEATS[locale] }), bar.seat(member, SEATS[locale][2])]);
   await admin.ok('publishNotice', {

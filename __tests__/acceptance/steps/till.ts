@@ -1,0 +1,28 @@
+import type { Page } from '@playwright/test';
+import { expect } from '../../support/fixtures';
+import { button } from '../../support/locators';
+import { cardOf } from './orders';
+import { showScreen } from './phone';
+import { partyAt } from './visits';
+
+type Method = 'Cash' | 'Card' | 'E-money';
+
+/** In the payment sheet, once it is open. */
+async function confirmPayment(page: Page, method: Method) {
+  const sheet = page.getByRole('dialog', { name: 'Take payment' });
+  await sheet.getByRole('radio', { name: method }).click();
+  await sheet.getByRole('button', { name: 'Record payment' }).click();
+  await expect(sheet).toBeHidden();
+}
+
+export async function takePayment(page: Page, number: number, method: Method = 'Cash') {
+  await showScreen(page, '/staff/board');
+  await button(cardOf(page, number), 'Take payment').click();
+  await confirmPayment(page, method);
+}
+
+export async function settleTab(page: Page, seat: string, method: Method) {
+  await showScreen(page, '/staff/seats');
+  await button(partyAt(page, seat), 'Settle tab').click();
+  await confirmPayment(page, method);
+}
