@@ -1,27 +1,15 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
-import { createInstance } from 'i18next';
 import { FUNCTIONS_URL } from '../../dev/addresses';
 import { runningEmulators } from '../../dev/emulators';
 import { openBar, type Bar, type BarOptions, type Member } from '../../dev/harness';
 import { newPhone } from '../../dev/harness/browser';
 import { serveApp } from '../../dev/harness/site';
-import type { Locale } from '../../domain/language';
-import { en } from '../../src/i18n/en';
-import { ja } from '../../src/i18n/ja';
 
 export { expect };
+export { textsIn } from './texts';
 
 /** Opens the app on a phone of its own, signed in as the member or signed out. */
 export type Open = (member: Member | null, path?: string, options?: BrowserContextOptions) => Promise<Page>;
-
-const i18n = createInstance({
-  resources: { en: { translation: en }, ja: { translation: ja } },
-  initAsync: false,
-  interpolation: { escapeValue: false },
-});
-void i18n.init();
-
-export const textsIn = (locale: Locale) => i18n.getFixedT(locale);
 
 export const test = base.extend<{ barOptions: BarOptions; bar: Bar; open: Open }>({
   barOptions: [{}, { option: true }],
