@@ -48,7 +48,7 @@ service cloud.firestore {
     }
 
     match /{collection}/{id} {
-      allow read: if collection in ['settings', 'menu', 'catalogue', 'scores', 'badgeDefs', 'notices'] && isMember();
+      allow read: if collection in ['edition', 'settings', 'menu', 'catalogue', 'scores', 'badgeDefs', 'notices'] && isMember();
       allow read: if collection in ['orders', 'visits', 'passcode', 'cellar'] && isStaff();
       allow get: if collection in ['users', 'visits', 'progress', 'lists'] && isSelf(id);
       allow read: if collection in ['orders', 'history', 'ratings', 'notes'] && isSelf(resource.data.userId);

@@ -41,6 +41,8 @@ const staff = { role: 'staff', keep: 'never' } as const;
 
 /** All that a phone watches. The listeners and the polling fallback both read this table. */
 export const FEEDS = {
+  // First, so that a phone hears of a new format before any record in it.
+  edition: { ...shared, fetch: 'whole', source: current('edition') },
   settings: { ...shared, fetch: 'whole', source: current('settings') },
   menu: { ...shared, fetch: 'whole', source: current('menu') },
   badgeDefs: { ...shared, fetch: 'whole', source: current('badgeDefs') },

@@ -9,7 +9,14 @@ import type { TillRefusal } from './till/operations';
 import type { VisitRefusal } from './visits/operations';
 
 /** No verdict was reached, so the same request may be sent again. */
-const TEMPORARY_REFUSALS = ['offline', 'timeout', 'unavailable', 'rate_limited'] as const;
+const TEMPORARY_REFUSALS = [
+  'offline',
+  'timeout',
+  'unavailable',
+  'rate_limited',
+  'upgrading',
+  'update_required',
+] as const;
 
 export type CommonRefusal =
   | (typeof TEMPORARY_REFUSALS)[number]

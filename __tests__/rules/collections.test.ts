@@ -55,5 +55,5 @@ test('every collection has a row', () => {
     .filter(existsSync)
     .flatMap((file) => readFileSync(file, 'utf8').match(/^export interface \w+Collections \{[^]*?^\}/m) ?? [])
     .flatMap((declaration) => declaration.match(/(?<=^ {2})\w+(?=:)/gm) ?? []);
-  expect(Object.keys(TABLE).sort()).toEqual([...collections, 'ledger'].sort());
+  expect(Object.keys(TABLE).sort()).toEqual([...collections, 'edition', 'ledger'].sort());
 });

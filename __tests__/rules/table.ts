@@ -15,6 +15,7 @@ const readBy = (readers: Who[]): Row => ({ get: readers, list: readers, listOwn:
 const readByOwner: Row = { get: OWNER, listOwn: OWNER };
 
 export const TABLE: Record<CollectionName, Row> = {
+  edition: readBy(MEMBERS),
   settings: readBy(MEMBERS),
   menu: readBy(MEMBERS),
   catalogue: readBy(MEMBERS),

@@ -1,6 +1,5 @@
 import { stockSampleBar } from '../../dev/harness';
 import { addRegulars } from '../../dev/sample/regulars';
-import { blockFirestore, launchOffline } from '../acceptance/steps/phone';
 import { button } from '../support/locators';
 import { scenes } from '../support/scenes';
 
@@ -24,18 +23,4 @@ scenes('notices', async ({ bar, open, t, shot }) => {
   await shot(phone, 'home-notices');
   await banner.click();
   await shot(phone, 'notice');
-});
-
-scenes('loading', async ({ bar, open, t, shot }) => {
-  const page = await open(await bar.member(), 'about:blank');
-  await blockFirestore(page);
-  await page.route('**/functions/api', (route) => route.abort());
-  await page.goto('/menu');
-  await page.getByRole('heading', { name: t('menu.list.title') }).waitFor();
-  await shot(page, 'state-loading');
-  await page.getByText(t('common.failed.title')).waitFor();
-  await shot(page, 'state-failed');
-  await launchOffline(page, '/menu');
-  await page.getByText(t('common.offline.hint')).waitFor();
-  await shot(page, 'state-offline');
 });

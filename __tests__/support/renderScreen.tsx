@@ -5,12 +5,14 @@ import type { ComponentType, ReactNode } from 'react';
 import { devConfig } from '../../dev/app/config';
 import type { Role } from '../../domain/account/records';
 import type { FeedName, FeedRecord } from '../../domain/feeds';
+import { FORMAT } from '../../domain/format';
 import { Providers } from '../../src/navigation/Providers';
 import { createStore, type AppStore } from '../../src/store';
 import { accountChanged } from '../../src/store/account/session';
 import { feedsDelivered } from '../../src/store/sync/feeds';
 
 export const USER_ID = 'user-1';
+export const EDITION = { id: 'first', format: FORMAT, upgrading: false };
 
 type Feeds = { [Name in FeedName]?: Record<string, FeedRecord<Name>> };
 
@@ -29,7 +31,7 @@ export function memberStore(feeds: Feeds = {}, role: Role = 'guest') {
   const store = createStore();
   const identity = { userId: USER_ID, role, email: null, emailVerified: false };
   store.dispatch(accountChanged({ identity, feeds: {}, slices: {} }));
-  deliver(store, feeds);
+  deliver(store, { edition: { current: EDITION }, ...feeds });
   return store;
 }
 

@@ -1,5 +1,6 @@
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
+import { FORMAT } from '../../domain/format';
 import {
   endpointOf,
   type InputOf,
@@ -40,7 +41,7 @@ export function callerWith(route: () => Route, idToken?: string): TestCaller {
     const answer = await postCallable(
       `${url}/${endpointOf(operation)}`,
       signed,
-      JSON.stringify({ data: { operation, input } }),
+      JSON.stringify({ data: { protocol: FORMAT, operation, input } }),
     );
     const { result: reply } = answer as { result?: Reply<ResultOf<Name>> };
     if (!reply) throw new Error(`${operation} failed: ${JSON.stringify(answer)}`);

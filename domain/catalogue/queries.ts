@@ -3,3 +3,5 @@ import { defineQuery } from '../query';
 export const allCataloguePacks = defineQuery('catalogue', {});
 
 export const sakesOfBrewery = defineQuery('sakes', { match: ['breweryId'] });
+export const sakesInPack = defineQuery('sakes', { match: ['packId'] });
+export const breweriesInPack = defineQuery('breweries', { match: ['packId'] });

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 import { join } from 'node:path';
 import express from 'express';
@@ -39,7 +40,11 @@ export function createSite(readerFor: (request: IncomingMessage) => Reader) {
   }
   site.use(['/.well-known', ...FINGERPRINTED_FOLDERS], (_, response) => response.sendStatus(404));
 
-  site.use(express.static(PUBLIC_FOLDER));
-  site.get('/{*screen}', (_, response) => response.sendFile('index.html', { root: PUBLIC_FOLDER }));
+  site.use(express.static(PUBLIC_FOLDER, { index: false }));
+  // Tagged by its content: Google's build dates every file 1980, so a new page of the same size would look unchanged.
+  site.get('/{*screen}', async (_, response) => {
+    const page = await readFile(join(PUBLIC_FOLDER, 'index.html'), 'utf8');
+    response.set('Cache-Control', 'no-cache').send(page);
+  });
   return site;
 }

@@ -1,4 +1,5 @@
 import { httpsCallableFromURL } from 'firebase/functions';
+import { FORMAT } from '../../domain/format';
 import type { Endpoint } from '../../domain/operation';
 import {
   endpointOf,
@@ -14,21 +15,21 @@ import { DEADLINE_MS, withDeadline } from './deadline';
 
 const DEADLINES: Record<Endpoint, number> = { api: DEADLINE_MS, imports: 2 * MINUTE };
 
-/** Never throws: a call that fails on the way comes back as a refusal too. */
+/** Never throws: a request that fails on the way comes back as a refusal too. */
 export function sendRequest<Name extends OperationName>(
   operation: Name,
   input: InputOf<Name>,
 ): Promise<Reply<ResultOf<Name>> | Outcome<never>> {
   const { functions, functionsUrl } = client();
   const endpoint = endpointOf(operation);
-  const call = httpsCallableFromURL<unknown, Reply<ResultOf<Name>>>(
+  const post = httpsCallableFromURL<unknown, Reply<ResultOf<Name>>>(
     functions,
     `${functionsUrl}/${endpoint}`,
     {
       timeout: DEADLINES[endpoint],
     },
   );
-  const reply = call({ operation, input }).then(
+  const reply = post({ protocol: FORMAT, operation, input }).then(
     ({ data }) => data,
     (): Outcome<never> => ({ ok: false, refusal: { code: 'unavailable' } }),
   );

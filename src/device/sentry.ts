@@ -26,6 +26,6 @@ export function startCrashReports(dsn: string | null): void {
   init({ dsn, sendDefaultPii: false, maxBreadcrumbs: 0, beforeSend: withoutPersonalData });
 }
 
-export function reportCrash(error: Error, componentStack: string): void {
+export function reportCrash(error: Error, componentStack?: string | null): void {
   captureException(error, { contexts: { react: { componentStack } } });
 }

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { BadgeCelebration } from '../components/journal/BadgeCelebration';
 import { useConfig } from '../context/config';
 import LaunchScreen from '../screens/LaunchScreen';
+import UpdateScreen from '../screens/UpdateScreen';
 import { selectRestored } from '../store/account/session';
 import { useAppSelector } from '../store/hooks';
+import { selectUpdateNeeded } from '../store/sync/edition';
 import { colors } from '../theme';
 import { AppStack } from './AppStack';
 import { linkingFor } from './linking';
@@ -27,7 +29,9 @@ export function Navigation() {
   const { siteUrl } = useConfig();
   const linking = useMemo(() => linkingFor(siteUrl), [siteUrl]);
   useRefusedEditAlerts();
-  if (!useAppSelector(selectRestored)) return <LaunchScreen />;
+  const restored = useAppSelector(selectRestored);
+  if (useAppSelector(selectUpdateNeeded)) return <UpdateScreen />;
+  if (!restored) return <LaunchScreen />;
   return (
     <NavigationContainer
       theme={THEME}

@@ -6,8 +6,8 @@ const initialState: { finished: string[]; finderAnswers: Answers | null } = {
   finderAnswers: null,
 };
 
-export const lessonsSlice = createSlice({
-  name: 'lessons',
+export const learnSlice = createSlice({
+  name: 'learn',
   initialState,
   reducers: {
     lessonFinished(state, { payload: lessonId }: PayloadAction<string>) {
@@ -23,5 +23,5 @@ export const lessonsSlice = createSlice({
   },
 });
 
-export const { lessonFinished, finderAnswered } = lessonsSlice.actions;
-export const { selectFinishedLessons, selectFinderAnswers } = lessonsSlice.selectors;
+export const { lessonFinished, finderAnswered } = learnSlice.actions;
+export const { selectFinishedLessons, selectFinderAnswers } = learnSlice.selectors;

@@ -1,6 +1,6 @@
 import { combineSlices, type Reducer } from '@reduxjs/toolkit';
 import { accountChanged, sessionSlice } from './account/session';
-import { lessonsSlice } from './learn';
+import { learnSlice } from './learn';
 import { cartSlice } from './orders/cart';
 import { recentsSlice } from './search';
 import { deviceSlice } from './sync/device';
@@ -10,7 +10,7 @@ import { outboxSlice } from './sync/outbox';
 import { checkInLockSlice } from './visits/checkInLock';
 
 /** State that exists only on this phone, stored for each account. */
-const storedSlices = [outboxSlice, cartSlice, checkInLockSlice, recentsSlice, lessonsSlice] as const;
+const storedSlices = [outboxSlice, cartSlice, checkInLockSlice, recentsSlice, learnSlice] as const;
 export const STORED_SLICES = storedSlices.map((slice) => slice.name);
 
 const combined = combineSlices(sessionSlice, deviceSlice, feedsSlice, lookups, ...storedSlices);

@@ -50,7 +50,11 @@ test('an under-age passkey sign-up leaves nothing on the server or the device', 
   await create.click();
   await expect(page.getByText('This app is for ages 20 and over')).toBeVisible();
   expect(await device.passkeys()).toEqual([]);
-  expect((await bar.firestore.listCollections()).map(({ id }) => id)).toEqual(['ledger', 'settings']);
+  expect((await bar.firestore.listCollections()).map(({ id }) => id)).toEqual([
+    'edition',
+    'ledger',
+    'settings',
+  ]);
 });
 
 test('a closed prompt is no error, and a lost reply makes no second account', async ({ bar, open }) => {

@@ -57,3 +57,11 @@ export const setVisibility = (page: Page, state: DocumentVisibilityState) =>
 export async function showScreen(page: Page, path: string) {
   if (new URL(page.url()).pathname !== path) await page.goto(path);
 }
+
+/** Makes the page's requests those of an earlier release, until the function that it returns is called. */
+export async function asOlderBuild(page: Page) {
+  await page.route('**/functions/api', (route) =>
+    route.continue({ postData: { data: { ...route.request().postDataJSON().data, protocol: 1 } } }),
+  );
+  return () => page.unroute('**/functions/api');
+}

@@ -30,7 +30,7 @@ const showBoard = (...orders: Order[]) =>
 const press = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 const wait = (ms: number) => act(() => jest.advanceTimersByTime(ms));
 const queuedCalls = (store: AppStore) =>
-  Object.values(store.getState().outbox.edits).map((edit) => edit.call);
+  Object.values(store.getState().outbox.edits).map((edit) => edit.request);
 
 test('Served is sent only when the time for undoing has passed', () => {
   const store = showBoard(ready);

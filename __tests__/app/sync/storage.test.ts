@@ -1,13 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { FORMAT } from '../../../domain/format';
 import { createStore } from '../../../src/store';
 import { accountChanged } from '../../../src/store/account/session';
 import { selectSakes } from '../../../src/store/catalogue';
 import { AccountStorage } from '../../../src/store/sync/AccountStorage';
 import { editQueued } from '../../../src/store/sync/outbox';
-import { deliver } from '../../support/renderScreen';
+import { deliver, EDITION } from '../../support/renderScreen';
 
 const NOTE = { feed: 'notes', id: 'entry', fields: { text: 'Melon' } } as const;
-const CATALOGUE_KEY = 'mokkiri/v1/shared/feed/catalogue/';
+const CATALOGUE_KEY = `mokkiri/v${FORMAT}/shared/feed/catalogue/`;
 
 const settled = () => new Promise((resolve) => setTimeout(resolve));
 
@@ -33,7 +34,11 @@ async function launch(userId = 'aoi') {
 
 async function launchWithData() {
   const store = await launch();
-  deliver(store, { catalogue: packs(3), lists: { aoi: { wantToTry: ['0-1'] } } });
+  deliver(store, {
+    edition: { current: EDITION },
+    catalogue: packs(3),
+    lists: { aoi: { wantToTry: ['0-1'] } },
+  });
   store.dispatch(editQueued(NOTE));
   await settled();
   return store;
@@ -77,6 +82,16 @@ test.each([
   const { feeds, outbox } = (await launch()).getState();
   expect(feeds.catalogue).toMatchObject({ loaded: false, cursor: 0 });
   expect([feeds.lists.loaded, Object.values(outbox.edits)]).toEqual([true, [NOTE]]);
+});
+
+test('closed just after a new edition arrived, the app reopens with no old cache and with its queue', async () => {
+  deliver(await launchWithData(), { edition: { current: { ...EDITION, id: 'second' } } });
+  const { feeds, outbox } = (await launch()).getState();
+  expect([feeds.catalogue.loaded, feeds.lists.loaded, Object.values(outbox.edits)]).toEqual([
+    false,
+    false,
+    [NOTE],
+  ]);
 });
 
 test('on a full phone, caches give up their room to an unsent edit', async () => {

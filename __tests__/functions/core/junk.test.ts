@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { openBar, type Bar, type Member } from '../../../dev/harness';
 import { postCallable } from '../../../dev/harness/callers';
+import { FORMAT } from '../../../domain/format';
 import { endpointOf, OPERATIONS, type OperationName } from '../../../domain/operations';
 import { CALLS_PER_MINUTE } from '../../../functions/src/core/rateLimit';
 import { sampleInput } from '../../support/sampleInput';
@@ -16,7 +17,7 @@ afterAll(() => bar.close());
 /** Takes JSON text, because some junk is too deep for `JSON.stringify`. */
 async function refusalOf(operation: string, input: string, endpoint = 'api') {
   const { url, headers } = bar.route();
-  const body = `{"data":{"operation":${JSON.stringify(operation)},"input":${input}}}`;
+  const body = `{"data":{"protocol":${FORMAT},"operation":${JSON.stringify(operation)},"input":${input}}}`;
   const reply = await postCallable(
     `${url}/${endpoint}`,
     { ...headers, authorization: `Bearer ${admin.idToken}` },

@@ -109,3 +109,15 @@ test('a failed effect is logged, and does not fail its action', async () => {
   expect(result).toBe(1);
   expect(logged).toHaveBeenCalledTimes(2);
 });
+
+test.each([
+  ['read first', (tx: Transaction) => tx.get('lists', 'mine')],
+  ['never read', () => undefined],
+])('setting a record that was %s replaces all of it', async (_, read) => {
+  await bar.db.atomically((tx) => tx.set('lists', 'mine', { wantToTry: ['a'], blockedAuthors: ['b'] }));
+  await bar.db.atomically(async (tx) => {
+    await read(tx);
+    tx.set('lists', 'mine', { wantToTry: ['c'] });
+  });
+  expect(await bar.db.get('lists', 'mine')).toEqual({ wantToTry: ['c'] });
+});

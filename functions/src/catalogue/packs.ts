@@ -1,11 +1,15 @@
 import { breweryFrom, sakeFrom, type BreweryDraft, type SakeDraft } from '../../../domain/catalogue/drafts';
+import { breweriesInPack, sakesInPack } from '../../../domain/catalogue/queries';
 import type { Brewery, CataloguePack, Sake } from '../../../domain/catalogue/records';
 import { CURRENT } from '../../../domain/collections';
 import { byId } from '../../../domain/lists';
-import type { Transaction } from '../database';
+import type { Database, Transaction } from '../database';
+import { startEdition } from '../database/format';
 
 /** Fifty records with every text at its limit still fit Firestore's 1 MiB document. */
 export const PACK_SIZE = 50;
+
+const packIdAt = (place: number): string => `pack-${Math.floor(place / PACK_SIZE)}`;
 
 /** Saves sakes and breweries together with the packs that carry them to phones. */
 export async function saveToCatalogue(
@@ -18,7 +22,7 @@ export async function saveToCatalogue(
     Promise.all(breweries.map(({ id }) => tx.get('breweries', id))),
   ]);
   let records = size?.records ?? 0;
-  const nextPackId = () => `pack-${Math.floor(records++ / PACK_SIZE)}`;
+  const nextPackId = () => packIdAt(records++);
 
   const savedBreweries = breweries.map((draft, index) =>
     breweryFrom(draft, storedBreweries[index]?.packId ?? nextPackId()),
@@ -45,4 +49,23 @@ async function repack(tx: Transaction, sakes: Sake[], breweries: Brewery[]): Pro
       tx.set('catalogue', packId, pack);
     }),
   );
+}
+
+/** Makes a pack anew from its sakes and breweries, whose search keys are worked out again. */
+export async function rebuildPack(tx: Transaction, packId: string): Promise<void> {
+  const [sakes, breweries] = await Promise.all([
+    tx.list(sakesInPack({ packId })),
+    tx.list(breweriesInPack({ packId })),
+  ]);
+  tx.set('catalogue', packId, { sakes: {}, breweries: {} });
+  await saveToCatalogue(tx, { sakes, breweries });
+}
+
+/** Rebuilds every pack, then has every phone fetch everything again. Safe to repeat, and while the bar is open. */
+export async function rebuildCaches(db: Database): Promise<void> {
+  await db.upgrade();
+  const size = await db.get('catalogueSize', CURRENT);
+  for (let place = 0; place < (size?.records ?? 0); place += PACK_SIZE)
+    await db.atomically((tx) => rebuildPack(tx, packIdAt(place)));
+  await db.atomically(startEdition);
 }

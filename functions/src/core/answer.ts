@@ -1,9 +1,11 @@
 import type { Request } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { ValidationError } from 'yup';
+import { FORMAT } from '../../../domain/format';
 import type { Endpoint, Operation } from '../../../domain/operation';
 import { endpointOf, isOperationName, OPERATIONS, type Reply } from '../../../domain/operations';
 import { refuse, Refused } from '../../../domain/refusal';
+import { SECOND } from '../../../domain/time';
 import { HANDLERS } from '../handlers';
 import { checkToken, type Caller } from './access';
 import { checkRate } from './rateLimit';
@@ -13,11 +15,20 @@ import { callerOf } from './tokens';
 /** Room for a shrunken label photo, and for a 5 MB spreadsheet in base64. */
 const MAX_REQUEST_BYTES: Record<Endpoint, number> = { api: 1_000_000, imports: 8_000_000 };
 
-interface CallBody {
-  data?: { operation?: unknown; input?: unknown } | null;
+/** Less than a phone waits, so that it is told why. */
+const UPGRADE_PATIENCE = 8 * SECOND;
+
+interface RequestBody {
+  data?: { protocol?: unknown; operation?: unknown; input?: unknown } | null;
 }
 
 type AnyHandler = (input: unknown, caller: Caller | null, services: Services) => Promise<unknown>;
+
+/** A build sends the format that it knows; 1.0.0 sends none. One ahead of the server has only to wait for it. */
+function checkProtocol(protocol: unknown): void {
+  if (typeof protocol !== 'number' || protocol < FORMAT) refuse('update_required');
+  if (protocol > FORMAT) refuse('upgrading');
+}
 
 function validated(operation: Operation, input: unknown): unknown {
   try {
@@ -30,17 +41,19 @@ function validated(operation: Operation, input: unknown): unknown {
 async function route(endpoint: Endpoint, request: Request, services: Services): Promise<unknown> {
   if (request.method !== 'POST' || !request.is('json')) refuse('invalid_input', { field: '' });
   if (request.rawBody.length > MAX_REQUEST_BYTES[endpoint]) refuse('too_large');
-  const { operation: name, input } = (request.body as CallBody).data ?? {};
+  const { protocol, operation: name, input } = (request.body as RequestBody).data ?? {};
+  checkProtocol(protocol);
   if (!isOperationName(name) || endpointOf(name) !== endpoint)
     refuse('invalid_input', { field: 'operation' });
 
   const caller = await callerOf(services.auth, request.get('authorization'));
   await checkRate(caller, request);
   checkToken(caller, OPERATIONS[name].access);
+  await services.db.upgrade(UPGRADE_PATIENCE);
   return (HANDLERS[name] as AnyHandler)(validated(OPERATIONS[name], input), caller, services);
 }
 
-/** The one way in: checks size, rate, token and input, runs the handler, and turns any failure into a code. */
+/** The one way in: checks size, protocol, rate, token and input, runs the handler, and turns any failure into a code. */
 export async function answer(
   endpoint: Endpoint,
   request: Request,

@@ -7,6 +7,7 @@ import {
 } from '../../../domain/operations';
 import type { Instant } from '../../../domain/time';
 import type { Transaction } from '../database';
+import { guardedBy } from '../database/guard';
 import { checkRecord, type Caller } from './access';
 import type { Services } from './services';
 
@@ -37,21 +38,20 @@ export function atomic<Name extends OperationName>(
   ) => Promise<ResultOf<Name>> | ResultOf<Name>,
 ): Handler<Name> {
   return (input, caller, services) =>
-    services.db.atomically(async (tx) => {
-      const decision = (async () => decide(input, { tx, caller, services, now: services.clock() }))();
-      // The caller's record travels with the action's own reads, and its verdict comes first.
-      await Promise.all([checkRecord(tx, caller, OPERATIONS[name].access), Promise.allSettled([decision])]);
-      return decision;
-    });
+    services.db.atomically((tx) =>
+      guardedBy(checkRecord(tx, caller, OPERATIONS[name].access), () =>
+        decide(input, { tx, caller, services, now: services.clock() }),
+      ),
+    );
 }
 
 /** An action that only reads, or that has steps outside Firestore. It runs once. */
 export function procedure<Name extends OperationName>(
   name: Name,
-  perform: (input: InputOf<Name>, context: Context<Name> & Services) => Promise<ResultOf<Name>>,
+  run: (input: InputOf<Name>, context: Context<Name> & Services) => Promise<ResultOf<Name>>,
 ): Handler<Name> {
   return async (input, caller, services) => {
     await checkRecord(services.db, caller, OPERATIONS[name].access);
-    return perform(input, { ...services, caller, now: services.clock() });
+    return run(input, { ...services, caller, now: services.clock() });
   };
 }

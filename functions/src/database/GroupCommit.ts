@@ -1,14 +1,14 @@
 import DataLoader from 'dataloader';
-import { FieldValue, type DocumentSnapshot, type Firestore, type Timestamp } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentSnapshot, type Firestore } from 'firebase-admin/firestore';
 import { freeze } from 'immer';
-import { CHANGED_AT, CURRENT, type CollectionName, type RecordOf } from '../../../domain/collections';
+import { CHANGED_AT, CURRENT, HEAD, type CollectionName, type RecordOf } from '../../../domain/collections';
 import { toFields } from '../../../domain/documents';
 import type { Query } from '../../../domain/query';
 import { recordIn, toFirestoreQuery } from './documents';
 import type { Transaction, Work } from './types';
 
 /** Every commit rewrites this document on condition that nobody else has, which puts all commits in one order. */
-const HEAD = `ledger/${CURRENT}`;
+const HEAD_PATH = `${HEAD}/${CURRENT}`;
 
 /** Undefined stands for no document. */
 type Content = object | undefined;
@@ -29,8 +29,8 @@ export class GroupCommit {
     cacheMap: this.fetched,
   });
   private readonly queried = new Map<string, Promise<string[]>>();
-  /** When each document that was read had last been written. */
-  private readonly versions = new Map<string, Timestamp | undefined>();
+  /** Each document as it was first read. */
+  private readonly snapshots = new Map<string, DocumentSnapshot>();
   private readonly writes: Writes = new Map();
 
   constructor(firestore: Firestore) {
@@ -53,20 +53,20 @@ export class GroupCommit {
 
   async commit(): Promise<void> {
     if (this.writes.size === 0) return;
-    await this.loader.load(HEAD);
+    const head = await this.loader.load(HEAD_PATH);
     const batch = this.firestore.batch();
-    for (const [path, record] of new Map([[HEAD, {}], ...this.writes])) {
+    for (const [path, record] of new Map([[HEAD_PATH, head], ...this.writes])) {
       const reference = this.firestore.doc(path);
-      const lastUpdateTime = this.versions.get(path);
+      const read = this.snapshots.get(path);
       const data = {
         ...toFields(reference.parent.id, record ?? {}),
         [CHANGED_AT]: FieldValue.serverTimestamp(),
       };
       // Owners write a few documents without passing the head, so each one read carries its own condition too.
       if (!record) batch.delete(reference);
-      else if (lastUpdateTime) batch.update(reference, data, { lastUpdateTime });
-      else if (this.versions.has(path)) batch.create(reference, data);
-      else batch.set(reference, data);
+      else if (!read) batch.set(reference, data);
+      else if (!read.updateTime) batch.create(reference, data);
+      else batch.update(reference, { ...deletionsOf(read), ...data }, { lastUpdateTime: read.updateTime });
     }
     await batch.commit();
   }
@@ -93,13 +93,13 @@ export class GroupCommit {
   /** Hands out the promise that it already has: the Functions runtime tracks each new one, and a rush reads thousands. */
   private read(path: string): Promise<Content> {
     if (this.writes.has(path)) return Promise.resolve(this.writes.get(path));
-    if (this.fetched.has(HEAD)) return this.fetched.get(path) ?? this.loader.load(path);
-    return Promise.all([this.loader.load(HEAD), this.loader.load(path)]).then(([, record]) => record);
+    if (this.fetched.has(HEAD_PATH)) return this.fetched.get(path) ?? this.loader.load(path);
+    return Promise.all([this.loader.load(HEAD_PATH), this.loader.load(path)]).then(([, record]) => record);
   }
 
   /** Nothing is read before the head, so a commit that the head allows saw no stale record. */
   private async fetch(paths: readonly string[]): Promise<Content[]> {
-    if (!paths.includes(HEAD)) await this.loader.load(HEAD);
+    if (!paths.includes(HEAD_PATH)) await this.loader.load(HEAD_PATH);
     const snapshots = await this.firestore.getAll(...paths.map((path) => this.firestore.doc(path)));
     return snapshots.map((snapshot) => this.remember(snapshot));
   }
@@ -108,7 +108,7 @@ export class GroupCommit {
     if (Object.keys(query.sort).length > 0 || query.limit !== undefined) {
       throw new Error(`A transaction cannot sort or limit ${query.collection}`);
     }
-    await this.loader.load(HEAD);
+    await this.loader.load(HEAD_PATH);
     const key = JSON.stringify(query);
     const paths = this.queried.get(key) ?? this.runQuery(query);
     this.queried.set(key, paths);
@@ -122,10 +122,14 @@ export class GroupCommit {
   }
 
   private remember(snapshot: DocumentSnapshot): Content {
-    if (!this.versions.has(snapshot.ref.path)) this.versions.set(snapshot.ref.path, snapshot.updateTime);
+    if (!this.snapshots.has(snapshot.ref.path)) this.snapshots.set(snapshot.ref.path, snapshot);
     return freeze(recordIn(snapshot), true);
   }
 }
+
+/** Only an update can carry a condition, and by itself it would keep the fields that a record has lost. */
+const deletionsOf = (snapshot: DocumentSnapshot) =>
+  Object.fromEntries(Object.keys(snapshot.data() ?? {}).map((field) => [field, FieldValue.delete()]));
 
 const matches = (record: object, query: Query): boolean =>
   Object.entries(query.where).every(([field, value]) => Reflect.get(record, field) === value);

@@ -1,17 +1,45 @@
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
-import { CHANGED_AT, type CollectionName, type RecordOf } from '../../../domain/collections';
+import { CHANGED_AT, CURRENT, HEAD, type CollectionName, type RecordOf } from '../../../domain/collections';
 import { toStoredDocument } from '../../../domain/documents';
+import { FORMAT } from '../../../domain/format';
 import type { Query } from '../../../domain/query';
+import { refuse } from '../../../domain/refusal';
+import { migrationTo } from '../migrations';
 import { recordIn, toFirestoreQuery } from './documents';
-import type { Database } from './types';
+import { formatOf, stampFormat } from './format';
+import { guardedBy } from './guard';
+import { migrateFurther, type StepsTo } from './migrate';
+import type { Database, Transaction } from './types';
 import { WriteQueue } from './WriteQueue';
 
 export type { Database, Reader, Transaction } from './types';
 
-export function openDatabase(firestore: Firestore): Database {
+export function openDatabase(firestore: Firestore, stepsTo: StepsTo = migrationTo): Database {
   const queue = new WriteQueue(firestore);
-  return {
-    atomically: (work) => queue.run(work),
+  let upgraded = false;
+  let migrating: Promise<boolean> | undefined;
+
+  /** Asked at every write, since an old backup can be restored beneath a running server. */
+  async function checkFormat(tx: Transaction): Promise<void> {
+    const head = await tx.get(HEAD, CURRENT);
+    if (!head) stampFormat(tx);
+    upgraded = formatOf(head) === FORMAT;
+    if (!upgraded) refuse('upgrading');
+  }
+
+  const db: Database = {
+    atomically: (work) => queue.run((tx) => guardedBy(checkFormat(tx), () => work(tx))),
+
+    async upgrade(patienceMs = Infinity) {
+      const deadline = Date.now() + patienceMs;
+      while (!upgraded) {
+        if (Date.now() > deadline) refuse('upgrading');
+        migrating ??= queue
+          .run((tx) => migrateFurther(tx, db, stepsTo))
+          .finally(() => (migrating = undefined));
+        upgraded = await migrating;
+      }
+    },
 
     async get<Name extends CollectionName>(collection: Name, id: string) {
       return recordIn(await firestore.collection(collection).doc(id).get()) as RecordOf<Name> | undefined;
@@ -33,4 +61,5 @@ export function openDatabase(firestore: Firestore): Database {
       return (await query.get()).docs.map(toStoredDocument);
     },
   };
+  return db;
 }

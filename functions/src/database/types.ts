@@ -14,6 +14,7 @@ export interface Reader {
  * Records are frozen: write changed copies. Queries may only match, not sort or limit.
  */
 export interface Transaction extends Reader {
+  /** Replaces the whole record. */
   set<Name extends CollectionName>(collection: Name, id: string, record: RecordOf<Name>): void;
   delete(collection: CollectionName, id: string): void;
   /** Runs once the writes are stored. A failure is logged and never fails the action. */
@@ -27,4 +28,9 @@ export interface Database extends Reader {
   /** Stores all of the work's writes or none, as though nothing else ran at the same time. */
   atomically<Result>(work: Work<Result>): Promise<Result>;
   readFeed(source: FeedSource, changedAfter: Instant | null): Promise<StoredDocument[]>;
+  /**
+   * Brings the records to today's format, before which nothing else can be written. Out of patience, it refuses with
+   * `upgrading`; whoever asks next carries on from there.
+   */
+  upgrade(patienceMs?: number): Promise<void>;
 }

@@ -28,6 +28,13 @@ export const common = {
   offlineBanner: 'You’re offline. Ordering, check-in and payment need a connection.',
   editNotSaved: 'A change wasn’t saved',
   crashed: { title: 'Something went wrong', hint: 'Your orders and your sake list are safe.' },
+  update: {
+    title: 'Time to update Mokkiri',
+    hint: 'The bar now needs a newer version. Your cart and anything unsent are kept for it.',
+    now: 'Update',
+    inBrowser: 'Use the browser for now',
+    failed: 'That couldn’t be opened on this phone.',
+  },
   failed: { title: 'This didn’t load', hint: 'Check your connection and try again.' },
   offline: { title: 'You’re offline', hint: 'This will load as soon as you’re connected.' },
   discard: {
@@ -62,6 +69,8 @@ export const common = {
     timeout: 'That took too long. Check your connection and try again.',
     unavailable: 'We couldn’t reach the bar. Please try again.',
     rate_limited: 'That’s a lot at once. Wait a minute and try again.',
+    upgrading: 'The bar’s system is being updated. Please try again in a minute.',
+    update_required: 'Please update the app to carry on.',
     signed_out: 'Please sign in again.',
     no_profile: 'Please finish signing up first.',
     forbidden: 'Your account isn’t allowed to do that.',

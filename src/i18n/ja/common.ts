@@ -30,6 +30,13 @@ export const common: Japanese<typeof english> = {
   offlineBanner: 'オフラインです。注文・チェックイン・お支払いには、接続が必要です。',
   editNotSaved: '保存できなかった変更があります',
   crashed: { title: '問題が発生しました', hint: 'ご注文や飲んだ記録は失われていません。' },
+  update: {
+    title: 'アップデートが必要です',
+    hint: '最新版にしてからご利用ください。\nカートや未送信の内容は引き継がれます。',
+    now: 'アップデート',
+    inBrowser: '今はブラウザで使う',
+    failed: 'この端末では開けませんでした。',
+  },
   failed: { title: '読み込めませんでした', hint: '通信状況を確認して、\nもう一度お試しください。' },
   offline: { title: 'オフラインです', hint: '接続が戻ると自動で読み込みます。' },
   discard: {
@@ -69,6 +76,8 @@ export const common: Japanese<typeof english> = {
     timeout: '応答がありませんでした。通信状況を確認して、もう一度お試しください。',
     unavailable: 'お店に接続できませんでした。もう一度お試しください。',
     rate_limited: '操作が集中しています。1分ほど待ってからお試しください。',
+    upgrading: 'ただいまシステムを更新しています。少し待ってから、もう一度お試しください。',
+    update_required: '続けるには、アプリをアップデートしてください。',
     signed_out: 'もう一度ログインしてください。',
     no_profile: '先に会員登録を完了してください。',
     forbidden: 'この操作を行う権限がありません。',

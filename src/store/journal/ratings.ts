@@ -50,7 +50,7 @@ const queueRating =
     // An edit comes after the version that the guest was looking at, whatever the clock says.
     const editedAt = Math.max(serverNow(getState()), known?.updatedAt ?? 0);
     const fields = applyEdit(known, { ...content, userId, sakeId, editedAt }, editedAt);
-    dispatch(editQueued({ feed: 'ratings', id: fields.id, fields, call: requestAt(editedAt) }));
+    dispatch(editQueued({ feed: 'ratings', id: fields.id, fields, request: requestAt(editedAt) }));
   };
 
 export const rateSake =

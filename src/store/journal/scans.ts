@@ -17,8 +17,8 @@ export const recordScan =
     if (visit && isActive(visit, now)) {
       const entry = scanEntry(visit, sakeId, now, selectSettings(state));
       if (entry.id in state.feeds.history.records) return;
-      const call = { operation: 'logScan', input: { sakeId, scannedAt: now } } as const;
-      dispatch(editQueued({ feed: 'history', id: entry.id, fields: entry, call }));
+      const request = { operation: 'logScan', input: { sakeId, scannedAt: now } } as const;
+      dispatch(editQueued({ feed: 'history', id: entry.id, fields: entry, request }));
     } else if (selectLink(state, 'visit') !== 'live') {
       // A link can open the app before the visit has arrived, so the server decides.
       void dispatch(askAndRefresh('logScan', { sakeId, scannedAt: null }));

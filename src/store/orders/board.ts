@@ -30,7 +30,7 @@ export const serveOrder =
         feed: 'board',
         id: orderId,
         fields: { status: 'served', servedAt: serverNow(getState()) },
-        call: { operation: 'advanceOrder', input: { orderId, to: 'served' } },
+        request: { operation: 'advanceOrder', input: { orderId, to: 'served' } },
       }),
     );
   };

@@ -3,7 +3,7 @@ import { STORED_SLICES } from '../reducer';
 import type { StoreAccess } from '../types';
 import { accountScope, readEntry, removeEntries, SHARED_SCOPE, writeEntry } from './entries';
 import { FeedCache, feedPrefix } from './FeedCache';
-import type { StoredFeeds } from './feeds';
+import { editionIn, type StoredFeeds } from './feeds';
 import { watch } from './watch';
 
 /** What the phone keeps for one account: caches of its feeds, and what exists nowhere else, such as the cart. */
@@ -22,16 +22,25 @@ export class AccountStorage {
   }
 
   async read(): Promise<{ feeds: StoredFeeds; slices: Record<string, unknown> }> {
-    const [feeds, slices] = await Promise.all([
+    const [cached, slices] = await Promise.all([
       Promise.all(this.caches.map(async ([feed, cache]) => [feed, await cache.read()] as const)),
       Promise.all(STORED_SLICES.map(async (name) => [name, await readEntry(this.scope + name)] as const)),
     ]);
+    // The app can close while the caches of one edition are being replaced by the next's.
+    const edition = editionIn(new Map(cached).get('edition'));
+    const feeds = cached.flatMap(([feed, content]) =>
+      content && content.editionId === edition?.id
+        ? [[feed, { cursor: content.cursor, records: content.records }] as const]
+        : [],
+    );
     return { feeds: Object.fromEntries(feeds), slices: Object.fromEntries(slices) };
   }
 
   follow(store: StoreAccess): void {
     const saveFeed = (feed: FeedName, cache: FeedCache) => {
-      const content = store.getState().feeds[feed];
+      const { feeds } = store.getState();
+      if (!feeds[feed].loaded) return;
+      const content = { ...feeds[feed], editionId: editionIn(feeds.edition)?.id };
       this.cacheWrites = this.cacheWrites.then(() => cache.write(content)).catch(() => undefined);
     };
     this.stops = [

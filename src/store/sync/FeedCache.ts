@@ -6,10 +6,13 @@ import type { FeedContent } from './feeds';
 type Piece = [id: string, record: object][];
 
 interface Manifest {
+  editionId: string | undefined;
   cursor: number;
   pieces: number;
   records: number;
 }
+
+type CachedFeed = FeedContent & Pick<Manifest, 'editionId'>;
 
 export const feedPrefix = (scope: string): string => `${scope}feed/`;
 
@@ -28,8 +31,9 @@ export class FeedCache {
   }
 
   /** All of it or nothing: with a piece missing, the cursor would hide that gap for ever. */
-  async read(): Promise<FeedContent | undefined> {
+  async read(): Promise<CachedFeed | undefined> {
     const {
+      editionId,
       cursor,
       pieces = 0,
       records: count,
@@ -42,11 +46,11 @@ export class FeedCache {
     const records = Object.fromEntries(found.flat());
     if (Object.keys(records).length !== count) return undefined;
     this.onDisk = found;
-    return { cursor, records: Object.freeze(records) };
+    return { editionId, cursor, records: Object.freeze(records) };
   }
 
   /** Writes the pieces that changed, then the manifest. If they do not fit, the feed is fetched anew next time. */
-  async write({ cursor, records }: FeedContent): Promise<void> {
+  async write({ editionId, cursor, records }: CachedFeed): Promise<void> {
     const entries = Object.entries(records);
     const pieces = chunksOf(entries, this.recordsPerPiece);
     const written = await Promise.all(
@@ -56,7 +60,7 @@ export class FeedCache {
           : writeEntry(this.prefix + index, Object.fromEntries(piece)),
       ),
     );
-    const manifest: Manifest = { cursor, pieces: pieces.length, records: entries.length };
+    const manifest: Manifest = { editionId, cursor, pieces: pieces.length, records: entries.length };
     const fits = written.every(Boolean) && (await writeEntry(`${this.prefix}manifest`, manifest));
     this.onDisk = fits ? pieces : [];
     if (!fits) await removeEntries(this.prefix);

@@ -22,16 +22,21 @@ export const deviceSlice = createSlice({
   name: 'device',
   initialState: () => ({
     online: true,
+    /** The server no longer takes this build's requests. */
+    refusedAsOld: false,
     preferences: { deviceId: newId(), locale: deviceLocale(), clockOffset: 0 },
   }),
   reducers: {
     networkChanged(state, { payload }: PayloadAction<boolean>) {
       state.online = payload;
     },
+    buildRefused(state) {
+      state.refusedAsOld = true;
+    },
     preferencesChanged(state, { payload }: PayloadAction<Partial<DevicePreferences>>) {
       Object.assign(state.preferences, payload);
     },
-    /** A call only bounds the offset, and loosely if the phone slept while its reply waited. */
+    /** A request only bounds the offset, and loosely if the phone slept while its reply waited. */
     clockMeasured({ preferences }, { payload }: PayloadAction<{ least: number; most: number }>) {
       const error = Math.max(payload.least - preferences.clockOffset, preferences.clockOffset - payload.most);
       if (error > OFFSET_TOLERANCE) preferences.clockOffset = payload.least;
@@ -43,7 +48,7 @@ export const deviceSlice = createSlice({
   },
 });
 
-export const { networkChanged, preferencesChanged, clockMeasured } = deviceSlice.actions;
+export const { networkChanged, buildRefused, preferencesChanged, clockMeasured } = deviceSlice.actions;
 export const { selectOnline, selectClockOffset } = deviceSlice.selectors;
 
 /** The server's time as this phone best knows it. Not a selector: it differs every time. */

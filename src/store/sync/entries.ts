@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { FORMAT } from '../../../domain/format';
 
-/** Raise this only together with a migration: what a release stored must open in every later one. */
-const FORMAT_VERSION = 1;
+/** Every key begins with the format of its entry. */
+export const formatPrefix = (format: number): string => `mokkiri/v${format}/`;
 
-export const SHARED_SCOPE = `mokkiri/v${FORMAT_VERSION}/shared/`;
-const ACCOUNTS = `mokkiri/v${FORMAT_VERSION}/account/`;
+export const SHARED_SCOPE = `${formatPrefix(FORMAT)}shared/`;
+const ACCOUNTS = `${formatPrefix(FORMAT)}account/`;
 export const accountScope = (userId: string): string => `${ACCOUNTS}${userId}/`;
 
 /** An entry that is missing or damaged reads as undefined, and takes no other entry with it. */
@@ -24,7 +25,7 @@ export const writeEntry = (key: string, value: object | null): Promise<boolean> 
     () => false,
   );
 
-const keysUnder = async (prefix: string): Promise<string[]> =>
+export const keysUnder = async (prefix: string): Promise<string[]> =>
   (await AsyncStorage.getAllKeys().catch(() => [])).filter((key) => key.startsWith(prefix));
 
 /** Never fails: a bad disk must not keep one account on the screen for the next person. */

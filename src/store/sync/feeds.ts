@@ -1,6 +1,8 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { CURRENT } from '../../../domain/collections';
 import { FEED_NAMES, FEEDS, type FeedDelivery, type FeedName } from '../../../domain/feeds';
+import type { Edition } from '../../../domain/format';
 import { accountChanged } from '../account/session';
 
 export type FeedContent = Omit<FeedDelivery, 'feed'>;
@@ -24,6 +26,9 @@ const initialState = Object.fromEntries(FEED_NAMES.map((feed) => [feed, UNLOADED
   FeedState
 >;
 
+export const editionIn = (content: FeedContent | undefined) =>
+  content?.records[CURRENT] as Edition | undefined;
+
 export const feedsSlice = createSlice({
   name: 'feeds',
   initialState,
@@ -32,6 +37,13 @@ export const feedsSlice = createSlice({
       state,
       { payload }: PayloadAction<{ deliveries: FeedDelivery[]; link: 'live' | 'polling' }>,
     ) {
+      const edition = payload.deliveries.find(({ feed }) => feed === 'edition');
+      if (edition && state.edition.loaded && editionIn(edition)?.id !== editionIn(state.edition)?.id) {
+        // The database was upgraded or restored: nothing held is good, nor anything that follows on from it.
+        const { records } = edition;
+        const link = state.edition.link === 'live' ? 'live' : payload.link;
+        return { ...initialState, edition: { ...UNLOADED, records, loaded: true, link } };
+      }
       for (const { feed, records, cursor } of payload.deliveries) {
         const held = original(state)[feed];
         if (cursor < held.cursor) continue;

@@ -1,12 +1,15 @@
 import { AppState } from 'react-native';
 import type { Role } from '../../../domain/account/records';
 import { FEEDS, feedsFor, toDelivery, type Feed, type FeedName } from '../../../domain/feeds';
+import { without } from '../../../domain/lists';
 import { SECOND } from '../../../domain/time';
 import { listen } from '../../api/feeds';
 import type { StoreAccess } from '../types';
 import { selectOnline, serverNow } from './device';
+import { selectEditionId } from './edition';
 import { feedsDelivered, listenerDropped } from './feeds';
 import { pollFeeds } from './poll';
+import { selectLink } from './records';
 import { askServer } from './requests';
 import { watch } from './watch';
 
@@ -39,7 +42,17 @@ export function keepFeedsLive(store: StoreAccess, userId: string, role: Role): (
   }
 
   function startMissingListeners(): void {
-    for (const feed of feeds) if (!listeners.has(feed)) listeners.set(feed, startListener(feed));
+    const readable: FeedName[] = selectEditionId(getState()) ? feeds : ['edition'];
+    for (const feed of readable) if (!listeners.has(feed)) listeners.set(feed, startListener(feed));
+  }
+
+  function followEdition(editionId: string | null): void {
+    for (const feed of without(feeds, 'edition')) {
+      listeners.get(feed)?.();
+      listeners.delete(feed);
+    }
+    startMissingListeners();
+    if (editionId && selectLink(getState(), 'edition') !== 'live') void dispatch(pollFeeds());
   }
 
   function fallBack(): void {
@@ -48,7 +61,7 @@ export function keepFeedsLive(store: StoreAccess, userId: string, role: Role): (
   }
 
   startMissingListeners();
-  // This phone's clock must have been measured before it edits a rating offline.
+  // This phone's clock must have been measured before it edits a rating offline. A request also starts any upgrade.
   void dispatch(askServer('ping', {}));
   const firstPoll = setTimeout(fallBack, FIRST_POLL_DELAY);
   const polling = setInterval(fallBack, POLL_INTERVAL);
@@ -57,13 +70,12 @@ export function keepFeedsLive(store: StoreAccess, userId: string, role: Role): (
     if (back) void dispatch(pollFeeds(feeds));
   };
   const foreground = AppState.addEventListener('change', (state) => catchUpIf(state === 'active'));
-  const stopWatchingNetwork = watch(store, selectOnline, catchUpIf);
+  const watchers = [watch(store, selectOnline, catchUpIf), watch(store, selectEditionId, followEdition)];
 
   return () => {
     clearTimeout(firstPoll);
     clearInterval(polling);
     foreground.remove();
-    stopWatchingNetwork();
-    listeners.forEach((stop) => stop());
+    [...watchers, ...listeners.values()].forEach((stop) => stop());
   };
 }

@@ -7,7 +7,7 @@ import type { Refusal } from '../../../domain/refusal';
 /** By default, an edit's `fields` are written to the owner's own document. */
 interface Sending {
   /** The server makes the change instead. */
-  call?: OperationRequest;
+  request?: OperationRequest;
   /** One id of a list is written instead. */
   listing?: Listing;
   /** A feed whose record of the same id must reach the server first. */

@@ -2,7 +2,7 @@ import type { InputOf, OperationName, Outcome, ResultOf } from '../../../domain/
 import { renewIdentity } from '../../api/identity';
 import { sendRequest } from '../../api/operations';
 import type { AppThunk } from '../types';
-import { clockMeasured, selectOnline } from './device';
+import { buildRefused, clockMeasured, selectOnline } from './device';
 
 export const askServer =
   <Name extends OperationName>(
@@ -17,5 +17,6 @@ export const askServer =
       dispatch(clockMeasured({ least: reply.serverTime - Date.now(), most: reply.serverTime - sentAt }));
     // The account may have been deleted on another phone; renewing then signs this one out.
     if (!reply.ok && reply.refusal.code === 'no_profile') void renewIdentity();
+    if (!reply.ok && reply.refusal.code === 'update_required') dispatch(buildRefused());
     return reply;
   };

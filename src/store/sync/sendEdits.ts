@@ -2,14 +2,18 @@ import { FEEDS, type Feed } from '../../../domain/feeds';
 import { isTemporary } from '../../../domain/refusal';
 import { SECOND } from '../../../domain/time';
 import { fieldsOfListing, writeOwnDocument } from '../../api/ownDocuments';
+import type { RootState } from '../reducer';
 import type { StoreAccess } from '../types';
 import { selectOnline, serverNow } from './device';
+import { selectEditionId } from './edition';
 import { editSettled, selectIsWaiting } from './outbox';
 import { pollFeeds } from './poll';
 import { askServer } from './requests';
 import { watch } from './watch';
 
 const RETRY_INTERVAL = 15 * SECOND;
+
+const selectCanSend = (state: RootState): boolean => selectOnline(state) && selectEditionId(state) !== null;
 
 /** Sends one account's queued edits for as long as that account is signed in. */
 export function keepSendingEdits(store: StoreAccess, userId: string): () => void {
@@ -21,8 +25,8 @@ export function keepSendingEdits(store: StoreAccess, userId: string): () => void
     const edit = getState().outbox.edits[key];
     if (!edit || stopped) return;
     const { source }: Feed = FEEDS[edit.feed];
-    const outcome = edit.call
-      ? await dispatch(askServer(edit.call.operation, edit.call.input))
+    const outcome = edit.request
+      ? await dispatch(askServer(edit.request.operation, edit.request.input))
       : await writeOwnDocument(
           source({ userId, now: serverNow(getState()) }).collection,
           edit.id,
@@ -38,7 +42,7 @@ export function keepSendingEdits(store: StoreAccess, userId: string): () => void
   }
 
   function flush(): void {
-    if (!selectOnline(getState())) return;
+    if (!selectCanSend(getState())) return;
     for (const [key, { id, waitsFor }] of Object.entries(getState().outbox.edits)) {
       if (inFlight.has(key) || (waitsFor && selectIsWaiting(getState(), waitsFor, id))) continue;
       inFlight.add(key);
@@ -46,7 +50,7 @@ export function keepSendingEdits(store: StoreAccess, userId: string): () => void
     }
   }
 
-  const stops = [watch(store, (state) => state.outbox.edits, flush), watch(store, selectOnline, flush)];
+  const stops = [watch(store, (state) => state.outbox.edits, flush), watch(store, selectCanSend, flush)];
   const retrying = setInterval(flush, RETRY_INTERVAL);
   flush();
 

@@ -1,5 +1,6 @@
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { renewIdentity, watchIdentity, type Identity, type ReportedIdentity } from '../../api/identity';
+import { reportCrash } from '../../device/crashReports';
 import { watchNetwork } from '../../device/network';
 import { i18n } from '../../i18n';
 import { forgetDeletedAccounts } from '../account/leave';
@@ -18,6 +19,7 @@ import { networkChanged, preferencesChanged, selectOnline } from './device';
 import { readEntry, SHARED_SCOPE, writeEntry } from './entries';
 import { keepFeedsLive } from './live';
 import { keepSendingEdits } from './sendEdits';
+import { upgradeStorage } from './upgradeStorage';
 import { watch } from './watch';
 
 const PREFERENCES_KEY = `${SHARED_SCOPE}preferences`;
@@ -26,6 +28,8 @@ const IDENTITY_KEY = `${SHARED_SCOPE}identity`;
 /** Connects the store to the phone and to Firebase, for the life of the app. */
 export async function startStore(store: StoreAccess): Promise<void> {
   followNetwork(store);
+  // An entry that defeats its migration stays where it is, for a mended build, and the app opens without it.
+  await upgradeStorage().catch(reportCrash);
   await followPreferences(store);
   await followAccount(store);
 }

@@ -1,0 +1,17 @@
+import { FORMAT } from '../../../domain/format';
+import { rebuildPack } from '../catalogue/packs';
+import type { MigrationStep, StepsTo } from '../database/migrate';
+
+/** By the format that each leads to. A released migration is never changed. */
+const MIGRATIONS: Record<number, MigrationStep[]> = {
+  // The database records its format and edition; every record stays as it is.
+  2: [],
+};
+
+/** Ends every upgrade, so that no migration need mind the packs or the search keys. */
+const REBUILD_PACKS: MigrationStep = { collection: 'catalogue', recordsPerCommit: 1, migrate: rebuildPack };
+
+export const migrationTo: StepsTo = (format) => [
+  ...(MIGRATIONS[format] ?? []),
+  ...(format === FORMAT ? [REBUILD_PACKS] : []),
+];

@@ -1,0 +1,5 @@
+import { toFormat2 } from './2-areas';
+import type { Migration } from './types';
+
+/** By the format that each leads to; a format that changes nothing stored needs none. A released one is never changed. */
+export const MIGRATIONS: Record<number, Migration> = { 2: toFormat2 };
