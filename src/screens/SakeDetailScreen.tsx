@@ -6,18 +6,14 @@ import { BreweryPanel } from '../components/catalogue/detail/BreweryPanel';
 import { FlavourPanel } from '../components/catalogue/detail/FlavourPanel';
 import { Overview } from '../components/catalogue/detail/Overview';
 import { SakeActions } from '../components/catalogue/detail/SakeActions';
-import { Servings } from '../components/catalogue/detail/Servings';
-import { Stage } from '../components/catalogue/detail/Stage';
 import { TabbedPage } from '../components/catalogue/detail/TabbedPage';
-import { Band, EmptyState, Loadable, Screen, TopBar } from '../components/common';
+import { EmptyState, Loadable, Screen, TopBar } from '../components/common';
 import { SakeReviews } from '../components/community/SakeReviews';
 import { WantToTryHeart } from '../components/journal/WantToTryHeart';
 import { SearchButton } from '../components/search/SearchButton';
 import { useLocale } from '../i18n';
-import { selectBreweryOf, selectSake } from '../store/catalogue';
+import { selectSake } from '../store/catalogue';
 import { useAppDispatch, useAppSelector, useFeedLoading } from '../store/hooks';
-import { selectScore } from '../store/journal/ratings';
-import { selectMenuOffer } from '../store/menu/offers';
 import { sakeViewed } from '../store/search';
 import type { ScreenProps } from '../types/routes';
 
@@ -67,9 +63,6 @@ interface PageProps {
 function SakePage({ sake, onScrolled, onOpen }: PageProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const brewery = useAppSelector((state) => selectBreweryOf(state, sake.id));
-  const score = useAppSelector((state) => selectScore(state, sake.id));
-  const offer = useAppSelector((state) => selectMenuOffer(state, sake.id));
   const [tab, setTab] = useState<(typeof TABS)[number]>('flavour');
 
   useEffect(() => {
@@ -78,15 +71,7 @@ function SakePage({ sake, onScrolled, onOpen }: PageProps) {
 
   return (
     <TabbedPage
-      top={
-        <>
-          <Stage sake={sake} />
-          <Overview sake={sake} brewery={brewery} score={score}>
-            {offer && <Servings items={offer.items} />}
-          </Overview>
-          <Band />
-        </>
-      }
+      top={<Overview sake={sake} />}
       tabs={TABS.map((value) => ({ value, label: t(`catalogue.detail.tabs.${value}`) }))}
       value={tab}
       onChange={setTab}

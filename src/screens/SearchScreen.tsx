@@ -1,4 +1,4 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,9 @@ import type { Sake } from '../../domain/catalogue/records';
 import { NO_FILTERS } from '../../domain/search/filters';
 import { SAKE_SORTS, type SakeSort } from '../../domain/search/sorting';
 import {
+  Button,
   CountLine,
+  EmptyState,
   IconButton,
   Loadable,
   Row,
@@ -16,13 +18,11 @@ import {
   SortButton,
   Stack,
 } from '../components/common';
-import { EmptyCatalogue } from '../components/search/EmptyCatalogue';
 import { FilterBar } from '../components/search/FilterBar';
 import { ListedSake } from '../components/search/ListedSake';
-import { NoResults } from '../components/search/NoResults';
-import { SearchRecents } from '../components/search/SearchRecents';
+import { Recents } from '../components/search/Recents';
 import { useSakeSearch } from '../components/search/useSakeSearch';
-import { selectBreweries } from '../store/catalogue';
+import { selectRole } from '../store/account/session';
 import { useAppDispatch, useAppSelector, useFeedLoading } from '../store/hooks';
 import { searchMade } from '../store/search';
 import { space } from '../theme';
@@ -32,7 +32,6 @@ import { useSteadyCallback } from '../utils/useSteadyCallback';
 export default function SearchScreen({ navigation, route }: TabProps<'Search'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const breweries = useAppSelector(selectBreweries);
   const field = useRef<TextInput>(null);
   const list = useRef<FlashListRef<Sake>>(null);
   const [typed, setTyped] = useState('');
@@ -91,7 +90,7 @@ export default function SearchScreen({ navigation, route }: TabProps<'Search'>) 
           <EmptyCatalogue />
         ) : (
           <>
-            <FilterBar filters={filters} breweries={breweries} count={count} onChange={setFilters} />
+            <FilterBar filters={filters} count={count} onChange={setFilters} />
             <FlashList
               ref={list}
               data={results}
@@ -103,9 +102,7 @@ export default function SearchScreen({ navigation, route }: TabProps<'Search'>) 
               maintainVisibleContentPosition={{ disabled: true }}
               ListHeaderComponent={
                 <>
-                  {!text && count === unfilteredCount && (
-                    <SearchRecents onSearch={setTyped} onOpen={openSake} />
-                  )}
+                  {!text && count === unfilteredCount && <Recents onSearch={setTyped} onOpen={openSake} />}
                   {count > 0 && (
                     <CountLine text={t(approximate ? 'search.approximate' : 'common.sakes', { count })}>
                       <SortButton options={sorts} value={sort} onChange={setSort} />
@@ -125,6 +122,39 @@ export default function SearchScreen({ navigation, route }: TabProps<'Search'>) 
         )}
       </Loadable>
     </Screen>
+  );
+}
+
+function EmptyCatalogue() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isStaff = useAppSelector(selectRole) !== 'guest';
+  return (
+    <EmptyState
+      pose="writing"
+      title={t('search.empty.title')}
+      hint={t(isStaff ? 'search.empty.staffHint' : 'search.empty.hint')}
+    >
+      {isStaff && <Button label={t('search.empty.add')} onPress={() => navigation.navigate('SakeEditor')} />}
+    </EmptyState>
+  );
+}
+
+interface NoResultsProps {
+  text: string;
+  /** How many sakes the text finds with no filters. */
+  unfilteredCount: number;
+  onClearFilters: () => void;
+}
+
+function NoResults({ text, unfilteredCount: count, onClearFilters }: NoResultsProps) {
+  const { t } = useTranslation();
+  return count === 0 ? (
+    <EmptyState title={t('search.nothing.title', { text })} hint={t('search.nothing.hint')} />
+  ) : (
+    <EmptyState title={t('search.filteredOut.title')} hint={t('search.filteredOut.hint', { count })}>
+      <Button label={t('search.filters.clearAll')} onPress={onClearFilters} />
+    </EmptyState>
   );
 }
 

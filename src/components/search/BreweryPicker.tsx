@@ -4,24 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { namesOf } from '../../../domain/catalogue/names';
 import { PLACES } from '../../../domain/catalogue/places';
-import type { Brewery } from '../../../domain/catalogue/records';
 import { localised } from '../../../domain/language';
 import { search } from '../../../domain/search/search';
 import { sortByName } from '../../../domain/search/sorting';
 import { useLocale } from '../../i18n';
+import { selectBreweries } from '../../store/catalogue';
+import { useAppSelector } from '../../store/hooks';
 import { colors, space } from '../../theme';
 import { joinFacts } from '../../utils/format';
 import { Icon, SearchField, Stack, Tappable, Text } from '../common';
 
 interface Props {
-  breweries: Readonly<Record<string, Brewery>>;
   value: string | null;
   onChoose: (breweryId: string) => void;
 }
 
-export function BreweryPicker({ breweries, value, onChoose }: Props) {
+export function BreweryPicker({ value, onChoose }: Props) {
   const { t } = useTranslation();
   const locale = useLocale();
+  const breweries = useAppSelector(selectBreweries);
   const [text, setText] = useState('');
   const sorted = useMemo(() => sortByName(Object.values(breweries), locale), [breweries, locale]);
   const { matches } = useMemo(() => search(text, sorted), [text, sorted]);

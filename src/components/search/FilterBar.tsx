@@ -2,17 +2,33 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { namesOf } from '../../../domain/catalogue/names';
-import { NO_FILTERS } from '../../../domain/search/filters';
+import { STYLES } from '../../../domain/catalogue/vocabulary';
+import { NO_FILTERS, type SakeFilters } from '../../../domain/search/filters';
 import { useLocale } from '../../i18n';
-import { IconButton, Pill, PillRow } from '../common';
+import { selectBreweries } from '../../store/catalogue';
+import { useAppSelector } from '../../store/hooks';
+import { Button, ChipChecklist, IconButton, Pill, PillRow, Row, Sheet, Text } from '../common';
+import { BreweryPicker } from './BreweryPicker';
 import { firstAndMore, placeNames, polishingLabel } from './filterLabels';
-import { FilterSheet, SHEET_FILTERS, type FilterProps, type SheetFilter } from './FilterSheet';
+import { PlacePicker } from './PlacePicker';
+import { PolishingPicker } from './PolishingPicker';
+
+const SHEET_FILTERS = ['styles', 'prefectures', 'breweryId', 'polishing'] as const;
+type SheetFilter = (typeof SHEET_FILTERS)[number];
+
+interface Props {
+  filters: SakeFilters;
+  /** How many sakes pass the filters as they stand. */
+  count: number;
+  onChange: (filters: SakeFilters) => void;
+}
 
 /** One pill for each filter, which shows the choice once there is one. */
-export function FilterBar(props: FilterProps) {
-  const { filters, breweries, onChange } = props;
+export function FilterBar(props: Props) {
+  const { filters, onChange } = props;
   const { t } = useTranslation();
   const locale = useLocale();
+  const breweries = useAppSelector(selectBreweries);
   const [open, setOpen] = useState<SheetFilter | null>(null);
   const brewery = filters.breweryId && breweries[filters.breweryId];
   const styleNames = filters.styles.map((style) => t(`common.styles.${style}`));
@@ -59,5 +75,54 @@ export function FilterBar(props: FilterProps) {
       </PillRow>
       {open && <FilterSheet {...props} name={open} onClose={() => setOpen(null)} />}
     </>
+  );
+}
+
+/** Edits one filter. Choices apply at once, so the button can say how many sakes are left. */
+function FilterSheet({
+  name,
+  filters,
+  count,
+  onChange,
+  onClose,
+}: Props & { name: SheetFilter; onClose: () => void }) {
+  const { t } = useTranslation();
+  const change = (part: Partial<SakeFilters>) => onChange({ ...filters, ...part });
+  return (
+    <Sheet
+      title={t(`search.filters.${name}`)}
+      tall={name === 'prefectures' || name === 'breweryId'}
+      onClose={onClose}
+      footer={
+        <Row gap="md" align="stretch">
+          <Button
+            kind="secondary"
+            label={t('common.clear')}
+            onPress={() => change({ [name]: NO_FILTERS[name] })}
+          />
+          <Button fill label={t('search.filters.show', { count })} onPress={onClose} />
+        </Row>
+      }
+    >
+      {name === 'styles' && (
+        <>
+          <Text color="dim">{t('search.filters.junmaiHint')}</Text>
+          <ChipChecklist
+            options={STYLES.map((style) => ({ value: style, label: t(`common.styles.${style}`) }))}
+            value={filters.styles}
+            onChange={(styles) => change({ styles })}
+          />
+        </>
+      )}
+      {name === 'prefectures' && (
+        <PlacePicker value={filters.prefectures} onChange={(prefectures) => change({ prefectures })} />
+      )}
+      {name === 'breweryId' && (
+        <BreweryPicker value={filters.breweryId} onChoose={(breweryId) => change({ breweryId })} />
+      )}
+      {name === 'polishing' && (
+        <PolishingPicker value={filters.polishing} onChange={(polishing) => change({ polishing })} />
+      )}
+    </Sheet>
   );
 }

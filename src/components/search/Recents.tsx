@@ -1,85 +1,87 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { namesOf } from '../../../domain/catalogue/names';
-import type { Sake } from '../../../domain/catalogue/records';
 import { useLocale } from '../../i18n';
+import { selectSakes } from '../../store/catalogue';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import {
+  searchForgotten,
+  selectRecentSearches,
+  selectViewedSakeIds,
+  viewedSakesForgotten,
+} from '../../store/search';
 import { colors, radius, space, TOUCH_TARGET } from '../../theme';
 import { SakeThumbnail } from '../catalogue/SakePicture';
 import { Button, IconButton, PillRow, Row, Stack, Tappable, Text } from '../common';
 
 const TILE_SIZE = 92;
 
-interface SearchesProps {
-  searches: readonly string[];
-  onChoose: (text: string) => void;
-  onForget: (text: string) => void;
-}
-
-export function RecentSearches({ searches, onChoose, onForget }: SearchesProps) {
-  const { t } = useTranslation();
-  if (searches.length === 0) return null;
-  return (
-    <Stack>
-      <Row style={styles.heading}>
-        <Text role="heading" variant="strong">
-          {t('search.recentSearches')}
-        </Text>
-      </Row>
-      <PillRow>
-        {searches.map((text) => (
-          <Row key={text} style={styles.term}>
-            <Tappable onPress={() => onChoose(text)} style={styles.words}>
-              <Text numberOfLines={1}>{text}</Text>
-            </Tappable>
-            <IconButton
-              icon="close"
-              size={16}
-              color="dim"
-              label={t('search.forget', { text })}
-              onPress={() => onForget(text)}
-            />
-          </Row>
-        ))}
-      </PillRow>
-    </Stack>
-  );
-}
-
-interface ViewedProps {
-  sakes: readonly Sake[];
+interface Props {
+  onSearch: (text: string) => void;
   onOpen: (sakeId: string) => void;
-  onClear: () => void;
 }
 
-export function RecentlyViewed({ sakes, onOpen, onClear }: ViewedProps) {
+export function Recents({ onSearch, onOpen }: Props) {
   const { t } = useTranslation();
   const locale = useLocale();
-  if (sakes.length === 0) return null;
+  const dispatch = useAppDispatch();
+  const sakes = useAppSelector(selectSakes);
+  const searches = useAppSelector(selectRecentSearches);
+  const viewed = useAppSelector(selectViewedSakeIds).flatMap((id) => sakes[id] ?? []);
   return (
-    <Stack style={styles.viewed}>
-      <Row style={styles.heading}>
-        <Text role="heading" variant="strong" fill>
-          {t('search.recentlyViewed')}
-        </Text>
-        <Button
-          kind="plain"
-          size="small"
-          label={t('common.clear')}
-          aria-label={t('search.forgetViewed')}
-          onPress={onClear}
-        />
-      </Row>
-      <PillRow>
-        {sakes.map((sake) => (
-          <Tappable key={sake.id} onPress={() => onOpen(sake.id)} style={styles.tile}>
-            <SakeThumbnail sake={sake} size={TILE_SIZE} />
-            <Text variant="caption" color="body" numberOfLines={2}>
-              {namesOf(sake, locale).primary}
+    <>
+      {searches.length > 0 && (
+        <Stack>
+          <Row style={styles.heading}>
+            <Text role="heading" variant="strong">
+              {t('search.recentSearches')}
             </Text>
-          </Tappable>
-        ))}
-      </PillRow>
-    </Stack>
+          </Row>
+          <PillRow>
+            {searches.map((text) => (
+              <Row key={text} style={styles.term}>
+                <Tappable onPress={() => onSearch(text)} style={styles.words}>
+                  <Text numberOfLines={1}>{text}</Text>
+                </Tappable>
+                <IconButton
+                  icon="close"
+                  size={16}
+                  color="dim"
+                  label={t('search.forget', { text })}
+                  onPress={() => dispatch(searchForgotten(text))}
+                />
+              </Row>
+            ))}
+          </PillRow>
+        </Stack>
+      )}
+      {viewed.length > 0 && (
+        <Stack style={styles.viewed}>
+          <Row style={styles.heading}>
+            <Text role="heading" variant="strong" fill>
+              {t('search.recentlyViewed')}
+            </Text>
+            <Button
+              kind="plain"
+              size="small"
+              label={t('common.clear')}
+              aria-label={t('search.forgetViewed')}
+              onPress={() => dispatch(viewedSakesForgotten())}
+            />
+          </Row>
+          <PillRow>
+            {viewed.map((sake) => (
+              <Tappable key={sake.id} onPress={() => onOpen(sake.id)} style={styles.tile}>
+                <SakeThumbnail sake={sake} size={TILE_SIZE} />
+                <Text variant="caption" color="body" numberOfLines={2}>
+                  {namesOf(sake, locale).primary}
+                </Text>
+              </Tappable>
+            ))}
+          </PillRow>
+        </Stack>
+      )}
+    </>
   );
 }
 

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { namesSakes, type ColumnMatch } from '../../../domain/catalogue/sheet/types';
+import { namesSakes, SHEET_LIMITS, type ColumnMatch } from '../../../domain/catalogue/sheet/types';
 import { hasRepeats } from '../../../domain/lists';
+import { Host } from '../../assets/art/Host';
 import { ColumnsStep } from '../../components/catalogue/import/ColumnsStep';
 import { ImportDone } from '../../components/catalogue/import/ImportDone';
-import { ImportIntro } from '../../components/catalogue/import/ImportIntro';
+import { IconLine } from '../../components/catalogue/import/IconLine';
 import { PricesStep } from '../../components/catalogue/import/PricesStep';
 import { ReviewStep } from '../../components/catalogue/import/ReviewStep';
-import { SavingStep } from '../../components/catalogue/import/SavingStep';
 import { useExport } from '../../components/catalogue/import/useExport';
 import {
   questionsOf,
@@ -18,19 +18,26 @@ import {
 import {
   Button,
   Callout,
+  Card,
+  EmptyState,
   ProgressBar,
+  Question,
   RefusalNote,
   Screen,
+  Stack,
+  Text,
   TopBar,
   useDiscardGuard,
 } from '../../components/common';
 import { space } from '../../theme';
+import { formatNumber } from '../../utils/format';
 
 type Flow = ReturnType<typeof useImport>;
 
 function ChooseFile({ flow }: { flow: Flow }) {
   const { t } = useTranslation();
   const { share, sharing } = useExport();
+  const limits = { mb: SHEET_LIMITS.fileMb, rows: formatNumber(SHEET_LIMITS.rows) };
   return (
     <Screen
       scroll
@@ -55,7 +62,20 @@ function ChooseFile({ flow }: { flow: Flow }) {
         </>
       }
     >
-      <ImportIntro />
+      <Stack gap="xl">
+        <Stack align="center">
+          <Host pose="writing" size={170} />
+        </Stack>
+        <Question
+          title={t('catalogue.import.intro.title')}
+          hint={t('catalogue.import.intro.limits', limits)}
+        />
+        <Card gap="lg">
+          <IconLine icon="grid-outline" text={t('catalogue.import.intro.shape')} />
+          <IconLine icon="eye-outline" text={t('catalogue.import.intro.preview')} />
+          <IconLine icon="repeat-outline" text={t('catalogue.import.intro.again')} />
+        </Card>
+      </Stack>
     </Screen>
   );
 }
@@ -125,6 +145,9 @@ function Questions({ flow, draft }: { flow: Flow; draft: ImportDraft }) {
 
 function Saving({ flow, draft }: { flow: Flow; draft: ImportDraft }) {
   const { t } = useTranslation();
+  const state = flow.refusal ? 'stopped' : 'saving';
+  const total = sakesToSave(draft.preview);
+  const done = Math.min(draft.saved, total);
   return (
     <Screen
       scroll
@@ -138,7 +161,16 @@ function Saving({ flow, draft }: { flow: Flow; draft: ImportDraft }) {
         )
       }
     >
-      <SavingStep done={draft.saved} total={sakesToSave(draft.preview)} stopped={flow.refusal !== null} />
+      <EmptyState
+        pose={flow.refusal ? 'sorry' : 'pouring'}
+        title={t(`catalogue.import.${state}`)}
+        hint={t(`catalogue.import.${state}Hint`)}
+      >
+        <ProgressBar label={t('catalogue.import.saving')} done={done} total={total} />
+        <Text aria-live="polite" align="center">
+          {formatNumber(done)} / {formatNumber(total)}
+        </Text>
+      </EmptyState>
     </Screen>
   );
 }
@@ -152,4 +184,6 @@ export default function ImportScreen() {
   return <Questions flow={flow} draft={draft} />;
 }
 
-const styles = StyleSheet.create({ progress: { paddingHorizontal: space.xl, paddingVertical: space.md } });
+const styles = StyleSheet.create({
+  progress: { paddingHorizontal: space.xl, paddingVertical: space.md },
+});

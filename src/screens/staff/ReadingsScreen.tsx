@@ -1,33 +1,39 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { useRef, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, type TextInput } from 'react-native';
+import { Platform, StyleSheet, type TextInput } from 'react-native';
+import { ValidationError } from 'yup';
 import { reading } from '../../../domain/catalogue/fields';
+import { latinName, namesOf } from '../../../domain/catalogue/names';
 import type { Sake } from '../../../domain/catalogue/records';
-import { ReadingRow } from '../../components/catalogue/editor/ReadingRow';
 import {
   Button,
   EmptyState,
+  Field,
   Loadable,
   RefusalNote,
+  Row,
   Screen,
   Stack,
+  Tag,
   Text,
   TopBar,
   useDiscardGuard,
 } from '../../components/common';
 import { useDialogs } from '../../context/dialogs';
-import { saveReadings, selectBreweries, selectSakesWithoutReading } from '../../store/catalogue';
+import { useLocale } from '../../i18n';
+import { problemText } from '../../i18n/messages';
+import { saveReadings, selectBreweryOf, selectSakesWithoutReading } from '../../store/catalogue';
 import { useAction, useAppSelector, useFeedLoading } from '../../store/hooks';
 import { selectMenu } from '../../store/menu/offers';
+import { colors, space } from '../../theme';
+import { joinFacts } from '../../utils/format';
 
 export default function ReadingsScreen() {
   const { t } = useTranslation();
   const { toast } = useDialogs();
   const loading = useFeedLoading('catalogue', 'menu');
   const sakes = useAppSelector(selectSakesWithoutReading);
-  const breweries = useAppSelector(selectBreweries);
-  const { offers } = useAppSelector(selectMenu);
   const { run, busy, refusal } = useAction(saveReadings);
 
   // Rows are recycled as they scroll, so what is typed lives here.
@@ -96,8 +102,6 @@ export default function ReadingsScreen() {
               <ReadingRow
                 ref={(input) => void inputs.current.set(index, input)}
                 sake={sake}
-                brewery={breweries[sake.breweryId]}
-                onMenu={sake.id in offers}
                 text={typed[sake.id] ?? ''}
                 onChangeText={(text) => setTyped((all) => ({ ...all, [sake.id]: text }))}
                 onNext={() => moveTo(index + 1)}
@@ -109,3 +113,59 @@ export default function ReadingsScreen() {
     </Screen>
   );
 }
+
+function problemWith(text: string): string | undefined {
+  try {
+    reading.validateSync(text);
+  } catch (error) {
+    if (error instanceof ValidationError) return error.message;
+  }
+}
+
+interface RowProps {
+  sake: Sake;
+  text: string;
+  onChangeText: (text: string) => void;
+  onNext: () => void;
+  ref: Ref<TextInput>;
+}
+
+function ReadingRow({ sake, text, onChangeText, onNext, ref }: RowProps) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const brewery = useAppSelector((state) => selectBreweryOf(state, sake.id));
+  const onMenu = useAppSelector((state) => sake.id in selectMenu(state).offers);
+  return (
+    <Stack gap="xxs" style={styles.row}>
+      <Row gap="sm">
+        <Text variant="strong" fill>
+          {sake.nameJa}
+        </Text>
+        {onMenu && <Tag label={t('catalogue.filters.onMenu')} color="plum" textColor="lavender" />}
+      </Row>
+      <Field
+        ref={ref}
+        label={joinFacts(sake.nameEn, brewery && namesOf(brewery, locale).primary)}
+        aria-label={t('catalogue.readings.of', { name: sake.nameJa })}
+        placeholder={t('catalogue.readings.placeholder')}
+        hint={latinName({ nameJa: '', nameEn: '', reading: text })}
+        error={problemText(t, problemWith(text))}
+        value={text}
+        onChangeText={onChangeText}
+        onSubmitEditing={onNext}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        autoCapitalize="none"
+      />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    marginHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.rule,
+  },
+});

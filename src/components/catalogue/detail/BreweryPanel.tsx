@@ -1,13 +1,18 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Sake } from '../../../../domain/catalogue/records';
+import { namesOf } from '../../../../domain/catalogue/names';
+import { PLACES, REGION_NAMES } from '../../../../domain/catalogue/places';
+import type { Brewery, Sake } from '../../../../domain/catalogue/records';
+import { localised } from '../../../../domain/language';
+import { useLocale } from '../../../i18n';
 import { selectBreweryOf, selectSakes } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
 import { space } from '../../../theme';
-import { Button, Section, Stack } from '../../common';
+import { joinFacts } from '../../../utils/format';
+import { Button, Section, Stack, Text } from '../../common';
 import { ListedSake } from '../../search/ListedSake';
-import { BreweryStory } from './BreweryStory';
+import { FactTags } from './FactTags';
 
 const SAKES_AT_A_TIME = 10;
 
@@ -42,6 +47,33 @@ export function BreweryPanel({ sake, onOpen }: { sake: Sake; onOpen: (sakeId: st
           )}
         </Section>
       )}
+    </Stack>
+  );
+}
+
+function BreweryStory({ brewery }: { brewery: Brewery }) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const { primary, secondary } = namesOf(brewery, locale);
+  const history = localised(brewery, 'history', locale);
+  const place = brewery.prefecture && PLACES[brewery.prefecture];
+  // Hokkaido is both a prefecture and a region.
+  const origin = new Set(
+    place && [place, REGION_NAMES[place.region]].map((area) => localised(area, 'name', locale)),
+  );
+  const founded = brewery.founded === null ? '' : t('catalogue.brewery.founded', { year: brewery.founded });
+  return (
+    <Stack gap="md">
+      <Stack>
+        <Text role="heading" variant="title">
+          {primary}
+        </Text>
+        {secondary ? <Text color="dim">{secondary}</Text> : null}
+      </Stack>
+      <FactTags facts={[joinFacts(...origin), founded].filter(Boolean).map((label) => ({ label }))} />
+      <Text variant="prose" color={history ? 'body' : 'dim'}>
+        {history || t('catalogue.brewery.noHistory')}
+      </Text>
     </Stack>
   );
 }

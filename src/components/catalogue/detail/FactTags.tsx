@@ -1,8 +1,14 @@
 import { StyleSheet, View } from 'react-native';
+import type { TermId } from '../../../../domain/learn/glossary';
 import { colors, radius, space } from '../../../theme';
 import { Row, Text } from '../../common';
 import { TermButton } from '../../learn/TermButton';
-import type { SakeFact } from './facts';
+
+export interface SakeFact {
+  /** The glossary entry that explains it. */
+  term?: TermId;
+  label: string;
+}
 
 export function FactTags({ facts }: { facts: readonly SakeFact[] }) {
   return (

@@ -1,44 +1,130 @@
-import type { ReactNode } from 'react';
+import type { TFunction } from 'i18next';
+import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { namesOf } from '../../../../domain/catalogue/names';
+import { PLACES } from '../../../../domain/catalogue/places';
 import type { Brewery, Sake } from '../../../../domain/catalogue/records';
-import type { Score } from '../../../../domain/journal/records';
+import { ricesOf } from '../../../../domain/catalogue/rice';
+import { DESIGNATION_TERMS, METHOD_TERMS } from '../../../../domain/catalogue/vocabulary';
+import { localised, type Bilingual, type Locale } from '../../../../domain/language';
+import { termOfRice, type TermId } from '../../../../domain/learn/glossary';
+import type { MenuItem } from '../../../../domain/menu/records';
+import { withTax } from '../../../../domain/orders/totals';
 import { useLocale } from '../../../i18n';
-import { joinFacts } from '../../../utils/format';
-import { AverageScore, Row, Stack, Text } from '../../common';
-import { factsOf } from './facts';
-import { FactTags } from './FactTags';
+import { selectBreweryOf } from '../../../store/catalogue';
+import { useAppSelector } from '../../../store/hooks';
+import { selectScore } from '../../../store/journal/ratings';
+import { selectMenuOffer } from '../../../store/menu/offers';
+import { colors, radius, space } from '../../../theme';
+import { formatYen, joinFacts } from '../../../utils/format';
+import { AverageScore, Band, Row, Stack, Text } from '../../common';
+import { SakePicture } from '../SakePicture';
+import { FactTags, type SakeFact } from './FactTags';
 
-interface Props {
-  sake: Sake;
-  brewery: Brewery | undefined;
-  score: Score | undefined;
-  children: ReactNode;
-}
+const PICTURE_SIZE = 200;
 
-export function Overview({ sake, brewery, score, children }: Props) {
+export function Overview({ sake }: { sake: Sake }) {
   const { t } = useTranslation();
   const locale = useLocale();
+  const brewery = useAppSelector((state) => selectBreweryOf(state, sake.id));
+  const score = useAppSelector((state) => selectScore(state, sake.id));
+  const offer = useAppSelector((state) => selectMenuOffer(state, sake.id));
   const { primary, secondary } = namesOf(sake, locale);
   const otherNames = joinFacts(secondary, sake.reading !== sake.nameJa && sake.reading);
   return (
-    <Stack gap="md" padding="xl">
-      <Stack gap="xs">
-        <Text role="heading" variant="hero">
-          {primary}
-        </Text>
-        {otherNames ? <Text color="dim">{otherNames}</Text> : null}
-        <Row wrap gap="sm" justify="space-between">
-          {brewery && <Text variant="prose">{namesOf(brewery, locale).primary}</Text>}
-          {score?.ratingCount ? (
-            <AverageScore score={score} />
-          ) : (
-            <Text variant="small">{t('catalogue.detail.unrated')}</Text>
-          )}
-        </Row>
+    <>
+      <LitPicture sake={sake} />
+      <Stack gap="md" padding="xl">
+        <Stack gap="xs">
+          <Text role="heading" variant="hero">
+            {primary}
+          </Text>
+          {otherNames ? <Text color="dim">{otherNames}</Text> : null}
+          <Row wrap gap="sm" justify="space-between">
+            {brewery && <Text variant="prose">{namesOf(brewery, locale).primary}</Text>}
+            {score?.ratingCount ? (
+              <AverageScore score={score} />
+            ) : (
+              <Text variant="small">{t('catalogue.detail.unrated')}</Text>
+            )}
+          </Row>
+        </Stack>
+        <FactTags facts={factsOf(sake, brewery, t, locale)} />
+        {offer && <Servings items={offer.items} />}
       </Stack>
-      <FactTags facts={factsOf(sake, brewery, t, locale)} />
-      {children}
-    </Stack>
+      <Band />
+    </>
   );
 }
+
+/** The bottle or its photo, in a soft pool of light. */
+function LitPicture({ sake }: { sake: Sake }) {
+  const light = useId();
+  return (
+    <View aria-hidden style={styles.stage}>
+      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        <Defs>
+          <RadialGradient id={light}>
+            <Stop offset="0" stopColor={colors.strongRule} />
+            <Stop offset="1" stopColor={colors.stage} />
+          </RadialGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${light})`} />
+      </Svg>
+      <View style={styles.picture}>
+        <SakePicture sake={sake} size={PICTURE_SIZE} />
+      </View>
+    </View>
+  );
+}
+
+/** Tonight's price for each size, with its live stock. */
+function Servings({ items }: { items: readonly MenuItem[] }) {
+  const { t } = useTranslation();
+  return (
+    <Row wrap gap="sm" padding="sm" style={styles.servings}>
+      <Stack accessible align="center" style={styles.column}>
+        <Text variant="label" color="accentText">
+          {t('catalogue.detail.tonight')}
+        </Text>
+        <Text variant="caption">{t('common.taxIncluded')}</Text>
+      </Stack>
+      {items.map(({ id, servingMl, priceJpy, stockServings: count }) => (
+        <Stack key={id} accessible align="center" style={styles.column}>
+          <Text variant="caption">{t('common.ml', { ml: servingMl })}</Text>
+          <Text variant="strong" color={count > 0 ? 'heading' : 'dim'}>
+            {formatYen(withTax(priceJpy))}
+          </Text>
+          <Text variant="caption">{count > 0 ? t('menu.list.left', { count }) : t('common.soldOut')}</Text>
+        </Stack>
+      ))}
+    </Row>
+  );
+}
+
+/** The tags under a sake's name. What was never recorded has none. */
+function factsOf(sake: Sake, brewery: Brewery | undefined, t: TFunction, locale: Locale): SakeFact[] {
+  const { designation, polishingRatio: ratio, abv } = sake;
+  const named = (term: TermId, names: Bilingual<'name'>) => ({
+    term,
+    label: localised(names, 'name', locale),
+  });
+  const facts: (SakeFact | null | undefined)[] = [
+    designation && named(designation, DESIGNATION_TERMS[designation]),
+    brewery?.prefecture && { label: localised(PLACES[brewery.prefecture], 'name', locale) },
+    ratio === null ? null : { term: 'polishingRatio', label: t('catalogue.detail.polishedTo', { ratio }) },
+    ...ricesOf(sake.rice).map((rice) => named(termOfRice(rice), rice)),
+    ...sake.tags.map((tag) => named(tag, METHOD_TERMS[tag])),
+    abv === null ? null : { term: 'abv', label: t('catalogue.detail.strength', { abv }) },
+  ];
+  return facts.flatMap((fact) => fact ?? []);
+}
+
+const styles = StyleSheet.create({
+  stage: { alignItems: 'center', backgroundColor: colors.stage },
+  picture: { marginVertical: space.lg },
+  servings: { borderRadius: radius.card, backgroundColor: colors.tile },
+  column: { flexGrow: 1 },
+});

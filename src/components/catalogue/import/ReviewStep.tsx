@@ -7,7 +7,7 @@ import type { Remark } from '../../../../domain/catalogue/sheet/types';
 import { colors, radius, space } from '../../../theme';
 import { formatNumber } from '../../../utils/format';
 import { Question, Row, Stack, Tappable, Text } from '../../common';
-import { Point } from './Point';
+import { IconLine } from './IconLine';
 import { PreviewedSakeRow, RemarkRow } from './ReviewRows';
 
 const TABS = ['added', 'changed', 'problems', 'adjustments'] as const;
@@ -67,7 +67,7 @@ export function ReviewStep({ preview }: { preview: ImportPreview }) {
       />
       <Stack gap="sm">
         {FACTS.filter(([fact]) => preview[fact] > 0).map(([fact, icon]) => (
-          <Point
+          <IconLine
             key={fact}
             icon={icon}
             text={t(`catalogue.import.review.${fact}`, { count: preview[fact] })}

@@ -1,6 +1,6 @@
 import { Icon, Row, Text, type IconName } from '../../common';
 
-export function Point({ icon, text }: { icon: IconName; text: string }) {
+export function IconLine({ icon, text }: { icon: IconName; text: string }) {
   return (
     <Row gap="md" align="flex-start">
       <Icon name={icon} color="accentText" />
