@@ -1,20 +1,30 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { BADGE_RULES } from '../../domain/journal/records';
+import type { Standing } from '../../domain/journal/standings';
 import {
   EmptyState,
   Loadable,
   ProgressBar,
+  Row,
   Screen,
   Section,
+  Sheet,
   Stack,
+  Tappable,
   Text,
   TopBar,
+  useCramped,
 } from '../components/common';
-import { BadgeGrid } from '../components/journal/BadgeGrid';
-import { BadgeSheet } from '../components/journal/BadgeSheet';
+import { StandingMedal } from '../components/journal/BadgeMedal';
+import { useBadgeWords } from '../components/journal/useBadgeWords';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
 import { selectEarned, selectStandings } from '../store/journal/badges';
+import { colors, radius, space } from '../theme';
+
+/** Any narrower, at the usual text size, and a Japanese date no longer fits a third of the screen. */
+const THREE_COLUMN_WIDTH = 360;
 
 export default function BadgesScreen() {
   const { t } = useTranslation();
@@ -58,3 +68,86 @@ function Tally({ earned, total }: { earned: number; total: number }) {
     </Stack>
   );
 }
+
+interface GridProps {
+  standings: readonly Standing[];
+  onOpen: (badgeId: string) => void;
+}
+
+function BadgeGrid({ standings, onOpen }: GridProps) {
+  const cramped = useCramped(THREE_COLUMN_WIDTH);
+  return (
+    <Row wrap align="stretch" style={styles.grid}>
+      {standings.map((standing) => (
+        <View key={standing.badge.id} style={[styles.cell, cramped && styles.half]}>
+          <BadgeTile standing={standing} onPress={() => onOpen(standing.badge.id)} />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+function BadgeTile({ standing, onPress }: { standing: Standing; onPress: () => void }) {
+  const { t } = useTranslation();
+  const { titleOf, statusOf } = useBadgeWords();
+  const earned = standing.earnedAt !== null;
+  const words = { title: titleOf(standing.badge), status: statusOf(standing) };
+  return (
+    <Tappable
+      aria-label={t(earned ? 'journal.badges.earnedLabel' : 'journal.badges.lockedLabel', words)}
+      onPress={onPress}
+      style={[styles.tile, earned && styles.earned]}
+    >
+      <StandingMedal standing={standing} size={68} />
+      <Stack gap="xxs" style={styles.words}>
+        <Text variant="label" color={earned ? 'heading' : 'body'} align="center" numberOfLines={3}>
+          {words.title}
+        </Text>
+        <Text variant="caption" color={earned ? 'lavender' : 'dim'} align="center">
+          {words.status}
+        </Text>
+      </Stack>
+    </Tappable>
+  );
+}
+
+function BadgeSheet({ standing, onClose }: { standing: Standing; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { titleOf, goalOf, statusOf } = useBadgeWords();
+  const { badge, earnedAt } = standing;
+  const status = statusOf(standing);
+  return (
+    <Sheet title={titleOf(badge)} onClose={onClose}>
+      <Stack align="center" gap="sm" padding="md">
+        <StandingMedal standing={standing} size={144} />
+        <Text variant="heading" align="center">
+          {goalOf(badge)}
+        </Text>
+        <Text variant="strong" color="lavender" align="center">
+          {earnedAt === null ? status : t('journal.badges.earnedOn', { date: status })}
+        </Text>
+        <Text variant="small" align="center">
+          {t(`journal.badges.counting.${badge.rule}`)}
+        </Text>
+      </Stack>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { margin: -space.xs },
+  cell: { width: '33.33%', padding: space.xs },
+  half: { width: '50%' },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.md,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    borderRadius: radius.panel,
+  },
+  earned: { borderColor: colors.plum, backgroundColor: colors.selected },
+  words: { alignSelf: 'stretch' },
+});

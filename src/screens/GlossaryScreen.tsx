@@ -2,13 +2,24 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { TERM_GROUP_IDS, TERM_GROUPS, type TermGroup, type TermId } from '../../domain/learn/glossary';
+import { TERM_GROUP_IDS, TERM_GROUPS, TERMS, type TermGroup, type TermId } from '../../domain/learn/glossary';
 import { findTerms } from '../../domain/learn/glossary/findTerms';
-import { Button, CountLine, EmptyState, PillFilter, Screen, SearchField, TopBar } from '../components/common';
-import { TermRow } from '../components/learn/TermRow';
+import {
+  Button,
+  CountLine,
+  EmptyState,
+  PillFilter,
+  Row,
+  Screen,
+  SearchField,
+  Tappable,
+  Text,
+  TopBar,
+} from '../components/common';
 import { TermSheet } from '../components/learn/TermSheet';
 import { useLocale } from '../i18n';
-import { space } from '../theme';
+import { colors, space } from '../theme';
+import { joinFacts } from '../utils/format';
 
 /** Typing and choosing a group replace each other, so that a group never hides the word that was typed. */
 const EVERYTHING: { text: string; group: TermGroup | null } = { text: '', group: null };
@@ -67,6 +78,34 @@ export default function GlossaryScreen() {
   );
 }
 
+function TermRow({ term, onPress }: { term: TermId; onPress: () => void }) {
+  const locale = useLocale();
+  const { nameJa, nameEn, reading, gloss, meaning } = TERMS[term];
+  const english = locale === 'en';
+  return (
+    <Tappable onPress={onPress} style={styles.row}>
+      <Row wrap align="baseline" style={styles.names}>
+        <Text variant="strong">{english ? nameEn : nameJa}</Text>
+        <Text variant="small" color="accentText">
+          {joinFacts(english && nameJa, reading !== nameJa && reading)}
+        </Text>
+      </Row>
+      <Text color="dim" numberOfLines={2}>
+        {english && <Text color="heading">{gloss}. </Text>}
+        {meaning[locale]}
+      </Text>
+    </Tappable>
+  );
+}
+
 const styles = StyleSheet.create({
   search: { padding: space.lg, paddingBottom: space.sm },
+  row: {
+    gap: space.xs,
+    marginHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.rule,
+  },
+  names: { columnGap: space.sm },
 });

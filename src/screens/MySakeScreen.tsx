@@ -1,28 +1,34 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { countsOf } from '../../domain/journal/badges';
 import { japanDate } from '../../domain/time';
 import {
   Button,
+  Card,
   IconButton,
+  Row,
   Screen,
   SettingsGroup,
   SettingsRow,
   Stack,
   TabTitle,
+  Text,
 } from '../components/common';
 import { PersonHeading } from '../components/community/PersonHeading';
 import { JournalTiles } from '../components/journal/JournalTiles';
 import { RecentGlasses } from '../components/journal/RecentGlasses';
-import { Tallies } from '../components/journal/Tallies';
 import { TastePreview } from '../components/taste/TastePreview';
 import { useLocale } from '../i18n';
 import { selectProfile } from '../store/account/profile';
 import { selectRole } from '../store/account/session';
-import { useAppSelector } from '../store/hooks';
+import { useAppSelector, useFeedLoading } from '../store/hooks';
+import { selectProgress } from '../store/journal/badges';
 import { selectList } from '../store/journal/lists';
 import { space } from '../theme';
 import type { TabProps } from '../types/routes';
-import { formatMonth } from '../utils/format';
+import { formatMonth, formatNumber } from '../utils/format';
+
+const TALLIED = ['visits', 'regions_tried', 'styles_tried', 'reviews_written'] as const;
 
 export default function MySakeScreen({ navigation }: TabProps<'MySake'>) {
   const { t } = useTranslation();
@@ -88,6 +94,28 @@ export default function MySakeScreen({ navigation }: TabProps<'MySake'>) {
         )}
       </SettingsGroup>
     </Screen>
+  );
+}
+
+function Tallies() {
+  const { t } = useTranslation();
+  const ready = useFeedLoading('progress').status === 'ready';
+  const counts = countsOf(useAppSelector(selectProgress));
+  return (
+    <Card color="tile" padding="md">
+      <Row align="flex-start">
+        {TALLIED.map((rule) => (
+          <Stack key={rule} accessible fill>
+            <Text variant="hero" align="center">
+              {ready ? formatNumber(counts[rule]) : '–'}
+            </Text>
+            <Text variant="caption" align="center">
+              {t(`journal.badges.rules.${rule}`)}
+            </Text>
+          </Stack>
+        ))}
+      </Row>
+    </Card>
   );
 }
 

@@ -1,17 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { PLACES, PREFECTURES } from '../../domain/catalogue/places';
+import type { Sake } from '../../domain/catalogue/records';
+import { localised } from '../../domain/language';
+import type { Explored } from '../../domain/taste/explored';
 import { isEnjoyed } from '../../domain/taste/suggest';
-import { Button, Card, Loadable, Screen, Section, Stack, Text, TopBar } from '../components/common';
+import { SakeRow } from '../components/catalogue/SakeRow';
+import {
+  Button,
+  Card,
+  Loadable,
+  Pill,
+  Row,
+  Screen,
+  Section,
+  Sheet,
+  Stack,
+  Stars,
+  Text,
+  TopBar,
+} from '../components/common';
 import { FlavourMap } from '../components/taste/FlavourMap';
 import { PhraseCard } from '../components/taste/PhraseCard';
-import { PrefectureCard } from '../components/taste/PrefectureCard';
+import { PrefectureMap } from '../components/taste/PrefectureMap';
 import { StyleRadar } from '../components/taste/StyleRadar';
 import { TasteHeading } from '../components/taste/TasteHeading';
-import { leaningText } from '../components/taste/tasteWords';
-import { TriedSheet, type Tried } from '../components/taste/TriedSheet';
+import { leaningText, prefecturesText } from '../components/taste/tasteWords';
+import { useLocale } from '../i18n';
+import { selectBreweryOf } from '../store/catalogue';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
+import { selectRating } from '../store/journal/ratings';
 import { selectExplored, selectTaste, selectVerdicts } from '../store/taste';
+import { space } from '../theme';
 import type { ScreenProps } from '../types/routes';
+
+interface Tried {
+  title: string;
+  sakes: readonly Sake[];
+}
 
 export default function MyTasteScreen({ navigation }: ScreenProps<'MyTaste'>) {
   const { t } = useTranslation();
@@ -52,10 +81,74 @@ export default function MyTasteScreen({ navigation }: ScreenProps<'MyTaste'>) {
           </Card>
         </Section>
         <Section title={t('taste.mine.prefectures')}>
-          <PrefectureCard explored={explored} onOpen={(title, sakes) => setOpened({ title, sakes })} />
+          <PrefectureCard explored={explored} onOpen={setOpened} />
         </Section>
       </Loadable>
       {opened && <TriedSheet {...opened} onClose={() => setOpened(null)} />}
     </Screen>
   );
 }
+
+function PrefectureCard({ explored, onOpen }: { explored: Explored; onOpen: (tried: Tried) => void }) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const visited = PREFECTURES.filter((prefecture) => explored.prefectures[prefecture]);
+  return (
+    <Card color="stage" gap="sm">
+      <Text variant="strong" color="lavender">
+        {prefecturesText(t, explored)}
+      </Text>
+      <PrefectureMap lit={visited} />
+      <Row wrap style={styles.pills}>
+        {visited.map((prefecture) => {
+          const title = localised(PLACES[prefecture], 'name', locale);
+          const sakes = explored.prefectures[prefecture] ?? [];
+          return (
+            <Pill
+              key={prefecture}
+              label={`${title} ${sakes.length}`}
+              onPress={() => onOpen({ title, sakes })}
+            />
+          );
+        })}
+      </Row>
+    </Card>
+  );
+}
+
+function TriedRow({ sake, onPress }: { sake: Sake; onPress: () => void }) {
+  const brewery = useAppSelector((state) => selectBreweryOf(state, sake.id));
+  const rating = useAppSelector((state) => selectRating(state, sake.id));
+  return (
+    <SakeRow
+      sake={sake}
+      brewery={brewery}
+      aside={rating && <Stars stars={rating.stars} />}
+      onPress={onPress}
+    />
+  );
+}
+
+/** The sakes behind one mark on a map. */
+function TriedSheet({ title, sakes, onClose }: Tried & { onClose: () => void }) {
+  const navigation = useNavigation();
+
+  function open(sakeId: string) {
+    onClose();
+    navigation.navigate('SakeDetail', { sakeId });
+  }
+
+  return (
+    <Sheet tall title={title} onClose={onClose}>
+      <FlashList
+        data={sakes}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <TriedRow sake={item} onPress={() => open(item.id)} />}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  pills: { columnGap: space.sm },
+});

@@ -5,7 +5,7 @@ import { expect, test } from '../../support/fixtures';
 import { giveStars, learnerAt } from '../steps/learn';
 import { ordersOf } from '../steps/orders';
 
-async function stockShelf(bar: Bar) {
+async function stockMenu(bar: Bar) {
   const add = async (nameEn: string, sweetDry: number, lightRich: number, more?: SakeOptions) =>
     (await bar.addSake({ nameJa: '', nameEn, sweetDry, lightRich, ...more })).sake;
   const [, , snow, river, orchard, honey] = await Promise.all([
@@ -30,7 +30,7 @@ test('a beginner goes from Home through the finder to a placed order in at most 
   bar,
   open,
 }) => {
-  const [member, { river }] = await Promise.all([bar.member(), stockShelf(bar)]);
+  const [member, { river }] = await Promise.all([bar.member(), stockMenu(bar)]);
   await bar.seat(member);
   const guest = learnerAt(await open(member));
   const taps = await guest.page.evaluateHandle(() => {
@@ -58,7 +58,7 @@ test('ratings fill in My taste and lead the finder, until the guest asks for som
   bar,
   open,
 }) => {
-  const [member, { snow, river, honey }] = await Promise.all([bar.member(), stockShelf(bar)]);
+  const [member, { snow, river, honey }] = await Promise.all([bar.member(), stockMenu(bar)]);
   await Promise.all([
     giveStars(member, snow.id, 1),
     giveStars(member, river.id, 3),
@@ -84,7 +84,7 @@ test('sorting the Menu by an unknown taste offers the finder, whose answers then
   bar,
   open,
 }) => {
-  const [member] = await Promise.all([bar.member(), stockShelf(bar)]);
+  const [member] = await Promise.all([bar.member(), stockMenu(bar)]);
   const { page, button, radio, prefer } = learnerAt(await open(member, '/menu'));
   await button('Sort by').click();
   await radio('Closest to my taste').click();

@@ -7,7 +7,7 @@ import { TERM_GROUPS, TERM_IDS, termOfRice, TERMS } from '../../../domain/learn/
 import { findTerms } from '../../../domain/learn/glossary/findTerms';
 import { examplesAmong, LESSONS, nextLesson } from '../../../domain/learn/lessons';
 import { kinds } from '../../../domain/learn/lessons/kinds';
-import { TILE_ROWS } from '../../../src/components/taste/tiles';
+import { TILE_ROWS } from '../../../src/components/taste/prefectureTiles';
 import { sakeWith } from '../../support/taste';
 
 function wordsIn(content: unknown): Words[] {

@@ -38,7 +38,7 @@ const anySake = fc
 
 describe('suggestions', () => {
   it('never offer what is sold out, off the menu or archived, and are three whenever three are left', () => {
-    const anyShelf = fc.array(
+    const anyListings = fc.array(
       fc.record({
         sake: anySake,
         onMenu: fc.constantFrom(true, true, true, false, null),
@@ -48,24 +48,31 @@ describe('suggestions', () => {
       { maxLength: 25, size: 'max' },
     );
     fc.assert(
-      fc.property(anyShelf, anyAnswers, fc.option(fc.constantFrom(...FOODS)), (shelf, answers, food) => {
-        const offers = shelf.flatMap(({ sake, onMenu, stock }) => {
-          const items = stock.map((stockServings) => ({ stockServings }));
-          return onMenu === null ? [] : draftOffer(sake.id, { onMenu, items });
-        });
-        const verdicts = shelf.flatMap(({ sake, stars }) => (stars ? { sake, stars } : []));
-        const left = shelf.filter(({ sake, onMenu, stock }) => onMenu && stock.includes(1) && !sake.archived);
+      fc.property(
+        anyListings,
+        anyAnswers,
+        fc.option(fc.constantFrom(...FOODS)),
+        (listings, answers, food) => {
+          const offers = listings.flatMap(({ sake, onMenu, stock }) => {
+            const items = stock.map((stockServings) => ({ stockServings }));
+            return onMenu === null ? [] : draftOffer(sake.id, { onMenu, items });
+          });
+          const verdicts = listings.flatMap(({ sake, stars }) => (stars ? { sake, stars } : []));
+          const left = listings.filter(
+            ({ sake, onMenu, stock }) => onMenu && stock.includes(1) && !sake.archived,
+          );
 
-        const wish = { taste: tasteOf(answers, verdicts)!, food, verdicts };
-        const offered = suggestFrom(
-          shelf.map(({ sake }) => sake),
-          wish,
-          offers,
-        ).map(({ sake }) => sake);
+          const wish = { taste: tasteOf(answers, verdicts)!, food, verdicts };
+          const offered = suggestFrom(
+            listings.map(({ sake }) => sake),
+            wish,
+            offers,
+          ).map(({ sake }) => sake);
 
-        expect(left.map(({ sake }) => sake)).toEqual(expect.arrayContaining(offered));
-        expect(new Set(offered).size).toBe(Math.min(3, left.length));
-      }),
+          expect(left.map(({ sake }) => sake)).toEqual(expect.arrayContaining(offered));
+          expect(new Set(offered).size).toBe(Math.min(3, left.length));
+        },
+      ),
     );
   });
 

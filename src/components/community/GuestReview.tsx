@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PublicReview } from '../../../domain/community/records';
@@ -7,36 +6,26 @@ import { useOnline } from '../../context/online';
 import { hapticTap } from '../../device/haptics';
 import { refusalText } from '../../i18n/messages';
 import { selectProfile } from '../../store/account/profile';
-import { selectSake } from '../../store/catalogue';
 import { toggleKanpai } from '../../store/community';
 import { useAction, useAppSelector } from '../../store/hooks';
 import { IconButton, Row } from '../common';
 import { KanpaiButton, KanpaiTally } from './KanpaiButton';
 import { ReportSheet } from './ReportSheet';
-import { ReviewPanel } from './ReviewPanel';
+import { ReviewCard, type ReviewPlace } from './ReviewCard';
 
-interface Props {
+export const GuestReview = memo(function GuestReview({
+  review,
+  on,
+}: {
   review: PublicReview;
-  /** A review does not lead to the page that it is already on. */
-  on: 'feed' | 'sake' | 'reviewer';
-}
-
-export const GuestReview = memo(function GuestReview({ review, on }: Props) {
-  const { sakeId, author } = review;
-  const navigation = useNavigation();
-  const sake = useAppSelector((state) => selectSake(state, sakeId));
+  on: ReviewPlace;
+}) {
+  const { author } = review;
   const own = useAppSelector((state) => author !== null && author.id === selectProfile(state)?.authorId);
   return (
-    <ReviewPanel
-      review={review}
-      sake={on === 'sake' ? undefined : sake}
-      onOpenSake={() => navigation.navigate('SakeDetail', { sakeId })}
-      onOpenAuthor={
-        on === 'reviewer' ? undefined : (authorId) => navigation.navigate('Reviewer', { authorId })
-      }
-    >
+    <ReviewCard review={review} on={on}>
       {own ? <KanpaiTally count={review.kanpaiCount} /> : <Reactions review={review} />}
-    </ReviewPanel>
+    </ReviewCard>
   );
 });
 

@@ -1,9 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet } from '../common';
+import { Button, Icon, Row, Sheet, Stack, Text } from '../common';
 import { ContactLine } from './ContactLine';
-import { HouseRules } from './HouseRules';
+
+const RULES = [
+  { rule: 'public', icon: 'eye-outline' },
+  { rule: 'kind', icon: 'heart-outline' },
+  { rule: 'private', icon: 'lock-closed-outline' },
+  { rule: 'moderated', icon: 'shield-checkmark-outline' },
+] as const;
 
 export function HouseRulesSheet({ footer, onClose }: { footer: ReactNode; onClose: () => void }) {
   const { t } = useTranslation();
@@ -14,7 +20,16 @@ export function HouseRulesSheet({ footer, onClose }: { footer: ReactNode; onClos
   };
   return (
     <Sheet title={t('community.rules.title')} footer={footer} onClose={onClose}>
-      <HouseRules />
+      <Stack gap="md">
+        {RULES.map(({ rule, icon }) => (
+          <Row key={rule} gap="md" align="flex-start">
+            <Icon name={icon} size={22} color="accentText" />
+            <Text variant="prose" fill>
+              {t(`community.rules.${rule}`)}
+            </Text>
+          </Row>
+        ))}
+      </Stack>
       <ContactLine />
       <Button kind="plain" size="small" label={t('community.rules.readTerms')} onPress={openTerms} />
     </Sheet>

@@ -1,15 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { REVIEW_ORDERS, type ReviewOrder } from '../../../domain/community/operations';
+import { STAR_STEPS } from '../../../domain/journal/ratings';
+import type { Score } from '../../../domain/journal/records';
 import { without } from '../../../domain/lists';
 import { selectProfile } from '../../store/account/profile';
 import { useAppSelector } from '../../store/hooks';
-import { selectScore } from '../../store/journal/ratings';
-import { Loadable, Row, SortButton, Stack, Text } from '../common';
+import { selectRating, selectRatingIsWaiting, selectScore } from '../../store/journal/ratings';
+import { colors, radius } from '../../theme';
+import { formatNumber } from '../../utils/format';
+import { Button, Card, IconButton, Loadable, Row, SortButton, Stack, Stars, Text } from '../common';
+import { UnpublishedNote, WaitingMark } from '../journal/RatingStatus';
 import { GuestReview } from './GuestReview';
-import { OwnReview } from './OwnReview';
+import { KanpaiTally } from './KanpaiButton';
 import { MoreReviews } from './PagedReviews';
-import { StarSpread } from './StarSpread';
+import { ReviewText } from './ReviewText';
 import { usePublicReviews } from './useReviewPages';
 
 const FIRST_SCREENFUL = 3;
@@ -54,3 +61,90 @@ export function SakeReviews({ sakeId }: { sakeId: string }) {
     </Stack>
   );
 }
+
+function StarSpread({ score: { ratingAvg, ratingCount, spread } }: { score: Score }) {
+  const { t } = useTranslation();
+  const average = ratingAvg.toFixed(1);
+  const ratings = t('community.ratings', { count: ratingCount });
+  return (
+    <Row gap="xl">
+      <Stack
+        accessible
+        role="img"
+        aria-label={t('community.average', { average, ratings })}
+        align="center"
+        gap="xxs"
+      >
+        <Text variant="display">{average}</Text>
+        <View aria-hidden>
+          <Stars stars={Math.round(ratingAvg)} />
+        </View>
+        <Text variant="caption">{ratings}</Text>
+      </Stack>
+      <Stack fill gap="xxs">
+        {[...STAR_STEPS].reverse().map((stars) => (
+          <SpreadBar key={stars} stars={stars} count={spread[stars - 1] ?? 0} total={ratingCount} />
+        ))}
+      </Stack>
+    </Row>
+  );
+}
+
+function SpreadBar({ stars, count, total }: { stars: number; count: number; total: number }) {
+  const { t } = useTranslation();
+  return (
+    <Row accessible role="img" aria-label={t('community.spreadBar', { stars, count })} gap="sm">
+      <Text variant="caption">{stars}</Text>
+      <View style={styles.track}>
+        <View style={[styles.bar, { width: `${(100 * count) / total}%` }]} />
+      </View>
+      <Text variant="caption" align="right" style={styles.count}>
+        {formatNumber(count)}
+      </Text>
+    </Row>
+  );
+}
+
+/** Drawn from the guest's own rating, so it shows while unsent or hidden too. */
+function OwnReview({ sakeId, kanpaiCount }: { sakeId: string; kanpaiCount: number }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const rating = useAppSelector((state) => selectRating(state, sakeId));
+  const waiting = useAppSelector((state) => selectRatingIsWaiting(state, sakeId));
+  const edit = () => navigation.navigate('Rate', { sakeId });
+  if (!rating) {
+    return (
+      <Stack gap="sm">
+        <Button kind="secondary" icon="create-outline" label={t('journal.rate.write')} onPress={edit} />
+        {waiting && <WaitingMark />}
+      </Stack>
+    );
+  }
+  return (
+    <Card color="selected" gap="sm">
+      <Row gap="sm">
+        <Stack fill gap="xs" align="flex-start">
+          <Text variant="label">{t('journal.rate.yours')}</Text>
+          <Stars stars={rating.stars} size={16} />
+        </Stack>
+        {waiting && <WaitingMark />}
+        <IconButton
+          icon="create-outline"
+          size={20}
+          color="accentText"
+          label={t('journal.rate.edit')}
+          onPress={edit}
+        />
+      </Row>
+      <ReviewText text={rating.text} />
+      <KanpaiTally count={kanpaiCount} />
+      <UnpublishedNote rating={rating} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flex: 1, height: 8, borderRadius: radius.round, backgroundColor: colors.rule },
+  bar: { height: '100%', borderRadius: radius.round, backgroundColor: colors.star },
+  count: { minWidth: 22 },
+});

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { nearestLocked } from '../../../domain/journal/standings';
 import { Notebook } from '../../assets/art/Notebook';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import { selectEarned, selectProgress, selectStandings } from '../../store/journal/badges';
-import { Row } from '../common';
+import { colors, radius, space } from '../../theme';
+import { Icon, Row, Tappable, Text } from '../common';
 import { StandingMedal } from './BadgeMedal';
-import { JournalTile } from './JournalTile';
 import { useBadgeWords } from './useBadgeWords';
 
 const PICTURE_SIZE = 60;
@@ -40,3 +42,38 @@ export function JournalTiles() {
     </Row>
   );
 }
+
+interface TileProps {
+  caption: string;
+  value: string;
+  picture: ReactNode;
+  onPress: () => void;
+}
+
+function JournalTile({ caption, value, picture, onPress }: TileProps) {
+  return (
+    <Tappable onPress={onPress} style={styles.tile}>
+      <Row gap="xs">
+        <Text variant="small" fill>
+          {caption}
+        </Text>
+        <Icon name="chevron-forward" size={14} color="dim" />
+      </Row>
+      <Text variant="heading" numberOfLines={2}>
+        {value}
+      </Text>
+      <View style={styles.picture}>{picture}</View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    gap: space.xxs,
+    padding: space.lg,
+    borderRadius: radius.hero,
+    backgroundColor: colors.tile,
+  },
+  picture: { flexGrow: 1, minHeight: 60, alignItems: 'flex-end', justifyContent: 'flex-end' },
+});

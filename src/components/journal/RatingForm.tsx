@@ -1,9 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useController, useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Sake } from '../../../domain/catalogue/records';
-import { ratingSchema } from '../../../domain/journal/schemas';
+import type { Rating } from '../../../domain/journal/records';
+import { MAX_REVIEW_LENGTH, ratingSchema } from '../../../domain/journal/schemas';
+import { lengthOf } from '../../../domain/text';
 import { useDialogs } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
 import { useAppDispatch, useAppSelector, useOperation } from '../../store/hooks';
@@ -14,11 +17,27 @@ import {
   selectRatingIsWaiting,
   selectTermsAccepted,
 } from '../../store/journal/ratings';
+import { formatNumber } from '../../utils/format';
 import { SakeSummary } from '../catalogue/SakeSummary';
-import { Button, Card, IconButton, RefusalNote, Screen, Text, TopBar, useDiscardGuard } from '../common';
+import {
+  Button,
+  Card,
+  FormField,
+  IconButton,
+  RefusalNote,
+  Row,
+  Screen,
+  Section,
+  Stack,
+  Text,
+  TopBar,
+  useDiscardGuard,
+} from '../common';
 import { HouseRulesSheet } from '../community/HouseRulesSheet';
-import { RatingFields, type RatingValues } from './RatingFields';
 import { UnpublishedNote, WaitingMark } from './RatingStatus';
+import { StarPicker } from './StarPicker';
+
+type RatingValues = Pick<Rating, 'stars' | 'text'>;
 
 export function RatingForm({ sake }: { sake: Sake }) {
   const { t } = useTranslation();
@@ -111,3 +130,40 @@ export function RatingForm({ sake }: { sake: Sake }) {
     </Screen>
   );
 }
+
+function RatingFields({ control }: { control: Control<RatingValues> }) {
+  const { t } = useTranslation();
+  const { field: stars } = useController({ control, name: 'stars' });
+  const length = lengthOf(useWatch({ control, name: 'text' }).trim());
+  return (
+    <>
+      <Section title={t('journal.rate.yours')}>
+        <StarPicker label={t('journal.rate.yours')} stars={stars.value} onChange={stars.onChange} />
+      </Section>
+      <Section title={t('journal.rate.review')}>
+        <Stack gap="sm">
+          <FormField
+            multiline
+            control={control}
+            name="text"
+            label={t('journal.rate.text')}
+            placeholder={t('journal.rate.placeholder')}
+            style={styles.text}
+          />
+          <Row gap="lg" align="flex-start">
+            <Text variant="caption" fill>
+              {t('journal.rate.audience')}
+            </Text>
+            <Text variant="caption" color={length > MAX_REVIEW_LENGTH ? 'dangerText' : 'dim'}>
+              {`${formatNumber(length)} / ${formatNumber(MAX_REVIEW_LENGTH)}`}
+            </Text>
+          </Row>
+        </Stack>
+      </Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { minHeight: 152 },
+});

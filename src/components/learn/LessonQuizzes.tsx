@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Lesson } from '../../../domain/learn/lessons/lesson';
+import type { Lesson, Quiz } from '../../../domain/learn/lessons/lesson';
 import { Host } from '../../assets/art/Host';
 import { hapticSuccess } from '../../device/haptics';
+import { useLocale } from '../../i18n';
 import { useAppDispatch } from '../../store/hooks';
 import { lessonFinished } from '../../store/learn';
-import { Card, Row, Section, Text } from '../common';
-import { QuizCard } from './QuizCard';
+import { Callout, Card, Chip, Row, Section, Stack, Text } from '../common';
 
 /** Answering them all finishes the lesson. They start afresh at each reading. */
 export function LessonQuizzes({ lesson, finished }: { lesson: Lesson; finished: boolean }) {
@@ -39,5 +39,42 @@ export function LessonQuizzes({ lesson, finished }: { lesson: Lesson; finished: 
         <Text variant="small">{t('learn.lesson.toFinish')}</Text>
       )}
     </Section>
+  );
+}
+
+/** A wrong choice can be changed; the right one stays. */
+function QuizCard({ quiz, onSolved }: { quiz: Quiz; onSolved: () => void }) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const [chosen, setChosen] = useState<number | null>(null);
+  const solved = chosen === quiz.answer;
+
+  function choose(index: number) {
+    if (solved) return;
+    setChosen(index);
+    if (index === quiz.answer) onSolved();
+  }
+
+  return (
+    <Card color="stage" gap="md">
+      <Text variant="strong">{quiz.question[locale]}</Text>
+      <Stack role="radiogroup" aria-label={quiz.question[locale]} gap="sm">
+        {quiz.choices.map((choice, index) => (
+          <Chip
+            key={choice.en}
+            label={choice[locale]}
+            selected={index === chosen}
+            disabled={solved && index !== chosen}
+            onPress={() => choose(index)}
+          />
+        ))}
+      </Stack>
+      {chosen !== null && (
+        <Callout
+          tone={solved ? 'success' : 'warning'}
+          text={solved ? t('learn.lesson.right', { because: quiz.because[locale] }) : t('learn.lesson.wrong')}
+        />
+      )}
+    </Card>
   );
 }

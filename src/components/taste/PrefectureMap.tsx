@@ -4,7 +4,7 @@ import { PLACES, type Prefecture } from '../../../domain/catalogue/places';
 import { useLocale } from '../../i18n';
 import { colors, radius } from '../../theme';
 import { Row, Text } from '../common';
-import { TILE_COLUMNS, TILE_ROWS } from './tiles';
+import { TILE_COLUMNS, TILE_ROWS } from './prefectureTiles';
 
 function Tile({ prefecture, lit, size }: { prefecture: Prefecture; lit: boolean; size: number }) {
   const { nameJa, nameEn } = PLACES[prefecture];

@@ -2,27 +2,43 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { namesOf } from '../../../domain/catalogue/names';
 import { FOOD_TERMS, FOODS, type Food } from '../../../domain/catalogue/vocabulary';
 import { localised } from '../../../domain/language';
+import type { MenuItem } from '../../../domain/menu/records';
 import { leadItem } from '../../../domain/menu/servings';
-import { suggest } from '../../../domain/taste/suggest';
+import { withTax } from '../../../domain/orders/totals';
+import { suggest, type Reason, type Suggestion } from '../../../domain/taste/suggest';
 import type { Taste } from '../../../domain/taste/taste';
 import { useLocale } from '../../i18n';
 import { selectSakes } from '../../store/catalogue';
 import { useAppSelector } from '../../store/hooks';
 import { selectMenu } from '../../store/menu/offers';
 import { selectVerdicts } from '../../store/taste';
-import { space } from '../../theme';
-import { Button, PillFilter, Row, Stack, Text } from '../common';
+import { colors, space } from '../../theme';
+import { formatYen, joinFacts } from '../../utils/format';
+import { DesignationTag } from '../catalogue/DesignationTag';
+import { SakeThumbnail } from '../catalogue/SakePicture';
+import { Button, Card, Icon, PillFilter, Row, Stack, Tag, Tappable, Text, type IconName } from '../common';
 import { AddToCartSheet } from '../orders/cart/AddToCartSheet';
 import { PhraseCard } from './PhraseCard';
-import { SuggestionCard } from './SuggestionCard';
 import { TasteHeading } from './TasteHeading';
+import { reasonText } from './tasteWords';
+
+const ICONS: Record<Reason['kind'], IconName> = {
+  onTarget: 'checkmark-circle',
+  near: 'checkmark-circle-outline',
+  nearestLeft: 'compass-outline',
+  unmapped: 'help-circle-outline',
+  character: 'sparkles',
+  food: 'restaurant',
+  enjoyed: 'star',
+  likeEnjoyed: 'star',
+};
 
 export function Suggestions({ taste, onAsk }: { taste: Taste; onAsk: () => void }) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const navigation = useNavigation();
   const menu = useAppSelector(selectMenu);
   const sakes = useAppSelector(selectSakes);
   const verdicts = useAppSelector(selectVerdicts);
@@ -60,7 +76,6 @@ export function Suggestions({ taste, onAsk }: { taste: Taste; onAsk: () => void 
                 reasons={reasons}
                 glass={glass}
                 best={rank === 0}
-                onOpen={() => navigation.navigate('SakeDetail', { sakeId: sake.id })}
                 onAdd={() => setAddingId(sake.id)}
               />
             )
@@ -76,7 +91,70 @@ export function Suggestions({ taste, onAsk }: { taste: Taste; onAsk: () => void 
   );
 }
 
+interface CardProps extends Suggestion {
+  glass: MenuItem;
+  best: boolean;
+  onAdd: () => void;
+}
+
+function SuggestionCard({ sake, reasons, glass, best, onAdd }: CardProps) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const navigation = useNavigation();
+  const { primary, secondary } = namesOf(sake, locale);
+  const notes = localised(sake, 'notes', locale);
+  return (
+    <Card color="stage" gap="md" style={[styles.card, best && styles.best]}>
+      <Tappable onPress={() => navigation.navigate('SakeDetail', { sakeId: sake.id })}>
+        <Row gap="md">
+          <SakeThumbnail sake={sake} size={72} />
+          <Stack fill gap="xxs">
+            <Row wrap gap="xs">
+              {best && <Tag label={t('taste.finder.best')} color="accent" textColor="heading" />}
+              <DesignationTag designation={sake.designation} />
+            </Row>
+            <Text variant="strong">{primary}</Text>
+            {secondary ? <Text variant="small">{secondary}</Text> : null}
+          </Stack>
+          <Icon name="chevron-forward" size={18} color="dim" />
+        </Row>
+      </Tappable>
+      {notes ? (
+        <Text color="heading" numberOfLines={3}>
+          {notes}
+        </Text>
+      ) : null}
+      <Stack gap="xs">
+        {reasons.map((reason) => (
+          <Row key={reason.kind} gap="sm">
+            <Icon name={ICONS[reason.kind]} size={16} color="accentText" />
+            <Text fill>{reasonText(t, locale, sake, reason)}</Text>
+          </Row>
+        ))}
+      </Stack>
+      <Row gap="sm">
+        <Stack fill accessible>
+          <Text variant="strong">{formatYen(withTax(glass.priceJpy))}</Text>
+          <Text variant="caption">
+            {joinFacts(t('common.ml', { ml: glass.servingMl }), t('common.taxIncluded'))}
+          </Text>
+        </Stack>
+        <Button
+          kind={best ? 'primary' : 'secondary'}
+          size="small"
+          icon="add"
+          label={t('common.add')}
+          aria-label={t('menu.list.add', { name: primary })}
+          onPress={onAdd}
+        />
+      </Row>
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   question: { paddingHorizontal: space.lg },
   cards: { paddingTop: space.sm },
+  card: { borderWidth: 1, borderColor: colors.rule },
+  best: { borderColor: colors.accentText },
 });

@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Sake } from '../../../domain/catalogue/records';
 import type { ReviewFace } from '../../../domain/community/records';
 import { useLocale } from '../../i18n';
+import { selectSake } from '../../store/catalogue';
+import { useAppSelector } from '../../store/hooks';
 import { colors, radius, space } from '../../theme';
 import { formatDate } from '../../utils/format';
 import { SakeSummary } from '../catalogue/SakeSummary';
@@ -11,20 +13,21 @@ import { Card, Row, Stack, Stars, Tappable, Text } from '../common';
 import { Monogram } from './Monogram';
 import { ReviewText } from './ReviewText';
 
+export type ReviewPlace = 'feed' | 'sake' | 'reviewer';
+
 interface Props {
   review: ReviewFace;
-  /** Left out where the whole list is about one sake. */
-  sake?: Sake;
-  onOpenSake: () => void;
-  /** Left out on the author's own page. */
-  onOpenAuthor?: (authorId: string) => void;
+  /** A review does not lead to the page that it is already on. */
+  on: ReviewPlace;
   children: ReactNode;
 }
 
-export function ReviewPanel({ review, sake, onOpenSake, onOpenAuthor, children }: Props) {
+export function ReviewCard({ review, on, children }: Props) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const { author } = review;
+  const navigation = useNavigation();
+  const { sakeId, author } = review;
+  const sake = useAppSelector((state) => selectSake(state, sakeId));
   const byline = (
     <>
       <Monogram name={author?.name} />
@@ -41,8 +44,11 @@ export function ReviewPanel({ review, sake, onOpenSake, onOpenAuthor, children }
   return (
     <Card role="article" gap="sm" style={styles.card}>
       <Row gap="sm">
-        {author && onOpenAuthor ? (
-          <Tappable onPress={() => onOpenAuthor(author.id)} style={styles.byline}>
+        {author && on !== 'reviewer' ? (
+          <Tappable
+            onPress={() => navigation.navigate('Reviewer', { authorId: author.id })}
+            style={styles.byline}
+          >
             {byline}
           </Tappable>
         ) : (
@@ -50,8 +56,8 @@ export function ReviewPanel({ review, sake, onOpenSake, onOpenAuthor, children }
         )}
         <Stars stars={review.stars} size={16} />
       </Row>
-      {sake && (
-        <Tappable onPress={onOpenSake} style={styles.sake}>
+      {sake && on !== 'sake' && (
+        <Tappable onPress={() => navigation.navigate('SakeDetail', { sakeId })} style={styles.sake}>
           <SakeSummary sake={sake} size={44} />
         </Tappable>
       )}
