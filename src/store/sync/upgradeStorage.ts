@@ -30,7 +30,7 @@ async function readMigrated({ format, from, userId }: OldScope): Promise<Slices>
   for (const key of await keysUnder(from)) entries[key.slice(from.length)] = await readEntry(key);
   if (!userId) return entries;
   for (let next = format + 1; next <= FORMAT; next++)
-    entries = MIGRATIONS[next]?.(entries, userId) ?? entries;
+    for (const migrate of MIGRATIONS[next] ?? []) entries = migrate(entries, userId);
   return entries;
 }
 

@@ -1,5 +1,5 @@
-import { toFormat2 } from './2-areas';
+import { nameByArea } from './2/areas';
 import type { Migration } from './types';
 
 /** By the format that each leads to; a format that changes nothing stored needs none. A released one is never changed. */
-export const MIGRATIONS: Record<number, Migration> = { 2: toFormat2 };
+export const MIGRATIONS: Record<number, Migration[]> = { 2: [nameByArea] };

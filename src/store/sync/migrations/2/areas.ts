@@ -1,4 +1,4 @@
-import type { Migration } from './types';
+import type { Migration } from '../types';
 
 interface Format1 {
   lessons?: object;
@@ -6,7 +6,7 @@ interface Format1 {
 }
 
 /** The `lessons` slice is `learn`, and a queued edit's `call` is its `request`. */
-export const toFormat2: Migration = ({ lessons, outbox, ...others }: Format1) => ({
+export const nameByArea: Migration = ({ lessons, outbox, ...others }: Format1) => ({
   ...others,
   learn: lessons,
   outbox: outbox && {
