@@ -12,20 +12,10 @@ import { StaffCalls } from '../components/visits/StaffCalls';
 import { TabLink } from '../components/visits/TabLink';
 import { VisitHero } from '../components/visits/VisitHero';
 import { space } from '../theme';
-import type { TabProps } from '../types/routes';
 
-export default function HomeScreen({ navigation }: TabProps<'Home'>) {
+export default function HomeScreen() {
   return (
-    <Screen
-      scroll
-      header={
-        <HomeBar
-          onSearch={() => navigation.navigate('Search', { focus: true })}
-          onScan={() => navigation.navigate('Scan')}
-          onSettings={() => navigation.navigate('Settings')}
-        />
-      }
-    >
+    <Screen scroll header={<HomeBar />}>
       <Stack gap="md" style={styles.column}>
         <VisitHero />
         <ConsoleLink />

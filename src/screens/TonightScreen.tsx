@@ -8,7 +8,7 @@ import { SeatLink } from '../components/visits/SeatLink';
 import { TabActions } from '../components/visits/TabActions';
 import { TabTotal } from '../components/visits/TabTotal';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
-import { selectTab, selectTabOrders } from '../store/orders/ownOrders';
+import { selectTabOrders } from '../store/orders/ownOrders';
 import { useActiveVisit } from '../store/visits/ownVisit';
 import type { ScreenProps } from '../types/routes';
 
@@ -17,7 +17,6 @@ export default function TonightScreen({ navigation }: ScreenProps<'Tonight'>) {
   const loading = useFeedLoading('visit', 'orders');
   const visit = useActiveVisit();
   const orders = useAppSelector(selectTabOrders);
-  const tab = useAppSelector(selectTab);
 
   const header = (
     <TopBar
@@ -46,7 +45,7 @@ export default function TonightScreen({ navigation }: ScreenProps<'Tonight'>) {
   return (
     <Screen scroll padding="lg" gap="xxl" header={header} footer={<TabActions />}>
       <Stack gap="md">
-        <TabTotal tab={tab} />
+        <TabTotal />
         {visit && <AlcoholCard />}
       </Stack>
       <Section title={t('visits.tonight.orders')}>

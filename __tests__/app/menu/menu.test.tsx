@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { OfferRow } from '../../../src/components/menu/OfferRow';
+import { SakeRow } from '../../../src/components/catalogue/SakeRow';
 import MenuScreen from '../../../src/screens/MenuScreen';
 import { addToCart, changeItem, storeAtBar } from '../../support/menu';
 import { renderScreen } from '../../support/renderScreen';
 
-jest.mock('../../../src/components/menu/OfferRow', () => ({
-  OfferRow: jest.fn(jest.requireActual('../../../src/components/menu/OfferRow').OfferRow),
+jest.mock('../../../src/components/catalogue/SakeRow', () => ({
+  SakeRow: jest.fn(jest.requireActual('../../../src/components/catalogue/SakeRow').SakeRow),
 }));
 
 async function openMenu() {
@@ -39,9 +39,9 @@ test.each([
   [0, 'Sold out'],
 ])('a sale that leaves %d redraws exactly one row', async (stockServings, words) => {
   const store = await openMenu();
-  jest.mocked(OfferRow).mockClear();
+  jest.mocked(SakeRow).mockClear();
   act(() => changeItem(store, 'Botan', { stockServings }));
-  expect(jest.mocked(OfferRow).mock.calls.map(([{ sake }]) => sake.id)).toEqual(['Botan']);
+  expect(jest.mocked(SakeRow).mock.calls.map(([{ sake }]) => sake.id)).toEqual(['Botan']);
   expect(screen.getByRole('button', { name: 'Botan' })).toHaveTextContent(words, { exact: false });
 });
 

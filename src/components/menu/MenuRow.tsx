@@ -1,29 +1,117 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { namesOf } from '../../../domain/catalogue/names';
+import { without } from '../../../domain/lists';
+import type { MenuItem } from '../../../domain/menu/records';
+import { isInStock, leadItem } from '../../../domain/menu/servings';
+import { withTax } from '../../../domain/orders/totals';
+import { useLocale } from '../../i18n';
 import { selectBreweryOf, selectSake } from '../../store/catalogue';
 import { useAppSelector } from '../../store/hooks';
 import { selectMenuOffer } from '../../store/menu/offers';
-import { OfferRow } from './OfferRow';
+import { space } from '../../theme';
+import { formatYen } from '../../utils/format';
+import { SakeOrigin } from '../catalogue/SakeOrigin';
+import { SakeRow } from '../catalogue/SakeRow';
+import { IconButton, Row, Stack, Text, useCramped } from '../common';
+
+const FEW_LEFT = 3;
 
 interface Props {
   sakeId: string;
   onAdd: (sakeId: string) => void;
+  /** In place of opening the sake's page. */
+  onPress?: (sakeId: string) => void;
 }
 
-/** Each row watches its own offer, so that a sale redraws this row and nothing else. */
-export const MenuRow = memo(function MenuRow({ sakeId, onAdd }: Props) {
+/**
+ * A sake on the menu: the usual glass at the right if there is room, and its other sizes beneath the name.
+ * Each row watches its own offer, so that a sale redraws this row and nothing else.
+ */
+export const MenuRow = memo(function MenuRow({ sakeId, onAdd, onPress }: Props) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const cramped = useCramped();
   const navigation = useNavigation();
   const sake = useAppSelector((state) => selectSake(state, sakeId));
   const brewery = useAppSelector((state) => selectBreweryOf(state, sakeId));
   const offer = useAppSelector((state) => selectMenuOffer(state, sakeId));
   if (!sake || !offer) return null;
+
+  const lead = leadItem(offer);
+  const soldOut = !offer.items.some(isInStock);
   return (
-    <OfferRow
+    <SakeRow
       sake={sake}
-      brewery={brewery}
-      offer={offer}
-      onPress={() => navigation.navigate('SakeDetail', { sakeId })}
-      onAdd={() => onAdd(sakeId)}
+      muted={soldOut}
+      onPress={() => (onPress ? onPress(sakeId) : navigation.navigate('SakeDetail', { sakeId }))}
+      detail={
+        <Stack gap="xs">
+          <SakeOrigin sake={sake} brewery={brewery} />
+          {lead && cramped && (
+            <Row wrap align="baseline" style={styles.sizes}>
+              <LeadPrice item={lead} />
+            </Row>
+          )}
+          {!soldOut && <OtherSizes items={without(offer.items, lead)} />}
+        </Stack>
+      }
+      aside={
+        lead &&
+        !cramped && (
+          <Stack align="flex-end">
+            <LeadPrice item={lead} />
+          </Stack>
+        )
+      }
+      action={
+        <IconButton
+          icon="add"
+          label={t('menu.list.add', { name: namesOf(sake, locale).primary })}
+          disc={soldOut ? 'rule' : 'accent'}
+          disabled={soldOut}
+          onPress={() => onAdd(sakeId)}
+        />
+      }
     />
   );
+});
+
+function LeadPrice({ item }: { item: MenuItem }) {
+  const { t } = useTranslation();
+  const inStock = isInStock(item);
+  return (
+    <>
+      <Text variant="caption">{t('common.ml', { ml: item.servingMl })}</Text>
+      <Text variant="strong" color={inStock ? 'heading' : 'dim'}>
+        {formatYen(withTax(item.priceJpy))}
+      </Text>
+      <Text variant="caption" color={inStock && item.stockServings <= FEW_LEFT ? 'warning' : 'dim'}>
+        {inStock ? t('menu.list.left', { count: item.stockServings }) : t('common.soldOut')}
+      </Text>
+    </>
+  );
+}
+
+function OtherSizes({ items }: { items: MenuItem[] }) {
+  const { t } = useTranslation();
+  if (items.length === 0) return null;
+  return (
+    <Row wrap style={styles.sizes}>
+      {items.map((item) => (
+        <Text key={item.id} variant="caption">
+          {t('common.ml', { ml: item.servingMl })}{' '}
+          <Text variant="caption" color={isInStock(item) ? 'body' : 'dim'}>
+            {isInStock(item) ? formatYen(withTax(item.priceJpy)) : t('common.soldOut')}
+          </Text>
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  sizes: { columnGap: space.sm },
 });

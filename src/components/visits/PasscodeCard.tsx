@@ -2,17 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Instant } from '../../../domain/time';
 import { passcodeStateOf } from '../../../domain/visits/passcodeWindow';
-import type { Passcode } from '../../../domain/visits/records';
 import { useLocale } from '../../i18n';
+import { useAppSelector } from '../../store/hooks';
+import { selectPasscode } from '../../store/visits/floor';
 import { space } from '../../theme';
 import { Callout, Card, Tag, Text } from '../common';
 import { windowLabel } from './labels';
 
 const TAG_COLORS = { valid: 'paper', upcoming: 'warning', expired: 'slate' } as const;
 
-export function PasscodeCard({ passcode, now }: { passcode: Passcode | undefined; now: Instant }) {
+export function PasscodeCard({ now }: { now: Instant }) {
   const { t } = useTranslation();
   const locale = useLocale();
+  const passcode = useAppSelector(selectPasscode);
   if (!passcode) return <Callout tone="warning" text={t('visits.passcode.none')} />;
   const state = passcodeStateOf(passcode, now);
   return (

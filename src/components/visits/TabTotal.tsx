@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import type { Tab } from '../../../domain/orders/tab';
 import { Masu } from '../../assets/art/Masu';
+import { useAppSelector } from '../../store/hooks';
+import { selectTab } from '../../store/orders/ownOrders';
 import { formatYen, joinFacts } from '../../utils/format';
 import { Card, FactRow, Row, Rule, Stack, Text } from '../common';
 
 /** States no tax of its own: each order's was rounded once, and stands on that order's receipt. */
-export function TabTotal({ tab: { dueJpy, comingJpy, paidJpy } }: { tab: Tab }) {
+export function TabTotal() {
   const { t } = useTranslation();
+  const { dueJpy, comingJpy, paidJpy } = useAppSelector(selectTab);
   return (
     <Card gap="md" padding="xl">
       <Row gap="md">

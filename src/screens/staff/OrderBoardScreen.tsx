@@ -9,14 +9,12 @@ import { useScreenAwake } from '../../device/keepAwake';
 import { askToNotify } from '../../device/notifications';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import { selectOrderingPaused } from '../../store/menu/offers';
-import { selectBoardLink } from '../../store/orders/board';
 import { colors, space } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
 
 export default function OrderBoardScreen({ navigation }: ScreenProps<'OrderBoard'>) {
   const { t } = useTranslation();
   const loading = useFeedLoading('board', 'floor');
-  const link = useAppSelector(selectBoardLink);
   const paused = useAppSelector(selectOrderingPaused);
   useEffect(() => void askToNotify(), []);
   useScreenAwake();
@@ -28,7 +26,7 @@ export default function OrderBoardScreen({ navigation }: ScreenProps<'OrderBoard
         <Text role="heading" variant="heading">
           {t('bar.routes.OrderBoard')}
         </Text>
-        <LiveIndicator link={link} />
+        <LiveIndicator />
         {paused && <Tag label={t('orders.board.paused')} color="warning" />}
       </Row>
       <IconButton

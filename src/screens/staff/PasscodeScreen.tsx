@@ -25,7 +25,7 @@ import { randomDigits } from '../../device/randomDigits';
 import { useLocale } from '../../i18n';
 import { selectSettings } from '../../store/bar';
 import { useAction, useAppSelector, useFeedLoading, useNow } from '../../store/hooks';
-import { changePasscode, selectPasscode } from '../../store/visits/floor';
+import { changePasscode } from '../../store/visits/floor';
 import { formatDateTime } from '../../utils/format';
 
 export default function PasscodeScreen() {
@@ -35,7 +35,6 @@ export default function PasscodeScreen() {
   const { toast } = useDialogs();
   const now = useNow(10 * SECOND);
   const loading = useFeedLoading('passcode', 'settings');
-  const passcode = useAppSelector(selectPasscode);
   const settings = useAppSelector(selectSettings);
   const { run, busy, refusal } = useAction(changePasscode);
   const { control, handleSubmit, setValue, reset, formState } = useForm({
@@ -74,7 +73,7 @@ export default function PasscodeScreen() {
       }
     >
       <Loadable {...loading}>
-        <PasscodeCard passcode={passcode} now={now} />
+        <PasscodeCard now={now} />
         <Section
           title={t('visits.passcode.new')}
           right={

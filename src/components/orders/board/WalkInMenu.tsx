@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { search } from '../../../../domain/search/search';
 import { selectBreweries, selectSakes } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
-import { selectMenu } from '../../../store/menu/offers';
 import { selectMenuSakeIds } from '../../../store/menu/sorting';
 import { Button, EmptyState, SearchField, Stack } from '../../common';
-import { OfferRow } from '../../menu/OfferRow';
+import { MenuRow } from '../../menu/MenuRow';
 import { NoMatch } from '../../search/NoMatch';
 
 export function WalkInMenu({ onChoose }: { onChoose: (sakeId: string) => void }) {
@@ -17,7 +16,6 @@ export function WalkInMenu({ onChoose }: { onChoose: (sakeId: string) => void })
   const sakeIds = useAppSelector((state) => selectMenuSakeIds(state, null, 'name'));
   const sakes = useAppSelector(selectSakes);
   const breweries = useAppSelector(selectBreweries);
-  const { offers } = useAppSelector(selectMenu);
   const [text, setText] = useState('');
 
   if (sakeIds.length === 0) {
@@ -38,19 +36,7 @@ export function WalkInMenu({ onChoose }: { onChoose: (sakeId: string) => void })
         data={search(text, onMenu, breweries).matches}
         keyExtractor={(sake) => sake.id}
         keyboardShouldPersistTaps="handled"
-        renderItem={({ item: sake }) => {
-          const offer = offers[sake.id];
-          const choose = () => onChoose(sake.id);
-          return offer ? (
-            <OfferRow
-              sake={sake}
-              brewery={breweries[sake.breweryId]}
-              offer={offer}
-              onPress={choose}
-              onAdd={choose}
-            />
-          ) : null;
-        }}
+        renderItem={({ item }) => <MenuRow sakeId={item.id} onAdd={onChoose} onPress={onChoose} />}
         ListEmptyComponent={<NoMatch searching onReset={() => setText('')} />}
       />
     </Stack>

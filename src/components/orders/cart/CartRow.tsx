@@ -1,7 +1,9 @@
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { namesOf } from '../../../../domain/catalogue/names';
 import { isInStock } from '../../../../domain/menu/servings';
+import { MAX_QTY } from '../../../../domain/orders/records';
 import { withTax } from '../../../../domain/orders/totals';
 import { useLocale } from '../../../i18n';
 import { selectSake } from '../../../store/catalogue';
@@ -10,8 +12,8 @@ import { quantityChanged, temperatureChanged } from '../../../store/orders/cart'
 import type { CheckedLine } from '../../../store/orders/checkout';
 import { formatYen, joinFacts } from '../../../utils/format';
 import { plainTemperature, temperatureName } from '../../../utils/orderText';
-import { Callout, OptionSheet } from '../../common';
-import { CartLineView } from './CartLineView';
+import { SakeThumbnail } from '../../catalogue/SakePicture';
+import { Callout, IconButton, OptionSheet, Pill, Row, Rule, Stack, Stepper, Text } from '../../common';
 
 function warningsAbout({ line, current, item, short }: CheckedLine, t: TFunction): string[] {
   if (!item) return [t('orders.serving.offMenu')];
@@ -37,14 +39,55 @@ export function CartRow({ checked, placing }: { checked: CheckedLine; placing: b
     value,
     label: joinFacts(temperatureName(value, locale), plainTemperature(value, t)),
   }));
+  const setQuantity = (qty: number) => dispatch(quantityChanged({ line, qty }));
+  const name = namesOf(sake, locale).primary;
+  const temperature = current.temperature
+    ? temperatureName(current.temperature, locale)
+    : t('orders.serving.barsChoice');
   return (
-    <CartLineView
-      sake={sake}
-      line={current}
-      disabled={placing}
-      onQuantity={(qty) => dispatch(quantityChanged({ line, qty }))}
-      onTemperature={() => setChoosing(true)}
-    >
+    <Stack gap="md">
+      <Row gap="md">
+        <SakeThumbnail sake={sake} size={56} />
+        <Stack fill gap="xxs">
+          <Text variant="strong">{name}</Text>
+          <Text variant="small">
+            {joinFacts(
+              t('common.ml', { ml: current.servingMl }),
+              `${formatYen(current.unitPriceJpy)} ${t('orders.cart.beforeTax')}`,
+            )}
+          </Text>
+        </Stack>
+        <Text variant="strong">{formatYen(current.unitPriceJpy * current.qty)}</Text>
+      </Row>
+      <Row gap="xs" align="flex-start">
+        <Row fill wrap gap="sm">
+          <Stepper
+            name={name}
+            value={current.qty}
+            min={1}
+            max={MAX_QTY}
+            disabled={placing}
+            onStep={(step) => setQuantity(current.qty + step)}
+          />
+          {(current.temperature !== null || sake.temperatures.length > 0) && (
+            <Pill
+              label={temperature}
+              aria-label={t('orders.cart.changeTemperature', { name, temperature })}
+              trailingIcon="chevron-down"
+              disabled={placing}
+              onPress={() => setChoosing(true)}
+            />
+          )}
+        </Row>
+        <IconButton
+          icon="trash-outline"
+          size={20}
+          color="dim"
+          label={t('orders.cart.remove', { name })}
+          disabled={placing}
+          onPress={() => setQuantity(0)}
+        />
+      </Row>
       {/* While the order is on its way, the stock that it takes is no cause for a warning. */}
       {!placing && warningsAbout(checked, t).map((text) => <Callout key={text} tone="warning" text={text} />)}
       {choosing && (
@@ -56,6 +99,7 @@ export function CartRow({ checked, placing }: { checked: CheckedLine; placing: b
           onClose={() => setChoosing(false)}
         />
       )}
-    </CartLineView>
+      <Rule />
+    </Stack>
   );
 }
