@@ -8,6 +8,9 @@ const folders = (...names) => ({ regex: `^\\.{1,2}/(.*/)?(${names.join('|')})(/|
 const packages = (...names) => ({ regex: `^(${names.join('|')})(/|$)` });
 const serverOnly = packages('node:.*', 'firebase-admin', 'firebase-functions');
 const firebase = packages('firebase');
+const dataAndScreens = [firebase, packages('react-redux'), folders('navigation', 'screens', 'store', 'api')];
+// An area's components may read the store, so common/ would reach it through them.
+const siblingFolders = { regex: '^\\.\\./[^.]' };
 
 /** Imports run one way: navigation → screens → components → store → api → domain, and functions → domain. */
 const layer = (files, ...forbidden) => ({
@@ -71,10 +74,10 @@ export default defineConfig(
   appLayer(['src/components/**'], firebase, folders('navigation', 'screens', 'api')),
   appLayer(['src/store/**'], firebase, folders('navigation', 'screens', 'components')),
   appLayer(['src/api/**'], folders('navigation', 'screens', 'components', 'store')),
+  appLayer(['src/components/common/**'], ...dataAndScreens, siblingFolders),
   appLayer(
-    ['src/{assets,components/common,context,device,i18n,theme,utils}/**'],
-    firebase,
-    packages('react-redux'),
-    folders('navigation', 'screens', 'store', 'api'),
+    ['src/{assets,context,device,i18n,theme,types,utils}/**'],
+    ...dataAndScreens,
+    folders('components'),
   ),
 );

@@ -1,18 +1,33 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { orderNoteForm } from '../../domain/orders/operations';
-import { Button, Card, EmptyState, FormField, Loadable, Screen, Spinner, TopBar } from '../components/common';
+import { isTemporary, type Refusal } from '../../domain/refusal';
+import {
+  Button,
+  Callout,
+  Card,
+  EmptyState,
+  FormField,
+  Loadable,
+  RefusalNote,
+  Screen,
+  Spinner,
+  Stack,
+  Text,
+  TopBar,
+} from '../components/common';
 import { useOpenMenu } from '../components/menu/useOpenMenu';
 import { CartRow } from '../components/orders/cart/CartRow';
-import { ChangedCartNote } from '../components/orders/cart/ChangedCartNote';
-import { OrderButton } from '../components/orders/cart/OrderButton';
 import { OrderTotals } from '../components/orders/OrderTotals';
+import { CheckInButton } from '../components/visits/CheckInButton';
 import { SeatLink } from '../components/visits/SeatLink';
+import { useOnline } from '../context/online';
 import { hapticSuccess } from '../device/haptics';
 import { useAction, useAppDispatch, useAppSelector, useFeedLoading } from '../store/hooks';
+import { selectOrderingPaused } from '../store/menu/offers';
 import {
   keyOfLine,
   noteChanged,
@@ -22,7 +37,9 @@ import {
   selectPlaced,
 } from '../store/orders/cart';
 import { placeCart, selectCartTotals, selectCheckedLines } from '../store/orders/checkout';
+import { useActiveVisit } from '../store/visits/ownVisit';
 import type { ScreenProps } from '../types/routes';
+import { formatYen } from '../utils/format';
 
 export default function CartScreen({ navigation }: ScreenProps<'Cart'>) {
   const { t } = useTranslation();
@@ -118,4 +135,60 @@ function Checkout({ onSeatNeeded }: { onSeatNeeded: () => void }) {
       </Loadable>
     </Screen>
   );
+}
+
+/** Shown when an order whose reply was lost turns out to have arrived, and the cart has been edited since. */
+function ChangedCartNote() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const placed = useAppSelector(selectPlaced);
+  const anyKept = useAppSelector(selectGlassCount) > 0;
+  if (!placed?.changedSince) return null;
+  const { number, orderId } = placed;
+  return (
+    <Stack gap="xs">
+      <Callout tone="warning" text={t('orders.cart.changed', { number })} />
+      <Button
+        kind="plain"
+        size="small"
+        label={t('orders.viewOrder', { number })}
+        onPress={() => navigation.navigate('OrderStatus', { orderId })}
+      />
+      {anyKept && <Text variant="label">{t('orders.cart.keptRest')}</Text>}
+    </Stack>
+  );
+}
+
+interface OrderButtonProps {
+  totalJpy: number;
+  busy: boolean;
+  refusal: Refusal | null;
+  onPress: () => void;
+}
+
+/** The cart's main button, with whatever stands in its way. */
+function OrderButton({ totalJpy, busy, refusal, onPress }: OrderButtonProps) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const paused = useAppSelector(selectOrderingPaused);
+  if (!useActiveVisit()) return <CheckInButton />;
+  return (
+    <>
+      <Obstacle paused={paused} refusal={refusal} />
+      <Button
+        label={t('orders.cart.place')}
+        detail={formatYen(totalJpy)}
+        busy={busy}
+        disabled={!online || paused}
+        onPress={onPress}
+      />
+    </>
+  );
+}
+
+function Obstacle({ paused, refusal }: { paused: boolean; refusal: Refusal | null }) {
+  const { t } = useTranslation();
+  if (paused) return <Callout tone="warning" text={t('menu.paused')} />;
+  if (refusal && isTemporary(refusal)) return <Callout tone="danger" text={t('orders.cart.unconfirmed')} />;
+  return <RefusalNote refusal={refusal} />;
 }

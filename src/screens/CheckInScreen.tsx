@@ -2,16 +2,25 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useEffectEvent } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { isTemporary } from '../../domain/refusal';
+import { isTemporary, type Refusal } from '../../domain/refusal';
 import { SECOND } from '../../domain/time';
 import { checkInForm } from '../../domain/visits/operations';
-import { Button, Question, Screen, TopBar } from '../components/common';
+import {
+  Button,
+  Card,
+  Icon,
+  Question,
+  Screen,
+  Stack,
+  Text,
+  TopBar,
+  useAnnouncement,
+} from '../components/common';
 import { useOpenMenu } from '../components/menu/useOpenMenu';
-import { PasscodeHelp } from '../components/visits/PasscodeHelp';
 import { PasscodeInput } from '../components/visits/PasscodeInput';
 import { useOnline } from '../context/online';
 import { hapticAttention, hapticSuccess } from '../device/haptics';
-import { problemText } from '../i18n/messages';
+import { problemText, refusalText } from '../i18n/messages';
 import { selectSettings } from '../store/bar';
 import { useAction, useAppSelector, useNow } from '../store/hooks';
 import { selectLockedUntil } from '../store/visits/checkInLock';
@@ -89,4 +98,46 @@ function useLeaveOnceCheckedIn(askForSeat: () => void): void {
   useEffect(() => {
     if (checkedIn) leave();
   }, [checkedIn]);
+}
+
+interface PasscodeHelpProps {
+  problem: string | undefined;
+  refusal: Refusal | null;
+  lockSeconds: number;
+}
+
+const countdown = (seconds: number): string =>
+  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+
+/** Beneath the passcode: what was wrong with it, or how long the lock still lasts. */
+function PasscodeHelp({ problem, refusal, lockSeconds }: PasscodeHelpProps) {
+  const { t } = useTranslation();
+  useAnnouncement(problem ?? (refusal && refusalText(t, refusal)));
+  if (refusal && lockSeconds > 0) {
+    return (
+      <Card align="center" gap="sm" padding="xl" color="stage">
+        <Icon name="lock-closed" size={24} color="dangerText" />
+        <Text role="alert" align="center">
+          {refusalText(t, refusal)}
+        </Text>
+        <Text role="timer" variant="title" align="center">
+          {t('visits.checkIn.locked', { time: countdown(lockSeconds) })}
+        </Text>
+      </Card>
+    );
+  }
+  const standing = refusal?.code === 'check_in_locked' ? null : refusal;
+  const message = problem ?? (standing && refusalText(t, standing));
+  const triesLeft = standing?.details?.triesLeft;
+  if (!message) return null;
+  return (
+    <Stack accessible role="alert" aria-live="polite" gap="xxs">
+      <Text variant="label" color="dangerText">
+        {message}
+      </Text>
+      {triesLeft !== undefined && (
+        <Text variant="small">{t('visits.checkIn.triesLeft', { count: Number(triesLeft) })}</Text>
+      )}
+    </Stack>
+  );
 }

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import type { NewProfile } from '../../domain/account/profile';
+import { HostMessage } from '../components/account/HostMessage';
 import { SignOutButton } from '../components/account/SignOut';
 import { SignUpSteps } from '../components/account/SignUpSteps';
-import { UnfinishedDeletion } from '../components/account/UnfinishedDeletion';
-import { Loadable, Screen, Spinner } from '../components/common';
+import { useDeletion } from '../components/account/useDeletion';
+import { Button, Loadable, RefusalNote, Screen, Spinner } from '../components/common';
 import { useDialogs } from '../context/dialogs';
 import { useStandingQuery } from '../store/account/lookups';
 import { createProfile } from '../store/account/signUp';
@@ -37,6 +38,27 @@ export default function CreateProfileScreen() {
       <Loadable {...loading}>
         <Spinner />
       </Loadable>
+    </Screen>
+  );
+}
+
+function UnfinishedDeletion() {
+  const { t } = useTranslation();
+  const { erase, busy, refusal } = useDeletion();
+  const footer = (
+    <>
+      <RefusalNote refusal={refusal} />
+      <Button kind="danger" label={t('account.deletion.unfinished.action')} busy={busy} onPress={erase} />
+      <SignOutButton />
+    </>
+  );
+  return (
+    <Screen scroll color="deepPage" padding="xxl" footer={footer}>
+      <HostMessage
+        pose="sorry"
+        title={t('account.deletion.unfinished.title')}
+        line={t('account.deletion.unfinished.line')}
+      />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { grandTotalOf } from '../../domain/orders/tab';
 import { useMarkDeletionLinkFollowed } from '../components/account/deletionLink';
-import { Interlude } from '../components/account/Interlude';
+import { HostMessage } from '../components/account/HostMessage';
 import { DeletionPoints } from '../components/account/Points';
 import { useDeletion } from '../components/account/useDeletion';
 import { Button, Callout, RefusalNote, Screen, Stack, TopBar } from '../components/common';
@@ -69,12 +69,12 @@ export default function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteA
   );
   return (
     <Screen scroll padding="xl" header={<TopBar title={t('account.deletion.action')} />} footer={footer}>
-      <Interlude pose="sorry" title={t('account.deletion.title')} line={t('account.deletion.line')}>
+      <HostMessage pose="sorry" title={t('account.deletion.title')} line={t('account.deletion.line')}>
         <Stack gap="sm">
           <LooseEnds />
           <DeletionPoints />
         </Stack>
-      </Interlude>
+      </HostMessage>
     </Screen>
   );
 }

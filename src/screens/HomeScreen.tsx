@@ -1,17 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { hasRole } from '../../domain/account/records';
 import { VerifyEmailNote } from '../components/account/VerifyEmailNote';
-import { ConsoleLink } from '../components/bar/ConsoleLink';
-import { HomeBar } from '../components/bar/HomeBar';
-import { Screen, Stack } from '../components/common';
+import { Icon, IconButton, LinkCard, Row, Screen, Stack, Tappable, Text } from '../components/common';
 import { JournalTiles } from '../components/journal/JournalTiles';
 import { MenuPreview } from '../components/menu/MenuPreview';
 import { NoticeBanners } from '../components/notices/NoticeBanners';
 import { ActiveOrders } from '../components/orders/ActiveOrders';
 import { FinderLink } from '../components/taste/FinderLink';
-import { StaffCalls } from '../components/visits/StaffCalls';
+import { OwnCalls } from '../components/visits/OwnCalls';
 import { TabLink } from '../components/visits/TabLink';
 import { VisitHero } from '../components/visits/VisitHero';
-import { space } from '../theme';
+import { selectRole } from '../store/account/session';
+import { useAppSelector } from '../store/hooks';
+import { colors, radius, space } from '../theme';
+import type { TabProps } from '../types/routes';
 
 export default function HomeScreen() {
   return (
@@ -19,7 +23,7 @@ export default function HomeScreen() {
       <Stack gap="md" style={styles.column}>
         <VisitHero />
         <ConsoleLink />
-        <StaffCalls />
+        <OwnCalls />
         <ActiveOrders />
         <TabLink />
         <FinderLink />
@@ -32,6 +36,57 @@ export default function HomeScreen() {
   );
 }
 
+function HomeBar() {
+  const { t } = useTranslation();
+  const navigation = useNavigation<TabProps<'Home'>['navigation']>();
+  return (
+    <Row style={styles.bar}>
+      <Tappable onPress={() => navigation.navigate('Search', { focus: true })} style={styles.search}>
+        <Icon name="search" color="dim" />
+        <Text color="dim" numberOfLines={1}>
+          {t('search.placeholder')}
+        </Text>
+      </Tappable>
+      <IconButton
+        icon="scan-outline"
+        label={t('catalogue.scan.title')}
+        onPress={() => navigation.navigate('Scan')}
+      />
+      <IconButton
+        icon="settings-outline"
+        label={t('account.settings.title')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </Row>
+  );
+}
+
+function ConsoleLink() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const role = useAppSelector(selectRole);
+  if (!role || !hasRole(role, 'staff')) return null;
+  return (
+    <LinkCard
+      icon="storefront-outline"
+      title={t('bar.routes.Console')}
+      line={t('bar.consoleHint')}
+      onPress={() => navigation.navigate('Console')}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   column: { paddingHorizontal: space.xl, paddingBottom: space.xl },
+  bar: { paddingLeft: space.xl, paddingRight: space.sm, paddingVertical: space.md },
+  search: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginRight: space.sm,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
 });

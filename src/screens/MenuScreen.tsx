@@ -1,7 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { STYLES, type Style } from '../../domain/catalogue/vocabulary';
+import { putFirst } from '../../domain/lists';
 import {
   Button,
   Callout,
@@ -16,15 +19,15 @@ import {
   TabTitle,
 } from '../components/common';
 import { MenuRow } from '../components/menu/MenuRow';
-import { useMenuOrder } from '../components/menu/useMenuOrder';
 import { AddToCartSheet } from '../components/orders/cart/AddToCartSheet';
 import { CartButton } from '../components/orders/cart/CartButton';
 import { FinderLink } from '../components/taste/FinderLink';
 import { CheckInButton } from '../components/visits/CheckInButton';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
-import { selectOrderingPaused } from '../store/menu/offers';
-import { MENU_SORTS, type MenuSort } from '../store/menu/sorting';
+import { selectOrderingPaused, selectSoldOutIds } from '../store/menu/offers';
+import { MENU_SORTS, selectMenuSakeIds, type MenuSort } from '../store/menu/sorting';
 import { selectGlassCount } from '../store/orders/cart';
+import { selectLink } from '../store/sync/records';
 import { selectTaste } from '../store/taste';
 import { useActiveVisit } from '../store/visits/ownVisit';
 import type { TabProps } from '../types/routes';
@@ -66,7 +69,7 @@ function MenuList({ onAdd, onBrowse }: { onAdd: (sakeId: string) => void; onBrow
   const [style, setStyle] = useState<Style | null>(null);
   const [sort, setSort] = useState<MenuSort>('name');
   const needsTaste = useAppSelector((state) => sort === 'taste' && !selectTaste(state));
-  const sakeIds = useMenuOrder(style, sort);
+  const sakeIds = useSortedMenu(style, sort);
 
   if (sakeIds.length === 0 && style === null) {
     return (
@@ -107,4 +110,23 @@ function MenuList({ onAdd, onBrowse }: { onAdd: (sakeId: string) => void; onBrow
       />
     </>
   );
+}
+
+/**
+ * The Menu's sakes, sold-out ones last. They sink when the list is opened, rearranged or first brought up to date,
+ * and never on a sale, which would move rows under someone's thumb.
+ */
+function useSortedMenu(style: Style | null, sort: MenuSort): string[] {
+  const sakeIds = useAppSelector((state) => selectMenuSakeIds(state, style, sort), shallowEqual);
+  const soldOut = useAppSelector(selectSoldOutIds, shallowEqual);
+  const stale = useAppSelector((state) => selectLink(state, 'menu') === 'waiting');
+  const occasion = [style, sort, stale, useIsFocused()].join();
+
+  const [seen, setSeen] = useState({ occasion, soldOut });
+  if (seen.occasion !== occasion) setSeen({ occasion, soldOut });
+
+  return useMemo(() => {
+    const sunk = new Set(seen.soldOut);
+    return putFirst(sakeIds, (id) => !sunk.has(id));
+  }, [sakeIds, seen.soldOut]);
 }

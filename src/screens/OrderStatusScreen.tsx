@@ -1,17 +1,23 @@
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sakeIdsOf } from '../../domain/orders/placement';
-import { IconButton, Screen, Text, TopBar } from '../components/common';
+import type { Order } from '../../domain/orders/records';
+import { Host, type HostPose } from '../assets/art/Host';
+import { Button, IconButton, Row, Screen, Stack, Text, TopBar } from '../components/common';
 import { QuickRating } from '../components/journal/QuickRating';
-import { CancelOrderButton } from '../components/orders/CancelOrderButton';
 import { MissingOrder } from '../components/orders/MissingOrder';
 import { OrderActions } from '../components/orders/OrderActions';
-import { OrderHeadline } from '../components/orders/OrderHeadline';
 import { OrderSummary } from '../components/orders/OrderSummary';
 import { OrderTimeline } from '../components/orders/OrderTimeline';
+import { StatusChip } from '../components/orders/StatusChip';
+import { PaymentTag } from '../components/till/PaymentTag';
 import { CallStaffSheet } from '../components/visits/CallStaffSheet';
-import { StaffCalls } from '../components/visits/StaffCalls';
-import { useAppSelector } from '../store/hooks';
+import { OwnCalls } from '../components/visits/OwnCalls';
+import { useDialogs } from '../context/dialogs';
+import { useOnline } from '../context/online';
+import { refusalText } from '../i18n/messages';
+import { useAppSelector, useOperation } from '../store/hooks';
 import { selectOrder } from '../store/orders/ownOrders';
 import { useActiveVisit } from '../store/visits/ownVisit';
 import type { ScreenProps } from '../types/routes';
@@ -38,7 +44,7 @@ export default function OrderStatusScreen({ route }: ScreenProps<'OrderStatus'>)
       header={<TopBar title={t('orders.orderNumber', { number: order.number })} right={callButton} />}
       footer={
         <>
-          <StaffCalls />
+          <OwnCalls />
           <OrderActions order={order} onCallStaff={callStaff} />
         </>
       }
@@ -53,5 +59,81 @@ export default function OrderStatusScreen({ route }: ScreenProps<'OrderStatus'>)
       {order.status === 'in_preparation' && <CancelOrderButton order={order} />}
       {calling && <CallStaffSheet onClose={() => setCalling(false)} />}
     </Screen>
+  );
+}
+
+const POSES = {
+  in_preparation: 'pouring',
+  ready: 'serving',
+  served: 'toasting',
+  cancelled: 'sorry',
+  writtenOff: 'sorry',
+} satisfies Record<string, HostPose>;
+
+function whatHappensNext(order: Order, t: TFunction): string {
+  if (order.writeOff || order.status === 'cancelled') return t('orders.status.nothingToPay');
+  if (order.refund) return t('orders.status.refunded');
+  if (order.receipt) return t('orders.status.paid');
+  if (order.status === 'served') return t('orders.status.payLater');
+  if (order.status === 'in_preparation') return t('orders.status.preparing');
+  return order.seat ? t('orders.status.toSeat', { seat: order.seat }) : t('orders.status.toCounter');
+}
+
+function OrderHeadline({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  const stage = order.writeOff ? 'writtenOff' : order.status;
+  return (
+    <Stack gap="sm">
+      <Row justify="center">
+        <Host pose={POSES[stage]} size={140} />
+      </Row>
+      <Stack gap="xxs">
+        <Text role="heading" variant="question" align="center">
+          {t(`orders.status.headlines.${stage}`, { number: order.number })}
+        </Text>
+        <Text align="center">{whatHappensNext(order, t)}</Text>
+        {order.cancelReason ? (
+          <Text color="dim" align="center">
+            {t('orders.status.reason', { reason: order.cancelReason })}
+          </Text>
+        ) : null}
+      </Stack>
+      <Row wrap gap="sm" justify="center">
+        <StatusChip status={order.status} />
+        <PaymentTag order={order} />
+      </Row>
+    </Stack>
+  );
+}
+
+function CancelOrderButton({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  const { confirm, inform } = useDialogs();
+  const online = useOnline();
+  const { run, busy } = useOperation('cancelOrder');
+
+  async function cancel() {
+    const sure = await confirm({
+      title: t('orders.status.cancelTitle', { number: order.number }),
+      message: t('orders.status.cancelMessage'),
+      confirmLabel: t('orders.status.cancel'),
+      cancelLabel: t('orders.status.keep'),
+      destructive: true,
+    });
+    if (!sure) return;
+    const outcome = await run({ orderId: order.id, reason: '' });
+    // An alert, because this button is gone by the time a cancel has lost to Ready.
+    if (!outcome.ok)
+      await inform({ title: t('orders.status.notCancelled'), message: refusalText(t, outcome.refusal) });
+  }
+
+  return (
+    <Button
+      kind="plainDanger"
+      label={t('orders.status.cancel')}
+      busy={busy}
+      disabled={!online}
+      onPress={cancel}
+    />
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { addressSchema } from '../../domain/account/credentials';
 import { EMAIL_INPUT } from '../components/account/CredentialFields';
 import { useHandedOver } from '../components/account/handover';
-import { Interlude } from '../components/account/Interlude';
+import { HostMessage } from '../components/account/HostMessage';
 import { Button, FormField, Question, RefusalNote, Screen, TopBar } from '../components/common';
 import { sendPasswordReset } from '../store/account/email';
 import { useAction } from '../store/hooks';
@@ -41,7 +41,7 @@ export default function ResetPasswordScreen({ navigation }: ScreenProps<'ResetPa
       footer={footer}
     >
       {sentTo ? (
-        <Interlude
+        <HostMessage
           pose="writing"
           title={t('account.reset.sent')}
           line={t('account.reset.sentLine', { email: sentTo })}

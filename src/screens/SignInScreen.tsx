@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { credentialsSchema, NO_CREDENTIALS } from '../../domain/account/credentials';
 import { CredentialFields } from '../components/account/CredentialFields';
-import { useHandOver, type WayIn } from '../components/account/handover';
+import { useHandOver, type SignUpMethod } from '../components/account/handover';
 import { Button, Question, RefusalNote, Row, Rule, Screen, Stack, Text, TopBar } from '../components/common';
 import { supportsPasskeys } from '../device/passkey';
 import { signInWithEmail } from '../store/account/email';
@@ -35,7 +35,7 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const form = useForm({ resolver: yupResolver(credentialsSchema), defaultValues: NO_CREDENTIALS });
   const actions = { email: useAction(signInWithEmail), passkey: useAction(signInWithPasskey) };
   // Cleared when typing resumes: a small phone has no room for the fields, a refusal and the keyboard together.
-  const [tried, setTried] = useState<WayIn | null>(null);
+  const [tried, setTried] = useState<SignUpMethod | null>(null);
   const refusal = tried && actions[tried].refusal;
   const busy = actions.email.busy || actions.passkey.busy;
   const noSuchAccount = refusal?.code === 'wrong_credentials' || refusal?.code === 'passkey_unknown';
@@ -66,7 +66,7 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           kind="plain"
           size="small"
           label={t('account.signIn.startNew')}
-          onPress={() => handOver('SignUp', { wayIn: tried, credentials: form.getValues() })}
+          onPress={() => handOver('SignUp', { signUpMethod: tried, credentials: form.getValues() })}
         />
       )}
     </>

@@ -7,7 +7,7 @@ import type { NewProfile } from '../../domain/account/profile';
 import type { Outcome } from '../../domain/operations';
 import { CredentialFields } from '../components/account/CredentialFields';
 import { useHandedOver } from '../components/account/handover';
-import { Interlude } from '../components/account/Interlude';
+import { HostMessage } from '../components/account/HostMessage';
 import { PasskeyPoints } from '../components/account/Points';
 import { SignUpSteps } from '../components/account/SignUpSteps';
 import { Button, Question } from '../components/common';
@@ -20,7 +20,7 @@ import { useAction, useAppSelector } from '../store/hooks';
 export default function SignUpScreen() {
   const { t } = useTranslation();
   const start = useHandedOver();
-  const [wayIn, setWayIn] = useState(start.wayIn);
+  const [signUpMethod, setWayIn] = useState(start.signUpMethod);
   const form = useForm({ resolver: yupResolver(newCredentialsSchema), defaultValues: start.credentials });
   const [signUpWithPasskey] = useState(newPasskeySignUp);
   const actions = {
@@ -32,8 +32,8 @@ export default function SignUpScreen() {
   // By e-mail, the Auth user is made before the profile. If the profile then fails, only that is tried again.
   const signedIn = useAppSelector(selectUserId) !== null;
   const [arrivedSignedIn] = useState(signedIn);
-  const ending = signedIn && (arrivedSignedIn || actions.email.refusal) ? 'halfway' : wayIn;
-  const otherWay = wayIn === 'email' ? 'passkey' : 'email';
+  const ending = signedIn && (arrivedSignedIn || actions.email.refusal) ? 'halfway' : signUpMethod;
+  const otherWay = signUpMethod === 'email' ? 'passkey' : 'email';
   const title = t(`account.signUp.${ending}.title`);
   const hint = t(`account.signUp.${ending}.hint`);
 
@@ -55,7 +55,7 @@ export default function SignUpScreen() {
       lastStep={(submit) => (
         <>
           {ending === 'halfway' ? (
-            <Interlude pose="sorry" title={title} line={hint} />
+            <HostMessage pose="sorry" title={title} line={hint} />
           ) : (
             <Question title={title} hint={hint} />
           )}

@@ -1,18 +1,20 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import { clamp } from '../../domain/numbers';
+import { Host } from '../assets/art/Host';
 import { Logo } from '../assets/art/Logo';
 import { useCameToDelete } from '../components/account/deletionLink';
-import { DriftingCircles } from '../components/account/DriftingCircles';
-import { useHandOver, type WayIn } from '../components/account/handover';
+import { useHandOver, type SignUpMethod } from '../components/account/handover';
 import { LANGUAGE_NAMES } from '../components/account/languages';
 import { LegalLinks } from '../components/account/LegalLinks';
-import { WelcomeCarousel } from '../components/account/WelcomeCarousel';
-import { Button, Callout, Row, Screen, Stack, Text } from '../components/common';
+import { Button, Callout, PageDots, Row, Screen, Stack, Text } from '../components/common';
 import { supportsPasskeys } from '../device/passkey';
 import { useLocale } from '../i18n';
 import { chooseLanguage } from '../store/account/profile';
 import { useAppDispatch } from '../store/hooks';
-import { space } from '../theme';
+import { colors, COLUMN_WIDTH, radius, space } from '../theme';
 import type { ScreenProps } from '../types/routes';
 
 function Masthead() {
@@ -39,9 +41,9 @@ function Masthead() {
 function SignUpButtons() {
   const { t } = useTranslation();
   const handOver = useHandOver();
-  const signUpWith = (wayIn: WayIn) => ({
-    label: t(`account.welcome.signUpWith.${wayIn}`),
-    onPress: () => handOver('SignUp', { wayIn }),
+  const signUpWith = (signUpMethod: SignUpMethod) => ({
+    label: t(`account.welcome.signUpWith.${signUpMethod}`),
+    onPress: () => handOver('SignUp', { signUpMethod }),
   });
   return (
     <Stack gap="md">
@@ -73,7 +75,81 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   );
 }
 
+const SLIDES = [
+  { topic: 'order', pose: 'serving' },
+  { topic: 'scan', pose: 'scanning' },
+  { topic: 'journal', pose: 'writing' },
+  { topic: 'badges', pose: 'toasting' },
+] as const;
+
+/** What the rest of Welcome needs. The host takes what is left, so the buttons show on a small phone too. */
+const RESERVED_HEIGHT = 560;
+
+function WelcomeCarousel() {
+  const { t } = useTranslation();
+  const window = useWindowDimensions();
+  const [width, setWidth] = useState(Math.min(window.width, COLUMN_WIDTH));
+  const [current, setCurrent] = useState(0);
+  const hostSize = clamp(window.height - RESERVED_HEIGHT, 96, 280);
+  return (
+    <Stack gap="lg" justify="center" style={styles.carousel}>
+      <ScrollView
+        horizontal
+        pagingEnabled
+        tabIndex={0}
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={50}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+        onScroll={({ nativeEvent }) => setCurrent(Math.round(nativeEvent.contentOffset.x / width))}
+        style={styles.pager}
+      >
+        {SLIDES.map(({ topic, pose }) => (
+          <Stack key={topic} accessible align="center" gap="sm" style={[styles.slide, { width }]}>
+            <Host pose={pose} size={hostSize} />
+            <Text variant="hero" align="center">
+              {t(`account.welcome.slides.${topic}.title`)}
+            </Text>
+            <Text align="center">{t(`account.welcome.slides.${topic}.line`)}</Text>
+          </Stack>
+        ))}
+      </ScrollView>
+      <PageDots count={SLIDES.length} current={current} />
+    </Stack>
+  );
+}
+
+const drift = (x: number, y: number, animationDuration: number) =>
+  ({
+    animationName: { to: { transform: [{ translateX: x }, { translateY: y }] } },
+    animationDuration,
+    animationDirection: 'alternate',
+    animationIterationCount: 'infinite',
+    animationTimingFunction: 'ease-in-out',
+  }) satisfies CSSAnimationProperties;
+
+const CIRCLES = [
+  { place: { width: 300, top: -110, left: -90, opacity: 0.15 }, motion: drift(16, 20, 4200) },
+  { place: { width: 250, bottom: -70, right: -90, opacity: 0.15 }, motion: drift(-14, -18, 5000) },
+  { place: { width: 150, top: '36%', right: -80, opacity: 0.1 }, motion: drift(-10, 14, 3600) },
+] as const;
+
+function DriftingCircles() {
+  const still = useReducedMotion();
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
+      {CIRCLES.map(({ place, motion }) => (
+        <Animated.View key={place.width} style={[styles.circle, place, !still && motion]} />
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   masthead: { padding: space.sm, paddingLeft: space.xxl },
   actions: { paddingHorizontal: space.xxl, paddingTop: space.xl },
+  carousel: { flexGrow: 1 },
+  pager: { flexGrow: 0, flexShrink: 0 },
+  slide: { paddingHorizontal: space.xxl },
+  backdrop: { overflow: 'hidden', backgroundColor: colors.page },
+  circle: { position: 'absolute', aspectRatio: 1, borderRadius: radius.round, backgroundColor: colors.brand },
 });

@@ -1,14 +1,17 @@
+import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { memberCodeOf } from '../../../domain/account/profile';
+import { memberCodeOf, nameSchema } from '../../../domain/account/profile';
 import type { User } from '../../../domain/account/records';
+import { useDialogs } from '../../context/dialogs';
 import { useLocale } from '../../i18n';
 import { selectProfile } from '../../store/account/profile';
-import { useAppSelector, useFeedLoading } from '../../store/hooks';
+import { useAppSelector, useFeedLoading, useOperation } from '../../store/hooks';
 import { formatDate } from '../../utils/format';
-import { Loadable, SettingsGroup, SettingsRow } from '../common';
-import { NameSheet } from './NameSheet';
+import { Button, FormSheet, Loadable, SettingsGroup, SettingsRow, Text } from '../common';
+import { NameField } from './ProfileFields';
 
 function ProfileRows({ profile }: { profile: User }) {
   const { t } = useTranslation();
@@ -41,5 +44,29 @@ export function AccountGroup() {
         onPress={() => navigation.navigate('BlockedReviewers')}
       />
     </SettingsGroup>
+  );
+}
+
+function NameSheet({ displayName, onClose }: { displayName: string; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { toast } = useDialogs();
+  const form = useForm({ resolver: yupResolver(nameSchema), defaultValues: { displayName } });
+  const { run, busy, refusal } = useOperation('renameProfile');
+  const submit = form.handleSubmit(async (name) => {
+    if (!(await run(name)).ok) return;
+    onClose();
+    toast(t('common.saved'));
+  });
+  return (
+    <FormSheet
+      title={t('account.settings.rename')}
+      action={<Button label={t('common.save')} busy={busy} onPress={submit} />}
+      dirty={form.formState.isDirty}
+      refusal={refusal}
+      onClose={onClose}
+    >
+      <Text color="dim">{t('account.settings.renameHint')}</Text>
+      <NameField form={form} onSubmit={submit} />
+    </FormSheet>
   );
 }

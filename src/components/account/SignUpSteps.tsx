@@ -15,8 +15,8 @@ import { MINUTE } from '../../../domain/time';
 import { useLocale } from '../../i18n';
 import { chooseLanguage } from '../../store/account/profile';
 import { useAppDispatch, useNow } from '../../store/hooks';
-import { Button, Question, RefusalNote, StepFrame } from '../common';
-import { AgeRefusal } from './AgeRefusal';
+import { Button, Question, RefusalNote, Screen, StepFrame } from '../common';
+import { HostMessage } from './HostMessage';
 import { LegalLinks } from './LegalLinks';
 import { BirthDateFields, LanguageCards, NameField } from './ProfileFields';
 import { useSteps } from './useSteps';
@@ -109,5 +109,20 @@ export function SignUpSteps({ lastStep, finishLabel, onFinish, busy, refusal }: 
       {question === 'birthDate' && <BirthDateFields form={date} onSubmit={answers.birthDate} />}
       {isLast && <LegalLinks note={t('account.signUp.consent')} />}
     </StepFrame>
+  );
+}
+
+function AgeRefusal({ onLeave, onCorrect }: { onLeave: () => void; onCorrect: () => void }) {
+  const { t } = useTranslation();
+  const footer = (
+    <>
+      <Button size="large" label={t('account.tooYoung.leave')} onPress={onLeave} />
+      <Button kind="plain" size="small" label={t('account.tooYoung.correct')} onPress={onCorrect} />
+    </>
+  );
+  return (
+    <Screen scroll color="deepPage" padding="xxl" footer={footer}>
+      <HostMessage pose="sorry" title={t('account.refusals.under_age')} line={t('account.tooYoung.line')} />
+    </Screen>
   );
 }

@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { NO_CREDENTIALS, type Credentials } from '../../../domain/account/credentials';
 
-export type WayIn = 'passkey' | 'email';
+export type SignUpMethod = 'passkey' | 'email';
 
 /** What one signed-out screen passes to the next, so that nothing is chosen or typed twice. */
 interface Handover {
-  wayIn: WayIn;
+  signUpMethod: SignUpMethod;
   credentials: Credentials;
 }
 
-const NOTHING: Handover = { wayIn: 'email', credentials: NO_CREDENTIALS };
+const NOTHING: Handover = { signUpMethod: 'email', credentials: NO_CREDENTIALS };
 
 // Kept in memory: route parameters reach the address bar and crash reports, and this may hold a password.
 let waiting = NOTHING;

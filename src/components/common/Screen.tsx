@@ -1,9 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOnline } from '../../context/online';
 import { colors, COLUMN_WIDTH, space, type Color, type Space } from '../../theme';
-import { OfflineBanner } from './OfflineBanner';
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
 
 interface Props {
   header?: ReactNode;
@@ -53,9 +57,23 @@ export function Screen({ header, footer, children, scroll, padding, gap, color =
   );
 }
 
+function OfflineBanner() {
+  const { t } = useTranslation();
+  if (useOnline()) return null;
+  return (
+    <Row role="alert" gap="sm" justify="center" style={styles.strip}>
+      <Icon name="cloud-offline-outline" size={16} />
+      <Text variant="small" color="heading">
+        {t('common.offlineBanner')}
+      </Text>
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   footer: { gap: space.sm, padding: space.lg, borderTopWidth: 1, borderTopColor: colors.rule },
+  strip: { paddingHorizontal: space.lg, paddingVertical: space.sm, backgroundColor: colors.rule },
 });

@@ -12,7 +12,7 @@ import { useAppSelector } from '../../store/hooks';
 import { formatYen, joinFacts } from '../../utils/format';
 import { describeLine } from '../../utils/orderText';
 import { Button, Card, IconButton, Row, Sheet, Stack, Text } from '../common';
-import { dropOf, WORDS_OF, ReasonSheet, type Reasoned } from '../orders/board/ReasonSheet';
+import { removalOf, REVERSAL_TEXTS, ReasonSheet, type Reversal } from '../orders/board/ReasonSheet';
 import { useQuickOperation } from '../orders/board/useQuickOperation';
 import { StatusChip } from '../orders/StatusChip';
 import { SettleSheet, type Bill } from '../till/SettleSheet';
@@ -26,7 +26,7 @@ interface Props {
 
 export function PartySheet({ party, onClose }: Props) {
   const { t } = useTranslation();
-  const [dropping, setDropping] = useState<Reasoned>();
+  const [removal, setRemoval] = useState<Reversal>();
   const [bill, setBill] = useState<Bill>();
   const { tab } = party;
   const settle = tab.payable.length > 0 && (
@@ -41,20 +41,20 @@ export function PartySheet({ party, onClose }: Props) {
       <Stack gap="sm">
         {party.orders.length === 0 && <Text color="dim">{t('visits.seats.noOrders')}</Text>}
         {party.orders.map((order) => (
-          <OpenOrder key={order.id} order={order} onDrop={setDropping} />
+          <OpenOrder key={order.id} order={order} onRemove={setRemoval} />
         ))}
       </Stack>
       {party.visit && <VisitActions party={party} visit={party.visit} onClose={onClose} />}
       {bill && <SettleSheet {...bill} onClose={() => setBill(undefined)} />}
-      {dropping && <ReasonSheet {...dropping} onClose={() => setDropping(undefined)} />}
+      {removal && <ReasonSheet {...removal} onClose={() => setRemoval(undefined)} />}
     </Sheet>
   );
 }
 
-function OpenOrder({ order, onDrop }: { order: Order; onDrop: (drop: Reasoned) => void }) {
+function OpenOrder({ order, onRemove }: { order: Order; onRemove: (removal: Reversal) => void }) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const drop = dropOf(order);
+  const removal = removalOf(order);
   return (
     <Card padding="md">
       <Row gap="sm">
@@ -78,8 +78,8 @@ function OpenOrder({ order, onDrop }: { order: Order; onDrop: (drop: Reasoned) =
           icon="trash-outline"
           size={20}
           color="dim"
-          label={t(`${WORDS_OF[drop.operation]}.title`, { number: order.number })}
-          onPress={() => onDrop(drop)}
+          label={t(`${REVERSAL_TEXTS[removal.operation]}.title`, { number: order.number })}
+          onPress={() => onRemove(removal)}
         />
       </Row>
     </Card>

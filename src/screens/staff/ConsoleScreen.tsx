@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { isRunningLow } from '../../../domain/menu/stockList';
 import { SECOND } from '../../../domain/time';
 import { passcodeStateOf } from '../../../domain/visits/passcodeWindow';
-import { ServiceTiles } from '../../components/bar/ServiceTiles';
+import { StatusTiles } from '../../components/bar/StatusTiles';
 import { SetUpChecklist } from '../../components/bar/SetUpChecklist';
 import { Screen, SettingsGroup, SettingsRow, TopBar, type IconName } from '../../components/common';
 import { useReportedLine } from '../../components/community/useReportedLine';
@@ -63,7 +63,7 @@ export default function ConsoleScreen({ navigation }: ScreenProps<'Console'>) {
   return (
     <Screen scroll header={<TopBar title={t('bar.routes.Console')} />}>
       {status === 'ready' && <SetUpChecklist />}
-      <ServiceTiles />
+      <StatusTiles />
       {groups.map((group) => (
         <SettingsGroup key={group} title={t(`bar.console.groups.${group}`)}>
           {ROWS[group].map(([route, icon]) => (

@@ -1,15 +1,15 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconButton, Loadable, Row, Screen, Tag, Text } from '../../components/common';
+import { Icon, IconButton, Loadable, Row, Screen, Tag, Text } from '../../components/common';
 import { Board } from '../../components/orders/board/Board';
-import { LiveIndicator } from '../../components/orders/board/LiveIndicator';
 import { Calls } from '../../components/visits/Calls';
 import { useScreenAwake } from '../../device/keepAwake';
 import { askToNotify } from '../../device/notifications';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import { selectOrderingPaused } from '../../store/menu/offers';
-import { colors, space } from '../../theme';
+import { selectBoardLink } from '../../store/orders/board';
+import { colors, space, type Color } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
 
 export default function OrderBoardScreen({ navigation }: ScreenProps<'OrderBoard'>) {
@@ -48,6 +48,26 @@ export default function OrderBoardScreen({ navigation }: ScreenProps<'OrderBoard
         <Board />
       </Loadable>
     </Screen>
+  );
+}
+
+const LINK_COLORS = {
+  live: 'success',
+  polling: 'warning',
+  waiting: 'warning',
+  down: 'dangerText',
+} satisfies Record<string, Color>;
+
+function LiveIndicator() {
+  const { t } = useTranslation();
+  const link = useAppSelector(selectBoardLink);
+  return (
+    <Row accessible aria-live="polite" gap="xs">
+      <Icon name="ellipse" size={10} color={LINK_COLORS[link]} />
+      <Text variant="small" color={link === 'live' ? 'dim' : LINK_COLORS[link]}>
+        {t(`orders.board.link.${link}`)}
+      </Text>
+    </Row>
   );
 }
 

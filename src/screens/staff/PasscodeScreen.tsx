@@ -1,31 +1,40 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm, useWatch } from 'react-hook-form';
+import { useController, useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
-import { SECOND } from '../../../domain/time';
-import { passcodeForm, passcodeHours, windowOf } from '../../../domain/visits/passcodeWindow';
+import { Keyboard, StyleSheet } from 'react-native';
+import type { InferType } from 'yup';
+import { SECOND, type Instant } from '../../../domain/time';
+import {
+  passcodeForm,
+  passcodeHours,
+  passcodeStateOf,
+  windowOf,
+} from '../../../domain/visits/passcodeWindow';
 import {
   Button,
   Callout,
+  Card,
+  ChipChoice,
   FormField,
   Loadable,
   RefusalNote,
   Screen,
   Section,
+  Stack,
+  Tag,
   Text,
   TopBar,
   useDiscardGuard,
 } from '../../components/common';
 import { windowLabel } from '../../components/visits/labels';
-import { PasscodeCard } from '../../components/visits/PasscodeCard';
-import { WindowEdge } from '../../components/visits/WindowEdge';
 import { useDialogs } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
 import { randomDigits } from '../../device/randomDigits';
 import { useLocale } from '../../i18n';
 import { selectSettings } from '../../store/bar';
 import { useAction, useAppSelector, useFeedLoading, useNow } from '../../store/hooks';
-import { changePasscode } from '../../store/visits/floor';
+import { changePasscode, selectPasscode } from '../../store/visits/floor';
+import { space } from '../../theme';
 import { formatDateTime } from '../../utils/format';
 
 export default function PasscodeScreen() {
@@ -103,3 +112,70 @@ export default function PasscodeScreen() {
     </Screen>
   );
 }
+
+const TAG_COLORS = { valid: 'paper', upcoming: 'warning', expired: 'slate' } as const;
+
+function PasscodeCard({ now }: { now: Instant }) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const passcode = useAppSelector(selectPasscode);
+  if (!passcode) return <Callout tone="warning" text={t('visits.passcode.none')} />;
+  const state = passcodeStateOf(passcode, now);
+  return (
+    <Card accessible color={state === 'valid' ? 'accent' : 'card'} align="center" gap="sm" padding="xl">
+      <Tag label={t(`visits.passcode.states.${state}`)} color={TAG_COLORS[state]} />
+      <Text
+        variant="display"
+        color={state === 'expired' ? 'dim' : 'heading'}
+        maxFontSizeMultiplier={1}
+        style={styles.code}
+      >
+        {passcode.code}
+      </Text>
+      <Text variant="small" color="heading" align="center">
+        {windowLabel(passcode, t, locale)}
+      </Text>
+    </Card>
+  );
+}
+
+interface WindowEdgeProps {
+  control: Control<InferType<typeof passcodeForm>>;
+  edge: 'from' | 'until';
+}
+
+/** One end of a passcode's validity: the usual moment, or a time of the staff's choosing. */
+function WindowEdge({ control, edge }: WindowEdgeProps) {
+  const { t } = useTranslation();
+  const name = `hours.${edge}` as const;
+  const { field } = useController({ control, name });
+  const timed = field.value !== null;
+  return (
+    <Stack gap="sm" role="group" aria-label={t(`visits.passcode.${edge}.label`)}>
+      <Text>{t(`visits.passcode.${edge}.label`)}</Text>
+      <ChipChoice
+        options={[
+          { value: false, label: t(`visits.passcode.${edge}.usual`) },
+          { value: true, label: t('visits.passcode.setTime') },
+        ]}
+        value={timed}
+        onChange={(wanted) => field.onChange(wanted ? (field.value ?? '') : null)}
+      />
+      {timed && (
+        <FormField
+          autoFocus
+          control={control}
+          name={name}
+          label={t(`visits.passcode.${edge}.time`)}
+          hint={t('common.timeHint')}
+          inputMode="numeric"
+        />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Large enough to show to a guest across the counter.
+  code: { fontSize: 48, lineHeight: 60, letterSpacing: space.sm, paddingLeft: space.sm },
+});

@@ -2,11 +2,15 @@ import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_PEOPLE_FOUND, type Person } from '../../../domain/account/operations';
-import { PersonRow } from '../../components/account/PersonRow';
-import { RoleSheet } from '../../components/account/RoleSheet';
+import { ROLES } from '../../../domain/account/records';
+import { PersonFacts, PersonRow } from '../../components/account/PersonRow';
 import {
+  Button,
+  Callout,
+  ChoiceCard,
   CountLine,
   EmptyState,
+  FormSheet,
   Loadable,
   Screen,
   SearchField,
@@ -17,7 +21,7 @@ import {
 import { useDialogs } from '../../context/dialogs';
 import { usePeopleQuery } from '../../store/account/lookups';
 import { selectUserId } from '../../store/account/session';
-import { useAppSelector, useLookupLoading } from '../../store/hooks';
+import { useAppSelector, useLookupLoading, useOperation } from '../../store/hooks';
 
 const TYPING_PAUSE_MS = 400;
 
@@ -78,5 +82,49 @@ export default function StaffAccountsScreen() {
         />
       )}
     </Screen>
+  );
+}
+
+interface RoleSheetProps {
+  person: Person;
+  isMe: boolean;
+  onSaved: () => void;
+  onClose: () => void;
+}
+
+function RoleSheet({ person, isMe, onSaved, onClose }: RoleSheetProps) {
+  const { t } = useTranslation();
+  const [role, setRole] = useState(person.role);
+  const { run, busy, refusal } = useOperation('setRole');
+  return (
+    <FormSheet
+      title={person.displayName}
+      action={
+        <Button
+          label={t('common.save')}
+          busy={busy}
+          onPress={async () => (await run({ userId: person.userId, role })).ok && onSaved()}
+        />
+      }
+      refusal={refusal}
+      onClose={onClose}
+    >
+      <PersonFacts person={person} />
+      {person.role === 'guest' && (
+        <Callout text={t('account.staff.checkCode', { code: person.memberCode })} />
+      )}
+      {isMe && role !== 'admin' && <Callout tone="warning" text={t('account.staff.steppingDown')} />}
+      <Stack role="radiogroup" aria-label={t('account.staff.role')} gap="sm">
+        {ROLES.map((option) => (
+          <ChoiceCard
+            key={option}
+            title={t(`account.staff.roles.${option}.title`)}
+            line={t(`account.staff.roles.${option}.line`)}
+            selected={option === role}
+            onPress={() => setRole(option)}
+          />
+        ))}
+      </Stack>
+    </FormSheet>
   );
 }

@@ -15,7 +15,7 @@ import { placeLabel } from '../../visits/labels';
 import { BoardCard } from './BoardCard';
 import { BoardLanes } from './BoardLanes';
 import { OrderButtons } from './OrderButtons';
-import { ReasonSheet, type Reasoned } from './ReasonSheet';
+import { ReasonSheet, type Reversal } from './ReasonSheet';
 import { UndoButton } from './UndoButton';
 import { useArrivalSignal } from './useArrivalSignal';
 import { useHeldServes } from './useHeldServes';
@@ -27,7 +27,7 @@ export function Board() {
   const orders = useAppSelector(selectBoardOrders);
   const serves = useHeldServes();
   const [bill, setBill] = useState<Bill>();
-  const [dropping, setDropping] = useState<Reasoned>();
+  const [removal, setRemoval] = useState<Reversal>();
   useArrivalSignal(lanes.in_preparation, (order) =>
     t('orders.board.arrived', { number: order.number, who: placeLabel(order, t) }),
   );
@@ -50,7 +50,7 @@ export function Board() {
               tab: tabOf(orders.filter((other) => holderIdOf(other) === holderIdOf(order))),
             })
           }
-          onDrop={setDropping}
+          onRemove={setRemoval}
         />
       )}
     </BoardCard>
@@ -79,7 +79,7 @@ export function Board() {
         )}
       />
       {bill && <SettleSheet {...bill} onClose={() => setBill(undefined)} />}
-      {dropping && <ReasonSheet {...dropping} onClose={() => setDropping(undefined)} />}
+      {removal && <ReasonSheet {...removal} onClose={() => setRemoval(undefined)} />}
     </>
   );
 }

@@ -5,22 +5,22 @@ import type { Order } from '../../../../domain/orders/records';
 import { useOnline } from '../../../context/online';
 import { colors, radius } from '../../../theme';
 import { Button, IconButton } from '../../common';
-import { dropOf, WORDS_OF, type Reasoned } from './ReasonSheet';
+import { removalOf, REVERSAL_TEXTS, type Reversal } from './ReasonSheet';
 import { useQuickOperation } from './useQuickOperation';
 
 interface Props {
   order: Order;
   onServe: () => void;
   onSettle: () => void;
-  onDrop: (drop: Reasoned) => void;
+  onRemove: (removal: Reversal) => void;
 }
 
 /** A card's next step, and the way to take it off the board without one. */
-export function OrderButtons({ order, onServe, onSettle, onDrop }: Props) {
+export function OrderButtons({ order, onServe, onSettle, onRemove }: Props) {
   const { t } = useTranslation();
   const online = useOnline();
   const advance = useQuickOperation('advanceOrder');
-  const drop = dropOf(order);
+  const removal = removalOf(order);
   return (
     <>
       {order.status === 'in_preparation' && (
@@ -48,9 +48,9 @@ export function OrderButtons({ order, onServe, onSettle, onDrop }: Props) {
         size={20}
         color="dim"
         disc="rule"
-        label={t(`${WORDS_OF[drop.operation]}.title`, { number: order.number })}
+        label={t(`${REVERSAL_TEXTS[removal.operation]}.title`, { number: order.number })}
         disabled={!online}
-        onPress={() => onDrop(drop)}
+        onPress={() => onRemove(removal)}
         style={styles.square}
       />
     </>

@@ -17,24 +17,24 @@ const USUAL_REASONS = {
   refund: ['wrongSake', 'offCondition', 'wrongCharge'],
 } as const;
 
-export const WORDS_OF = {
+export const REVERSAL_TEXTS = {
   cancelOrder: 'orders.cancelOrder',
   writeOff: 'till.writeOff',
   refund: 'till.refund',
 } as const;
 
-export interface Reasoned {
+export interface Reversal {
   operation: keyof typeof USUAL_REASONS;
   order: Order;
 }
 
 /** How an open order leaves the board unpaid: cancelled before it is poured, and written off after. */
-export const dropOf = (order: Order): Reasoned => ({
+export const removalOf = (order: Order): Reversal => ({
   order,
   operation: canWriteOff(order) ? 'writeOff' : 'cancelOrder',
 });
 
-interface Props extends Reasoned {
+interface Props extends Reversal {
   onDone?: () => void;
   onClose: () => void;
 }
@@ -58,16 +58,16 @@ export function ReasonSheet({ operation, order, onDone, onClose }: Props) {
     if (!(await run({ orderId: order.id, reason })).ok) return;
     onClose();
     onDone?.();
-    toast(t(`${WORDS_OF[operation]}.done`, facts));
+    toast(t(`${REVERSAL_TEXTS[operation]}.done`, facts));
   });
 
   return (
     <FormSheet
-      title={t(`${WORDS_OF[operation]}.title`, facts)}
+      title={t(`${REVERSAL_TEXTS[operation]}.title`, facts)}
       action={
         <Button
           kind="danger"
-          label={t(`${WORDS_OF[operation]}.confirm`, facts)}
+          label={t(`${REVERSAL_TEXTS[operation]}.confirm`, facts)}
           busy={busy}
           disabled={!online}
           onPress={() => submit()}
@@ -86,7 +86,7 @@ export function ReasonSheet({ operation, order, onDone, onClose }: Props) {
             order.receipt && t(`common.paymentMethods.${order.receipt.method}`),
           )}
         </Text>
-        <Text>{t(`${WORDS_OF[operation]}.effect`)}</Text>
+        <Text>{t(`${REVERSAL_TEXTS[operation]}.effect`)}</Text>
       </Stack>
       <ChipChoice
         options={usual.map((label) => ({ label, value: label }))}

@@ -1,16 +1,21 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { namesOf } from '../../../../domain/catalogue/names';
+import type { Sake } from '../../../../domain/catalogue/records';
+import { TEMPERATURES, type Temperature } from '../../../../domain/catalogue/vocabulary';
 import type { Offer } from '../../../../domain/menu/records';
 import { firstServing, isInStock, type ServingChoice } from '../../../../domain/menu/servings';
 import { MAX_LINES, MAX_QTY } from '../../../../domain/orders/records';
+import { withTax } from '../../../../domain/orders/totals';
 import { useLocale } from '../../../i18n';
 import { selectSake } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMenuOffer } from '../../../store/menu/offers';
 import { findLine, type CartLine } from '../../../store/orders/cart';
-import { Button, Callout, Sheet } from '../../common';
-import { ServingPicker } from './ServingPicker';
+import { formatYen, joinFacts } from '../../../utils/format';
+import { plainTemperature, temperatureName } from '../../../utils/orderText';
+import { Button, Callout, Chip, ChipGrid, NumberCircles, Row, Sheet, Stack, Text } from '../../common';
 
 interface Basket {
   /** What has been chosen already, which limits how much more can be. */
@@ -66,3 +71,96 @@ function Footer({ line, lines, renderButtons }: Basket & { line: CartLine | unde
     </>
   );
 }
+
+interface ServingPickerProps {
+  sake: Sake;
+  offer: Offer;
+  value: ServingChoice;
+  onChange: (value: ServingChoice) => void;
+}
+
+/** Size, quantity and temperature. Low stock warns but never caps the quantity: the server decides. */
+function ServingPicker({ sake, offer, value, onChange }: ServingPickerProps) {
+  const { t } = useTranslation();
+  const left = offer.items.find((item) => item.id === value.menuItemId)?.stockServings ?? 0;
+  return (
+    <Stack gap="xl">
+      <Choice label={joinFacts(t('orders.serving.size'), t('common.taxIncluded'))}>
+        <Row wrap gap="sm" align="stretch">
+          {offer.items.map((item) => (
+            <Chip
+              key={item.id}
+              label={`${t('common.ml', { ml: item.servingMl })}\n${formatYen(withTax(item.priceJpy))}`}
+              detail={
+                isInStock(item) ? t('menu.list.left', { count: item.stockServings }) : t('common.soldOut')
+              }
+              selected={item.id === value.menuItemId}
+              disabled={!isInStock(item)}
+              onPress={() => onChange({ ...value, menuItemId: item.id })}
+              style={styles.size}
+            />
+          ))}
+        </Row>
+      </Choice>
+      <Choice label={t('orders.serving.quantity')}>
+        <NumberCircles
+          label={t('orders.serving.quantity')}
+          value={value.qty}
+          onChange={(qty) => onChange({ ...value, qty })}
+        />
+        {left > 0 && value.qty > left && (
+          <Callout tone="warning" text={t('orders.serving.fewLeft', { count: left })} />
+        )}
+      </Choice>
+      {sake.temperatures.length > 0 && (
+        <Choice label={t('orders.serving.temperature')}>
+          <TemperaturePicker
+            offered={sake.temperatures}
+            value={value.temperature}
+            onChange={(temperature) => onChange({ ...value, temperature })}
+          />
+        </Choice>
+      )}
+    </Stack>
+  );
+}
+
+function Choice({ label, children }: { label: string; children: ReactNode }) {
+  return (
+    <Stack gap="sm">
+      <Text>{label}</Text>
+      {children}
+    </Stack>
+  );
+}
+
+interface TemperaturePickerProps {
+  offered: readonly Temperature[];
+  value: Temperature | null;
+  onChange: (value: Temperature) => void;
+}
+
+/** The temperatures offered, coldest first, and what the chosen one's traditional name means. */
+function TemperaturePicker({ offered, value, onChange }: TemperaturePickerProps) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const options = TEMPERATURES.filter((temperature) => offered.includes(temperature)).map((temperature) => ({
+    value: temperature,
+    label: temperatureName(temperature, locale),
+    detail: plainTemperature(temperature, t),
+  }));
+  return (
+    <Stack gap="sm">
+      <ChipGrid label={t('orders.serving.temperature')} options={options} value={value} onChange={onChange} />
+      {value && (
+        <Text variant="small" aria-live="polite">
+          {t(`orders.temperatures.${value}.story`)}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  size: { flexGrow: 1, minWidth: '30%' },
+});

@@ -11,7 +11,7 @@ interface Props {
 }
 
 /** A page on which the host says one thing. He steps back when there is more to read beneath. */
-export function Interlude({ pose, title, line, children }: Props) {
+export function HostMessage({ pose, title, line, children }: Props) {
   return (
     <Stack justify="center" gap="xl" style={styles.page}>
       <Stack align="center" gap="md">

@@ -6,7 +6,7 @@ import { colors, radius, space } from '../../theme';
 import { Icon, IconButton, RefusalNote, Row, Text } from '../common';
 
 /** The guest's calls to the staff, and whether someone is on the way. */
-export function StaffCalls() {
+export function OwnCalls() {
   const { t } = useTranslation();
   const visit = useActiveVisit();
   const calls = useLiveCalls();
