@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { launchOptions } from './dev/harness/browser';
 
 export default defineConfig({
-  globalSetup: './dev/harness/webBuild.ts',
+  globalSetup: ['./dev/emulators.ts', './dev/harness/webBuild.ts'],
   outputDir: '.cache/test-results',
   reporter: 'list',
   forbidOnly: true,

@@ -1,13 +1,14 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { existsSync } from 'node:fs';
+import { existsSync, writeFileSync } from 'node:fs';
 import { setTimeout as pause } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { Refused } from '../domain/refusal';
+import { bundleFunctions } from '../scripts/bundleFunctions';
 import { Advice, QUIET_TOOLS, runCommand, stopProcess } from '../scripts/processes';
 import { APP_URL, AUTH_URL, PORTS, PROJECT_ID } from './addresses';
-import { startEmulators } from './emulators';
+import { EMULATORS_FOLDER, FUNCTIONS_ENTRY, startEmulators } from './emulators';
 import { PASSWORD } from './harness';
 import { DEV_ENTRY } from './harness/webBuild';
 import { requireFreePorts } from './ports';
@@ -77,7 +78,9 @@ runCommand(async () => {
   await requireFreePorts([PORTS.metro]);
 
   console.log('Starting the emulators and the bundler. The first time takes a minute or two.');
-  const stopEmulators = await startEmulators({ DEV_GATEWAY: gateway });
+  await bundleFunctions(FUNCTIONS_ENTRY, `${EMULATORS_FOLDER}/functions`);
+  writeFileSync(`${EMULATORS_FOLDER}/functions/.env.local`, `DEV_GATEWAY=${gateway}\n`);
+  const { stop: stopEmulators } = await startEmulators(['auth', 'firestore', 'functions']);
   const bundler = startBundler();
   try {
     const [bar] = await Promise.all([seedSampleBar(catalogue), warmUp(bundler)]);

@@ -28,13 +28,37 @@ export async function stopProcess(child: ChildProcess, signal: NodeJS.Signals = 
   await once(child, 'exit');
 }
 
+const cleanups: (() => Promise<void>)[] = [];
+let exiting: Promise<void> | undefined;
+
+function fail(error: unknown): void {
+  console.error(error instanceof Advice ? error.message : error);
+  process.exitCode = 1;
+}
+
+function exit(): void {
+  exiting ??= (async () => {
+    for (let cleanup; (cleanup = cleanups.pop());) await cleanup().catch(fail);
+    process.stdout.write('', () => process.exit());
+  })();
+}
+
+function interrupt(): void {
+  process.exitCode ??= 130;
+  exit();
+}
+
+/** Runs when the command ends, fails or is interrupted, before any cleanup that was asked for earlier. */
+export function beforeExit(cleanup: () => Promise<void>): void {
+  if (cleanups.length === 0)
+    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, interrupt);
+  cleanups.push(cleanup);
+}
+
 /** Runs a command's body and ends the process with its outcome. */
 export function runCommand(main: () => Promise<void>): void {
-  main().then(
-    () => process.stdout.write('', () => process.exit()),
-    (error: unknown) => {
-      console.error(error instanceof Advice ? error.message : error);
-      process.exit(1);
-    },
-  );
+  void main()
+    // An interruption pulls the ground from under the body, and that is no news.
+    .catch((error: unknown) => exiting ?? fail(error))
+    .then(exit);
 }

@@ -6,6 +6,7 @@ export interface DevOverrides {
   projectId: string;
   functionsUrl: string;
   siteUrl: string;
+  portOffset: number;
 }
 
 declare global {

@@ -79,7 +79,8 @@ export async function openBar({
   let turn = 0;
   const route = (): Route => ({
     url: functionsUrl ?? servers[turn++ % servers.length]?.url ?? '',
-    headers: { [CONTROLS_HEADER]: JSON.stringify(controls) },
+    // Each bar calls from an address of its own, so bars on one server do not share a rate limit.
+    headers: { [CONTROLS_HEADER]: JSON.stringify(controls), 'x-forwarded-for': projectId },
   });
   const as = (login: Login): Member => ({ ...login, ...callerWith(route, login.idToken) });
 

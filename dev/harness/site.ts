@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createServer, request as forward } from 'node:http';
 import express, { type RequestHandler } from 'express';
+import { PORT_OFFSET } from '../addresses';
 import type { DevOverrides } from '../app/config';
 import { listenOnLoopback } from '../ports';
 import type { Bar } from './bar';
@@ -26,6 +27,7 @@ export async function serveApp(bar: Bar, folder = WEB_FOLDER): Promise<{ url: st
     projectId: bar.projectId,
     functionsUrl: `${url}/functions`,
     siteUrl: url,
+    portOffset: PORT_OFFSET,
   };
   const page = readFileSync(`${folder}/index.html`, 'utf8').replace(
     '</head>',

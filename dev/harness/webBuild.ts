@@ -1,5 +1,7 @@
-import { existsSync, readdirSync, statSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { createHash } from 'node:crypto';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { filesIn } from '../../scripts/files';
 import { run } from '../../scripts/processes';
 
 export const WEB_FOLDER = '.cache/web';
@@ -7,24 +9,30 @@ export const WEB_FOLDER = '.cache/web';
 /** Makes Expo bundle `dev/app/index.ts` where it would bundle `index.js`. */
 export const DEV_ENTRY = { EXPO_OVERRIDE_METRO_CONFIG: resolve('dev/metro.config.js') };
 
-const SOURCES = ['App.tsx', 'package-lock.json', 'metro.config.js', 'public', 'src', 'domain', 'dev/app'];
+const SOURCES = [
+  ...['App.tsx', 'public', 'src', 'domain', 'dev/app', 'dev/addresses.ts'],
+  ...['app.json', 'babel.config.js', 'metro.config.js', 'dev/metro.config.js'],
+  'node_modules/.package-lock.json',
+];
 
-function lastChange(path: string): number {
-  const stats = statSync(path, { throwIfNoEntry: false });
-  const inside = stats?.isDirectory() ? readdirSync(path).map((name) => lastChange(join(path, name))) : [];
-  return Math.max(stats?.mtimeMs ?? 0, ...inside);
+function hashOfSources(): string {
+  const hash = createHash('sha1');
+  for (const file of SOURCES.flatMap(filesIn)) hash.update(file).update(readFileSync(file));
+  return hash.digest('hex');
 }
 
 /** A release build of the app for the browser, wired to the emulators. It is kept until a source changes. */
-export async function exportWeb(folder: string, ...flags: string[]): Promise<void> {
-  const page = `${folder}/index.html`;
-  if (existsSync(page) && SOURCES.every((source) => lastChange(source) < lastChange(page))) return;
-  await run('npx', ['expo', 'export', '--platform', 'web', ...flags, '--output-dir', folder], {
+export async function exportWeb(folder: string): Promise<void> {
+  // Taken first, so that an edit made during the build leads to another.
+  const stamp = `${folder}/${hashOfSources()}.built`;
+  if (existsSync(stamp)) return;
+  await run('node_modules/.bin/expo', ['export', '--platform', 'web', '--output-dir', folder], {
     env: DEV_ENTRY,
     stdio: ['ignore', 'ignore', 'inherit'],
   });
+  writeFileSync(stamp, '');
 }
 
 export default function buildWeb(): Promise<void> {
-  return exportWeb(WEB_FOLDER, '--no-minify');
+  return exportWeb(WEB_FOLDER);
 }

@@ -1,1 +1,0 @@
-module.exports = require('../support/nodeProject')(__dirname, { maxWorkers: 2 });
