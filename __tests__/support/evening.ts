@@ -5,7 +5,7 @@ import type { Bar, Member } from '../../dev/harness';
 export async function spendEvening(bar: Bar, guest: Member, staff: Member) {
   const [{ sake, item }] = await Promise.all([bar.addSake(), bar.seat(guest, 'Counter 3')]);
   const [paid, unpaid, preparing] = [randomUUID(), randomUUID(), randomUUID()];
-  const lines = [{ sakeId: sake.id, menuItemId: item.id, qty: 1, temperature: null }];
+  const lines = [{ sakeIds: [sake.id], menuItemId: item.id, qty: 1, temperature: null }];
   for (const orderId of [paid, unpaid, preparing])
     await guest.ok('placeOrder', { orderId, lines, note: '', expectedTotalJpy: 880 });
   for (const to of ['ready', 'served'] as const)

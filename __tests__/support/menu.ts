@@ -2,7 +2,7 @@ import { draftOffer, draftSake, type SakeOptions } from '../../dev/harness/sakes
 import { DEFAULT_SETTINGS } from '../../domain/bar/records';
 import { sakeFrom } from '../../domain/catalogue/drafts';
 import type { Sake } from '../../domain/catalogue/records';
-import type { MenuItem } from '../../domain/menu/records';
+import { EMPTY_MENU, type MenuItem } from '../../domain/menu/records';
 import { decideOrder, type OrderRequest } from '../../domain/orders/placement';
 import { HOUR } from '../../domain/time';
 import { startVisit } from '../../domain/visits/lifecycle';
@@ -25,7 +25,7 @@ export function storeAtBar(menu: Record<string, SakeOptions>): AppStore {
   const arrival = { id: 'visit', userId: USER_ID, guestName: 'Aoi', seat: null, firstVisit: false };
   return memberStore({
     catalogue: { pack: { sakes: Object.fromEntries(sakes), breweries: {} } },
-    menu: { current: { offers: Object.fromEntries(offers), orderingPaused: false } },
+    menu: { current: { ...EMPTY_MENU, offers: Object.fromEntries(offers) } },
     visit: { [USER_ID]: { ...startVisit(arrival, DEFAULT_SETTINGS, Date.now()), endsAt: Date.now() + HOUR } },
     orders: {},
   });
@@ -42,7 +42,7 @@ export function addToCart(store: AppStore, sakeId: string, choices: Partial<Cart
   const { items } = selectMenu(store.getState()).offers[sakeId]!;
   const { id, servingMl, priceJpy } = items.find((item) => item.servingMl === choices.servingMl) ?? items[0]!;
   const line = {
-    sakeId,
+    sakeIds: [sakeId],
     menuItemId: id,
     servingMl,
     unitPriceJpy: priceJpy,

@@ -1,7 +1,7 @@
 import { businessDayOf } from '../../domain/bar/businessDay';
 import { DEFAULT_SETTINGS } from '../../domain/bar/records';
 import { emptyOffer, withServings } from '../../domain/menu/offers';
-import type { Offer } from '../../domain/menu/records';
+import { EMPTY_MENU, type Offer } from '../../domain/menu/records';
 import { withStock } from '../../domain/menu/stock';
 import { decideOrder } from '../../domain/orders/placement';
 import type { Order } from '../../domain/orders/records';
@@ -32,9 +32,9 @@ export function placedOrder({
   const guest = { id: 'visit', userId: 'aoi', guestName: 'Aoi', seat: null, firstVisit: false };
   const request = {
     orderId: `order-${number}`,
-    lines: [{ sakeId, menuItemId: '90', qty, temperature: null }],
+    lines: [{ sakeIds: [sakeId], menuItemId: '90', qty, temperature: null }],
     note: '',
-    expectedTotalJpy: totalsOf([{ unitPriceJpy: priceJpy, qty }]).totalJpy,
+    expectedTotalJpy: totalsOf([{ unitPriceJpy: priceJpy, qty }], EMPTY_MENU).totalJpy,
   };
   return decideOrder(request, startVisit(guest, DEFAULT_SETTINGS, at), {
     number,
@@ -42,7 +42,7 @@ export function placedOrder({
     createdAt: at,
     seats: [],
     menu: {
-      orderingPaused: false,
+      ...EMPTY_MENU,
       offers: { [sakeId]: withStock(offerIn([90], priceJpy, sakeId), '90', qty) },
     },
     sakes: [{ id: sakeId, nameJa: '川風', nameEn: '', reading: 'かわかぜ', abv, temperatures: [] }],

@@ -24,14 +24,15 @@ const listOf = async <Name extends FeedName>(member: TestCaller, feed: Name) =>
   Object.values(await feedOf(member, feed));
 
 const billOf = (order: Order, locale: Locale) => {
-  const { subtotal, tax, total } = describeTotals(order, textsIn(locale));
+  const { before, total } = describeTotals(order, textsIn(locale));
+  const [subtotal, tax] = before.map(({ value }) => value);
   return {
     lines: order.lines.map((line) => {
       const { name, serving, amount } = describeLine(line, textsIn(locale), locale);
       return { name, serving, amount };
     }),
-    subtotal: subtotal.value,
-    tax: tax.value,
+    subtotal,
+    tax,
     total: total.value,
   };
 };

@@ -26,16 +26,17 @@ interface StockCount {
 /** Recounts each stock from the orders' lines, without the server's own stock rules. */
 export async function recountStock({ db }: Bar, opening: Offer[], orders: Order[]): Promise<StockCount[]> {
   const lines = orders.filter((order) => order.status !== 'cancelled').flatMap((order) => order.lines);
+  const pours = lines.flatMap((line) => line.pours.map((pour) => ({ ...pour, qty: line.qty })));
   const countsOf = async ({ sakeId, stockMl, items }: Offer): Promise<StockCount[]> => {
     const closing = await readOffer(db, sakeId);
     if (stockMl !== null) {
-      const sold = sumOf(lines, (line) => (line.sakeId === sakeId ? line.qty * line.servingMl : 0));
+      const sold = sumOf(pours, (pour) => (pour.sakeId === sakeId ? pour.qty * pour.servingMl : 0));
       return [{ id: sakeId, opening: stockMl, sold, left: closing?.stockMl ?? NaN }];
     }
     return items.map(({ id, stockServings }) => ({
       id,
       opening: stockServings,
-      sold: sumOf(lines, (line) => (line.menuItemId === id ? line.qty : 0)),
+      sold: sumOf(pours, (pour) => (pour.menuItemId === id ? pour.qty : 0)),
       left: closing?.items.find((item) => item.id === id)?.stockServings ?? NaN,
     }));
   };

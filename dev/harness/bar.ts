@@ -7,6 +7,7 @@ import { visitEndFor } from '../../domain/bar/businessDay';
 import { DEFAULT_SETTINGS, type BarSettings } from '../../domain/bar/records';
 import { CURRENT } from '../../domain/collections';
 import { HOUR, MINUTE, type Instant } from '../../domain/time';
+import { NO_COVERS } from '../../domain/visits/covers';
 import type { Visit } from '../../domain/visits/records';
 import { openDatabase } from '../../functions/src/database';
 import { APP_URL, FIRESTORE_URL, PROJECT_ID } from '../addresses';
@@ -110,6 +111,7 @@ export async function openBar({
           guestName: (await tx.get('users', userId))?.displayName ?? null,
           seat,
           firstVisit: false,
+          covers: NO_COVERS,
           calls: [],
           checkedInAt: now(),
           endsAt: now() + 12 * HOUR,

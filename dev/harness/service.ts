@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { MenuItem } from '../../domain/menu/records';
+import { EMPTY_MENU, type MenuItem } from '../../domain/menu/records';
 import type { InputOf, Outcome } from '../../domain/operations';
 import type { Order } from '../../domain/orders/records';
 import { totalsOf } from '../../domain/orders/totals';
@@ -12,10 +12,17 @@ export function cartOf(...wanted: (MenuItem | [MenuItem, number])[]): InputOf<'p
   const lines = wanted.map((entry) => (Array.isArray(entry) ? entry : ([entry, 1] as const)));
   return {
     orderId: randomUUID(),
-    lines: lines.map(([{ id, sakeId }, qty]) => ({ sakeId, menuItemId: id, qty, temperature: null })),
+    lines: lines.map(([{ id, sakeId }, qty]) => ({
+      menuItemId: id,
+      sakeIds: [sakeId],
+      qty,
+      temperature: null,
+    })),
     note: '',
-    expectedTotalJpy: totalsOf(lines.map(([{ priceJpy }, qty]) => ({ unitPriceJpy: priceJpy, qty })))
-      .totalJpy,
+    expectedTotalJpy: totalsOf(
+      lines.map(([{ priceJpy }, qty]) => ({ unitPriceJpy: priceJpy, qty })),
+      EMPTY_MENU,
+    ).totalJpy,
   };
 }
 

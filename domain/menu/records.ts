@@ -1,8 +1,10 @@
+import type { Bilingual } from '../language';
+
 export interface MenuItem {
   id: string;
   sakeId: string;
   servingMl: number;
-  /** Before tax. */
+  /** Like every stored price, with or without tax as the menu's `pricesIncludeTax` says. */
   priceJpy: number;
   stockServings: number;
 }
@@ -16,13 +18,89 @@ export interface Offer {
   items: MenuItem[];
 }
 
-/** One document, so that opening the Menu costs a phone one read. */
-export interface Menu {
+export const ITEM_PICTURES = [
+  'bowl',
+  'edamame',
+  'tofu',
+  'sashimi',
+  'fish',
+  'skewers',
+  'fried',
+  'omelette',
+  'cheese',
+  'riceBall',
+  'sweet',
+  'beer',
+  'highball',
+  'wine',
+  'soda',
+  'tea',
+] as const;
+export type ItemPicture = (typeof ITEM_PICTURES)[number];
+
+interface WareBasics extends Bilingual<'name' | 'description'> {
+  id: string;
+  priceJpy: number;
+  onMenu: boolean;
+}
+
+export const FLIGHT_PICKS = 3;
+export const MAX_FLIGHT_SAKES = 5;
+
+export interface Flight extends WareBasics {
+  kind: 'flight';
+  pourMl: number;
+  /** The bar's own set, in pouring order. With none, the guest picks from the menu. */
+  sakeIds: string[];
+  /** What a guest may not pick. */
+  excludedIds: string[];
+}
+
+/** Food, or a drink other than sake. */
+export interface Item extends WareBasics, Bilingual<'allergens'> {
+  kind: 'item';
+  categoryId: string;
+  picture: ItemPicture;
+  /** Null when the bar does not count it. */
+  stock: number | null;
+}
+
+export const COVER_ID = 'cover';
+
+export interface Cover extends WareBasics {
+  kind: 'cover';
+}
+
+/** Whatever the bar sells beside sake by the glass. */
+export type Ware = Flight | Item | Cover;
+
+export interface Category extends Bilingual<'name'> {
+  id: string;
+}
+
+export interface Pricing {
+  pricesIncludeTax: boolean;
+}
+
+/** One document, so that opening the Menu costs a phone one read, and prices never arrive apart from their pricing. */
+export interface Menu extends Pricing {
   offers: Record<string, Offer>;
+  /** In the bar's order, on the menu or off it. */
+  wares: Ware[];
+  categories: Category[];
+  /** The bar has answered whether its prices include tax. */
+  pricingChosen: boolean;
   orderingPaused: boolean;
 }
 
-export const EMPTY_MENU: Menu = { offers: {}, orderingPaused: false };
+export const EMPTY_MENU: Menu = {
+  offers: {},
+  wares: [],
+  categories: [],
+  pricesIncludeTax: false,
+  pricingChosen: false,
+  orderingPaused: false,
+};
 
 export interface MenuCollections {
   menu: Menu;

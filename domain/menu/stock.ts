@@ -4,13 +4,6 @@ import type { Offer } from './records';
 export const MAX_STOCK_SERVINGS = 9999;
 export const MAX_STOCK_ML = 999_999;
 
-/** What an order line takes from stock. */
-interface Pour {
-  menuItemId: string;
-  servingMl: number;
-  qty: number;
-}
-
 interface StockEdit {
   /** Null edits the millilitres. */
   menuItemId: string | null;
@@ -20,7 +13,7 @@ interface StockEdit {
 }
 
 /** What is left of one size, or with null, in millilitres. Null if the offer is not counted that way. */
-function stockOf(offer: Offer, menuItemId: string | null): number | null {
+export function stockOf(offer: Offer, menuItemId: string | null): number | null {
   if (menuItemId === null) return offer.stockMl;
   if (offer.stockMl !== null) return null;
   return offer.items.find((item) => item.id === menuItemId)?.stockServings ?? null;
@@ -33,25 +26,6 @@ export function withStock(offer: Offer, menuItemId: string | null, amount: numbe
     return item.id === menuItemId ? { ...item, stockServings: amount } : item;
   });
   return { ...offer, items, stockMl: menuItemId === null ? amount : offer.stockMl };
-}
-
-/** The count that a pour draws on, and by how much. */
-const drawOf = (offer: Offer, { menuItemId, servingMl, qty }: Pour) =>
-  offer.stockMl === null ? { count: menuItemId, amount: qty } : { count: null, amount: servingMl * qty };
-
-const moved = (offer: Offer, pours: readonly Pour[], direction: 1 | -1): Offer =>
-  pours.reduce((current, pour) => {
-    const { count, amount } = drawOf(current, pour);
-    return withStock(current, count, (stockOf(current, count) ?? 0) + direction * amount);
-  }, offer);
-
-export const takeStock = (offer: Offer, pours: readonly Pour[]): Offer => moved(offer, pours, -1);
-export const returnStock = (offer: Offer, pours: readonly Pour[]): Offer => moved(offer, pours, 1);
-
-/** The pours of one sake that, taken together, ask for more than is left. */
-export function shortPours<Line extends Pour>(offer: Offer, pours: readonly Line[]): Line[] {
-  const after = takeStock(offer, pours);
-  return pours.filter((pour) => (stockOf(after, drawOf(after, pour).count) ?? -1) < 0);
 }
 
 /** An edit is a difference from what is left now, so it can never undo a sale. */

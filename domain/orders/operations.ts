@@ -1,11 +1,13 @@
 import { seatName } from '../bar/forms';
 import { TEMPERATURES } from '../catalogue/vocabulary';
+import { MAX_FLIGHT_SAKES } from '../menu/records';
 import { returns, type OperationTable } from '../operation';
 import { choice, id, list, shape, text, whole } from '../schema';
 import { MAX_LINES, MAX_QTY, type Order } from './records';
 
 export type OrderRefusal =
   | 'sold_out'
+  | 'off_menu'
   | 'price_changed'
   | 'temperature_unavailable'
   | 'ordering_paused'
@@ -28,8 +30,8 @@ export const orderNoteForm = shape({ note: text(0, MAX_ORDER_NOTE) });
 export const reasonForm = shape({ reason: text(1, MAX_REASON) });
 
 const cartLine = shape({
-  sakeId: id(),
   menuItemId: id(),
+  sakeIds: list(id(), 0, MAX_FLIGHT_SAKES),
   qty: whole(1, MAX_QTY),
   temperature: choice(TEMPERATURES).nullable(),
 });

@@ -1,15 +1,15 @@
 import { latinName } from '../catalogue/names';
 import type { Sake } from '../catalogue/records';
-import { localised, type Locale } from '../language';
-import { offerOn } from '../menu/offers';
-import type { Menu, Offer } from '../menu/records';
-import { shortPours, takeStock } from '../menu/stock';
+import { localised, type Bilingual, type Locale } from '../language';
+import { shortOf, takeStock } from '../menu/draws';
+import { portionOf, wareOn } from '../menu/portions';
+import { COVER_ID, type Menu } from '../menu/records';
 import { refuse } from '../refusal';
+import { withCoversCharged } from '../visits/covers';
 import type { Visit } from '../visits/records';
+import { coverDue, coversIn, type RequestedLine } from './lines';
 import type { Order, OrderLine } from './records';
 import { totalsOf } from './totals';
-
-export type RequestedLine = Pick<OrderLine, 'sakeId' | 'menuItemId' | 'qty' | 'temperature'>;
 
 export interface OrderRequest {
   orderId: string;
@@ -26,27 +26,50 @@ export interface BarState extends Pick<Order, 'number' | 'businessDay' | 'create
   seats: readonly string[];
 }
 
-type NamedLine = Omit<OrderLine, 'servingMl' | 'unitPriceJpy'>;
+type Named = Pick<OrderLine, 'menuItemId' | 'nameSnapshot'>;
 
-export const sakeIdsOf = (lines: readonly { sakeId: string }[]): string[] => [
-  ...new Set(lines.map((line) => line.sakeId)),
-];
+const isLine = (line: Named): line is OrderLine => 'kind' in line;
 
-export const linesOf = <Line extends { sakeId: string }>({ sakeId }: Offer, lines: readonly Line[]): Line[] =>
-  lines.filter((line) => line.sakeId === sakeId);
+const sakeIn = ({ sakes }: BarState, sakeId: string) =>
+  sakes.find(({ id }) => id === sakeId) ?? refuse('not_found');
 
-const itemFor = (menu: Menu, { sakeId, menuItemId }: RequestedLine) =>
-  offerOn(menu, sakeId)?.items.find((item) => item.id === menuItemId);
+function snapshotOf(bar: BarState, sakeId: string) {
+  const sake = sakeIn(bar, sakeId);
+  return { nameSnapshot: { nameJa: sake.nameJa, nameEn: latinName(sake) }, abv: sake.abv };
+}
+
+function nameOf(bar: BarState, { menuItemId, sakeIds }: RequestedLine): Bilingual<'name'> {
+  const ware = wareOn(bar.menu, menuItemId);
+  if (ware) return { nameJa: ware.nameJa, nameEn: ware.nameEn };
+  if (sakeIds.length !== 1) refuse('off_menu');
+  return snapshotOf(bar, sakeIds.join()).nameSnapshot;
+}
+
+/** Only a name, if the bar no longer sells it. */
+function lineFor(
+  bar: BarState,
+  wanted: RequestedLine,
+  ids: Pick<OrderLine, 'id' | 'orderId'>,
+): OrderLine | Named {
+  const { menuItemId, qty, temperature } = wanted;
+  const nameSnapshot = nameOf(bar, wanted);
+  const portion = portionOf(bar.menu, wanted);
+  if (!portion) return { menuItemId, nameSnapshot };
+  const pours = portion.pours.map((pour) => ({ ...pour, ...snapshotOf(bar, pour.sakeId) }));
+  const sakeId = portion.kind === 'glass' ? wanted.sakeIds.join() : null;
+  return { ...portion, ...ids, sakeId, nameSnapshot, pours, qty, compedQty: 0, temperature };
+}
+
+const isOffered = (bar: BarState, { sakeId, temperature }: OrderLine): boolean =>
+  temperature === null || (sakeId !== null && sakeIn(bar, sakeId).temperatures.includes(temperature));
 
 /** Refuses the whole order if there are any such lines, naming them in both languages. */
-function refuseAny(code: 'sold_out' | 'temperature_unavailable', lines: NamedLine[], menu: Menu): void {
+function refuseAny(code: 'sold_out' | 'temperature_unavailable', lines: Named[]): void {
   if (lines.length === 0) return;
-  const label = (line: NamedLine, locale: Locale) => {
-    const item = itemFor(menu, line);
-    return localised(line.nameSnapshot, 'name', locale) + (item ? ` ${item.servingMl} ml` : '');
-  };
-  const joined = (part: (line: NamedLine) => string, comma: string) =>
-    [...new Set(lines.map(part))].join(comma);
+  const label = (line: Named, locale: Locale) =>
+    localised(line.nameSnapshot, 'name', locale) +
+    (isLine(line) && line.sakeId ? ` ${line.servingMl} ml` : '');
+  const joined = (part: (line: Named) => string, comma: string) => [...new Set(lines.map(part))].join(comma);
   refuse(code, {
     namesJa: joined((line) => label(line, 'ja'), '、'),
     namesEn: joined((line) => label(line, 'en'), ', '),
@@ -54,37 +77,32 @@ function refuseAny(code: 'sold_out' | 'temperature_unavailable', lines: NamedLin
   });
 }
 
-/** Prices a request from the menu and reserves its stock, or refuses all of it. */
+/**
+ * Prices a request from the menu, adds any cover that is due and reserves the stock, or refuses all of it.
+ * The menu and the visit come back the very same if nothing in them changed.
+ */
 export function decideOrder(
   { orderId, lines: requested, note, expectedTotalJpy }: OrderRequest,
   visit: Visit,
-  { menu, sakes, seats, ...stamp }: BarState,
-): { order: Order; offers: Offer[] } {
+  bar: BarState,
+): { order: Order; menu: Menu; visit: Visit } {
+  const { menu, sakes, seats, ...stamp } = bar;
   if (visit.seat === null && seats.length > 0) refuse('seat_required');
-  const sakeOf = (line: RequestedLine) => sakes.find(({ id }) => id === line.sakeId) ?? refuse('not_found');
-  const named = requested.map((line, index): NamedLine => {
-    const sake = sakeOf(line);
-    const nameSnapshot = { nameJa: sake.nameJa, nameEn: latinName(sake) };
-    return { ...line, id: `${orderId}-${index + 1}`, orderId, nameSnapshot, abv: sake.abv };
-  });
-  const lines = named.flatMap((line): OrderLine[] => {
-    const item = itemFor(menu, line);
-    return item ? [{ ...line, servingMl: item.servingMl, unitPriceJpy: item.priceJpy }] : [];
-  });
-  const offers = sakeIdsOf(lines).flatMap((sakeId) => offerOn(menu, sakeId) ?? []);
-
-  const offMenu = named.filter((line) => !itemFor(menu, line));
-  const short = offers.flatMap((offer) => shortPours(offer, linesOf(offer, lines)));
-  refuseAny('sold_out', [...offMenu, ...short], menu);
-  const notOffered = lines.filter(
-    (line) => line.temperature && !sakeOf(line).temperatures.includes(line.temperature),
+  if (requested.some(({ menuItemId }) => menuItemId === COVER_ID)) refuse('invalid_input');
+  const named = [...requested, ...coverDue(menu, visit.covers)].map((line, index) =>
+    lineFor(bar, line, { id: `${orderId}-${index + 1}`, orderId }),
   );
-  refuseAny('temperature_unavailable', notOffered, menu);
-  const totals = totalsOf(lines);
+  const lines = named.filter(isLine);
+
+  refuseAny('sold_out', [...named.filter((line) => !isLine(line)), ...shortOf(menu, lines)]);
+  const notOffered = lines.filter((line) => !isOffered(bar, line));
+  refuseAny('temperature_unavailable', notOffered);
+  const totals = totalsOf(lines, menu);
   if (totals.totalJpy !== expectedTotalJpy) refuse('price_changed', { totalJpy: totals.totalJpy });
 
   return {
-    offers: offers.map((offer) => takeStock(offer, linesOf(offer, lines))),
+    menu: takeStock(menu, lines),
+    visit: withCoversCharged(visit, coversIn(lines)),
     order: {
       id: orderId,
       userId: visit.userId,
@@ -94,6 +112,8 @@ export function decideOrder(
       walkIn: visit.userId === null,
       firstVisit: visit.firstVisit,
       lines,
+      pricesIncludeTax: menu.pricesIncludeTax,
+      discountJpy: 0,
       note,
       status: 'in_preparation',
       paymentStatus: 'unpaid',

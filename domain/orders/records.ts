@@ -1,4 +1,7 @@
 import type { Temperature } from '../catalogue/vocabulary';
+import type { Bilingual } from '../language';
+import type { Portion, Pour } from '../menu/portions';
+import type { Pricing } from '../menu/records';
 import type { Adjustment, Receipt } from '../till/records';
 import type { Instant, PlainDate } from '../time';
 
@@ -8,17 +11,22 @@ type PaymentStatus = 'unpaid' | 'paid' | 'failed' | 'refunded';
 export const MAX_QTY = 5;
 export const MAX_LINES = 20;
 
-export interface OrderLine {
+export interface OrderedPour extends Pour {
+  nameSnapshot: Bilingual<'name'>;
+  abv: number | null;
+}
+
+/** Keeps its portion as it was when ordered, so that a cancellation returns just what was drawn. */
+export interface OrderLine extends Portion {
   id: string;
   orderId: string;
-  menuItemId: string;
-  sakeId: string;
-  /** The sake's name when it was ordered, in both languages. */
-  nameSnapshot: { nameJa: string; nameEn: string };
-  servingMl: number;
-  unitPriceJpy: number;
+  /** Only a glass has one. Whatever concerns sake reads `pours`, which covers flights too. */
+  sakeId: string | null;
+  nameSnapshot: Bilingual<'name'>;
+  pours: OrderedPour[];
   qty: number;
-  abv: number | null;
+  /** How many of them are on the house. */
+  compedQty: number;
   temperature: Temperature | null;
 }
 
@@ -29,7 +37,7 @@ export interface Totals {
   totalJpy: number;
 }
 
-export interface Order extends Totals {
+export interface Order extends Totals, Pricing {
   id: string;
   number: number;
   businessDay: PlainDate;
@@ -41,6 +49,8 @@ export interface Order extends Totals {
   walkIn: boolean;
   firstVisit: boolean;
   lines: OrderLine[];
+  /** Off the total, so it includes tax. */
+  discountJpy: number;
   note: string;
   status: OrderStatus;
   paymentStatus: PaymentStatus;

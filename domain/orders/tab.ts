@@ -39,9 +39,10 @@ export function tabOf(orders: readonly Order[]): Tab {
 /** Of what was served, to a tenth of a gram. `complete` is false if some sake's ABV is not recorded. */
 export function pureAlcoholOf(orders: readonly Order[]): { grams: number; complete: boolean } {
   const lines = orders.filter((order) => order.status === 'served').flatMap((order) => order.lines);
-  const alcoholMl = sumOf(lines, ({ servingMl, qty, abv }) => (servingMl * qty * (abv ?? 0)) / 100);
+  const pours = lines.flatMap((line) => line.pours.map((pour) => ({ ...pour, qty: line.qty })));
+  const alcoholMl = sumOf(pours, ({ servingMl, qty, abv }) => (servingMl * qty * (abv ?? 0)) / 100);
   return {
     grams: Math.round(alcoholMl * ALCOHOL_GRAMS_PER_ML * 10) / 10,
-    complete: lines.every((line) => line.abv !== null),
+    complete: pours.every((pour) => pour.abv !== null),
   };
 }

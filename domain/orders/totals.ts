@@ -1,21 +1,32 @@
+import type { Pricing } from '../menu/records';
 import { sumOf } from '../numbers';
 import type { OrderLine, Totals } from './records';
 
 const TAX_RATE_PERCENT = 10;
 
 /** Rounds half down in whole numbers, so no floating-point error can move a yen. */
-const taxOn = (amountJpy: number): number => Math.floor((amountJpy * TAX_RATE_PERCENT + 49) / 100);
-
-/** Tax is rounded once per order, as a qualified invoice requires. */
-export function totalsOf(lines: readonly Pick<OrderLine, 'unitPriceJpy' | 'qty'>[]): Totals {
-  const subtotalJpy = sumOf(lines, (line) => line.unitPriceJpy * line.qty);
-  const taxJpy = taxOn(subtotalJpy);
-  return { subtotalJpy, taxRatePercent: TAX_RATE_PERCENT, taxJpy, totalJpy: subtotalJpy + taxJpy };
-}
+const taxIn = (amountJpy: number, percentOfNet: number): number =>
+  Math.floor((amountJpy * TAX_RATE_PERCENT + percentOfNet / 2 - 1) / percentOfNet);
 
 /** The price that guests are shown: Japanese law wants it to include tax. */
-export const withTax = (priceJpy: number): number => priceJpy + taxOn(priceJpy);
+export const shownPrice = (priceJpy: number, { pricesIncludeTax }: Pricing): number =>
+  pricesIncludeTax ? priceJpy : priceJpy + taxIn(priceJpy, 100);
 
-/** Rounds down, because some round figures (¥600) have no whole-yen price and a guest must never pay more. */
-export const withoutTax = (displayedJpy: number): number =>
-  Math.floor((displayedJpy * 100) / (100 + TAX_RATE_PERCENT));
+/** Rounds down, because some round figures (¥600) have no whole-yen price before tax and a guest must never pay more. */
+export const storedPrice = (shownJpy: number, { pricesIncludeTax }: Pricing): number =>
+  pricesIncludeTax ? shownJpy : Math.max(1, Math.floor((shownJpy * 100) / (100 + TAX_RATE_PERCENT)));
+
+type PricedLine = Pick<OrderLine, 'unitPriceJpy' | 'qty'> & { compedQty?: number };
+
+export const chargeFor = ({ unitPriceJpy, qty, compedQty = 0 }: PricedLine): number =>
+  unitPriceJpy * (qty - compedQty);
+
+/**
+ * Tax is rounded once per order, as a qualified invoice requires. The tax within a total is always the tax that was
+ * added to its subtotal, so one rule serves both ways of pricing, and a discount too.
+ */
+export function totalsOf(lines: readonly PricedLine[], terms: Pricing & { discountJpy?: number }): Totals {
+  const totalJpy = Math.max(0, shownPrice(sumOf(lines, chargeFor), terms) - (terms.discountJpy ?? 0));
+  const taxJpy = taxIn(totalJpy, 100 + TAX_RATE_PERCENT);
+  return { subtotalJpy: totalJpy - taxJpy, taxRatePercent: TAX_RATE_PERCENT, taxJpy, totalJpy };
+}

@@ -1,6 +1,7 @@
 import { sumOf } from '../numbers';
 import type { Order, OrderLine, Totals } from '../orders/records';
 import { grandTotalOf } from '../orders/tab';
+import { totalsOf } from '../orders/totals';
 import { HOUR, japanTime, type PlainDate } from '../time';
 import { COUNTER_METHODS, type PaymentMethod, type TillEntry } from './records';
 
@@ -47,14 +48,16 @@ const tally = (items: readonly Totals[]): Tally => ({
 
 function bestSellersOf(sold: readonly Order[]): BestSeller[] {
   const sellers = new Map<string, BestSeller>();
-  for (const { sakeId, nameSnapshot, qty, servingMl, unitPriceJpy } of sold.flatMap((order) => order.lines)) {
-    const { servings = 0, ml = 0, subtotalJpy = 0 } = sellers.get(sakeId) ?? {};
-    sellers.set(sakeId, {
+  const lines = sold.flatMap((order) => order.lines.map((line) => ({ line, order })));
+  for (const { line, order } of lines) {
+    const { sakeId, menuItemId, nameSnapshot, qty, pours } = line;
+    const { servings = 0, ml = 0, subtotalJpy = 0 } = sellers.get(sakeId ?? menuItemId) ?? {};
+    sellers.set(sakeId ?? menuItemId, {
       sakeId,
       nameSnapshot,
       servings: servings + qty,
-      ml: ml + qty * servingMl,
-      subtotalJpy: subtotalJpy + qty * unitPriceJpy,
+      ml: ml + qty * sumOf(pours, (pour) => pour.servingMl),
+      subtotalJpy: subtotalJpy + totalsOf([line], order).subtotalJpy,
     });
   }
   return [...sellers.values()]

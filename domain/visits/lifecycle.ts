@@ -1,6 +1,7 @@
 import { visitEndFor } from '../bar/businessDay';
 import type { BarSettings } from '../bar/records';
 import type { Instant } from '../time';
+import { NO_COVERS } from './covers';
 import type { Visit } from './records';
 
 type Arrival = Pick<Visit, 'id' | 'userId' | 'guestName' | 'seat' | 'firstVisit'>;
@@ -8,6 +9,7 @@ type Arrival = Pick<Visit, 'id' | 'userId' | 'guestName' | 'seat' | 'firstVisit'
 export const startVisit = (arrival: Arrival, settings: BarSettings, now: Instant): Visit => ({
   ...arrival,
   holderId: arrival.userId ?? arrival.id,
+  covers: NO_COVERS,
   calls: [],
   checkedInAt: now,
   endsAt: visitEndFor(now, settings),

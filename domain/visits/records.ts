@@ -23,6 +23,12 @@ export interface StaffCall {
   answeredAt: Instant | null;
 }
 
+/** How many of a party pay the cover charge this business day, and for how many it is on an order already. */
+export interface Covers {
+  heads: number;
+  charged: number;
+}
+
 export interface Visit {
   id: string;
   /** The document's key: the guest's id, so nobody can hold two visits. A walk-in's is the visit's own id. */
@@ -32,6 +38,7 @@ export interface Visit {
   guestName: string | null;
   seat: string | null;
   firstVisit: boolean;
+  covers: Covers;
   /** At most one for each reason. */
   calls: StaffCall[];
   checkedInAt: Instant;

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { sakeIdsOf } from '../../domain/orders/placement';
+import { sakeIdsOf } from '../../domain/orders/lines';
 import type { Order } from '../../domain/orders/records';
 import { Host, type HostPose } from '../assets/art/Host';
 import { Button, IconButton, Row, Screen, Stack, Text, TopBar } from '../components/common';

@@ -29,7 +29,7 @@ const row = ({ label, value }: Fact) => html`<p class="row"><span>${label}</span
 
 export function receiptHtml(order: Order, receipt: Receipt, t: TFunction, locale: Locale): string {
   const words = describeReceipt(order, receipt, t, locale);
-  const { subtotal, tax, total } = describeTotals(order, t);
+  const { before, total, after } = describeTotals(order, t);
   const stamps = [words.paidStamp, words.refundStamp].map(
     (stamp) => stamp && html`<p class="stamp"><strong>${stamp.label}</strong>${stamp.date}</p>`,
   );
@@ -48,9 +48,9 @@ export function receiptHtml(order: Order, receipt: Receipt, t: TFunction, locale
     <section>${words.facts.map(row)}</section>
     <section>${lines}</section>
     <section>
-      ${row(subtotal)} ${row(tax)}
+      ${before.map(row)}
       <div class="total">${row(total)}</div>
-      ${row(words.ratedTotal)}
+      ${[words.ratedTotal, ...after].map(row)}
     </section>
     <footer>
       <p class="thanks">${t('till.receipt.thanks')}</p>

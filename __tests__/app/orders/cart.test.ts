@@ -1,7 +1,7 @@
 import type { InputOf } from '../../../domain/operations';
 import type { Order } from '../../../domain/orders/records';
 import { sendRequest } from '../../../src/api/operations';
-import { noteChanged, quantityChanged, temperatureChanged } from '../../../src/store/orders/cart';
+import { noteChanged, quantityChanged, reorderOf, temperatureChanged } from '../../../src/store/orders/cart';
 import { placeCart, refillCart, selectCartTotals } from '../../../src/store/orders/checkout';
 import { selectOrders } from '../../../src/store/orders/ownOrders';
 import { addToCart, orderFrom, storeAtBar } from '../../support/menu';
@@ -79,7 +79,7 @@ test('a cart changed after a lost reply keeps what was not ordered, for a second
   expect(cart()).toMatchObject({ lines: extras, placed: { number: 1, changedSince: true } });
 
   await place();
-  expect(orders[1]?.lines).toMatchObject(extras);
+  expect(reorderOf(orders[1]!)).toEqual(extras);
 });
 
 test('fewer glasses in the cart than were ordered still counts as a change', async () => {

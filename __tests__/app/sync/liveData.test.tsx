@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { EMPTY_MENU } from '../../../domain/menu/records';
 import type { InputOf } from '../../../domain/operations';
 import { HOUR, MINUTE, SECOND } from '../../../domain/time';
 import { listen } from '../../../src/api/feeds';
@@ -36,7 +37,7 @@ test('back from a dead spot, the phone catches up even though its listeners neve
   store.dispatch(networkChanged(false));
   await jest.advanceTimersByTimeAsync(20 * SECOND);
 
-  answer([{ feed: 'menu', cursor: 1, records: { current: { offers: {}, orderingPaused: true } } }]);
+  answer([{ feed: 'menu', cursor: 1, records: { current: { ...EMPTY_MENU, orderingPaused: true } } }]);
   store.dispatch(networkChanged(true));
   await jest.advanceTimersByTimeAsync(SECOND);
   stop();

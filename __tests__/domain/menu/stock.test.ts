@@ -1,14 +1,8 @@
 import fc from 'fast-check';
+import { returnStock, shortOf, takeStock } from '../../../domain/menu/draws';
 import { offerOn, servingList, withServings } from '../../../domain/menu/offers';
 import type { Offer } from '../../../domain/menu/records';
-import {
-  editStock,
-  returnStock,
-  shortPours,
-  switchStockUnit,
-  takeStock,
-  withStock,
-} from '../../../domain/menu/stock';
+import { editStock, switchStockUnit, withStock } from '../../../domain/menu/stock';
 import { sumOf } from '../../../domain/numbers';
 import { offerIn } from '../../support/orders';
 
@@ -20,10 +14,13 @@ const glassesOf = (...counts: number[]) =>
   counts.reduce((offer, count, index) => withStock(offer, String(SIZES[index]), count), offerIn(SIZES));
 const servingsOf = (offer: Offer) => offer.items.map((item) => item.stockServings);
 
+const shelvesOf = (kawakaze: Offer) => ({ offers: { kawakaze }, wares: [] });
+
 const pours = fc.array(
-  fc
-    .tuple(fc.constantFrom(...SIZES), fc.integer({ min: 1, max: 5 }))
-    .map(([servingMl, qty]) => ({ menuItemId: String(servingMl), servingMl, qty })),
+  fc.tuple(fc.constantFrom(...SIZES), fc.integer({ min: 1, max: 5 })).map(([servingMl, qty]) => {
+    const size = { menuItemId: String(servingMl), servingMl };
+    return { ...size, qty, pours: [{ ...size, sakeId: 'kawakaze' }], counted: false };
+  }),
   { maxLength: 5 },
 );
 const bottles = fc.nat(2000).map(bottleOf);
@@ -34,9 +31,11 @@ describe('stock', () => {
     fc.assert(
       fc.property(bottles, pours, (offer, wanted) => {
         const left = offer.stockMl! - sumOf(wanted, (pour) => pour.servingMl * pour.qty);
-        expect(shortPours(offer, wanted)).toEqual(left < 0 ? wanted : []);
+        expect(shortOf(shelvesOf(offer), wanted)).toEqual(left < 0 ? wanted : []);
         if (left >= 0)
-          expect(servingsOf(takeStock(offer, wanted))).toEqual(SIZES.map((ml) => Math.floor(left / ml)));
+          expect(servingsOf(takeStock(shelvesOf(offer), wanted).offers.kawakaze)).toEqual(
+            SIZES.map((ml) => Math.floor(left / ml)),
+          );
       }),
     );
   });
@@ -46,7 +45,9 @@ describe('stock', () => {
       fc.property(glasses, pours, (offer, wanted) => {
         const asked = (id: string) => sumOf(wanted, (pour) => (pour.menuItemId === id ? pour.qty : 0));
         const short = offer.items.filter((item) => asked(item.id) > item.stockServings).map(({ id }) => id);
-        expect(shortPours(offer, wanted)).toEqual(wanted.filter((pour) => short.includes(pour.menuItemId)));
+        expect(shortOf(shelvesOf(offer), wanted)).toEqual(
+          wanted.filter((pour) => short.includes(pour.menuItemId)),
+        );
       }),
     );
   });
@@ -54,7 +55,7 @@ describe('stock', () => {
   test('is as it was once what was taken is returned', () => {
     fc.assert(
       fc.property(fc.oneof(bottles, glasses), pours, (offer, wanted) => {
-        expect(returnStock(takeStock(offer, wanted), wanted)).toEqual(offer);
+        expect(returnStock(takeStock(shelvesOf(offer), wanted), wanted)).toEqual(shelvesOf(offer));
       }),
     );
   });

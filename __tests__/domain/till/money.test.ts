@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { DEFAULT_SETTINGS } from '../../../domain/bar/records';
+import { EMPTY_MENU } from '../../../domain/menu/records';
 import type { Order } from '../../../domain/orders/records';
 import { grandTotalOf, pureAlcoholOf, tabOf } from '../../../domain/orders/tab';
-import { totalsOf, withoutTax, withTax } from '../../../domain/orders/totals';
+import { shownPrice, storedPrice, totalsOf } from '../../../domain/orders/totals';
 import { cancelled } from '../../../domain/orders/transitions';
 import { COUNTER_METHODS, type PaymentMethod, type TillEntry } from '../../../domain/till/records';
 import { dayReportOf } from '../../../domain/till/report';
@@ -25,13 +26,18 @@ describe('tax', () => {
     [[856], 86],
     [[106, 106], 21],
   ])('on lines of ¥%j is ¥%i', (prices, taxJpy) => {
-    expect(totalsOf(prices.map((unitPriceJpy) => ({ unitPriceJpy, qty: 1 }))).taxJpy).toBe(taxJpy);
+    expect(
+      totalsOf(
+        prices.map((unitPriceJpy) => ({ unitPriceJpy, qty: 1 })),
+        EMPTY_MENU,
+      ).taxJpy,
+    ).toBe(taxJpy);
   });
 
   test('is the nearest yen to a tenth of the subtotal, with a half going down', () => {
     fc.assert(
       fc.property(fc.array(fc.record({ unitPriceJpy: price, qty }), { maxLength: 20 }), (lines) => {
-        const { subtotalJpy, taxJpy, totalJpy } = totalsOf(lines);
+        const { subtotalJpy, taxJpy, totalJpy } = totalsOf(lines, EMPTY_MENU);
         expect(subtotalJpy - 10 * taxJpy).toBeGreaterThanOrEqual(-4);
         expect(subtotalJpy - 10 * taxJpy).toBeLessThanOrEqual(5);
         expect(totalJpy).toBe(subtotalJpy + taxJpy);
@@ -42,7 +48,7 @@ describe('tax', () => {
   test('taken out of a displayed price and put back never raises it, and lowers it by a yen at most', () => {
     fc.assert(
       fc.property(price, (displayed) => {
-        expect([0, 1]).toContain(displayed - withTax(withoutTax(displayed)));
+        expect([0, 1]).toContain(displayed - shownPrice(storedPrice(displayed, EMPTY_MENU), EMPTY_MENU));
       }),
     );
   });

@@ -1,6 +1,7 @@
 import { emptyOffer, MAX_MENU_SAKES, MAX_SERVING_SIZES } from '../../menu/offers';
+import { EMPTY_MENU } from '../../menu/records';
 import { isInStock } from '../../menu/servings';
-import { withoutTax, withTax } from '../../orders/totals';
+import { shownPrice, storedPrice } from '../../orders/totals';
 import { editOffer, type OfferEdit } from '../edits';
 import type { Entry } from '../sheet/types';
 import type { Catalogue, ImportPlan, PlannedSake } from './types';
@@ -27,17 +28,25 @@ export function planOffer(planned: PlannedSake, entry: Entry, { plan, includeTax
     const cell = { row: entry.row, column: priceColumn, value: String(price) };
     const stored = items.find((item) => item.servingMl === servingMl);
     const taxed = includesTax ?? includeTax;
-    const priceJpy = taxed ? Math.max(1, withoutTax(price)) : price;
+    const priceJpy = taxed ? storedPrice(price, EMPTY_MENU) : price;
     if (stored && stock !== null && stock !== stored.stockServings) planned.keptStock = true;
-    if (stored && (stored.priceJpy === priceJpy || (taxed && withTax(stored.priceJpy) === price))) continue;
+    if (
+      stored &&
+      (stored.priceJpy === priceJpy || (taxed && shownPrice(stored.priceJpy, EMPTY_MENU) === price))
+    )
+      continue;
 
     const sizes = new Set([...items, ...servings, { servingMl }].map((serving) => serving.servingMl));
     if (sizes.size > MAX_SERVING_SIZES) {
       plan.problems.push({ code: 'too_many_sizes', ...cell, details: { max: MAX_SERVING_SIZES } });
       continue;
     }
-    if (taxed && withTax(priceJpy) !== price) {
-      plan.adjustments.push({ code: 'price_lowered', ...cell, details: { result: withTax(priceJpy) } });
+    if (taxed && shownPrice(priceJpy, EMPTY_MENU) !== price) {
+      plan.adjustments.push({
+        code: 'price_lowered',
+        ...cell,
+        details: { result: shownPrice(priceJpy, EMPTY_MENU) },
+      });
     }
     const id = stored?.id ?? idFrom([sakeId, servingMl, ...items.map((item) => item.id)].join());
     servings.push({ id, servingMl, priceJpy, openingStock: stock ?? 0 });

@@ -4,7 +4,7 @@ import { awardBadges } from '../../../domain/journal/badges';
 import { afterTasting, afterVisit, noProgress, type Tasting } from '../../../domain/journal/progress';
 import type { BadgeDef, Progress } from '../../../domain/journal/records';
 import { STARTER_BADGES } from '../../../domain/journal/starterBadges';
-import { sakeIdsOf } from '../../../domain/orders/placement';
+import { sakeIdsOf } from '../../../domain/orders/lines';
 import type { Order } from '../../../domain/orders/records';
 import type { Instant, PlainDate } from '../../../domain/time';
 import type { Reader, Transaction } from '../database';
@@ -45,7 +45,10 @@ export async function recordServed(tx: Transaction, order: Order, now: Instant):
   // A glass served while its guest's account is being deleted must not start their journal again.
   if (!isMember(guest)) return;
 
-  lines.forEach(({ id: orderLineId, sakeId, servingMl, qty }, index) => {
+  const pours = lines.flatMap((line) =>
+    line.pours.map((pour) => ({ ...pour, orderLineId: line.id, qty: line.qty })),
+  );
+  pours.forEach(({ orderLineId, sakeId, servingMl, qty }, index) => {
     const id = `served_${order.id}_${index}`;
     const serving = { servingMl, qty };
     tx.set('history', id, { id, userId, sakeId, type: 'served', orderLineId, serving, businessDay, at: now });

@@ -1,11 +1,11 @@
 import { FORMAT } from '../../../domain/format';
 import { rebuildPack } from '../catalogue/packs';
 import type { MigrationStep, StepsTo } from '../database/migrate';
+import { addWares } from './2/wares';
 
 /** By the format that each leads to. A released migration is never changed. */
 const MIGRATIONS: Record<number, MigrationStep[]> = {
-  // The database records its format and edition; every record stays as it is.
-  2: [],
+  2: [...addWares],
 };
 
 /** Ends every upgrade, so that no migration need mind the packs or the search keys. */

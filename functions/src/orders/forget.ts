@@ -16,7 +16,7 @@ async function anonymise(tx: Transaction, page: Order[], now: Instant): Promise<
     page.map(({ id }) => id),
   )) {
     const kept = order.status === 'in_preparation' ? cancelled(order, null, now) : order;
-    if (kept !== order) await restock(tx, order);
+    if (kept !== order) await restock(tx, order.lines);
     // The note goes too: it is in the guest's own words.
     tx.set('orders', order.id, { ...kept, userId: null, guestName: null, note: '' });
   }

@@ -1,6 +1,7 @@
 import { businessDayOf } from '../../../domain/bar/businessDay';
+import { CURRENT } from '../../../domain/collections';
 import type { Placement } from '../../../domain/orders/operations';
-import { decideOrder, sakeIdsOf, type BarState, type OrderRequest } from '../../../domain/orders/placement';
+import { decideOrder, type BarState, type OrderRequest } from '../../../domain/orders/placement';
 import type { Order } from '../../../domain/orders/records';
 import { refuse } from '../../../domain/refusal';
 import { addDays, japanDate, type Instant } from '../../../domain/time';
@@ -8,7 +9,7 @@ import { isActive, type Visit } from '../../../domain/visits/records';
 import { readSettings } from '../bar/settings';
 import { atomic } from '../core/handler';
 import type { Transaction } from '../database';
-import { readMenu, writeOffers } from '../menu/offers';
+import { readMenu } from '../menu/offers';
 import { walkInVisit } from '../visits/tabs';
 
 async function nextNumber(tx: Transaction, now: Instant): Promise<Pick<Order, 'businessDay' | 'number'>> {
@@ -31,7 +32,7 @@ async function readBar(tx: Transaction, { orderId, lines }: OrderRequest, now: I
     readMenu(tx),
     readSettings(tx),
     nextNumber(tx, now),
-    Promise.all(sakeIdsOf(lines).map((sakeId) => tx.get('sakes', sakeId))),
+    Promise.all([...new Set(lines.flatMap((line) => line.sakeIds))].map((sakeId) => tx.get('sakes', sakeId))),
   ]);
   const sakes = found.filter((sake) => sake !== undefined);
   return { first, bar: { ...numbering, createdAt: now, menu, seats, sakes } };
@@ -40,16 +41,12 @@ async function readBar(tx: Transaction, { orderId, lines }: OrderRequest, now: I
 const repeatOf = (order: Order, isOwn: boolean): Placement =>
   isOwn ? { order, repeated: true } : refuse('forbidden');
 
-async function place(
-  tx: Transaction,
-  request: OrderRequest,
-  visit: Visit,
-  bar: BarState,
-): Promise<Placement> {
-  const { order, offers } = decideOrder(request, visit, bar);
+function place(tx: Transaction, request: OrderRequest, before: Visit, bar: BarState): Placement {
+  const { order, menu, visit } = decideOrder(request, before, bar);
   tx.set('orders', order.id, order);
   tx.set('orderCounters', order.businessDay, { lastNumber: order.number });
-  await writeOffers(tx, offers);
+  if (menu !== bar.menu) tx.set('menu', CURRENT, menu);
+  if (visit !== before) tx.set('visits', visit.holderId, visit);
   return { order, repeated: false };
 }
 

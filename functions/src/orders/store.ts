@@ -1,10 +1,11 @@
-import { returnStock } from '../../../domain/menu/stock';
-import { linesOf, sakeIdsOf } from '../../../domain/orders/placement';
+import { CURRENT } from '../../../domain/collections';
+import { returnStock, type Draw } from '../../../domain/menu/draws';
+import { sakeIdsOf } from '../../../domain/orders/lines';
 import type { Order } from '../../../domain/orders/records';
 import { refuse } from '../../../domain/refusal';
 import type { Instant } from '../../../domain/time';
 import type { Reader, Transaction } from '../database';
-import { readOffer, writeOffers } from '../menu/offers';
+import { readMenu, readOffer, writeOffers } from '../menu/offers';
 
 export const readOrder = async (reader: Reader, orderId: string): Promise<Order> =>
   (await reader.get('orders', orderId)) ?? refuse('not_found');
@@ -23,9 +24,14 @@ export function flagForCounter(tx: Transaction, orders: readonly Order[], now: I
   }
 }
 
-/** Returns what the order reserved, also to a sake that has since left the menu. */
-export async function restock(tx: Transaction, { lines }: Order): Promise<void> {
-  const offers = await Promise.all(sakeIdsOf(lines).map((sakeId) => readOffer(tx, sakeId)));
-  const restocked = offers.flatMap((offer) => (offer ? returnStock(offer, linesOf(offer, lines)) : []));
-  await writeOffers(tx, restocked);
+/** Returns what these lines drew, also to a sake that has since left the menu. */
+export async function restock(tx: Transaction, lines: readonly Draw[]): Promise<void> {
+  const [menu, found] = await Promise.all([
+    readMenu(tx),
+    Promise.all(sakeIdsOf(lines).map((sakeId) => readOffer(tx, sakeId))),
+  ]);
+  const drawnOn = Object.fromEntries(found.flatMap((offer) => (offer ? [[offer.sakeId, offer]] : [])));
+  const { offers, wares } = returnStock({ offers: drawnOn, wares: menu.wares }, lines);
+  if (wares !== menu.wares) tx.set('menu', CURRENT, { ...menu, wares });
+  await writeOffers(tx, Object.values(offers));
 }

@@ -28,7 +28,7 @@ export const cancelOrder = atomic(
     if (order === before) return null;
     tx.set('orders', orderId, order);
     announceOrder(tx, services, order);
-    await Promise.all([restock(tx, order), closeTabAfter(tx, order, now)]);
+    await Promise.all([restock(tx, order.lines), closeTabAfter(tx, order, now)]);
     return null;
   },
 );

@@ -6,11 +6,10 @@ import { namesOf } from '../../../domain/catalogue/names';
 import { without } from '../../../domain/lists';
 import type { MenuItem } from '../../../domain/menu/records';
 import { isInStock, leadItem } from '../../../domain/menu/servings';
-import { withTax } from '../../../domain/orders/totals';
 import { useLocale } from '../../i18n';
 import { selectBreweryOf, selectSake } from '../../store/catalogue';
 import { useAppSelector } from '../../store/hooks';
-import { selectMenuOffer } from '../../store/menu/offers';
+import { selectMenuOffer, useShownPrice } from '../../store/menu/offers';
 import { space } from '../../theme';
 import { formatYen } from '../../utils/format';
 import { SakeOrigin } from '../catalogue/SakeOrigin';
@@ -81,12 +80,13 @@ export const MenuRow = memo(function MenuRow({ sakeId, onAdd, onPress }: Props) 
 
 function LeadPrice({ item }: { item: MenuItem }) {
   const { t } = useTranslation();
+  const shown = useShownPrice();
   const inStock = isInStock(item);
   return (
     <>
       <Text variant="caption">{t('common.ml', { ml: item.servingMl })}</Text>
       <Text variant="strong" color={inStock ? 'heading' : 'dim'}>
-        {formatYen(withTax(item.priceJpy))}
+        {formatYen(shown(item.priceJpy))}
       </Text>
       <Text variant="caption" color={inStock && item.stockServings <= FEW_LEFT ? 'warning' : 'dim'}>
         {inStock ? t('menu.list.left', { count: item.stockServings }) : t('common.soldOut')}
@@ -97,6 +97,7 @@ function LeadPrice({ item }: { item: MenuItem }) {
 
 function OtherSizes({ items }: { items: MenuItem[] }) {
   const { t } = useTranslation();
+  const shown = useShownPrice();
   if (items.length === 0) return null;
   return (
     <Row wrap style={styles.sizes}>
@@ -104,7 +105,7 @@ function OtherSizes({ items }: { items: MenuItem[] }) {
         <Text key={item.id} variant="caption">
           {t('common.ml', { ml: item.servingMl })}{' '}
           <Text variant="caption" color={isInStock(item) ? 'body' : 'dim'}>
-            {isInStock(item) ? formatYen(withTax(item.priceJpy)) : t('common.soldOut')}
+            {isInStock(item) ? formatYen(shown(item.priceJpy)) : t('common.soldOut')}
           </Text>
         </Text>
       ))}

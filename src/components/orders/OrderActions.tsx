@@ -63,7 +63,7 @@ export function OrderActions({ order, onCallStaff }: Props) {
       </>
     );
   }
-  const [first] = order.lines;
+  const [first] = order.lines.flatMap((line) => line.pours);
   if (!order.open || !first)
     return <ButtonPair minor={again} main={{ label: t('menu.open'), onPress: openMenu }} />;
   return (

@@ -25,7 +25,7 @@ export function OrderCard({ order, onPress }: { order: Order; onPress: () => voi
   );
   return (
     <LinkCard
-      picture={<Bottle sake={{ id: first.sakeId, ...first.nameSnapshot }} height={56} />}
+      picture={<Bottle sake={{ id: first.sakeId ?? first.menuItemId, ...first.nameSnapshot }} height={56} />}
       title={t('orders.orderNumber', { number: order.number })}
       line={others.length > 0 ? `${glasses} ${t('orders.andMore', { count: others.length })}` : glasses}
       right={

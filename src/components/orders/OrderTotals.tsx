@@ -1,17 +1,22 @@
 import { useTranslation } from 'react-i18next';
+import type { Pricing } from '../../../domain/menu/records';
 import type { Totals } from '../../../domain/orders/records';
 import { describeTotals } from '../../utils/orderText';
 import { FactRow, Rule, Stack } from '../common';
 
-export function OrderTotals({ totals }: { totals: Totals }) {
+export function OrderTotals({ totals }: { totals: Totals & Pricing }) {
   const { t } = useTranslation();
-  const { subtotal, tax, total } = describeTotals(totals, t);
+  const { before, total, after } = describeTotals(totals, t);
   return (
     <Stack gap="md">
-      <FactRow {...subtotal} />
-      <FactRow {...tax} />
-      <Rule color="strongRule" />
+      {before.map((fact) => (
+        <FactRow key={fact.label} {...fact} />
+      ))}
+      {before.length > 0 && <Rule color="strongRule" />}
       <FactRow strong {...total} />
+      {after.map((fact) => (
+        <FactRow key={fact.label} {...fact} />
+      ))}
     </Stack>
   );
 }

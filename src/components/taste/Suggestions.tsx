@@ -7,13 +7,12 @@ import { FOOD_TERMS, FOODS, type Food } from '../../../domain/catalogue/vocabula
 import { localised } from '../../../domain/language';
 import type { MenuItem } from '../../../domain/menu/records';
 import { leadItem } from '../../../domain/menu/servings';
-import { withTax } from '../../../domain/orders/totals';
 import { suggest, type Reason, type Suggestion } from '../../../domain/taste/suggest';
 import type { Taste } from '../../../domain/taste/taste';
 import { useLocale } from '../../i18n';
 import { selectSakes } from '../../store/catalogue';
 import { useAppSelector } from '../../store/hooks';
-import { selectMenu } from '../../store/menu/offers';
+import { selectMenu, useShownPrice } from '../../store/menu/offers';
 import { selectVerdicts } from '../../store/taste';
 import { colors, space } from '../../theme';
 import { formatYen, joinFacts } from '../../utils/format';
@@ -99,6 +98,7 @@ interface CardProps extends Suggestion {
 
 function SuggestionCard({ sake, reasons, glass, best, onAdd }: CardProps) {
   const { t } = useTranslation();
+  const shown = useShownPrice();
   const locale = useLocale();
   const navigation = useNavigation();
   const { primary, secondary } = namesOf(sake, locale);
@@ -134,7 +134,7 @@ function SuggestionCard({ sake, reasons, glass, best, onAdd }: CardProps) {
       </Stack>
       <Row gap="sm">
         <Stack fill accessible>
-          <Text variant="strong">{formatYen(withTax(glass.priceJpy))}</Text>
+          <Text variant="strong">{formatYen(shown(glass.priceJpy))}</Text>
           <Text variant="caption">
             {joinFacts(t('common.ml', { ml: glass.servingMl }), t('common.taxIncluded'))}
           </Text>

@@ -58,8 +58,8 @@ export function DayReportView({ report }: { report: DayReport }) {
             title={t('till.closing.bestSellers')}
             right={<Text variant="small">{t('till.closing.beforeTax')}</Text>}
           >
-            {report.bestSellers.map((seller) => (
-              <SellerRow key={seller.sakeId} {...seller} />
+            {report.bestSellers.map((seller, rank) => (
+              <SellerRow key={rank} {...seller} />
             ))}
           </Section>
         </>
@@ -83,7 +83,7 @@ function SellerRow({ sakeId, nameSnapshot, servings, ml, subtotalJpy }: BestSell
   const { t } = useTranslation();
   return (
     <Row accessible gap="md">
-      <SakeThumbnail sake={{ id: sakeId, ...nameSnapshot }} size={48} />
+      <SakeThumbnail sake={{ id: sakeId ?? '', ...nameSnapshot }} size={48} />
       <Stack fill>
         <Text variant="label">{localised(nameSnapshot, 'name', useLocale())}</Text>
         <Text variant="small">

@@ -2,7 +2,13 @@ export const orders = {
   orderNumber: 'Order {{number}}',
   viewOrder: 'View order {{number}}',
   andMore: '+{{count}}\u00a0more',
-  totals: { subtotal: 'Subtotal', tax: 'Consumption tax {{rate}}%', total: 'Total' },
+  totals: {
+    subtotal: 'Subtotal',
+    tax: 'Consumption tax {{rate}}%',
+    total: 'Total',
+    taxWithin: 'Of which consumption tax {{rate}}%',
+  },
+  flightSize: '{{pours}} pours of {{ml}}\u00a0ml',
   serving: {
     size: 'Size',
     quantity: 'Quantity',
@@ -34,6 +40,7 @@ export const orders = {
     empty: 'Your cart is empty',
     emptyHint: 'Pick a glass from tonight’s menu.',
     remove: 'Remove {{name}}',
+    withdrawn: 'Something no longer sold',
     beforeTax: 'before tax',
     priceChanged: 'The price changed from {{before}} to {{after}}, tax included.',
     sizeChanged: 'This serving is now {{ml}} ml.',
@@ -134,6 +141,7 @@ export const orders = {
   },
   refusals: {
     sold_out: 'Sold out or not enough left: {{namesEn}}. Nothing was ordered.',
+    off_menu: 'Something in this order is no longer on the menu. Nothing was ordered.',
     price_changed: 'A price has just changed, so nothing was ordered. Please check the new total.',
     temperature_unavailable: 'That temperature is no longer offered for {{namesEn}}. Please choose another.',
     ordering_paused: 'The bar has paused ordering. Please try again shortly, or ask the staff.',

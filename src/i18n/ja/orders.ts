@@ -5,7 +5,13 @@ export const orders: Japanese<typeof english> = {
   orderNumber: '注文{{number}}番',
   viewOrder: '注文{{number}}番を見る',
   andMore: 'ほか{{count}}品',
-  totals: { subtotal: '小計', tax: '消費税（{{rate}}%）', total: '合計' },
+  totals: {
+    subtotal: '小計',
+    tax: '消費税（{{rate}}%）',
+    total: '合計',
+    taxWithin: 'うち消費税（{{rate}}%）',
+  },
+  flightSize: '{{pours}}種 各{{ml}}\u00a0ml',
   serving: {
     size: 'サイズ',
     quantity: '杯数',
@@ -34,6 +40,7 @@ export const orders: Japanese<typeof english> = {
     empty: 'カートは空です',
     emptyHint: '本日のメニューからお選びください。',
     remove: '{{name}}を削除',
+    withdrawn: '提供を終了した品',
     beforeTax: '税抜',
     priceChanged: '価格が{{before}}から{{after}}（税込）に変わりました。',
     sizeChanged: 'サイズが{{ml}} mlに変わりました。',
@@ -127,6 +134,7 @@ export const orders: Japanese<typeof english> = {
   },
   refusals: {
     sold_out: '{{namesJa}}は売り切れか、残りが不足しています。ご注文は確定していません。',
+    off_menu: '提供を終了した品が含まれているため、注文されていません。',
     price_changed: '価格が変更されたため、ご注文は確定していません。新しい合計をご確認ください。',
     temperature_unavailable:
       '{{namesJa}}は、ご指定の温度でご用意できなくなりました。別の温度をお選びください。',

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { namesOf } from '../../../domain/catalogue/names';
 import type { Sake } from '../../../domain/catalogue/records';
 import type { Offer } from '../../../domain/menu/records';
-import { withTax } from '../../../domain/orders/totals';
 import { DesignationTag } from '../../components/catalogue/DesignationTag';
 import { SakeList } from '../../components/catalogue/editor/SakeList';
 import { TextLink } from '../../components/catalogue/editor/TextLink';
@@ -25,6 +24,7 @@ import { useDialogs } from '../../context/dialogs';
 import { useLocale } from '../../i18n';
 import { selectSakesWithoutReading } from '../../store/catalogue';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
+import { useShownPrice } from '../../store/menu/offers';
 import type { ScreenProps } from '../../types/routes';
 import { formatYen } from '../../utils/format';
 
@@ -59,6 +59,7 @@ function MoreActions({ navigation }: Pick<Props, 'navigation'>) {
 
 function SaleFacts({ sake, offer }: { sake: Sake; offer: Offer | undefined }) {
   const { t } = useTranslation();
+  const shown = useShownPrice();
   const [smallest] = offer?.items ?? [];
   return (
     <>
@@ -70,7 +71,7 @@ function SaleFacts({ sake, offer }: { sake: Sake; offer: Offer | undefined }) {
         {smallest
           ? t('catalogue.sakes.price', {
               ml: smallest.servingMl,
-              price: formatYen(withTax(smallest.priceJpy)),
+              price: formatYen(shown(smallest.priceJpy)),
             })
           : t('catalogue.filters.unpriced')}
       </Text>

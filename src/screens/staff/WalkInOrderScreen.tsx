@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { sumOf } from '../../../domain/numbers';
-import { totalsOf } from '../../../domain/orders/totals';
 import {
   Button,
   Loadable,
@@ -19,6 +18,7 @@ import { WalkInMenu } from '../../components/orders/board/WalkInMenu';
 import { PlaceWalkInButton, WalkInSlip } from '../../components/orders/board/WalkInSlip';
 import { ServingSheet } from '../../components/orders/cart/ServingSheet';
 import { useFeedLoading } from '../../store/hooks';
+import { useShownPrice } from '../../store/menu/offers';
 import { lineAdded } from '../../store/orders/cart';
 import { colors, space } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
@@ -32,6 +32,7 @@ export default function WalkInOrderScreen({ route }: ScreenProps<'WalkInOrder'>)
   const [sakeId, setSakeId] = useState<string>();
   const [reviewing, setReviewing] = useState(false);
   const draft = useWalkInDraft(route.params?.seat ?? null, () => setReviewing(false));
+  const shown = useShownPrice();
   const glasses = sumOf(draft.lines, (line) => line.qty);
 
   const reviewButton = !tablet && glasses > 0 && (
@@ -70,7 +71,7 @@ export default function WalkInOrderScreen({ route }: ScreenProps<'WalkInOrder'>)
           renderButtons={(line, disabled) => (
             <Button
               label={t('orders.walkIn.add')}
-              detail={formatYen(totalsOf([line]).totalJpy)}
+              detail={formatYen(shown(line.unitPriceJpy * line.qty))}
               disabled={disabled || draft.busy}
               onPress={() => {
                 draft.edit(lineAdded(line));

@@ -1,6 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { EMPTY_MENU, type Offer } from '../../../domain/menu/records';
+import { wareOn } from '../../../domain/menu/portions';
+import { EMPTY_MENU, type Offer, type Pricing, type Ware } from '../../../domain/menu/records';
 import { isInStock } from '../../../domain/menu/servings';
+import { shownPrice } from '../../../domain/orders/totals';
+import { useAppSelector } from '../hooks';
 import type { RootState } from '../reducer';
 import { onlyRecordOf, recordsOf } from '../sync/records';
 
@@ -24,3 +27,18 @@ export const selectSoldOutIds = createSelector([selectMenu], ({ offers }) =>
     .filter(({ items }) => !items.some(isInStock))
     .map(({ sakeId }) => sakeId),
 );
+
+export const selectWare = (state: RootState, wareId: string): Ware | undefined =>
+  wareOn(selectMenu(state), wareId);
+
+/** Apart from the menu, so that a sale redraws no price. */
+export const selectPricing = createSelector(
+  [(state: RootState) => selectMenu(state).pricesIncludeTax],
+  (pricesIncludeTax): Pricing => ({ pricesIncludeTax }),
+);
+
+/** Turns a stored price into the one that guests see. */
+export function useShownPrice(): (priceJpy: number) => number {
+  const pricing = useAppSelector(selectPricing);
+  return (priceJpy) => shownPrice(priceJpy, pricing);
+}

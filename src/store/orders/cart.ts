@@ -1,15 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { sumOf } from '../../../domain/numbers';
+import { sakeIdsOf, type RequestedLine } from '../../../domain/orders/lines';
 import { MAX_LINES, MAX_QTY, type Order, type OrderLine } from '../../../domain/orders/records';
 import { feedsDelivered } from '../sync/feeds';
 
-/** `unitPriceJpy` is the price when the line was chosen, kept so that a change can be pointed out. */
-export type CartLine = Pick<
-  OrderLine,
-  'sakeId' | 'menuItemId' | 'servingMl' | 'unitPriceJpy' | 'qty' | 'temperature'
->;
+/** The size and price are as they were when the line was chosen, kept so that a change can be pointed out. */
+export type CartLine = RequestedLine & Pick<OrderLine, 'servingMl' | 'unitPriceJpy'>;
 
-type LineIdentity = Pick<CartLine, 'menuItemId' | 'temperature'>;
+type LineIdentity = Omit<RequestedLine, 'qty'>;
 
 interface CartState {
   lines: CartLine[];
@@ -22,21 +20,31 @@ interface CartState {
 
 const initialState: CartState = { lines: [], note: '', orderId: null, placed: null };
 
-export const keyOfLine = ({ menuItemId, temperature }: LineIdentity): string =>
-  `${menuItemId}/${temperature}`;
+export const keyOfLine = ({ menuItemId, sakeIds, temperature }: LineIdentity): string =>
+  [menuItemId, ...sakeIds, temperature].join('/');
 
 export const findLine = <Line extends LineIdentity>(lines: readonly Line[], wanted: LineIdentity) =>
   lines.find((line) => keyOfLine(line) === keyOfLine(wanted));
 
+/** What was chosen for an order, as lines of a cart. Nobody chooses the cover. */
+export const reorderOf = ({ lines }: Pick<Order, 'lines'>): CartLine[] =>
+  lines
+    .filter(({ kind }) => kind !== 'cover')
+    .map((line) => {
+      const { menuItemId, servingMl, unitPriceJpy, qty, temperature } = line;
+      return { menuItemId, sakeIds: sakeIdsOf([line]), servingMl, unitPriceJpy, qty, temperature };
+    });
+
 /** Takes what was ordered out of the cart and leaves the rest. */
 function settle(cart: CartState, order: Order): void {
   if (order.id !== cart.orderId) return;
+  const ordered = reorderOf(order);
   const sameNote = cart.note.trim() === order.note;
   const sameLines =
-    cart.lines.length === order.lines.length &&
-    cart.lines.every((line) => findLine(order.lines, line)?.qty === line.qty);
+    cart.lines.length === ordered.length &&
+    cart.lines.every((line) => findLine(ordered, line)?.qty === line.qty);
   cart.lines = cart.lines
-    .map((line) => ({ ...line, qty: line.qty - (findLine(order.lines, line)?.qty ?? 0) }))
+    .map((line) => ({ ...line, qty: line.qty - (findLine(ordered, line)?.qty ?? 0) }))
     .filter((line) => line.qty > 0);
   if (sameNote || cart.lines.length === 0) cart.note = '';
   cart.orderId = null;

@@ -1,48 +1,61 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { offerOn } from '../../../domain/menu/offers';
-import type { Menu, MenuItem } from '../../../domain/menu/records';
-import { shortPours } from '../../../domain/menu/stock';
+import { portionsLeft, shortOf } from '../../../domain/menu/draws';
+import { portionOf } from '../../../domain/menu/portions';
+import type { Menu, Pricing } from '../../../domain/menu/records';
 import type { Outcome } from '../../../domain/operations';
+import { coverDue, type RequestedLine } from '../../../domain/orders/lines';
 import type { Placement } from '../../../domain/orders/operations';
-import { linesOf, type RequestedLine } from '../../../domain/orders/placement';
 import type { Order, Totals } from '../../../domain/orders/records';
 import { totalsOf } from '../../../domain/orders/totals';
 import { isTemporary } from '../../../domain/refusal';
+import { NO_COVERS } from '../../../domain/visits/covers';
 import { newId } from '../../device/ids';
 import { selectMenu } from '../menu/offers';
 import { recordPreviewed } from '../sync/feeds';
 import { askAndRefresh, pollFeeds } from '../sync/poll';
 import type { AppThunk } from '../types';
-import { findLine, lineAdded, orderIdChosen, orderPlaced, selectCartLines, type CartLine } from './cart';
+import {
+  findLine,
+  lineAdded,
+  orderIdChosen,
+  orderPlaced,
+  reorderOf,
+  selectCartLines,
+  type CartLine,
+} from './cart';
 
-/** A cart line held against the live menu. `item` is missing once its size has left the menu. */
+/** A cart line held against the live menu. */
 export interface CheckedLine {
   line: CartLine;
   /** The same line at the menu's present size and price. */
   current: CartLine;
-  item: MenuItem | undefined;
+  /** Null once it has left the menu. */
+  left: number | null;
   short: boolean;
 }
 
-const checkLines = (lines: readonly CartLine[], menu: Menu): CheckedLine[] =>
-  lines.map((line) => {
-    const offer = offerOn(menu, line.sakeId);
-    const item = offer?.items.find(({ id }) => id === line.menuItemId);
-    return {
-      line,
-      current: item ? { ...line, servingMl: item.servingMl, unitPriceJpy: item.priceJpy } : line,
-      item,
-      short: !offer || shortPours(offer, linesOf(offer, lines)).includes(line),
-    };
+function checkLines(lines: readonly CartLine[], menu: Menu): CheckedLine[] {
+  const onSale = lines.flatMap((line) => {
+    const portion = portionOf(menu, line);
+    return portion ? { ...line, ...portion } : [];
   });
+  const short = shortOf(menu, onSale);
+  return lines.map((line) => {
+    const current = findLine(onSale, line);
+    if (!current) return { line, current: line, left: null, short: true };
+    return { line, current, left: portionsLeft(menu, current), short: short.includes(current) };
+  });
+}
 
-/** At the menu's present prices, by the very function that the server decides with. */
-export const cartTotals = (lines: readonly CartLine[], menu: Menu): Totals =>
-  totalsOf(checkLines(lines, menu).map(({ current }) => current));
+/** At the menu's present prices and with any cover that is due, by the very function that the server decides with. */
+export function cartTotals(lines: readonly CartLine[], menu: Menu, covers = NO_COVERS): Totals & Pricing {
+  const current = lines.map((line) => ({ ...line, ...portionOf(menu, line) }));
+  const totals = totalsOf([...current, ...coverDue(menu, covers)], menu);
+  return { ...totals, pricesIncludeTax: menu.pricesIncludeTax };
+}
 
-/** All that the server accepts of a line: it does the pricing itself. */
 export const requestedLines = (lines: readonly CartLine[]): RequestedLine[] =>
-  lines.map(({ sakeId, menuItemId, qty, temperature }) => ({ sakeId, menuItemId, qty, temperature }));
+  lines.map(({ menuItemId, sakeIds, qty, temperature }) => ({ menuItemId, sakeIds, qty, temperature }));
 
 export const selectCheckedLines = createSelector([selectCartLines, selectMenu], checkLines);
 export const selectCartTotals = createSelector([selectCartLines, selectMenu], cartTotals);
@@ -68,9 +81,9 @@ export const placeCart =
 
 /** Tops the cart up to an earlier order, so that asking twice does not double it. */
 export const refillCart =
-  ({ lines }: Order): AppThunk =>
+  (order: Order): AppThunk =>
   (dispatch, getState) => {
-    for (const { id, orderId, nameSnapshot, abv, ...line } of lines) {
+    for (const line of reorderOf(order)) {
       const missing = line.qty - (findLine(selectCartLines(getState()), line)?.qty ?? 0);
       if (missing > 0) dispatch(lineAdded({ ...line, qty: missing }));
     }

@@ -11,12 +11,11 @@ import { DESIGNATION_TERMS, METHOD_TERMS } from '../../../../domain/catalogue/vo
 import { localised, type Bilingual, type Locale } from '../../../../domain/language';
 import { termOfRice, type TermId } from '../../../../domain/learn/glossary';
 import type { MenuItem } from '../../../../domain/menu/records';
-import { withTax } from '../../../../domain/orders/totals';
 import { useLocale } from '../../../i18n';
 import { selectBreweryOf } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
 import { selectScore } from '../../../store/journal/ratings';
-import { selectMenuOffer } from '../../../store/menu/offers';
+import { selectMenuOffer, useShownPrice } from '../../../store/menu/offers';
 import { colors, radius, space } from '../../../theme';
 import { formatYen, joinFacts } from '../../../utils/format';
 import { AverageScore, Band, Row, Stack, Text } from '../../common';
@@ -83,6 +82,7 @@ function LitPicture({ sake }: { sake: Sake }) {
 /** Tonight's price for each size, with its live stock. */
 function Servings({ items }: { items: readonly MenuItem[] }) {
   const { t } = useTranslation();
+  const shown = useShownPrice();
   return (
     <Row wrap gap="sm" padding="sm" style={styles.servings}>
       <Stack accessible align="center" style={styles.column}>
@@ -95,7 +95,7 @@ function Servings({ items }: { items: readonly MenuItem[] }) {
         <Stack key={id} accessible align="center" style={styles.column}>
           <Text variant="caption">{t('common.ml', { ml: servingMl })}</Text>
           <Text variant="strong" color={count > 0 ? 'heading' : 'dim'}>
-            {formatYen(withTax(priceJpy))}
+            {formatYen(shown(priceJpy))}
           </Text>
           <Text variant="caption">{count > 0 ? t('menu.list.left', { count }) : t('common.soldOut')}</Text>
         </Stack>

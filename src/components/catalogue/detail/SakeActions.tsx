@@ -3,10 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Sake } from '../../../../domain/catalogue/records';
 import { isInStock, leadItem } from '../../../../domain/menu/servings';
-import { withTax } from '../../../../domain/orders/totals';
 import { useAppSelector } from '../../../store/hooks';
 import { selectRating } from '../../../store/journal/ratings';
-import { selectMenuOffer } from '../../../store/menu/offers';
+import { selectMenuOffer, useShownPrice } from '../../../store/menu/offers';
 import { formatYen, joinFacts } from '../../../utils/format';
 import { Button, ButtonPair, Row, Text } from '../../common';
 import { AddToCartSheet } from '../../orders/cart/AddToCartSheet';
@@ -14,6 +13,7 @@ import { CartButton } from '../../orders/cart/CartButton';
 
 export function SakeActions({ sake: { id: sakeId, archived } }: { sake: Sake }) {
   const { t } = useTranslation();
+  const shown = useShownPrice();
   const navigation = useNavigation();
   const [adding, setAdding] = useState(false);
   const offer = useAppSelector((state) => selectMenuOffer(state, sakeId));
@@ -34,7 +34,7 @@ export function SakeActions({ sake: { id: sakeId, archived } }: { sake: Sake }) 
         <ButtonPair
           minor={rate}
           main={{
-            label: joinFacts(t('orders.serving.addToCart'), formatYen(withTax(item.priceJpy))),
+            label: joinFacts(t('orders.serving.addToCart'), formatYen(shown(item.priceJpy))),
             onPress: () => setAdding(true),
           }}
         />

@@ -4,9 +4,9 @@ import { USUAL_SIZES, type SakeForm } from '../../../../domain/catalogue/forms';
 import { hasRepeats } from '../../../../domain/lists';
 import { MAX_SERVING_SIZES, priceJpy } from '../../../../domain/menu/offers';
 import type { Offer } from '../../../../domain/menu/records';
-import { withTax } from '../../../../domain/orders/totals';
 import { newId } from '../../../device/ids';
 import { problemText } from '../../../i18n/messages';
+import { useShownPrice } from '../../../store/menu/offers';
 import { formatYen } from '../../../utils/format';
 import {
   Button,
@@ -32,6 +32,7 @@ interface Props {
 
 function PriceSteps({ price, onChoose }: { price: number; onChoose: (price: number) => void }) {
   const { t } = useTranslation();
+  const shown = useShownPrice();
   const below = price - (price % PRICE_STEP);
   if (below === price) return null;
   return (
@@ -43,7 +44,7 @@ function PriceSteps({ price, onChoose }: { price: number; onChoose: (price: numb
             kind="secondary"
             size="small"
             key={step}
-            label={`${formatYen(step)} → ${formatYen(withTax(step))}`}
+            label={`${formatYen(step)} → ${formatYen(shown(step))}`}
             onPress={() => onChoose(step)}
           />
         ))}
@@ -54,6 +55,7 @@ function PriceSteps({ price, onChoose }: { price: number; onChoose: (price: numb
 
 function ServingCard({ control, offer, index, onRemove }: Props & { index: number; onRemove: () => void }) {
   const { t } = useTranslation();
+  const shown = useShownPrice();
   const id = useWatch({ control, name: `servings.${index}.id` });
   const { field } = useController({ control, name: `servings.${index}.priceJpy` });
   const price = priceJpy().isValidSync(field.value) ? field.value : null;
@@ -84,7 +86,7 @@ function ServingCard({ control, offer, index, onRemove }: Props & { index: numbe
         <Stack fill>
           {price !== null && (
             <Text variant="strong" color="accentText">
-              {t('catalogue.servings.guestsSee', { price: formatYen(withTax(price)) })}
+              {t('catalogue.servings.guestsSee', { price: formatYen(shown(price)) })}
             </Text>
           )}
           {stored && (

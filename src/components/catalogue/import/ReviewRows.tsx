@@ -12,7 +12,8 @@ import {
   TEMPERATURE_TERMS,
 } from '../../../../domain/catalogue/vocabulary';
 import { localised, type Bilingual, type Locale } from '../../../../domain/language';
-import { withTax } from '../../../../domain/orders/totals';
+import { EMPTY_MENU } from '../../../../domain/menu/records';
+import { shownPrice } from '../../../../domain/orders/totals';
 import { useLocale } from '../../../i18n';
 import { colors, space } from '../../../theme';
 import { formatYen } from '../../../utils/format';
@@ -108,7 +109,7 @@ function describeParts(
 
   const words = new Map<string, string>();
   for (const [ml, priceJpy = 0] of Object.entries(prices)) {
-    words.set(t('catalogue.import.review.priceOf', { ml }), formatYen(withTax(priceJpy)));
+    words.set(t('catalogue.import.review.priceOf', { ml }), formatYen(shownPrice(priceJpy, EMPTY_MENU)));
   }
   for (const field of COLUMN_FIELDS) {
     const text = String(values[field] ?? '');

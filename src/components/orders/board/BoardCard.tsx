@@ -9,7 +9,7 @@ import type { Instant } from '../../../../domain/time';
 import { useLocale } from '../../../i18n';
 import { colors, radius, space, type Color } from '../../../theme';
 import { formatYen, joinFacts } from '../../../utils/format';
-import { temperatureName } from '../../../utils/orderText';
+import { contentsOf, portionSize, temperatureName } from '../../../utils/orderText';
 import { Card, Icon, Row, Stack, Tag, Text } from '../../common';
 import { guestLabel, placeLabel, whenLabel } from '../../visits/labels';
 import { OrderFlags } from './OrderFlags';
@@ -81,7 +81,8 @@ export function BoardCard({ order, now, children }: Props) {
 
 function BoardLine({ line }: { line: OrderLine }) {
   const { t } = useTranslation();
-  const name = localised(line.nameSnapshot, 'name', useLocale());
+  const locale = useLocale();
+  const name = localised(line.nameSnapshot, 'name', locale);
   return (
     <Row gap="sm" align="flex-start">
       <Text variant="strong" style={styles.quantity}>
@@ -89,7 +90,9 @@ function BoardLine({ line }: { line: OrderLine }) {
       </Text>
       <Row fill wrap style={styles.top}>
         <Text variant="lead">{name}</Text>
-        <Text variant="strong">{t('common.ml', { ml: line.servingMl })}</Text>
+        <Text variant="strong">
+          {joinFacts(portionSize(line.pours.length, line.servingMl, t), contentsOf(line, locale))}
+        </Text>
         {line.temperature && <TemperatureTag temperature={line.temperature} />}
       </Row>
     </Row>

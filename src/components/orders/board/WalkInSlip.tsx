@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { namesOf } from '../../../../domain/catalogue/names';
 import { MAX_QTY } from '../../../../domain/orders/records';
 import { useOnline } from '../../../context/online';
 import { useLocale } from '../../../i18n';
 import { selectSettings } from '../../../store/bar';
-import { selectSake } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
 import { keyOfLine, quantityChanged, type CartLine } from '../../../store/orders/cart';
 import { formatYen, joinFacts } from '../../../utils/format';
-import { temperatureName } from '../../../utils/orderText';
+import { portionSize, temperatureName } from '../../../utils/orderText';
 import { Button, Card, FormField, RefusalNote, Row, Stack, Stepper, Text } from '../../common';
 import { SeatChoice } from '../../visits/SeatChoice';
+import { useLineName } from '../cart/useLineName';
 import { OrderTotals } from '../OrderTotals';
 import type { WalkInDraft } from './useWalkInDraft';
 
@@ -44,15 +43,15 @@ export function WalkInSlip({ draft }: Props) {
 function SlipLine({ line, draft }: Props & { line: CartLine }) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const sake = useAppSelector((state) => selectSake(state, line.sakeId));
-  const name = sake ? namesOf(sake, locale).primary : '';
+  const { name, contents } = useLineName(line);
   return (
     <Row gap="md">
       <Stack fill>
         <Text variant="strong">{name}</Text>
         <Text variant="small">
           {joinFacts(
-            t('common.ml', { ml: line.servingMl }),
+            portionSize(line.sakeIds.length, line.servingMl, t),
+            contents,
             line.temperature && temperatureName(line.temperature, locale),
           )}
         </Text>

@@ -1,26 +1,33 @@
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { namesOf } from '../../../../domain/catalogue/names';
-import { isInStock } from '../../../../domain/menu/servings';
+import type { Pricing } from '../../../../domain/menu/records';
 import { MAX_QTY } from '../../../../domain/orders/records';
-import { withTax } from '../../../../domain/orders/totals';
+import { shownPrice } from '../../../../domain/orders/totals';
 import { useLocale } from '../../../i18n';
 import { selectSake } from '../../../store/catalogue';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectPricing } from '../../../store/menu/offers';
 import { quantityChanged, temperatureChanged } from '../../../store/orders/cart';
 import type { CheckedLine } from '../../../store/orders/checkout';
 import { formatYen, joinFacts } from '../../../utils/format';
-import { plainTemperature, temperatureName } from '../../../utils/orderText';
-import { SakeThumbnail } from '../../catalogue/SakePicture';
+import { plainTemperature, portionSize, temperatureName } from '../../../utils/orderText';
 import { Callout, IconButton, OptionSheet, Pill, Row, Rule, Stack, Stepper, Text } from '../../common';
+import { LinePicture } from '../LinePicture';
+import { useLineName } from './useLineName';
 
-function warningsAbout({ line, current, item, short }: CheckedLine, t: TFunction): string[] {
-  if (!item) return [t('orders.serving.offMenu')];
-  if (!isInStock(item)) return [t('common.soldOut')];
-  const [before, after] = [line, current].map(({ unitPriceJpy }) => formatYen(withTax(unitPriceJpy)));
+function warningsAbout(
+  { line, current, left, short }: CheckedLine,
+  pricing: Pricing,
+  t: TFunction,
+): string[] {
+  if (left === null) return [t('orders.serving.offMenu')];
+  if (left === 0) return [t('common.soldOut')];
+  const [before, after] = [line, current].map(({ unitPriceJpy }) =>
+    formatYen(shownPrice(unitPriceJpy, pricing)),
+  );
   return [
-    short && t('orders.serving.fewLeft', { count: item.stockServings }),
+    short && t('orders.serving.fewLeft', { count: left }),
     current.servingMl !== line.servingMl && t('orders.cart.sizeChanged', { ml: current.servingMl }),
     before !== after && t('orders.cart.priceChanged', { before, after }),
   ].filter((warning) => warning !== false);
@@ -31,29 +38,30 @@ export function CartRow({ checked, placing }: { checked: CheckedLine; placing: b
   const { t } = useTranslation();
   const locale = useLocale();
   const dispatch = useAppDispatch();
-  const sake = useAppSelector((state) => selectSake(state, line.sakeId));
+  const pricing = useAppSelector(selectPricing);
+  const { name, contents } = useLineName(line);
+  const offered = useAppSelector((state) => selectSake(state, line.sakeIds.join()))?.temperatures ?? [];
   const [choosing, setChoosing] = useState(false);
-  if (!sake) return null;
 
-  const temperatures = sake.temperatures.map((value) => ({
+  const temperatures = offered.map((value) => ({
     value,
     label: joinFacts(temperatureName(value, locale), plainTemperature(value, t)),
   }));
   const setQuantity = (qty: number) => dispatch(quantityChanged({ line, qty }));
-  const name = namesOf(sake, locale).primary;
   const temperature = current.temperature
     ? temperatureName(current.temperature, locale)
     : t('orders.serving.barsChoice');
   return (
     <Stack gap="md">
       <Row gap="md">
-        <SakeThumbnail sake={sake} size={56} />
+        <LinePicture line={line} size={56} />
         <Stack fill gap="xxs">
           <Text variant="strong">{name}</Text>
+          {contents ? <Text variant="small">{contents}</Text> : null}
           <Text variant="small">
             {joinFacts(
-              t('common.ml', { ml: current.servingMl }),
-              `${formatYen(current.unitPriceJpy)} ${t('orders.cart.beforeTax')}`,
+              portionSize(line.sakeIds.length, current.servingMl, t),
+              `${formatYen(current.unitPriceJpy)} ${t(pricing.pricesIncludeTax ? 'common.taxIncluded' : 'orders.cart.beforeTax')}`,
             )}
           </Text>
         </Stack>
@@ -69,7 +77,7 @@ export function CartRow({ checked, placing }: { checked: CheckedLine; placing: b
             disabled={placing}
             onStep={(step) => setQuantity(current.qty + step)}
           />
-          {(current.temperature !== null || sake.temperatures.length > 0) && (
+          {(current.temperature !== null || offered.length > 0) && (
             <Pill
               label={temperature}
               aria-label={t('orders.cart.changeTemperature', { name, temperature })}
@@ -89,7 +97,8 @@ export function CartRow({ checked, placing }: { checked: CheckedLine; placing: b
         />
       </Row>
       {/* While the order is on its way, the stock that it takes is no cause for a warning. */}
-      {!placing && warningsAbout(checked, t).map((text) => <Callout key={text} tone="warning" text={text} />)}
+      {!placing &&
+        warningsAbout(checked, pricing, t).map((text) => <Callout key={text} tone="warning" text={text} />)}
       {choosing && (
         <OptionSheet
           title={t('orders.serving.temperature')}

@@ -7,11 +7,10 @@ import { TEMPERATURES, type Temperature } from '../../../../domain/catalogue/voc
 import type { Offer } from '../../../../domain/menu/records';
 import { firstServing, isInStock, type ServingChoice } from '../../../../domain/menu/servings';
 import { MAX_LINES, MAX_QTY } from '../../../../domain/orders/records';
-import { withTax } from '../../../../domain/orders/totals';
 import { useLocale } from '../../../i18n';
 import { selectSake } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
-import { selectMenuOffer } from '../../../store/menu/offers';
+import { selectMenuOffer, useShownPrice } from '../../../store/menu/offers';
 import { findLine, type CartLine } from '../../../store/orders/cart';
 import { formatYen, joinFacts } from '../../../utils/format';
 import { plainTemperature, temperatureName } from '../../../utils/orderText';
@@ -30,7 +29,7 @@ interface Props extends Basket {
 
 function toCartLine({ sakeId, items }: Offer, serving: ServingChoice): CartLine | undefined {
   const item = items.filter(isInStock).find(({ id }) => id === serving.menuItemId);
-  return item && { ...serving, sakeId, servingMl: item.servingMl, unitPriceJpy: item.priceJpy };
+  return item && { ...serving, sakeIds: [sakeId], servingMl: item.servingMl, unitPriceJpy: item.priceJpy };
 }
 
 /** Chooses one serving of a sake from the live menu. */
@@ -82,6 +81,7 @@ interface ServingPickerProps {
 /** Size, quantity and temperature. Low stock warns but never caps the quantity: the server decides. */
 function ServingPicker({ sake, offer, value, onChange }: ServingPickerProps) {
   const { t } = useTranslation();
+  const shown = useShownPrice();
   const left = offer.items.find((item) => item.id === value.menuItemId)?.stockServings ?? 0;
   return (
     <Stack gap="xl">
@@ -90,7 +90,7 @@ function ServingPicker({ sake, offer, value, onChange }: ServingPickerProps) {
           {offer.items.map((item) => (
             <Chip
               key={item.id}
-              label={`${t('common.ml', { ml: item.servingMl })}\n${formatYen(withTax(item.priceJpy))}`}
+              label={`${t('common.ml', { ml: item.servingMl })}\n${formatYen(shown(item.priceJpy))}`}
               detail={
                 isInStock(item) ? t('menu.list.left', { count: item.stockServings }) : t('common.soldOut')
               }

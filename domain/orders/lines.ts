@@ -1,0 +1,23 @@
+import { portionOf, type MenuChoice, type Portion, type Shelves } from '../menu/portions';
+import { COVER_ID } from '../menu/records';
+import { sumOf } from '../numbers';
+import type { Covers } from '../visits/records';
+import type { OrderLine } from './records';
+
+/** All that the server accepts of a line: it does the pricing itself. */
+export interface RequestedLine extends MenuChoice, Pick<OrderLine, 'qty' | 'temperature'> {}
+
+/** Every sake that these lines pour, once each. */
+export const sakeIdsOf = (lines: readonly Pick<Portion, 'pours'>[]): string[] => [
+  ...new Set(lines.flatMap(({ pours }) => pours.map(({ sakeId }) => sakeId))),
+];
+
+/** The line that a party's next order gains, if any of them has yet to be charged the cover. */
+export function coverDue(shelves: Shelves, { heads, charged }: Covers): (RequestedLine & Portion)[] {
+  const line = { menuItemId: COVER_ID, sakeIds: [], qty: heads - charged, temperature: null };
+  const portion = portionOf(shelves, line);
+  return portion && line.qty > 0 ? [{ ...line, ...portion }] : [];
+}
+
+export const coversIn = (lines: readonly OrderLine[]): number =>
+  sumOf(lines, ({ kind, qty }) => (kind === 'cover' ? qty : 0));

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { namesOf } from '../../../../domain/catalogue/names';
+import { localised } from '../../../../domain/language';
+import type { MenuChoice } from '../../../../domain/menu/portions';
+import { useLocale } from '../../../i18n';
+import { selectSakes } from '../../../store/catalogue';
+import { useAppSelector } from '../../../store/hooks';
+import { selectWare } from '../../../store/menu/offers';
+import { joinSakeNames } from '../../../utils/orderText';
+
+/** What a line that is not yet ordered is called, and for a flight, what is in it. */
+export function useLineName({ menuItemId, sakeIds }: MenuChoice): { name: string; contents: string } {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const ware = useAppSelector((state) => selectWare(state, menuItemId));
+  const sakes = useAppSelector(selectSakes);
+  const poured = joinSakeNames(
+    sakeIds.flatMap((sakeId) => sakes[sakeId] ?? []).map((sake) => namesOf(sake, locale).primary),
+  );
+  if (ware) return { name: localised(ware, 'name', locale), contents: poured };
+  return { name: poured || t('orders.cart.withdrawn'), contents: '' };
+}
