@@ -3,6 +3,7 @@ import { HOUR } from '../../domain/time';
 import { findChromium } from '../../scripts/chromium.cjs';
 import { API_KEY } from '../addresses';
 import type { Login } from './members';
+import { tapLikeAPerson } from './thumb';
 
 export const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 320, height: 568 };
@@ -44,5 +45,7 @@ export async function newPhone(
     ...(login && { storageState: signedInStorage(appUrl, login) }),
     ...options,
   });
-  return context.newPage();
+  const page = await context.newPage();
+  await tapLikeAPerson(page);
+  return page;
 }

@@ -1,9 +1,11 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator, type BottomTabBarButtonProps } from '@react-navigation/bottom-tabs';
+import { PlatformPressable } from '@react-navigation/elements';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FlaskIcon } from '../assets/art/FlaskIcon';
 import { Icon } from '../components/common';
+import { useSingleTap } from '../components/common/useSingleTap';
 import HomeScreen from '../screens/HomeScreen';
 import LearnScreen from '../screens/LearnScreen';
 import MenuScreen from '../screens/MenuScreen';
@@ -26,6 +28,10 @@ function TabIcon({ tab, focused }: { tab: keyof TabRoutes; focused: boolean }) {
   return <Icon name={focused ? ICONS[tab] : `${ICONS[tab]}-outline`} size={24} color={color} />;
 }
 
+function TabButton({ onPress, ...rest }: BottomTabBarButtonProps) {
+  return <PlatformPressable {...rest} onPress={useSingleTap(onPress)} />;
+}
+
 export function Tabs() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
@@ -36,6 +42,7 @@ export function Tabs() {
       screenOptions={({ route }) => ({
         headerShown: false,
         title: t(`common.tabs.${route.name}`),
+        tabBarButton: (props) => <TabButton {...props} />,
         tabBarIcon: ({ focused }) => <TabIcon tab={route.name} focused={focused} />,
         tabBarActiveTintColor: colors.accentText,
         tabBarInactiveTintColor: colors.dim,

@@ -10,6 +10,7 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
+import { useSingleTap } from './useSingleTap';
 
 interface Props {
   title: string;
@@ -31,12 +32,13 @@ export function Sheet({ title, onClose, children, footer, tall }: Props) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const still = useReducedMotion();
+  const tapOutside = useSingleTap(onClose);
   // A notification or a link can open another screen, which the sheet would cover.
   if (!useIsFocused()) return null;
   return (
     <Overlay label={title} onDismiss={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable accessible={false} tabIndex={-1} onPress={tapOutside} style={StyleSheet.absoluteFill} />
         <Animated.View style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }, !still && RISE]}>
           <Row style={styles.header}>
             <Text role="heading" variant="heading" fill>

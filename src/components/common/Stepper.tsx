@@ -20,6 +20,7 @@ export function Stepper({ name, value, min = 0, max = Infinity, disabled = false
   return (
     <Row style={styles.track}>
       <IconButton
+        repeatable
         icon="remove"
         size={20}
         label={t('common.fewer', { name })}
@@ -30,6 +31,7 @@ export function Stepper({ name, value, min = 0, max = Infinity, disabled = false
         {value}
       </Text>
       <IconButton
+        repeatable
         icon="add"
         size={20}
         label={t('common.more', { name })}

@@ -65,6 +65,7 @@ function OpenBottle({ name, offer, stockMl, disabled, onAdjust }: Props & { stoc
           return (
             <Button
               key={delta}
+              repeatable
               kind="secondary"
               size="small"
               label={label}
