@@ -1,15 +1,12 @@
-import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { ActivityIndicator } from 'react-native';
-import { devConfig } from '../../dev/app/config';
 import { LESSONS } from '../../domain/learn/lessons';
 import { sendRequest } from '../../src/api/operations';
-import { AppStack } from '../../src/navigation/AppStack';
 import { PATHS } from '../../src/navigation/linking';
-import { Providers } from '../../src/navigation/Providers';
 import { createStore, type AppStore } from '../../src/store';
 import { identityRenewed } from '../../src/store/account/session';
 import { BUSY_BAR_IDS, BUSY_BAR_REPLIES, busyBarStore } from '../support/busyBar';
+import { renderApp } from '../support/renderApp';
 import { memberStore } from '../support/renderScreen';
 
 // A browser forgives what crashes a phone, such as text outside <Text>, and never loads the native twins.
@@ -52,14 +49,7 @@ function textOutsideText(node: Drawn): string[] {
 
 /** Returns the name of the screen that is showing once it has loaded. */
 async function open(name: string, params: object) {
-  const navigation = createNavigationContainerRef();
-  render(
-    <Providers store={storeFor(name)} config={devConfig}>
-      <NavigationContainer ref={navigation} initialState={{ routes: [{ name, params }] }}>
-        <AppStack />
-      </NavigationContainer>
-    </Providers>,
-  );
+  const navigation = renderApp(storeFor(name), { name, params });
   await act(() => jest.advanceTimersByTimeAsync(100));
   expect(screen.UNSAFE_queryAllByType(ActivityIndicator)).toHaveLength(0);
   expect([screen.toJSON()!].flat().flatMap(textOutsideText)).toEqual([]);

@@ -22,6 +22,7 @@ test('the app asks only for the permissions that it uses', async () => {
     'ACCESS_NETWORK_STATE',
     'CAMERA',
     'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
     'POST_NOTIFICATIONS',
     'VIBRATE',
     'WAKE_LOCK',

@@ -73,7 +73,7 @@ scenes('ordering', async ({ bar, open, t, locale, shot }) => {
   await showing(t('visits.calls.coming', { call }), 'tonight');
   await button(t('visits.tonight.checkOut')).click();
   await shot(page, 'check-out-debt');
-  await admin.ok('clearCall', { holderId: member.userId, reason: 'water' });
+  await member.ok('withdrawCall', { reason: 'water' });
 
   const secondId = await orderIdOf(bar, member, 2);
   await admin.ok('cancelOrder', { orderId: secondId, reason: t('orders.reasons.ranOut') });

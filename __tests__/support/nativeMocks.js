@@ -17,3 +17,7 @@ jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-html-to-pdf', () => ({ generatePDF: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-audio', () => {
+  const player = { play: jest.fn(), seekTo: async () => undefined };
+  return { useAudioPlayer: () => player, setAudioModeAsync: async () => undefined };
+});

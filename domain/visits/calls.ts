@@ -3,38 +3,36 @@ import { isActive, type CallReason, type StaffCall, type Visit } from './records
 
 const ANSWERED_CALL_MS = 3 * MINUTE;
 
-/** An answered call lapses by itself, so that a guest can ask again even if nobody cleared it. */
+/** The guest sees for a while that someone is coming. Then the call lapses by itself. */
 export const liveCalls = ({ calls }: Pick<Visit, 'calls'>, now: Instant): StaffCall[] =>
   calls.filter(({ answeredAt }) => answeredAt === null || now < answeredAt + ANSWERED_CALL_MS);
 
 export interface OpenCall extends StaffCall {
-  id: string;
   visit: Visit;
 }
 
-/** Oldest first. Answering a call does not move it, so a second tap never lands on another. */
+/** The calls that nobody has answered, oldest first. */
 export const openCallsOf = (visits: readonly Visit[], now: Instant): OpenCall[] =>
   visits
     .filter((visit) => isActive(visit, now))
-    .flatMap((visit) =>
-      liveCalls(visit, now).map((call) => ({
-        ...call,
-        id: `${visit.id}/${call.reason}/${call.calledAt}`,
-        visit,
-      })),
-    )
+    .flatMap((visit) => visit.calls.map((call) => ({ ...call, visit })))
+    .filter((call) => call.answeredAt === null)
     .sort((a, b) => a.calledAt - b.calledAt);
+
+const waitingCall = ({ calls }: Visit, reason: CallReason) =>
+  calls.find((call) => call.reason === reason && call.answeredAt === null);
 
 // Each returns the very same visit when there is nothing to change.
 
+/** Staff no longer see a call that they have answered, so asking again raises it anew. */
 export function withCall(visit: Visit, reason: CallReason, now: Instant): Visit {
-  const calls = liveCalls(visit, now);
-  if (calls.some((call) => call.reason === reason)) return visit;
+  if (waitingCall(visit, reason)) return visit;
+  const { calls } = withoutCall(visit, reason);
   return { ...visit, calls: [...calls, { reason, calledAt: now, answeredAt: null }] };
 }
 
 export function withCallAnswered(visit: Visit, reason: CallReason, now: Instant): Visit {
-  const waiting = visit.calls.find((call) => call.reason === reason && call.answeredAt === null);
+  const waiting = waitingCall(visit, reason);
   if (!waiting) return visit;
   return {
     ...visit,

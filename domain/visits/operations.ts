@@ -9,7 +9,7 @@ export type VisitRefusal =
 
 export const checkInForm = shape({ code: sixDigits() });
 
-const oneCall = shape({ holderId: id(), reason: choice(CALL_REASONS) });
+const ownCall = shape({ reason: choice(CALL_REASONS) });
 
 export const visitOperations = {
   setPasscode: {
@@ -20,10 +20,9 @@ export const visitOperations = {
   checkIn: { access: 'guest', input: checkInForm, result: returns<Visit>() },
   chooseSeat: { access: 'guest', input: shape({ seat: seatName() }), result: returns() },
   checkOut: { access: 'guest', input: shape({ visitId: id() }), result: returns() },
-  callStaff: { access: 'guest', input: shape({ reason: choice(CALL_REASONS) }), result: returns() },
-  answerCall: { access: 'staff', input: oneCall, result: returns() },
-  /** Staff clear anyone's call; a guest withdraws their own. */
-  clearCall: { access: 'guest', input: oneCall, result: returns() },
+  callStaff: { access: 'guest', input: ownCall, result: returns() },
+  withdrawCall: { access: 'guest', input: ownCall, result: returns() },
+  answerCall: { access: 'staff', input: ownCall.shape({ holderId: id() }), result: returns() },
   moveGuest: { access: 'staff', input: shape({ holderId: id(), seat: seatName() }), result: returns() },
   endVisit: { access: 'staff', input: shape({ holderId: id(), visitId: id() }), result: returns() },
 } satisfies OperationTable;

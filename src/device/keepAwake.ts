@@ -1,4 +1,4 @@
 import { useKeepAwake } from 'expo-keep-awake';
 
-/** Stops the screen from sleeping while the caller is mounted. A browser may refuse, which is no error. */
+/** Stops the screen from sleeping while the caller is mounted. */
 export const useScreenAwake = (): void => useKeepAwake(undefined, { suppressDeactivateWarnings: true });

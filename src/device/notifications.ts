@@ -22,14 +22,23 @@ export const askToNotify = async (): Promise<boolean> => isAllowed(await notifee
 /** Null where the app cannot open the system's settings. */
 export const openNotificationSettings: (() => Promise<void>) | null = () => Linking.openSettings();
 
+/**
+ * An Android channel that names no sound is silent, and stays so under its id even if it is deleted and made again.
+ * The bare kind is such an id on phones that ran 1.0.0.
+ */
+async function openChannel(kind: PushTarget['kind'], name: string): Promise<string> {
+  await notifee.deleteChannel(kind);
+  const importance = kind === 'notice' ? AndroidImportance.DEFAULT : AndroidImportance.HIGH;
+  return notifee.createChannel({ id: `${kind}-audible`, name, importance, sound: 'default' });
+}
+
 /** `category` names this kind of message in Android's own notification settings. */
 export async function showNotification(
   { key, title, body, target }: PushMessage,
   category: string,
 ): Promise<void> {
   if (!(await notificationsAllowed())) return;
-  const importance = target.kind === 'notice' ? AndroidImportance.DEFAULT : AndroidImportance.HIGH;
-  const channelId = await notifee.createChannel({ id: target.kind, name: category, importance });
+  const channelId = await openChannel(target.kind, category);
   await notifee.displayNotification({
     id: key,
     title: asPlainText(title),

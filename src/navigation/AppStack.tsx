@@ -2,6 +2,7 @@ import type { ComponentProps } from 'react';
 import { hasRole } from '../../domain/account/records';
 import { selectRole, selectUserId } from '../store/account/session';
 import { useAppSelector } from '../store/hooks';
+import { consoleLayout } from './consoleLayout';
 import { memberScreens } from './memberScreens';
 import { Stack } from './stack';
 import { stackSetup } from './stackSetup';
@@ -30,6 +31,7 @@ export function AppStack() {
       {...stackSetup}
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       UNSTABLE_router={withWayBack}
+      layout={consoleLayout}
     >
       {!signedIn && signedOutScreens}
       {signedIn && !role && noProfileScreen}

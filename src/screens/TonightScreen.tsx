@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HOUR, MINUTE } from '../../domain/time';
 import { Masu } from '../assets/art/Masu';
 import {
   Button,
@@ -26,8 +28,8 @@ import { CheckOutButton } from '../components/visits/CheckOutButton';
 import { SeatLink } from '../components/visits/SeatLink';
 import { OwnCalls } from '../components/visits/OwnCalls';
 import { useOnline } from '../context/online';
-import { useAppSelector, useFeedLoading, useOperation } from '../store/hooks';
-import { selectAlcoholTonight, selectTab, selectTabOrders } from '../store/orders/ownOrders';
+import { useAppSelector, useFeedLoading, useNow, useOperation } from '../store/hooks';
+import { selectAlcoholTonight, selectOrders, selectTab, selectTabOrders } from '../store/orders/ownOrders';
 import { useActiveVisit } from '../store/visits/ownVisit';
 import type { ScreenProps } from '../types/routes';
 import { formatYen, joinFacts } from '../utils/format';
@@ -55,9 +57,7 @@ export default function TonightScreen({ navigation }: ScreenProps<'Tonight'>) {
     return (
       <Screen scroll header={header}>
         <Loadable {...loading}>
-          <EmptyState title={t('visits.tonight.away')} hint={t('visits.tonight.awayHint')}>
-            <CheckInButton />
-          </EmptyState>
+          <NoTab />
         </Loadable>
       </Screen>
     );
@@ -87,6 +87,23 @@ export default function TonightScreen({ navigation }: ScreenProps<'Tonight'>) {
         </Stack>
       )}
     </Screen>
+  );
+}
+
+/** Paying the last order closes a tab, and that is the news, whether or not the visit had ended. */
+function NoTab() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow(MINUTE);
+  const justPaid = useAppSelector(selectOrders).some(({ paidAt }) => paidAt !== null && now - paidAt < HOUR);
+  return justPaid ? (
+    <EmptyState pose="greeting" title={t('visits.tonight.settled')} hint={t('visits.tonight.farewell')}>
+      <Button label={t('orders.list.title')} onPress={() => navigation.navigate('Orders')} />
+    </EmptyState>
+  ) : (
+    <EmptyState title={t('visits.tonight.away')} hint={t('visits.tonight.awayHint')}>
+      <CheckInButton />
+    </EmptyState>
   );
 }
 

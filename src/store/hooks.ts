@@ -34,29 +34,36 @@ export function useLookupLoading(lookup: {
   return { status: lookup.isError ? 'failed' : 'loading', retry };
 }
 
-/** Runs a thunk for a button: `busy` while it is under way, then its `refusal` if there was one. */
+/**
+ * Runs a thunk for a button: `busy` while it is under way, then its `refusal` if there was one.
+ * A refusal speaks of its `subject`, such as a cart's lines, and is dropped once that has changed.
+ */
 export function useAction<Args extends unknown[], Result>(
   action: (...args: Args) => AppThunk<Promise<Outcome<Result>>>,
+  subject?: unknown,
 ) {
   const dispatch = useAppDispatch();
-  const [state, setState] = useState<{ busy: boolean; refusal: Refusal | null }>({
-    busy: false,
-    refusal: null,
-  });
+  const [busy, setBusy] = useState(false);
+  const [refused, setRefused] = useState<{ refusal: Refusal; subject: unknown }>();
   const run = useCallback(
     async (...args: Args): Promise<Outcome<Result>> => {
-      setState({ busy: true, refusal: null });
+      setBusy(true);
+      setRefused(undefined);
       const outcome = await dispatch(action(...args));
-      setState({ busy: false, refusal: outcome.ok ? null : outcome.refusal });
+      setBusy(false);
+      setRefused(outcome.ok ? undefined : { refusal: outcome.refusal, subject });
       return outcome;
     },
-    [dispatch, action],
+    [dispatch, action, subject],
   );
-  return { run, ...state };
+  return { run, busy, refusal: refused && refused.subject === subject ? refused.refusal : null };
 }
 
-export const useOperation = <Name extends OperationName>(name: Name) =>
-  useAction(useCallback((input: InputOf<Name>) => askAndRefresh(name, input), [name]));
+export const useOperation = <Name extends OperationName>(name: Name, subject?: unknown) =>
+  useAction(
+    useCallback((input: InputOf<Name>) => askAndRefresh(name, input), [name]),
+    subject,
+  );
 
 /** The server's time, redrawn at the given interval. */
 export function useNow(intervalMs: number): Instant {

@@ -1,6 +1,7 @@
 import { combineSlices, type Reducer } from '@reduxjs/toolkit';
 import { accountChanged, sessionSlice } from './account/session';
 import { learnSlice } from './learn';
+import { alertsSlice } from './notices/alerts';
 import { cartSlice } from './orders/cart';
 import { recentsSlice } from './search';
 import { deviceSlice } from './sync/device';
@@ -13,7 +14,7 @@ import { checkInLockSlice } from './visits/checkInLock';
 const storedSlices = [outboxSlice, cartSlice, checkInLockSlice, recentsSlice, learnSlice] as const;
 export const STORED_SLICES = storedSlices.map((slice) => slice.name);
 
-const combined = combineSlices(sessionSlice, deviceSlice, feedsSlice, lookups, ...storedSlices);
+const combined = combineSlices(sessionSlice, deviceSlice, feedsSlice, alertsSlice, lookups, ...storedSlices);
 
 export type RootState = ReturnType<typeof combined>;
 

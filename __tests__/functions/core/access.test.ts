@@ -11,7 +11,7 @@ const FOR_ANYONE = names(`
 const FOR_SIGNED_IN = names('createProfile resumeAccount abandonSignUp deleteAccount');
 const FOR_GUESTS = names(`
   renameProfile beginAddingPasskey finishAddingPasskey listPasskeys removePasskey poll
-  checkIn chooseSeat checkOut callStaff clearCall placeOrder cancelOrder paymentOptions pay payAtCounter
+  checkIn chooseSeat checkOut callStaff withdrawCall placeOrder cancelOrder paymentOptions pay payAtCounter
   logScan saveRating deleteRating sakeReviews communityFeed reviewerName checkWording setKanpai reportReview`);
 const FOR_STAFF = names(`
   saveSake saveReadings saveBrewery deleteBrewery previewImport runImport exportCatalogue
@@ -53,8 +53,7 @@ test.each<[string, () => Promise<TestCaller>, string[]]>([
   for (const [name, { input }] of Object.entries(OPERATIONS)) {
     // These change who the caller is.
     const who = FOR_SIGNED_IN.includes(name) ? await newCaller() : caller;
-    const ownCall = name === 'clearCall' && 'userId' in who && { holderId: who.userId };
-    const outcome = await who.call(name as OperationName, { ...sampleInput(input), ...ownCall } as never);
+    const outcome = await who.call(name as OperationName, sampleInput(input) as never);
     if (outcome.ok || !['signed_out', 'no_profile', 'forbidden'].includes(outcome.refusal.code))
       reached.push(name);
   }

@@ -1,20 +1,21 @@
 import { openOrdersOfGuest } from '../../../domain/orders/queries';
+import type { Order } from '../../../domain/orders/records';
 import { isPayable } from '../../../domain/orders/tab';
 import { refuse } from '../../../domain/refusal';
 import { withCall, withCallAnswered, withoutCall } from '../../../domain/visits/calls';
-import { isActive } from '../../../domain/visits/records';
-import { checkRecord } from '../core/access';
+import { isActive, type CallReason } from '../../../domain/visits/records';
 import { atomic } from '../core/handler';
+import type { Transaction } from '../database';
 import { flagForCounter } from '../orders/store';
 import { changeVisit } from './changeVisit';
 
+/** The orders that a call asks to pay. */
+const billedBy = async (tx: Transaction, userId: string, reason: CallReason): Promise<Order[]> =>
+  reason === 'bill' ? (await tx.list(openOrdersOfGuest({ userId, open: true }))).filter(isPayable) : [];
+
 /** Asking for the bill also flags what is due on the board, which still works once the visit has ended. */
 export const callStaff = atomic('callStaff', async ({ reason }, { tx, caller: { userId }, now }) => {
-  const [visit, orders] = await Promise.all([
-    tx.get('visits', userId),
-    reason === 'bill' ? tx.list(openOrdersOfGuest({ userId, open: true })) : [],
-  ]);
-  const due = orders.filter(isPayable);
+  const [visit, due] = await Promise.all([tx.get('visits', userId), billedBy(tx, userId, reason)]);
   flagForCounter(tx, due, now);
   if (visit && isActive(visit, now)) return changeVisit(tx, userId, () => withCall(visit, reason, now));
   return due.length > 0 ? null : refuse('no_visit');
@@ -24,7 +25,10 @@ export const answerCall = atomic('answerCall', ({ holderId, reason }, { tx, now 
   changeVisit(tx, holderId, (visit) => withCallAnswered(visit, reason, now)),
 );
 
-export const clearCall = atomic('clearCall', async ({ holderId, reason }, { tx, caller }) => {
-  if (holderId !== caller.userId) await checkRecord(tx, caller, 'staff');
-  return changeVisit(tx, holderId, (visit) => withoutCall(visit, reason));
+/** A guest who no longer wants the bill is not paying at the counter either. */
+export const withdrawCall = atomic('withdrawCall', async ({ reason }, { tx, caller: { userId } }) => {
+  for (const order of await billedBy(tx, userId, reason)) {
+    if (order.counterRequestedAt !== null) tx.set('orders', order.id, { ...order, counterRequestedAt: null });
+  }
+  return changeVisit(tx, userId, (visit) => withoutCall(visit, reason));
 });

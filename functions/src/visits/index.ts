@@ -1,4 +1,4 @@
-import { answerCall, callStaff, clearCall } from './calls';
+import { answerCall, callStaff, withdrawCall } from './calls';
 import { checkIn, setPasscode } from './checkIn';
 import { checkOut, chooseSeat, endVisit, moveGuest } from './seating';
 
@@ -9,7 +9,7 @@ export const visitHandlers = {
   checkOut,
   callStaff,
   answerCall,
-  clearCall,
+  withdrawCall,
   moveGuest,
   endVisit,
 };

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,10 +23,14 @@ interface Props {
   wide?: boolean;
 }
 
+/** Shown on every screen beneath it, just above the footer, where its coming and going moves nothing under a thumb. */
+export const ScreenStripContext = createContext<ReactNode>(null);
+
 /** The frame of every route: safe areas, the offline banner, the keyboard and a pinned footer. */
 export function Screen({ header, footer, children, scroll, padding, gap, color = 'page', wide }: Props) {
   const insets = useSafeAreaInsets();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const strip = use(ScreenStripContext);
   const frame = {
     backgroundColor: colors[color],
     paddingTop: insets.top,
@@ -51,6 +55,7 @@ export function Screen({ header, footer, children, scroll, padding, gap, color =
         ) : (
           <View style={[styles.fill, content]}>{children}</View>
         )}
+        {strip}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>

@@ -17,19 +17,23 @@ interface Props {
 export function PaymentSheet({ order, inAppOffered, onClose }: Props) {
   const { t } = useTranslation();
   const online = useOnline();
-  const inApp = useOperation('pay');
-  const atCounter = useOperation('payAtCounter');
-  const [noGateway, setNoGateway] = useState(false);
-
   const declined = order.paymentStatus === 'failed';
   const staffTold = order.counterRequestedAt !== null;
+  const inApp = useOperation('pay', staffTold);
+  const atCounter = useOperation('payAtCounter', staffTold);
+  const [failure, setFailure] = useState<{ reason: string; staffTold: boolean }>();
+
+  // Nothing was refused, so this is no error: the counter is simply the one way left.
+  const noGateway = failure?.reason === 'no_gateway';
+  // Choosing the counter answers an earlier decline, but not a later one.
+  const justDeclined = declined && !inApp.busy && (!staffTold || (failure?.staffTold === true && !noGateway));
   const canPayInApp = !noGateway && (inAppOffered ?? declined);
   const blocked = !online || inApp.busy || atCounter.busy;
 
   async function pay() {
     const outcome = await inApp.run({ orderId: order.id });
-    // Nothing was refused, so this is no error: the counter is simply the one way left.
-    setNoGateway(outcome.ok && outcome.result.status === 'failed' && outcome.result.reason === 'no_gateway');
+    if (!outcome.ok || outcome.result.status !== 'failed') setFailure(undefined);
+    else setFailure({ reason: outcome.result.reason, staffTold });
   }
 
   const footer = (
@@ -67,23 +71,16 @@ export function PaymentSheet({ order, inAppOffered, onClose }: Props) {
         </Text>
         <Text variant="display">{formatYen(order.totalJpy)}</Text>
       </Stack>
-      <Guidance staffTold={staffTold} declined={declined && !inApp.busy} />
+      {justDeclined && <Callout tone="danger" text={t('till.payment.declined')} />}
+      {staffTold && (
+        <Stack gap="xxs" aria-live="polite">
+          <Text variant="heading" align="center">
+            {t('till.payment.waiting')}
+          </Text>
+          <Text align="center">{t('till.payment.waitingHint')}</Text>
+        </Stack>
+      )}
+      {!staffTold && !justDeclined && <Text align="center">{t('till.payment.counterHint')}</Text>}
     </Sheet>
   );
-}
-
-function Guidance({ staffTold, declined }: { staffTold: boolean; declined: boolean }) {
-  const { t } = useTranslation();
-  if (staffTold) {
-    return (
-      <Stack gap="xxs" aria-live="polite">
-        <Text variant="heading" align="center">
-          {t('till.payment.waiting')}
-        </Text>
-        <Text align="center">{t('till.payment.waitingHint')}</Text>
-      </Stack>
-    );
-  }
-  if (declined) return <Callout tone="danger" text={t('till.payment.declined')} />;
-  return <Text align="center">{t('till.payment.counterHint')}</Text>;
 }

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOperation } from '../../store/hooks';
-import { useActiveVisit, useLiveCalls } from '../../store/visits/ownVisit';
+import { useLiveCalls } from '../../store/visits/ownVisit';
 import { colors, radius, space } from '../../theme';
 import { Icon, IconButton, RefusalNote, Row, Text } from '../common';
 
 /** The guest's calls to the staff, and whether someone is on the way. */
 export function OwnCalls() {
   const { t } = useTranslation();
-  const visit = useActiveVisit();
   const calls = useLiveCalls();
-  const withdraw = useOperation('clearCall');
-  if (!visit || calls.length === 0) return null;
+  const withdraw = useOperation('withdrawCall');
+  if (calls.length === 0) return null;
   return (
     <>
       {calls.map(({ reason, answeredAt }) => {
@@ -29,7 +28,7 @@ export function OwnCalls() {
               color="body"
               label={t('visits.calls.withdraw', { call })}
               disabled={withdraw.busy}
-              onPress={() => withdraw.run({ holderId: visit.holderId, reason })}
+              onPress={() => withdraw.run({ reason })}
             />
           </Row>
         );

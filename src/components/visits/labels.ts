@@ -2,7 +2,6 @@ import type { TFunction } from 'i18next';
 import type { Locale } from '../../../domain/language';
 import type { Order } from '../../../domain/orders/records';
 import { HOUR, japanTime, type Instant } from '../../../domain/time';
-import type { OpenCall } from '../../../domain/visits/calls';
 import type { PasscodeWindow } from '../../../domain/visits/passcodeWindow';
 import { formatDateTime } from '../../utils/format';
 
@@ -18,9 +17,6 @@ export const placeLabel = (customer: Customer, t: TFunction): string =>
 /** The time alone, unless it is too long ago to have been tonight. */
 export const whenLabel = (instant: Instant, now: Instant, locale: Locale): string =>
   now - instant < 12 * HOUR ? japanTime(instant) : formatDateTime(instant, locale);
-
-export const callLabel = ({ reason, visit }: OpenCall, t: TFunction): string =>
-  t(`visits.callStrip.${reason}`, { who: visit.seat ?? visit.guestName });
 
 export const windowLabel = ({ validFrom, validTo }: PasscodeWindow, t: TFunction, locale: Locale): string =>
   t('visits.passcode.window', {

@@ -96,7 +96,6 @@ export const orders = {
       ready: 'Nothing is waiting to go out.',
       served: 'Nothing is waiting to be paid.',
     },
-    arrived: 'New order {{number}}: {{who}}',
     undo: 'Undo',
     paused: 'Ordering paused',
   },

@@ -95,7 +95,6 @@ export const orders: Japanese<typeof english> = {
       ready: '提供待ちの注文はありません。',
       served: '未払いの注文はありません。',
     },
-    arrived: '新しい注文{{number}}番（{{who}}）',
     undo: '元に戻す',
     paused: '注文の受付を停止中',
   },

@@ -1,11 +1,7 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, IconButton, Loadable, Row, Screen, Tag, Text } from '../../components/common';
 import { Board } from '../../components/orders/board/Board';
-import { Calls } from '../../components/visits/Calls';
-import { useScreenAwake } from '../../device/keepAwake';
-import { askToNotify } from '../../device/notifications';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import { selectOrderingPaused } from '../../store/menu/offers';
 import { selectBoardLink } from '../../store/orders/board';
@@ -16,8 +12,6 @@ export default function OrderBoardScreen({ navigation }: ScreenProps<'OrderBoard
   const { t } = useTranslation();
   const loading = useFeedLoading('board', 'floor');
   const paused = useAppSelector(selectOrderingPaused);
-  useEffect(() => void askToNotify(), []);
-  useScreenAwake();
 
   const header = (
     <Row gap="xs" padding="xs" style={styles.bar}>
@@ -44,7 +38,6 @@ export default function OrderBoardScreen({ navigation }: ScreenProps<'OrderBoard
   return (
     <Screen wide header={header}>
       <Loadable {...loading}>
-        <Calls />
         <Board />
       </Loadable>
     </Screen>

@@ -11,13 +11,11 @@ import { selectBoardOrders, selectLanes } from '../../../store/orders/board';
 import { colors, radius, space } from '../../../theme';
 import { Stack, Text } from '../../common';
 import { SettleSheet, type Bill } from '../../till/SettleSheet';
-import { placeLabel } from '../../visits/labels';
 import { BoardCard } from './BoardCard';
 import { BoardLanes } from './BoardLanes';
 import { OrderButtons } from './OrderButtons';
 import { ReasonSheet, type Reversal } from './ReasonSheet';
 import { UndoButton } from './UndoButton';
-import { useArrivalSignal } from './useArrivalSignal';
 import { useHeldServes } from './useHeldServes';
 
 export function Board() {
@@ -28,9 +26,6 @@ export function Board() {
   const serves = useHeldServes();
   const [bill, setBill] = useState<Bill>();
   const [removal, setRemoval] = useState<Reversal>();
-  useArrivalSignal(lanes.in_preparation, (order) =>
-    t('orders.board.arrived', { number: order.number, who: placeLabel(order, t) }),
-  );
 
   const renderCard = ({ item: order }: { item: Order }) => (
     // Keyed, so that a recycled card never inherits another order's busy button.

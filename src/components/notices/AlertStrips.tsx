@@ -1,0 +1,176 @@
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { alertMessage } from '../../../domain/notices/alerts';
+import { minutesSince } from '../../../domain/orders/board';
+import type { Order } from '../../../domain/orders/records';
+import { SECOND } from '../../../domain/time';
+import type { OpenCall } from '../../../domain/visits/calls';
+import type { CallReason } from '../../../domain/visits/records';
+import { useSoundSwitch } from '../../device/chime';
+import { useLocale } from '../../i18n';
+import { useAppDispatch, useAppSelector, useNow } from '../../store/hooks';
+import { ordersSeen } from '../../store/notices/alerts';
+import { selectBoardLink, selectLanes } from '../../store/orders/board';
+import { colors, radius, space, TOUCH_TARGET, type Color } from '../../theme';
+import { joinFacts } from '../../utils/format';
+import { Icon, IconButton, Row, Stack, Tag, Tappable, Text, type IconName } from '../common';
+import { useQuickOperation } from '../orders/board/useQuickOperation';
+import { placeLabel } from '../visits/labels';
+import { useAlerts } from './useAlerts';
+
+const CALL_ICONS: Record<CallReason, IconName> = { advice: 'hand-left', water: 'water', bill: 'receipt' };
+
+/** At the foot of every console screen. One tap deals with each. */
+export function AlertStrips() {
+  return useIsFocused() && <Strips />;
+}
+
+function Strips() {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const alerts = useAlerts();
+  const turnSoundOn = useSoundSwitch();
+  const newOrders = alerts.flatMap((alert) => (alert.kind === 'order' ? alert.order : []));
+  return (
+    <>
+      {(alerts.length > 0 || turnSoundOn) && (
+        <ScrollView
+          style={styles.tray}
+          contentContainerStyle={styles.strips}
+          keyboardShouldPersistTaps="handled"
+        >
+          {turnSoundOn && (
+            <Strip
+              icon="volume-mute"
+              color="slate"
+              title={t('notices.alerts.soundOff')}
+              action={t('notices.alerts.soundOn')}
+              onPress={turnSoundOn}
+            />
+          )}
+          {alerts.map((alert) => {
+            const { key, title } = alertMessage(alert, locale);
+            return alert.kind === 'call' && <CallStrip key={key} call={alert.call} title={title} />;
+          })}
+          <NewOrdersStrip orders={newOrders} />
+        </ScrollView>
+      )}
+      <NotLive />
+    </>
+  );
+}
+
+function CallStrip({ call: { reason, calledAt, visit }, title }: { call: OpenCall; title: string }) {
+  const { t } = useTranslation();
+  const minutes = minutesSince(calledAt, useNow(10 * SECOND));
+  const { run } = useQuickOperation('answerCall');
+  return (
+    <Strip
+      icon={CALL_ICONS[reason]}
+      color="lavender"
+      title={joinFacts(title, minutes > 0 && t('common.minutes', { minutes }))}
+      action={t('notices.alerts.answer')}
+      onPress={() => run({ holderId: visit.holderId, reason })}
+    />
+  );
+}
+
+/** New orders share one strip, since the board lists them anyway. */
+function NewOrdersStrip({ orders }: { orders: Order[] }) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const onBoard = useRoute().name === 'OrderBoard';
+  const preparing = useAppSelector(selectLanes).in_preparation;
+  const [order] = orders;
+  if (!order) return null;
+  const who = joinFacts(...new Set(orders.map((each) => placeLabel(each, t))));
+  return (
+    <Strip
+      icon="notifications"
+      color="warning"
+      title={
+        orders.length > 1
+          ? t('notices.alerts.newOrders', { orders: orders.length, who })
+          : alertMessage({ kind: 'order', order }, locale).title
+      }
+      action={t('notices.alerts.seen')}
+      onPress={() => dispatch(ordersSeen(preparing.map(({ id }) => id)))}
+    >
+      {!onBoard && (
+        <IconButton
+          icon="albums"
+          size={20}
+          color="ink"
+          label={t('notices.alerts.showOrders')}
+          onPress={() => navigation.navigate('OrderBoard', undefined, { pop: true })}
+        />
+      )}
+    </Strip>
+  );
+}
+
+interface StripProps {
+  icon: IconName;
+  color: Color;
+  title: string;
+  detail?: string;
+  action: string;
+  onPress: () => void;
+  children?: ReactNode;
+}
+
+function Strip({ icon, color, title, detail, action, onPress, children }: StripProps) {
+  return (
+    <Row style={[styles.strip, { backgroundColor: colors[color] }]}>
+      <Tappable onPress={onPress} style={styles.target}>
+        <Icon name={icon} size={20} color="ink" />
+        <Stack fill>
+          <Text variant="label" color="ink" numberOfLines={2}>
+            {title}
+          </Text>
+          {detail ? (
+            <Text variant="caption" color="ink" numberOfLines={2}>
+              {detail}
+            </Text>
+          ) : null}
+        </Stack>
+        <Tag label={action} color="page" textColor="heading" />
+      </Tappable>
+      {children}
+    </Row>
+  );
+}
+
+function NotLive() {
+  const { t } = useTranslation();
+  if (useAppSelector(selectBoardLink) !== 'down') return null;
+  return (
+    <Row accessible role="alert" gap="md" padding="lg" style={styles.notLive}>
+      <Icon name="cloud-offline" size={32} />
+      <Stack fill>
+        <Text variant="heading">{t('notices.alerts.notLive')}</Text>
+        <Text color="heading">{t('notices.alerts.notLiveHint')}</Text>
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Part of a fourth row shows that there are more, and the screen keeps most of its room.
+  tray: { flexGrow: 0, flexShrink: 0, maxHeight: 4 * TOUCH_TARGET + space.sm },
+  strips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, padding: space.sm },
+  strip: { flexGrow: 1, flexBasis: 340, maxWidth: '100%', borderRadius: radius.card },
+  target: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+  },
+  notLive: { backgroundColor: colors.danger },
+});

@@ -1,0 +1,20 @@
+import type { ComponentProps } from 'react';
+import { ScreenStripContext } from '../components/common';
+import { Alarm } from '../components/notices/Alarm';
+import { AlertStrips } from '../components/notices/AlertStrips';
+import { PATHS } from './linking';
+import type { Stack } from './stack';
+
+const strips = <AlertStrips />;
+
+/** While any console screen is on top, it shows and sounds whatever needs the staff. */
+export const consoleLayout: ComponentProps<typeof Stack.Navigator>['layout'] = ({ state, children }) => {
+  const paths: Partial<Record<string, string>> = PATHS;
+  const inConsole = paths[state.routes[state.index]?.name ?? '']?.startsWith(PATHS.Console);
+  return (
+    <ScreenStripContext value={inConsole && strips}>
+      {children}
+      {inConsole && <Alarm />}
+    </ScreenStripContext>
+  );
+};
