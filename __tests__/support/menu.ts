@@ -46,6 +46,7 @@ export function addToCart(store: AppStore, sakeId: string, choices: Partial<Cart
     menuItemId: id,
     servingMl,
     unitPriceJpy: priceJpy,
+    pricesIncludeTax: false,
     qty: 1,
     temperature: null,
     ...choices,

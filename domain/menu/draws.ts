@@ -3,10 +3,10 @@ import { wareOn, type Portion, type Pour, type Shelves } from './portions';
 import type { Offer } from './records';
 import { stockOf, withStock } from './stock';
 
-type Drawn = Pick<Portion, 'menuItemId' | 'pours' | 'counted'>;
+type Drawn = Pick<Portion, 'menuItemId' | 'pours'>;
 
 /** What a line of a cart or an order takes from stock. */
-export interface Draw extends Drawn {
+export interface Draw extends Drawn, Pick<Portion, 'counted'> {
   qty: number;
 }
 
@@ -45,7 +45,8 @@ export const takeStock = <Stock extends Shelves>(shelves: Stock, draws: readonly
 export const returnStock = <Stock extends Shelves>(shelves: Stock, draws: readonly Draw[]): Stock =>
   moved(shelves, draws, 1);
 
-function poursLeft(shelves: Shelves, pour: Pour): number | null {
+/** Null if the sake cannot be poured at all. */
+export function yieldOf(shelves: Shelves, pour: Pour): number | null {
   const offer = offerOn(shelves, pour.sakeId);
   if (!offer) return null;
   const { count, amount } = shareOf(offer, pour);
@@ -53,11 +54,11 @@ function poursLeft(shelves: Shelves, pour: Pour): number | null {
   return left === null ? null : Math.floor(left / amount);
 }
 
-/** What each count that it draws on would still yield, and null for a sake that cannot be poured at all. */
+/** What each count that it draws on would still yield. */
 function yieldsOf(shelves: Shelves, { menuItemId, pours }: Drawn): (number | null)[] {
   const ware = wareOn(shelves, menuItemId);
   const own = ware?.kind === 'item' && ware.stock !== null ? [ware.stock] : [];
-  return [...own, ...pours.map((pour) => poursLeft(shelves, pour))];
+  return [...own, ...pours.map((pour) => yieldOf(shelves, pour))];
 }
 
 /** Infinity for what the bar does not count. */

@@ -32,6 +32,10 @@ export interface Portion {
   counted: boolean;
 }
 
+/** The sake, if the choice is a single glass. */
+export const glassOf = ({ sakeIds: [first, ...others] }: MenuChoice): string | null =>
+  others.length === 0 ? (first ?? null) : null;
+
 export const wareOn = ({ wares }: Pick<Menu, 'wares'>, wareId: string): Ware | undefined =>
   wares.find(({ id }) => id === wareId);
 
@@ -47,10 +51,11 @@ const makeUp = (flight: Flight, sakeIds: readonly string[]): boolean =>
     : sakeIds.length === FLIGHT_PICKS && !hasRepeats([...sakeIds, ...flight.excludedIds]);
 
 /** At the menu's present price. Nothing if the bar no longer sells it; whether any is left is another question. */
-export function portionOf(shelves: Shelves, { menuItemId, sakeIds }: MenuChoice): Portion | undefined {
+export function portionOf(shelves: Shelves, choice: MenuChoice): Portion | undefined {
+  const { menuItemId, sakeIds } = choice;
   const ware = wareOn(shelves, menuItemId);
   if (!ware) {
-    const size = offerOn(shelves, sakeIds.join())?.items.find(({ id }) => id === menuItemId);
+    const size = offerOn(shelves, glassOf(choice) ?? '')?.items.find(({ id }) => id === menuItemId);
     if (!size) return undefined;
     const { sakeId, servingMl, priceJpy } = size;
     const pours = [{ sakeId, menuItemId, servingMl }];

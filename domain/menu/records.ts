@@ -96,7 +96,10 @@ export interface Menu extends Pricing {
 export const EMPTY_MENU: Menu = {
   offers: {},
   wares: [],
-  categories: [],
+  categories: [
+    { id: 'food', nameJa: 'おつまみ', nameEn: 'Food' },
+    { id: 'drinks', nameJa: 'ドリンク', nameEn: 'Drinks' },
+  ],
   pricesIncludeTax: false,
   pricingChosen: false,
   orderingPaused: false,
@@ -107,5 +110,5 @@ export interface MenuCollections {
   /** Offers that are off the menu, by sake id. While a sake is on the menu, the menu's offer is the true one. */
   cellar: Offer;
   /** By the id that the phone gave each applied edit, so that a repeated request does nothing. */
-  stockEdits: { sakeId: string };
+  stockEdits: { sakeId: string } | { wareId: string };
 }

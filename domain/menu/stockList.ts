@@ -1,7 +1,7 @@
 import type { Sake } from '../catalogue/records';
 import type { Offer } from './records';
 
-const LOW_SERVINGS = 3;
+export const LOW_SERVINGS = 3;
 
 const fewestServings = ({ items }: Offer): number => Math.min(...items.map((item) => item.stockServings));
 

@@ -12,9 +12,9 @@ const taxIn = (amountJpy: number, percentOfNet: number): number =>
 export const shownPrice = (priceJpy: number, { pricesIncludeTax }: Pricing): number =>
   pricesIncludeTax ? priceJpy : priceJpy + taxIn(priceJpy, 100);
 
-/** Rounds down, because some round figures (¥600) have no whole-yen price before tax and a guest must never pay more. */
+/** The highest price that shows as no more than this. A few figures (¥600) have no whole-yen price before tax. */
 export const storedPrice = (shownJpy: number, { pricesIncludeTax }: Pricing): number =>
-  pricesIncludeTax ? shownJpy : Math.max(1, Math.floor((shownJpy * 100) / (100 + TAX_RATE_PERCENT)));
+  pricesIncludeTax ? shownJpy : Math.floor((shownJpy * 100 + 50) / (100 + TAX_RATE_PERCENT));
 
 type PricedLine = Pick<OrderLine, 'unitPriceJpy' | 'qty'> & { compedQty?: number };
 

@@ -19,6 +19,7 @@ import {
   TabTitle,
 } from '../components/common';
 import { MenuRow } from '../components/menu/MenuRow';
+import { MenuSections } from '../components/menu/wares/MenuSections';
 import { AddToCartSheet } from '../components/orders/cart/AddToCartSheet';
 import { CartButton } from '../components/orders/cart/CartButton';
 import { FinderLink } from '../components/taste/FinderLink';
@@ -57,9 +58,11 @@ export default function MenuScreen({ navigation }: TabProps<'Menu'>) {
   return (
     <Screen header={<TabTitle title={t('menu.list.title')} right={scanButton} />} footer={footer}>
       <Loadable {...useFeedLoading('menu', 'catalogue')}>
-        <MenuList onAdd={setAddingId} onBrowse={() => navigation.navigate('Search')} />
+        <MenuSections onAdd={setAddingId}>
+          <MenuList onAdd={setAddingId} onBrowse={() => navigation.navigate('Search')} />
+        </MenuSections>
       </Loadable>
-      {addingId !== null && <AddToCartSheet sakeId={addingId} onClose={() => setAddingId(null)} />}
+      {addingId !== null && <AddToCartSheet id={addingId} onClose={() => setAddingId(null)} />}
     </Screen>
   );
 }

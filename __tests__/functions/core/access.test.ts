@@ -16,9 +16,12 @@ const FOR_GUESTS = names(`
 const FOR_STAFF = names(`
   saveSake saveReadings saveBrewery deleteBrewery previewImport runImport exportCatalogue
   reviewsToModerate setReviewHidden filteredWords setWordFiltered publishNotice withdrawNotice
+  saveFlight saveItem setWareOnMenu deleteWare saveCategory deleteCategory
   adjustStock setStockUnit setOnMenu pauseOrdering setPasscode answerCall moveGuest endVisit
   placeWalkInOrder advanceOrder recordPayment writeOff dayReport monthReport`);
-const FOR_ADMINS = names('listStaff findPeople setRole saveSettings saveBadge refund');
+const FOR_ADMINS = names(
+  'listStaff findPeople setRole saveSettings saveCover switchPricing saveBadge refund',
+);
 
 const LEVELS = [FOR_ANYONE, FOR_SIGNED_IN, FOR_GUESTS, FOR_STAFF, FOR_ADMINS];
 const upTo = (level: string[]) =>

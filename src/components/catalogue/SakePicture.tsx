@@ -1,11 +1,10 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { photoLink } from '../../../domain/catalogue/links';
 import type { Sake } from '../../../domain/catalogue/records';
 import { Bottle } from '../../assets/art/Bottle';
 import { useConfig } from '../../context/config';
-import { colors, radius } from '../../theme';
+import { Thumbnail } from '../common';
 
 type Pictured = Pick<Sake, 'id' | 'nameJa' | 'nameEn'> & Partial<Pick<Sake, 'photoId'>>;
 
@@ -28,17 +27,8 @@ export function SakePicture({ sake, size }: { sake: Pictured; size: number }) {
 
 export function SakeThumbnail({ sake, size = 64 }: { sake: Pictured; size?: number }) {
   return (
-    <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
+    <Thumbnail size={size}>
       <SakePicture sake={sake} size={Math.round(size * 0.88)} />
-    </View>
+    </Thumbnail>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.field,
-    backgroundColor: colors.card,
-  },
-});

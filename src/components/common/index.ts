@@ -18,6 +18,7 @@ export * from './LinkCard';
 export * from './Loadable';
 export * from './NumberCircles';
 export * from './OptionSheet';
+export * from './PictureRow';
 export * from './Pill';
 export * from './Progress';
 export * from './Question';

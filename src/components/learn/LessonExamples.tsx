@@ -10,6 +10,7 @@ import { selectPourableSakes } from '../../store/taste';
 import { space } from '../../theme';
 import { Loadable, Section, Text } from '../common';
 import { MenuRow } from '../menu/MenuRow';
+import { FlightOffer } from '../menu/wares/FlightOffer';
 import { AddToCartSheet } from '../orders/cart/AddToCartSheet';
 import { CartButton } from '../orders/cart/CartButton';
 
@@ -38,9 +39,10 @@ export function LessonExamples({ lesson }: { lesson: Lesson }) {
             </View>
           </View>
         ))}
+        <FlightOffer sakeIds={examples.map(({ sake }) => sake.id)} />
       </Loadable>
       <CartButton kind="secondary" />
-      {addingId !== null && <AddToCartSheet sakeId={addingId} onClose={() => setAddingId(null)} />}
+      {addingId !== null && <AddToCartSheet id={addingId} onClose={() => setAddingId(null)} />}
     </Section>
   );
 }

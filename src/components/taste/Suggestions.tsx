@@ -19,6 +19,7 @@ import { formatYen, joinFacts } from '../../utils/format';
 import { DesignationTag } from '../catalogue/DesignationTag';
 import { SakeThumbnail } from '../catalogue/SakePicture';
 import { Button, Card, Icon, PillFilter, Row, Stack, Tag, Tappable, Text, type IconName } from '../common';
+import { FlightOffer } from '../menu/wares/FlightOffer';
 import { AddToCartSheet } from '../orders/cart/AddToCartSheet';
 import { PhraseCard } from './PhraseCard';
 import { TasteHeading } from './TasteHeading';
@@ -43,6 +44,7 @@ export function Suggestions({ taste, onAsk }: { taste: Taste; onAsk: () => void 
   const verdicts = useAppSelector(selectVerdicts);
   const [food, setFood] = useState<Food | null>(null);
   const [addingId, setAddingId] = useState<string | null>(null);
+  const suggestions = suggest(menu, sakes, { taste, food, verdicts });
   const foods = [null, ...FOODS].map((value) => ({
     value,
     label: value ? localised(FOOD_TERMS[value], 'name', locale) : t('taste.finder.noFood'),
@@ -64,7 +66,7 @@ export function Suggestions({ taste, onAsk }: { taste: Taste; onAsk: () => void 
       </Text>
       <PillFilter options={foods} value={food} onChange={setFood} />
       <Stack gap="md" padding="lg" style={styles.cards}>
-        {suggest(menu, sakes, { taste, food, verdicts }).map(({ sake, reasons }, rank) => {
+        {suggestions.map(({ sake, reasons }, rank) => {
           const offer = menu.offers[sake.id];
           const glass = offer && leadItem(offer);
           return (
@@ -80,12 +82,13 @@ export function Suggestions({ taste, onAsk }: { taste: Taste; onAsk: () => void 
             )
           );
         })}
+        <FlightOffer sakeIds={suggestions.map(({ sake }) => sake.id)} />
         <PhraseCard taste={taste.spot} />
         <Text variant="small" align="center">
           {t('taste.finder.rateHint')}
         </Text>
       </Stack>
-      {addingId !== null && <AddToCartSheet sakeId={addingId} onClose={() => setAddingId(null)} />}
+      {addingId !== null && <AddToCartSheet id={addingId} onClose={() => setAddingId(null)} />}
     </>
   );
 }

@@ -1,3 +1,5 @@
+import { menuWares } from './menuWares';
+
 export const menu = {
   open: 'Open menu',
   paused: 'The bar has paused ordering for a moment. Your cart is saved.',
@@ -44,7 +46,10 @@ export const menu = {
     afresh: 'This replaces the old count.',
     saved: 'Stock updated',
   },
+  ...menuWares,
   problems: {
+    nameNeeded: 'Give it a name in either language',
+    flightTooShort: 'Choose at least two sakes',
     repeatedSize: 'Two servings are the same size',
   },
   refusals: {
@@ -52,6 +57,10 @@ export const menu = {
     stock_too_low: 'Only {{left}} left, so that much can’t be taken away.',
     stock_too_high: 'Stock can’t be more than {{most}}.',
     menu_full: 'The menu holds up to {{most}} sakes. Take one off first.',
+    wares_full: 'You can keep up to {{most}} flights, dishes and drinks. Delete one first.',
+    categories_full: 'You can have up to {{most}} categories.',
+    category_in_use: 'Move or delete what’s in this category first.',
+    category_gone: 'That category has just been deleted. Choose another.',
     menu_archived: 'An archived sake can’t go on the menu. Restore it first.',
     menu_no_serving: 'Give this sake a serving size and price before putting it on the menu.',
   },

@@ -1,5 +1,6 @@
 import type { menu as english } from '../en/menu';
 import type { Japanese } from '../types';
+import { menuWares } from './menuWares';
 
 export const menu: Japanese<typeof english> = {
   open: 'メニューを見る',
@@ -45,7 +46,10 @@ export const menu: Japanese<typeof english> = {
     afresh: 'これまでの在庫数は、この値に置き換わります。',
     saved: '在庫を更新しました',
   },
+  ...menuWares,
   problems: {
+    nameNeeded: '日本語か英語の名前を入力してください',
+    flightTooShort: 'お酒を2種以上選んでください',
     repeatedSize: '同じ容量のサイズがあります',
   },
   refusals: {
@@ -53,6 +57,11 @@ export const menu: Japanese<typeof english> = {
     stock_too_low: '残りが{{left}}のため、その数は減らせません。',
     stock_too_high: '在庫は{{most}}まで登録できます。',
     menu_full: 'メニューに載せられるのは{{most}}種までです。先にほかのお酒を外してください。',
+    wares_full:
+      '飲み比べ・料理・ドリンクは合わせて{{most}}品まで登録できます。先に不要なものを削除してください。',
+    categories_full: 'カテゴリーは{{most}}個まで登録できます。',
+    category_in_use: '先に、このカテゴリーの品を移動または削除してください。',
+    category_gone: 'このカテゴリーは削除されました。ほかのカテゴリーを選んでください。',
     menu_archived: 'アーカイブ中のお酒はメニューに載せられません。先にアーカイブから戻してください。',
     menu_no_serving: 'メニューに載せる前に、サイズと価格を登録してください。',
   },

@@ -65,7 +65,7 @@ export default function WalkInOrderScreen({ route }: ScreenProps<'WalkInOrder'>)
       )}
       {sakeId !== undefined && (
         <ServingSheet
-          sakeId={sakeId}
+          id={sakeId}
           lines={draft.lines}
           onClose={() => setSakeId(undefined)}
           renderButtons={(line, disabled) => (

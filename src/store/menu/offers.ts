@@ -1,6 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { wareOn } from '../../../domain/menu/portions';
-import { EMPTY_MENU, type Offer, type Pricing, type Ware } from '../../../domain/menu/records';
+import { EMPTY_MENU, type Offer, type Pricing } from '../../../domain/menu/records';
 import { isInStock } from '../../../domain/menu/servings';
 import { shownPrice } from '../../../domain/orders/totals';
 import { useAppSelector } from '../hooks';
@@ -27,9 +26,6 @@ export const selectSoldOutIds = createSelector([selectMenu], ({ offers }) =>
     .filter(({ items }) => !items.some(isInStock))
     .map(({ sakeId }) => sakeId),
 );
-
-export const selectWare = (state: RootState, wareId: string): Ware | undefined =>
-  wareOn(selectMenu(state), wareId);
 
 /** Apart from the menu, so that a sale redraws no price. */
 export const selectPricing = createSelector(

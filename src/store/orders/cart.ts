@@ -1,11 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Pricing } from '../../../domain/menu/records';
 import { sumOf } from '../../../domain/numbers';
 import { sakeIdsOf, type RequestedLine } from '../../../domain/orders/lines';
 import { MAX_LINES, MAX_QTY, type Order, type OrderLine } from '../../../domain/orders/records';
 import { feedsDelivered } from '../sync/feeds';
 
 /** The size and price are as they were when the line was chosen, kept so that a change can be pointed out. */
-export type CartLine = RequestedLine & Pick<OrderLine, 'servingMl' | 'unitPriceJpy'>;
+export type CartLine = RequestedLine & Pricing & Pick<OrderLine, 'servingMl' | 'unitPriceJpy'>;
 
 type LineIdentity = Omit<RequestedLine, 'qty'>;
 
@@ -27,12 +28,23 @@ export const findLine = <Line extends LineIdentity>(lines: readonly Line[], want
   lines.find((line) => keyOfLine(line) === keyOfLine(wanted));
 
 /** What was chosen for an order, as lines of a cart. Nobody chooses the cover. */
-export const reorderOf = ({ lines }: Pick<Order, 'lines'>): CartLine[] =>
+export const reorderOf = ({
+  lines,
+  pricesIncludeTax,
+}: Pick<Order, 'lines' | 'pricesIncludeTax'>): CartLine[] =>
   lines
     .filter(({ kind }) => kind !== 'cover')
     .map((line) => {
       const { menuItemId, servingMl, unitPriceJpy, qty, temperature } = line;
-      return { menuItemId, sakeIds: sakeIdsOf([line]), servingMl, unitPriceJpy, qty, temperature };
+      return {
+        menuItemId,
+        sakeIds: sakeIdsOf([line]),
+        servingMl,
+        unitPriceJpy,
+        pricesIncludeTax,
+        qty,
+        temperature,
+      };
     });
 
 /** Takes what was ordered out of the cart and leaves the rest. */

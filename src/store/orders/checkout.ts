@@ -24,6 +24,14 @@ import {
   type CartLine,
 } from './cart';
 
+/** At the menu's present size and price. Nothing if none is left. */
+export function cartLineFor(menu: Menu, wanted: RequestedLine): CartLine | undefined {
+  const portion = portionOf(menu, wanted);
+  if (!portion || portionsLeft(menu, portion) < 1) return undefined;
+  const { servingMl, unitPriceJpy } = portion;
+  return { ...wanted, servingMl, unitPriceJpy, pricesIncludeTax: menu.pricesIncludeTax };
+}
+
 /** A cart line held against the live menu. */
 export interface CheckedLine {
   line: CartLine;
@@ -37,7 +45,7 @@ export interface CheckedLine {
 function checkLines(lines: readonly CartLine[], menu: Menu): CheckedLine[] {
   const onSale = lines.flatMap((line) => {
     const portion = portionOf(menu, line);
-    return portion ? { ...line, ...portion } : [];
+    return portion ? { ...line, ...portion, pricesIncludeTax: menu.pricesIncludeTax } : [];
   });
   const short = shortOf(menu, onSale);
   return lines.map((line) => {

@@ -19,7 +19,10 @@ export const addWares = [
   eachRecord<object>('menu', (menu) => ({
     ...menu,
     wares: [],
-    categories: [],
+    categories: [
+      { id: 'food', nameJa: 'おつまみ', nameEn: 'Food' },
+      { id: 'drinks', nameJa: 'ドリンク', nameEn: 'Drinks' },
+    ],
     pricesIncludeTax: false,
     pricingChosen: true,
   })),

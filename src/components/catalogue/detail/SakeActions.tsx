@@ -46,7 +46,7 @@ export function SakeActions({ sake: { id: sakeId, archived } }: { sake: Sake }) 
           </Text>
         </Row>
       )}
-      {adding && <AddToCartSheet sakeId={sakeId} onClose={() => setAdding(false)} />}
+      {adding && <AddToCartSheet id={sakeId} onClose={() => setAdding(false)} />}
     </>
   );
 }

@@ -9,9 +9,9 @@ import { cartTotals } from '../../../store/orders/checkout';
 import { useActiveVisit } from '../../../store/visits/ownVisit';
 import { formatYen, joinFacts } from '../../../utils/format';
 import { ButtonPair } from '../../common';
-import { ServingSheet } from './ServingSheet';
+import { ServingSheet, type Choosable } from './ServingSheet';
 
-export function AddToCartSheet({ sakeId, onClose }: { sakeId: string; onClose: () => void }) {
+export function AddToCartSheet({ onClose, ...wanted }: Choosable & { onClose: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -45,5 +45,5 @@ export function AddToCartSheet({ sakeId, onClose }: { sakeId: string; onClose: (
       }}
     />
   );
-  return <ServingSheet sakeId={sakeId} lines={lines} onClose={onClose} renderButtons={renderButtons} />;
+  return <ServingSheet {...wanted} lines={lines} onClose={onClose} renderButtons={renderButtons} />;
 }

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { glassOf } from '../../../../domain/menu/portions';
 import { useAppSelector } from '../../../store/hooks';
-import { selectGlassCount } from '../../../store/orders/cart';
+import { selectCartLines, selectGlassCount } from '../../../store/orders/cart';
 import { selectCartTotals } from '../../../store/orders/checkout';
 import { formatYen } from '../../../utils/format';
 import { Button } from '../../common';
@@ -12,11 +13,12 @@ export function CartButton({ kind }: { kind?: 'primary' | 'secondary' }) {
   const navigation = useNavigation();
   const count = useAppSelector(selectGlassCount);
   const totalJpy = useAppSelector((state) => selectCartTotals(state).totalJpy);
+  const allGlasses = useAppSelector((state) => selectCartLines(state).every(glassOf));
   if (count === 0) return null;
   return (
     <Button
       kind={kind}
-      label={t('menu.list.viewCart', { count })}
+      label={t(allGlasses ? 'menu.list.viewCart' : 'menu.wares.viewCart', { count })}
       detail={formatYen(totalJpy)}
       onPress={() => navigation.navigate('Cart')}
     />

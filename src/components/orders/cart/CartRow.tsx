@@ -1,13 +1,12 @@
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Pricing } from '../../../../domain/menu/records';
+import { glassOf } from '../../../../domain/menu/portions';
 import { MAX_QTY } from '../../../../domain/orders/records';
 import { shownPrice } from '../../../../domain/orders/totals';
 import { useLocale } from '../../../i18n';
 import { selectSake } from '../../../store/catalogue';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectPricing } from '../../../store/menu/offers';
 import { quantityChanged, temperatureChanged } from '../../../store/orders/cart';
 import type { CheckedLine } from '../../../store/orders/checkout';
 import { formatYen, joinFacts } from '../../../utils/format';
@@ -16,18 +15,12 @@ import { Callout, IconButton, OptionSheet, Pill, Row, Rule, Stack, Stepper, Text
 import { LinePicture } from '../LinePicture';
 import { useLineName } from './useLineName';
 
-function warningsAbout(
-  { line, current, left, short }: CheckedLine,
-  pricing: Pricing,
-  t: TFunction,
-): string[] {
+function warningsAbout({ line, current, left, short }: CheckedLine, t: TFunction): string[] {
   if (left === null) return [t('orders.serving.offMenu')];
   if (left === 0) return [t('common.soldOut')];
-  const [before, after] = [line, current].map(({ unitPriceJpy }) =>
-    formatYen(shownPrice(unitPriceJpy, pricing)),
-  );
+  const [before, after] = [line, current].map((priced) => formatYen(shownPrice(priced.unitPriceJpy, priced)));
   return [
-    short && t('orders.serving.fewLeft', { count: left }),
+    short && t(glassOf(line) ? 'orders.serving.fewLeft' : 'menu.wares.fewLeft', { count: left }),
     current.servingMl !== line.servingMl && t('orders.cart.sizeChanged', { ml: current.servingMl }),
     before !== after && t('orders.cart.priceChanged', { before, after }),
   ].filter((warning) => warning !== false);
@@ -38,9 +31,9 @@ export function CartRow({ checked, placing }: { checked: CheckedLine; placing: b
   const { t } = useTranslation();
   const locale = useLocale();
   const dispatch = useAppDispatch();
-  const pricing = useAppSelector(selectPricing);
+  const sakeId = glassOf(line);
   const { name, contents } = useLineName(line);
-  const offered = useAppSelector((state) => selectSake(state, line.sakeIds.join()))?.temperatures ?? [];
+  const offered = useAppSelector((state) => selectSake(state, sakeId ?? ''))?.temperatures ?? [];
   const [choosing, setChoosing] = useState(false);
 
   const temperatures = offered.map((value) => ({
@@ -54,14 +47,14 @@ export function CartRow({ checked, placing }: { checked: CheckedLine; placing: b
   return (
     <Stack gap="md">
       <Row gap="md">
-        <LinePicture line={line} size={56} />
+        <LinePicture menuItemId={line.menuItemId} sakeId={sakeId} size={56} />
         <Stack fill gap="xxs">
           <Text variant="strong">{name}</Text>
           {contents ? <Text variant="small">{contents}</Text> : null}
           <Text variant="small">
             {joinFacts(
               portionSize(line.sakeIds.length, current.servingMl, t),
-              `${formatYen(current.unitPriceJpy)} ${t(pricing.pricesIncludeTax ? 'common.taxIncluded' : 'orders.cart.beforeTax')}`,
+              `${formatYen(current.unitPriceJpy)} ${t(current.pricesIncludeTax ? 'common.taxIncluded' : 'orders.cart.beforeTax')}`,
             )}
           </Text>
         </Stack>
@@ -97,8 +90,7 @@ export function CartRow({ checked, placing }: { checked: CheckedLine; placing: b
         />
       </Row>
       {/* While the order is on its way, the stock that it takes is no cause for a warning. */}
-      {!placing &&
-        warningsAbout(checked, pricing, t).map((text) => <Callout key={text} tone="warning" text={text} />)}
+      {!placing && warningsAbout(checked, t).map((text) => <Callout key={text} tone="warning" text={text} />)}
       {choosing && (
         <OptionSheet
           title={t('orders.serving.temperature')}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { namesOf } from '../../../../domain/catalogue/names';
@@ -6,34 +6,39 @@ import type { Sake } from '../../../../domain/catalogue/records';
 import { TEMPERATURES, type Temperature } from '../../../../domain/catalogue/vocabulary';
 import type { Offer } from '../../../../domain/menu/records';
 import { firstServing, isInStock, type ServingChoice } from '../../../../domain/menu/servings';
-import { MAX_LINES, MAX_QTY } from '../../../../domain/orders/records';
+import { guestPicks } from '../../../../domain/menu/wares';
 import { useLocale } from '../../../i18n';
 import { selectSake } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMenuOffer, useShownPrice } from '../../../store/menu/offers';
-import { findLine, type CartLine } from '../../../store/orders/cart';
+import { selectWare } from '../../../store/menu/wares';
 import { formatYen, joinFacts } from '../../../utils/format';
 import { plainTemperature, temperatureName } from '../../../utils/orderText';
-import { Button, Callout, Chip, ChipGrid, NumberCircles, Row, Sheet, Stack, Text } from '../../common';
-
-interface Basket {
-  /** What has been chosen already, which limits how much more can be. */
-  lines: readonly CartLine[];
-  renderButtons: (line: CartLine, disabled: boolean) => ReactNode;
-}
+import { Callout, Chip, ChipGrid, NumberCircles, Row, Sheet, Stack, Text } from '../../common';
+import { BasketButtons, Choice, type Basket } from './choosing';
+import { PickSheet, WareSheet } from './WareSheet';
 
 interface Props extends Basket {
-  sakeId: string;
   onClose: () => void;
 }
 
-function toCartLine({ sakeId, items }: Offer, serving: ServingChoice): CartLine | undefined {
-  const item = items.filter(isInStock).find(({ id }) => id === serving.menuItemId);
-  return item && { ...serving, sakeIds: [sakeId], servingMl: item.servingMl, unitPriceJpy: item.priceJpy };
+export interface Choosable {
+  /** A sake's or a ware's. */
+  id: string;
+  /** The sakes to start from, for a flight that the guest picks. */
+  picked?: string[];
 }
 
-/** Chooses one serving of a sake from the live menu. */
-export function ServingSheet({ sakeId, onClose, ...basket }: Props) {
+/** Chooses one line from the live menu. */
+export function ServingSheet({ id, picked, ...props }: Props & Choosable) {
+  const ware = useAppSelector((state) => selectWare(state, id));
+  if (!ware) return <GlassSheet sakeId={id} {...props} />;
+  if (ware.kind === 'flight' && guestPicks(ware))
+    return <PickSheet flight={ware} picked={picked} {...props} />;
+  return <WareSheet ware={ware} {...props} />;
+}
+
+function GlassSheet({ sakeId, onClose, ...basket }: Props & { sakeId: string }) {
   const { t } = useTranslation();
   const locale = useLocale();
   const sake = useAppSelector((state) => selectSake(state, sakeId));
@@ -50,24 +55,13 @@ export function ServingSheet({ sakeId, onClose, ...basket }: Props) {
     );
   }
   return (
-    <Sheet title={title} onClose={onClose} footer={<Footer line={toCartLine(offer, serving)} {...basket} />}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<BasketButtons wanted={{ ...serving, sakeIds: [sakeId] }} {...basket} />}
+    >
       <ServingPicker sake={sake} offer={offer} value={serving} onChange={setServing} />
     </Sheet>
-  );
-}
-
-function Footer({ line, lines, renderButtons }: Basket & { line: CartLine | undefined }) {
-  const { t } = useTranslation();
-  if (!line) return <Button disabled label={t('common.soldOut')} />;
-  const held = findLine(lines, line)?.qty ?? 0;
-  const tooMany = held + line.qty > MAX_QTY;
-  const full = held === 0 && lines.length >= MAX_LINES;
-  return (
-    <>
-      {tooMany && <Callout text={t('orders.serving.tooMany', { limit: MAX_QTY, count: held })} />}
-      {full && <Callout text={t('orders.serving.cartFull')} />}
-      {renderButtons(line, tooMany || full)}
-    </>
   );
 }
 
@@ -121,15 +115,6 @@ function ServingPicker({ sake, offer, value, onChange }: ServingPickerProps) {
           />
         </Choice>
       )}
-    </Stack>
-  );
-}
-
-function Choice({ label, children }: { label: string; children: ReactNode }) {
-  return (
-    <Stack gap="sm">
-      <Text>{label}</Text>
-      {children}
     </Stack>
   );
 }

@@ -5,7 +5,7 @@ import type { MenuChoice } from '../../../../domain/menu/portions';
 import { useLocale } from '../../../i18n';
 import { selectSakes } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
-import { selectWare } from '../../../store/menu/offers';
+import { selectWare } from '../../../store/menu/wares';
 import { joinSakeNames } from '../../../utils/orderText';
 
 /** What a line that is not yet ordered is called, and for a flight, what is in it. */
