@@ -18,4 +18,8 @@ export interface Head {
   format?: number;
   /** How far the migration to the next format has come: its step, and the last record done. */
   migrated?: { step: number; lastId: string | null };
+  /** Names the latest commit of each recent process, so that one whose reply was lost can be recognised. */
+  marks?: string[];
+  /** A process that keeps losing the head has asked the others to wait, for at most this long. */
+  turn?: { writer: string; ms: number };
 }

@@ -1,11 +1,15 @@
 import type { Schema } from 'yup';
 import type { Role } from './account/records';
+import { MINUTE, SECOND } from './time';
 
 /** The least that a caller must be. `signed_in` has an Auth user but perhaps no profile. */
 export type Access = 'anyone' | 'signed_in' | Role;
 
-/** Imports run in a function of their own, so that a large file never slows an order. */
+/** Imports and other long jobs run in a function of their own, so that they never slow an order. */
 export type Endpoint = 'api' | 'imports';
+
+/** How long a phone waits for a reply before it reports failure. */
+export const PATIENCE: Record<Endpoint, number> = { api: 15 * SECOND, imports: 2 * MINUTE };
 
 export interface Operation {
   access: Access;

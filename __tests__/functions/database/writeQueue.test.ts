@@ -39,6 +39,8 @@ test.each<[string, (tx: Transaction) => unknown]>([
     'writes more than a document holds',
     (tx) => tx.set('stockEdits', 'big', { sakeId: 'x'.repeat(1_100_000) }),
   ],
+  ['writes half an emoji', (tx) => tx.set('stockEdits', 'half', { sakeId: 'no ice \ud83c' })],
+  ['reads a reserved id', (tx) => tx.get('stockEdits', '__id__')],
   ['writes to a malformed id', (tx) => tx.set('stockEdits', 'a/b', { sakeId: '' })],
   ['reads a malformed id', (tx) => tx.get('stockEdits', 'a/b')],
   ['limits a query', (tx) => tx.list(openOrders({ open: true }, { limit: 1 }))],

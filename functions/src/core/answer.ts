@@ -2,10 +2,11 @@ import type { Request } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { ValidationError } from 'yup';
 import { FORMAT } from '../../../domain/format';
-import type { Endpoint, Operation } from '../../../domain/operation';
+import { PATIENCE, type Endpoint, type Operation } from '../../../domain/operation';
 import { endpointOf, isOperationName, OPERATIONS, type Reply } from '../../../domain/operations';
 import { refuse, Refused } from '../../../domain/refusal';
 import { SECOND } from '../../../domain/time';
+import type { Database } from '../database';
 import { HANDLERS } from '../handlers';
 import { checkToken, type Caller } from './access';
 import { checkRate } from './rateLimit';
@@ -18,8 +19,11 @@ const MAX_REQUEST_BYTES: Record<Endpoint, number> = { api: 1_000_000, imports: 8
 /** Less than a phone waits, so that it is told why. */
 const UPGRADE_PATIENCE = 8 * SECOND;
 
+/** Left of a phone's patience for the commit, and for the reply to reach it. */
+const TIME_TO_REPLY = 3 * SECOND;
+
 interface RequestBody {
-  data?: { protocol?: unknown; operation?: unknown; input?: unknown } | null;
+  data?: { protocol?: unknown; operation?: unknown; input?: unknown; sentAt?: unknown } | null;
 }
 
 type AnyHandler = (input: unknown, caller: Caller | null, services: Services) => Promise<unknown>;
@@ -38,19 +42,36 @@ function validated(operation: Operation, input: unknown): unknown {
   }
 }
 
+/** A request can be held up on its way for longer than its phone waits, so it says when it left, by our clock. */
+function deadlineOf(endpoint: Endpoint, sentAt: unknown, { clock }: Services): number {
+  const travelled = typeof sentAt === 'number' ? Math.max(0, clock() - sentAt) : 0;
+  const left = PATIENCE[endpoint] - TIME_TO_REPLY - travelled;
+  return left > 0 ? Date.now() + left : refuse('timeout');
+}
+
+/** Work that its caller has given up on is never started. Work of several commits, once started, is finished. */
+function startingBy(deadline: number, db: Database): Database {
+  let started = false;
+  return {
+    ...db,
+    atomically: (work) => db.atomically(work, started ? Infinity : deadline).finally(() => (started = true)),
+  };
+}
+
 async function route(endpoint: Endpoint, request: Request, services: Services): Promise<unknown> {
   if (request.method !== 'POST' || !request.is('json')) refuse('invalid_input', { field: '' });
   if (request.rawBody.length > MAX_REQUEST_BYTES[endpoint]) refuse('too_large');
-  const { protocol, operation: name, input } = (request.body as RequestBody).data ?? {};
+  const { protocol, operation: name, input, sentAt } = (request.body as RequestBody).data ?? {};
   checkProtocol(protocol);
   if (!isOperationName(name) || endpointOf(name) !== endpoint)
     refuse('invalid_input', { field: 'operation' });
+  const db = startingBy(deadlineOf(endpoint, sentAt, services), services.db);
 
   const caller = await callerOf(services.auth, request.get('authorization'));
   await checkRate(caller, request);
   checkToken(caller, OPERATIONS[name].access);
-  await services.db.upgrade(UPGRADE_PATIENCE);
-  return (HANDLERS[name] as AnyHandler)(validated(OPERATIONS[name], input), caller, services);
+  await db.upgrade(UPGRADE_PATIENCE);
+  return (HANDLERS[name] as AnyHandler)(validated(OPERATIONS[name], input), caller, { ...services, db });
 }
 
 /** The one way in: checks size, protocol, rate, token and input, runs the handler, and turns any failure into a code. */

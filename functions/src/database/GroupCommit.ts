@@ -1,14 +1,13 @@
 import DataLoader from 'dataloader';
 import { FieldValue, type DocumentSnapshot, type Firestore } from 'firebase-admin/firestore';
 import { freeze } from 'immer';
-import { CHANGED_AT, CURRENT, HEAD, type CollectionName, type RecordOf } from '../../../domain/collections';
+import { CHANGED_AT, type CollectionName, type RecordOf } from '../../../domain/collections';
 import { toFields } from '../../../domain/documents';
+import type { Head } from '../../../domain/format';
 import type { Query } from '../../../domain/query';
 import { recordIn, toFirestoreQuery } from './documents';
 import type { Transaction, Work } from './types';
-
-/** Every commit rewrites this document on condition that nobody else has, which puts all commits in one order. */
-const HEAD_PATH = `${HEAD}/${CURRENT}`;
+import { HEAD_PATH } from './Writer';
 
 /** Undefined stands for no document. */
 type Content = object | undefined;
@@ -19,6 +18,14 @@ type Writes = Map<string, Content>;
 export interface Staged<Result> {
   result: Result;
   effects: (() => Promise<unknown>)[];
+}
+
+const LEGAL_ID = /^(?!__.*__$|\.\.?$)[^/\p{Surrogate}]{1,1500}$/u;
+
+/** Firestore would fail the whole group's read over one illegal id, and its library would retry that for seconds. */
+function pathOf(collection: CollectionName, id: string): string {
+  if (!LEGAL_ID.test(id)) throw new Error(`An illegal id in ${collection}`);
+  return `${collection}/${id}`;
 }
 
 /** Several actions that share their reads and are stored by one conditional write. */
@@ -51,11 +58,20 @@ export class GroupCommit {
     return { result, effects };
   }
 
-  async commit(): Promise<void> {
-    if (this.writes.size === 0) return;
-    const head = await this.loader.load(HEAD_PATH);
+  get hasWrites(): boolean {
+    return this.writes.size > 0;
+  }
+
+  async readHead(): Promise<DocumentSnapshot> {
+    await this.loader.load(HEAD_PATH);
+    return this.snapshots.get(HEAD_PATH) as DocumentSnapshot;
+  }
+
+  /** Also rewrites the head on condition that nobody else has, which puts all commits in one order and ends any turn. */
+  async commit(marks: string[]): Promise<void> {
+    const { turn, ...head }: Head = (await this.read(HEAD_PATH)) ?? {};
     const batch = this.firestore.batch();
-    for (const [path, record] of new Map([[HEAD_PATH, head], ...this.writes])) {
+    for (const [path, record] of new Map(this.writes).set(HEAD_PATH, { ...head, marks })) {
       const reference = this.firestore.doc(path);
       const read = this.snapshots.get(path);
       const data = {
@@ -75,7 +91,7 @@ export class GroupCommit {
     const read = (path: string) => (own.has(path) ? Promise.resolve(own.get(path)) : this.read(path));
     return {
       get: <Name extends CollectionName>(collection: Name, id: string) =>
-        read(`${collection}/${id}`) as Promise<RecordOf<Name> | undefined>,
+        read(pathOf(collection, id)) as Promise<RecordOf<Name> | undefined>,
       list: async <Name extends CollectionName>(query: Query<Name>) => {
         const stored = await this.pathsMatching(query);
         const written = [...this.writes.keys(), ...own.keys()].filter((path) =>
@@ -84,8 +100,8 @@ export class GroupCommit {
         const records = await Promise.all([...new Set([...stored, ...written])].map(read));
         return records.filter((record) => record && matches(record, query)) as RecordOf<Name>[];
       },
-      set: (collection, id, record) => own.set(`${collection}/${id}`, freeze(record, true)),
-      delete: (collection, id) => own.set(`${collection}/${id}`, undefined),
+      set: (collection, id, record) => own.set(pathOf(collection, id), freeze(record, true)),
+      delete: (collection, id) => own.set(pathOf(collection, id), undefined),
       afterCommit: (effect) => effects.push(effect),
     };
   }

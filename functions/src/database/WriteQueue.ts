@@ -1,15 +1,21 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { GrpcStatus, type Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
+import { chunksOf } from '../../../domain/lists';
+import { Refused } from '../../../domain/refusal';
 import { GroupCommit, type Staged } from './GroupCommit';
+import { CALL_PATIENCE, Stalled, within } from './patience';
 import type { Work } from './types';
+import { Writer } from './Writer';
 
 /** As many requests as one instance takes at once. */
 const MAX_GROUP = 250;
-const MAX_ATTEMPTS = 40;
-const MAX_BACKOFF_MS = 250;
+const MAX_LOSSES = 40;
+const MAX_STALLS = 15;
+const LOSSES_PER_TURN = 2;
+const MAX_BACKOFF_MS = 40;
 
-const CONFLICTS = [
+const CONFLICTS: unknown[] = [
   GrpcStatus.FAILED_PRECONDITION,
   GrpcStatus.ALREADY_EXISTS,
   GrpcStatus.NOT_FOUND,
@@ -18,16 +24,29 @@ const CONFLICTS = [
 
 interface Job {
   work: Work<unknown>;
+  deadline: number;
+  answered: boolean;
   resolve: (staged: Staged<unknown>) => void;
   reject: (error: unknown) => void;
 }
 
-const statusOf = (error: unknown): unknown =>
-  error instanceof Error && 'code' in error ? error.code : undefined;
-const isConflict = (error: unknown): boolean => CONFLICTS.some((status) => status === statusOf(error));
-/** The write was turned down whole, by the client library or by Firestore, so nothing of it was stored. */
-const isRejectedWrite = (error: unknown): boolean =>
-  statusOf(error) === undefined || statusOf(error) === GrpcStatus.INVALID_ARGUMENT;
+/** What each caller is told once the commit is stored. */
+type Verdicts = Map<Job, Staged<unknown> | { error: unknown }>;
+
+const isConflict = (error: unknown): boolean =>
+  error instanceof Error && 'code' in error && CONFLICTS.includes(error.code);
+const isAwaited = (job: Job): boolean => Date.now() < job.deadline;
+
+async function decide(group: GroupCommit, jobs: Job[]): Promise<Verdicts> {
+  if (jobs.length > 1)
+    await Promise.allSettled(jobs.filter(isAwaited).map(({ work }) => group.rehearse(work)));
+  const verdicts: Verdicts = new Map();
+  for (const job of jobs) {
+    if (isAwaited(job)) verdicts.set(job, await group.stage(job.work).catch((error: unknown) => ({ error })));
+    else verdicts.set(job, { error: new Refused({ code: 'timeout' }) });
+  }
+  return verdicts;
+}
 
 async function runLogged(effect: () => Promise<unknown>): Promise<void> {
   try {
@@ -44,16 +63,23 @@ async function runLogged(effect: () => Promise<unknown>): Promise<void> {
  */
 export class WriteQueue {
   private readonly firestore: Firestore;
+  private readonly writer: Writer;
   private readonly waiting: Job[] = [];
+  /**
+   * Commits that were sent and not acknowledged, by mark. Even a conflict leaves doubt: the library resends a commit
+   * whose reply is lost, and it then conflicts with itself. Any later commit that is stored shuts them all out.
+   */
+  private readonly doubtful = new Map<string | undefined, Verdicts>();
   private draining = false;
 
   constructor(firestore: Firestore) {
     this.firestore = firestore;
+    this.writer = new Writer(firestore);
   }
 
-  async run<Result>(work: Work<Result>): Promise<Result> {
+  async run<Result>(work: Work<Result>, deadline = Infinity): Promise<Result> {
     const { result, effects } = await new Promise<Staged<unknown>>((resolve, reject) => {
-      this.waiting.push({ work, resolve, reject });
+      this.waiting.push({ work, deadline, answered: false, resolve, reject });
       if (!this.draining) void this.drain();
     });
     // Awaited, because a function gets no processor time once it has replied.
@@ -67,36 +93,68 @@ export class WriteQueue {
     this.draining = false;
   }
 
-  private async settle(jobs: Job[], attempt = 1): Promise<void> {
+  /** Halves a group that fails until the action at fault stands alone, so that it fails none of its neighbours. */
+  private async settle(jobs: Job[]): Promise<void> {
     try {
-      await this.commitTogether(jobs);
+      await this.persist(jobs);
     } catch (error) {
-      if (isConflict(error) && attempt < MAX_ATTEMPTS) {
-        await pause(Math.random() * Math.min(MAX_BACKOFF_MS, 10 * 2 ** attempt));
-        await this.settle(jobs, attempt + 1);
-      } else if (isRejectedWrite(error) && jobs.length > 1) {
-        // One action's bad write must not fail its neighbours.
-        for (const job of jobs) await this.settle([job]);
-      } else {
-        jobs.forEach((job) => job.reject(error));
+      const nobodysFault = isConflict(error) || error instanceof Stalled;
+      if (jobs.length > 1 && !nobodysFault) {
+        for (const half of chunksOf(jobs, Math.ceil(jobs.length / 2))) await this.settle(half);
+        return;
+      }
+      // Its commit may have been stored all the same, in which case this answers it first.
+      if (!nobodysFault) await this.persist([]).catch(logger.error);
+      jobs.forEach((job) => job.reject(error));
+    }
+  }
+
+  /** Tries again after a call that hangs, and after losing the head to another process. */
+  private async persist(jobs: Job[]): Promise<void> {
+    let losses = 0;
+    let stalls = 0;
+    for (let done = false; !done;) {
+      const left = jobs.filter(({ answered }) => !answered);
+      const began = Date.now();
+      try {
+        // Work that is merely large gets longer each time.
+        done = await this.attempt(left, CALL_PATIENCE * (left.some(isAwaited) ? stalls + 1 : 1));
+      } catch (error) {
+        if (error instanceof Stalled && ++stalls < MAX_STALLS) continue;
+        if (!isConflict(error) || ++losses === MAX_LOSSES) throw error;
+        // By racing alone, an import's slow commit would never get in between a rush's quick ones.
+        if (losses % LOSSES_PER_TURN > 0) await pause(Math.random() * MAX_BACKOFF_MS);
+        else await this.writer.claimTurn(2 * (Date.now() - began)).catch(logger.error);
       }
     }
   }
 
-  private async commitTogether(jobs: Job[]): Promise<void> {
+  /** False if the decisions were overtaken before they could be sent. */
+  private async attempt(jobs: Job[], patience: number): Promise<boolean> {
     const group = new GroupCommit(this.firestore);
-    if (jobs.length > 1) await Promise.allSettled(jobs.map((job) => group.rehearse(job.work)));
-    const answers: (() => void)[] = [];
-    for (const job of jobs) {
-      answers.push(
-        await group.stage(job.work).then(
-          (staged) => () => job.resolve(staged),
-          (error: unknown) => () => job.reject(error),
-        ),
-      );
+    const verdicts = await within(patience, decide(group, jobs));
+    if (group.hasWrites || this.doubtful.size > 0) {
+      const head = await within(patience, group.readHead());
+      const stored = this.doubtful.get(this.writer.lastMark(head));
+      if (stored) this.conclude(stored);
+      const abandoned = [...verdicts].some(([job, verdict]) => 'result' in verdict && !isAwaited(job));
+      if (stored || abandoned || (await this.writer.giveWay(head))) return false;
+
+      const marks = this.writer.nextMarks(head);
+      this.doubtful.set(marks[0], verdicts);
+      await within(patience, group.commit(marks));
     }
     // Refusals wait for the commit too: "sold out" is only true if the sale before it was stored.
-    await group.commit();
-    answers.forEach((answer) => answer());
+    this.conclude(verdicts);
+    return true;
+  }
+
+  private conclude(verdicts: Verdicts): void {
+    this.doubtful.clear();
+    for (const [job, verdict] of verdicts) {
+      job.answered = true;
+      if ('error' in verdict) job.reject(verdict.error);
+      else job.resolve(verdict);
+    }
   }
 }

@@ -9,6 +9,7 @@ import { recordIn, toFirestoreQuery } from './documents';
 import { formatOf, stampFormat } from './format';
 import { guardedBy } from './guard';
 import { migrateFurther, type StepsTo } from './migrate';
+import { insist } from './patience';
 import type { Database, Transaction } from './types';
 import { WriteQueue } from './WriteQueue';
 
@@ -27,8 +28,11 @@ export function openDatabase(firestore: Firestore, stepsTo: StepsTo = migrationT
     if (!upgraded) refuse('upgrading');
   }
 
+  const fetchOne = (collection: CollectionName, id: string) =>
+    insist(() => firestore.collection(collection).doc(id).get());
+
   const db: Database = {
-    atomically: (work) => queue.run((tx) => guardedBy(checkFormat(tx), () => work(tx))),
+    atomically: (work, deadline) => queue.run((tx) => guardedBy(checkFormat(tx), () => work(tx)), deadline),
 
     async upgrade(patienceMs = Infinity) {
       const deadline = Date.now() + patienceMs;
@@ -42,7 +46,7 @@ export function openDatabase(firestore: Firestore, stepsTo: StepsTo = migrationT
     },
 
     async get<Name extends CollectionName>(collection: Name, id: string) {
-      return recordIn(await firestore.collection(collection).doc(id).get()) as RecordOf<Name> | undefined;
+      return recordIn(await fetchOne(collection, id)) as RecordOf<Name> | undefined;
     },
 
     async list<Name extends CollectionName>(query: Query<Name>) {
@@ -52,7 +56,7 @@ export function openDatabase(firestore: Firestore, stepsTo: StepsTo = migrationT
 
     async readFeed(source, changedAfter) {
       if ('id' in source) {
-        const snapshot = await firestore.collection(source.collection).doc(source.id).get();
+        const snapshot = await fetchOne(source.collection, source.id);
         return snapshot.exists ? [toStoredDocument(snapshot)] : [];
       }
       const all = toFirestoreQuery(firestore, source);

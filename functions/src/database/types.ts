@@ -25,8 +25,11 @@ export interface Transaction extends Reader {
 export type Work<Result> = (tx: Transaction) => Promise<Result> | Result;
 
 export interface Database extends Reader {
-  /** Stores all of the work's writes or none, as though nothing else ran at the same time. */
-  atomically<Result>(work: Work<Result>): Promise<Result>;
+  /**
+   * Stores all of the work's writes or none, as though nothing else ran at the same time. Once `Date.now()` has passed
+   * the deadline, it sends nothing more and refuses with `timeout`.
+   */
+  atomically<Result>(work: Work<Result>, deadline?: number): Promise<Result>;
   readFeed(source: FeedSource, changedAfter: Instant | null): Promise<StoredDocument[]>;
   /**
    * Brings the records to today's format, before which nothing else can be written. Out of patience, it refuses with
