@@ -56,6 +56,7 @@ module.exports = {
     project('native', inNode),
     project('rules', onEmulators),
     project('functions', onEmulators),
+    project('dev', { ...inNode, setupFiles: [support('jest/secondBar.js')] }),
     project('release', onEmulators),
   ],
 };

@@ -61,7 +61,7 @@ function writeCliFiles(): void {
   writeFileSync(EMULATORS_LOG, '');
 }
 
-export function spawnFirebase(...args: string[]): ChildProcess {
+function spawnFirebase(...args: string[]): ChildProcess {
   // A fresh stamp stops the CLI from fetching its message of the day.
   writeFileSync(
     `${EMULATORS_FOLDER}/configstore/firebase-tools.json`,
@@ -84,10 +84,17 @@ export function spawnFirebase(...args: string[]): ChildProcess {
     : spawn('npx', ['--yes', PINNED_CLI, ...command], { ...options, env });
 }
 
+interface CliOptions {
+  flags?: string[];
+  /** Writes to the emulators' folder, once it is known that no others are running from it. */
+  prepare?: () => Promise<void>;
+}
+
 /** Starts emulators on loopback. They stop when the command ends, if not before. */
-export async function startEmulators(names: Emulator[], ...flags: string[]) {
+export async function startEmulators(names: Emulator[], { flags = [], prepare }: CliOptions = {}) {
   await requireFreePorts([...names.map((name) => PORTS[name]), PORTS.hub]);
   writeCliFiles();
+  await prepare?.();
 
   const cli = spawnFirebase('emulators:start', '--only', names.join(), ...flags);
   let stopping: Promise<void> | undefined;

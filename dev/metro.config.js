@@ -3,7 +3,7 @@ const { join } = require('node:path');
 const config = require('../metro.config');
 
 const PRODUCTION_ENTRY = join(config.projectRoot, 'index.js');
-const SITE_FUNCTION = 'http://127.0.0.1:5001/demo-mokkiri/asia-northeast1/site';
+const SITE_FUNCTION = `${process.env.DEV_FUNCTIONS_URL}/site`;
 
 const resolveAsUsual = config.resolver.resolveRequest;
 config.resolver.resolveRequest = (context, name, platform) => {

@@ -14,7 +14,7 @@ export async function requireFreePorts(ports: number[]): Promise<void> {
     const probe = createServer();
     await listenOnLoopback(probe, port).catch(() => {
       throw new Advice(
-        `Port ${port} is busy: stop the program that is using it (see \`lsof -i :${port}\`) and try again.`,
+        `Port ${port} is busy: stop the program that is using it (see \`lsof -i :${port}\`), or choose other ports with --port-offset.`,
       );
     });
     await once(probe.close(), 'close');

@@ -1,14 +1,15 @@
-import { randomInt, randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { DAY, MINUTE } from '../../domain/time';
+import { Refused } from '../../domain/refusal';
 import { importFile } from '../../functions/src/catalogue/importFile';
 import { readCatalogue } from '../../functions/src/catalogue/readCatalogue';
 import type { Database } from '../../functions/src/database';
 import { writeOffers } from '../../functions/src/menu/offers';
-import { FUNCTIONS_URL, PROJECT_ID } from '../addresses';
-import { openBar } from '../harness/bar';
+import { Advice } from '../../scripts/processes';
+import type { Bar } from '../harness/bar';
+import { signIn } from '../harness/members';
 import { addRegulars } from './regulars';
 import { inventOffer, stockSampleBar } from './stock';
+import { testerEmail } from './testers';
 
 const ON_MENU = 60;
 const SEATS = [
@@ -29,7 +30,11 @@ async function stockFromFile(db: Database, path: string) {
     db,
     { name: path, bytes: await readFile(path) },
     { pricesIncludeTax: false },
-  );
+  ).catch((error: unknown) => {
+    throw error instanceof Refused
+      ? new Advice(`${path} cannot be imported: npm run catalogue:check says why.`)
+      : error;
+  });
   console.log(
     `Imported ${saved} sakes, with ${problems.length} remarks (npm run catalogue:check lists them).`,
   );
@@ -45,30 +50,14 @@ async function stockFromFile(db: Database, path: string) {
   return { offers };
 }
 
-/** Fills the emulators with a bar that has no opening hours, and so is open at any hour. */
-export async function seedSampleBar(cataloguePath: string | undefined) {
-  const bar = await openBar({
-    projectId: PROJECT_ID,
-    functionsUrl: FUNCTIONS_URL,
-    settings: { seats: SEATS },
-  });
+/** Fills a bar that has its testers. It gets no opening hours, and so is open at any hour. */
+export async function seedSampleBar(bar: Bar, cataloguePath: string | undefined): Promise<void> {
+  await bar.setSettings({ seats: SEATS });
   const { offers } = await (cataloguePath ? stockFromFile(bar.db, cataloguePath) : stockSampleBar(bar.db));
-  const [guest, staff, admin] = await Promise.all([
-    bar.member('guest', { email: 'guest@mokkiri.test' }),
-    bar.member('staff', { email: 'staff@mokkiri.test' }),
-    bar.member('admin', { email: 'admin@mokkiri.test' }),
-  ]);
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
-  await staff.ok('setPasscode', {
-    passcodeId: randomUUID(),
-    code,
-    validFrom: Date.now() - MINUTE,
-    validTo: Date.now() + DAY,
-  });
+  const staff = bar.as(await signIn(testerEmail('staff')));
   await addRegulars(
     bar,
     staff,
     offers.map(({ sakeId }) => sakeId),
   );
-  return { logins: [guest, staff, admin], passcode: code };
 }
