@@ -34,10 +34,6 @@ service cloud.firestore {
       return isSelf(userId) && written().changedAt == request.time && profile().deletedAt == null;
     }
 
-    function keepsOwner() {
-      return resource == null || resource.data.userId == written().userId;
-    }
-
     function isText(value, max) {
       return value is string && value.size() <= max;
     }
@@ -75,17 +71,6 @@ service cloud.firestore {
         && written().keys().hasOnly(['userId', 'text', 'changedAt'])
         // 500 characters, of which any may take two units here.
         && isText(written().text, 1000);
-    }
-
-    match /deviceTokens/{id} {
-      allow create, update: if isOwnWrite(written().userId)
-        && keepsOwner()
-        && written().keys().hasOnly(['id', 'userId', 'channelId', 'platform', 'updatedAt', 'changedAt'])
-        && written().id == id
-        && isText(written().channelId, 1024)
-        && written().platform in ['ios', 'android', 'web']
-        && written().updatedAt is int;
-      allow delete: if isSelf(resource.data.userId);
     }
   }
 }

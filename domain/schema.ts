@@ -1,5 +1,5 @@
 import { array, boolean, number, object, string, type ISchema, type ObjectShape } from 'yup';
-import { lengthOf, toHalfWidth } from './text';
+import { lengthOf, toHalfWidth, visibleLengthOf } from './text';
 import { isClockTime, isPlainDate } from './time';
 
 // The building blocks of every input, shared by the forms and the server.
@@ -33,16 +33,23 @@ export const text = (min: number, max: number) =>
   string()
     .trim()
     .defined(problem('required'))
+    // Half of an emoji cannot be stored.
+    .matches(/^[^\ud800-\udfff]*$/u, problem('invalid'))
     .test({
       message: min === 1 ? problem('required') : problem('tooShort', min),
       skipAbsent: true,
-      test: (value) => lengthOf(value) >= min,
+      test: (value) => min === 0 || visibleLengthOf(value) >= min,
     })
     .test({ message: problem('tooLong', max), skipAbsent: true, test: (value) => lengthOf(value) <= max });
 
+const isBlank = (value: unknown): boolean => typeof value === 'string' && visibleLengthOf(value) === 0;
+
 /** Text that may be empty unless its translation is: one language is enough, since each falls back to the other. */
 export const textOr = (translation: string, max: number, message = problem('required')) =>
-  text(0, max).when(translation, { is: '', then: (schema) => schema.required(message) });
+  text(0, max).when(translation, {
+    is: isBlank,
+    then: (schema) => schema.test({ message, test: (value) => !isBlank(value) }),
+  });
 
 export const decimal = (min: number, max: number) =>
   number()

@@ -6,3 +6,9 @@ export const toHalfWidth = (text: string): string => text.normalize('NFKC').trim
 
 /** By character code, since `localeCompare` is slow on Hermes. */
 export const compareText = (a: string, b: string): number => (a < b ? -1 : Number(a > b));
+
+// U+2800 is the blank Braille cell.
+const UNSEEN = /[\s\p{Default_Ignorable_Code_Point}\u2800]/gu;
+
+/** Without spaces, zero-width characters and fillers, which draw nothing. */
+export const visibleLengthOf = (text: string): number => lengthOf(text.replace(UNSEEN, ''));

@@ -194,7 +194,7 @@ export const moderationView = async (staff: TestCaller) => ({
 export const barView = async (admin: TestCaller) => ({
   settings: (await listOf(admin, 'settings'))[0],
   notices: (await listOf(admin, 'notices'))
-    .filter(({ withdrawn }) => !withdrawn)
+    .filter((notice) => !notice.withdrawn)
     .sort((a, b) => b.publishedAt - a.publishedAt),
   staff: await admin.ok('listStaff', {}),
 });

@@ -1,6 +1,10 @@
 import { string, type InferType } from 'yup';
 import { shape } from '../schema';
 import { lengthOf, toHalfWidth } from '../text';
+import { MINUTE } from '../time';
+
+/** How long a sign-in may change the ways in or delete the account. Firebase Auth gives its own changes as long. */
+export const RECENT_SIGN_IN = 5 * MINUTE;
 
 export const MIN_PASSWORD = 8;
 const MAX_PASSWORD = 128;
@@ -14,6 +18,8 @@ const email = () =>
 const password = () => string().required('common.problems.required');
 
 export const addressSchema = shape({ email: email() });
+
+export const passwordSchema = shape({ password: password() });
 
 /** Takes a password of any length, since Firebase's reset page may have set it. */
 export const credentialsSchema = shape({ email: email(), password: password() });

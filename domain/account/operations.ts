@@ -12,6 +12,7 @@ import { ROLES, type Role } from './records';
 
 export type AccountRefusal =
   | 'under_age'
+  | 'born_in_future'
   | 'name_not_allowed'
   | 'being_deleted'
   | 'last_admin'
@@ -26,7 +27,9 @@ export type AccountRefusal =
   | 'passkey_unknown'
   | 'passkey_exists'
   | 'passkey_failed'
-  | 'too_many_passkeys';
+  | 'passkey_of_another'
+  | 'too_many_passkeys'
+  | 'too_many_devices';
 
 /** Where someone stands whose token carries no role. */
 export type Standing = 'new' | 'member' | 'leaving';

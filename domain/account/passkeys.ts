@@ -1,7 +1,7 @@
 import { string, type InferType } from 'yup';
 import { choice, shape } from '../schema';
 import { MINUTE } from '../time';
-import { PASSKEY_PLATFORMS, type Passkey } from './records';
+import { DEVICE_PLATFORMS, type Passkey } from './records';
 
 export const CHALLENGE_LIFETIME = 5 * MINUTE;
 export const MAX_PASSKEYS = 10;
@@ -40,7 +40,7 @@ const answer = shape({
 
 export const attestationSchema = answer.shape({
   attestationObject: base64url(16_000),
-  platform: choice(PASSKEY_PLATFORMS),
+  platform: choice(DEVICE_PLATFORMS),
 });
 
 export const assertionSchema = answer.shape({

@@ -28,7 +28,8 @@ export interface User {
 
 export const isMember = (user: User | undefined): user is User => user?.deletedAt === null;
 
-export const PASSKEY_PLATFORMS = ['ios', 'android', 'web'] as const;
+export const DEVICE_PLATFORMS = ['ios', 'android', 'web'] as const;
+export type DevicePlatform = (typeof DEVICE_PLATFORMS)[number];
 
 export interface Passkey {
   /** A hash of `credentialId`, which may not be fit for a document's id. */
@@ -38,7 +39,7 @@ export interface Passkey {
   publicKey: string;
   counter: number;
   /** Where it was made, so that its owner can tell one from another. */
-  platform: (typeof PASSKEY_PLATFORMS)[number];
+  platform: DevicePlatform;
   createdAt: Instant;
   lastUsedAt: Instant | null;
 }

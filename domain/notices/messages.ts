@@ -45,8 +45,10 @@ export function orderMessage(order: Order, locale: Locale): PushMessage {
   return { key: `order-${order.id}-${order.status}`, title, body, target: { kind: 'order', id: order.id } };
 }
 
+export const noticeKey = (noticeId: string): string => `notice-${noticeId}`;
+
 export const noticeMessage = (notice: Notice, locale: Locale): PushMessage => ({
-  key: `notice-${notice.id}`,
+  key: noticeKey(notice.id),
   title: localised(notice, 'title', locale),
   body: localised(notice, 'body', locale),
   target: { kind: 'notice', id: notice.id },

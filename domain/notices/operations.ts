@@ -1,5 +1,6 @@
+import { DEVICE_PLATFORMS } from '../account/records';
 import { returns, type OperationTable } from '../operation';
-import { id, shape, text, textOr } from '../schema';
+import { choice, id, shape, text, textOr } from '../schema';
 
 const EITHER_LANGUAGE = 'notices.problems.eitherLanguage';
 
@@ -13,4 +14,11 @@ export const noticeForm = shape({
 export const noticeOperations = {
   publishNotice: { access: 'staff', input: noticeForm.shape({ id: id() }), result: returns() },
   withdrawNotice: { access: 'staff', input: shape({ id: id() }), result: returns() },
+  registerDevice: {
+    access: 'guest',
+    input: shape({ deviceId: id(), channelId: text(1, 1024), platform: choice(DEVICE_PLATFORMS) }),
+    result: returns(),
+  },
+  /** A phone may learn that it is signed out only once it is. Its random id, which nobody else can read, is the proof. */
+  withdrawDevice: { access: 'anyone', input: shape({ userId: id(), deviceId: id() }), result: returns() },
 } satisfies OperationTable;

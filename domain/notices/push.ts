@@ -6,6 +6,8 @@ export interface PushMessage {
   title: string;
   body: string;
   target: PushTarget;
+  /** Whom the server sent it to. A phone that has changed hands since does not show it. */
+  userId?: string;
 }
 
 /** The phone's end of a push service. None ships; an entry point hands one in. */

@@ -1,3 +1,4 @@
+import type { DevicePlatform } from '../account/records';
 import type { Instant } from '../time';
 
 export interface Notice {
@@ -7,20 +8,25 @@ export interface Notice {
   bodyJa: string;
   bodyEn: string;
   publishedAt: Instant;
-  /** Taken off Home. The record stays, so that phones learn of it. */
-  withdrawn: boolean;
+  withdrawn: false;
 }
 
-/** Written by its owner, one for each phone that they are signed in on. */
+/** All that is left of a notice once it is taken down: enough for phones to drop their copies. */
+interface WithdrawnNotice {
+  id: string;
+  withdrawn: true;
+}
+
+/** One for each phone that a member is signed in on. */
 export interface DeviceToken {
   id: string;
   userId: string;
   channelId: string;
-  platform: 'ios' | 'android' | 'web';
+  platform: DevicePlatform;
   updatedAt: Instant;
 }
 
 export interface NoticeCollections {
-  notices: Notice;
+  notices: Notice | WithdrawnNotice;
   deviceTokens: DeviceToken;
 }

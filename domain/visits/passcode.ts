@@ -2,11 +2,12 @@ import { string } from 'yup';
 import type { Refusal } from '../refusal';
 import { typed } from '../schema';
 import { toHalfWidth } from '../text';
-import { MINUTE, type Instant } from '../time';
+import { HOUR, MINUTE, type Instant } from '../time';
 import type { CheckInLock, Passcode } from './records';
 
 const MAX_FAILURES = 5;
 const LOCK_MS = 5 * MINUTE;
+const FAILURE_LIFETIME = HOUR;
 
 export const sixDigits = () =>
   string()
@@ -24,10 +25,11 @@ export const admits = (passcode: Passcode | undefined, code: string, now: Instan
 export const isLocked = ({ lockedUntil }: CheckInLock, now: Instant): boolean =>
   lockedUntil !== null && now < lockedUntil;
 
-/** A lock that has run out starts the count afresh. */
+/** The count starts afresh once a lock has run out, or an hour has passed with no wrong code. */
 export function afterFailure(lock: CheckInLock | undefined, now: Instant): CheckInLock {
-  const failures = (lock?.lockedUntil === null ? lock.failures : 0) + 1;
-  return { failures, lockedUntil: failures < MAX_FAILURES ? null : now + LOCK_MS };
+  const counting = lock?.lockedUntil === null && now - lock.lastFailedAt < FAILURE_LIFETIME;
+  const failures = (counting ? lock.failures : 0) + 1;
+  return { failures, lastFailedAt: now, lockedUntil: failures < MAX_FAILURES ? null : now + LOCK_MS };
 }
 
 export const refusalUnder = ({ failures, lockedUntil }: CheckInLock): Refusal =>

@@ -10,6 +10,7 @@ export interface Passcode {
 
 export interface CheckInLock {
   failures: number;
+  lastFailedAt: Instant;
   lockedUntil: Instant | null;
 }
 

@@ -41,3 +41,9 @@ export async function renewIdentity(): Promise<boolean> {
     return false;
   }
 }
+
+/** Signs this phone out if its session has been revoked, as a change of password on another phone does. */
+export const checkSession = async (): Promise<void> =>
+  client()
+    .auth.currentUser?.reload()
+    .catch(() => undefined);

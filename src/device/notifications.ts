@@ -49,6 +49,10 @@ export async function showNotification(
   });
 }
 
+/** Takes one message out of the tray by its key, or else all of them. */
+export const clearNotifications = (only?: string): Promise<void> =>
+  notifee.cancelDisplayedNotifications(only ? [only] : undefined);
+
 // On Android, notifee reads titles and bodies as HTML.
 const asPlainText = (text: string): string =>
   Platform.OS === 'android'

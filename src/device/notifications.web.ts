@@ -4,6 +4,7 @@ import type * as native from './notifications';
 // Safari on an iPhone has no Notification at all.
 const supported = typeof Notification !== 'undefined';
 
+const shown = new Map<string, Notification>();
 let onTap: ((target: PushTarget) => void) | undefined;
 
 export const notificationsAllowed: typeof native.notificationsAllowed = () =>
@@ -16,10 +17,20 @@ export const openNotificationSettings: typeof native.openNotificationSettings = 
 
 export const showNotification: typeof native.showNotification = async ({ key, title, body, target }) => {
   if (!(await notificationsAllowed())) return;
-  new Notification(title, { body, tag: key }).addEventListener('click', () => {
+  const notification = new Notification(title, { body, tag: key });
+  shown.set(key, notification);
+  notification.addEventListener('click', () => {
     window.focus();
     onTap?.(target);
   });
+};
+
+export const clearNotifications: typeof native.clearNotifications = (only) => {
+  for (const key of only ? [only] : [...shown.keys()]) {
+    shown.get(key)?.close();
+    shown.delete(key);
+  }
+  return Promise.resolve();
 };
 
 export const watchNotificationTaps: typeof native.watchNotificationTaps = (listener) => {

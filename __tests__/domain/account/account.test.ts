@@ -8,6 +8,8 @@ import {
   toPlainDate,
   typedBirthDateSchema,
 } from '../../../domain/account/profile';
+import { seatName } from '../../../domain/bar/forms';
+import { noticeForm } from '../../../domain/notices/operations';
 import { DAY, HOUR, japanInstant } from '../../../domain/time';
 import { contactLink } from '../../../src/utils/contactLink';
 
@@ -65,9 +67,19 @@ test.each([
   ['a'.repeat(31), false],
   ['\u3000a ', false],
   ['two\nlines', false],
+  ['\u200b\u200b\u200b', false],
+  ['\u3164 \u2800', false],
+  ['a\u2060\ufe0f', false],
   ['👩‍🍳 Aoi', true],
 ])('the display name %j is valid: %s', (displayName, valid) => {
   expect(nameSchema.isValidSync({ displayName })).toBe(valid);
+});
+
+test('no required text may be made of characters that draw nothing', () => {
+  const notice = { titleJa: '\u200b', titleEn: '\u200b', bodyJa: '本日から', bodyEn: '' };
+  expect(noticeForm.isValidSync(notice)).toBe(false);
+  expect(noticeForm.isValidSync({ ...notice, titleEn: 'New sake' })).toBe(true);
+  expect(['\u200b', '1'].map((name) => seatName().isValidSync(name))).toEqual([false, true]);
 });
 
 test('a full-width address is read as a plain one, and a password exactly as typed', () => {

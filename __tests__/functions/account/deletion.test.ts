@@ -65,7 +65,7 @@ function deleteWithin(commits: number, { userId }: { userId: string }): Promise<
     ...bar.db,
     atomically: (work) => (left-- > 0 ? bar.db.atomically(work) : Promise.reject(new Error('down'))),
   });
-  return deleteAccount({}, { userId, role: null }, services).then(
+  return deleteAccount({}, { userId, role: null, signedInAt: Date.now() }, services).then(
     () => true,
     () => false,
   );

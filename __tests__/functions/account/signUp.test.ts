@@ -38,6 +38,14 @@ test.each([
   expect(await bar.db.get('users', punctual.userId)).toMatchObject({ birthDate });
 });
 
+test('a birth date still to come is a mistake to correct, not an age', async () => {
+  bar.setClock(japanInstant('2027-01-08'));
+  const [newcomer, slip] = [await bar.member(null), { ...ADULT, birthDate: '2030-04-01' }];
+  expect(verdictOf(await bar.visitor.call('beginPasskeySignUp', slip))).toBe('born_in_future');
+  expect(verdictOf(await newcomer.call('createProfile', slip))).toBe('born_in_future');
+  expect(verdictOf(await newcomer.call('createProfile', ADULT))).toBe('ok');
+});
+
 test('signing up again changes no birth date, takes no role and deletes nobody', async () => {
   const staff = await bar.member('staff');
   const before = await bar.db.get('users', staff.userId);

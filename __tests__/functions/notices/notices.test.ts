@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { openBar, type Bar, type Member } from '../../../dev/harness';
-import { place } from '../../../dev/harness/service';
+import { atOnce, place, verdictOf } from '../../../dev/harness/service';
 import { mailboxOf } from '../../../dev/server/adapters';
 import type { User } from '../../../domain/account/records';
 import type { PushSender } from '../../../domain/notices/push';
+import { tokensOfGuest } from '../../../domain/notices/queries';
+import { DAY } from '../../../domain/time';
 import { HANDLERS } from '../../../functions/src/handlers';
+import { MAX_DEVICES } from '../../../functions/src/notices/devices';
 import { catchLoggedErrors } from '../../support/gateway';
 
 let bar: Bar;
@@ -15,14 +18,15 @@ beforeAll(async () => {
 });
 afterAll(() => bar.close());
 
+const register = (guest: Member, id: string) =>
+  guest.call('registerDevice', { deviceId: id, channelId: id, platform: 'ios' }).then(verdictOf);
+
 async function guestWithPhone(profile: Partial<User> = {}) {
   const guest = await bar.member('guest', profile);
   const id = randomUUID();
-  await bar.db.atomically((tx) =>
-    tx.set('deviceTokens', id, { id, userId: guest.userId, channelId: id, platform: 'ios', updatedAt: 0 }),
-  );
+  await register(guest, id);
   const pushed = async () => (await mailboxOf(id).get()).docs.map((message) => message.get('title')).sort();
-  return { ...guest, pushed };
+  return { ...guest, deviceId: id, pushed };
 }
 
 async function orderFor(guest: Member) {
@@ -65,6 +69,39 @@ test('a notice corrected after a lost reply takes the correction, and is not pus
   await staff.ok('publishNotice', { ...notice, bodyEn: 'On Saturday' });
   expect(await bar.db.get('notices', notice.id)).toMatchObject({ bodyEn: 'On Saturday' });
   expect(await keen.pushed()).toEqual(['Tasting']);
+});
+
+test('a withdrawn notice keeps none of its words, even if it is sent again late', async () => {
+  const notice = { id: randomUUID(), titleJa: '', titleEn: 'Party', bodyJa: '', bodyEn: 'Ring Mr Sato' };
+  await staff.ok('publishNotice', notice);
+  await staff.ok('withdrawNotice', { id: notice.id });
+  await staff.ok('publishNotice', notice);
+  expect(await bar.db.get('notices', notice.id)).toEqual({ id: notice.id, withdrawn: true });
+});
+
+test('a push names its guest, and stops once their phone has withdrawn, signed out as it is', async () => {
+  const guest = await guestWithPhone();
+  const { userId, deviceId } = guest;
+  const { id: orderId } = await orderFor(guest);
+  await bar.visitor.ok('withdrawDevice', { userId, deviceId: randomUUID() });
+  await staff.ok('advanceOrder', { orderId, to: 'ready' });
+  await bar.visitor.ok('withdrawDevice', { userId, deviceId });
+  await staff.ok('advanceOrder', { orderId, to: 'served' });
+  const { docs } = await mailboxOf(deviceId).get();
+  expect(docs.map((message) => message.data())).toMatchObject([{ key: `order-${orderId}-ready`, userId }]);
+});
+
+test('devices past the limit are refused, until others have been silent for a month', async () => {
+  const guest = await bar.member();
+  const held = () => bar.db.list(tokensOfGuest({ userId: guest.userId }));
+  const verdicts = await atOnce(MAX_DEVICES + 3, (index) => register(guest, `phone-${index}`));
+  expect(verdicts.filter((verdict) => verdict === 'too_many_devices')).toHaveLength(3);
+  expect(await register(guest, (await held())[0]!.channelId)).toBe('ok');
+  expect(await held()).toHaveLength(MAX_DEVICES);
+
+  bar.setClock(bar.now() + 30 * DAY);
+  expect(await register(guest, 'new-phone')).toBe('ok');
+  expect(await held()).toMatchObject([{ channelId: 'new-phone' }]);
 });
 
 test.each<[string, PushSender['send']]>([

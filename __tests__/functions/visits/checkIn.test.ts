@@ -55,6 +55,15 @@ test('the fifth wrong code locks out even the right one for five minutes, and th
   expect(await enter('482913')).toBe('ok');
 });
 
+test.each([
+  [HOUR - 1, { code: 'check_in_locked' }],
+  [HOUR, { code: 'passcode_invalid', details: { triesLeft: 4 } }],
+])('four wrong codes are forgotten after an hour: one more, %d ms on', async (later, refusal) => {
+  await atOnce(4, () => enter('000000'));
+  at(NOW + later);
+  expect(await guest.call('checkIn', { code: '000000' })).toMatchObject({ refusal });
+});
+
 test('guesses sent in parallel all count, and lock nobody else', async () => {
   const verdicts = await atOnce(12, (guess) => enter(String(100000 + guess)));
   expect(verdicts.filter((verdict) => verdict === 'passcode_invalid')).toHaveLength(4);

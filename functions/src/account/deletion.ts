@@ -10,6 +10,7 @@ import { forgetInOrders } from '../orders/forget';
 import { forgetInVisits } from '../visits/forget';
 import { LEAVING_CLAIMS, tolerate } from './claims';
 import { refuseIfLastAdmin } from './roles';
+import { requireRecentSignIn } from './sessions';
 
 /** From here on, functions and rules turn the account away, so nothing new can be added behind the deletion. */
 async function closeProfile(tx: Transaction, userId: string, now: Instant): Promise<void> {
@@ -28,6 +29,8 @@ async function eraseProfile(tx: Transaction, userId: string): Promise<void> {
 export const deleteAccount = procedure('deleteAccount', async (_, context) => {
   const { db, auth, caller, now } = context;
   const { userId } = caller;
+  // One that has begun cannot be taken back, so finishing it needs no proof.
+  if (isMember(await db.get('users', userId))) await requireRecentSignIn(auth, caller);
   await db.atomically((tx) => closeProfile(tx, userId, now));
   await auth.setCustomUserClaims(userId, LEAVING_CLAIMS).catch(tolerate('auth/user-not-found'));
 

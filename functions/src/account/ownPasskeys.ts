@@ -5,6 +5,7 @@ import { refuse } from '../../../domain/refusal';
 import { confirmedRole } from '../core/access';
 import { procedure } from '../core/handler';
 import { acceptChallenge, issueChallenge } from './challenges';
+import { refuseIfRevoked, requireRecentSignIn } from './sessions';
 import { creationOptions, verifyAttestation } from './webauthn';
 
 function refuseIfFull(held: Passkey[]): void {
@@ -19,7 +20,9 @@ export const listPasskeys = procedure('listPasskeys', async (_, { db, caller: { 
 
 export const beginAddingPasskey = procedure(
   'beginAddingPasskey',
-  async (_, { db, site, now, caller: { userId } }) => {
+  async (_, { db, auth, site, now, caller }) => {
+    const { userId } = caller;
+    await requireRecentSignIn(auth, caller);
     const [user, held, challenge] = await Promise.all([
       db.get('users', userId),
       db.list(passkeysOfUser({ userId })),
@@ -32,8 +35,10 @@ export const beginAddingPasskey = procedure(
 
 export const finishAddingPasskey = procedure(
   'finishAddingPasskey',
-  async (attestation, { db, site, now, caller }) => {
+  async (attestation, { db, auth, site, now, caller }) => {
     const { userId } = caller;
+    // The challenge shows that the sign-in was recent when this began.
+    await refuseIfRevoked(auth, caller);
     const spend = await acceptChallenge(db, attestation.challenge, `add/${userId}`, now);
     const passkey = await verifyAttestation(site, attestation, userId, now);
     await db.atomically(async (tx) => {
@@ -53,17 +58,16 @@ export const finishAddingPasskey = procedure(
   },
 );
 
-export const removePasskey = procedure(
-  'removePasskey',
-  async ({ passkeyId }, { db, auth, caller: { userId } }) => {
-    const { providerData } = await auth.getUser(userId);
-    const hasPassword = providerData.some(({ providerId }) => providerId === 'password');
-    await db.atomically(async (tx) => {
-      const held = await tx.list(passkeysOfUser({ userId }));
-      if (!held.some(({ id }) => id === passkeyId)) return;
-      if (held.length === 1 && !hasPassword) refuse('last_way_in');
-      tx.delete('passkeys', passkeyId);
-    });
-    return null;
-  },
-);
+export const removePasskey = procedure('removePasskey', async ({ passkeyId }, { db, auth, caller }) => {
+  const { userId } = caller;
+  await requireRecentSignIn(auth, caller);
+  const { providerData } = await auth.getUser(userId);
+  const hasPassword = providerData.some(({ providerId }) => providerId === 'password');
+  await db.atomically(async (tx) => {
+    const held = await tx.list(passkeysOfUser({ userId }));
+    if (!held.some(({ id }) => id === passkeyId)) return;
+    if (held.length === 1 && !hasPassword) refuse('last_way_in');
+    tx.delete('passkeys', passkeyId);
+  });
+  return null;
+});

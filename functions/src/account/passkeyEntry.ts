@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { isOfAge } from '../../../domain/account/age';
+import { checkAge } from '../../../domain/account/age';
 import { refuse } from '../../../domain/refusal';
 import { checkDisplayName } from '../community/wordFilter';
 import { procedure } from '../core/handler';
@@ -19,7 +19,7 @@ async function admit(services: AccountServices, userId: string): Promise<{ token
 export const beginPasskeySignUp = procedure(
   'beginPasskeySignUp',
   async ({ displayName, birthDate }, { db, site, now }) => {
-    if (!isOfAge(birthDate, now)) refuse('under_age');
+    checkAge(birthDate, now);
     await checkDisplayName(db, displayName);
     const userId = randomUUID();
     const challenge = await issueChallenge(db, `sign-up/${userId}`, now);
@@ -31,7 +31,7 @@ export const finishPasskeySignUp = procedure(
   'finishPasskeySignUp',
   async ({ userId, profile, attestation }, context) => {
     const { db, site, now } = context;
-    if (!isOfAge(profile.birthDate, now)) refuse('under_age');
+    checkAge(profile.birthDate, now);
     // Said before the challenge is judged, so that a phone that lost our reply learns to sign in, however late.
     if (await db.get('passkeys', passkeyIdOf(attestation.credentialId))) refuse('passkey_exists');
     await checkDisplayName(db, profile.displayName);
@@ -52,12 +52,14 @@ export const beginPasskeySignIn = procedure('beginPasskeySignIn', async (_, { db
 );
 
 export const finishPasskeySignIn = procedure('finishPasskeySignIn', async (assertion, context) => {
-  const { db, site, now } = context;
+  const { db, site, caller, now } = context;
   const [spend, passkey] = await Promise.all([
     acceptChallenge(db, assertion.challenge, 'sign-in', now),
     db.get('passkeys', passkeyIdOf(assertion.credentialId)),
   ]);
   if (!passkey) refuse('passkey_unknown');
+  // Someone confirming who they are must not land in another account whose passkey is on the same phone.
+  if (caller && caller.userId !== passkey.userId) refuse('passkey_of_another');
   const counter = await verifyAssertion(site, assertion, passkey);
   await db.atomically(async (tx) => {
     const [held] = await Promise.all([tx.get('passkeys', passkey.id), spend(tx)]);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { isOfAge } from '../../../domain/account/age';
+import { ageRefusalOf } from '../../../domain/account/age';
 import type { Standing } from '../../../domain/account/operations';
 import type { NewProfile } from '../../../domain/account/profile';
 import { isMember, type User } from '../../../domain/account/records';
@@ -36,10 +36,9 @@ export const createProfile = procedure('createProfile', async (profile, context)
   const standing = await standingOf(context, userId);
   if (standing === 'leaving') refuse('being_deleted');
   if (standing === 'new') {
-    if (!isOfAge(profile.birthDate, now)) {
-      await auth.deleteUser(userId);
-      refuse('under_age');
-    }
+    const ageRefusal = ageRefusalOf(profile.birthDate, now);
+    if (ageRefusal === 'under_age') await auth.deleteUser(userId);
+    if (ageRefusal) refuse(ageRefusal);
     await checkDisplayName(db, profile.displayName);
     await db.atomically(async (tx) => {
       if (!(await tx.get('users', userId))) tx.set('users', userId, newGuest(userId, profile, now));

@@ -1,12 +1,15 @@
 import { hasRole, isMember, type Role } from '../../../domain/account/records';
 import type { Access } from '../../../domain/operation';
 import { refuse } from '../../../domain/refusal';
+import type { Instant } from '../../../domain/time';
 import type { Reader } from '../database';
 
 /** What a verified ID token says. */
 export interface Caller {
   userId: string;
   role: Role | null;
+  /** When they last showed a password or a passkey. */
+  signedInAt?: Instant;
 }
 
 /** Turns away, without any read, a caller whose token is not enough. */

@@ -27,5 +27,5 @@ function unlessOurFault(error: unknown): null {
 export async function callerOf(auth: Auth, authorization: string | undefined): Promise<Caller | null> {
   const [, token] = /^Bearer (.+)$/i.exec(authorization ?? '') ?? [];
   const claims = token ? await verify(auth, token).catch(unlessOurFault) : null;
-  return claims && { userId: claims.uid, role: asRole(claims.role) };
+  return claims && { userId: claims.uid, role: asRole(claims.role), signedInAt: claims.auth_time * SECOND };
 }

@@ -1,11 +1,12 @@
 import { FORMAT } from '../../../domain/format';
 import { rebuildPack } from '../catalogue/packs';
 import type { MigrationStep, StepsTo } from '../database/migrate';
+import { accountSteps } from './2/account';
 import { addWares } from './2/wares';
 
 /** By the format that each leads to. A released migration is never changed. */
 const MIGRATIONS: Record<number, MigrationStep[]> = {
-  2: [...addWares],
+  2: [...addWares, ...accountSteps],
 };
 
 /** Ends every upgrade, so that no migration need mind the packs or the search keys. */

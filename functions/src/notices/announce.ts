@@ -18,7 +18,9 @@ const atMost = (patience: number, work: Promise<unknown>) =>
 
 async function tell(db: Reader, sender: PushSender, userId: string, message: PushMessage): Promise<void> {
   const tokens = await db.list(tokensOfGuest({ userId }));
-  await Promise.all(tokens.map(({ channelId }) => sender.send(channelId, message).catch(logger.error)));
+  await Promise.all(
+    tokens.map(({ channelId }) => sender.send(channelId, { ...message, userId }).catch(logger.error)),
+  );
 }
 
 /** Pushes an order's new status to its guest once the change is stored. */

@@ -1,26 +1,24 @@
 import type { Outcome } from '../../../domain/operations';
 import { endSession, hasSession } from '../../api/auth';
 import { renewIdentity } from '../../api/identity';
-import { stopPush } from '../notices/push';
 import { eraseAccountStorage } from '../sync/AccountStorage';
 import { storedAccountIds } from '../sync/entries';
 import { askServer } from '../sync/requests';
 import type { AppThunk } from '../types';
 import { selectUserId } from './session';
 
-export const signOut = (): AppThunk<Promise<Outcome<null>>> => async (dispatch) => {
-  await dispatch(stopPush());
-  return endSession();
-};
+const NOT_BEGUN = ['offline', 'last_admin', 'rate_limited', 'sign_in_again'];
+
+export const signOut = (): AppThunk<Promise<Outcome<null>>> => endSession;
 
 export const deleteAccount = (): AppThunk<Promise<Outcome<null>>> => async (dispatch, getState) => {
   const userId = selectUserId(getState());
   if (!userId) return { ok: false, refusal: { code: 'signed_out' } };
   const outcome = await dispatch(askServer('deleteAccount', {}));
-  if (!outcome.ok && ['offline', 'last_admin', 'rate_limited'].includes(outcome.refusal.code)) return outcome;
+  if (!outcome.ok && NOT_BEGUN.includes(outcome.refusal.code)) return outcome;
 
   // Perhaps only the reply was lost. Renewing the token of a deleted user ends the session, which settles it.
-  await (outcome.ok ? dispatch(signOut()) : renewIdentity());
+  await (outcome.ok ? endSession() : renewIdentity());
   if (hasSession()) return outcome;
   await eraseAccountStorage(userId);
   return { ok: true, result: null };

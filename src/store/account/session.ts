@@ -30,9 +30,11 @@ export const sessionSlice = createSlice({
     selectRestored: (state) => state.restored,
     selectIdentity: (state) => state.identity,
     selectUserId: (state) => state.identity?.userId ?? null,
+    selectMemberId: ({ identity }) => (identity?.role ? identity.userId : null),
     selectRole: (state) => state.identity?.role ?? null,
   },
 });
 
 export const { identityRenewed } = sessionSlice.actions;
-export const { selectRestored, selectIdentity, selectUserId, selectRole } = sessionSlice.selectors;
+export const { selectRestored, selectIdentity, selectUserId, selectMemberId, selectRole } =
+  sessionSlice.selectors;

@@ -1,13 +1,12 @@
 import type { FeedRecord } from '../../../domain/feeds';
-import { noticeMessage, orderMessage } from '../../../domain/notices/messages';
+import { noticeKey, noticeMessage, orderMessage } from '../../../domain/notices/messages';
 import type { PushMessage } from '../../../domain/notices/push';
-import { askToNotify, showNotification } from '../../device/notifications';
+import { askToNotify, clearNotifications, showNotification } from '../../device/notifications';
 import { i18n } from '../../i18n';
 import { selectLocale, selectProfile } from '../account/profile';
-import { selectOnline } from '../sync/device';
 import { watch } from '../sync/watch';
 import type { StoreAccess } from '../types';
-import { listenToPush, registerPush } from './push';
+import { listenToPush } from './push';
 
 const SWITCHES = { order: 'notifyOrders', notice: 'notifyContent' } as const;
 
@@ -46,12 +45,8 @@ export function keepNotifying(store: StoreAccess): () => void {
     showNotification(message, i18n.t(`notices.settings.${kind}`)).catch(() => undefined);
   }
 
-  let registered = dispatch(registerPush());
   const stops = [
     dispatch(listenToPush(tell)),
-    watch(store, selectOnline, (online) => {
-      if (online) registered = registered.then((done) => done || dispatch(registerPush()));
-    }),
     watchNews(store, 'orders', (order, before) => {
       if (order.status === before?.status) return;
       if (order.status !== 'in_preparation') tell(orderMessage(order, selectLocale(getState())));
@@ -59,7 +54,8 @@ export function keepNotifying(store: StoreAccess): () => void {
       else if (wants('order')) void askToNotify();
     }),
     watchNews(store, 'notices', (notice) => {
-      if (!notice.withdrawn) tell(noticeMessage(notice, selectLocale(getState())));
+      if (notice.withdrawn) clearNotifications(noticeKey(notice.id)).catch(() => undefined);
+      else tell(noticeMessage(notice, selectLocale(getState())));
     }),
   ];
   return () => stops.forEach((stop) => stop?.());

@@ -9,11 +9,20 @@ import type { RootState } from '../reducer';
 interface DevicePreferences {
   /** Random; tells this phone's device token from the guest's others. */
   deviceId: string;
+  /** Whose device token this phone has registered and not yet withdrawn. */
+  pushUserId: string | null;
   /** The language before sign-in. A member's is in their profile. */
   locale: Locale;
   /** Server time less this phone's time, as last measured. */
   clockOffset: number;
 }
+
+const firstPreferences = (): DevicePreferences => ({
+  deviceId: newId(),
+  pushUserId: null,
+  locale: deviceLocale(),
+  clockOffset: 0,
+});
 
 // A measurement includes the reply's travel time, so small differences are noise.
 const OFFSET_TOLERANCE = 2 * SECOND;
@@ -24,7 +33,7 @@ export const deviceSlice = createSlice({
     online: true,
     /** The server no longer takes this build's requests. */
     refusedAsOld: false,
-    preferences: { deviceId: newId(), locale: deviceLocale(), clockOffset: 0 },
+    preferences: firstPreferences(),
   }),
   reducers: {
     networkChanged(state, { payload }: PayloadAction<boolean>) {

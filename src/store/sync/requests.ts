@@ -15,8 +15,8 @@ export const askServer =
     const reply = await sendRequest(name, input);
     if ('serverTime' in reply)
       dispatch(clockMeasured({ least: reply.serverTime - Date.now(), most: reply.serverTime - sentAt }));
-    // The account may have been deleted on another phone; renewing then signs this one out.
-    if (!reply.ok && reply.refusal.code === 'no_profile') void renewIdentity();
+    // Another phone may have deleted the account or changed its password; renewing then signs this one out.
+    if (!reply.ok && ['no_profile', 'signed_out'].includes(reply.refusal.code)) void renewIdentity();
     if (!reply.ok && reply.refusal.code === 'update_required') dispatch(buildRefused());
     return reply;
   };

@@ -1,5 +1,12 @@
 import { setupListeners } from '@reduxjs/toolkit/query';
-import { renewIdentity, watchIdentity, type Identity, type ReportedIdentity } from '../../api/identity';
+import { AppState } from 'react-native';
+import {
+  checkSession,
+  renewIdentity,
+  watchIdentity,
+  type Identity,
+  type ReportedIdentity,
+} from '../../api/identity';
 import { reportCrash } from '../../device/crashReports';
 import { watchNetwork } from '../../device/network';
 import { i18n } from '../../i18n';
@@ -13,6 +20,7 @@ import {
   selectRole,
 } from '../account/session';
 import { keepNotifying } from '../notices/notifications';
+import { followPushToken } from '../notices/push';
 import type { StoreAccess } from '../types';
 import { AccountStorage } from './AccountStorage';
 import { networkChanged, preferencesChanged, selectOnline } from './device';
@@ -31,6 +39,7 @@ export async function startStore(store: StoreAccess): Promise<void> {
   // An entry that defeats its migration stays where it is, for a mended build, and the app opens without it.
   await upgradeStorage().catch(reportCrash);
   await followPreferences(store);
+  followPushToken(store);
   await followAccount(store);
 }
 
@@ -104,4 +113,7 @@ async function followAccount(store: StoreAccess): Promise<void> {
     if (running && stale) void renewIdentity();
   };
   watch(store, ({ feeds }) => feeds.profile, renewIfStale);
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active' && running) void checkSession();
+  });
 }
