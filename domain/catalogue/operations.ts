@@ -22,7 +22,8 @@ export type CatalogueRefusal =
   | 'sheet_too_long'
   | 'sheet_empty'
   | 'sheet_open_quote'
-  | 'sheet_without_names';
+  | 'sheet_without_names'
+  | 'sheet_unanswered';
 
 /** The phone shrinks a photo to this many pixels on its longer side, which leaves it well under the size limit. */
 export const PHOTO_LIMITS = { pixels: 900, quality: 0.7, base64Length: 800_000 } as const;
@@ -35,9 +36,13 @@ export const photoEdit = shape({
 export const MAX_READINGS_AT_ONCE = 10;
 export const MAX_IMPORT_STEP = 2000;
 
-// The server keeps no file between calls, so each carries it. Its length is bounded with the whole request's.
+const rowNumber = () => whole(1, Number.MAX_SAFE_INTEGER);
+
+/** The server keeps no file between calls, so each carries it. Its length is bounded with the whole request's. */
+export const sheetFile = shape({ name: text(1, 255), base64: string().defined() });
+
 const upload = {
-  file: shape({ name: text(1, 255), base64: string().defined() }),
+  file: sheetFile,
   choices: shape({
     tableName: string().max(100).defined().nullable(),
     columns: list(
@@ -45,8 +50,10 @@ const upload = {
       0,
       SHEET_LIMITS.columns,
     ).nullable(),
-    servingMl: servingMl(),
+    servingMl: servingMl().nullable(),
     pricesIncludeTax: flag().nullable(),
+    matches: list(shape({ row: rowNumber(), sakeId: id().nullable() }), 0, SHEET_LIMITS.rows),
+    restoredIds: list(id(), 0, SHEET_LIMITS.rows),
   }),
 };
 
@@ -72,7 +79,7 @@ export const catalogueOperations = {
   runImport: {
     access: 'staff',
     endpoint: 'imports',
-    input: shape({ ...upload, fromRow: whole(1, Number.MAX_SAFE_INTEGER), most: whole(1, MAX_IMPORT_STEP) }),
+    input: shape({ ...upload, fromRow: rowNumber(), most: whole(1, MAX_IMPORT_STEP) }),
     result: returns<ImportProgress>(),
   },
   exportCatalogue: {

@@ -1,6 +1,6 @@
 import type { CellReader } from './numbers';
 import type { Column, ColumnField, ProblemCode, Remark, Sheet } from './types';
-import { excerpt, isFilled, isFormulaError } from './words';
+import { excerpt, isFilled, isFormulaError, NO_RESULT } from './words';
 
 export interface Cell {
   column: Column;
@@ -23,7 +23,8 @@ export class Row {
     columns.forEach((column, index) => {
       const cell = { column, text: texts[index] ?? '' };
       if (!column.field || !isFilled(cell.text)) return;
-      if (isFormulaError(cell.text)) this.report(cell, 'formula_error');
+      if (cell.text === NO_RESULT) this.report({ column, text: '' }, 'no_result');
+      else if (isFormulaError(cell.text)) this.report(cell, 'formula_error');
       this.cells.push(cell);
     });
   }

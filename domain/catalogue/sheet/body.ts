@@ -1,7 +1,8 @@
 import { readEntry } from './entry';
+import type { List } from './findList';
 import { isCaption, isDitto, isTotal } from './marginalia';
 import { Row } from './Row';
-import { namesSakes, SHEET_LIMITS, type Column, type Line, type ProblemCode, type Sheet } from './types';
+import { namesSakes, SHEET_LIMITS, type Column, type ProblemCode, type Sheet } from './types';
 import { excerpt, isFilled, isFormulaError, tidy } from './words';
 
 const wordingOf = (cells: string[]): string =>
@@ -19,26 +20,29 @@ const isSpare = (cells: string[], columns: Column[]): boolean =>
     return isFormulaError(cell) || (column?.field ? cell === '0' : /^\d+$/.test(cell));
   });
 
-/** Tells a list's sakes from whatever else is written among them. `headerLines` are all the rows above it. */
-export function readBody(body: Line[], columns: Column[], headerLines: string[][], defaultMl: number) {
+/** Tells a list's sakes from whatever else is written among them. */
+export function readBody({ topRows, lines, hiddenLines }: List, columns: Column[], defaultMl: number) {
   const result: Pick<Sheet, 'entries' | 'problems' | 'adjustments'> = {
     entries: [],
     problems: [],
     adjustments: [],
   };
   // A printed list repeats its header on every page.
-  const headers = new Set(headerLines.map(wordingOf));
+  const headers = new Set(topRows.map(wordingOf));
   const headings = new Set(columns.flatMap(({ field, heading }) => (field ? heading : [])));
   const nameColumn = columns.findIndex(namesSakes);
   const above: string[] = [];
+  // A hidden row may hold the cell that a merge or a ditto mark repeats.
+  const body = [...lines, ...hiddenLines].sort((a, b) => a.number - b.number);
+  const hidden = new Set(hiddenLines.map(({ number }) => number));
 
   for (const { number, cells: written } of body) {
     const [first = '', ...rest] = written
       .filter((cell) => cell && !isDitto(cell))
       .map(tidy)
       .filter(Boolean);
-    const leaveOut = (code: ProblemCode) =>
-      result.problems.push({ code, row: number, column: '', value: excerpt(first) });
+    const leaveOut = (code: ProblemCode, text = first) =>
+      result.problems.push({ code, row: number, column: '', value: excerpt(text) });
     if (isTotal(first, rest) || headers.has(wordingOf(written)) || isSpare(written, columns)) continue;
     if (rest.length > 0 && headings.has(written[nameColumn] ?? '')) {
       leaveOut('second_list');
@@ -49,7 +53,8 @@ export function readBody(body: Line[], columns: Column[], headerLines: string[][
     const caption = isCaption(first, rest) && !written.some(isDitto);
     cells.forEach((cell, column) => (above[column] = caption ? cell || (above[column] ?? '') : cell));
 
-    if (caption) leaveOut('not_a_sake');
+    if (hidden.has(number)) leaveOut('hidden_row', cells[nameColumn] || first);
+    else if (caption) leaveOut('not_a_sake');
     else if (cells.slice(columns.length, SHEET_LIMITS.columns).some(isFilled)) leaveOut('extra_cells');
     else {
       const entry = readEntry(new Row(number, cells, columns, result), defaultMl);

@@ -1,4 +1,5 @@
-import { columnLetter, type Header } from './layout';
+import type { List } from './findList';
+import { columnLetter } from './layout';
 import { isDitto } from './marginalia';
 import {
   namesSakes,
@@ -7,7 +8,6 @@ import {
   type Line,
   type ProblemCode,
   type Remark,
-  type Table,
 } from './types';
 import { excerpt, isFilled } from './words';
 
@@ -51,13 +51,13 @@ export const doubtsAboutRows = (sakes: Line[], columns: Column[]): Doubt[] => [
 
 /** A header that may be a sake, and other lists above or beside the one that is read. */
 export function doubtsAboutHeader(
-  { rows, bodyStart, score, earlierHeader }: Table & Header,
+  { topRows, bodyStart, score, earlierHeader }: List,
   columns: Column[],
 ): Doubt[] {
   const names = columns.find(namesSakes)?.heading ?? '';
   const header = { row: bodyStart, column: '', value: names };
   const twin = columns.findIndex(({ field, heading }) => !field && heading === names);
-  const earlier = rows[earlierHeader]?.find(isFilled);
+  const earlier = topRows[earlierHeader]?.find(isFilled);
   const doubts: Doubt[] = [];
   if (score === 0) doubts.push({ ...header, code: 'taken_as_header' });
   if (twin >= 0) doubts.push({ ...header, code: 'second_list', column: columnLetter(twin) });

@@ -1,20 +1,14 @@
 import { RANGES } from '../fields';
 import { readMethods } from './methods';
-import { numberReader, readYear } from './numbers';
+import { numberReader, readPolishing, readYear } from './numbers';
 import type { Row } from './Row';
 import { readServings, readStockMl } from './servings';
 import { readPairings, readTemperatures } from './termLists';
 import { readDesignation, readLightRich, readPrefecture, readSweetDry, readYesOrNo } from './terms';
-import { readHistory, readName, readNotes, readReading, readRice } from './texts';
+import { readHistory, readName, readNotes, readQrTokens, readReading, readRice } from './texts';
 import type { Entry } from './types';
 import { isJapanese, squeezed } from './words';
 
-const readPolishing = numberReader({
-  range: RANGES.polishingRatio,
-  units: /%/g,
-  whole: 'rounded',
-  percentage: true,
-});
 const readAbv = numberReader({ range: RANGES.abv, units: /[%度°]|abv|vol\.?|alc\.?/g, percentage: true });
 const readSmv = numberReader({ range: RANGES.smv });
 const readAcidity = numberReader({ range: RANGES.acidity });
@@ -46,6 +40,7 @@ export function readEntry(row: Row, defaultMl: number): Entry | null {
   return {
     row: row.number,
     id: row.valueOf('id', readName),
+    qrTokens: row.valueOf('qrTokens', readQrTokens),
     sake: withoutAbsent({
       ...names,
       reading: row.valueOf('reading', readReading),

@@ -6,7 +6,7 @@ import { isBlank, isFormulaError, squeezed } from './words';
 
 const TOTAL = /^([総合小]*計|(sub|grand)?totals?|sum|平均|average)(\d+(種類?|銘柄|[点件本品]|sakes|items))?$/;
 const MARKED = /^([■□●◆◇▼※#*]|[【《＜<[~～〜=-].*[】》＞>\]~～〜=-]$|[^\p{L}\p{N}]{3,}$)/u;
-const TAX_NOTE = /税[込抜別]|消費税|\btax\b/i;
+const TAX_NOTE = /税[込抜別を]|(消費|[内外])税|総額表示|\btax\b/i;
 
 /** Lists are often grouped under a designation or a place. */
 const GROUPS = new Set(

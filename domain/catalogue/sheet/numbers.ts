@@ -56,28 +56,6 @@ export const numberReader =
     return { value, adjusted: to === undefined ? 'rounded' : 'middle_of_range', details: { result: value } };
   };
 
-export const isForeignMoney = (text: string): boolean =>
-  /[$€£₩]|ドル|\b(usd|eur|gbp|aud|cad|sgd|hkd)\b/.test(plain(text));
-
-/** Anything less is probably dollars, or 1,200 split at its comma. */
-const LOWEST_LIKELY_JPY = 100;
-
-export function priceReader(range: Range): CellReader<number> {
-  // Shift_JIS has its yen sign where ASCII has the backslash.
-  const readYen = numberReader({
-    range,
-    units: /[¥\\円]|jpy|yen|\(?(税[込抜別]み?き?|\+ ?(税|tax))\)?|-$/g,
-    whole: 'exact',
-  });
-  return (cell) => {
-    if (isForeignMoney(cell)) return { problem: 'not_yen' };
-    // 1.000 is a thousand in much of Europe.
-    if (/^\D*\d{1,3}\.\d{3}\D*$/.test(plain(cell))) return { problem: 'not_whole' };
-    const price = readYen(cell);
-    return price.value && price.value < LOWEST_LIKELY_JPY ? { ...price, problem: 'low_price' } : price;
-  };
-}
-
 /** Bars count an ounce as 30 ml. */
 const MILLILITRES: Record<string, number> = {
   ml: 1,
@@ -100,19 +78,41 @@ const AMOUNTS: Record<string, number> = {
   六: 6,
   七: 7,
   八: 8,
+  九: 9,
 };
+const amountOf = (figure = '0'): number => AMOUNTS[figure] ?? Number(figure);
 
 const SIZE =
   /(?<![\d.])(1\/2|\d*\.\d+|\d+|[半一二三四五六七八]) ?(?:fl\.? ?)?(ml|cc|c?l\b|oz|[勺合升])(半)?/g;
 
+const withPlainFigures = (text: string): string => plain(text).replaceAll(',', '').replaceAll('⁄', '/');
+
+export const withoutSizes = (text: string): string => withPlainFigures(text).replace(SIZE, ' ');
+
 /** The different sizes that a cell or a heading names, such as "90ml", "1.8L" or "一合半", in millilitres. */
 export function sizesIn(text: string): number[] {
-  const matches = plain(text).replaceAll(',', '').replaceAll('⁄', '/').matchAll(SIZE);
+  const matches = withPlainFigures(text).matchAll(SIZE);
   const sizes = Array.from(matches, ([, amount = '', unit = '', half]) =>
-    Math.round(((AMOUNTS[amount] ?? Number(amount)) + (half ? 0.5 : 0)) * (MILLILITRES[unit] ?? 0)),
+    Math.round((amountOf(amount) + (half ? 0.5 : 0)) * (MILLILITRES[unit] ?? 0)),
   );
   return [...new Set(sizes)];
 }
+
+const readPercentage = numberReader({
+  range: RANGES.polishingRatio,
+  units: /%|磨き?|精米/g,
+  whole: 'rounded',
+  percentage: true,
+});
+
+const FIGURE = '([\\d一二三四五六七八九])';
+const TENTHS = new RegExp(`^(?:磨き?)?(?=.[割分])(?:${FIGURE}割)?(?:${FIGURE}分)?(?:${FIGURE}厘)?(?:磨き?)?$`);
+
+/** Labels also count in tenths and hundredths: 二割三分 is 23%. */
+export const readPolishing: CellReader<number> = (cell) => {
+  const [written, wari, bu, rin] = TENTHS.exec(plain(cell).replaceAll(' ', '')) ?? [];
+  return readPercentage(written ? `${amountOf(wari)}${amountOf(bu)}.${amountOf(rin)}%` : cell);
+};
 
 /** The year before each modern era's first. Older breweries are listed with the Western year beside the era's. */
 const ERAS: Record<string, number> = { 明治: 1867, 大正: 1911, 昭和: 1925, 平成: 1988, 令和: 2018 };

@@ -1,10 +1,14 @@
 import type { NumberSchema } from 'yup';
+import { putFirst } from '../../lists';
 import { priceJpy, servingMl } from '../../menu/offers';
 import { MAX_STOCK_ML, MAX_STOCK_SERVINGS } from '../../menu/stock';
+import { withTax } from '../../orders/totals';
 import type { Range } from '../fields';
-import { saysTaxIncluded } from './headings';
-import { isForeignMoney, numberReader, priceReader, sizesIn, type CellReader } from './numbers';
+import { taxOf } from './columns';
+import { numberReader, sizesIn, type CellReader } from './numbers';
 import type { Row } from './Row';
+import { namesGlass } from './servingHeadings';
+import { saysTaxIncluded, withoutTaxWords } from './tax';
 import type { SheetServing } from './types';
 import { plain } from './words';
 
@@ -14,7 +18,26 @@ function rangeOf(schema: NumberSchema): Range {
   return [limit('min'), limit('max')];
 }
 
-const readPrice = priceReader(rangeOf(priceJpy()));
+const isForeignMoney = (text: string): boolean =>
+  /[$€£₩]|ドル|\b(usd|eur|gbp|aud|cad|sgd|hkd)\b/.test(plain(text));
+
+/** Anything less is probably dollars, or 1,200 split at its comma. */
+const LOWEST_LIKELY_JPY = 100;
+
+// Shift_JIS has its yen sign where ASCII has the backslash.
+const readYen = numberReader({ range: rangeOf(priceJpy()), units: /[¥\\円]|jpy|yen|\( *\)|-$/g, whole: 'exact' });
+
+const readPrice: CellReader<number> = (cell) => {
+  if (isForeignMoney(cell)) return { problem: 'not_yen' };
+  const text = withoutTaxWords(cell);
+  // Two prices in one cell must not run together as 500,900.
+  if (/\d{3}[^\d.,e]+\d/.test(text)) return { problem: 'not_number' };
+  // 1.000 is a thousand in much of Europe.
+  if (/^\D*\d{1,3}\.\d{3}\D*$/.test(text)) return { problem: 'not_whole' };
+  const price = readYen(text);
+  return price.value && price.value < LOWEST_LIKELY_JPY ? { problem: 'low_price' } : price;
+};
+
 const readMl = numberReader({ range: rangeOf(servingMl()), whole: 'exact' });
 const readCount = numberReader({
   range: [0, MAX_STOCK_SERVINGS],
@@ -35,24 +58,45 @@ const readStock: CellReader<number> = (cell) => {
 };
 
 /** A price is for the size in its heading, else the size in its row, else the one that staff chose. */
+function readPrices(row: Row, defaultMl: number) {
+  const hasSizes = row.columns.some(({ field }) => field === 'servingMl');
+  const rowMl = row.valueOf('servingMl', readSize);
+  const [namedMl = defaultMl] = [...row.cellsOf('nameJa'), ...row.cellsOf('nameEn')].flatMap(({ text }) => sizesIn(text));
+
+  return row.cellsOf('price').flatMap((cell) => {
+    const { heading, servingMl: headingMl } = cell.column;
+    const price = row.read(cell, isForeignMoney(heading) ? () => ({ problem: 'not_yen' }) : readPrice);
+    if (price === undefined) return [];
+    // The price of "雪灯 720ml" may be that bottle's.
+    const chosenMl = namedMl === defaultMl || namesGlass(heading) ? defaultMl : undefined;
+    const ml = headingMl ?? (hasSizes ? rowMl : chosenMl);
+    if (ml === undefined) row.report(cell, 'no_size');
+    const includesTax = saysTaxIncluded(cell.text) ?? taxOf(cell.column, row.columns);
+    return ml === undefined ? [] : { cell, servingMl: ml, price, includesTax };
+  });
+}
+
+type Price = Pick<SheetServing, 'price' | 'includesTax'>;
+
+/** Owners round a price with tax to a multiple of this. */
+const ROUNDING_JPY = 10;
+
+const isSamePrice = (taken: Price, other: Price): boolean =>
+  taken.price === other.price ||
+  (taken.includesTax !== other.includesTax && Math.abs(taken.price - withTax(other.price)) < ROUNDING_JPY);
+
 export function readServings(row: Row, defaultMl: number): SheetServing[] {
-  const rowMl = row.cellsOf('servingMl').length > 0 ? row.valueOf('servingMl', readSize) : defaultMl;
+  const prices = putFirst(readPrices(row, defaultMl), ({ includesTax }) => includesTax === true);
   const servings: SheetServing[] = [];
   const sized = (ml: number | undefined) => servings.find((serving) => serving.servingMl === ml);
-  const columns = row.columns.filter(({ field }) => field === 'price');
-  const columnFor = (ml: number | null) => columns.find((column) => column.servingMl === ml);
 
-  for (const cell of row.cellsOf('price')) {
-    const ml = cell.column.servingMl ?? rowMl;
-    const price = row.read(
-      cell,
-      isForeignMoney(cell.column.heading) ? () => ({ problem: 'not_yen' }) : readPrice,
-    );
-    if (price === undefined || ml === undefined) continue;
-    const includesTax = saysTaxIncluded(cell.text) ?? cell.column.includesTax;
-    // One column prices a size in every row, or a bottle's price would stand in wherever a glass has none.
-    if ((columnFor(ml) ?? columnFor(null)) !== cell.column) row.report(cell, 'two_prices', { ml });
-    else servings.push({ servingMl: ml, price, includesTax, priceColumn: cell.column.heading, stock: null });
+  for (const ml of new Set(prices.map((price) => price.servingMl))) {
+    const [first, ...others] = prices.filter((price) => price.servingMl === ml);
+    if (!first) continue;
+    const { cell, ...taken } = first;
+    const rival = others.find((other) => !isSamePrice(taken, other));
+    if (rival) row.report(rival.cell, 'two_prices', { ml, other: cell.column.heading });
+    else servings.push({ ...taken, priceColumn: cell.column.heading, stock: null });
   }
 
   for (const cell of row.cellsOf('stock')) {

@@ -1,5 +1,6 @@
 import { lengthOf, toHalfWidth } from '../../text';
 import { hasKanji, TEXT_LIMITS } from '../fields';
+import { isQrToken } from '../links';
 import type { CellReader } from './numbers';
 import { tidy, unescaped } from './words';
 
@@ -20,6 +21,11 @@ export const readName = textReader(TEXT_LIMITS.name);
 export const readRice = textReader(TEXT_LIMITS.rice);
 export const readNotes = textReader(TEXT_LIMITS.notes, tidyLines);
 export const readHistory = textReader(TEXT_LIMITS.history, tidyLines);
+
+export const readQrTokens: CellReader<string[]> = (cell) => {
+  const value = unescaped(tidy(cell)).split(' ');
+  return value.every(isQrToken) ? { value } : { problem: 'not_qr_token' };
+};
 
 const readKana = textReader(TEXT_LIMITS.reading, (cell) => tidy(toHalfWidth(cell)));
 

@@ -37,6 +37,7 @@ export const COLUMN_FIELDS = [
   'historyEn',
   'archived',
   'id',
+  'qrTokens',
 ] as const;
 export type ColumnField = (typeof COLUMN_FIELDS)[number];
 
@@ -55,8 +56,10 @@ export interface ColumnMatch {
 export interface Column extends ColumnMatch {
   heading: string;
   sample: string;
-  /** Said only where price columns differ in this, so that no one answer could be right for all. */
+  /** What its heading says. */
   includesTax: boolean | null;
+  /** What it may hold, though not plainly enough to be read unless staff choose it. */
+  perhaps: ColumnField | null;
 }
 
 export const namesSakes = ({ field }: ColumnMatch): boolean => field === 'nameJa' || field === 'nameEn';
@@ -65,6 +68,9 @@ export const namesSakes = ({ field }: ColumnMatch): boolean => field === 'nameJa
 export interface Table {
   name: string;
   rows: string[][];
+  /** By index. */
+  hiddenRows: ReadonlySet<number>;
+  hiddenColumns: ReadonlySet<number>;
 }
 
 /** A row with something in it. */
@@ -75,10 +81,11 @@ export interface Line {
 
 /** The row is left out. */
 type RowProblem =
-  'no_name' | 'not_a_sake' | 'extra_cells' | 'second_list' | 'taken_as_header' | 'clash' | 'ambiguous';
+  'no_name' | 'hidden_row' | 'not_a_sake' | 'extra_cells' | 'second_list' | 'taken_as_header' | 'clash' | 'ambiguous';
 /** The cell is left out, and the rest of its row is imported. */
 type CellProblem =
   | 'formula_error'
+  | 'no_result'
   | 'too_wide'
   | 'not_level'
   | 'not_number'
@@ -91,16 +98,21 @@ type CellProblem =
   | 'not_prefecture'
   | 'not_designation'
   | 'not_yes_or_no'
+  | 'not_qr_token'
+  | 'brewery_differs'
+  | 'sake_differs'
+  | 'low_price'
+  | 'no_size'
   | 'no_price'
   | 'two_prices'
   | 'too_many_sizes'
   | 'menu_full';
 /** It is imported as written, which may not be what was meant. */
-type Doubt = 'name_only' | 'blank_under' | 'lost_character' | 'low_price';
+type Doubt = 'name_only' | 'blank_under' | 'lost_character' | 'archived';
 export type ProblemCode = RowProblem | CellProblem | Doubt;
 
 /** The cell is imported, but not quite as it was written. */
-export type AdjustmentCode = 'rounded' | 'middle_of_range' | 'price_lowered' | 'unknown_words';
+export type AdjustmentCode = 'rounded' | 'middle_of_range' | 'price_lowered' | 'unknown_words' | 'reading_in_name';
 
 export interface Remark<Code = ProblemCode | AdjustmentCode> {
   code: Code;
@@ -116,7 +128,7 @@ export interface SheetServing {
   servingMl: number;
   /** As written, with or without tax. */
   price: number;
-  /** Null unless this price says so for itself. */
+  /** Null unless its cell or its heading says. */
   includesTax: boolean | null;
   priceColumn: string;
   stock: number | null;
@@ -126,6 +138,10 @@ export interface SheetServing {
 export interface Entry {
   row: number;
   id?: string;
+  /** Those on its printed labels. */
+  qrTokens?: string[];
+  /** The name with its reading in brackets, if the sheet has it so. */
+  writtenName?: string;
   sake: Partial<SakeFields>;
   brewery: Partial<BreweryFields>;
   servings: SheetServing[];
@@ -138,22 +154,19 @@ export interface SheetChoices {
   tableName: string | null;
   columns: ColumnMatch[] | null;
   /** The size for prices that state none. */
-  servingMl: number;
+  servingMl: number | null;
+  /** For prices whose cells and headings do not say. */
   pricesIncludeTax: boolean | null;
 }
 
-export const DEFAULT_CHOICES: SheetChoices = {
-  tableName: null,
-  columns: null,
-  servingMl: 90,
-  pricesIncludeTax: null,
-};
+/** Stands in until staff have chosen a size. Nothing is saved with it. */
+export const ASSUMED_ML = 90;
 
 export interface SheetOutline {
   tableName: string;
   tableNames: string[];
   columns: Column[];
-  /** Null while neither staff nor the sheet's headings have said. */
+  /** Null while neither staff nor a note in the sheet has said. */
   pricesIncludeTax: boolean | null;
 }
 

@@ -1,3 +1,5 @@
+const LONGEST_PHRASE = 60;
+
 /** One line of text, without the stray spaces and control characters that pasting leaves. */
 export const tidy = (text: string): string =>
   text
@@ -12,6 +14,21 @@ export const plain = (text: string): string =>
 /** Plain, and only its letters and digits. */
 export const squeezed = (text: string): string => plain(text).replace(/[^\p{L}\p{N}]/gu, '');
 
+/** Plain, and without what a form tells whoever fills it in: （任意）, （100文字以内）, (e.g. dry). */
+export const withoutHints = (heading: string): string =>
+  plain(heading).replace(
+    /[([【※](任意|必須|optional|required|\d+文?字(以内|まで)?|(例|e\.g\.)[^)\]】]*)([)\]】]|$)/g,
+    '',
+  );
+
+export const anyOf = (...patterns: string[]): RegExp => new RegExp(patterns.join('|'), 'g');
+
+/** Tests that squeezed text holds these words and nothing else. */
+export function madeOf(...words: string[]): (text: string) => boolean {
+  const whole = new RegExp(`^(?:${words.join('|')})*$`);
+  return (text) => text.length <= LONGEST_PHRASE && whole.test(text);
+}
+
 export const isJapanese = (text: string): boolean => /[\u3040-\u9fff\uff66-\uff9f]/.test(text);
 
 /** The ways in which people write that they have nothing to write. */
@@ -21,6 +38,9 @@ export const isBlank = (text: string): boolean =>
   );
 
 export const isFilled = (text: string): boolean => text !== '' && !isBlank(text);
+
+/** Stands for a formula that was saved without its result, as programs other than spreadsheets do. */
+export const NO_RESULT = '#NORESULT!';
 
 /** What a spreadsheet shows, and saves, where a formula has failed. */
 export const isFormulaError = (text: string): boolean => /^\s*#(N\/A|NAME\?|[A-Z/0]+!)\s*$/.test(text);

@@ -1,4 +1,5 @@
-import Encoding from 'encoding-japanese';
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { MB, SHEET_LIMITS, type Table } from '../../../domain/catalogue/sheet/types';
 import { refuse, Refused } from '../../../domain/refusal';
@@ -9,15 +10,18 @@ export interface SheetFile {
   bytes: Uint8Array;
 }
 
+/** What Excel saves a CSV file as, in Japan and in the West. */
+const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp932', 'euc-jp', 'cp1252'];
+
 function readCsv(bytes: Uint8Array): Table[] {
-  const text = Encoding.convert(bytes, { to: 'UNICODE', type: 'string' });
+  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: SHEET_LIMITS.fileMb * MB });
+  const text = iconv.decode(bytes, encoding ?? refuse('file_garbled'));
   const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n').replace(/\n$/, ''));
-  // One control character spoils the decoding of the whole file.
-  if (/[^\P{Cc}\t\r\n]/u.test(text)) refuse('file_garbled');
+  if (/[^\P{Cc}\t\r\n]|\ufffd/u.test(text)) refuse('file_garbled');
   // After a stray quotation mark, rows run into one another.
   const broken = errors.find(({ type }) => type === 'Quotes');
   if (broken) refuse('sheet_open_quote', { row: (broken.row ?? 0) + 1 });
-  return [{ name: '', rows: data }];
+  return [{ name: '', rows: data, hiddenRows: new Set(), hiddenColumns: new Set() }];
 }
 
 /** A CSV file or an XLSX workbook, as text in rows. */

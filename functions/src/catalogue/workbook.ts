@@ -67,5 +67,8 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Table[]> {
   checkLength(shown);
   checkSpan(surveys);
   const sheets = new Map((await readExcelFile(bytes)).map(({ sheet, data }) => [sheet, data]));
-  return shown.map((survey) => ({ name: survey.name, rows: rowsOf(sheets.get(survey.name) ?? [], survey) }));
+  return shown.map((survey) => {
+ const { name, hiddenRows, hiddenColumns } = survey;
+ return { name, hiddenRows, hiddenColumns, rows: rowsOf(sheets.get(name) ?? [], survey) };
+});
 }

@@ -1,7 +1,9 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { Parser } from 'saxen';
+import { SHEET_LIMITS } from '../../../domain/catalogue/sheet/types';
+import { NO_RESULT } from '../../../domain/catalogue/sheet/words';
 
-// What read-excel-file does not tell: which sheets show, how far they reach, and their merged and error cells.
+// What read-excel-file does not tell: what is hidden, how far sheets reach, and their merged cells and failed formulas.
 
 interface Address {
   /** As in "B4". */
@@ -14,6 +16,8 @@ interface Address {
 export interface SheetSurvey {
   name: string;
   hidden: boolean;
+  hiddenRows: Set<number>;
+  hiddenColumns: Set<number>;
   filledRows: number;
   /** The last row that the sheet mentions, if only for its height or colour. */
   lastRow: number;
@@ -53,6 +57,8 @@ function surveySheet(name: string, hidden: boolean, part: Uint8Array | undefined
   const survey: SheetSurvey = {
     name,
     hidden,
+    hiddenRows: new Set(),
+    hiddenColumns: new Set(),
     filledRows: 0,
     lastRow: 0,
     lowest: corner,
@@ -60,27 +66,49 @@ function surveySheet(name: string, hidden: boolean, part: Uint8Array | undefined
     merges: [],
     errors: [],
   };
-  let cell = { at: corner, isError: false };
+  let cell = { at: corner, type: '' };
   let inValue = false;
+
+  function noteFilled(at: Address) {
+    if (at.row > survey.lowest.row || survey.filledRows === 0) {
+      survey.lowest = at;
+      survey.filledRows += 1;
+    }
+    if (at.column > survey.rightmost.column) survey.rightmost = at;
+  }
+  /** A formula is listed as having no result until one follows it. */
+  function noteResult() {
+    if (survey.errors.at(-1)?.at === cell.at) survey.errors.pop();
+  }
+
   walk(
     part,
     (tag, attribute) => {
+      const isHidden = (size: string) => /^(1|true)$/.test(attribute('hidden')) || attribute(size) === '0';
       inValue = tag === 'v' || tag === 't';
-      if (tag === 'row') survey.lastRow = Number(attribute('r'));
-      if (tag === 'c') cell = { at: addressOf(attribute('r')), isError: attribute('t') === 'e' };
-      if (tag !== 'mergeCell') return;
-      const [from, to] = attribute('ref').split(':').map(addressOf);
-      if (from && to) survey.merges.push({ from, to });
+      if (tag === 'c') cell = { at: addressOf(attribute('r')), type: attribute('t') };
+      else if (tag === 'row') {
+        survey.lastRow = Number(attribute('r'));
+        if (isHidden('ht')) survey.hiddenRows.add(survey.lastRow - 1);
+      } else if (tag === 'col' && isHidden('width')) {
+        const last = Math.min(Number(attribute('max')), SHEET_LIMITS.columns);
+        for (let at = Math.max(1, Number(attribute('min'))); at <= last; at++) survey.hiddenColumns.add(at - 1);
+      } else if (tag === 'f' && cell.at !== corner) {
+        survey.errors.push({ at: cell.at, text: NO_RESULT });
+        noteFilled(cell.at);
+      } else if (tag === 'v' && cell.type === 'str') noteResult();
+      // Validations and sparklines have formulas too, which belong to no cell.
+      else if (tag === 'extLst') cell = { at: corner, type: '' };
+      else if (tag === 'mergeCell') {
+        const [from, to] = attribute('ref').split(':').map(addressOf);
+        if (from && to) survey.merges.push({ from, to });
+      }
     },
     (text) => {
       if (!inValue || !text.trim()) return;
-      const { at, isError } = cell;
-      if (at.row > survey.lowest.row || survey.filledRows === 0) {
-        survey.lowest = at;
-        survey.filledRows += 1;
-      }
-      if (at.column > survey.rightmost.column) survey.rightmost = at;
-      if (isError) survey.errors.push({ at, text });
+      noteFilled(cell.at);
+      noteResult();
+      if (cell.type === 'e') survey.errors.push({ at: cell.at, text });
     },
   );
   return survey;

@@ -1,0 +1,57 @@
+import type { List } from './findList';
+import { matchColumns, recogniseHeadings } from './headings';
+import { columnLetter } from './layout';
+import { isDitto } from './marginalia';
+import { saysTaxIncluded } from './tax';
+import type { Column, ColumnMatch } from './types';
+import { excerpt, isFilled } from './words';
+
+/** Where the names are headed a second time, another list stands beside the first. */
+function ownHeadings(headings: string[]): string[] {
+  const names = recogniseHeadings(headings).indexOf('name');
+  const again = names < 0 ? -1 : headings.indexOf(headings[names] ?? '', names + 1);
+  return again < 0 ? headings : headings.slice(0, again);
+}
+
+/** A sheet may give a price both ways. Beside 税込価格, a bare 価格 is the one before tax. */
+export function taxOf(price: Column, columns: Column[]): boolean | null {
+  const twin = columns.find(
+    ({ field, servingMl, includesTax }) => field === 'price' && servingMl === price.servingMl && includesTax !== null,
+  );
+  return price.includesTax ?? (twin ? !twin.includesTax : null);
+}
+
+/** What staff must say before the prices in these columns can be imported. */
+export function priceQuestionsOf(columns: Column[]) {
+  const prices = columns.filter(({ field }) => field === 'price');
+  return {
+    tax: prices.some((price) => taxOf(price, columns) === null),
+    size:
+      prices.some(({ servingMl }) => servingMl === null) && !columns.some(({ field }) => field === 'servingMl'),
+  };
+}
+
+/** A list's columns, holding what staff chose or else what their headings plainly say. */
+export function columnsOf({ headings, lines, hiddenColumns }: List, chosen: ColumnMatch[] | null): Column[] {
+  const isValue = (cell: string | undefined): cell is string => !!cell && isFilled(cell) && !isDitto(cell);
+  const cellsOf = (column: number) => lines.map(({ cells }) => cells[column]);
+  let width = headings.length;
+  while (width > 0 && !headings[width - 1] && !cellsOf(width - 1).some(Boolean)) width -= 1;
+
+  const shown = ownHeadings(headings).map((heading, index) => (hiddenColumns.has(index) ? '' : heading));
+  const matches = matchColumns(shown, (column) => cellsOf(column).filter(isValue));
+  return headings.slice(0, width).map((heading, index) => {
+    // What the owner has hidden is never read unasked.
+    const [hidden] = hiddenColumns.has(index) ? matchColumns([heading], () => cellsOf(index).filter(isValue)) : [];
+    return {
+      field: null,
+      servingMl: null,
+      perhaps: null,
+      ...(hidden ? { ...hidden, field: null, perhaps: hidden.field ?? hidden.perhaps } : matches[index]),
+      ...(chosen && (chosen[index] ?? { field: null })),
+      heading: excerpt(heading) || columnLetter(index),
+      sample: excerpt(cellsOf(index).find(isValue) ?? ''),
+      includesTax: saysTaxIncluded(heading),
+    };
+  });
+}

@@ -1,0 +1,108 @@
+import { servingMl } from '../../menu/offers';
+import { sizesIn, withoutSizes } from './numbers';
+import { saysTaxIncluded, withoutTaxWords } from './tax';
+import { madeOf, plain, squeezed, withoutHints } from './words';
+
+// A heading sets a price, a size or a stock only if every word of it is listed here. So 仕入価格, "Staff price" and
+// 在庫(本) stay out without anyone having thought of them.
+
+export interface ServingHeading {
+  field: 'price' | 'stock' | 'servingMl';
+  /** False if the column only resembles that, so that staff must choose it. */
+  isPlain: boolean;
+}
+
+const PRICE = '(?:販売|提供)(?:単価|金額)|価格|お?値段|売り?値|売価|料金|prices?';
+const GLASS = 'グラス|[1一]?杯|glass|btg|serving|pour';
+/** These hold no particular amount. */
+const VESSEL = '徳利|とっくり|お?銚子|片口|[枡升]|お?猪口|もっきり|ボトル|瓶|carafe|tokkuri|flask|masu|bottle';
+const JOINER = 'の|あたり|当た?り|per|by|the|for|of|in';
+
+const isPriceWording = madeOf(PRICE, GLASS, VESSEL, JOINER, '販売|提供|メニュー|店内|売り?|円|yen|jpy|sell(?:ing)?|menu');
+const STOCK = '在庫|残り?数|杯数|残り|stock|inventory|left|remaining';
+const isStockWording = madeOf(STOCK, GLASS, JOINER, '現在?|残|数量?|(?:glasse|serving|pour)s|current|opening|count|qty');
+
+const SIZE = /^((提供|グラス|[1一]杯)の?(容?量|サイズ)|(serving|pour)(size)?|glasssize)(ml)?$/;
+/** Of a glass or of the bottle: only the figures beneath can tell. */
+const ANY_SIZE = /^((内?容量|サイズ|量|size|volume)(ml)?|ml)$/;
+
+const LIKE_MONEY = /価|値段|[値額]$|料金|税[込抜別]|[上下]代|ボトル$|price|cost|amount|bottle$|msrp|rrp/;
+const LIKE_STOCK = /在庫|数量|残数|stock|inventory|qty|quantity/;
+const LIKE_SIZE = /容量|サイズ|規格|size|(?<!by)volume/;
+
+const LARGEST_GLASS_ML = 180;
+const LARGEST_FLASK_ML = 360;
+/** A smaller figure under グラス may be its millilitres, or how many are left. */
+const PLAINLY_YEN = 200;
+
+const has = (words: string, text: string): boolean => new RegExp(words).test(text);
+const figureIn = (cell: string): number => Number(/\d+/.exec(plain(cell).replaceAll(',', ''))?.[0]);
+
+export const namesGlass = (heading: string): boolean => has(GLASS, plain(heading));
+
+/** The one size that a heading names, if a bar could serve it. */
+export function sizeInHeading(heading: string): number | null {
+  const [ml, another] = sizesIn(heading.replaceAll('_', ' '));
+  return ml && !another && servingMl().isValidSync(ml) ? ml : null;
+}
+
+function wordsOf(heading: string): string {
+  const words = withoutTaxWords(withoutHints(heading));
+  return squeezed(sizeInHeading(heading) ? withoutSizes(words) : words);
+}
+
+interface Column {
+  heading: string;
+  values: () => string[];
+}
+
+/** What a column is, taken by itself. */
+function readAlone({ heading, values }: Column): ServingHeading | undefined {
+  const [words, ml] = [wordsOf(heading), sizeInHeading(heading)];
+  if (!ml && SIZE.test(words)) return { field: 'servingMl', isPlain: true };
+  if (has(STOCK, words) && isStockWording(words)) return { field: 'stock', isPlain: true };
+
+  // 内税 on its own heads the tax itself.
+  const namesTax = saysTaxIncluded(heading) !== null && !/^[内外]税$/.test(squeezed(heading));
+  if (isPriceWording(words) && (ml || namesTax || has(`${PRICE}|${GLASS}|${VESSEL}`, words))) {
+    const holdsYen = () => values().length === 0 || values().some((cell) => figureIn(cell) >= PLAINLY_YEN);
+    const isPrice = has(PRICE, words) || ((ml ?? 0) <= LARGEST_FLASK_ML && holdsYen());
+    return { field: 'price', isPlain: isPrice && (ml !== null || !has(VESSEL, words)) };
+  }
+  const all = squeezed(heading);
+  if (LIKE_MONEY.test(all)) return { field: 'price', isPlain: false };
+  if (LIKE_STOCK.test(all)) return { field: 'stock', isPlain: false };
+  return LIKE_SIZE.test(all) || ANY_SIZE.test(words) ? { field: 'servingMl', isPlain: false } : undefined;
+}
+
+/** Finds a sheet's prices, sizes and stocks, each in the light of the others. */
+export function readServingHeadings(columns: Column[]): (ServingHeading | undefined)[] {
+  const found = columns.map((column) => ({ ...column, ...readAlone(column) }));
+  const money = found.filter(({ field }) => field === 'price');
+  const prices = money.flatMap(({ heading, isPlain }) => (isPlain ? heading : []));
+  const pricesGlass = prices.some((heading) => namesGlass(heading) && !sizeInHeading(heading));
+
+  function holdsPours({ heading, values }: Column): boolean {
+    const sizes = values().flatMap((cell) => sizesIn(cell)[0] ?? (figureIn(cell) || []));
+    const allWithin = (most: number) => sizes.every((ml) => ml <= most);
+    // No bottle is smaller than a large glass, so such a list is of what the bar serves, bottles included.
+    const isMenu = allWithin(LARGEST_FLASK_ML) || sizes.some((ml) => ml < LARGEST_GLASS_ML && servingMl().isValidSync(ml));
+    return ANY_SIZE.test(wordsOf(heading)) && (pricesGlass ? allWithin(LARGEST_GLASS_ML) : isMenu);
+  }
+  const sizes = found.filter(({ field }) => field === 'servingMl');
+  const pours = sizes.find(({ isPlain }) => isPlain) ?? sizes.find(holdsPours);
+
+  /** A bare 価格 may be the bottle's, where the sheet lists bottles or prices a glass elsewhere. */
+  function isOfServing(heading: string): boolean {
+    if (sizeInHeading(heading) || namesGlass(heading)) return true;
+    // A bare 税込 may go with any other sum in the sheet.
+    if (!has(PRICE, wordsOf(heading)) && money.length > prices.length) return false;
+    return !pricesGlass && (pours !== undefined || (sizes.length === 0 && !prices.some(sizeInHeading)));
+  }
+
+  return found.map((column) => {
+    const { field, heading, isPlain = false } = column;
+    if (field === 'servingMl') return { field, isPlain: column === pours };
+    return field && { field, isPlain: isPlain && (field === 'stock' || isOfServing(heading)) };
+  });
+}
