@@ -5,13 +5,14 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { createInstance } from 'i18next';
 import type { PlannedSake } from '../domain/catalogue/import/types';
-import type { Remark, SheetOutline } from '../domain/catalogue/sheet/types';
+import { unansweredIn } from '../domain/catalogue/sheet/priceColumns';
+import { isDoubtful, type Remark, type SheetOutline } from '../domain/catalogue/sheet/types';
 import { styleOf } from '../domain/catalogue/vocabulary';
 import { Refused } from '../domain/refusal';
 import { planFile } from '../functions/src/catalogue/importFile';
 import { en } from '../src/i18n/en';
 import { refusalText } from '../src/i18n/messages';
-import { remarkPlace, remarkText } from '../src/utils/importRemarks';
+import { columnQuestion, remarkPlace, remarkText } from '../src/utils/importRemarks';
 
 const USAGE = 'Usage: npm run catalogue:check -- FILE [--tax-included]';
 
@@ -40,6 +41,16 @@ const describeLeftOut = ({ tableName, tableNames, columns }: SheetOutline) => ({
   columns: columns.flatMap(({ field, heading, sample }) => (!field && sample ? heading : [])),
 });
 
+/** What the app would ask before importing. Here a doubtful column stays out, and a price is for 90 ml before tax. */
+const describeQuestions = (outline: SheetOutline) => [
+  ...outline.columns.filter(isDoubtful).map((column) => ({
+    code: 'column',
+    column: column.heading,
+    message: columnQuestion(i18n.t, column),
+  })),
+  ...unansweredIn(outline.columns, outline).map((code) => ({ code, message: i18n.t(`catalogue.import.prices.${code}`) })),
+];
+
 async function main(): Promise<void> {
   await i18n.init({
     lng: 'en',
@@ -61,6 +72,7 @@ async function main(): Promise<void> {
     problems: plan.problems.map(describeRemark),
     adjustments: plan.adjustments.map(describeRemark),
     leftOut: describeLeftOut(plan.outline),
+    questions: describeQuestions(plan.outline),
   };
   console.log(JSON.stringify(report, null, 2));
 }

@@ -29,7 +29,7 @@ async function stockFromFile(db: Database, path: string) {
   const { saved, problems } = await importFile(
     db,
     { name: path, bytes: await readFile(path) },
-    { pricesIncludeTax: false },
+    { pricesIncludeTax: false, servingMl: 90 },
   ).catch((error: unknown) => {
     throw error instanceof Refused
       ? new Advice(`${path} cannot be imported: npm run catalogue:check says why.`)

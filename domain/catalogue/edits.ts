@@ -34,12 +34,11 @@ export const breweryEdit = shape({ breweryId: id(), fields: breweryFields.partia
 export type BreweryEdit = InferType<typeof breweryEdit>;
 
 export function editOffer(offer: Offer, edit: OfferEdit, { archived }: { archived: boolean }): Offer {
-  const untouched = offer.items.filter(
-    (item) =>
-      !edit.removedIds.includes(item.id) &&
-      !edit.servings.some((serving) => serving.id === item.id || serving.servingMl === item.servingMl),
+  const kept = offer.items.filter((item) => !edit.removedIds.includes(item.id));
+  const untouched = kept.filter(
+    (item) => !edit.servings.some((serving) => serving.id === item.id || serving.servingMl === item.servingMl),
   );
-  let edited = withServings(offer, [...untouched, ...edit.servings]);
+  let edited = withServings({ ...offer, items: kept }, [...untouched, ...edit.servings]);
 
   if (edit.openingMl !== null && offer.items.length === 0 && offer.stockMl === null) {
     edited = withStock(edited, null, edit.openingMl);

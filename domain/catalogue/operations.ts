@@ -23,7 +23,8 @@ export type CatalogueRefusal =
   | 'sheet_empty'
   | 'sheet_open_quote'
   | 'sheet_without_names'
-  | 'sheet_unanswered';
+  | 'sheet_unanswered'
+  | 'pricing_switched';
 
 /** The phone shrinks a photo to this many pixels on its longer side, which leaves it well under the size limit. */
 export const PHOTO_LIMITS = { pixels: 900, quality: 0.7, base64Length: 800_000 } as const;

@@ -4,24 +4,25 @@ import { BLANK_BREWERY } from '../fields';
 import { PLACES } from '../places';
 import { DESIGNATION_TERMS, FOOD_TERMS, METHOD_TERMS, TEMPERATURE_TERMS } from '../vocabulary';
 import { isUnrecorded } from './breweries';
-import type { Catalogue, Listing } from './types';
+import type { Catalogue, Listing, StoredSake } from './types';
 
 type Value = string | number | null | undefined;
-type ExportColumn = [ja: string, en: string, value: (listing: Listing) => Value];
+type ExportColumn = [ja: string, en: string, value: (listing: Listing & { sake: StoredSake }) => Value];
 
-function columnsFor(sizes: number[], locale: Locale): ExportColumn[] {
+function columnsFor(sizes: number[], pricesIncludeTax: boolean, locale: Locale): ExportColumn[] {
   const ja = locale === 'ja';
   const name = (term: Bilingual<'name'>) => localised(term, 'name', locale);
   const names = <Term extends string>(terms: Term[], words: Record<Term, Bilingual<'name'>>) =>
     terms.map((term) => name(words[term])).join(ja ? '、' : ', ');
   const [yes, no] = ja ? ['はい', 'いいえ'] : ['Yes', 'No'];
+  const [priceJa, priceEn] = pricesIncludeTax ? ['税込価格', 'Price with tax'] : ['税抜価格', 'Price before tax'];
 
   const servingColumns = sizes.flatMap((ml): ExportColumn[] => {
     const item = ({ offer }: Listing) => offer.items.find(({ servingMl }) => servingMl === ml);
     const stock = (listing: Listing) =>
       listing.offer.stockMl === null ? item(listing)?.stockServings : null;
     return [
-      [`税抜価格 ${ml}ml`, `Price before tax ${ml} ml`, (listing) => item(listing)?.priceJpy],
+      [`${priceJa} ${ml}ml`, `${priceEn} ${ml} ml`, (listing) => item(listing)?.priceJpy],
       [`在庫 ${ml}ml`, `Stock ${ml} ml`, stock],
     ];
   });
@@ -56,14 +57,16 @@ function columnsFor(sizes: number[], locale: Locale): ExportColumn[] {
     ['蔵の歴史（英語）', 'Brewery history (English)', ({ brewery }) => brewery.historyEn],
     ['アーカイブ', 'Archived', ({ sake }) => (sake.archived ? yes : no)],
     ['Mokkiri ID', 'Mokkiri ID', ({ offer }) => offer.sakeId],
+    ['Mokkiri QR', 'Mokkiri QR', ({ sake }) => sake.qrToken],
   ];
 }
 
 /** The whole catalogue as a sheet that imports back unchanged. */
-export function exportRows({ sakes, breweries, offers }: Catalogue, locale: Locale): (string | number)[][] {
+export function exportRows({ sakes, breweries, offers, pricesIncludeTax }: Catalogue, locale: Locale): (string | number)[][] {
   const sizes = new Set([...offers.values()].flatMap(({ items }) => items.map(({ servingMl }) => servingMl)));
   const columns = columnsFor(
     [...sizes].sort((a, b) => a - b),
+    pricesIncludeTax,
     locale,
   );
   const sortKey = (sake: Listing['sake']) => sake.reading || sake.nameJa || sake.nameEn;

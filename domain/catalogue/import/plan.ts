@@ -6,8 +6,8 @@ import type { Entry, Sheet } from '../sheet/types';
 import { BreweryRegister } from './breweries';
 import { asWritten, nameKey } from './compare';
 import { matchSakes } from './match';
-import { planMenu, planOffer } from './offers';
-import type { Catalogue, ImportPlan, PlannedSake, StoredSake } from './types';
+import { planMenu, planOffer, pricesAgree, type PriceTerms } from './offers';
+import type { Catalogue, ImportChoices, ImportPlan, PlannedSake, StoredSake } from './types';
 
 const identityKey = (sake: SakeFields): string =>
   [nameKey(sake.nameJa || sake.nameEn), sake.breweryId, sake.designation, sake.polishingRatio].join('|');
@@ -20,62 +20,110 @@ const addsSizes = (entry: Entry, earlier: Entry[]): boolean =>
       servings.length > 0 && servings.every((a) => entry.servings.every((b) => a.servingMl !== b.servingMl)),
   );
 
+const wholeRow = ({ row, sake }: Entry) => ({ row, column: '', value: sake.nameJa ?? sake.nameEn ?? '' });
+
 /**
  * Decides what a sheet would do to the catalogue. `idFrom` must always give the same id for the same seed, so that
  * two runs of one import that overlap still write the same records.
  */
-export function planImport(sheet: Sheet, catalogue: Catalogue, idFrom: (seed: string) => string): ImportPlan {
-  const plan: ImportPlan = { sakes: [], problems: [...sheet.problems], adjustments: [...sheet.adjustments] };
+export function planImport(
+  sheet: Sheet,
+  catalogue: Catalogue,
+  choices: ImportChoices,
+  idFrom: (seed: string) => string,
+): ImportPlan {
+  const plan: ImportPlan = {
+    sakes: [],
+    questions: [],
+    problems: [...sheet.problems],
+    adjustments: [...sheet.adjustments],
+  };
   const newId = (seed: string): string => {
     const id = idFrom(seed);
     return catalogue.sakes.has(id) || catalogue.breweries.has(id) ? newId(id) : id;
   };
-  const breweries = new BreweryRegister([...catalogue.breweries.values()], newId);
+  const breweries = new BreweryRegister([...catalogue.breweries.values()], sheet.entries, newId);
   const statesDesignations = sheet.columns.some(({ field }) => field === 'designation');
+  const restoredIds = new Set(choices.restoredIds);
+  const tokensOf = labelKeeper(sheet.entries, catalogue);
+  const terms: PriceTerms = { catalogue, sheetIncludesTax: sheet.pricesIncludeTax ?? false };
 
-  function describe({ sake: said }: Entry, stored: StoredSake | undefined, breweryId: string) {
+  function describe({ sake: said }: Entry, stored: StoredSake | null, breweryId: string) {
     const named = statesDesignations || stored ? null : designationIn(said.nameJa ?? said.nameEn ?? '');
-    const wanted = { ...said, ...(named && { designation: named }), breweryId };
+    const restored = stored && restoredIds.has(stored.id) && { archived: false };
+    const wanted = { ...restored, ...said, ...(named && { designation: named }), breweryId };
     const fields = changesIn<SakeFields>(stored ?? BLANK_SAKE, wanted, asWritten);
-    const sake = { ...(stored ?? BLANK_SAKE), ...fields };
-    return { sakeId: stored?.id ?? newId(identityKey(sake)), sake, fields };
+    return { sake: { ...(stored ?? BLANK_SAKE), ...fields }, fields };
+  }
+
+  function reportCell(code: 'sake_differs' | 'brewery_differs', entry: Entry, field: string, otherRow: number) {
+    const column = sheet.columns.find((each) => each.field === field)?.heading ?? '';
+    plan.problems.push({ code, ...wholeRow(entry), column, details: { otherRow } });
   }
 
   const seen = new Map<string, { planned: PlannedSake; entries: Entry[] }>();
-  const matches = matchSakes(sheet.entries, catalogue);
-  const pricing = { plan, includeTax: sheet.pricesIncludeTax ?? false, idFrom };
 
-  sheet.entries.forEach((entry, index) => {
-    const wholeRow = { row: entry.row, column: '', value: entry.sake.nameJa ?? entry.sake.nameEn ?? '' };
-    const [stored, rival] = matches[index] ?? [];
-    if (rival) return plan.problems.push({ code: 'ambiguous', ...wholeRow });
-
+  function planRow(entry: Entry, stored: StoredSake | null): void {
     const breweryId = breweries.idOf(entry.brewery, stored?.breweryId);
-    const { sakeId, sake, fields } = describe(entry, stored, breweryId);
-    const earlier = seen.get(stored ? sakeId : identityKey(sake));
-    if (earlier && !addsSizes(entry, earlier.entries)) {
-      return plan.problems.push({ code: 'clash', ...wholeRow, details: { otherRow: earlier.planned.row } });
-    }
+    const { sake, fields } = describe(entry, stored, breweryId);
+    // Exported twins differ in nothing but their labels.
+    const qrTokens = stored ? [] : tokensOf(entry);
+    const identity = [identityKey(sake), ...qrTokens].join('|');
+    const sakeId = stored?.id ?? newId(identity);
+    const earlier = seen.get(stored ? sakeId : identity);
+
     if (earlier) {
+      const { row: otherRow, after } = earlier.planned;
+      if (!addsSizes(entry, earlier.entries)) {
+        plan.problems.push({ code: 'clash', ...wholeRow(entry), details: { otherRow } });
+        return;
+      }
+      const { nameJa, ...unread } = changesIn<SakeFields>(after.sake, entry.sake, asWritten);
+      for (const field of Object.keys(unread)) reportCell('sake_differs', entry, field, otherRow);
       earlier.entries.push(entry);
-      return planOffer(earlier.planned, entry, pricing);
+      return planOffer(plan, earlier.planned, entry, terms, idFrom);
     }
 
     const offer = catalogue.offers.get(sakeId) ?? emptyOffer(sakeId);
     const storedBrewery = catalogue.breweries.get(stored?.breweryId ?? '') ?? BLANK_BREWERY;
-    const { brewery, changes } = breweries.learn(breweryId, entry.brewery);
+    const { brewery, changes, disputes } = breweries.learn(breweryId, entry);
+    for (const { field, otherRow } of disputes) reportCell('brewery_differs', entry, field, otherRow);
     const planned: PlannedSake = {
       row: entry.row,
-      before: stored ? { sake: stored, brewery: storedBrewery, offer } : null,
+      before: stored && { sake: stored, brewery: storedBrewery, offer },
       after: { sake, brewery, offer },
       sakeEdit: { sakeId, fields, offer: NO_OFFER_EDIT },
       breweryEdit: { breweryId, fields: changes },
+      qrTokens,
       keptStock: false,
+      foundArchived: stored?.archived === true && entry.sake.archived === undefined,
     };
+    if (sake.archived && (planned.foundArchived || entry.onMenu))
+      plan.problems.push({ code: 'archived', ...wholeRow(entry) });
     const group = { planned, entries: [entry] };
-    seen.set(sakeId, group).set(identityKey(sake), group);
+    seen.set(sakeId, group).set(identity, group);
     plan.sakes.push(planned);
-    planOffer(planned, entry, pricing);
+    planOffer(plan, planned, entry, terms, idFrom);
+  }
+
+  const matches = matchSakes(sheet.entries, catalogue, choices.matches, (entry, sakeId) =>
+    pricesAgree(entry, sakeId, terms),
+  );
+  sheet.entries.forEach((entry, index) => {
+    const { sake, choices: candidates = [] } = matches[index] ?? {};
+    if (candidates.length > 0) {
+      const { nameJa, nameEn, designation, polishingRatio } = { ...BLANK_SAKE, ...entry.sake };
+      const { historyJa, historyEn, founded, ...brewery } = { ...BLANK_BREWERY, ...entry.brewery };
+      plan.questions.push({
+        row: entry.row,
+        sake: { nameJa, nameEn, designation, polishingRatio },
+        brewery,
+        sakeIds: candidates.map(({ id }) => id),
+        answer: sake === undefined ? null : { row: entry.row, sakeId: sake && sake.id },
+      });
+    }
+    if (sake === undefined) plan.problems.push({ code: 'ambiguous', ...wholeRow(entry) });
+    else planRow(entry, sake);
   });
 
   planMenu(plan, catalogue);
@@ -83,7 +131,23 @@ export function planImport(sheet: Sheet, catalogue: Catalogue, idFrom: (seed: st
   return plan;
 }
 
-export const changesSomething = ({ before, after, sakeEdit, breweryEdit }: PlannedSake): boolean =>
-  Object.keys({ ...sakeEdit.fields, ...breweryEdit.fields }).length > 0 ||
+/** The QR tokens that a new sake keeps: those that no sake has, unless an earlier row gives them to another. */
+function labelKeeper(entries: Entry[], { sakes }: Catalogue): (entry: Entry) => string[] {
+  const taken = new Set([...sakes.values()].map(({ qrToken }) => qrToken));
+  const holders = new Map<string, string>();
+  const holderOf = ({ sake: { nameJa, nameEn, designation, polishingRatio }, brewery }: Entry) =>
+    [nameJa, nameEn, designation, polishingRatio, brewery.nameJa, brewery.nameEn, brewery.prefecture].join('|');
+  for (const entry of entries) {
+    for (const token of entry.qrTokens ?? []) if (!holders.has(token)) holders.set(token, holderOf(entry));
+  }
+  return (entry) => (entry.qrTokens ?? []).filter((token) => !taken.has(token) && holders.get(token) === holderOf(entry));
+}
+
+export const changesSake = ({ before, after, sakeEdit }: PlannedSake): boolean =>
+  Object.keys(sakeEdit.fields).length > 0 ||
   sakeEdit.offer.servings.length > 0 ||
-  before?.offer.onMenu !== after.offer.onMenu;
+  before?.offer.stockMl !== after.offer.stockMl ||
+  before.offer.onMenu !== after.offer.onMenu;
+
+export const changesSomething = (planned: PlannedSake): boolean =>
+  changesSake(planned) || Object.keys(planned.breweryEdit.fields).length > 0;

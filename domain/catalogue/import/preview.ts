@@ -1,8 +1,8 @@
-import { changesIn, sameFieldsOf } from '../fields';
+import { changesIn, sameFieldsOf, type BreweryFields } from '../fields';
 import { lacksReading } from '../names';
 import type { Sheet } from '../sheet/types';
 import { joinsMenu } from './offers';
-import { changesSomething } from './plan';
+import { changesSake, changesSomething } from './plan';
 import type {
   Catalogue,
   ImportPlan,
@@ -10,32 +10,31 @@ import type {
   Listed,
   Listing,
   ListingParts,
+  MenuListing,
   PlannedSake,
-  PreviewedSake,
+  PreviewedChange,
 } from './types';
 
 /** More than anyone scrolls through, and small enough for a bar's Wi-Fi. */
 const MOST_LISTED = 2000;
 
-const listed = <Item, Shown>(items: Item[], show: (item: Item) => Shown): Listed<Shown> => ({
-  count: items.length,
-  first: items.slice(0, MOST_LISTED).map(show),
-});
+const listed = <Item>(items: Item[]): Listed<Item> => ({ count: items.length, first: items.slice(0, MOST_LISTED) });
 
-function previewSake({ row, before, after, sakeEdit, breweryEdit }: PlannedSake): PreviewedSake {
+function previewSake({ row, before, after, sakeEdit, breweryEdit }: PlannedSake, { breweries }: Catalogue): PreviewedChange {
   const { breweryId, ...fields } = sakeEdit.fields;
   const { nameJa, nameEn, prefecture } = after.brewery;
   const moved = breweryId ? changesIn(before?.brewery ?? {}, { nameJa, nameEn, prefecture }) : {};
+  const founded = !breweries.has(breweryEdit.breweryId) && breweryEdit.fields;
   const repriced = sakeEdit.offer.servings.map(({ servingMl }) => servingMl);
+  const { onMenu, stockMl } = after.offer;
+  const offerChanges = changesIn(before?.offer ?? {}, { onMenu, stockMl });
   const partsOf = ({ sake, brewery, offer }: Listing): ListingParts => ({
     sake: sameFieldsOf(sake, fields),
-    brewery: sameFieldsOf(brewery, { ...moved, ...breweryEdit.fields }),
-    prices: Object.fromEntries(
-      offer.items
-        .filter((item) => repriced.includes(item.servingMl))
-        .map((item) => [item.servingMl, item.priceJpy]),
-    ),
-    ...(before?.offer.onMenu !== after.offer.onMenu && { onMenu: offer.onMenu }),
+    brewery: sameFieldsOf(brewery, { ...moved, ...founded }),
+    offer: {
+      ...sameFieldsOf(offer, offerChanges),
+      items: offer.items.filter((item) => repriced.includes(item.servingMl)),
+    },
   });
   return {
     row,
@@ -46,18 +45,47 @@ function previewSake({ row, before, after, sakeEdit, breweryEdit }: PlannedSake)
   };
 }
 
+/** A change to one of the bar's breweries reaches all its sakes, so it is listed by itself. */
+function previewBreweries({ sakes }: ImportPlan, { breweries }: Catalogue): PreviewedChange[] {
+  const changes = new Map<string, PreviewedChange>();
+  for (const { row, breweryEdit } of sakes) {
+    const stored = breweries.get(breweryEdit.breweryId);
+    if (!stored || Object.keys(breweryEdit.fields).length === 0) continue;
+    const earlier = changes.get(stored.id);
+    const brewery = { ...earlier?.after.brewery, ...breweryEdit.fields };
+    changes.set(stored.id, {
+      row: earlier?.row ?? row,
+      nameJa: stored.nameJa,
+      nameEn: stored.nameEn,
+      before: { brewery: sameFieldsOf<BreweryFields>(stored, brewery) },
+      after: { brewery },
+    });
+  }
+  return [...changes.values()];
+}
+
+const onMenu = ({ sakeEdit, after: { sake, brewery, offer } }: PlannedSake): MenuListing => ({
+  sake: { ...sake, id: sakeEdit.sakeId },
+  brewery: { prefecture: brewery.prefecture },
+  offer,
+});
+
 export function previewOf(sheet: Sheet, plan: ImportPlan, catalogue: Catalogue): ImportPreview {
   const { entries, problems, adjustments, ...outline } = sheet;
-  const added = plan.sakes.filter(({ before }) => !before);
-  const changed = plan.sakes.filter((planned) => planned.before && changesSomething(planned));
+  const touched = plan.sakes.filter(changesSake);
+  const previews = touched.map((planned) => previewSake(planned, catalogue));
   const breweryIds = new Set(plan.sakes.map(({ breweryEdit }) => breweryEdit.breweryId));
   return {
     ...outline,
-    added: listed(added, previewSake),
-    changed: listed(changed, previewSake),
-    problems: listed(plan.problems, (problem) => problem),
-    adjustments: listed(plan.adjustments, (adjustment) => adjustment),
-    unchanged: plan.sakes.length - added.length - changed.length,
+    questions: plan.questions,
+    archivedIds: plan.sakes.flatMap(({ foundArchived, sakeEdit }) => (foundArchived ? sakeEdit.sakeId : [])),
+    menu: listed(touched.filter(({ after }) => after.offer.onMenu).map(onMenu)),
+    added: listed(previews.filter(({ before }) => !before)),
+    changed: listed([...previewBreweries(plan, catalogue), ...previews.filter(({ before }) => before)]),
+    problems: listed(plan.problems),
+    adjustments: listed(plan.adjustments),
+    toSave: plan.sakes.filter(changesSomething).length,
+    unchanged: plan.sakes.filter((planned) => !changesSake(planned) && !planned.foundArchived).length,
     newBreweries: [...breweryIds].filter((id) => !catalogue.breweries.has(id)).length,
     joiningMenu: plan.sakes.filter(joinsMenu).length,
     keptStock: plan.sakes.filter(({ keptStock }) => keptStock).length,

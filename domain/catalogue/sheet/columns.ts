@@ -13,24 +13,6 @@ function ownHeadings(headings: string[]): string[] {
   return again < 0 ? headings : headings.slice(0, again);
 }
 
-/** A sheet may give a price both ways. Beside 税込価格, a bare 価格 is the one before tax. */
-export function taxOf(price: Column, columns: Column[]): boolean | null {
-  const twin = columns.find(
-    ({ field, servingMl, includesTax }) => field === 'price' && servingMl === price.servingMl && includesTax !== null,
-  );
-  return price.includesTax ?? (twin ? !twin.includesTax : null);
-}
-
-/** What staff must say before the prices in these columns can be imported. */
-export function priceQuestionsOf(columns: Column[]) {
-  const prices = columns.filter(({ field }) => field === 'price');
-  return {
-    tax: prices.some((price) => taxOf(price, columns) === null),
-    size:
-      prices.some(({ servingMl }) => servingMl === null) && !columns.some(({ field }) => field === 'servingMl'),
-  };
-}
-
 /** A list's columns, holding what staff chose or else what their headings plainly say. */
 export function columnsOf({ headings, lines, hiddenColumns }: List, chosen: ColumnMatch[] | null): Column[] {
   const isValue = (cell: string | undefined): cell is string => !!cell && isFilled(cell) && !isDitto(cell);

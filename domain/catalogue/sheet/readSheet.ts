@@ -27,6 +27,7 @@ export function readSheet(tables: Table[], choices: SheetChoices): Sheet {
     tableNames: list.tableNames,
     columns,
     pricesIncludeTax: choices.pricesIncludeTax ?? taxInNotes(titles, footnotes),
+    servingMl: choices.servingMl,
     entries,
     problems: [
       ...doubtsAboutHeader(list, columns),

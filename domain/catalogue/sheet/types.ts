@@ -62,6 +62,10 @@ export interface Column extends ColumnMatch {
   perhaps: ColumnField | null;
 }
 
+export type DoubtfulColumn = Column & { perhaps: ColumnField };
+
+export const isDoubtful = (column: Column): column is DoubtfulColumn => column.perhaps !== null && column.sample !== '';
+
 export const namesSakes = ({ field }: ColumnMatch): boolean => field === 'nameJa' || field === 'nameEn';
 
 /** A CSV file, or one sheet of a workbook. */
@@ -168,6 +172,8 @@ export interface SheetOutline {
   columns: Column[];
   /** Null while neither staff nor a note in the sheet has said. */
   pricesIncludeTax: boolean | null;
+  /** Null while staff have not said. */
+  servingMl: number | null;
 }
 
 export interface Sheet extends SheetOutline {

@@ -11,7 +11,11 @@ import type { Transaction } from '../database';
 import { readOffer, writeOffers } from '../menu/offers';
 import { saveToCatalogue } from './packs';
 
-type SakeChange = SakeEdit & { fields: Partial<Pick<Sake, 'photoId'>> };
+type SakeChange = SakeEdit & {
+  fields: Partial<Pick<Sake, 'photoId'>>;
+  /** For a new sake whose labels are printed already. */
+  qrTokens?: string[];
+};
 
 /** Twelve bytes make 16 characters that are safe in a link. */
 const newQrToken = (): string => randomBytes(12).toString('base64url');
@@ -28,13 +32,14 @@ async function editedBrewery(tx: Transaction, { breweryId, fields }: BreweryEdit
   return ifChanged(stored, named({ ...BLANK_BREWERY, id: breweryId, ...stored, ...fields }));
 }
 
-async function editedSake(tx: Transaction, { sakeId, fields, offer: offerEdit }: SakeChange) {
+async function editedSake(tx: Transaction, { sakeId, fields, offer: offerEdit, qrTokens = [] }: SakeChange) {
+  const [qrToken = newQrToken()] = qrTokens;
   const [stored, storedOffer = emptyOffer(sakeId)] = await Promise.all([
     tx.get('sakes', sakeId),
     readOffer(tx, sakeId),
   ]);
   const sake: SakeDraft = named({
-    ...(stored ?? { ...BLANK_SAKE, id: sakeId, qrToken: newQrToken(), photoId: null }),
+    ...(stored ?? { ...BLANK_SAKE, id: sakeId, qrToken, photoId: null }),
     ...fields,
   });
   const offer = editOffer(storedOffer, offerEdit, sake);

@@ -4,20 +4,22 @@ import { changesSomething, planImport } from '../../../domain/catalogue/import/p
 import { previewOf } from '../../../domain/catalogue/import/preview';
 import {
   EMPTY_CATALOGUE,
+  NO_CHOICES,
   type Catalogue,
+  type ImportChoices,
   type ImportPlan,
   type ImportPreview,
   type PlannedSake,
 } from '../../../domain/catalogue/import/types';
+import { unansweredIn } from '../../../domain/catalogue/sheet/priceColumns';
 import { readSheet } from '../../../domain/catalogue/sheet/readSheet';
 import {
-  DEFAULT_CHOICES,
   namesSakes,
-  type SheetChoices,
   type SheetOutline,
 } from '../../../domain/catalogue/sheet/types';
 import { refuse } from '../../../domain/refusal';
 import type { Database, Reader } from '../database';
+import { readMenu } from '../menu/offers';
 import { applyEdits } from './edits';
 import { readCatalogue } from './readCatalogue';
 import { readTables, type SheetFile } from './tables';
@@ -36,22 +38,19 @@ const idFrom = (seed: string): string =>
 /** What a file would do to a catalogue; by default, to an empty one. */
 export async function planFile(
   file: SheetFile,
-  choices: Partial<SheetChoices> = {},
-  catalogue: () => Promise<Catalogue> | Catalogue = () => EMPTY_CATALOGUE,
+  chosen: Partial<ImportChoices> = {},
+  catalogue: Catalogue = EMPTY_CATALOGUE,
 ): Promise<ImportPlan & { outline: SheetOutline }> {
-  const sheet = readSheet(await readTables(file), { ...DEFAULT_CHOICES, ...choices });
+  const choices = { ...NO_CHOICES, ...chosen };
+  const sheet = readSheet(await readTables(file), choices);
   if (!sheet.columns.some(namesSakes)) refuse('sheet_without_names');
-  return { ...planImport(sheet, await catalogue(), idFrom), outline: sheet };
+  return { ...planImport(sheet, catalogue, choices, idFrom), outline: sheet };
 }
 
-export async function previewFile(
-  db: Reader,
-  file: SheetFile,
-  choices: SheetChoices,
-): Promise<ImportPreview> {
+export async function previewFile(db: Reader, file: SheetFile, choices: ImportChoices): Promise<ImportPreview> {
   const sheet = readSheet(await readTables(file), choices);
   const catalogue = await readCatalogue(db);
-  return previewOf(sheet, planImport(sheet, catalogue, idFrom), catalogue);
+  return previewOf(sheet, planImport(sheet, catalogue, choices, idFrom), catalogue);
 }
 
 function* commitsOf(sakes: PlannedSake[]): Generator<PlannedSake[]> {
@@ -77,15 +76,25 @@ function breweryEditsOf(sakes: PlannedSake[]): BreweryEdit[] {
 export async function importFile(
   db: Database,
   file: SheetFile,
-  choices: Partial<SheetChoices> = {},
+  choices: Partial<ImportChoices>,
   { fromRow = 1, most = Infinity } = {},
 ) {
-  const { sakes, problems } = await planFile(file, choices, () => readCatalogue(db));
+  const catalogue = await readCatalogue(db);
+  const { sakes, problems, questions, outline } = await planFile(file, choices, catalogue);
+  if (unansweredIn(outline.columns, outline).length > 0 || questions.some(({ answer }) => !answer))
+    refuse('sheet_unanswered');
+
   const waiting = sakes.filter((planned) => planned.row >= fromRow && changesSomething(planned));
   const step = waiting.slice(0, most);
   for (const commit of commitsOf(step)) {
-    const edits = { sakes: commit.map(({ sakeEdit }) => sakeEdit), breweries: breweryEditsOf(commit) };
-    await db.atomically((tx) => applyEdits(tx, edits));
+    const edits = {
+      sakes: commit.map(({ sakeEdit, qrTokens }) => ({ ...sakeEdit, qrTokens })),
+      breweries: breweryEditsOf(commit),
+    };
+    await db.atomically(async (tx) => {
+      const [menu] = await Promise.all([readMenu(tx), applyEdits(tx, edits)]);
+      if (menu.pricesIncludeTax !== catalogue.pricesIncludeTax) refuse('pricing_switched');
+    });
   }
   return { saved: step.length, nextRow: waiting[step.length]?.row ?? null, problems };
 }

@@ -14,5 +14,6 @@ export async function readCatalogue(db: Reader): Promise<Catalogue> {
     sakes: new Map(packs.flatMap((pack) => Object.entries(pack.sakes))),
     breweries: new Map(packs.flatMap((pack) => Object.entries(pack.breweries))),
     offers: new Map([...cellar, ...Object.values(menu.offers)].map((offer) => [offer.sakeId, offer])),
+    pricesIncludeTax: menu.pricesIncludeTax,
   };
 }

@@ -5,8 +5,13 @@ import { useLocale } from '../../i18n';
 import { Row, Text } from '../common';
 import { DesignationTag } from './DesignationTag';
 
+interface Props {
+  sake: Pick<Sake, 'designation'>;
+  brewery: Pick<Brewery, 'prefecture'> | undefined;
+}
+
 /** A sake's designation, and the prefecture that it comes from. */
-export function SakeOrigin({ sake, brewery }: { sake: Sake; brewery: Brewery | undefined }) {
+export function SakeOrigin({ sake, brewery }: Props) {
   const locale = useLocale();
   return (
     <Row wrap gap="xs">

@@ -13,7 +13,7 @@ import { selectMenuOffer, useShownPrice } from '../../store/menu/offers';
 import { space } from '../../theme';
 import { formatYen } from '../../utils/format';
 import { SakeOrigin } from '../catalogue/SakeOrigin';
-import { SakeRow } from '../catalogue/SakeRow';
+import { SakeRow, type SakeRowProps } from '../catalogue/SakeRow';
 import { IconButton, Row, Stack, Text, useCramped } from '../common';
 
 const FEW_LEFT = 3;
@@ -25,30 +25,48 @@ interface Props {
   onPress?: (sakeId: string) => void;
 }
 
-/**
- * A sake on the menu: the usual glass at the right if there is room, and its other sizes beneath the name.
- * Each row watches its own offer, so that a sale redraws this row and nothing else.
- */
+/** A sake on the menu. Each row watches its own offer, so that a sale redraws this row and nothing else. */
 export const MenuRow = memo(function MenuRow({ sakeId, onAdd, onPress }: Props) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const cramped = useCramped();
   const navigation = useNavigation();
   const sake = useAppSelector((state) => selectSake(state, sakeId));
   const brewery = useAppSelector((state) => selectBreweryOf(state, sakeId));
   const offer = useAppSelector((state) => selectMenuOffer(state, sakeId));
   if (!sake || !offer) return null;
 
+  const soldOut = !offer.items.some(isInStock);
+  return (
+    <OfferRow
+      sake={sake}
+      brewery={brewery}
+      offer={offer}
+      onPress={() => (onPress ? onPress(sakeId) : navigation.navigate('SakeDetail', { sakeId }))}
+      action={
+        <IconButton
+          icon="add"
+          label={t('menu.list.add', { name: namesOf(sake, locale).primary })}
+          disc={soldOut ? 'rule' : 'accent'}
+          disabled={soldOut}
+          onPress={() => onAdd(sakeId)}
+        />
+      }
+    />
+  );
+});
+
+/** The usual glass at the right if there is room, and the other sizes beneath the name. */
+export function OfferRow({ offer, ...row }: Pick<SakeRowProps, 'sake' | 'brewery' | 'action' | 'onPress'> & { offer: Offer }) {
+  const cramped = useCramped();
   const lead = leadItem(offer);
   const soldOut = !offer.items.some(isInStock);
   return (
     <SakeRow
-      sake={sake}
+      {...row}
       muted={soldOut}
-      onPress={() => (onPress ? onPress(sakeId) : navigation.navigate('SakeDetail', { sakeId }))}
       detail={
         <Stack gap="xs">
-          <SakeOrigin sake={sake} brewery={brewery} />
+          <SakeOrigin sake={row.sake} brewery={row.brewery} />
           {lead && cramped && (
             <Row wrap align="baseline" style={styles.sizes}>
               <LeadPrice item={lead} />
@@ -65,18 +83,9 @@ export const MenuRow = memo(function MenuRow({ sakeId, onAdd, onPress }: Props) 
           </Stack>
         )
       }
-      action={
-        <IconButton
-          icon="add"
-          label={t('menu.list.add', { name: namesOf(sake, locale).primary })}
-          disc={soldOut ? 'rule' : 'accent'}
-          disabled={soldOut}
-          onPress={() => onAdd(sakeId)}
-        />
-      }
     />
   );
-});
+}
 
 function LeadPrice({ item }: { item: MenuItem }) {
   const { t } = useTranslation();

@@ -176,7 +176,7 @@ export const catalogue = {
     file_unreadable:
       'We can’t open this file. Save it as CSV or as an Excel workbook (.xlsx), with no password.',
     file_garbled:
-      'This file holds control characters that garble its text. Open it in Excel and save it as a workbook (.xlsx).',
+      'This file’s text is garbled. Open it in Excel and save it as “CSV UTF-8” or as a workbook (.xlsx).',
     workbook_too_large: 'This workbook unpacks to over {{limit}} MB. Save just the sake list as CSV.',
     workbook_far_cell:
       'Sheet “{{sheet}}” reaches as far as cell {{cell}}, which is too much to read. Delete the unused rows and columns, or save just the sake list as CSV.',
@@ -184,6 +184,8 @@ export const catalogue = {
     sheet_empty: 'This file has no rows of sakes. It needs a header row, then one sake to a row.',
     sheet_open_quote:
       'Row {{row}} has a quotation mark (") that is never closed or is out of place. Fix it and try again.',
+    sheet_unanswered: 'There is a question about this sheet that hasn’t been answered. Start the import again.',
+    pricing_switched: 'The bar’s tax setting changed during the import. Carry on to follow the new one.',
     sheet_without_names: 'No column holds the sake names. Give that column the heading “Name”.',
   },
 };

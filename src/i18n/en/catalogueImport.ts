@@ -25,11 +25,27 @@ export const catalogueImport = {
     whatIsIn: 'What is in “{{heading}}”?',
     whichSize: 'Which size is “{{heading}}” for?',
     sizeHint: 'Skip this if the sheet has only one size, or gives it in each row.',
-    needSizes: 'Two price columns are for the same size. Give each its own, or leave one out.',
-    needName: 'Choose the column that holds the sake names.',
+    example: 'For example: {{sample}}',
+    no: 'No, leave it out',
+    yes: 'Yes',
+    questions: {
+      price: 'Is “{{heading}}” what guests pay?',
+      stock: 'Is “{{heading}}” the number of servings left?',
+      servingMl: 'Is “{{heading}}” the size that you serve?',
+      text: 'May guests read “{{heading}}”?',
+      other: 'Import “{{heading}}” as “{{field}}”?',
+    },
+  },
+  lacking: {
+    name: 'Choose the column that holds the sake names.',
+    sizes: 'Two price columns are for the same size. Give each its own, or leave one out.',
+    tax: 'Say whether the prices include tax.',
+    size: 'Choose the size that the prices are for.',
+    matches: 'Answer for each row to go on.',
   },
   prices: {
-    title: 'Do these prices include tax?',
+    tax: 'Do these prices include tax?',
+    taxInHeadings: 'The headings say whether tax is included',
     hint: 'Guests always see prices with 10% tax included.',
     included: 'Tax included',
     includedExample: '¥880 in the sheet is ¥880 on the menu',
@@ -38,11 +54,26 @@ export const catalogueImport = {
     size: 'Which size are they for?',
     sizeHint: 'Used wherever the sheet doesn’t say.',
   },
-  review: {
+  matches: {
+    title: 'Same or new?',
+    titleHint: 'These rows are like sakes that you have. The same sake keeps its labels, ratings and stock.',
+    same: 'The same as “{{name}}”',
+    new: 'A new sake',
+    allSame: 'All {{rest}} unanswered are the same',
+    allNew: 'All {{rest}} unanswered are new',
+    archivedTitle: 'Restore archived sakes?',
+    archivedTitleHint: 'One that is restored goes back on the menu if it has a price and stock.',
+    archived: '“{{name}}” is archived',
+    restore: 'Restore it',
+    keepArchived: 'Leave it archived',
+  },
+  preview: {
     title: 'Ready to import?',
     titleHint: 'Nothing has been saved yet.',
     nothing: 'There’s nothing to import',
     nothingHint: 'This sheet neither adds a sake nor changes one.',
+    seeProblems: 'Not everything could be taken as written. See Problems.',
+    menu: 'Menu',
     added: 'New',
     changed: 'Changed',
     problems: 'Problems',
@@ -50,6 +81,7 @@ export const catalogueImport = {
     empty: 'None in this sheet.',
     more: 'And {{more}} more.',
     priceOf: '{{ml}} ml with tax',
+    stockOf: '{{ml}} ml in stock',
     unchanged_one: '{{count}} sake is already up to date',
     unchanged_other: '{{count}} sakes are already up to date',
     newBreweries_one: '{{count}} brewery will be added',
@@ -72,17 +104,19 @@ export const catalogueImport = {
   cell: 'Row {{row}}, column “{{column}}”',
   remarks: {
     no_name: 'This row has no sake name, so it is left out.',
+    hidden_row: '“{{value}}” is in a row that is hidden or filtered away, so it is left out.',
     not_a_sake: '“{{value}}” looks like a caption rather than a sake, so it is left out.',
     extra_cells:
       'This row has more cells than the header, so it is left out. Put text with a comma in quotation marks.',
     clash:
       '“{{value}}” has the same name, brewery, designation and polishing ratio as row {{otherRow}}, so it is left out. If they are two sakes, give them different names.',
     ambiguous:
-      'Several of your sakes could be “{{value}}”, so it is left out. Add its brewery, designation or polishing ratio.',
+      'Several of your sakes could be “{{value}}”, so it is left out. Add its brewery, designation or polishing ratio, or merge the sakes that are one.',
+    archived: '“{{value}}” is archived, so it stays off the menu until it is restored.',
     second_list:
       'Another list starts here, at “{{value}}”, and all of it is left out. Move it to a sheet of its own.',
     taken_as_header: 'This row is taken as the header. If “{{value}}” is a sake, add a header row above it.',
-    low_price: '“{{value}}” is very little for a price in yen. It is imported, so check that it is right.',
+    low_price: '“{{value}}” is very little for a price in yen, so it is left out. If it is right, enter it in the sake’s editor.',
     name_only:
       '“{{value}}” stands alone in its row, and is imported as a sake. If it is a caption, delete the row.',
     blank_under:
@@ -90,6 +124,10 @@ export const catalogueImport = {
     lost_character:
       '“{{value}}” is imported with its “?”. Saving as CSV can lose characters such as 酛; a workbook (.xlsx) keeps them.',
     formula_error: 'This cell’s formula gives the error {{value}}, so it is left out.',
+    no_result: 'This cell’s formula has no saved result, so it is left out. Open the file in Excel and save it again.',
+    not_qr_token: '“{{value}}” isn’t the code of a label, so it is left out.',
+    brewery_differs: 'Row {{otherRow}} says otherwise of the same brewery, so this cell is left out. Write the same in all its rows.',
+    sake_differs: 'Row {{otherRow}} says otherwise of the same sake, so this cell is left out. Write it in that row.',
     too_wide: 'Only the first {{max}} columns are read, so “{{value}}” and all else beyond them is left out.',
     not_level: '“{{value}}” isn’t a level from 1 to 5 or a word such as “dry” or “light”, so it is left out.',
     not_number: '“{{value}}” isn’t a single number, so this cell is left out.',
@@ -103,14 +141,16 @@ export const catalogueImport = {
       '“{{value}}” isn’t a prefecture, so it is left out. For other countries, write “Overseas”.',
     not_designation: '“{{value}}” isn’t one of the eight designations, so it is left out.',
     not_yes_or_no: '“{{value}}” is neither yes nor no, so it is left out.',
+    no_size: 'It isn’t clear which size “{{value}}” is for, so this price is left out. Give the row or the column a size.',
     no_price:
       'Stock needs one size with a price in the same row, so “{{value}}” is left out. You can set it under Stock.',
     two_prices:
-      'Another column already prices {{ml}} ml, so “{{value}}” is left out. Give this column its own size.',
+      'Column “{{other}}” gives {{ml}} ml another price, so both are left out. Give each column its own size, or leave one out.',
     too_many_sizes: 'A sake can have {{max}} sizes at most, so this price is left out.',
     menu_full: 'The menu holds {{max}} sakes, so “{{value}}” is imported but stays off it.',
     unknown_words:
       'The app has no choice that matches “{{words}}”, so that is left out. Tasting notes can hold it.',
+    reading_in_name: '“{{value}}” is taken as the name “{{result}}” and its reading.',
     rounded: '“{{value}}” is rounded to {{result}}.',
     middle_of_range: '“{{value}}” is recorded as its middle, {{result}}.',
     price_lowered:

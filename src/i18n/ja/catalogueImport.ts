@@ -27,12 +27,27 @@ export const catalogueImport: Japanese<typeof english> = {
     whatIsIn: '「{{heading}}」列の内容は？',
     whichSize: '「{{heading}}」列のサイズは？',
     sizeHint: 'サイズが1種類だけの表や、行ごとに書かれている表では不要です。',
-    needSizes:
-      '同じサイズの価格の列が複数あります。それぞれのサイズを指定するか、片方を「取り込まない」にしてください。',
-    needName: 'お酒の名前が入っている列を選んでください。',
+    example: '例：{{sample}}',
+    no: 'いいえ（取り込まない）',
+    yes: 'はい',
+    questions: {
+      price: '「{{heading}}」は、お客様に提供する価格ですか？',
+      stock: '「{{heading}}」は、残りの杯数ですか？',
+      servingMl: '「{{heading}}」は、お客様に提供する量ですか？',
+      text: '「{{heading}}」をお客様に公開しますか？',
+      other: '「{{heading}}」を「{{field}}」として取り込みますか？',
+    },
+  },
+  lacking: {
+    name: 'お酒の名前が入っている列を選んでください。',
+    sizes: '同じサイズの価格の列が複数あります。それぞれのサイズを指定するか、片方を「取り込まない」にしてください。',
+    tax: '税込か税抜かを選んでください。',
+    size: '何mlの価格かを選んでください。',
+    matches: 'すべての行に答えると、次へ進めます。',
   },
   prices: {
-    title: '表の価格は税込ですか？',
+    tax: '表の価格は税込ですか？',
+    taxInHeadings: '税込・税抜は\n見出しのとおりに読み込みます',
     hint: 'お客様には、消費税10%込みの価格を表示します。',
     included: '税込',
     includedExample: '表の¥880は、メニューでも¥880',
@@ -41,11 +56,26 @@ export const catalogueImport: Japanese<typeof english> = {
     size: '何mlの価格ですか？',
     sizeHint: '表にサイズが書かれていない価格に使います。',
   },
-  review: {
+  matches: {
+    title: '登録済みのお酒と同じですか？',
+    titleHint: 'よく似たお酒が登録されています。同じお酒なら、ラベル・評価・在庫はそのままで内容を更新します。',
+    same: '「{{name}}」と同じ',
+    new: '別のお酒として追加',
+    allSame: '未回答の{{rest}}件はすべて同じお酒',
+    allNew: '未回答の{{rest}}件はすべて別のお酒',
+    archivedTitle: 'アーカイブから戻しますか？',
+    archivedTitleHint: '価格と在庫があるお酒は、戻すとメニューに載ります。',
+    archived: '「{{name}}」はアーカイブ済みです',
+    restore: '元に戻す',
+    keepArchived: 'アーカイブのまま',
+  },
+  preview: {
     title: 'この内容で取り込みますか？',
     titleHint: 'まだ何も保存されていません。',
     nothing: '取り込む内容がありません',
     nothingHint: 'この表で追加・変更されるお酒はありません。',
+    seeProblems: 'そのまま取り込めない箇所があります。「要確認」をご覧ください。',
+    menu: 'メニュー',
     added: '新規',
     changed: '変更',
     problems: '要確認',
@@ -53,6 +83,7 @@ export const catalogueImport: Japanese<typeof english> = {
     empty: '該当する行はありません。',
     more: 'ほか{{more}}件',
     priceOf: '{{ml}} ml 税込',
+    stockOf: '{{ml}} ml 在庫',
     unchanged_other: '{{count}}種は登録済みで、変更はありません',
     newBreweries_other: '蔵元を{{count}}件追加します',
     joiningMenu_other: '{{count}}種をメニューに載せます',
@@ -70,18 +101,20 @@ export const catalogueImport: Japanese<typeof english> = {
   cell: '{{row}}行目・「{{column}}」列',
   remarks: {
     no_name: 'お酒の名前がないため、この行は取り込みません。',
+    hidden_row: '「{{value}}」の行は非表示（またはフィルターで除外）になっているため、取り込みません。',
     not_a_sake: '「{{value}}」は見出しや注記のようなので、取り込みません。',
     extra_cells: '見出しよりセルが多いため、この行は取り込みません。カンマを含む値は " で囲んでください。',
     clash:
       '「{{value}}」は{{otherRow}}行目と名前・蔵元・特定名称・精米歩合が同じため、取り込みません。別のお酒なら名前を変えてください。',
     ambiguous:
-      '「{{value}}」に当てはまるお酒が複数あるため、取り込みません。蔵元・特定名称・精米歩合を書き足してください。',
+      '「{{value}}」に当てはまるお酒が複数あるため、取り込みません。蔵元・特定名称・精米歩合を書き足すか、重複しているお酒を統合してください。',
+    archived: '「{{value}}」はアーカイブ済みのため、元に戻すまでメニューには載りません。',
     second_list:
       '「{{value}}」から別の表が始まっているため、その表は取り込みません。別のシートに移してください。',
     taken_as_header:
       'この行は見出しとして扱います。「{{value}}」がお酒の場合は、上に見出しの行を追加してください。',
     low_price:
-      '「{{value}}」は円の価格としては低すぎるようです。このまま取り込むので、間違いがないかご確認ください。',
+      '「{{value}}」は円の価格としては低すぎるため、取り込みません。正しい場合は、お酒の編集画面で入力してください。',
     name_only:
       '「{{value}}」は名前だけの行ですが、お酒として取り込みます。見出しの場合は行を削除してください。',
     blank_under:
@@ -89,6 +122,10 @@ export const catalogueImport: Japanese<typeof english> = {
     lost_character:
       '「{{value}}」は「?」を含んだまま取り込みます。CSVでは「酛」などの文字が失われることがあります。Excelブック（.xlsx）ならそのまま読み込めます。',
     formula_error: '数式がエラー（{{value}}）になっているため、このセルは取り込みません。',
+    no_result: '数式の計算結果が保存されていないため、このセルは取り込みません。Excelで開いて保存し直してください。',
+    not_qr_token: '「{{value}}」はラベルのコードではないため、取り込みません。',
+    brewery_differs: '同じ蔵元の{{otherRow}}行目と内容が違うため、このセルは取り込みません。すべての行で内容をそろえてください。',
+    sake_differs: '同じお酒の{{otherRow}}行目と内容が違うため、このセルは取り込みません。{{otherRow}}行目に入力してください。',
     too_wide: '読み込めるのは{{max}}列目までのため、「{{value}}」など、それより右のセルは取り込みません。',
     not_level: '「{{value}}」は1〜5の段階や「辛口」「淡麗」などの言葉として読めないため、取り込みません。',
     not_number: '「{{value}}」をひとつの数値として読めないため、このセルは取り込みません。',
@@ -102,14 +139,16 @@ export const catalogueImport: Japanese<typeof english> = {
       '「{{value}}」は都道府県名ではないため、取り込みません。国外の場合は「海外」と入力してください。',
     not_designation: '「{{value}}」は特定名称ではないため、取り込みません。',
     not_yes_or_no: '「{{value}}」は「はい」「いいえ」のどちらかわからないため、取り込みません。',
+    no_size: '「{{value}}」が何mlの価格かわからないため、取り込みません。行か列にサイズを指定してください。',
     no_price:
       '在庫には、同じ行に価格のあるサイズがひとつ必要です。「{{value}}」は取り込まないので、在庫画面で設定してください。',
     two_prices:
-      '{{ml}} mlの価格がほかの列にもあるため、「{{value}}」は取り込みません。この列のサイズを指定してください。',
+      '{{ml}} mlの価格が「{{other}}」列と食い違うため、どちらも取り込みません。列ごとにサイズを指定するか、片方を「取り込まない」にしてください。',
     too_many_sizes: 'サイズは{{max}}種類までのため、この価格は取り込みません。',
     menu_full: 'メニューは{{max}}種までのため、「{{value}}」は登録のみ行い、メニューには載せません。',
     unknown_words:
       '「{{words}}」は当てはまる選択肢がないため、取り込みません。残す場合はテイスティングノートに書いてください。',
+    reading_in_name: '「{{value}}」は、名前「{{result}}」とよみがなに分けて登録します。',
     rounded: '「{{value}}」は四捨五入して{{result}}にします。',
     middle_of_range: '「{{value}}」は中間の{{result}}として登録します。',
     price_lowered: '税込¥{{value}}は税抜にすると端数が出るため、切り捨てて税込¥{{result}}と表示します。',

@@ -1,17 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { namesSakes, SHEET_LIMITS, type ColumnMatch } from '../../../domain/catalogue/sheet/types';
+import { taxOf, unansweredIn } from '../../../domain/catalogue/sheet/priceColumns';
+import { namesSakes, SHEET_LIMITS } from '../../../domain/catalogue/sheet/types';
 import { hasRepeats } from '../../../domain/lists';
 import { Host } from '../../assets/art/Host';
 import { ColumnsStep } from '../../components/catalogue/import/ColumnsStep';
 import { ImportDone } from '../../components/catalogue/import/ImportDone';
 import { IconLine } from '../../components/catalogue/import/IconLine';
+import { MatchesStep } from '../../components/catalogue/import/MatchesStep';
 import { PricesStep } from '../../components/catalogue/import/PricesStep';
-import { ReviewStep } from '../../components/catalogue/import/ReviewStep';
+import { PreviewStep } from '../../components/catalogue/import/PreviewStep';
 import { useExport } from '../../components/catalogue/import/useExport';
 import {
-  questionsOf,
-  sakesToSave,
+  chosenColumns,
+  openQuestions,
+  stepsOf,
   useImport,
   type ImportDraft,
 } from '../../components/catalogue/import/useImport';
@@ -80,48 +83,51 @@ function ChooseFile({ flow }: { flow: Flow }) {
   );
 }
 
-/** What staff must settle before these columns can be read. */
-function lackIn(columns: ColumnMatch[]) {
-  if (!columns.some(namesSakes)) return 'needName';
-  const sizes = columns.filter(({ field }) => field === 'price').map(({ servingMl }) => servingMl);
-  return hasRepeats(sizes) ? 'needSizes' : null;
+/** What staff must settle before they leave this step. */
+function lackIn(draft: ImportDraft) {
+  const { step, choices } = draft;
+  const columns = chosenColumns(draft);
+  if (step === 'prices') return unansweredIn(columns, choices)[0];
+  if (step === 'matches' && openQuestions(draft).length > 0) return 'matches';
+  if (!columns.some(namesSakes)) return 'name';
+  const prices = columns.filter(({ field }) => field === 'price');
+  return hasRepeats(prices.map((price) => `${price.servingMl} ${taxOf(price, columns)}`)) ? 'sizes' : undefined;
 }
 
 function Questions({ flow, draft }: { flow: Flow; draft: ImportDraft }) {
   const { t } = useTranslation();
   const leave = useDiscardGuard(true);
-  const { step, file, preview, choices } = draft;
-  const questions = questionsOf(draft);
-  const count = sakesToSave(preview);
-  const lack = lackIn(choices.columns ?? []);
-  const unanswered = lack !== null || (step === 'prices' && choices.pricesIncludeTax === null);
+  const { step, file, preview } = draft;
+  const steps = stepsOf(draft);
+  const count = preview.toSave;
+  const lack = lackIn(draft);
 
   return (
     <Screen
       key={step}
-      scroll={step !== 'review'}
+      scroll={step === 'columns' || step === 'prices'}
       header={
         <>
           <TopBar title={file.name} onBack={flow.back} />
           <View style={styles.progress}>
             <ProgressBar
               label={t('catalogue.import.title')}
-              done={questions.indexOf(step) + 1}
-              total={questions.length}
+              done={steps.indexOf(step) + 1}
+              total={steps.length}
             />
           </View>
         </>
       }
       footer={
         <>
-          {lack && <Callout tone="warning" text={t(`catalogue.import.columns.${lack}`)} />}
+          {lack && <Callout tone={step === 'columns' ? 'warning' : 'info'} text={t(`catalogue.import.lacking.${lack}`)} />}
           <RefusalNote refusal={flow.refusal} />
-          {step === 'review' && count === 0 ? (
+          {step === 'preview' && count === 0 ? (
             <Button kind="secondary" label={t('common.close')} onPress={leave} />
           ) : (
             <Button
-              label={step === 'review' ? t('catalogue.import.confirm', { count }) : t('common.next')}
-              disabled={unanswered}
+              label={step === 'preview' ? t('catalogue.import.confirm', { count }) : t('common.next')}
+              disabled={lack !== undefined}
               busy={flow.busy}
               onPress={flow.next}
             />
@@ -131,14 +137,14 @@ function Questions({ flow, draft }: { flow: Flow; draft: ImportDraft }) {
     >
       {step === 'columns' && (
         <ColumnsStep
-          outline={preview}
-          choices={choices}
+          draft={draft}
           onChoose={flow.choose}
           onChooseTable={flow.chooseTable}
         />
       )}
-      {step === 'prices' && <PricesStep choices={choices} onChoose={flow.choose} />}
-      {step === 'review' && <ReviewStep preview={preview} />}
+      {step === 'prices' && <PricesStep draft={draft} onChoose={flow.choose} />}
+      {step === 'matches' && <MatchesStep draft={draft} onChoose={flow.choose} />}
+      {step === 'preview' && <PreviewStep preview={preview} />}
     </Screen>
   );
 }
@@ -146,7 +152,7 @@ function Questions({ flow, draft }: { flow: Flow; draft: ImportDraft }) {
 function Saving({ flow, draft }: { flow: Flow; draft: ImportDraft }) {
   const { t } = useTranslation();
   const state = flow.refusal ? 'stopped' : 'saving';
-  const total = sakesToSave(draft.preview);
+  const total = draft.preview.toSave;
   const done = Math.min(draft.saved, total);
   return (
     <Screen

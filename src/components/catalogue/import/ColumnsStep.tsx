@@ -3,19 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   COLUMN_FIELDS,
+  isDoubtful,
   isPerSize,
   isRepeatable,
   type Column,
   type ColumnMatch,
+  type DoubtfulColumn,
   type SheetChoices,
-  type SheetOutline,
 } from '../../../../domain/catalogue/sheet/types';
 import { colors, space } from '../../../theme';
 import { joinFacts } from '../../../utils/format';
-import { Button, ChipChoice, Icon, Question, Sheet, Stack, Tappable, Text } from '../../common';
+import { columnQuestion } from '../../../utils/importRemarks';
+import { Button, Card, ChipChoice, Icon, Question, Sheet, Stack, Tappable, Text } from '../../common';
 import { SizeChoice } from './SizeChoice';
-
-const LEFT_OUT: ColumnMatch = { field: null, servingMl: null };
+import { chosenColumns, type ImportDraft } from './useImport';
 
 function ColumnRow({
   column: { heading, sample, field, servingMl: ml },
@@ -37,7 +38,7 @@ function ColumnRow({
       </Stack>
       <Text color={field ? 'accentText' : 'dim'} align="right" style={styles.field}>
         {field
-          ? joinFacts(t(`catalogue.fields.${field}`), ml !== null && t('common.ml', { ml }))
+          ? joinFacts(t(`catalogue.fields.${field}`), isPerSize(field) && ml !== null && t('common.ml', { ml }))
           : t('catalogue.import.columns.leftOut')}
       </Text>
       <Icon name="chevron-forward" size={18} color="dim" />
@@ -45,23 +46,42 @@ function ColumnRow({
   );
 }
 
+function ColumnQuestion({ column, onAnswer }: { column: DoubtfulColumn; onAnswer: (use: boolean) => void }) {
+  const { t } = useTranslation();
+  const question = columnQuestion(t, column);
+  const options = [
+    { value: false, label: t('catalogue.import.columns.no') },
+    { value: true, label: t('catalogue.import.columns.yes') },
+  ];
+  return (
+    <Card color="stage" gap="sm">
+      <Text variant="strong">{question}</Text>
+      <Text variant="small">{t('catalogue.import.columns.example', { sample: column.sample })}</Text>
+      <Stack role="radiogroup" aria-label={question}>
+        <ChipChoice options={options} value={column.field !== null} onChange={onAnswer} />
+      </Stack>
+    </Card>
+  );
+}
+
 interface SheetProps {
   column: Column;
+  startsAtSize: boolean;
   onChange: (match: ColumnMatch) => void;
   onClose: () => void;
 }
 
 /** Asks what the column holds and then, of a price or a stock, for which size. */
-function ColumnSheet({ column, onChange, onClose }: SheetProps) {
+function ColumnSheet({ column, startsAtSize, onChange, onClose }: SheetProps) {
   const { t } = useTranslation();
-  const [sizing, setSizing] = useState(false);
+  const [sizing, setSizing] = useState(startsAtSize);
   const options = [
     { value: null, label: t('catalogue.import.columns.leftOut') },
     ...COLUMN_FIELDS.map((value) => ({ value, label: t(`catalogue.fields.${value}`) })),
   ];
 
   function choose(field: ColumnMatch['field']) {
-    onChange({ field, servingMl: isPerSize(field) ? column.servingMl : null });
+    onChange({ field, servingMl: column.servingMl });
     if (isPerSize(field)) setSizing(true);
     else onClose();
   }
@@ -88,43 +108,54 @@ function ColumnSheet({ column, onChange, onClose }: SheetProps) {
 }
 
 interface Props {
-  outline: SheetOutline;
-  choices: SheetChoices;
+  draft: ImportDraft;
   onChoose: (change: Partial<SheetChoices>) => void;
   onChooseTable: (name: string) => void;
 }
 
-export function ColumnsStep({ outline, choices, onChoose, onChooseTable }: Props) {
+export function ColumnsStep({ draft, onChoose, onChooseTable }: Props) {
   const { t } = useTranslation();
-  const [openIndex, setOpenIndex] = useState<number | null>(null);
-  const columns = outline.columns.map((column, index) => ({ ...column, ...choices.columns?.[index] }));
-  const open = columns.find((_, index) => index === openIndex);
+  const [opened, setOpened] = useState<{ index: number; startsAtSize: boolean } | null>(null);
+  const { tableName, tableNames } = draft.preview;
+  const columns = chosenColumns(draft);
+  const open = opened && columns[opened.index];
 
-  function rematch(match: ColumnMatch) {
-    const displaces = ({ field }: ColumnMatch) => field && field === match.field && !isRepeatable(field);
-    const others = choices.columns?.map((other) => (displaces(other) ? LEFT_OUT : other));
-    onChoose({ columns: others?.map((other, index) => (index === openIndex ? match : other)) });
+  function rematch(index: number, match: ColumnMatch) {
+    const others = columns.map(({ field, servingMl }) => ({
+      field: field && field === match.field && !isRepeatable(field) ? null : field,
+      servingMl,
+    }));
+    onChoose({ columns: others.map((other, at) => (at === index ? match : other)) });
+  }
+
+  function answer(index: number, { perhaps, servingMl }: DoubtfulColumn, use: boolean) {
+    rematch(index, { field: use ? perhaps : null, servingMl });
+    if (use && perhaps === 'price') setOpened({ index, startsAtSize: true });
   }
 
   return (
     <Stack gap="lg" padding="xl">
       <Question title={t('catalogue.import.columns.title')} hint={t('catalogue.import.columns.hint')} />
-      {outline.tableNames.length > 1 && (
+      {tableNames.length > 1 && (
         <Stack gap="sm">
           <Text>{t('catalogue.import.columns.sheets')}</Text>
           <ChipChoice
-            options={outline.tableNames.map((name) => ({ value: name, label: name }))}
-            value={outline.tableName}
+            options={tableNames.map((name) => ({ value: name, label: name }))}
+            value={tableName}
             onChange={onChooseTable}
           />
         </Stack>
       )}
+      {columns.map(
+        (column, index) =>
+          isDoubtful(column) && <ColumnQuestion key={index} column={column} onAnswer={(use) => answer(index, column, use)} />,
+      )}
       <View>
         {columns.map((column, index) => (
-          <ColumnRow key={index} column={column} onPress={() => setOpenIndex(index)} />
+          <ColumnRow key={index} column={column} onPress={() => setOpened({ index, startsAtSize: false })} />
         ))}
       </View>
-      {open && <ColumnSheet column={open} onChange={rematch} onClose={() => setOpenIndex(null)} />}
+      {open && <ColumnSheet column={open} startsAtSize={opened.startsAtSize} onChange={(match) => rematch(opened.index, match)} onClose={() => setOpened(null)} />}
     </Stack>
   );
 }

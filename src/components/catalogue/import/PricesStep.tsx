@@ -1,35 +1,40 @@
 import { useTranslation } from 'react-i18next';
+import { priceQuestionsOf } from '../../../../domain/catalogue/sheet/priceColumns';
 import type { SheetChoices } from '../../../../domain/catalogue/sheet/types';
 import { ChoiceCard, Question, Section, Stack, Text } from '../../common';
 import { SizeChoice } from './SizeChoice';
+import { chosenColumns, type ImportDraft } from './useImport';
 
 interface Props {
-  choices: SheetChoices;
+  draft: ImportDraft;
   onChoose: (change: Partial<SheetChoices>) => void;
 }
 
-export function PricesStep({ choices, onChoose }: Props) {
+export function PricesStep({ draft, onChoose }: Props) {
   const { t } = useTranslation();
-  const lacksSize = choices.columns?.some(({ field, servingMl }) => field === 'price' && servingMl === null);
-  const title = t('catalogue.import.prices.title');
+  const { pricesIncludeTax, servingMl } = draft.choices;
+  const asked = priceQuestionsOf(chosenColumns(draft));
+  const title = t(`catalogue.import.prices.${asked.tax ? 'tax' : 'taxInHeadings'}`);
   return (
     <Stack gap="xxl" padding="xl">
       <Question title={title} hint={t('catalogue.import.prices.hint')} />
-      <Stack role="radiogroup" aria-label={title} gap="md">
-        {(['included', 'excluded'] as const).map((answer) => (
-          <ChoiceCard
-            key={answer}
-            title={t(`catalogue.import.prices.${answer}`)}
-            line={t(`catalogue.import.prices.${answer}Example`)}
-            selected={choices.pricesIncludeTax === (answer === 'included')}
-            onPress={() => onChoose({ pricesIncludeTax: answer === 'included' })}
-          />
-        ))}
-      </Stack>
-      {lacksSize && (
+      {asked.tax && (
+        <Stack role="radiogroup" aria-label={title} gap="md">
+          {(['included', 'excluded'] as const).map((answer) => (
+            <ChoiceCard
+              key={answer}
+              title={t(`catalogue.import.prices.${answer}`)}
+              line={t(`catalogue.import.prices.${answer}Example`)}
+              selected={pricesIncludeTax === (answer === 'included')}
+              onPress={() => onChoose({ pricesIncludeTax: answer === 'included' })}
+            />
+          ))}
+        </Stack>
+      )}
+      {asked.size && (
         <Section title={t('catalogue.import.prices.size')}>
           <Text color="dim">{t('catalogue.import.prices.sizeHint')}</Text>
-          <SizeChoice value={choices.servingMl} onChange={(servingMl) => onChoose({ servingMl })} />
+          <SizeChoice value={servingMl} onChange={(ml) => onChoose({ servingMl: ml })} />
         </Section>
       )}
     </Stack>

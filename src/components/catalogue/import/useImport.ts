@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import type { ImportPreview } from '../../../../domain/catalogue/import/types';
+import { NO_CHOICES, type ImportChoices, type ImportPreview, type MatchQuestion } from '../../../../domain/catalogue/import/types';
 import {
-  DEFAULT_CHOICES,
   MB,
   SHEET_LIMITS,
-  type SheetChoices,
+  type Column,
 } from '../../../../domain/catalogue/sheet/types';
 import type { InputOf } from '../../../../domain/operations';
 import type { Refusal } from '../../../../domain/refusal';
@@ -13,7 +12,7 @@ import { importInSteps } from '../../../store/catalogue';
 import { useAppDispatch } from '../../../store/hooks';
 import { askServer } from '../../../store/sync/requests';
 
-export type ImportStep = 'columns' | 'prices' | 'review' | 'saving' | 'done';
+export type ImportStep = 'columns' | 'prices' | 'matches' | 'preview' | 'saving' | 'done';
 
 type Upload = InputOf<'previewImport'>;
 
@@ -23,13 +22,29 @@ export interface ImportDraft extends Upload {
   saved: number;
 }
 
-export const sakesToSave = ({ added, changed }: ImportPreview): number => added.count + changed.count;
+export const chosenColumns = ({ preview, choices }: ImportDraft): Column[] =>
+  preview.columns.map((column, index) => ({ ...column, ...choices.columns?.[index] }));
+
+export function openQuestions({ preview, choices }: ImportDraft): MatchQuestion[] {
+  const answered = new Set(choices.matches.map(({ row }) => row));
+  return preview.questions.filter(({ row, answer }) => !answer && !answered.has(row));
+}
 
 /** The steps before anything is written. */
-export const questionsOf = ({ choices }: ImportDraft): ImportStep[] =>
-  choices.columns?.some(({ field }) => field === 'price')
-    ? ['columns', 'prices', 'review']
-    : ['columns', 'review'];
+export function stepsOf({ choices, preview }: ImportDraft): ImportStep[] {
+  const needed = {
+    columns: true,
+    prices: choices.columns?.some(({ field }) => field === 'price'),
+    matches: preview.questions.length + preview.archivedIds.length > 0,
+    preview: true,
+  };
+  return (['columns', 'prices', 'matches', 'preview'] as const).filter((step) => needed[step]);
+}
+
+function stepAfter(draft: ImportDraft): ImportStep {
+  const steps = stepsOf(draft);
+  return (steps.includes(draft.step) && steps[steps.indexOf(draft.step) + 1]) || 'preview';
+}
 
 /** One import, from choosing its file to its last row. `draft` is null until a file has been read. */
 export function useImport() {
@@ -47,19 +62,15 @@ export function useImport() {
     setBusy(false);
   }
 
-  async function show(step: ImportStep, { file, choices }: Upload) {
+  /** Has the server read the file with these choices, and shows the first step or the one after `from`. */
+  async function read({ file, choices }: Upload, from?: ImportStep) {
     const outcome = await dispatch(askServer('previewImport', { file, choices }));
     if (!outcome.ok) return outcome.refusal;
     const preview = outcome.result;
     const { tableName, pricesIncludeTax } = preview;
     const columns = preview.columns.map(({ field, servingMl }) => ({ field, servingMl }));
-    setDraft({
-      file,
-      preview,
-      step,
-      saved: 0,
-      choices: { ...choices, tableName, pricesIncludeTax, columns },
-    });
+    const fresh = { file, preview, saved: 0, choices: { ...choices, tableName, pricesIncludeTax, columns } };
+    setDraft({ ...fresh, step: from ? stepAfter({ ...fresh, step: from }) : 'columns' });
   }
 
   async function openFile(): Promise<Refusal | void> {
@@ -67,23 +78,23 @@ export function useImport() {
     if (!picked) return;
     const limit = SHEET_LIMITS.fileMb;
     if (picked.size > limit * MB) return { code: 'file_too_large', details: { limit } };
-    return show('columns', {
+    return read({
       file: { name: picked.name, base64: await picked.readBase64() },
-      choices: DEFAULT_CHOICES,
+      choices: NO_CHOICES,
     });
   }
 
   async function save({ file, choices, preview }: ImportDraft) {
     update(() => ({ step: 'saving' }));
     const count = (sakes: number) => update(({ saved }) => ({ saved: saved + sakes }));
-    const outcome = await dispatch(importInSteps({ file, choices }, sakesToSave(preview), count));
+    const outcome = await dispatch(importInSteps({ file, choices }, preview.toSave, count));
     if (!outcome.ok) return outcome.refusal;
     update(() => ({ step: 'done' }));
   }
 
   async function advance(current: ImportDraft) {
-    if (current.step === 'review' || current.step === 'saving') return save(current);
-    if (current.step === 'prices' || !questionsOf(current).includes('prices')) return show('review', current);
+    if (current.step === 'preview' || current.step === 'saving') return save(current);
+    if (stepAfter(current) !== 'prices') return read(current, current.step);
     update(() => ({ step: 'prices' }));
   }
 
@@ -95,14 +106,14 @@ export function useImport() {
     chooseTable: (tableName: string) =>
       draft &&
       !busy &&
-      attempt(() => show('columns', { file: draft.file, choices: { ...DEFAULT_CHOICES, tableName } })),
-    choose: (change: Partial<SheetChoices>) =>
+      attempt(() => read({ file: draft.file, choices: { ...NO_CHOICES, tableName } })),
+    choose: (change: Partial<ImportChoices>) =>
       update(({ choices }) => ({ choices: { ...choices, ...change } })),
     next: () => draft && attempt(() => advance(draft)),
     back: () => {
       if (!draft || busy) return;
-      const questions = questionsOf(draft);
-      const step = questions[questions.indexOf(draft.step) - 1];
+      const steps = stepsOf(draft);
+      const step = steps[steps.indexOf(draft.step) - 1];
       setRefusal(null);
       setDraft(step ? { ...draft, step } : null);
     },

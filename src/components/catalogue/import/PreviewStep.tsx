@@ -2,15 +2,16 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { ImportPreview, PreviewedSake } from '../../../../domain/catalogue/import/types';
+import type { ImportPreview, MenuListing, PreviewedChange } from '../../../../domain/catalogue/import/types';
 import type { Remark } from '../../../../domain/catalogue/sheet/types';
 import { colors, radius, space } from '../../../theme';
 import { formatNumber } from '../../../utils/format';
-import { Question, Row, Stack, Tappable, Text } from '../../common';
+import { Callout, Question, Row, Stack, Tappable, Text } from '../../common';
+import { OfferRow } from '../../menu/MenuRow';
 import { IconLine } from './IconLine';
-import { PreviewedSakeRow, RemarkRow } from './ReviewRows';
+import { ChangeRow, RemarkRow } from './PreviewRows';
 
-const TABS = ['added', 'changed', 'problems', 'adjustments'] as const;
+const TABS = ['menu', 'added', 'changed', 'problems', 'adjustments'] as const;
 type Tab = (typeof TABS)[number];
 
 const FACTS = [
@@ -45,35 +46,38 @@ function CountTab({
         {formatNumber(count)}
       </Text>
       <Text variant="caption" color={selected ? 'lavender' : 'dim'}>
-        {t(`catalogue.import.review.${tab}`)}
+        {t(`catalogue.import.preview.${tab}`)}
       </Text>
     </Tappable>
   );
 }
 
-export function ReviewStep({ preview }: { preview: ImportPreview }) {
+export function PreviewStep({ preview }: { preview: ImportPreview }) {
   const { t } = useTranslation();
   const [tab, setTab] = useState(
-    (['problems', ...TABS] as const).find((name) => preview[name].count > 0) ?? 'added',
+    (['menu', 'problems', ...TABS] as const).find((name) => preview[name].count > 0) ?? 'added',
   );
   const { count, first } = preview[tab];
-  const question = preview.added.count + preview.changed.count > 0 ? 'title' : 'nothing';
+  const question = preview.toSave > 0 ? 'title' : 'nothing';
 
   const summary = (
     <Stack gap="lg" style={styles.summary}>
       <Question
-        title={t(`catalogue.import.review.${question}`)}
-        hint={t(`catalogue.import.review.${question}Hint`)}
+        title={t(`catalogue.import.preview.${question}`)}
+        hint={t(`catalogue.import.preview.${question}Hint`)}
       />
       <Stack gap="sm">
         {FACTS.filter(([fact]) => preview[fact] > 0).map(([fact, icon]) => (
           <IconLine
             key={fact}
             icon={icon}
-            text={t(`catalogue.import.review.${fact}`, { count: preview[fact] })}
+            text={t(`catalogue.import.preview.${fact}`, { count: preview[fact] })}
           />
         ))}
       </Stack>
+      {preview.problems.count > 0 && (
+<Callout tone="warning" text={t('catalogue.import.preview.seeProblems')} />
+)}
       <Row role="tablist" wrap gap="xs" align="stretch">
         {TABS.map((name) => (
           <CountTab
@@ -96,23 +100,20 @@ export function ReviewStep({ preview }: { preview: ImportPreview }) {
   );
 
   return (
-    <FlashList<PreviewedSake | Remark>
+    <FlashList<MenuListing | PreviewedChange | Remark>
       data={first}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={summary}
-      ListEmptyComponent={ending(t('catalogue.import.review.empty'))}
+      ListEmptyComponent={ending(t('catalogue.import.preview.empty'))}
       ListFooterComponent={
         count > first.length
-          ? ending(t('catalogue.import.review.more', { more: count - first.length }))
+          ? ending(t('catalogue.import.preview.more', { more: count - first.length }))
           : null
       }
-      renderItem={({ item }) =>
-        'code' in item ? (
-          <RemarkRow remark={item} color={tab === 'problems' ? 'warning' : 'info'} />
-        ) : (
-          <PreviewedSakeRow sake={item} />
-        )
-      }
+      renderItem={({ item }) => {
+        if ('code' in item) return <RemarkRow remark={item} color={tab === 'problems' ? 'warning' : 'info'} />;
+        return 'offer' in item ? <OfferRow {...item} /> : <ChangeRow change={item} />;
+      }}
     />
   );
 }
@@ -122,7 +123,7 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     alignItems: 'center',
-    minWidth: '23%',
+    paddingHorizontal: space.xs,
     paddingVertical: space.sm,
     borderWidth: 1.5,
     borderColor: colors.card,

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { ListingParts, PreviewedSake } from '../../../../domain/catalogue/import/types';
+import type { ListingParts, PreviewedChange } from '../../../../domain/catalogue/import/types';
 import { PLACES } from '../../../../domain/catalogue/places';
 import { COLUMN_FIELDS, type ColumnField, type Remark } from '../../../../domain/catalogue/sheet/types';
 import {
@@ -12,9 +12,8 @@ import {
   TEMPERATURE_TERMS,
 } from '../../../../domain/catalogue/vocabulary';
 import { localised, type Bilingual, type Locale } from '../../../../domain/language';
-import { EMPTY_MENU } from '../../../../domain/menu/records';
-import { shownPrice } from '../../../../domain/orders/totals';
 import { useLocale } from '../../../i18n';
+import { useShownPrice } from '../../../store/menu/offers';
 import { colors, space } from '../../../theme';
 import { formatYen } from '../../../utils/format';
 import { remarkPlace, remarkText } from '../../../utils/importRemarks';
@@ -31,14 +30,15 @@ function Fact({ label, children }: { label: string; children: ReactNode }) {
   );
 }
 
-/** All that was read for a new sake, or what changes in one that the bar has. */
-export function PreviewedSakeRow({ sake }: { sake: PreviewedSake }) {
+/** All that was read for a new sake, or what changes in one of the bar's sakes or breweries. */
+export function ChangeRow({ change }: { change: PreviewedChange }) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const name = localised(sake, 'name', locale);
-  const after = describeParts(sake.after, t, locale);
-  const before = sake.before && describeParts(sake.before, t, locale);
-  const labels = [...new Set([...after.keys(), ...(before?.keys() ?? [])])];
+  const shown = useShownPrice();
+  const name = localised(change, 'name', locale);
+  const after = describeParts(change.after, t, locale, shown);
+  const before = change.before && describeParts(change.before, t, locale, shown);
+  const labels = [...new Set([...after.keys(), ...(before?.keys() ?? [])])].filter((label) => before?.get(label) !== after.get(label));
   const none = t('catalogue.none');
   return (
     <Stack gap="xs" style={styles.row}>
@@ -46,7 +46,7 @@ export function PreviewedSakeRow({ sake }: { sake: PreviewedSake }) {
         <Text variant="strong" fill>
           {name}
         </Text>
-        <Text variant="caption">{t('catalogue.import.row', { row: sake.row })}</Text>
+        <Text variant="caption">{t('catalogue.import.row', { row: change.row })}</Text>
       </Row>
       {before ? (
         labels.map((label) => (
@@ -84,9 +84,10 @@ export function RemarkRow({ remark, color }: { remark: Remark; color: 'warning' 
 
 /** Each part that has a value, in words, by its label. Prices are those that guests see. */
 function describeParts(
-  { sake, brewery, prices, onMenu }: ListingParts,
+  { sake = {}, brewery, offer: { items = [], onMenu, stockMl } = {} }: ListingParts,
   t: TFunction,
   locale: Locale,
+  shown: (priceJpy: number) => number,
 ): Map<string, string> {
   const name = (term: Bilingual<'name'>) => localised(term, 'name', locale);
   const answer = (flag?: boolean) => (flag === undefined ? null : t(flag ? 'catalogue.yes' : 'catalogue.no'));
@@ -98,6 +99,7 @@ function describeParts(
     pairings: sake.pairings?.map((food) => name(FOOD_TERMS[food])).join(', '),
     archived: answer(sake.archived),
     onMenu: answer(onMenu),
+    stockMl,
     breweryJa: brewery.nameJa,
     breweryEn: brewery.nameEn,
     breweryReading: brewery.reading,
@@ -108,8 +110,9 @@ function describeParts(
   };
 
   const words = new Map<string, string>();
-  for (const [ml, priceJpy = 0] of Object.entries(prices)) {
-    words.set(t('catalogue.import.review.priceOf', { ml }), formatYen(shownPrice(priceJpy, EMPTY_MENU)));
+  for (const { servingMl: ml, priceJpy, stockServings } of items) {
+    words.set(t('catalogue.import.preview.priceOf', { ml }), formatYen(shown(priceJpy)));
+    words.set(t('catalogue.import.preview.stockOf', { ml }), String(stockServings));
   }
   for (const field of COLUMN_FIELDS) {
     const text = String(values[field] ?? '');
