@@ -48,7 +48,10 @@ const describeQuestions = (outline: SheetOutline) => [
     column: column.heading,
     message: columnQuestion(i18n.t, column),
   })),
-  ...unansweredIn(outline.columns, outline).map((code) => ({ code, message: i18n.t(`catalogue.import.prices.${code}`) })),
+  ...unansweredIn(outline.columns, outline).map((code) => ({
+    code,
+    message: i18n.t(`catalogue.import.prices.${code}`),
+  })),
 ];
 
 async function main(): Promise<void> {

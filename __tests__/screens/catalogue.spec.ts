@@ -65,14 +65,16 @@ scenes('sake editors', async ({ bar, open, t, shot }) => {
 const LIST = `酒亭もっきり 日本酒リスト
 銘柄,蔵元,産地,種類,精米歩合,度数,グラス,一合,在庫(90ml),仕入値
 雪灯 生酒,雪灯酒造,新潟県,純米吟醸,55%,16度,990,"1,870",4,"3,200"
+雪灯 にごり,雪灯酒造,新潟県,,,,880,,6,
 山眠 生酛,山眠酒造,秋田県,純米,65%,15～16度,770,"1,430",12,"2,600"
 月の舟 三割五分,月舟醸造,山形県,純米大吟醸,36.5%,16度,"1,540",,8,"8,800"
 川風 辛口,川風酒造,高知県,特別純米,60%,15度,600,"1,100",あり,"2,400"
 初雪 しぼりたて,初雪酒造,長野県,本醸造,70%,19度,$6.00,,,"2,100"`;
 
 scenes('import', async ({ bar, open, t, shot }) => {
-  await bar.addSake();
-  const page = await open(await bar.member('staff'), '/staff/import');
+  await bar.addSake({ designation: 'ginjo' });
+  await bar.addSake({ nameJa: '雪灯 にごり', nameEn: 'Yukiakari Nigori', archived: true, onMenu: false });
+  const page = await open(await bar.member('admin'), '/staff/import');
   await firstButton(page, t('catalogue.import.chooseFile')).waitFor();
   await shot(page, 'import');
   await chooseFile(firstButton(page, t('catalogue.import.chooseFile')), '日本酒リスト.csv', LIST);
@@ -88,13 +90,17 @@ scenes('import', async ({ bar, open, t, shot }) => {
   await page.getByRole('radio', { name: t('catalogue.import.prices.included') }).click();
   await shot(page, 'import-prices');
   await firstButton(page, t('common.next')).click();
-  for (const tab of ['problems', 'added', 'changed', 'adjustments'] as const) {
-    await page.getByRole('tab', { name: t(`catalogue.import.review.${tab}`) }).click();
+  await page.getByRole('radio', { name: t('catalogue.import.matches.restore') }).click();
+  await shot(page, 'import-matches');
+  await page.getByRole('radio').first().click();
+  await firstButton(page, t('common.next')).click();
+  for (const tab of ['menu', 'problems', 'added', 'changed', 'adjustments'] as const) {
+    await page.getByRole('tab', { name: t(`catalogue.import.preview.${tab}`) }).click();
     await shot(page, `import-${tab}`);
   }
 
   await page.route('**/imports', (route) => route.abort(), { times: 1 });
-  await firstButton(page, t('catalogue.import.confirm', { count: 5 })).click();
+  await firstButton(page, t('catalogue.import.confirm', { count: 6 })).click();
   await expect(firstButton(page, t('catalogue.import.carryOn'))).toBeVisible();
   await shot(page, 'import-stopped');
   await firstButton(page, t('catalogue.import.carryOn')).click();

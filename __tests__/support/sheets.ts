@@ -1,27 +1,35 @@
 import { strToU8, zipSync } from 'fflate';
-import type { Catalogue, ImportPlan } from '../../domain/catalogue/import/types';
+import { EMPTY_CATALOGUE, type Catalogue, type ImportPlan } from '../../domain/catalogue/import/types';
 import { columnLetter } from '../../domain/catalogue/sheet/layout';
 
 export const csv = (...lines: string[]) => ({ name: 'list.csv', bytes: Buffer.from(lines.join('\n')) });
 
-/** Rows and cells may have holes. Text that starts with # is a formula's error. */
+/** Rows and cells may have holes. Text that starts with # is a formula's error, and with < a cell's own XML. */
 export type Rows = (string | number)[][];
-type Worksheet = Rows | { rows: Rows; merges?: string[]; hidden?: true };
+type Worksheet =
+  Rows | { rows: Rows; merges?: string[]; hidden?: true; hiddenRows?: number[]; hiddenColumns?: number[] };
 
 function worksheet(sheet: Worksheet): string {
-  const { rows, merges = [] } = Array.isArray(sheet) ? { rows: sheet } : sheet;
+  const {
+    rows,
+    merges = [],
+    hiddenRows = [],
+    hiddenColumns = [],
+  } = Array.isArray(sheet) ? { rows: sheet } : sheet;
   const cell = (value: string | number, address: string) => {
     if (typeof value === 'number') return `<c r="${address}"><v>${value}</v></c>`;
+    if (value.startsWith('<')) return value.replace('<c', `<c r="${address}"`);
     return value.startsWith('#')
       ? `<c r="${address}" t="e"><f>NA()</f><v>${value}</v></c>`
       : `<c r="${address}" t="inlineStr"><is><t>${value}</t></is></c>`;
   };
   const lines = rows.map(
     (values, row) =>
-      `<row r="${row + 1}">${values.map((value, column) => cell(value, `${columnLetter(column)}${row + 1}`)).join('')}</row>`,
+      `<row r="${row + 1}" hidden="${Number(hiddenRows.includes(row + 1))}">${values.map((value, column) => cell(value, `${columnLetter(column)}${row + 1}`)).join('')}</row>`,
   );
   const merged = merges.map((range) => `<mergeCell ref="${range}"/>`);
-  return `<worksheet><sheetData>${lines.join('')}</sheetData><mergeCells>${merged.join('')}</mergeCells></worksheet>`;
+  const columns = hiddenColumns.map((at) => `<col min="${at}" max="${at}" hidden="true"/>`);
+  return `<worksheet><cols>${columns.join('')}</cols><sheetData>${lines.join('')}</sheetData><mergeCells>${merged.join('')}</mergeCells></worksheet>`;
 }
 
 const RELATIONS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
@@ -41,14 +49,21 @@ export function xlsx(sheets: Record<string, Worksheet>, extraFiles: Record<strin
   return { name: 'list.xlsx', bytes: Buffer.from(zipSync({ ...files, ...extraFiles }, { level: 1 })) };
 }
 
-/** The catalogue that a plan leaves behind in an empty database. */
-export const catalogueAfter = ({ sakes }: ImportPlan): Catalogue => ({
-  sakes: new Map(sakes.map(({ sakeEdit: { sakeId: id }, after }) => [id, { ...after.sake, id }])),
-  breweries: new Map(
-    sakes.map(({ breweryEdit: { breweryId: id }, after }) => [id, { ...after.brewery, id }]),
-  ),
-  offers: new Map(sakes.map(({ after: { offer } }) => [offer.sakeId, offer])),
-});
+/** The catalogue that a plan leaves behind. */
+export function catalogueAfter(plan: ImportPlan, before = EMPTY_CATALOGUE): Catalogue {
+  const [sakes, breweries, offers] = [
+    new Map(before.sakes),
+    new Map(before.breweries),
+    new Map(before.offers),
+  ];
+  for (const { sakeEdit, breweryEdit, after, qrTokens } of plan.sakes) {
+    const [qrToken = String(sakes.size).padStart(16, 'Q')] = qrTokens;
+    sakes.set(sakeEdit.sakeId, { id: sakeEdit.sakeId, qrToken, ...after.sake });
+    breweries.set(breweryEdit.breweryId, { ...after.brewery, id: breweryEdit.breweryId });
+    offers.set(sakeEdit.sakeId, after.offer);
+  }
+  return { ...before, sakes, breweries, offers };
+}
 
 const BRANDS = [...'雪山月川初花風星霧若'].flatMap((first) =>
   [...'灯眠舟泉鶴里'].map((second) => first + second),

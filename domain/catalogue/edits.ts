@@ -36,7 +36,8 @@ export type BreweryEdit = InferType<typeof breweryEdit>;
 export function editOffer(offer: Offer, edit: OfferEdit, { archived }: { archived: boolean }): Offer {
   const kept = offer.items.filter((item) => !edit.removedIds.includes(item.id));
   const untouched = kept.filter(
-    (item) => !edit.servings.some((serving) => serving.id === item.id || serving.servingMl === item.servingMl),
+    (item) =>
+      !edit.servings.some((serving) => serving.id === item.id || serving.servingMl === item.servingMl),
   );
   let edited = withServings({ ...offer, items: kept }, [...untouched, ...edit.servings]);
 

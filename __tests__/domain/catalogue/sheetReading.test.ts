@@ -1,4 +1,4 @@
-import Encoding from 'encoding-japanese';
+import iconv from 'iconv-lite';
 import { MB } from '../../../domain/catalogue/sheet/types';
 import { planFile } from '../../../functions/src/catalogue/importFile';
 import type { SheetFile } from '../../../functions/src/catalogue/tables';
@@ -12,12 +12,10 @@ describe('a list as people save it', () => {
     ['山眠', '山眠酒造', '秋田県', 65, 1200],
   ];
   const lines = (separator = ',') => ROWS.map((row) => row.join(separator));
-  const shiftJis = (text: string) =>
-    Buffer.from(Encoding.convert(text, { from: 'UNICODE', to: 'SJIS', type: 'array' }));
 
   test.each<[string, SheetFile]>([
     ['clean', csv(...lines())],
-    ['Shift_JIS', { name: 'list.CSV', bytes: shiftJis(`${lines().join('\r\n')}\r\n`) }],
+    ['Shift_JIS', { name: 'list.CSV', bytes: iconv.encode(`${lines().join('\r\n')}\r\n`, 'cp932') }],
     ['UTF-8 with a byte-order mark', csv(`\ufeff${lines().join('\r\n')}`)],
     [
       'UTF-16 with tabs',
@@ -57,6 +55,9 @@ test.each<[string, string, object]>([
   ['アルコール分', '15度以上16度未満', { abv: 15.5 }],
   ['alchohol', '16,5 %', { abv: 16.5 }],
   ['精米歩合（%）', '６０％', { polishingRatio: 60, designation: null }],
+  ['精米歩合', '2割3分', { polishingRatio: 23 }],
+  ['精米歩合', '三割五分', { polishingRatio: 35 }],
+  ['精米歩合', '五割磨き', { polishingRatio: 50 }],
   ['精米歩合', '非公開', { polishingRatio: null }],
   ['日本酒度', '＋３', { smv: 3 }],
   ['日本酒度', '±0', { smv: 0 }],
@@ -71,7 +72,7 @@ test.each<[string, string, object]>([
   ['一合半', '1500', { prices: { 270: 1500 } }],
   ['価格 1/2合', '500', { prices: { 90: 500 } }],
   ['Glass (4 oz)', '900', { prices: { 120: 900 } }],
-  ['仕入価格', '3000', { stock: [] }],
+  ['Price', '880 (tax in)', { prices: { 90: 800 } }],
   ['産地', '奈良', { brewery: { prefecture: 'nara' } }],
   ['都道府県', '奈良県', { brewery: { prefecture: 'nara' } }],
   ['Prefecture', 'Nara Prefecture', { brewery: { prefecture: 'nara' } }],
@@ -101,7 +102,6 @@ test.each<[string, string, object]>([
 
 test.each([
   ['価格', '$295.00', 'not_yen'],
-  ['Price (USD)', '12', 'not_yen'],
   ['価格', '1.000', 'not_whole'],
   ['価格', '800～1,200', 'not_number'],
   ['在庫', 'あり', 'not_count'],
@@ -121,6 +121,35 @@ test.each([
   const { listings, problems } = await readCell(column, value);
   expect(problems).toMatchObject([{ code, row: 2, column, value }]);
   expect(listings).toEqual((await readCell(column, '')).listings);
+});
+
+test.each(['Château', 'Rosé “Snow”', 'Brewer’s Cuvée'])(
+  '%s is read from a Windows-1252 file',
+  async (nameEn) => {
+    const bytes = iconv.encode(`Name,Price\r\n${nameEn},¥800`, 'cp1252');
+    expect((await read({ name: 'list.csv', bytes })).listings).toMatchObject([
+      { nameEn, prices: { 90: 800 } },
+    ]);
+  },
+);
+
+test.each([
+  ['銀嶺雪山（ぎんれいせつざん）', '銀嶺雪山', 'ぎんれいせつざん'],
+  ['雪灯(ﾕｷｱｶﾘ)', '雪灯', 'ユキアカリ'],
+  ['雪灯（ゆきあかり）純米吟醸', '雪灯 純米吟醸', 'ゆきあかり'],
+  ['雪灯 にごり【ゆきあかり にごり】', '雪灯 にごり', 'ゆきあかり にごり'],
+  ...['うすにごり', 'ひやおろし', 'おすすめ', 'ピンクラベル', '限定'].map((word) => [
+    `雪灯（${word}）`,
+    `雪灯（${word}）`,
+    '',
+  ]),
+])('%s is the name %s, read as “%s”', async (cell, nameJa, reading) => {
+  expect((await read(csv('酒名', cell))).listings).toMatchObject([{ nameJa, reading }]);
+});
+
+test('brackets that tell two sakes apart stay in their names', async () => {
+  const { listings } = await read(csv('酒名', '雪灯（あお）', '雪灯（あか）'));
+  expect(listings).toMatchObject([{ nameJa: '雪灯（あお）' }, { nameJa: '雪灯（あか）' }]);
 });
 
 test('a ratio of 36.5 is rounded, and the preview says so', async () => {

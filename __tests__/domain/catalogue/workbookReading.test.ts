@@ -49,6 +49,43 @@ test('a failed formula is reported, except in a form’s unused rows', async () 
   });
 });
 
+test('a formula with no saved result is reported, and one whose result is empty is blank', async () => {
+  const rows = [
+    ['Name', 'Price'],
+    ['Snow', '<c><f>400*2</f></c>'],
+    ['Moon', '<c><f>400*2</f><v/></c>'],
+    ['Wind', '<c><f>400*2</f><v>800</v></c>'],
+    ['Mist', '<c t="str"><f>""</f><v></v></c>'],
+    ['Rain', '<c t="str"><f>B2</f></c>'],
+  ];
+  const { listings, problems } = await read(xlsx({ List: rows }));
+  expect(listings.map(({ prices }) => prices)).toEqual([{}, {}, { 90: 800 }, {}, {}]);
+  expect(problems.filter(({ column }) => column)).toMatchObject([2, 3, 6].map((row) => ({ code: 'no_result', row, column: 'Price' })));
+});
+
+test('a hidden row is left out and reported, though its merged cell still speaks for the rows below', async () => {
+  const rows = [
+    ['蔵元', '酒名'],
+    ['雪灯酒造', '終売の酒'],
+    ['', '雪灯'],
+  ];
+  expect(await read(xlsx({ List: { rows, merges: ['A2:A3'], hiddenRows: [2] } }))).toMatchObject({
+    listings: [{ nameJa: '雪灯', brewery: { nameJa: '雪灯酒造' } }],
+    problems: [{ code: 'hidden_row', row: 2, value: '終売の酒' }],
+  });
+});
+
+test('a hidden column is left out, and staff are asked', async () => {
+  const rows = [
+    ['酒名', '価格', '説明', '価格'],
+    ['雪灯', 3300, '値上げ予定', 900],
+  ];
+  expect(await read(xlsx({ List: { rows, hiddenColumns: [2, 3] } }))).toMatchObject({
+    listings: [{ prices: { 90: 900 }, notesJa: '' }],
+    asked: ['価格', '説明'],
+  });
+});
+
 test('a hidden sheet is not read in place of the one that shows', async () => {
   const file = xlsx({ Old: { rows: [['Name'], ['Gone']], hidden: true }, Now: [['Name'], ['Snow']] });
   expect((await read(file)).listings).toMatchObject([{ nameEn: 'Snow' }]);

@@ -29,7 +29,8 @@ function haveOneName(a: Names, b: Names): boolean {
   return sharesName(a, b);
 }
 
-const sharesName = (a: Names, b: Names): boolean => breweryKeys(a).some((key) => breweryKeys(b).includes(key));
+const sharesName = (a: Names, b: Names): boolean =>
+  breweryKeys(a).some((key) => breweryKeys(b).includes(key));
 
 const couldShareAPlace = (a: Described, b: Described): boolean =>
   !a.prefecture || !b.prefecture || a.prefecture === b.prefecture;
@@ -89,7 +90,8 @@ export class BreweryRegister {
     for (const field of Object.keys(described) as Field[]) {
       const firstRow = this.firstRows.get(`${id} ${field}`);
       const differs = comparable(field, described[field]) !== comparable(field, known[field]);
-      const otherRow = differs && (firstRow ?? (stored && field === leadNameOf(stored) && this.rowNaming(stored)));
+      const otherRow =
+        differs && (firstRow ?? (stored && field === leadNameOf(stored) && this.rowNaming(stored)));
       if (otherRow) disputes.push({ field: COLUMNS[field], otherRow });
       else {
         if (differs) Object.assign(changes, { [field]: described[field] });
@@ -112,13 +114,16 @@ export class BreweryRegister {
     if (keys.length === 0 && current && !(isUnrecorded(current) && prefecture)) return current;
 
     // A sake stays with its brewery while one of the two names does, which is how a brewery is renamed.
-    const staying = current && sharesName(described, current) && couldShareAPlace(described, current) ? current : undefined;
+    const staying =
+      current && sharesName(described, current) && couldShareAPlace(described, current) ? current : undefined;
     if (staying && haveOneName(described, staying)) return staying;
 
     const ids = new Set(
       (keys.length > 0 ? keys : ['']).flatMap((key) => [...(this.idsByKey.get(key) ?? [])]),
     );
-    const possible = [...ids].flatMap((id) => this.byId.get(id) ?? []).filter((brewery) => couldBeOneBrewery(described, brewery));
+    const possible = [...ids]
+      .flatMap((id) => this.byId.get(id) ?? [])
+      .filter((brewery) => couldBeOneBrewery(described, brewery));
     const exact = possible.find((brewery) => brewery.prefecture === prefecture);
     if (keys.length === 0) return exact;
     // Japan has several 旭酒造, so without a prefecture only a lone namesake will do.

@@ -15,7 +15,9 @@ function columnsFor(sizes: number[], pricesIncludeTax: boolean, locale: Locale):
   const names = <Term extends string>(terms: Term[], words: Record<Term, Bilingual<'name'>>) =>
     terms.map((term) => name(words[term])).join(ja ? '、' : ', ');
   const [yes, no] = ja ? ['はい', 'いいえ'] : ['Yes', 'No'];
-  const [priceJa, priceEn] = pricesIncludeTax ? ['税込価格', 'Price with tax'] : ['税抜価格', 'Price before tax'];
+  const [priceJa, priceEn] = pricesIncludeTax
+    ? ['税込価格', 'Price with tax']
+    : ['税抜価格', 'Price before tax'];
 
   const servingColumns = sizes.flatMap((ml): ExportColumn[] => {
     const item = ({ offer }: Listing) => offer.items.find(({ servingMl }) => servingMl === ml);
@@ -62,7 +64,10 @@ function columnsFor(sizes: number[], pricesIncludeTax: boolean, locale: Locale):
 }
 
 /** The whole catalogue as a sheet that imports back unchanged. */
-export function exportRows({ sakes, breweries, offers, pricesIncludeTax }: Catalogue, locale: Locale): (string | number)[][] {
+export function exportRows(
+  { sakes, breweries, offers, pricesIncludeTax }: Catalogue,
+  locale: Locale,
+): (string | number)[][] {
   const sizes = new Set([...offers.values()].flatMap(({ items }) => items.map(({ servingMl }) => servingMl)));
   const columns = columnsFor(
     [...sizes].sort((a, b) => a - b),

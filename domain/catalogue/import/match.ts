@@ -71,9 +71,13 @@ function indexNamesakes(all: Known[]): (row: Row) => Known[] {
     }
   }
   return (row) => {
-    const isCommon = labelsOf(row, [ANY]).some((label) => (byLabel.get(label)?.length ?? 0) > MOST_CANDIDATES);
+    const isCommon = labelsOf(row, [ANY]).some(
+      (label) => (byLabel.get(label)?.length ?? 0) > MOST_CANDIDATES,
+    );
     const labels = labelsOf(row, isCommon && row.makers[0] ? [...row.makers, NONE] : [ANY]);
-    return [...new Set(labels.flatMap((label) => byLabel.get(label) ?? []))].filter((known) => hasSameName(row, known));
+    return [...new Set(labels.flatMap((label) => byLabel.get(label) ?? []))].filter((known) =>
+      hasSameName(row, known),
+    );
   };
 }
 
@@ -113,10 +117,15 @@ function cluesFor(rows: Row[], all: Known[], pricesAgree: (row: Row, known: Know
     },
     {
       candidatesOf: (row) =>
-        namesakesOf(row).filter((known) => isExactly(row, known) && !(row.labelled[0] && labelled.has(known))),
+        namesakesOf(row).filter(
+          (known) => isExactly(row, known) && !(row.labelled[0] && labelled.has(known)),
+        ),
       confidenceIn: () => 'sure',
     },
-    { candidatesOf: (row) => row.labelled.filter((known) => hasSameName(row, known)), confidenceIn: () => 'sure' },
+    {
+      candidatesOf: (row) => row.labelled.filter((known) => hasSameName(row, known)),
+      confidenceIn: () => 'sure',
+    },
     { candidatesOf: (row) => row.labelled, confidenceIn: () => 'likely' },
     {
       candidatesOf: (row) => namesakesOf(row).filter((known) => differences(row, known) === 0),
@@ -126,20 +135,28 @@ function cluesFor(rows: Row[], all: Known[], pricesAgree: (row: Row, known: Know
     {
       candidatesOf: (row) =>
         namesakesOf(row).filter(
-          (known) => isSibling(row, known) || (differences(row, known) === 1 && measuresAgree(row, known).every(Boolean)),
+          (known) =>
+            isSibling(row, known) ||
+            (differences(row, known) === 1 && measuresAgree(row, known).every(Boolean)),
         ),
-      confidenceIn: (row, known) => (isSibling(row, known) && looksCorrected(row, known) ? 'likely' : 'unsure'),
+      confidenceIn: (row, known) =>
+        isSibling(row, known) && looksCorrected(row, known) ? 'likely' : 'unsure',
     },
   ];
 }
 
 function rowsOf(entries: Entry[], all: Known[]): Row[] {
-  const byLabel = new Map(all.flatMap((known) => [known.sake.id, known.sake.qrToken].map((label) => [label, known])));
+  const byLabel = new Map(
+    all.flatMap((known) => [known.sake.id, known.sake.qrToken].map((label) => [label, known])),
+  );
   const names = new Set(all.map(({ nameJa }) => nameJa));
   return entries.map((entry) => {
     const { sake, brewery, writtenName, id = '', qrTokens = [] } = entry;
     // A sake may have been saved with its reading still in its name.
-    const identity = identityOf(names.has(nameKey(writtenName)) ? { ...sake, nameJa: writtenName } : sake, brewery);
+    const identity = identityOf(
+      names.has(nameKey(writtenName)) ? { ...sake, nameJa: writtenName } : sake,
+      brewery,
+    );
     const labelled = [id, ...qrTokens].flatMap((label) => byLabel.get(label) ?? []).slice(0, 1);
     const key = JSON.stringify({ ...identity, brewery: brewery.prefecture, id: labelled[0]?.sake.id });
     return { ...identity, entry, key, labelled };
@@ -163,7 +180,10 @@ export function matchSakes(
   answers: MatchAnswer[],
   pricesAgree: (entry: Entry, sakeId: string) => boolean[],
 ): Match[] {
-  const all = [...sakes.values()].map((sake) => ({ ...identityOf(sake, breweries.get(sake.breweryId)), sake }));
+  const all = [...sakes.values()].map((sake) => ({
+    ...identityOf(sake, breweries.get(sake.breweryId)),
+    sake,
+  }));
   const rows = rowsOf(entries, all);
   const found = new Map<string, { candidates: Known[]; confidence: Confidence; isExact: boolean }>();
   const claimed = new Set<Known>();
@@ -172,9 +192,13 @@ export function matchSakes(
   let open = [...firsts.values()];
 
   for (const clue of cluesFor(rows, all, (row, known) => pricesAgree(row.entry, known.sake.id))) {
-    const bids = open.map((row) => ({ row, candidates: clue.candidatesOf(row).filter((known) => !claimed.has(known)) }));
+    const bids = open.map((row) => ({
+      row,
+      candidates: clue.candidatesOf(row).filter((known) => !claimed.has(known)),
+    }));
     const bidders = new Map<Known, number>();
-    for (const known of bids.flatMap(({ candidates }) => candidates)) bidders.set(known, (bidders.get(known) ?? 0) + 1);
+    for (const known of bids.flatMap(({ candidates }) => candidates))
+      bidders.set(known, (bidders.get(known) ?? 0) + 1);
 
     for (const { row, candidates } of bids) {
       const [known, rival] = candidates;

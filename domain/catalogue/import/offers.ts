@@ -92,7 +92,8 @@ export function planMenu(plan: ImportPlan, { offers }: Catalogue): void {
 
   for (const planned of plan.sakes) {
     const { row, before, after, sakeEdit } = planned;
-    const firstPour = (!before?.offer.items.length || isRestored(planned)) && after.offer.items.some(isInStock);
+    const firstPour =
+      (!before?.offer.items.length || isRestored(planned)) && after.offer.items.some(isInStock);
     if (firstPour && sakeEdit.offer.onMenu === null) revise(planned, { onMenu: true });
     // Rows are saved in order, so a place that one frees is only there for later ones.
     if (before?.offer.onMenu && !after.offer.onMenu) room += 1;

@@ -56,7 +56,12 @@ export function planImport(
     return { sake: { ...(stored ?? BLANK_SAKE), ...fields }, fields };
   }
 
-  function reportCell(code: 'sake_differs' | 'brewery_differs', entry: Entry, field: string, otherRow: number) {
+  function reportCell(
+    code: 'sake_differs' | 'brewery_differs',
+    entry: Entry,
+    field: string,
+    otherRow: number,
+  ) {
     const column = sheet.columns.find((each) => each.field === field)?.heading ?? '';
     plan.problems.push({ code, ...wholeRow(entry), column, details: { otherRow } });
   }
@@ -136,11 +141,14 @@ function labelKeeper(entries: Entry[], { sakes }: Catalogue): (entry: Entry) => 
   const taken = new Set([...sakes.values()].map(({ qrToken }) => qrToken));
   const holders = new Map<string, string>();
   const holderOf = ({ sake: { nameJa, nameEn, designation, polishingRatio }, brewery }: Entry) =>
-    [nameJa, nameEn, designation, polishingRatio, brewery.nameJa, brewery.nameEn, brewery.prefecture].join('|');
+    [nameJa, nameEn, designation, polishingRatio, brewery.nameJa, brewery.nameEn, brewery.prefecture].join(
+      '|',
+    );
   for (const entry of entries) {
     for (const token of entry.qrTokens ?? []) if (!holders.has(token)) holders.set(token, holderOf(entry));
   }
-  return (entry) => (entry.qrTokens ?? []).filter((token) => !taken.has(token) && holders.get(token) === holderOf(entry));
+  return (entry) =>
+    (entry.qrTokens ?? []).filter((token) => !taken.has(token) && holders.get(token) === holderOf(entry));
 }
 
 export const changesSake = ({ before, after, sakeEdit }: PlannedSake): boolean =>

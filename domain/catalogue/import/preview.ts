@@ -1,6 +1,6 @@
 import { changesIn, sameFieldsOf, type BreweryFields } from '../fields';
 import { lacksReading } from '../names';
-import type { Sheet } from '../sheet/types';
+import type { SheetOutline } from '../sheet/types';
 import { joinsMenu } from './offers';
 import { changesSake, changesSomething } from './plan';
 import type {
@@ -18,9 +18,15 @@ import type {
 /** More than anyone scrolls through, and small enough for a bar's Wi-Fi. */
 const MOST_LISTED = 2000;
 
-const listed = <Item>(items: Item[]): Listed<Item> => ({ count: items.length, first: items.slice(0, MOST_LISTED) });
+const listed = <Item>(items: Item[]): Listed<Item> => ({
+  count: items.length,
+  first: items.slice(0, MOST_LISTED),
+});
 
-function previewSake({ row, before, after, sakeEdit, breweryEdit }: PlannedSake, { breweries }: Catalogue): PreviewedChange {
+function previewSake(
+  { row, before, after, sakeEdit, breweryEdit }: PlannedSake,
+  { breweries }: Catalogue,
+): PreviewedChange {
   const { breweryId, ...fields } = sakeEdit.fields;
   const { nameJa, nameEn, prefecture } = after.brewery;
   const moved = breweryId ? changesIn(before?.brewery ?? {}, { nameJa, nameEn, prefecture }) : {};
@@ -70,8 +76,7 @@ const onMenu = ({ sakeEdit, after: { sake, brewery, offer } }: PlannedSake): Men
   offer,
 });
 
-export function previewOf(sheet: Sheet, plan: ImportPlan, catalogue: Catalogue): ImportPreview {
-  const { entries, problems, adjustments, ...outline } = sheet;
+export function previewOf(outline: SheetOutline, plan: ImportPlan, catalogue: Catalogue): ImportPreview {
   const touched = plan.sakes.filter(changesSake);
   const previews = touched.map((planned) => previewSake(planned, catalogue));
   const breweryIds = new Set(plan.sakes.map(({ breweryEdit }) => breweryEdit.breweryId));

@@ -15,7 +15,12 @@ export interface Catalogue extends Pricing {
   offers: ReadonlyMap<string, Offer>;
 }
 
-export const EMPTY_CATALOGUE: Catalogue = { sakes: new Map(), breweries: new Map(), offers: new Map(), pricesIncludeTax: false };
+export const EMPTY_CATALOGUE: Catalogue = {
+  sakes: new Map(),
+  breweries: new Map(),
+  offers: new Map(),
+  pricesIncludeTax: false,
+};
 
 /** Which of the bar's sakes a row means. Null makes it a new one. */
 export interface MatchAnswer {

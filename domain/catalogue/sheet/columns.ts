@@ -24,7 +24,9 @@ export function columnsOf({ headings, lines, hiddenColumns }: List, chosen: Colu
   const matches = matchColumns(shown, (column) => cellsOf(column).filter(isValue));
   return headings.slice(0, width).map((heading, index) => {
     // What the owner has hidden is never read unasked.
-    const [hidden] = hiddenColumns.has(index) ? matchColumns([heading], () => cellsOf(index).filter(isValue)) : [];
+    const [hidden] = hiddenColumns.has(index)
+      ? matchColumns([heading], () => cellsOf(index).filter(isValue))
+      : [];
     return {
       field: null,
       servingMl: null,

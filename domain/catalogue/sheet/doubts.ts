@@ -1,14 +1,7 @@
 import type { List } from './findList';
 import { columnLetter } from './layout';
 import { isDitto } from './marginalia';
-import {
-  namesSakes,
-  SHEET_LIMITS,
-  type Column,
-  type Line,
-  type ProblemCode,
-  type Remark,
-} from './types';
+import { namesSakes, SHEET_LIMITS, type Column, type Line, type ProblemCode, type Remark } from './types';
 import { excerpt, isFilled } from './words';
 
 // What a list as a whole suggests but does not say. Staff are told, and nothing is guessed.

@@ -14,16 +14,28 @@ const WHOLE_HEADINGS: Topics = [
   ['id', /^(mokkiri|sake)id$/],
   ['qrTokens', /^mokkiriqr$/],
   ['stockMl', /^(在庫|残量|stock)ml$/],
-  ['breweryReading', /^(蔵元?|酒蔵|酒造|メーカー|brewery)(名|name)?の?(よみ|ヨミ|読み方?|ふり|フリ)?([かが]な|[カガ]ナ|仮名|reading|kana|(?<=み|ミ|方))$/],
-  ['reading', /^(銘柄|酒|商?品|sake|brand)?(名前?|name)?の?(よみ|ヨミ|読み方?|ふり|フリ|ひら|カタ)?([かが]な|[カガ]ナ名?|仮名|reading|kana|furigana|yomi|(?<=み|ミ|方))$/],
-  ['history', /^((酒?蔵元?)の?)?(歴史|沿革)$|^酒?蔵元?の?(紹介|説明)文?$|^(brewery)?history$|^brewery(story|description)$/],
+  [
+    'breweryReading',
+    /^(蔵元?|酒蔵|酒造|メーカー|brewery)(名|name)?の?(よみ|ヨミ|読み方?|ふり|フリ)?([かが]な|[カガ]ナ|仮名|reading|kana|(?<=み|ミ|方))$/,
+  ],
+  [
+    'reading',
+    /^(銘柄|酒|商?品|sake|brand)?(名前?|name)?の?(よみ|ヨミ|読み方?|ふり|フリ|ひら|カタ)?([かが]な|[カガ]ナ名?|仮名|reading|kana|furigana|yomi|(?<=み|ミ|方))$/,
+  ],
+  [
+    'history',
+    /^((酒?蔵元?)の?)?(歴史|沿革)$|^酒?蔵元?の?(紹介|説明)文?$|^(brewery)?history$|^brewery(story|description)$/,
+  ],
   ['brewery', /^(蔵元?|酒蔵|酒造(会社|元|場)?|醸造[元所]|製造[元者]|メーカー|生産者)名?$/],
   ['brewery', /^(brewer(y|ies)?|kura(moto)?|maker|producer|manufacturer)(name)?$/],
   ['temperatures', /^(おすすめ|お[勧薦]め|推奨|提供|飲用|飲み頃)?の?(温度帯?|飲み方)c?$/],
   ['temperatures', /^(recommended|best)?(serving|serve)?temp(eratures?)?[cf]?$/],
   ['notes', /^(テイスティング|味わい|味|香味)の?(ノート|コメント|特[徴長]|説明)?$/],
   ['notes', /^(商品|お?酒|メニュー)?の?(説明文?|紹介文?|特[徴長])$/],
-  ['notes', /^(お客様|メニュー|公開)(向け|用)?の?(コメント|説明文?|紹介文?)$|^(コメント|説明文?)(お客様向け|メニュー用|公開用?)$/],
+  [
+    'notes',
+    /^(お客様|メニュー|公開)(向け|用)?の?(コメント|説明文?|紹介文?)$|^(コメント|説明文?)(お客様向け|メニュー用|公開用?)$/,
+  ],
   ['notes', /^(tasting|taste|flavou?r|menu|public)(notes?|comments?|profile)$|^(tasting|taste|flavou?rs?)$/],
   ['notes', /^(sake|product|menu|short|long|full)?(description|character(istics)?)(short|long|full)?$/],
   ['brand', /^(銘柄|ブランド)名?$|^brand(name)?$/],
@@ -111,10 +123,14 @@ export function matchColumns(headings: string[], valuesOf: (column: number) => s
     const match: Match = { field: null, servingMl: null, perhaps: null };
     return { heading, match, values: () => valuesOf(index), isSettled: !heading };
   });
-  const isFree = (field: ColumnField) => isRepeatable(field) || !columns.some(({ match }) => match.field === field);
+  const isFree = (field: ColumnField) =>
+    isRepeatable(field) || !columns.some(({ match }) => match.field === field);
 
   /** Gives a topic to each column that has none yet. */
-  function offer(as: 'field' | 'perhaps', topicOf: (heading: string, index: number) => Topic | false | undefined) {
+  function offer(
+    as: 'field' | 'perhaps',
+    topicOf: (heading: string, index: number) => Topic | false | undefined,
+  ) {
     columns.forEach((column, index) => {
       const topic = !column.isSettled && topicOf(column.heading, index);
       if (!topic) return;
@@ -129,10 +145,14 @@ export function matchColumns(headings: string[], valuesOf: (column: number) => s
   const whole = headings.map(wholeTopicOf);
   const readings = whole.filter((topic) => topic === 'reading').length;
   offer('field', (_, index) =>
-    whole[index] === 'reading' && readings > 1 && whole[index - 1] === 'brewery' ? 'breweryReading' : whole[index],
+    whole[index] === 'reading' && readings > 1 && whole[index - 1] === 'brewery'
+      ? 'breweryReading'
+      : whole[index],
   );
   offer('field', loosely(LOOSE_HEADINGS));
-  const servings = readServingHeadings(columns.map((column) => (column.isSettled ? { ...column, heading: '' } : column)));
+  const servings = readServingHeadings(
+    columns.map((column) => (column.isSettled ? { ...column, heading: '' } : column)),
+  );
   offer('field', (_, index) => servings[index]?.isPlain && servings[index].field);
   offer('field', loosely(VAGUE_HEADINGS));
   // A list must have names, so failing a plain heading, 銘柄（50音順） will do.

@@ -60,12 +60,12 @@ function continuesHeader({ nameColumns }: TopRow, { cells, known }: TopRow): boo
   return nameColumns.length > 0 && !cells.some(isData) && (known > 0 || cells.every(isUnit));
 }
 
-/** Words such as 仕入 and 販売 that stand over some of the headings. A title starts further left, and a date has figures. */
+/** Words such as 仕入 and 販売 that stand over some of the headings. A title starts further left; a date or a note is no group. */
 function groupsOver({ cells, nameColumns }: TopRow, above: TopRow): string[] {
   const groups = above.cells.map((cell, column) =>
     cells[column] && column > Math.max(0, ...nameColumns) ? cell : '',
   );
-  return groups.some((group) => /\d{4}|\d[/月]|:/.test(plain(group))) ? [] : groups;
+  return groups.some((group) => /\d{4}|\d[/月]|[:※*]|です|ます|.{20}/.test(plain(group))) ? [] : groups;
 }
 
 /** Finds the header under any title. If no heading is known, it is the first row with several cells. */

@@ -106,7 +106,9 @@ const readPercentage = numberReader({
 });
 
 const FIGURE = '([\\d一二三四五六七八九])';
-const TENTHS = new RegExp(`^(?:磨き?)?(?=.[割分])(?:${FIGURE}割)?(?:${FIGURE}分)?(?:${FIGURE}厘)?(?:磨き?)?$`);
+const TENTHS = new RegExp(
+  `^(?:磨き?)?(?=.[割分])(?:${FIGURE}割)?(?:${FIGURE}分)?(?:${FIGURE}厘)?(?:磨き?)?$`,
+);
 
 /** Labels also count in tenths and hundredths: 二割三分 is 23%. */
 export const readPolishing: CellReader<number> = (cell) => {

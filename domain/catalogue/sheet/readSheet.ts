@@ -21,7 +21,9 @@ export function readSheet(tables: Table[], choices: SheetChoices): Sheet {
     const filled = cells.filter((cell) => /\p{L}/u.test(cell));
     return sakeRows.has(number) || filled.length > 1 ? [] : filled;
   });
-  const titles = list.topRows.flat().filter((cell) => !list.headings.some((heading) => heading.includes(cell.trim())));
+  const titles = list.topRows
+    .flat()
+    .filter((cell) => !list.headings.some((heading) => heading.includes(cell.trim())));
   return {
     tableName: list.tableName,
     tableNames: list.tableNames,

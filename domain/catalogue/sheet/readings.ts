@@ -17,7 +17,8 @@ function splitName({ id, sake: { nameJa = '', reading: given } }: Entry) {
   // An exported name is as staff saved it.
   if (id || !hasKanji(before)) return null;
   const [name, reading] = [tidy(`${before} ${after}`), tidy(toHalfWidth(kana))];
-  if (given) return toHiragana(squeezed(given)).startsWith(toHiragana(squeezed(reading))) ? { nameJa: name } : null;
+  if (given)
+    return toHiragana(squeezed(given)).startsWith(toHiragana(squeezed(reading))) ? { nameJa: name } : null;
   const addsMethod = methodsIn(reading)?.some((tag) => !methodsIn(name)?.includes(tag));
   return addsMethod || (DESCRIBES.test(reading) && !DESCRIBES.test(name)) ? null : { nameJa: name, reading };
 }
@@ -36,7 +37,13 @@ export function separateReadings(written: Entry[]): Pick<Sheet, 'entries' | 'adj
   const entries = rows.map(({ entry, split }): Entry => {
     const { row, sake } = entry;
     if (!split || !sake.nameJa || spellings.get(split.nameJa)?.size !== 1) return entry;
-    adjustments.push({ code: 'reading_in_name', row, column: '', value: sake.nameJa, details: { result: split.nameJa } });
+    adjustments.push({
+      code: 'reading_in_name',
+      row,
+      column: '',
+      value: sake.nameJa,
+      details: { result: split.nameJa },
+    });
     return { ...entry, sake: { ...sake, ...split }, writtenName: sake.nameJa };
   });
   return { entries, adjustments };

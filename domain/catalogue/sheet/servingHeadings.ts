@@ -15,12 +15,24 @@ export interface ServingHeading {
 const PRICE = '(?:販売|提供)(?:単価|金額)|価格|お?値段|売り?値|売価|料金|prices?';
 const GLASS = 'グラス|[1一]?杯|glass|btg|serving|pour';
 /** These hold no particular amount. */
-const VESSEL = '徳利|とっくり|お?銚子|片口|[枡升]|お?猪口|もっきり|ボトル|瓶|carafe|tokkuri|flask|masu|bottle';
+const VESSEL =
+  '徳利|とっくり|お?銚子|片口|[枡升]|お?猪口|もっきり|ボトル|瓶|carafe|tokkuri|flask|masu|bottle';
 const JOINER = 'の|あたり|当た?り|per|by|the|for|of|in';
 
-const isPriceWording = madeOf(PRICE, GLASS, VESSEL, JOINER, '販売|提供|メニュー|店内|売り?|円|yen|jpy|sell(?:ing)?|menu');
+const isPriceWording = madeOf(
+  PRICE,
+  GLASS,
+  VESSEL,
+  JOINER,
+  '販売|提供|メニュー|店内|売り?|円|yen|jpy|sell(?:ing)?|menu',
+);
 const STOCK = '在庫|残り?数|杯数|残り|stock|inventory|left|remaining';
-const isStockWording = madeOf(STOCK, GLASS, JOINER, '現在?|残|数量?|(?:glasse|serving|pour)s|current|opening|count|qty');
+const isStockWording = madeOf(
+  STOCK,
+  GLASS,
+  JOINER,
+  '現在?|残|数量?|(?:glasse|serving|pour)s|current|opening|count|qty',
+);
 
 const SIZE = /^((提供|グラス|[1一]杯)の?(容?量|サイズ)|(serving|pour)(size)?|glasssize)(ml)?$/;
 /** Of a glass or of the bottle: only the figures beneath can tell. */
@@ -86,7 +98,8 @@ export function readServingHeadings(columns: Column[]): (ServingHeading | undefi
     const sizes = values().flatMap((cell) => sizesIn(cell)[0] ?? (figureIn(cell) || []));
     const allWithin = (most: number) => sizes.every((ml) => ml <= most);
     // No bottle is smaller than a large glass, so such a list is of what the bar serves, bottles included.
-    const isMenu = allWithin(LARGEST_FLASK_ML) || sizes.some((ml) => ml < LARGEST_GLASS_ML && servingMl().isValidSync(ml));
+    const isMenu =
+      allWithin(LARGEST_FLASK_ML) || sizes.some((ml) => ml < LARGEST_GLASS_ML && servingMl().isValidSync(ml));
     return ANY_SIZE.test(wordsOf(heading)) && (pricesGlass ? allWithin(LARGEST_GLASS_ML) : isMenu);
   }
   const sizes = found.filter(({ field }) => field === 'servingMl');

@@ -2,7 +2,7 @@ import type { NumberSchema } from 'yup';
 import { putFirst } from '../../lists';
 import { priceJpy, servingMl } from '../../menu/offers';
 import { MAX_STOCK_ML, MAX_STOCK_SERVINGS } from '../../menu/stock';
-import { withTax } from '../../orders/totals';
+import { shownPrice } from '../../orders/totals';
 import type { Range } from '../fields';
 import { numberReader, sizesIn, type CellReader } from './numbers';
 import { taxOf } from './priceColumns';
@@ -25,7 +25,11 @@ const isForeignMoney = (text: string): boolean =>
 const LOWEST_LIKELY_JPY = 100;
 
 // Shift_JIS has its yen sign where ASCII has the backslash.
-const readYen = numberReader({ range: rangeOf(priceJpy()), units: /[¥\\円]|jpy|yen|\( *\)|-$/g, whole: 'exact' });
+const readYen = numberReader({
+  range: rangeOf(priceJpy()),
+  units: /[¥\\円]|jpy|yen|\( *\)|-$/g,
+  whole: 'exact',
+});
 
 const readPrice: CellReader<number> = (cell) => {
   if (isForeignMoney(cell)) return { problem: 'not_yen' };
@@ -61,7 +65,9 @@ const readStock: CellReader<number> = (cell) => {
 function readPrices(row: Row, defaultMl: number) {
   const hasSizes = row.columns.some(({ field }) => field === 'servingMl');
   const rowMl = row.valueOf('servingMl', readSize);
-  const [namedMl = defaultMl] = [...row.cellsOf('nameJa'), ...row.cellsOf('nameEn')].flatMap(({ text }) => sizesIn(text));
+  const [namedMl = defaultMl] = [...row.cellsOf('nameJa'), ...row.cellsOf('nameEn')].flatMap(({ text }) =>
+    sizesIn(text),
+  );
 
   return row.cellsOf('price').flatMap((cell) => {
     const { heading, servingMl: headingMl } = cell.column;
@@ -83,7 +89,7 @@ const ROUNDING_JPY = 10;
 
 const isSamePrice = (taken: Price, other: Price): boolean =>
   taken.price === other.price ||
-  (taken.includesTax !== other.includesTax && Math.abs(taken.price - withTax(other.price)) < ROUNDING_JPY);
+  (taken.includesTax !== other.includesTax && Math.abs(taken.price - shownPrice(other.price, { pricesIncludeTax: false })) < ROUNDING_JPY);
 
 export function readServings(row: Row, defaultMl: number): SheetServing[] {
   const prices = putFirst(readPrices(row, defaultMl), ({ includesTax }) => includesTax === true);

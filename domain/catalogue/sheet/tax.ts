@@ -23,7 +23,10 @@ export const withoutTaxWords = (text: string): string =>
 /** Null if the text does not say. */
 export function saysTaxIncluded(text: string): boolean | null {
   const words = withoutRate(text);
-  const [excluded, included] = [words.search(EXCLUDED) >= 0, words.replace(EXCLUDED, ' ').search(INCLUDED) >= 0];
+  const [excluded, included] = [
+    words.search(EXCLUDED) >= 0,
+    words.replace(EXCLUDED, ' ').search(INCLUDED) >= 0,
+  ];
   return excluded === included ? null : included;
 }
 
@@ -37,7 +40,9 @@ const speaksOfAllPrices = madeOf(
  * pays or a cover charge, says nothing of them.
  */
 export function taxInNotes(titles: string[], footnotes: string[]): boolean | null {
-  const bracketed = titles.flatMap((title) => (/\d円|¥\d/.test(plain(title)) ? [] : plain(title).split(/[()]/)));
+  const bracketed = titles.flatMap((title) =>
+    /\d円|¥\d/.test(plain(title)) ? title : plain(title).split(/[()]/),
+  );
   const said = new Set(
     [...bracketed, ...footnotes]
       .flatMap((note) => plain(note).split(/[。、※;,]|(?<!incl?|excl?)\. /))

@@ -64,7 +64,8 @@ export interface Column extends ColumnMatch {
 
 export type DoubtfulColumn = Column & { perhaps: ColumnField };
 
-export const isDoubtful = (column: Column): column is DoubtfulColumn => column.perhaps !== null && column.sample !== '';
+export const isDoubtful = (column: Column): column is DoubtfulColumn =>
+  column.perhaps !== null && column.sample !== '';
 
 export const namesSakes = ({ field }: ColumnMatch): boolean => field === 'nameJa' || field === 'nameEn';
 
@@ -85,7 +86,14 @@ export interface Line {
 
 /** The row is left out. */
 type RowProblem =
-  'no_name' | 'hidden_row' | 'not_a_sake' | 'extra_cells' | 'second_list' | 'taken_as_header' | 'clash' | 'ambiguous';
+  | 'no_name'
+  | 'hidden_row'
+  | 'not_a_sake'
+  | 'extra_cells'
+  | 'second_list'
+  | 'taken_as_header'
+  | 'clash'
+  | 'ambiguous';
 /** The cell is left out, and the rest of its row is imported. */
 type CellProblem =
   | 'formula_error'
@@ -116,7 +124,8 @@ type Doubt = 'name_only' | 'blank_under' | 'lost_character' | 'archived';
 export type ProblemCode = RowProblem | CellProblem | Doubt;
 
 /** The cell is imported, but not quite as it was written. */
-export type AdjustmentCode = 'rounded' | 'middle_of_range' | 'price_lowered' | 'unknown_words' | 'reading_in_name';
+export type AdjustmentCode =
+  'rounded' | 'middle_of_range' | 'price_lowered' | 'unknown_words' | 'reading_in_name';
 
 export interface Remark<Code = ProblemCode | AdjustmentCode> {
   code: Code;

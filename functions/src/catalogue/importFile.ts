@@ -7,16 +7,12 @@ import {
   NO_CHOICES,
   type Catalogue,
   type ImportChoices,
-  type ImportPlan,
   type ImportPreview,
   type PlannedSake,
 } from '../../../domain/catalogue/import/types';
 import { unansweredIn } from '../../../domain/catalogue/sheet/priceColumns';
 import { readSheet } from '../../../domain/catalogue/sheet/readSheet';
-import {
-  namesSakes,
-  type SheetOutline,
-} from '../../../domain/catalogue/sheet/types';
+import { namesSakes } from '../../../domain/catalogue/sheet/types';
 import { refuse } from '../../../domain/refusal';
 import type { Database, Reader } from '../database';
 import { readMenu } from '../menu/offers';
@@ -35,22 +31,30 @@ const idFrom = (seed: string): string =>
     .digest('hex')
     .replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 
+async function readAndPlan(file: SheetFile, choices: ImportChoices, catalogue: Catalogue) {
+  const sheet = readSheet(await readTables(file), choices);
+  const { entries, problems, adjustments, ...outline } = sheet;
+  return { ...planImport(sheet, catalogue, choices, idFrom), outline };
+}
+
 /** What a file would do to a catalogue; by default, to an empty one. */
 export async function planFile(
   file: SheetFile,
-  chosen: Partial<ImportChoices> = {},
-  catalogue: Catalogue = EMPTY_CATALOGUE,
-): Promise<ImportPlan & { outline: SheetOutline }> {
-  const choices = { ...NO_CHOICES, ...chosen };
-  const sheet = readSheet(await readTables(file), choices);
-  if (!sheet.columns.some(namesSakes)) refuse('sheet_without_names');
-  return { ...planImport(sheet, catalogue, choices, idFrom), outline: sheet };
+  choices: Partial<ImportChoices> = {},
+  catalogue = EMPTY_CATALOGUE,
+) {
+  const plan = await readAndPlan(file, { ...NO_CHOICES, ...choices }, catalogue);
+  return plan.outline.columns.some(namesSakes) ? plan : refuse('sheet_without_names');
 }
 
-export async function previewFile(db: Reader, file: SheetFile, choices: ImportChoices): Promise<ImportPreview> {
-  const sheet = readSheet(await readTables(file), choices);
+export async function previewFile(
+  db: Reader,
+  file: SheetFile,
+  choices: ImportChoices,
+): Promise<ImportPreview> {
   const catalogue = await readCatalogue(db);
-  return previewOf(sheet, planImport(sheet, catalogue, choices, idFrom), catalogue);
+  const plan = await readAndPlan(file, choices, catalogue);
+  return previewOf(plan.outline, plan, catalogue);
 }
 
 function* commitsOf(sakes: PlannedSake[]): Generator<PlannedSake[]> {

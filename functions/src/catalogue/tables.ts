@@ -14,7 +14,10 @@ export interface SheetFile {
 const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp932', 'euc-jp', 'cp1252'];
 
 function readCsv(bytes: Uint8Array): Table[] {
-  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: SHEET_LIMITS.fileMb * MB });
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: SHEET_LIMITS.fileMb * MB,
+  });
   const text = iconv.decode(bytes, encoding ?? refuse('file_garbled'));
   const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n').replace(/\n$/, ''));
   if (/[^\P{Cc}\t\r\n]|\ufffd/u.test(text)) refuse('file_garbled');

@@ -68,7 +68,7 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Table[]> {
   checkSpan(surveys);
   const sheets = new Map((await readExcelFile(bytes)).map(({ sheet, data }) => [sheet, data]));
   return shown.map((survey) => {
- const { name, hiddenRows, hiddenColumns } = survey;
- return { name, hiddenRows, hiddenColumns, rows: rowsOf(sheets.get(name) ?? [], survey) };
-});
+    const { name, hiddenRows, hiddenColumns } = survey;
+    return { name, hiddenRows, hiddenColumns, rows: rowsOf(sheets.get(name) ?? [], survey) };
+  });
 }

@@ -92,7 +92,8 @@ function surveySheet(name: string, hidden: boolean, part: Uint8Array | undefined
         if (isHidden('ht')) survey.hiddenRows.add(survey.lastRow - 1);
       } else if (tag === 'col' && isHidden('width')) {
         const last = Math.min(Number(attribute('max')), SHEET_LIMITS.columns);
-        for (let at = Math.max(1, Number(attribute('min'))); at <= last; at++) survey.hiddenColumns.add(at - 1);
+        for (let at = Math.max(1, Number(attribute('min'))); at <= last; at++)
+          survey.hiddenColumns.add(at - 1);
       } else if (tag === 'f' && cell.at !== corner) {
         survey.errors.push({ at: cell.at, text: NO_RESULT });
         noteFilled(cell.at);

@@ -4,7 +4,13 @@ import { useLocale } from '../../i18n';
 import { Text } from '../common';
 
 /** The name in the reader's language, with the other language's beneath it. */
-export function SakeNames({ sake, muted }: { sake: Pick<Sake, 'nameJa' | 'nameEn' | 'reading'>; muted?: boolean }) {
+export function SakeNames({
+  sake,
+  muted,
+}: {
+  sake: Pick<Sake, 'nameJa' | 'nameEn' | 'reading'>;
+  muted?: boolean;
+}) {
   const { primary, secondary } = namesOf(sake, useLocale());
   return (
     <>

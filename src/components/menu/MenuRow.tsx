@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { namesOf } from '../../../domain/catalogue/names';
 import { without } from '../../../domain/lists';
-import type { MenuItem } from '../../../domain/menu/records';
+import type { MenuItem, Offer } from '../../../domain/menu/records';
 import { isInStock, leadItem } from '../../../domain/menu/servings';
 import { useLocale } from '../../i18n';
 import { selectBreweryOf, selectSake } from '../../store/catalogue';
@@ -56,7 +56,10 @@ export const MenuRow = memo(function MenuRow({ sakeId, onAdd, onPress }: Props) 
 });
 
 /** The usual glass at the right if there is room, and the other sizes beneath the name. */
-export function OfferRow({ offer, ...row }: Pick<SakeRowProps, 'sake' | 'brewery' | 'action' | 'onPress'> & { offer: Offer }) {
+export function OfferRow({
+  offer,
+  ...row
+}: Pick<SakeRowProps, 'sake' | 'brewery' | 'action' | 'onPress'> & { offer: Offer }) {
   const cramped = useCramped();
   const lead = leadItem(offer);
   const soldOut = !offer.items.some(isInStock);

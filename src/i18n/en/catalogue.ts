@@ -39,6 +39,7 @@ export const catalogue = {
     historyEn: 'History in English',
     archived: 'Archived',
     id: 'ID from an export',
+    qrTokens: 'Label codes from an export',
   },
   filters: { all: 'All', onMenu: 'On menu', unpriced: 'No price', archived: 'Archived' },
   sakes: {
@@ -184,7 +185,8 @@ export const catalogue = {
     sheet_empty: 'This file has no rows of sakes. It needs a header row, then one sake to a row.',
     sheet_open_quote:
       'Row {{row}} has a quotation mark (") that is never closed or is out of place. Fix it and try again.',
-    sheet_unanswered: 'There is a question about this sheet that hasn’t been answered. Start the import again.',
+    sheet_unanswered:
+      'There is a question about this sheet that hasn’t been answered. Start the import again.',
     pricing_switched: 'The bar’s tax setting changed during the import. Carry on to follow the new one.',
     sheet_without_names: 'No column holds the sake names. Give that column the heading “Name”.',
   },

@@ -51,7 +51,9 @@ export const catalogueImport = {
     includedExample: '¥880 in the sheet is ¥880 on the menu',
     excluded: 'Before tax',
     excludedExample: '¥800 in the sheet is ¥880 on the menu',
-    size: 'Which size are they for?',
+    barAddsTax: 'Your bar is set to add tax to its prices, so ¥600 would become ¥599. An admin can switch to prices that include tax, which keeps them all as written.',
+    switch: 'Change how the bar prices',
+    size: 'Which size are the prices for?',
     sizeHint: 'Used wherever the sheet doesn’t say.',
   },
   matches: {
@@ -116,7 +118,8 @@ export const catalogueImport = {
     second_list:
       'Another list starts here, at “{{value}}”, and all of it is left out. Move it to a sheet of its own.',
     taken_as_header: 'This row is taken as the header. If “{{value}}” is a sake, add a header row above it.',
-    low_price: '“{{value}}” is very little for a price in yen, so it is left out. If it is right, enter it in the sake’s editor.',
+    low_price:
+      '“{{value}}” is very little for a price in yen, so it is left out. If it is right, enter it in the sake’s editor.',
     name_only:
       '“{{value}}” stands alone in its row, and is imported as a sake. If it is a caption, delete the row.',
     blank_under:
@@ -124,10 +127,13 @@ export const catalogueImport = {
     lost_character:
       '“{{value}}” is imported with its “?”. Saving as CSV can lose characters such as 酛; a workbook (.xlsx) keeps them.',
     formula_error: 'This cell’s formula gives the error {{value}}, so it is left out.',
-    no_result: 'This cell’s formula has no saved result, so it is left out. Open the file in Excel and save it again.',
+    no_result:
+      'This cell’s formula has no saved result, so it is left out. Open the file in Excel and save it again.',
     not_qr_token: '“{{value}}” isn’t the code of a label, so it is left out.',
-    brewery_differs: 'Row {{otherRow}} says otherwise of the same brewery, so this cell is left out. Write the same in all its rows.',
-    sake_differs: 'Row {{otherRow}} says otherwise of the same sake, so this cell is left out. Write it in that row.',
+    brewery_differs:
+      'Row {{otherRow}} says otherwise of the same brewery, so this cell is left out. Write the same in all its rows.',
+    sake_differs:
+      'Row {{otherRow}} says otherwise of the same sake, so this cell is left out. Write it in that row.',
     too_wide: 'Only the first {{max}} columns are read, so “{{value}}” and all else beyond them is left out.',
     not_level: '“{{value}}” isn’t a level from 1 to 5 or a word such as “dry” or “light”, so it is left out.',
     not_number: '“{{value}}” isn’t a single number, so this cell is left out.',
@@ -141,7 +147,8 @@ export const catalogueImport = {
       '“{{value}}” isn’t a prefecture, so it is left out. For other countries, write “Overseas”.',
     not_designation: '“{{value}}” isn’t one of the eight designations, so it is left out.',
     not_yes_or_no: '“{{value}}” is neither yes nor no, so it is left out.',
-    no_size: 'It isn’t clear which size “{{value}}” is for, so this price is left out. Give the row or the column a size.',
+    no_size:
+      'It isn’t clear which size “{{value}}” is for, so this price is left out. Give the row or the column a size.',
     no_price:
       'Stock needs one size with a price in the same row, so “{{value}}” is left out. You can set it under Stock.',
     two_prices:

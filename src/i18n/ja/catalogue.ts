@@ -41,6 +41,7 @@ export const catalogue: Japanese<typeof english> = {
     historyEn: '蔵元の歴史（英語）',
     archived: 'アーカイブ',
     id: '書き出し時のID',
+    qrTokens: '書き出したラベルのコード',
   },
   filters: { all: 'すべて', onMenu: '提供中', unpriced: '価格なし', archived: 'アーカイブ' },
   sakes: {
@@ -171,7 +172,8 @@ export const catalogue: Japanese<typeof english> = {
     file_too_large: 'ファイルが{{limit}}MBを超えています。画像を削除するか、ファイルを分けてください。',
     file_unreadable:
       'ファイルを開けません。パスワードなしのCSVかExcelブック（.xlsx）で保存し直してください。',
-    file_garbled: 'ファイルが文字化けしています。Excelで開き、「CSV UTF-8」かブック（.xlsx）で保存し直してください。',
+    file_garbled:
+      'ファイルが文字化けしています。Excelで開き、「CSV UTF-8」かブック（.xlsx）で保存し直してください。',
     workbook_too_large:
       'このブックは展開すると{{limit}}MBを超えます。お酒のリストだけをCSVで保存してください。',
     workbook_far_cell:
@@ -180,7 +182,8 @@ export const catalogue: Japanese<typeof english> = {
     sheet_empty: 'お酒の行がありません。見出しの行の下に、1行に1種類ずつ入力してください。',
     sheet_open_quote:
       '{{row}}行目の引用符（"）が正しく閉じられていません。直してからもう一度お試しください。',
-    sheet_unanswered: 'この表には、まだ答えていない確認事項があります。取り込みを最初からやり直してください。',
+    sheet_unanswered:
+      'この表には、まだ答えていない確認事項があります。取り込みを最初からやり直してください。',
     pricing_switched: '取り込み中に税込・税抜の設定が変わりました。再開すると、新しい設定で取り込みます。',
     sheet_without_names: 'お酒の名前の列が見つかりません。その列の見出しを「酒名」にしてください。',
   },

@@ -91,7 +91,9 @@ function lackIn(draft: ImportDraft) {
   if (step === 'matches' && openQuestions(draft).length > 0) return 'matches';
   if (!columns.some(namesSakes)) return 'name';
   const prices = columns.filter(({ field }) => field === 'price');
-  return hasRepeats(prices.map((price) => `${price.servingMl} ${taxOf(price, columns)}`)) ? 'sizes' : undefined;
+  return hasRepeats(prices.map((price) => `${price.servingMl} ${taxOf(price, columns)}`))
+    ? 'sizes'
+    : undefined;
 }
 
 function Questions({ flow, draft }: { flow: Flow; draft: ImportDraft }) {
@@ -120,7 +122,12 @@ function Questions({ flow, draft }: { flow: Flow; draft: ImportDraft }) {
       }
       footer={
         <>
-          {lack && <Callout tone={step === 'columns' ? 'warning' : 'info'} text={t(`catalogue.import.lacking.${lack}`)} />}
+          {lack && (
+            <Callout
+              tone={step === 'columns' ? 'warning' : 'info'}
+              text={t(`catalogue.import.lacking.${lack}`)}
+            />
+          )}
           <RefusalNote refusal={flow.refusal} />
           {step === 'preview' && count === 0 ? (
             <Button kind="secondary" label={t('common.close')} onPress={leave} />
@@ -136,11 +143,7 @@ function Questions({ flow, draft }: { flow: Flow; draft: ImportDraft }) {
       }
     >
       {step === 'columns' && (
-        <ColumnsStep
-          draft={draft}
-          onChoose={flow.choose}
-          onChooseTable={flow.chooseTable}
-        />
+        <ColumnsStep draft={draft} onChoose={flow.choose} onChooseTable={flow.chooseTable} />
       )}
       {step === 'prices' && <PricesStep draft={draft} onChoose={flow.choose} />}
       {step === 'matches' && <MatchesStep draft={draft} onChoose={flow.choose} />}

@@ -38,7 +38,10 @@ function ColumnRow({
       </Stack>
       <Text color={field ? 'accentText' : 'dim'} align="right" style={styles.field}>
         {field
-          ? joinFacts(t(`catalogue.fields.${field}`), isPerSize(field) && ml !== null && t('common.ml', { ml }))
+          ? joinFacts(
+              t(`catalogue.fields.${field}`),
+              isPerSize(field) && ml !== null && t('common.ml', { ml }),
+            )
           : t('catalogue.import.columns.leftOut')}
       </Text>
       <Icon name="chevron-forward" size={18} color="dim" />
@@ -148,14 +151,23 @@ export function ColumnsStep({ draft, onChoose, onChooseTable }: Props) {
       )}
       {columns.map(
         (column, index) =>
-          isDoubtful(column) && <ColumnQuestion key={index} column={column} onAnswer={(use) => answer(index, column, use)} />,
+          isDoubtful(column) && (
+            <ColumnQuestion key={index} column={column} onAnswer={(use) => answer(index, column, use)} />
+          ),
       )}
       <View>
         {columns.map((column, index) => (
           <ColumnRow key={index} column={column} onPress={() => setOpened({ index, startsAtSize: false })} />
         ))}
       </View>
-      {open && <ColumnSheet column={open} startsAtSize={opened.startsAtSize} onChange={(match) => rematch(opened.index, match)} onClose={() => setOpened(null)} />}
+      {open && (
+        <ColumnSheet
+          column={open}
+          startsAtSize={opened.startsAtSize}
+          onChange={(match) => rematch(opened.index, match)}
+          onClose={() => setOpened(null)}
+        />
+      )}
     </Stack>
   );
 }

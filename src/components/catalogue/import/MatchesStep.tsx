@@ -105,7 +105,10 @@ export function MatchesStep({ draft, onChoose }: Props) {
 
   const heading = (
     <Stack gap="md" padding="xl">
-      <Question title={t(`catalogue.import.matches.${topic}`)} hint={t(`catalogue.import.matches.${topic}Hint`)} />
+      <Question
+        title={t(`catalogue.import.matches.${topic}`)}
+        hint={t(`catalogue.import.matches.${topic}Hint`)}
+      />
       {simple.length > 2 &&
         (['allSame', 'allNew'] as const).map((all) => (
           <Button
@@ -114,7 +117,12 @@ export function MatchesStep({ draft, onChoose }: Props) {
             size="small"
             label={t(`catalogue.import.matches.${all}`, { rest: simple.length })}
             onPress={() =>
-              answer(simple.map(({ row, sakeIds: [id = null] }) => ({ row, sakeId: all === 'allSame' ? id : null })))
+              answer(
+                simple.map(({ row, sakeIds: [id = null] }) => ({
+                  row,
+                  sakeId: all === 'allSame' ? id : null,
+                })),
+              )
             }
           />
         ))}
@@ -132,10 +140,16 @@ export function MatchesStep({ draft, onChoose }: Props) {
           <RestoreOrNot
             sakeId={item}
             restored={restoredIds.includes(item)}
-            onChange={(restored) => onChoose({ restoredIds: without(restoredIds, item).concat(restored ? item : []) })}
+            onChange={(restored) =>
+              onChoose({ restoredIds: without(restoredIds, item).concat(restored ? item : []) })
+            }
           />
         ) : (
-          <SameOrNew question={item} answer={answers.get(item.row) ?? item.answer} onAnswer={(given) => answer([given])} />
+          <SameOrNew
+            question={item}
+            answer={answers.get(item.row) ?? item.answer}
+            onAnswer={(given) => answer([given])}
+          />
         )
       }
     />
@@ -143,5 +157,10 @@ export function MatchesStep({ draft, onChoose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: space.xl, paddingVertical: space.lg, borderTopWidth: 1, borderTopColor: colors.rule },
+  row: {
+    marginHorizontal: space.xl,
+    paddingVertical: space.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.rule,
+  },
 });

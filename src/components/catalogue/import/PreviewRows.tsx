@@ -38,7 +38,9 @@ export function ChangeRow({ change }: { change: PreviewedChange }) {
   const name = localised(change, 'name', locale);
   const after = describeParts(change.after, t, locale, shown);
   const before = change.before && describeParts(change.before, t, locale, shown);
-  const labels = [...new Set([...after.keys(), ...(before?.keys() ?? [])])].filter((label) => before?.get(label) !== after.get(label));
+  const labels = [...new Set([...after.keys(), ...(before?.keys() ?? [])])].filter(
+    (label) => before?.get(label) !== after.get(label),
+  );
   const none = t('catalogue.none');
   return (
     <Stack gap="xs" style={styles.row}>

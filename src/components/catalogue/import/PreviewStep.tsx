@@ -76,8 +76,8 @@ export function PreviewStep({ preview }: { preview: ImportPreview }) {
         ))}
       </Stack>
       {preview.problems.count > 0 && (
-<Callout tone="warning" text={t('catalogue.import.preview.seeProblems')} />
-)}
+        <Callout tone="warning" text={t('catalogue.import.preview.seeProblems')} />
+      )}
       <Row role="tablist" wrap gap="xs" align="stretch">
         {TABS.map((name) => (
           <CountTab
@@ -111,7 +111,8 @@ export function PreviewStep({ preview }: { preview: ImportPreview }) {
           : null
       }
       renderItem={({ item }) => {
-        if ('code' in item) return <RemarkRow remark={item} color={tab === 'problems' ? 'warning' : 'info'} />;
+        if ('code' in item)
+          return <RemarkRow remark={item} color={tab === 'problems' ? 'warning' : 'info'} />;
         return 'offer' in item ? <OfferRow {...item} /> : <ChangeRow change={item} />;
       }}
     />

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { NO_CHOICES, type ImportChoices, type ImportPreview, type MatchQuestion } from '../../../../domain/catalogue/import/types';
 import {
-  MB,
-  SHEET_LIMITS,
-  type Column,
-} from '../../../../domain/catalogue/sheet/types';
+  NO_CHOICES,
+  type ImportChoices,
+  type ImportPreview,
+  type MatchQuestion,
+} from '../../../../domain/catalogue/import/types';
+import { MB, SHEET_LIMITS, type Column } from '../../../../domain/catalogue/sheet/types';
 import type { InputOf } from '../../../../domain/operations';
 import type { Refusal } from '../../../../domain/refusal';
 import { pickFile } from '../../../device/filePicker';
@@ -104,9 +105,7 @@ export function useImport() {
     refusal,
     chooseFile: () => attempt(() => openFile().catch((): Refusal => ({ code: 'file_unreadable' }))),
     chooseTable: (tableName: string) =>
-      draft &&
-      !busy &&
-      attempt(() => read({ file: draft.file, choices: { ...NO_CHOICES, tableName } })),
+      draft && !busy && attempt(() => read({ file: draft.file, choices: { ...NO_CHOICES, tableName } })),
     choose: (change: Partial<ImportChoices>) =>
       update(({ choices }) => ({ choices: { ...choices, ...change } })),
     next: () => draft && attempt(() => advance(draft)),
