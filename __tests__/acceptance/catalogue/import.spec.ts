@@ -30,7 +30,10 @@ test('staff choose a sheet, match its odd columns, and see its problems by row a
   await expect(shown(page, 'Choose the column that holds the sake names')).toBeVisible();
   await page.getByRole('button', { name: 'お品書き' }).click();
   await pick('Japanese name');
-  await page.getByRole('radiogroup', { name: 'Is “徳利の値段” what guests pay?' }).getByRole('radio', { name: 'Yes' }).click();
+  await page
+    .getByRole('radiogroup', { name: 'Is “徳利の値段” what guests pay?' })
+    .getByRole('radio', { name: 'Yes' })
+    .click();
   await pick('180 ml');
   await button(page, 'Done').click();
 
@@ -52,12 +55,16 @@ test('staff choose a sheet, match its odd columns, and see its problems by row a
   ]);
 });
 
-test('an owner keeps round prices, says that a row is the same sake, and restores an archived one', async ({ bar, open }) => {
+test('an owner keeps round prices, says that a row is the same sake, and restores an archived one', async ({
+  bar,
+  open,
+}) => {
   const { sake } = await bar.addSake();
   const { sake: archived } = await bar.addSake({ nameJa: '山眠', nameEn: '', archived: true, onMenu: false });
   const page = await open(await bar.member('admin'), '/staff/import');
   const pick = (name: string) => page.getByRole('radio', { name }).click();
-  const list = '酒名,特定名称,90ml（税込）,在庫,社内コメント\n雪灯 生酒,本醸造,600,,値上げ予定\n山眠,,900,12,';
+  const list =
+    '酒名,特定名称,90ml（税込）,在庫,社内コメント\n雪灯 生酒,本醸造,600,,値上げ予定\n山眠,,900,12,';
   await chooseFile(button(page, 'Choose a file'), 'list.csv', list);
   await expect(shown(page, 'May guests read “社内コメント”?')).toBeVisible();
   await button(page, 'Next').click();
@@ -77,5 +84,8 @@ test('an owner keeps round prices, says that a row is the same sake, and restore
   await expect(shown(page, '0 added, 2 changed')).toBeVisible();
 
   expect(await bar.db.get('sakes', sake.id)).toMatchObject({ designation: 'honjozo', notesJa: sake.notesJa });
-  expect(await readOffer(bar.db, archived.id)).toMatchObject({ onMenu: true, items: [{ priceJpy: 900, stockServings: 12 }] });
+  expect(await readOffer(bar.db, archived.id)).toMatchObject({
+    onMenu: true,
+    items: [{ priceJpy: 900, stockServings: 12 }],
+  });
 });

@@ -60,7 +60,9 @@ test('a formula with no saved result is reported, and one whose result is empty 
   ];
   const { listings, problems } = await read(xlsx({ List: rows }));
   expect(listings.map(({ prices }) => prices)).toEqual([{}, {}, { 90: 800 }, {}, {}]);
-  expect(problems.filter(({ column }) => column)).toMatchObject([2, 3, 6].map((row) => ({ code: 'no_result', row, column: 'Price' })));
+  expect(problems.filter(({ column }) => column)).toMatchObject(
+    [2, 3, 6].map((row) => ({ code: 'no_result', row, column: 'Price' })),
+  );
 });
 
 test('a hidden row is left out and reported, though its merged cell still speaks for the rows below', async () => {

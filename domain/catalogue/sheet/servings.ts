@@ -89,7 +89,8 @@ const ROUNDING_JPY = 10;
 
 const isSamePrice = (taken: Price, other: Price): boolean =>
   taken.price === other.price ||
-  (taken.includesTax !== other.includesTax && Math.abs(taken.price - shownPrice(other.price, { pricesIncludeTax: false })) < ROUNDING_JPY);
+  (taken.includesTax !== other.includesTax &&
+    Math.abs(taken.price - shownPrice(other.price, { pricesIncludeTax: false })) < ROUNDING_JPY);
 
 export function readServings(row: Row, defaultMl: number): SheetServing[] {
   const prices = putFirst(readPrices(row, defaultMl), ({ includesTax }) => includesTax === true);

@@ -51,7 +51,8 @@ export const catalogueImport = {
     includedExample: '¥880 in the sheet is ¥880 on the menu',
     excluded: 'Before tax',
     excludedExample: '¥800 in the sheet is ¥880 on the menu',
-    barAddsTax: 'Your bar is set to add tax to its prices, so ¥600 would become ¥599. An admin can switch to prices that include tax, which keeps them all as written.',
+    barAddsTax:
+      'Your bar is set to add tax to its prices, so ¥600 would become ¥599. An admin can switch to prices that include tax, which keeps them all as written.',
     switch: 'Change how the bar prices',
     size: 'Which size are the prices for?',
     sizeHint: 'Used wherever the sheet doesn’t say.',

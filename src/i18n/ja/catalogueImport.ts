@@ -54,7 +54,8 @@ export const catalogueImport: Japanese<typeof english> = {
     includedExample: '表の¥880は、メニューでも¥880',
     excluded: '税抜',
     excludedExample: '表の¥800は、メニューでは¥880',
-    barAddsTax: 'お店の設定が「税抜価格に消費税を加算」のため、¥600は¥599になります。管理者が税込価格の設定に切り替えると、表のとおりの価格になります。',
+    barAddsTax:
+      'お店の設定が「税抜価格に消費税を加算」のため、¥600は¥599になります。管理者が税込価格の設定に切り替えると、表のとおりの価格になります。',
     switch: 'お店の価格設定を変更',
     size: '何mlの価格ですか？',
     sizeHint: '表にサイズが書かれていない価格に使います。',

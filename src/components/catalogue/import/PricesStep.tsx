@@ -21,7 +21,11 @@ function OfferRoundPrices() {
     <Stack gap="sm">
       <Callout text={t('catalogue.import.prices.barAddsTax')} />
       {isAdmin && (
-        <Button kind="secondary" label={t('catalogue.import.prices.switch')} onPress={() => setSwitching(true)} />
+        <Button
+          kind="secondary"
+          label={t('catalogue.import.prices.switch')}
+          onPress={() => setSwitching(true)}
+        />
       )}
       {switching && <PricingSheet onClose={() => setSwitching(false)} />}
     </Stack>
@@ -38,7 +42,9 @@ export function PricesStep({ draft, onChoose }: Props) {
   const { pricesIncludeTax, servingMl } = draft.choices;
   const columns = chosenColumns(draft);
   const asked = priceQuestionsOf(columns);
-  const someIncludeTax = columns.some(({ field, includesTax }) => field === 'price' && (includesTax ?? pricesIncludeTax));
+  const someIncludeTax = columns.some(
+    ({ field, includesTax }) => field === 'price' && (includesTax ?? pricesIncludeTax),
+  );
   const title = t(`catalogue.import.prices.${asked.tax ? 'tax' : 'taxInHeadings'}`);
   return (
     <Stack gap="xxl" padding="xl">
