@@ -14,14 +14,17 @@ export function businessDayOf(instant: Instant, { dayCutOff }: Pick<BarSettings,
   return japanTime(instant) < dayCutOff ? addDays(date, -1) : date;
 }
 
-/** A visit ends at the next closing time, or at the cut-off if no closing comes first. */
-export function visitEndFor(now: Instant, settings: Pick<BarSettings, 'dayCutOff' | 'weeklyHours'>): Instant {
-  const cutOff = japanInstant(addDays(businessDayOf(now, settings), 1), settings.dayCutOff);
-  const closings = [-1, 0, 1].flatMap((offset) => {
+/** The closing times of the hours that begin yesterday, today and tomorrow. */
+export const closingsAround = (now: Instant, { weeklyHours }: Pick<BarSettings, 'weeklyHours'>): Instant[] =>
+  [-1, 0, 1].flatMap((offset) => {
     const date = addDays(japanDate(now), offset);
-    const hours = settings.weeklyHours[weekdayOf(date)];
+    const hours = weeklyHours[weekdayOf(date)];
     if (!hours) return [];
     return japanInstant(hours.closes <= hours.opens ? addDays(date, 1) : date, hours.closes);
   });
-  return Math.min(cutOff, ...closings.filter((closing) => closing > now));
+
+/** A visit ends at the next closing time, or at the cut-off if no closing comes first. */
+export function visitEndFor(now: Instant, settings: Pick<BarSettings, 'dayCutOff' | 'weeklyHours'>): Instant {
+  const cutOff = japanInstant(addDays(businessDayOf(now, settings), 1), settings.dayCutOff);
+  return Math.min(cutOff, ...closingsAround(now, settings).filter((closing) => closing > now));
 }

@@ -1,8 +1,9 @@
 import { string } from 'yup';
 import { hasRepeats } from '../lists';
-import { clockTime, list, shape, text, typed } from '../schema';
+import { clockTime, list, shape, text, typed, whole } from '../schema';
 
 const MAX_SEATS = 100;
+const MAX_LAST_ORDERS_MINUTES = 180;
 
 export const seatName = () => text(1, 20);
 
@@ -29,5 +30,6 @@ export const settingsForm = shape({
     skipAbsent: true,
     test: (seats) => !hasRepeats(seats),
   }),
+  lastOrdersMinutes: whole(0, MAX_LAST_ORDERS_MINUTES),
   dayCutOff: typedTime(),
 });

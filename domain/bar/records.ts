@@ -17,6 +17,8 @@ export interface BarSettings {
   seats: string[];
   /** When one business day becomes the next. */
   dayCutOff: ClockTime;
+  /** How long before closing guests' ordering stops. With none, the bar calls no last orders. */
+  lastOrdersMinutes: number;
 }
 
 export type BarCard = Pick<BarSettings, 'name' | 'address' | 'contact'>;
@@ -29,6 +31,7 @@ export const DEFAULT_SETTINGS: BarSettings = {
   weeklyHours: [null, null, null, null, null, null, null],
   seats: [],
   dayCutOff: '05:00',
+  lastOrdersMinutes: 0,
 };
 
 export interface BarCollections {

@@ -1,3 +1,4 @@
+import type { Instant } from '../time';
 import { offerOn } from './offers';
 import { wareOn, type Portion, type Pour, type Shelves } from './portions';
 import type { Offer } from './records';
@@ -44,6 +45,37 @@ export const takeStock = <Stock extends Shelves>(shelves: Stock, draws: readonly
   moved(shelves, draws, -1);
 export const returnStock = <Stock extends Shelves>(shelves: Stock, draws: readonly Draw[]): Stock =>
   moved(shelves, draws, 1);
+
+const withOffers = <Stock extends Shelves>(
+  shelves: Stock,
+  sakeIds: readonly string[],
+  change: (offer: Offer) => Offer,
+): Stock =>
+  sakeIds.reduce((current, sakeId) => {
+    const offer = offerOn(current, sakeId);
+    const changed = offer && change(offer);
+    return changed === offer ? current : { ...current, offers: { ...current.offers, [sakeId]: changed } };
+  }, shelves);
+
+/** Leaves none of these sakes, in any size, and none of these items. */
+export const withNoneOf = (shelves: Shelves, ids: readonly string[]): Shelves => ({
+  ...withOffers(shelves, ids, (offer) => ({ ...withStock(offer, null, 0), stockMl: offer.stockMl && 0 })),
+  ...(ids.some((id) => wareOn(shelves, id)) && {
+    wares: shelves.wares.map((ware) =>
+      ware.kind === 'item' && ids.includes(ware.id) ? { ...ware, stock: 0 } : ware,
+    ),
+  }),
+});
+
+/** The first pour opens the bottle of a sake that is counted in millilitres. */
+export const withBottlesOpened = <Stock extends Shelves>(
+  shelves: Stock,
+  sakeIds: readonly string[],
+  now: Instant,
+): Stock =>
+  withOffers(shelves, sakeIds, (offer) =>
+    offer.stockMl !== null && offer.openedAt === null ? { ...offer, openedAt: now } : offer,
+  );
 
 /** Null if the sake cannot be poured at all. */
 export function yieldOf(shelves: Shelves, pour: Pour): number | null {

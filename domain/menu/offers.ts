@@ -27,7 +27,15 @@ export const servingList = () =>
 export const offerOn = ({ offers }: Pick<Menu, 'offers'>, sakeId: string): Offer | undefined =>
   Object.hasOwn(offers, sakeId) ? offers[sakeId] : undefined;
 
-export const emptyOffer = (sakeId: string): Offer => ({ sakeId, onMenu: false, stockMl: null, items: [] });
+export const emptyOffer = (sakeId: string): Offer => ({
+  sakeId,
+  onMenu: false,
+  stockMl: null,
+  items: [],
+  housePick: false,
+  listedAt: null,
+  openedAt: null,
+});
 
 /**
  * Replaces the sizes and prices and keeps the live stock. A serving continues the item of the same id, or else the

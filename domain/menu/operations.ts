@@ -33,6 +33,8 @@ export const menuOperations = {
     result: returns(),
   },
   setOnMenu: { access: 'staff', input: shape({ sakeId: id(), onMenu: flag() }), result: returns() },
+  setHousePick: { access: 'staff', input: shape({ sakeId: id(), housePick: flag() }), result: returns() },
+  openBottle: { access: 'staff', input: shape({ editId: id(), sakeId: id() }), result: returns() },
   pauseOrdering: { access: 'staff', input: shape({ paused: flag() }), result: returns() },
   saveFlight: { access: 'staff', input: flightForm.shape({ id: id() }), result: returns() },
   saveItem: {

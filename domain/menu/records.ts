@@ -1,4 +1,5 @@
 import type { Bilingual } from '../language';
+import type { Instant } from '../time';
 
 export interface MenuItem {
   id: string;
@@ -16,6 +17,11 @@ export interface Offer {
   /** When set, every size draws on these millilitres and each `stockServings` follows from them. */
   stockMl: number | null;
   items: MenuItem[];
+  housePick: boolean;
+  /** When it first went on the menu. */
+  listedAt: Instant | null;
+  /** When the bottle now being poured was opened. */
+  openedAt: Instant | null;
 }
 
 export const ITEM_PICTURES = [

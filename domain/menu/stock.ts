@@ -1,5 +1,6 @@
 import { refuse } from '../refusal';
 import type { Offer } from './records';
+import { isInStock } from './servings';
 
 export const MAX_STOCK_SERVINGS = 9999;
 export const MAX_STOCK_ML = 999_999;
@@ -35,7 +36,9 @@ export function editStock(offer: Offer, { menuItemId, delta, expected }: StockEd
   const most = menuItemId === null ? MAX_STOCK_ML : MAX_STOCK_SERVINGS;
   if (left + delta < 0) refuse('stock_too_low', { left });
   if (delta > 0 && left + delta > most) refuse('stock_too_high', { most });
-  return withStock(offer, menuItemId, left + delta);
+  // What comes in after the last glass has gone is a new bottle.
+  const openedAt = offer.items.some(isInStock) ? offer.openedAt : null;
+  return withStock({ ...offer, openedAt }, menuItemId, left + delta);
 }
 
 /**

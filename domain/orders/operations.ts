@@ -2,7 +2,7 @@ import { seatName } from '../bar/forms';
 import { TEMPERATURES } from '../catalogue/vocabulary';
 import { MAX_FLIGHT_SAKES } from '../menu/records';
 import { returns, type OperationTable } from '../operation';
-import { choice, id, list, shape, text, whole } from '../schema';
+import { choice, flag, id, list, shape, text, whole } from '../schema';
 import { MAX_LINES, MAX_QTY, type Order } from './records';
 
 export type OrderRefusal =
@@ -11,6 +11,9 @@ export type OrderRefusal =
   | 'price_changed'
   | 'temperature_unavailable'
   | 'ordering_paused'
+  | 'past_last_orders'
+  | 'too_much_unserved'
+  | 'tab_closed'
   | 'order_cancelled'
   | 'order_written_off'
   | 'order_not_ready'
@@ -29,6 +32,9 @@ export const MAX_REASON = 200;
 export const orderNoteForm = shape({ note: text(0, MAX_ORDER_NOTE) });
 export const reasonForm = shape({ reason: text(1, MAX_REASON) });
 
+/** The sakes and wares that the bar has run out of, which must not go back on sale. */
+const soldOutIds = () => list(id(), 0, MAX_LINES * MAX_FLIGHT_SAKES).optional();
+
 const cartLine = shape({
   menuItemId: id(),
   sakeIds: list(id(), 0, MAX_FLIGHT_SAKES),
@@ -41,12 +47,20 @@ const cart = {
   note: text(0, MAX_ORDER_NOTE),
   expectedTotalJpy: whole(0, Number.MAX_SAFE_INTEGER),
 };
+/** `served` says that it is on the table already. */
+const spokenCart = { ...cart, served: flag().optional() };
 
 export const orderOperations = {
   placeOrder: { access: 'guest', input: shape(cart), result: returns<Placement>() },
+  /** Always starts a party of its own, whoever else is or was at that seat. */
   placeWalkInOrder: {
     access: 'staff',
-    input: shape({ ...cart, seat: seatName().nullable() }),
+    input: shape({ ...spokenCart, seat: seatName().nullable() }),
+    result: returns<Placement>(),
+  },
+  placeTabOrder: {
+    access: 'staff',
+    input: shape({ ...spokenCart, holderId: id() }),
     result: returns<Placement>(),
   },
   advanceOrder: {
@@ -54,10 +68,17 @@ export const orderOperations = {
     input: shape({ orderId: id(), to: choice(['ready', 'served'] as const) }),
     result: returns(),
   },
+  /** Ready and Served in one commit, with one notification. */
+  serveAtOnce: { access: 'staff', input: shape({ orderId: id() }), result: returns() },
   /** Staff must give a reason. A guest cancelling their own order sends an empty one. */
   cancelOrder: {
     access: 'guest',
-    input: shape({ orderId: id(), reason: text(0, MAX_REASON) }),
+    input: shape({ orderId: id(), reason: text(0, MAX_REASON), soldOutIds: soldOutIds() }),
+    result: returns(),
+  },
+  dismissCancellation: {
+    access: 'guest',
+    input: shape({ orderId: id(), side: choice(['guest', 'staff'] as const) }),
     result: returns(),
   },
 } satisfies OperationTable;

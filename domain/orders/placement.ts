@@ -1,13 +1,13 @@
 import { latinName } from '../catalogue/names';
 import type { Sake } from '../catalogue/records';
 import { localised, type Bilingual, type Locale } from '../language';
-import { shortOf, takeStock } from '../menu/draws';
+import { shortOf, takeStock, withBottlesOpened } from '../menu/draws';
 import { portionOf, wareOn } from '../menu/portions';
 import { COVER_ID, type Menu } from '../menu/records';
 import { refuse } from '../refusal';
 import { withCoversCharged } from '../visits/covers';
 import type { Visit } from '../visits/records';
-import { coverDue, coversIn, type RequestedLine } from './lines';
+import { coverDue, coversIn, sakeIdsOf, type RequestedLine } from './lines';
 import type { Order, OrderLine } from './records';
 import { totalsOf } from './totals';
 
@@ -17,6 +17,7 @@ export interface OrderRequest {
   note: string;
   /** The total that the guest saw. */
   expectedTotalJpy: number;
+  spoken?: boolean;
 }
 
 /** The bar at the moment of ordering, with the number that comes next. */
@@ -82,12 +83,13 @@ function refuseAny(code: 'sold_out' | 'temperature_unavailable', lines: Named[])
  * The menu and the visit come back the very same if nothing in them changed.
  */
 export function decideOrder(
-  { orderId, lines: requested, note, expectedTotalJpy }: OrderRequest,
+  { orderId, lines: requested, note, expectedTotalJpy, spoken = false }: OrderRequest,
   visit: Visit,
   bar: BarState,
 ): { order: Order; menu: Menu; visit: Visit } {
   const { menu, sakes, seats, ...stamp } = bar;
-  if (visit.seat === null && seats.length > 0) refuse('seat_required');
+  // Staff know where a guest who spoke to them is, even one who has chosen no seat.
+  if (!spoken && visit.seat === null && seats.length > 0) refuse('seat_required');
   if (requested.some(({ menuItemId }) => menuItemId === COVER_ID)) refuse('invalid_input');
   const named = [...requested, ...coverDue(menu, visit.covers)].map((line, index) =>
     lineFor(bar, line, { id: `${orderId}-${index + 1}`, orderId }),
@@ -101,7 +103,7 @@ export function decideOrder(
   if (totals.totalJpy !== expectedTotalJpy) refuse('price_changed', { totalJpy: totals.totalJpy });
 
   return {
-    menu: takeStock(menu, lines),
+    menu: withBottlesOpened(takeStock(menu, lines), sakeIdsOf(lines), stamp.createdAt),
     visit: withCoversCharged(visit, coversIn(lines)),
     order: {
       id: orderId,
@@ -110,6 +112,7 @@ export function decideOrder(
       visitId: visit.id,
       seat: visit.seat,
       walkIn: visit.userId === null,
+      spoken,
       firstVisit: visit.firstVisit,
       lines,
       pricesIncludeTax: menu.pricesIncludeTax,
@@ -119,6 +122,7 @@ export function decideOrder(
       paymentStatus: 'unpaid',
       paymentRef: null,
       cancelReason: null,
+      cancellationUnseenBy: null,
       open: true,
       readyAt: null,
       servedAt: null,

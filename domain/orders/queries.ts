@@ -5,3 +5,4 @@ export const openOrders = defineQuery('orders', { match: ['open'] });
 export const openOrdersOfGuest = defineQuery('orders', { match: ['userId', 'open'] });
 export const openOrdersOfVisit = defineQuery('orders', { match: ['visitId', 'open'] });
 export const ordersOfDay = defineQuery('orders', { match: ['businessDay'] });
+export const unseenCancellations = defineQuery('orders', { match: ['cancellationUnseenBy'] });

@@ -10,6 +10,8 @@ type PaymentStatus = 'unpaid' | 'paid' | 'failed' | 'refunded';
 
 export const MAX_QTY = 5;
 export const MAX_LINES = 20;
+/** The most glasses and dishes that one guest may be waiting for: as many as the largest order. */
+export const MAX_UNSERVED = MAX_QTY * MAX_LINES;
 
 export interface OrderedPour extends Pour {
   nameSnapshot: Bilingual<'name'>;
@@ -47,6 +49,8 @@ export interface Order extends Totals, Pricing {
   visitId: string;
   seat: string | null;
   walkIn: boolean;
+  /** Staff took it down, for a walk-in or for a guest with the app. */
+  spoken: boolean;
   firstVisit: boolean;
   lines: OrderLine[];
   /** Off the total, so it includes tax. */
@@ -57,6 +61,8 @@ export interface Order extends Totals, Pricing {
   /** The gateway's reference, or the id that the phone gave a counter payment. */
   paymentRef: string | null;
   cancelReason: string | null;
+  /** The side that did not cancel it, until they have dismissed the news. */
+  cancellationUnseenBy: 'guest' | 'staff' | null;
   /** Still to be served or paid. Stored, so that the board is one query. */
   open: boolean;
   createdAt: Instant;
@@ -71,8 +77,14 @@ export interface Order extends Totals, Pricing {
   refund: Adjustment | null;
 }
 
+export interface OrderCounter {
+  lastNumber: number;
+  /** How much guests have ordered that day, under keys too short to name anyone. */
+  tallies?: Record<string, number>;
+}
+
 export interface OrderCollections {
   orders: Order;
   /** By business day. */
-  orderCounters: { lastNumber: number };
+  orderCounters: OrderCounter;
 }

@@ -13,8 +13,14 @@ export function advanced(order: Order, to: 'ready' | 'served', now: Instant): Or
   return { ...order, status: 'served', servedAt: now };
 }
 
+export const servedAtOnce = (order: Order, now: Instant): Order =>
+  advanced(advanced(order, 'ready', now), 'served', now);
+
+/** Only the bar's reasons are kept, so an order without one was cancelled by its guest. */
 export function cancelled(order: Order, cancelReason: string | null, now: Instant): Order {
   if (order.status === 'cancelled') return order;
   if (order.status !== 'in_preparation') refuse('too_late_to_cancel');
-  return { ...order, status: 'cancelled', cancelReason, cancelledAt: now, open: false };
+  const guest = order.userId === null ? null : 'guest';
+  const cancellationUnseenBy = cancelReason === null ? 'staff' : guest;
+  return { ...order, status: 'cancelled', cancelReason, cancellationUnseenBy, cancelledAt: now, open: false };
 }

@@ -5,6 +5,7 @@ import { isActive, type Visit } from './records';
 
 /** One visit as staff see it: who, where, and what is still open. */
 export interface Party extends Pick<Order, 'visitId' | 'seat' | 'guestName' | 'walkIn'> {
+  holderId: string;
   /** Null once the visit has ended and only its open orders remain. */
   visit: Visit | null;
   since: Instant;
@@ -22,7 +23,7 @@ export function partiesOf(
   const oldestFirst = [...openOrders].sort((a, b) => a.createdAt - b.createdAt || a.number - b.number);
   const billOf = (holderId: string) => {
     const orders = oldestFirst.filter((order) => holderIdOf(order) === holderId);
-    return { orders, tab: tabOf(orders) };
+    return { holderId, orders, tab: tabOf(orders) };
   };
   const placeOf = ({ seat }: Visit) => (seat === null ? -1 : seats.indexOf(seat));
 

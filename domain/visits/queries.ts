@@ -2,4 +2,3 @@ import { defineQuery } from '../query';
 
 /** Checking out moves `endsAt` to that moment, so the visits that end after now are the active ones. */
 export const visitsByEnd = defineQuery('visits', { sort: { endsAt: 'asc' } });
-export const visitsAtSeat = defineQuery('visits', { match: ['seat', 'userId', 'status'] });

@@ -129,3 +129,13 @@ test('numbers run on past midnight, and start again at the cut-off', async () =>
   }
   expect(numbers).toEqual(['2026-01-31 #1', '2026-01-31 #2', '2026-01-31 #3', '2026-02-01 #1']);
 });
+
+test('a guest can wait for 100 glasses and no more, until some are served', async () => {
+  const [thirsty, { item }] = await Promise.all([bar.member(), bar.addSake({ stockMl: 20_000 })]);
+  await bar.seat(thirsty);
+  const first = await place(thirsty, ...Array(19).fill([item, 5]));
+  await place(thirsty, [item, 5]);
+  expect(verdictOf(await thirsty.call('placeOrder', cartOf(item)))).toBe('too_much_unserved');
+  await staff.ok('serveAtOnce', { orderId: first.id });
+  expect(verdictOf(await thirsty.call('placeOrder', cartOf(item)))).toBe('ok');
+});

@@ -53,6 +53,35 @@ test('staff must say why they cancel', async () => {
   expect(await stored()).toMatchObject({ cancelReason: 'Corked' });
 });
 
+test('serving at once passes through Ready, and a repeat changes nothing', async () => {
+  await staff.ok('serveAtOnce', { orderId: order.id });
+  const served = (await stored())!;
+  expect(served).toMatchObject({ status: 'served', readyAt: served.servedAt, servedAt: expect.any(Number) });
+  await staff.ok('serveAtOnce', { orderId: order.id });
+  expect(await stored()).toEqual(served);
+  expect(await history()).toHaveLength(1);
+});
+
+test.each(['guest', 'staff'] as const)(
+  'a cancellation stays news to the %s side until that side dismisses it',
+  async (side) => {
+    const [told, canceller] = side === 'guest' ? [guest, staff] : [staff, guest];
+    const dismiss = (by: Member) => by.call('dismissCancellation', { orderId: order.id, side });
+    await cancel(canceller, 'Corked');
+    expect((await dismiss(canceller)).ok).toBe(false);
+    expect(await stored()).toMatchObject({ cancellationUnseenBy: side });
+    await dismiss(told);
+    expect(await stored()).toMatchObject({ cancellationUnseenBy: null });
+  },
+);
+
+test('what staff cancel as run out does not go back on sale, and a guest cannot say that it has', async () => {
+  const input = { orderId: order.id, reason: 'We’ve run out', soldOutIds: [item.sakeId] };
+  expect(verdictOf(await guest.call('cancelOrder', input))).toBe('forbidden');
+  await staff.ok('cancelOrder', input);
+  expect(await servingsLeft(bar, item)).toBe(0);
+});
+
 test('nobody cancels an order that is Ready', async () => {
   await advance('ready');
   expect([await cancel(guest), await cancel(staff, 'Late')]).toEqual([

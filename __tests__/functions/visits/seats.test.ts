@@ -10,7 +10,7 @@ import {
 } from '../../../dev/harness/service';
 import { DEFAULT_SETTINGS } from '../../../domain/bar/records';
 import type { MenuItem } from '../../../domain/menu/records';
-import { DAY, japanInstant, MINUTE } from '../../../domain/time';
+import { japanInstant, MINUTE } from '../../../domain/time';
 import { readSettings } from '../../../functions/src/bar/settings';
 
 const NOW = japanInstant('2027-01-08', '19:00');
@@ -120,7 +120,11 @@ describe('calling staff', () => {
 describe('a walk-in', () => {
   test("shares the guests' numbers and stock, keeps one tab, and frees the seat on paying", async () => {
     const { number } = await place(guest, item);
-    const rounds = await atOnce(2, () => walkIn('Counter 1'));
+    const first = await walkIn('Counter 1');
+    const rounds = [
+      first,
+      (await staff.ok('placeTabOrder', { ...cartOf(item), holderId: first.visitId })).order,
+    ];
     expect(new Set(rounds.map((order) => order.number))).toEqual(new Set([number + 1, number + 2]));
     const { visitId } = rounds[0]!;
     expect(rounds[1]).toMatchObject({ walkIn: true, userId: null, visitId });
@@ -133,9 +137,8 @@ describe('a walk-in', () => {
     expect([(await visit(visitId)).status, (await visit()).status]).toEqual(['ended', 'active']);
   });
 
-  test("does not inherit last night's tab, which stays open", async () => {
+  test('never joins the tab of whoever is or was at that seat, which stays open', async () => {
     const unpaid = await walkIn('Counter 2');
-    bar.setClock(NOW + DAY);
     expect((await walkIn('Counter 2')).visitId).not.toBe(unpaid.visitId);
     expect(await bar.db.get('orders', unpaid.id)).toMatchObject({ open: true });
   });

@@ -1,6 +1,6 @@
-import { pauseOrdering, setOnMenu } from './availability';
+import { pauseOrdering, setHousePick, setOnMenu } from './availability';
 import { switchPricing } from './pricing';
-import { adjustStock, setStockUnit } from './stock';
+import { adjustStock, openBottle, setStockUnit } from './stock';
 import {
   deleteCategory,
   deleteWare,
@@ -14,7 +14,9 @@ import {
 export const menuHandlers = {
   adjustStock,
   setStockUnit,
+  openBottle,
   setOnMenu,
+  setHousePick,
   pauseOrdering,
   saveFlight,
   saveItem,

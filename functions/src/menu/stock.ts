@@ -24,3 +24,7 @@ export const adjustStock = atomic('adjustStock', (input, { tx }) =>
 export const setStockUnit = atomic('setStockUnit', (input, { tx }) =>
   editOnce(tx, input, (offer) => switchStockUnit(offer, input.stockMl)),
 );
+
+export const openBottle = atomic('openBottle', (input, { tx, now }) =>
+  editOnce(tx, input, (offer) => ({ ...offer, openedAt: now })),
+);

@@ -1,4 +1,12 @@
-import { placeOrder, placeWalkInOrder } from './place';
-import { advanceOrder, cancelOrder } from './transitions';
+import { placeOrder, placeTabOrder, placeWalkInOrder } from './place';
+import { advanceOrder, cancelOrder, dismissCancellation, serveAtOnce } from './transitions';
 
-export const orderHandlers = { placeOrder, placeWalkInOrder, advanceOrder, cancelOrder };
+export const orderHandlers = {
+  placeOrder,
+  placeWalkInOrder,
+  placeTabOrder,
+  advanceOrder,
+  serveAtOnce,
+  cancelOrder,
+  dismissCancellation,
+};

@@ -1,5 +1,5 @@
 import { CURRENT } from '../../../domain/collections';
-import { returnStock, type Draw } from '../../../domain/menu/draws';
+import { returnStock, withNoneOf, type Draw } from '../../../domain/menu/draws';
 import { sakeIdsOf } from '../../../domain/orders/lines';
 import type { Order } from '../../../domain/orders/records';
 import { refuse } from '../../../domain/refusal';
@@ -24,14 +24,19 @@ export function flagForCounter(tx: Transaction, orders: readonly Order[], now: I
   }
 }
 
-/** Returns what these lines drew, also to a sake that has since left the menu. */
-export async function restock(tx: Transaction, lines: readonly Draw[]): Promise<void> {
+/** Returns what these lines drew, also to a sake that has since left the menu. What has run out ends at none. */
+export async function restock(
+  tx: Transaction,
+  lines: readonly Draw[],
+  soldOutIds: readonly string[] = [],
+): Promise<void> {
   const [menu, found] = await Promise.all([
     readMenu(tx),
     Promise.all(sakeIdsOf(lines).map((sakeId) => readOffer(tx, sakeId))),
   ]);
   const drawnOn = Object.fromEntries(found.flatMap((offer) => (offer ? [[offer.sakeId, offer]] : [])));
-  const { offers, wares } = returnStock({ offers: drawnOn, wares: menu.wares }, lines);
+  const returned = returnStock({ offers: drawnOn, wares: menu.wares }, lines);
+  const { offers, wares } = withNoneOf(returned, soldOutIds);
   if (wares !== menu.wares) tx.set('menu', CURRENT, { ...menu, wares });
   await writeOffers(tx, Object.values(offers));
 }

@@ -1,34 +1,69 @@
-import { advanced, cancelled } from '../../../domain/orders/transitions';
+import type { Order } from '../../../domain/orders/records';
+import { advanced, cancelled, servedAtOnce } from '../../../domain/orders/transitions';
 import { refuse } from '../../../domain/refusal';
-import { confirmedRole } from '../core/access';
+import type { Instant } from '../../../domain/time';
+import { checkRecord, confirmedRole } from '../core/access';
 import { atomic } from '../core/handler';
+import type { Services } from '../core/services';
+import type { Transaction } from '../database';
 import { recordServed } from '../journal/progress';
 import { announceOrder } from '../notices/announce';
 import { closeTabAfter } from '../visits/tabs';
 import { checkOwner, readOrder, restock } from './store';
 
-export const advanceOrder = atomic('advanceOrder', async ({ orderId, to }, { tx, services, now }) => {
-  const before = await readOrder(tx, orderId);
-  const order = advanced(before, to, now);
+interface Context {
+  tx: Transaction;
+  services: Services;
+  now: Instant;
+}
+
+/** Stores an order's advance with all that follows from it, unless it had got that far already. */
+export async function storeAdvance(
+  before: Order,
+  order: Order,
+  { tx, services, now }: Context,
+): Promise<null> {
   if (order === before) return null;
-  tx.set('orders', orderId, order);
+  tx.set('orders', order.id, order);
   announceOrder(tx, services, order);
-  if (to === 'served') await recordServed(tx, order, now);
+  if (order.status === 'served') await recordServed(tx, order, now);
   return null;
+}
+
+export const advanceOrder = atomic('advanceOrder', async ({ orderId, to }, context) => {
+  const order = await readOrder(context.tx, orderId);
+  return storeAdvance(order, advanced(order, to, context.now), context);
+});
+
+export const serveAtOnce = atomic('serveAtOnce', async ({ orderId }, context) => {
+  const order = await readOrder(context.tx, orderId);
+  return storeAdvance(order, servedAtOnce(order, context.now), context);
 });
 
 export const cancelOrder = atomic(
   'cancelOrder',
-  async ({ orderId, reason }, { tx, services, caller, now }) => {
+  async ({ orderId, reason, soldOutIds = [] }, { tx, services, caller, now }) => {
     const [before, role] = await Promise.all([readOrder(tx, orderId), confirmedRole(tx, caller)]);
     if (role === 'guest') checkOwner(before, caller.userId);
+    if (role === 'guest' && soldOutIds.length > 0) refuse('forbidden');
     if (before.userId !== caller.userId && !reason) refuse('reason_required');
-    // Only the bar's reasons are kept, so an order without one was cancelled by its guest.
     const order = cancelled(before, (role !== 'guest' && reason) || null, now);
     if (order === before) return null;
     tx.set('orders', orderId, order);
     announceOrder(tx, services, order);
-    await Promise.all([restock(tx, order.lines), closeTabAfter(tx, order, now)]);
+    await Promise.all([restock(tx, order.lines, soldOutIds), closeTabAfter(tx, order, now)]);
+    return null;
+  },
+);
+
+export const dismissCancellation = atomic(
+  'dismissCancellation',
+  async ({ orderId, side }, { tx, caller }) => {
+    if (side === 'staff') await checkRecord(tx, caller, 'staff');
+    const order = await readOrder(tx, orderId);
+    if (side === 'guest') checkOwner(order, caller.userId);
+    if (order.cancellationUnseenBy === side)
+      tx.set('orders', orderId, { ...order, cancellationUnseenBy: null });
     return null;
   },
 );

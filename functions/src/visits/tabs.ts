@@ -6,23 +6,14 @@ import { refuse } from '../../../domain/refusal';
 import type { Instant } from '../../../domain/time';
 import { withoutCall } from '../../../domain/visits/calls';
 import { ended, startVisit } from '../../../domain/visits/lifecycle';
-import { visitsAtSeat } from '../../../domain/visits/queries';
 import { isActive, type Visit } from '../../../domain/visits/records';
 import { readSettings } from '../bar/settings';
 import type { Transaction } from '../database';
 
-/** A walk-in's orders share the tab that is open at their seat. Without a seat, each order is its own tab. */
-export async function walkInVisit(tx: Transaction, seat: string | null, now: Instant): Promise<Visit> {
-  const [settings, earlier] = await Promise.all([
-    readSettings(tx),
-    seat === null ? [] : tx.list(visitsAtSeat({ seat, userId: null, status: 'active' })),
-  ]);
-  const current = earlier.find((visit) => isActive(visit, now));
-  if (current) return current;
+export async function startWalkIn(tx: Transaction, seat: string | null, now: Instant): Promise<Visit> {
+  const settings = await readSettings(tx);
+  if (seat === null && settings.seats.length > 0) refuse('seat_required');
   if (seat !== null && !settings.seats.includes(seat)) refuse('unknown_seat');
-
-  // Marking the lapsed ones keeps the query above from growing night by night.
-  earlier.forEach((lapsed) => tx.set('visits', lapsed.holderId, ended(lapsed, now)));
   const arrival = { id: randomUUID(), userId: null, guestName: null, seat, firstVisit: false };
   const visit = startVisit(arrival, settings, now);
   tx.set('visits', visit.holderId, visit);
@@ -32,6 +23,12 @@ export async function walkInVisit(tx: Transaction, seat: string | null, now: Ins
 /** A guest's tab includes whatever their earlier visits left open. */
 export const readTab = (tx: Transaction, { id: visitId, userId }: Visit): Promise<Order[]> =>
   tx.list(userId ? openOrdersOfGuest({ userId, open: true }) : openOrdersOfVisit({ visitId, open: true }));
+
+/** The visit of a party that is seated, or that has stayed past closing with its tab open. */
+export async function readRunningVisit(tx: Transaction, holderId: string, now: Instant): Promise<Visit> {
+  const visit = (await tx.get('visits', holderId)) ?? refuse('tab_closed');
+  return isActive(visit, now) || (await readTab(tx, visit)).length > 0 ? visit : refuse('tab_closed');
+}
 
 /** If this was its tab's last open order, a walk-in's seat is free and a guest's call for the bill is done. */
 export async function closeTabAfter(tx: Transaction, order: Order, now: Instant): Promise<void> {

@@ -64,6 +64,9 @@ export const bar = {
     opens: 'Opens',
     closes: 'Closes',
     copyHours: 'Use {{day}}’s hours for every open day',
+    lastOrders: 'Last orders: minutes before closing',
+    lastOrdersHint:
+      'Guests are told 15 minutes ahead, and then only staff can order. Leave it at 0 to take orders until closing.',
     cutOff: 'The business day changes at',
     cutOffHint: 'Order numbers and reports start afresh then. Choose a time when you’re always closed.',
     seats: 'Seats',

@@ -144,6 +144,10 @@ export const orders = {
     price_changed: 'A price has just changed, so nothing was ordered. Please check the new total.',
     temperature_unavailable: 'That temperature is no longer offered for {{namesEn}}. Please choose another.',
     ordering_paused: 'The bar has paused ordering. Please try again shortly, or ask the staff.',
+    past_last_orders: 'Last orders have been taken for tonight. Please ask the staff if you need anything.',
+    too_much_unserved:
+      'You can have up to {{most}} glasses and dishes on their way at once, so nothing was ordered.',
+    tab_closed: 'That party has paid and left, so nothing was ordered. Please choose who this is for.',
     order_cancelled: 'This order has been cancelled.',
     order_written_off: 'This order has been written off.',
     order_not_ready: 'This order is still in preparation.',

@@ -65,6 +65,9 @@ export const bar: Japanese<typeof english> = {
     opens: '開店',
     closes: '閉店',
     copyHours: '{{day}}の時間をすべての営業日に適用',
+    lastOrders: 'ラストオーダー（閉店の何分前）',
+    lastOrdersHint:
+      '15分前にお客様へお知らせし、以降はスタッフのみ注文できます。0のままなら閉店まで受け付けます。',
     cutOff: '営業日の切り替え時刻',
     cutOffHint: '注文番号と日報がこの時刻で切り替わります。必ず閉店している時刻にしてください。',
     seats: '席',

@@ -139,6 +139,10 @@ export const orders: Japanese<typeof english> = {
       '{{namesJa}}は、ご指定の温度でご用意できなくなりました。別の温度をお選びください。',
     ordering_paused:
       'ただいま注文の受付を一時停止しています。少しお待ちいただくか、スタッフにお声がけください。',
+    past_last_orders: '本日のラストオーダーは終了しました。ご用の際はスタッフにお声がけください。',
+    too_much_unserved: '提供前のご注文は合わせて{{most}}点までのため、ご注文は確定していません。',
+    tab_closed:
+      'このお客様は会計を終えて退店されたため、注文は確定していません。お客様を選び直してください。',
     order_cancelled: 'この注文はキャンセルされています。',
     order_written_off: 'この注文は損失処理されています。',
     order_not_ready: 'この注文はまだ準備中です。',

@@ -11,6 +11,7 @@ import {
   Button,
   Callout,
   FormField,
+  FormNumberField,
   Loadable,
   RefusalNote,
   Screen,
@@ -106,6 +107,14 @@ export default function BarSettingsScreen() {
         <Section title={t('bar.settings.hours')}>
           <Text variant="small">{`${t('bar.settings.hoursHint')} ${t('common.timeHint')}`}</Text>
           <HoursEditor form={form} />
+          <FormNumberField
+            control={control}
+            name="lastOrdersMinutes"
+            label={t('bar.settings.lastOrders')}
+            hint={t('bar.settings.lastOrdersHint')}
+            inputMode="numeric"
+            selectTextOnFocus
+          />
           <FormField
             control={control}
             name="dayCutOff"
