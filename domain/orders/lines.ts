@@ -2,7 +2,7 @@ import { portionOf, type MenuChoice, type Portion, type Shelves } from '../menu/
 import { COVER_ID } from '../menu/records';
 import { sumOf } from '../numbers';
 import type { Covers } from '../visits/records';
-import type { OrderLine } from './records';
+import type { Order, OrderLine } from './records';
 
 /** All that the server accepts of a line: it does the pricing itself. */
 export interface RequestedLine extends MenuChoice, Pick<OrderLine, 'qty' | 'temperature'> {}
@@ -21,3 +21,6 @@ export function coverDue(shelves: Shelves, { heads, charged }: Covers): (Request
 
 export const coversIn = (lines: readonly OrderLine[]): number =>
   sumOf(lines, ({ kind, qty }) => (kind === 'cover' ? qty : 0));
+
+export const flightsOf = ({ lines, status }: Order): OrderLine[] =>
+  status === 'cancelled' ? [] : lines.filter(({ kind }) => kind === 'flight');

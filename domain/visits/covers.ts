@@ -1,6 +1,12 @@
+import type { Menu } from '../menu/records';
+import { coverOn } from '../menu/wares';
 import type { Covers, Visit } from './records';
 
 export const NO_COVERS: Covers = { heads: 0, charged: 0 };
+
+/** A guest owes only a cover that they were told of at check-in, and coming back the same day adds no second. */
+export const coversOnArrival = (menu: Menu, earlierToday: Visit | undefined): Covers =>
+  earlierToday?.covers ?? { heads: coverOn(menu) ? 1 : 0, charged: 0 };
 
 export const withCoversCharged = (visit: Visit, more: number): Visit =>
   more === 0 ? visit : { ...visit, covers: { ...visit.covers, charged: visit.covers.charged + more } };

@@ -6,6 +6,7 @@ import CheckInScreen from '../screens/CheckInScreen';
 import ChooseSeatScreen from '../screens/ChooseSeatScreen';
 import CommunityFeedScreen from '../screens/CommunityFeedScreen';
 import DeleteAccountScreen from '../screens/DeleteAccountScreen';
+import FlightScreen from '../screens/FlightScreen';
 import GlossaryScreen from '../screens/GlossaryScreen';
 import HistoryScreen from '../screens/HistoryScreen';
 import LessonScreen from '../screens/LessonScreen';
@@ -33,6 +34,7 @@ export const memberScreens = (
     <Stack.Screen name="ChooseSeat" component={ChooseSeatScreen} />
     <Stack.Screen name="Cart" component={CartScreen} />
     <Stack.Screen name="OrderStatus" component={OrderStatusScreen} />
+    <Stack.Screen name="Flight" component={FlightScreen} />
     <Stack.Screen name="Tonight" component={TonightScreen} />
     <Stack.Screen name="Orders" component={OrdersScreen} />
     <Stack.Screen name="Receipt" component={ReceiptScreen} />

@@ -20,6 +20,7 @@ import SeatsScreen from '../screens/staff/SeatsScreen';
 import StaffAccountsScreen from '../screens/staff/StaffAccountsScreen';
 import StockScreen from '../screens/staff/StockScreen';
 import WalkInOrderScreen from '../screens/staff/WalkInOrderScreen';
+import WareEditorScreen from '../screens/staff/WareEditorScreen';
 import WordFilterScreen from '../screens/staff/WordFilterScreen';
 import { Stack } from './stack';
 
@@ -30,6 +31,7 @@ export const staffScreens = (
     <Stack.Screen name="Seats" component={SeatsScreen} />
     <Stack.Screen name="WalkInOrder" component={WalkInOrderScreen} />
     <Stack.Screen name="Stock" component={StockScreen} />
+    <Stack.Screen name="WareEditor" component={WareEditorScreen} />
     <Stack.Screen name="Passcode" component={PasscodeScreen} />
     <Stack.Screen name="Closing" component={ClosingScreen} />
     <Stack.Screen name="DayOrders" component={DayOrdersScreen} />

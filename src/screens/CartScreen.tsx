@@ -23,6 +23,7 @@ import { useOpenMenu } from '../components/menu/useOpenMenu';
 import { CartRow } from '../components/orders/cart/CartRow';
 import { OrderTotals } from '../components/orders/OrderTotals';
 import { CheckInButton } from '../components/visits/CheckInButton';
+import { CoverNote } from '../components/visits/CoverNote';
 import { SeatLink } from '../components/visits/SeatLink';
 import { useOnline } from '../context/online';
 import { hapticSuccess } from '../device/haptics';
@@ -36,7 +37,7 @@ import {
   selectGlassCount,
   selectPlaced,
 } from '../store/orders/cart';
-import { placeCart, selectCartTotals, selectCheckedLines } from '../store/orders/checkout';
+import { placeCart, selectCartTotals, selectCheckedLines, selectCoversDue } from '../store/orders/checkout';
 import { useActiveVisit } from '../store/visits/ownVisit';
 import type { ScreenProps } from '../types/routes';
 import { formatYen } from '../utils/format';
@@ -80,6 +81,7 @@ function Checkout({ onSeatNeeded }: { onSeatNeeded: () => void }) {
   const lines = useAppSelector(selectCartLines);
   const checkedLines = useAppSelector(selectCheckedLines);
   const totals = useAppSelector(selectCartTotals);
+  const coversDue = useAppSelector(selectCoversDue);
   const storedNote = useAppSelector(selectCartNote);
   const form = useForm({ resolver: yupResolver(orderNoteForm), defaultValues: { note: storedNote } });
   const { run, busy, refusal } = useAction(placeCart);
@@ -119,6 +121,7 @@ function Checkout({ onSeatNeeded }: { onSeatNeeded: () => void }) {
         {checkedLines.map((checked) => (
           <CartRow key={keyOfLine(checked.line)} checked={checked} placing={busy} />
         ))}
+        <CoverNote due={coversDue} />
         <FormField
           control={form.control}
           name="note"

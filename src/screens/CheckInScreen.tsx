@@ -17,6 +17,7 @@ import {
   useAnnouncement,
 } from '../components/common';
 import { useOpenMenu } from '../components/menu/useOpenMenu';
+import { CoverNote } from '../components/visits/CoverNote';
 import { PasscodeInput } from '../components/visits/PasscodeInput';
 import { useOnline } from '../context/online';
 import { hapticAttention, hapticSuccess } from '../device/haptics';
@@ -67,6 +68,7 @@ export default function CheckInScreen({ navigation }: ScreenProps<'CheckIn'>) {
       }
     >
       <Question title={t('visits.checkIn.title')} hint={t('visits.checkIn.lead')} />
+      <CoverNote />
       <PasscodeInput
         label={t('visits.checkIn.passcode')}
         value={field.value}

@@ -1,10 +1,11 @@
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { sakeIdsOf } from '../../domain/orders/lines';
+import { flightsOf, sakeIdsOf } from '../../domain/orders/lines';
 import type { Order } from '../../domain/orders/records';
 import { Host, type HostPose } from '../assets/art/Host';
-import { Button, IconButton, Row, Screen, Stack, Text, TopBar } from '../components/common';
+import { WarePicture } from '../assets/art/WarePicture';
+import { Button, IconButton, LinkCard, Row, Screen, Stack, Text, TopBar } from '../components/common';
 import { QuickRating } from '../components/journal/QuickRating';
 import { MissingOrder } from '../components/orders/MissingOrder';
 import { OrderActions } from '../components/orders/OrderActions';
@@ -22,13 +23,14 @@ import { selectOrder } from '../store/orders/ownOrders';
 import { useActiveVisit } from '../store/visits/ownVisit';
 import type { ScreenProps } from '../types/routes';
 
-export default function OrderStatusScreen({ route }: ScreenProps<'OrderStatus'>) {
+export default function OrderStatusScreen({ navigation, route }: ScreenProps<'OrderStatus'>) {
   const { t } = useTranslation();
   const order = useAppSelector((state) => selectOrder(state, route.params.orderId));
   const visit = useActiveVisit();
   const [calling, setCalling] = useState(false);
   if (!order) return <MissingOrder />;
 
+  const glasses = order.lines.filter(({ kind }) => kind === 'glass');
   const callStaff = visit && (() => setCalling(true));
   // While the guest waits, calling has a place in the footer; afterwards it moves up to the bar.
   const waiting = order.open && order.status !== 'served';
@@ -50,8 +52,16 @@ export default function OrderStatusScreen({ route }: ScreenProps<'OrderStatus'>)
       }
     >
       <OrderHeadline order={order} />
+      {flightsOf(order).length > 0 && (
+        <LinkCard
+          picture={<WarePicture name="flight" size={56} />}
+          title={t('menu.flight.open')}
+          line={t('menu.flight.openHint')}
+          onPress={() => navigation.navigate('Flight', { orderId: order.id })}
+        />
+      )}
       {order.status === 'served' &&
-        sakeIdsOf(order.lines).map((sakeId) => <QuickRating key={sakeId} sakeId={sakeId} />)}
+        sakeIdsOf(glasses).map((sakeId) => <QuickRating key={sakeId} sakeId={sakeId} />)}
       <OrderTimeline order={order} />
       <OrderSummary order={order}>
         {order.note ? <Text variant="small">{t('orders.status.note', { note: order.note })}</Text> : null}
@@ -82,6 +92,11 @@ function whatHappensNext(order: Order, t: TFunction): string {
 function OrderHeadline({ order }: { order: Order }) {
   const { t } = useTranslation();
   const stage = order.writeOff ? 'writtenOff' : order.status;
+  // Two of the headlines speak of sake.
+  const sakeless = sakeIdsOf(order.lines).length === 0 && (stage === 'in_preparation' || stage === 'served');
+  const headline = sakeless
+    ? (`menu.wares.headlines.${stage}` as const)
+    : (`orders.status.headlines.${stage}` as const);
   return (
     <Stack gap="sm">
       <Row justify="center">
@@ -89,7 +104,7 @@ function OrderHeadline({ order }: { order: Order }) {
       </Row>
       <Stack gap="xxs">
         <Text role="heading" variant="question" align="center">
-          {t(`orders.status.headlines.${stage}`, { number: order.number })}
+          {t(headline, { number: order.number })}
         </Text>
         <Text align="center">{whatHappensNext(order, t)}</Text>
         {order.cancelReason ? (

@@ -24,6 +24,7 @@ export type Routes = {
   ChooseSeat: undefined;
   Cart: undefined;
   OrderStatus: { orderId: string };
+  Flight: { orderId: string };
   Tonight: undefined;
   Orders: undefined;
   Receipt: { orderId: string };
@@ -51,6 +52,7 @@ export type Routes = {
   Seats: undefined;
   WalkInOrder: { seat?: string } | undefined;
   Stock: undefined;
+  WareEditor: { wareId?: string; sectionId?: string } | undefined;
   Passcode: undefined;
   Closing: undefined;
   DayOrders: { businessDay: string };

@@ -28,7 +28,7 @@ test('an admin describes a new bar, typing as people really do', async ({ bar, o
   await button(page, 'Keep editing').click();
   await field('Invoice registration number').fill('ｔ1-2345-6789-0123');
   await button(page, 'Save').click();
-  await expect(page.getByRole('heading', { name: 'Getting ready: 1 of 4 done' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Getting ready: 1 of 5 done' })).toBeVisible();
 
   const late = { opens: '17:30', closes: '02:00' };
   expect(await bar.db.get('settings', CURRENT)).toEqual({

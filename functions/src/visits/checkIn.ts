@@ -6,6 +6,7 @@ import type { Outcome } from '../../../domain/operations';
 import { refuse, Refused } from '../../../domain/refusal';
 import { toHalfWidth } from '../../../domain/text';
 import type { Instant } from '../../../domain/time';
+import { coversOnArrival } from '../../../domain/visits/covers';
 import { startVisit } from '../../../domain/visits/lifecycle';
 import { admits, afterFailure, isLocked, refusalUnder } from '../../../domain/visits/passcode';
 import { isActive, type Visit } from '../../../domain/visits/records';
@@ -13,6 +14,7 @@ import { readSettings } from '../bar/settings';
 import { atomic, procedure } from '../core/handler';
 import type { Transaction } from '../database';
 import { recordVisit } from '../journal/progress';
+import { readMenu } from '../menu/offers';
 
 /** There is one passcode, so a new one ends the old at once, even if its own window starts later. */
 export const setPasscode = atomic('setPasscode', ({ passcodeId, code, ...window }, { tx, caller, now }) => {
@@ -27,12 +29,13 @@ export const setPasscode = atomic('setPasscode', ({ passcodeId, code, ...window 
 });
 
 async function tryCode(tx: Transaction, userId: string, code: string, now: Instant): Promise<Outcome<Visit>> {
-  const [user, passcode, lock, current, settings] = await Promise.all([
+  const [user, passcode, lock, current, settings, menu] = await Promise.all([
     tx.get('users', userId),
     tx.get('passcode', CURRENT),
     tx.get('checkInLocks', userId),
     tx.get('visits', userId),
     readSettings(tx),
+    readMenu(tx),
   ]);
   if (!isMember(user)) refuse('no_profile');
   if (lock && isLocked(lock, now)) return { ok: false, refusal: refusalUnder(lock) };
@@ -44,9 +47,12 @@ async function tryCode(tx: Transaction, userId: string, code: string, now: Insta
 
   if (lock) tx.delete('checkInLocks', userId);
   if (current && isActive(current, now)) return { ok: true, result: current };
-  const { firstVisit } = await recordVisit(tx, userId, businessDayOf(now, settings), now);
+  const businessDay = businessDayOf(now, settings);
+  const { firstVisit } = await recordVisit(tx, userId, businessDay, now);
   const arrival = { id: randomUUID(), userId, guestName: user.displayName, seat: null, firstVisit };
-  const visit = startVisit(arrival, settings, now);
+  const earlier =
+    current && businessDayOf(current.checkedInAt, settings) === businessDay ? current : undefined;
+  const visit = { ...startVisit(arrival, settings, now), covers: coversOnArrival(menu, earlier) };
   tx.set('visits', userId, visit);
   return { ok: true, result: visit };
 }

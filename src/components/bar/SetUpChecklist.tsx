@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { createSelector } from '@reduxjs/toolkit';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { Host } from '../../assets/art/Host';
@@ -10,14 +11,16 @@ import { useAppSelector } from '../../store/hooks';
 import { selectMenu } from '../../store/menu/offers';
 import { selectPasscode } from '../../store/visits/floor';
 import { Button, Card, Row, SettingsGroup, SettingsRow, Stack, Tag, Text, useCramped } from '../common';
+import { PricingSheet } from '../menu/PricingSheet';
 
-const STEPS = ['BarSettings', 'Sakes', 'Stock', 'Passcode'] as const;
+const STEPS = ['BarSettings', 'Pricing', 'Sakes', 'Stock', 'Passcode'] as const;
 
-/** Whether each step is done, by the screen where it is done. */
+/** Whether each step is done, by the screen or sheet where it is done. */
 const selectSetUp = createSelector(
   [selectSettings, selectSakes, selectMenu, selectPasscode],
   (settings, sakes, menu, passcode) => ({
     BarSettings: settings.name !== '',
+    Pricing: menu.pricingChosen,
     Sakes: Object.keys(sakes).length > 0,
     Stock: Object.keys(menu.offers).length > 0,
     Passcode: passcode !== undefined,
@@ -31,13 +34,17 @@ export function SetUpChecklist() {
   const done = useAppSelector(selectSetUp, shallowEqual);
   const admin = useAppSelector(selectRole) === 'admin';
   const finished = STEPS.filter((step) => done[step]).length;
-  if (finished === STEPS.length) return null;
+  const [pricing, setPricing] = useState(false);
+  const start = (step: (typeof STEPS)[number]) =>
+    step === 'Pricing' ? setPricing(true) : navigation.navigate(step);
+  // A bar that opens without answering keeps its prices before tax.
+  if (STEPS.every((step) => done[step] || step === 'Pricing')) return null;
   return (
     <>
       {!done.Sakes && <FirstSake />}
       <SettingsGroup title={t('bar.setUp.title', { finished, steps: STEPS.length })}>
         {STEPS.map((step) => {
-          const allowed = admin || step !== 'BarSettings';
+          const allowed = admin || (step !== 'BarSettings' && step !== 'Pricing');
           const hint = t(allowed ? `bar.setUp.${step}.hint` : 'bar.setUp.askAdmin');
           return (
             <SettingsRow
@@ -46,11 +53,12 @@ export function SetUpChecklist() {
               label={t(`bar.setUp.${step}.label`)}
               hint={done[step] ? undefined : hint}
               right={done[step] ? <Tag label={t('common.done')} color="success" /> : undefined}
-              onPress={allowed && !done[step] ? () => navigation.navigate(step) : undefined}
+              onPress={allowed && !done[step] ? () => start(step) : undefined}
             />
           );
         })}
       </SettingsGroup>
+      {pricing && <PricingSheet onClose={() => setPricing(false)} />}
     </>
   );
 }

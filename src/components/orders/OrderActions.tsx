@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { sakeIdsOf } from '../../../domain/orders/lines';
 import type { Order } from '../../../domain/orders/records';
 import { isPayable } from '../../../domain/orders/tab';
 import { useOnline } from '../../context/online';
@@ -63,18 +64,19 @@ export function OrderActions({ order, onCallStaff }: Props) {
       </>
     );
   }
-  const [first] = order.lines.flatMap((line) => line.pours);
-  if (!order.open || !first)
-    return <ButtonPair minor={again} main={{ label: t('menu.open'), onPress: openMenu }} />;
+  const menu = { label: t('menu.open'), onPress: openMenu };
+  if (!order.open) return <ButtonPair minor={again} main={menu} />;
+  const [sakeId] = sakeIdsOf(order.lines);
+  const story = sakeId && {
+    label: t('orders.status.story'),
+    onPress: () => navigation.navigate('SakeDetail', { sakeId }),
+  };
   return (
     <ButtonPair
       minor={
         onCallStaff && { label: t('visits.calls.title'), icon: 'hand-left-outline', onPress: onCallStaff }
       }
-      main={{
-        label: t('orders.status.story'),
-        onPress: () => navigation.navigate('SakeDetail', { sakeId: first.sakeId }),
-      }}
+      main={story || menu}
     />
   );
 }

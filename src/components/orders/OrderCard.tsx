@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { localised } from '../../../domain/language';
 import type { Order } from '../../../domain/orders/records';
 import { japanTime } from '../../../domain/time';
-import { Bottle } from '../../assets/art/Bottle';
 import { useLocale } from '../../i18n';
 import { formatYen, joinFacts } from '../../utils/format';
 import { LinkCard, Row, Stack, Text, useCramped } from '../common';
 import { PaymentTag } from '../till/PaymentTag';
+import { LinePicture } from './LinePicture';
 import { StatusChip } from './StatusChip';
 
 export function OrderCard({ order, onPress }: { order: Order; onPress: () => void }) {
@@ -25,7 +25,7 @@ export function OrderCard({ order, onPress }: { order: Order; onPress: () => voi
   );
   return (
     <LinkCard
-      picture={<Bottle sake={{ id: first.sakeId ?? first.menuItemId, ...first.nameSnapshot }} height={56} />}
+      picture={<LinePicture menuItemId={first.menuItemId} sakeId={first.sakeId} size={56} />}
       title={t('orders.orderNumber', { number: order.number })}
       line={others.length > 0 ? `${glasses} ${t('orders.andMore', { count: others.length })}` : glasses}
       right={

@@ -38,6 +38,7 @@ export const bar = {
     title: 'Getting ready: {{finished}} of {{steps}} done',
     askAdmin: 'An admin needs to do this',
     BarSettings: { label: 'Describe your bar', hint: 'Name, hours, seats and invoice number' },
+    Pricing: { label: 'Say how you write prices', hint: 'With tax included, or before tax' },
     Sakes: { label: 'Fill the catalogue', hint: 'With serving sizes and prices' },
     Stock: { label: 'Choose tonight’s menu', hint: 'Count what you have and switch it on' },
     Passcode: { label: 'Choose a passcode', hint: 'Guests enter it before they order' },

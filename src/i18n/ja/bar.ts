@@ -39,6 +39,7 @@ export const bar: Japanese<typeof english> = {
     title: '開店準備 {{finished}}/{{steps}}',
     askAdmin: '管理者に設定を依頼してください',
     BarSettings: { label: 'お店の情報を入力する', hint: '店名、営業時間、席、インボイス登録番号' },
+    Pricing: { label: '価格の入力方法を選ぶ', hint: '税込で入力するか、税抜で入力するか' },
     Sakes: { label: 'お酒をそろえる', hint: 'サイズと価格も設定します' },
     Stock: { label: '本日のメニューを決める', hint: '在庫を入力して、提供をオンにします' },
     Passcode: { label: 'パスコードを決める', hint: 'お客様が注文の前に入力します' },

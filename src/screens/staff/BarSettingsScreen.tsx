@@ -20,6 +20,7 @@ import {
   TopBar,
   useDiscardGuard,
 } from '../../components/common';
+import { PriceSettings } from '../../components/menu/editor/PriceSettings';
 import { useDialogs } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
 import { selectSettings } from '../../store/bar';
@@ -101,6 +102,7 @@ export default function BarSettingsScreen() {
             autoCorrect={false}
           />
         </Section>
+        <PriceSettings />
         <Section title={t('bar.settings.seats')}>
           <SeatsEditor control={control} typed={typedSeat} onType={setTypedSeat} onAdd={addSeats} />
         </Section>

@@ -15,8 +15,10 @@ import {
   Screen,
   SearchField,
   Text,
+  TextTabs,
   TopBar,
 } from '../../components/common';
+import { WareStock } from '../../components/menu/editor/WareStock';
 import { RecountSheet } from '../../components/menu/RecountSheet';
 import { StockRow } from '../../components/menu/StockRow';
 import { NoMatch } from '../../components/search/NoMatch';
@@ -33,12 +35,18 @@ export default function StockScreen({ navigation }: ScreenProps<'Stock'>) {
   const loading = useFeedLoading('catalogue', 'menu', 'cellar');
   const byId = useAppSelector(selectSakes);
   const sakes = useMemo(() => Object.values(byId).filter((sake) => !sake.archived), [byId]);
+  const [tab, setTab] = useState<'sakes' | 'wares'>('sakes');
+  const tabs = [
+    { value: 'sakes', label: t('menu.wares.sake') },
+    { value: 'wares', label: t('menu.editor.tab') },
+  ] as const;
   return (
     <Screen header={<TopBar title={t('bar.routes.Stock')} />}>
+      <TextTabs tabs={tabs} value={tab} onChange={setTab} />
       <Loadable {...loading}>
-        {sakes.length > 0 ? (
-          <StockList sakes={sakes} />
-        ) : (
+        {tab === 'wares' && <WareStock />}
+        {tab === 'sakes' && sakes.length > 0 && <StockList sakes={sakes} />}
+        {tab === 'sakes' && sakes.length === 0 && (
           <EmptyState title={t('menu.stock.empty')} hint={t('menu.stock.emptyHint')}>
             <Button label={t('bar.setUp.firstSake')} onPress={() => navigation.navigate('SakeEditor')} />
           </EmptyState>

@@ -11,9 +11,11 @@ import { isTemporary } from '../../../domain/refusal';
 import { NO_COVERS } from '../../../domain/visits/covers';
 import { newId } from '../../device/ids';
 import { selectMenu } from '../menu/offers';
+import type { RootState } from '../reducer';
 import { recordPreviewed } from '../sync/feeds';
 import { askAndRefresh, pollFeeds } from '../sync/poll';
 import type { AppThunk } from '../types';
+import { selectVisit } from '../visits/ownVisit';
 import {
   findLine,
   lineAdded,
@@ -65,8 +67,14 @@ export function cartTotals(lines: readonly CartLine[], menu: Menu, covers = NO_C
 export const requestedLines = (lines: readonly CartLine[]): RequestedLine[] =>
   lines.map(({ menuItemId, sakeIds, qty, temperature }) => ({ menuItemId, sakeIds, qty, temperature }));
 
+const selectCovers = (state: RootState) => selectVisit(state)?.covers ?? NO_COVERS;
+
+/** For how many people the cart's order will carry the cover. */
+export const selectCoversDue = (state: RootState): number =>
+  coverDue(selectMenu(state), selectCovers(state))[0]?.qty ?? 0;
+
 export const selectCheckedLines = createSelector([selectCartLines, selectMenu], checkLines);
-export const selectCartTotals = createSelector([selectCartLines, selectMenu], cartTotals);
+export const selectCartTotals = createSelector([selectCartLines, selectMenu, selectCovers], cartTotals);
 
 export const placeCart =
   (seen: { note: string; expectedTotalJpy: number }): AppThunk<Promise<Outcome<Placement>>> =>

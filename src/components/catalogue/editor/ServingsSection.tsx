@@ -6,7 +6,8 @@ import { MAX_SERVING_SIZES, priceJpy } from '../../../../domain/menu/offers';
 import type { Offer } from '../../../../domain/menu/records';
 import { newId } from '../../../device/ids';
 import { problemText } from '../../../i18n/messages';
-import { useShownPrice } from '../../../store/menu/offers';
+import { useAppSelector } from '../../../store/hooks';
+import { selectPricing, useShownPrice } from '../../../store/menu/offers';
 import { formatYen } from '../../../utils/format';
 import {
   Button,
@@ -58,7 +59,9 @@ function ServingCard({ control, offer, index, onRemove }: Props & { index: numbe
   const shown = useShownPrice();
   const id = useWatch({ control, name: `servings.${index}.id` });
   const { field } = useController({ control, name: `servings.${index}.priceJpy` });
-  const price = priceJpy().isValidSync(field.value) ? field.value : null;
+  const { pricesIncludeTax } = useAppSelector(selectPricing);
+  // A price that includes tax is what guests see, and needs neither a preview nor rounding.
+  const price = !pricesIncludeTax && priceJpy().isValidSync(field.value) ? field.value : null;
   const stored = offer?.items.find((item) => item.id === id);
   const sharesBottle = typeof offer?.stockMl === 'number';
 
@@ -76,7 +79,7 @@ function ServingCard({ control, offer, index, onRemove }: Props & { index: numbe
         <FormNumberField
           control={control}
           name={`servings.${index}.priceJpy`}
-          label={t('catalogue.servings.price')}
+          label={t(pricesIncludeTax ? 'menu.pricing.priceWithTax' : 'catalogue.servings.price')}
           prefix="¥"
           inputMode="numeric"
           fill

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FLIGHTS } from '../../../domain/menu/wares';
+import { AwaitedRecord } from '../../components/common';
+import { FlightEditor } from '../../components/menu/editor/FlightEditor';
+import { ItemEditor } from '../../components/menu/editor/ItemEditor';
+import { newId } from '../../device/ids';
+import { useAppSelector, useFeedLoading } from '../../store/hooks';
+import { selectWare } from '../../store/menu/wares';
+import type { ScreenProps } from '../../types/routes';
+
+/** Edits the ware that `wareId` names, or starts a new one in a section of the menu. */
+export default function WareEditorScreen({ route }: ScreenProps<'WareEditor'>) {
+  const { t } = useTranslation();
+  const { wareId, sectionId = FLIGHTS } = route.params ?? {};
+  const loading = useFeedLoading('menu', 'catalogue');
+  const [freshId] = useState(newId);
+  const live = useAppSelector((state) => selectWare(state, wareId ?? ''));
+  // Remembered, so that a deletion does not pull the form from under whoever is in it.
+  const [stored, setStored] = useState(live);
+  if (live && live !== stored) setStored(live);
+
+  if (stored?.kind === 'flight') return <FlightEditor key={stored.id} id={stored.id} stored={stored} />;
+  if (stored?.kind === 'item')
+    return <ItemEditor key={stored.id} id={stored.id} categoryId={stored.categoryId} stored={stored} />;
+  if (wareId || loading.status !== 'ready')
+    return <AwaitedRecord closes title={t('menu.editor.tab')} loading={loading} />;
+  return sectionId === FLIGHTS ? (
+    <FlightEditor id={freshId} />
+  ) : (
+    <ItemEditor id={freshId} categoryId={sectionId} />
+  );
+}
