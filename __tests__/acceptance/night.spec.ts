@@ -104,9 +104,9 @@ test('night: across midnight, the receipts, the report and the CSV agree to the 
     bar.setClock(japanInstant('2031-02-01', '00:10'));
     await order(aoi, 'Yukiakari Nama', 1, 3);
     await button(till, 'Walk-in order').click();
-    await addToSlip(till, 'Kawakaze', 3);
     await till.getByRole('radio', { name: 'Table A' }).click();
-    await till.getByRole('button', { name: 'Place order' }).click();
+    await addToSlip(till, 'Kawakaze', 3);
+    await button(till, 'Put on the board').click();
     await expect(cardOf(till, 4)).toContainText(/Table A.*Walk-in/);
     await serve(3);
     await serve(4);

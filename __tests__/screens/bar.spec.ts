@@ -37,10 +37,9 @@ scenes('running the night', async ({ bar, open, t, locale, shot }) => {
   await sheetShot('seats-move');
 
   await button(page, WORDS[locale].table + 2).click();
-  await page.getByRole('button', { name: '¥' }).first().click();
-  await press(t('orders.walkIn.add'));
+  await page.getByRole('button', { name: '90 ml', disabled: false }).first().click();
   await shot(page, 'walk-in');
-  await press(t('orders.walkIn.review', { count: 1 }));
+  await press(t('orders.spoken.review'));
   await sheetShot('walk-in-slip');
   await page.setViewportSize(TABLET);
   await shot(page, 'walk-in-tablet');
@@ -96,7 +95,7 @@ scenes('the console before opening', async ({ bar, open, t, shot }) => {
   for (const [route, name, words] of [
     ['OrderBoard', 'board-empty', t('orders.board.empty.in_preparation')],
     ['Seats', 'seats-empty', t('visits.seats.empty')],
-    ['WalkInOrder', 'walk-in-empty', t('orders.walkIn.emptyMenu')],
+    ['WalkInOrder', 'walk-in-empty', t('orders.spoken.emptyMenu')],
     ['Stock', 'stock-empty', t('menu.stock.empty')],
     ['Closing', 'closing-empty', t('till.closing.quiet')],
   ] as const) {

@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { BreweryDraft, SakeDraft } from '../../domain/catalogue/drafts';
 import { BLANK_BREWERY, BLANK_SAKE } from '../../domain/catalogue/fields';
+import { emptyOffer } from '../../domain/menu/offers';
 import type { MenuItem, Offer } from '../../domain/menu/records';
 import { saveToCatalogue } from '../../functions/src/catalogue/packs';
 import type { Database } from '../../functions/src/database';
@@ -43,7 +44,7 @@ export const draftOffer = (
   sakeId: string,
   { onMenu = true, stockMl = null, items = [{}] }: OfferOptions = {},
 ): Offer => ({
-  sakeId,
+  ...emptyOffer(sakeId),
   onMenu,
   stockMl,
   items: items.map(({ servingMl = 90, ...item }) => ({

@@ -10,6 +10,8 @@ export type Flavour = Record<'sweetDry' | 'lightRich', FlavourReading | null>;
 
 export const FLAVOUR_ENDS = { sweetDry: ['sweet', 'dry'], lightRich: ['light', 'rich'] } as const;
 
+const MIDDLE = 3;
+
 // The steps sit near the 10th, 35th, 65th and 90th percentiles of a catalogue of 1,289 real sakes.
 const SWEETNESS_STEPS = [0.1, -0.25, -0.55, -1.0];
 const RICHNESS_STEPS = [-0.9, -0.5, -0.1, 0.4];
@@ -37,3 +39,12 @@ export function flavourOf(sake: Pick<Sake, 'sweetDry' | 'lightRich' | 'smv' | 'a
 
 export const isEstimated = (flavour: Flavour): boolean =>
   Object.values(flavour).some((reading) => reading?.estimated);
+
+/** The one word for a flavour: its more marked end, and on a tie, the sweet or dry that guests ask by. */
+export function flavourWordOf(flavour: Flavour) {
+  const lean = (axis: keyof Flavour) => (flavour[axis]?.level ?? MIDDLE) - MIDDLE;
+  const axis = Math.abs(lean('lightRich')) > Math.abs(lean('sweetDry')) ? 'lightRich' : 'sweetDry';
+  const reading = flavour[axis];
+  const word = lean(axis) === 0 ? 'balanced' : FLAVOUR_ENDS[axis][lean(axis) < 0 ? 0 : 1];
+  return reading && ({ word, estimated: reading.estimated } as const);
+}

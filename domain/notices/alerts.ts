@@ -1,4 +1,5 @@
-import { localised, type Locale } from '../language';
+import type { Locale } from '../language';
+import { linesInBrief } from '../orders/lines';
 import type { Order } from '../orders/records';
 import type { OpenCall } from '../visits/calls';
 import type { CallReason } from '../visits/records';
@@ -40,8 +41,6 @@ export function alertMessage(alert: Alert, locale: Locale): PushMessage {
     return { key: `board-${id}-${reason}-${calledAt}`, title: words[reason](who), body: '', target };
   }
   const { number, lines } = alert.order;
-  const body = lines
-    .map((line) => `${localised(line.nameSnapshot, 'name', locale)} × ${line.qty}`)
-    .join(' · ');
+  const body = linesInBrief(lines, locale);
   return { key: `board-${id}-${alert.kind}`, title: words[alert.kind](who, number), body, target };
 }

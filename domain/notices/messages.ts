@@ -1,5 +1,6 @@
 import { localised, type Locale } from '../language';
 import type { Order } from '../orders/records';
+import { japanTime, type Instant } from '../time';
 import type { PushMessage } from './push';
 import type { Notice } from './records';
 
@@ -53,3 +54,13 @@ export const noticeMessage = (notice: Notice, locale: Locale): PushMessage => ({
   body: localised(notice, 'body', locale),
   target: { kind: 'notice', id: notice.id },
 });
+
+const LAST_ORDERS_WORDING: Record<Locale, (time: string) => [title: string, body: string]> = {
+  en: (time) => [`Last orders are at ${time}`, 'After that, the app takes no more orders tonight.'],
+  ja: (time) => [`ラストオーダーは${time}です`, '以降、アプリからはご注文いただけません。'],
+};
+
+export function lastOrdersMessage(at: Instant, locale: Locale): PushMessage {
+  const [title, body] = LAST_ORDERS_WORDING[locale](japanTime(at));
+  return { key: `last-orders-${at}`, title, body, target: { kind: 'menu', id: '' } };
+}

@@ -25,7 +25,7 @@ export function orderingStop(
   { orderingPaused }: Pick<Menu, 'orderingPaused'>,
   settings: BarSettings,
   now: Instant,
-) {
+): 'past_last_orders' | 'ordering_paused' | null {
   if (now >= lastOrdersAt(settings, now)) return 'past_last_orders';
   return orderingPaused ? 'ordering_paused' : null;
 }

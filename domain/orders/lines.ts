@@ -1,3 +1,4 @@
+import { localised, type Locale } from '../language';
 import { portionOf, type MenuChoice, type Portion, type Shelves } from '../menu/portions';
 import { COVER_ID } from '../menu/records';
 import { sumOf } from '../numbers';
@@ -24,3 +25,6 @@ export const coversIn = (lines: readonly OrderLine[]): number =>
 
 export const flightsOf = ({ lines, status }: Order): OrderLine[] =>
   status === 'cancelled' ? [] : lines.filter(({ kind }) => kind === 'flight');
+
+export const linesInBrief = (lines: readonly OrderLine[], locale: Locale): string =>
+  lines.map((line) => `${localised(line.nameSnapshot, 'name', locale)} × ${line.qty}`).join(' · ');

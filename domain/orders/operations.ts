@@ -3,6 +3,7 @@ import { TEMPERATURES } from '../catalogue/vocabulary';
 import { MAX_FLIGHT_SAKES } from '../menu/records';
 import { returns, type OperationTable } from '../operation';
 import { choice, flag, id, list, shape, text, whole } from '../schema';
+import { MAX_HEADS } from '../visits/covers';
 import { MAX_LINES, MAX_QTY, type Order } from './records';
 
 export type OrderRefusal =
@@ -52,10 +53,10 @@ const spokenCart = { ...cart, served: flag().optional() };
 
 export const orderOperations = {
   placeOrder: { access: 'guest', input: shape(cart), result: returns<Placement>() },
-  /** Always starts a party of its own, whoever else is or was at that seat. */
+  /** Always starts a party of its own, whoever else is or was at that seat. `heads` pay the cover. */
   placeWalkInOrder: {
     access: 'staff',
-    input: shape({ ...spokenCart, seat: seatName().nullable() }),
+    input: shape({ ...spokenCart, seat: seatName().nullable(), heads: whole(0, MAX_HEADS).optional() }),
     result: returns<Placement>(),
   },
   placeTabOrder: {

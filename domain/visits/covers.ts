@@ -2,6 +2,8 @@ import type { Menu } from '../menu/records';
 import { coverOn } from '../menu/wares';
 import type { Covers, Visit } from './records';
 
+export const MAX_HEADS = 30;
+
 export const NO_COVERS: Covers = { heads: 0, charged: 0 };
 
 /** A guest owes only a cover that they were told of at check-in, and coming back the same day adds no second. */

@@ -21,6 +21,7 @@ import {
 } from '../components/common';
 import { useOpenMenu } from '../components/menu/useOpenMenu';
 import { CartRow } from '../components/orders/cart/CartRow';
+import { OrderingNote } from '../components/orders/OrderingNote';
 import { OrderTotals } from '../components/orders/OrderTotals';
 import { CheckInButton } from '../components/visits/CheckInButton';
 import { CoverNote } from '../components/visits/CoverNote';
@@ -28,7 +29,6 @@ import { SeatLink } from '../components/visits/SeatLink';
 import { useOnline } from '../context/online';
 import { hapticSuccess } from '../device/haptics';
 import { useAction, useAppDispatch, useAppSelector, useFeedLoading } from '../store/hooks';
-import { selectOrderingPaused } from '../store/menu/offers';
 import {
   keyOfLine,
   noteChanged,
@@ -38,6 +38,7 @@ import {
   selectPlaced,
 } from '../store/orders/cart';
 import { placeCart, selectCartTotals, selectCheckedLines, selectCoversDue } from '../store/orders/checkout';
+import { useOrderingHours } from '../store/orders/lastOrders';
 import { useActiveVisit } from '../store/visits/ownVisit';
 import type { ScreenProps } from '../types/routes';
 import { formatYen } from '../utils/format';
@@ -84,11 +85,9 @@ function Checkout({ onSeatNeeded }: { onSeatNeeded: () => void }) {
   const coversDue = useAppSelector(selectCoversDue);
   const storedNote = useAppSelector(selectCartNote);
   const form = useForm({ resolver: yupResolver(orderNoteForm), defaultValues: { note: storedNote } });
-  const { run, busy, refusal } = useAction(placeCart);
-  const [sentLines, setSentLines] = useState(lines);
+  const { run, busy, refusal } = useAction(placeCart, lines);
 
   const place = form.handleSubmit(async ({ note }) => {
-    setSentLines(lines);
     const outcome = await run({ note, expectedTotalJpy: totals.totalJpy });
     if (!outcome.ok && outcome.refusal.code === 'seat_required') onSeatNeeded();
   });
@@ -99,8 +98,7 @@ function Checkout({ onSeatNeeded }: { onSeatNeeded: () => void }) {
   }
 
   // A missing seat has its own screen, and a pause its own notice, which ends when the pause does.
-  const dealtWith =
-    lines !== sentLines || refusal?.code === 'seat_required' || refusal?.code === 'ordering_paused';
+  const dealtWith = refusal?.code === 'seat_required' || refusal?.code === 'ordering_paused';
   return (
     <Screen
       scroll
@@ -173,25 +171,25 @@ interface OrderButtonProps {
 function OrderButton({ totalJpy, busy, refusal, onPress }: OrderButtonProps) {
   const { t } = useTranslation();
   const online = useOnline();
-  const paused = useAppSelector(selectOrderingPaused);
+  const { stop } = useOrderingHours();
   if (!useActiveVisit()) return <CheckInButton />;
   return (
     <>
-      <Obstacle paused={paused} refusal={refusal} />
+      <OrderingNote />
+      {!stop && <Obstacle refusal={refusal} />}
       <Button
         label={t('orders.cart.place')}
         detail={formatYen(totalJpy)}
         busy={busy}
-        disabled={!online || paused}
+        disabled={!online || stop !== null}
         onPress={onPress}
       />
     </>
   );
 }
 
-function Obstacle({ paused, refusal }: { paused: boolean; refusal: Refusal | null }) {
+function Obstacle({ refusal }: { refusal: Refusal | null }) {
   const { t } = useTranslation();
-  if (paused) return <Callout tone="warning" text={t('menu.paused')} />;
   if (refusal && isTemporary(refusal)) return <Callout tone="danger" text={t('orders.cart.unconfirmed')} />;
   return <RefusalNote refusal={refusal} />;
 }

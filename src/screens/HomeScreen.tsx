@@ -8,6 +8,8 @@ import { JournalTiles } from '../components/journal/JournalTiles';
 import { MenuPreview } from '../components/menu/MenuPreview';
 import { NoticeBanners } from '../components/notices/NoticeBanners';
 import { ActiveOrders } from '../components/orders/ActiveOrders';
+import { CancelledOrders } from '../components/orders/CancelledOrders';
+import { LastOrdersNote } from '../components/orders/OrderingNote';
 import { FinderLink } from '../components/taste/FinderLink';
 import { OwnCalls } from '../components/visits/OwnCalls';
 import { TabLink } from '../components/visits/TabLink';
@@ -23,7 +25,9 @@ export default function HomeScreen() {
       <Stack gap="md" style={styles.column}>
         <VisitHero />
         <ConsoleLink />
+        <LastOrdersNote />
         <OwnCalls />
+        <CancelledOrders />
         <ActiveOrders />
         <TabLink />
         <FinderLink />

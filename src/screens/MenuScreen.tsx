@@ -7,7 +7,6 @@ import { STYLES, type Style } from '../../domain/catalogue/vocabulary';
 import { putFirst } from '../../domain/lists';
 import {
   Button,
-  Callout,
   CountLine,
   EmptyState,
   IconButton,
@@ -22,12 +21,14 @@ import { MenuRow } from '../components/menu/MenuRow';
 import { MenuSections } from '../components/menu/wares/MenuSections';
 import { AddToCartSheet } from '../components/orders/cart/AddToCartSheet';
 import { CartButton } from '../components/orders/cart/CartButton';
+import { OrderingNote } from '../components/orders/OrderingNote';
 import { FinderLink } from '../components/taste/FinderLink';
 import { CheckInButton } from '../components/visits/CheckInButton';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
-import { selectOrderingPaused, selectSoldOutIds } from '../store/menu/offers';
+import { selectSoldOutIds } from '../store/menu/offers';
 import { MENU_SORTS, selectMenuSakeIds, type MenuSort } from '../store/menu/sorting';
 import { selectGlassCount } from '../store/orders/cart';
+import { useOrderingHours } from '../store/orders/lastOrders';
 import { selectLink } from '../store/sync/records';
 import { selectTaste } from '../store/taste';
 import { useActiveVisit } from '../store/visits/ownVisit';
@@ -37,7 +38,7 @@ import { joinFacts } from '../utils/format';
 export default function MenuScreen({ navigation }: TabProps<'Menu'>) {
   const { t } = useTranslation();
   const visit = useActiveVisit();
-  const paused = useAppSelector(selectOrderingPaused);
+  const { stop, lastOrdersAt } = useOrderingHours();
   const hasCart = useAppSelector(selectGlassCount) > 0;
   const [addingId, setAddingId] = useState<string | null>(null);
 
@@ -48,9 +49,9 @@ export default function MenuScreen({ navigation }: TabProps<'Menu'>) {
       onPress={() => navigation.navigate('Scan')}
     />
   );
-  const footer = (paused || hasCart || !visit) && (
+  const footer = (stop !== null || lastOrdersAt !== null || hasCart || !visit) && (
     <>
-      {paused && <Callout tone="warning" text={t('menu.paused')} />}
+      <OrderingNote />
       <CartButton kind={visit ? 'primary' : 'secondary'} />
       {!visit && <CheckInButton />}
     </>

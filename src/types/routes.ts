@@ -50,7 +50,8 @@ export type Routes = {
   Console: undefined;
   OrderBoard: undefined;
   Seats: undefined;
-  WalkInOrder: { seat?: string } | undefined;
+  /** For the tab of `holderId`, or for a new party at `seat`. `repeat` is an order to start from. */
+  WalkInOrder: { holderId?: string; seat?: string; repeat?: string } | undefined;
   Stock: undefined;
   WareEditor: { wareId?: string; sectionId?: string } | undefined;
   Passcode: undefined;

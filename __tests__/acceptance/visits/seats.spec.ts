@@ -79,11 +79,10 @@ test('a walk-in’s order whose reply is lost is placed once', async ({ bar, ope
   const page = await open(staff, '/staff/seats');
   await button(page, 'Table A').click();
   await addToSlip(page, 'Yukiakari Nama', 2);
-  await page.getByRole('button', { name: 'Review order' }).click();
   await loseOnce(page, 'placeWalkInOrder', 'reply');
-  await page.getByRole('button', { name: 'Place order' }).click();
+  await button(page, 'Put on the board').click();
   await expect(page.getByText('We couldn’t reach the bar')).toBeVisible();
-  await page.getByRole('button', { name: 'Place order' }).click();
+  await button(page, 'Put on the board').click();
   await expect(partyAt(page, 'Table A')).toContainText('¥1,760 not served yet');
   expect(await servingsLeft(bar, item)).toBe(8);
 });

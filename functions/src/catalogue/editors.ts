@@ -5,7 +5,7 @@ import { atomic } from '../core/handler';
 import { applyEdits } from './edits';
 import { storePhoto } from './photos';
 
-export const saveSake = atomic('saveSake', async ({ sakeId, fields, offer, photo }, { tx }) => {
+export const saveSake = atomic('saveSake', async ({ sakeId, fields, offer, photo }, { tx, now }) => {
   const [stored, brewery] = await Promise.all([
     tx.get('sakes', sakeId),
     fields.breweryId && tx.get('breweries', fields.breweryId),
@@ -17,19 +17,23 @@ export const saveSake = atomic('saveSake', async ({ sakeId, fields, offer, photo
   if (photo) photoId = photo.base64 === null ? null : storePhoto(tx, sakeId, photo.base64);
   if (oldPhotoId && oldPhotoId !== photoId) tx.delete('photos', oldPhotoId);
 
-  await applyEdits(tx, { sakes: [{ sakeId, fields: { ...fields, photoId }, offer }] });
+  await applyEdits(tx, { sakes: [{ sakeId, fields: { ...fields, photoId }, offer }] }, now);
   return null;
 });
 
-export const saveReadings = atomic('saveReadings', async ({ readings }, { tx }) => {
-  await applyEdits(tx, {
-    sakes: readings.map(({ sakeId, reading }) => ({ sakeId, fields: { reading }, offer: NO_OFFER_EDIT })),
-  });
+export const saveReadings = atomic('saveReadings', async ({ readings }, { tx, now }) => {
+  await applyEdits(
+    tx,
+    {
+      sakes: readings.map(({ sakeId, reading }) => ({ sakeId, fields: { reading }, offer: NO_OFFER_EDIT })),
+    },
+    now,
+  );
   return null;
 });
 
-export const saveBrewery = atomic('saveBrewery', async (edit, { tx }) => {
-  await applyEdits(tx, { breweries: [edit] });
+export const saveBrewery = atomic('saveBrewery', async (edit, { tx, now }) => {
+  await applyEdits(tx, { breweries: [edit] }, now);
   return null;
 });
 

@@ -5,8 +5,10 @@ import { editOffer, type BreweryEdit, type SakeEdit } from '../../../domain/cata
 import { BLANK_BREWERY, BLANK_SAKE } from '../../../domain/catalogue/fields';
 import type { Sake } from '../../../domain/catalogue/records';
 import type { Bilingual } from '../../../domain/language';
+import { dated } from '../../../domain/menu/newness';
 import { emptyOffer, MAX_SERVING_SIZES } from '../../../domain/menu/offers';
 import { refuse } from '../../../domain/refusal';
+import type { Instant } from '../../../domain/time';
 import type { Transaction } from '../database';
 import { readOffer, writeOffers } from '../menu/offers';
 import { saveToCatalogue } from './packs';
@@ -52,13 +54,14 @@ async function editedSake(tx: Transaction, { sakeId, fields, offer: offerEdit, q
 export async function applyEdits(
   tx: Transaction,
   edits: { sakes?: readonly SakeChange[]; breweries?: readonly BreweryEdit[] },
+  now: Instant,
 ): Promise<void> {
   const [edited, editedBreweries] = await Promise.all([
     Promise.all((edits.sakes ?? []).map((edit) => editedSake(tx, edit))),
     Promise.all((edits.breweries ?? []).map((edit) => editedBrewery(tx, edit))),
   ]);
   const sakes = edited.flatMap((result) => result.sakes);
-  const offers = edited.flatMap((result) => result.offers);
+  const offers = edited.flatMap((result) => result.offers).map((offer) => dated(offer, now));
   const breweries = editedBreweries.flat();
   if (offers.length > 0) await writeOffers(tx, offers);
   if (sakes.length + breweries.length > 0) await saveToCatalogue(tx, { sakes, breweries });

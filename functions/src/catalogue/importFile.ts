@@ -81,7 +81,7 @@ export async function importFile(
   db: Database,
   file: SheetFile,
   choices: Partial<ImportChoices>,
-  { fromRow = 1, most = Infinity } = {},
+  { fromRow = 1, most = Infinity, now = Date.now() } = {},
 ) {
   const catalogue = await readCatalogue(db);
   const { sakes, problems, questions, outline } = await planFile(file, choices, catalogue);
@@ -96,7 +96,7 @@ export async function importFile(
       breweries: breweryEditsOf(commit),
     };
     await db.atomically(async (tx) => {
-      const [menu] = await Promise.all([readMenu(tx), applyEdits(tx, edits)]);
+      const [menu] = await Promise.all([readMenu(tx), applyEdits(tx, edits, now)]);
       if (menu.pricesIncludeTax !== catalogue.pricesIncludeTax) refuse('pricing_switched');
     });
   }

@@ -89,8 +89,8 @@ async function placeSpoken(
   return { ...placement, order };
 }
 
-export const placeWalkInOrder = atomic('placeWalkInOrder', ({ seat, ...request }, context) =>
-  placeSpoken(request, context, () => startWalkIn(context.tx, seat, context.now)),
+export const placeWalkInOrder = atomic('placeWalkInOrder', ({ seat, heads, ...request }, context) =>
+  placeSpoken(request, context, () => startWalkIn(context.tx, { seat, heads }, context.now)),
 );
 
 export const placeTabOrder = atomic('placeTabOrder', ({ holderId, ...request }, context) =>

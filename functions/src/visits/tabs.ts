@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { coverOn } from '../../../domain/menu/wares';
 import { openOrdersOfGuest, openOrdersOfVisit } from '../../../domain/orders/queries';
 import type { Order } from '../../../domain/orders/records';
 import { holderIdOf } from '../../../domain/orders/tab';
@@ -9,13 +10,19 @@ import { ended, startVisit } from '../../../domain/visits/lifecycle';
 import { isActive, type Visit } from '../../../domain/visits/records';
 import { readSettings } from '../bar/settings';
 import type { Transaction } from '../database';
+import { readMenu } from '../menu/offers';
 
-export async function startWalkIn(tx: Transaction, seat: string | null, now: Instant): Promise<Visit> {
-  const settings = await readSettings(tx);
+export async function startWalkIn(
+  tx: Transaction,
+  { seat, heads = 1 }: { seat: string | null; heads?: number },
+  now: Instant,
+): Promise<Visit> {
+  const [settings, menu] = await Promise.all([readSettings(tx), readMenu(tx)]);
   if (seat === null && settings.seats.length > 0) refuse('seat_required');
   if (seat !== null && !settings.seats.includes(seat)) refuse('unknown_seat');
   const arrival = { id: randomUUID(), userId: null, guestName: null, seat, firstVisit: false };
-  const visit = startVisit(arrival, settings, now);
+  const covers = { heads: coverOn(menu) ? heads : 0, charged: 0 };
+  const visit = { ...startVisit(arrival, settings, now), covers };
   tx.set('visits', visit.holderId, visit);
   return visit;
 }

@@ -61,7 +61,7 @@ export function ChipGrid<Value>({
   return (
     <Row role="radiogroup" aria-label={label} wrap align="stretch" style={styles.grid}>
       {options.map(({ value, ...text }) => (
-        <Row key={text.label} align="stretch" padding="xs" style={{ width }}>
+        <Row key={String(value)} align="stretch" padding="xs" style={{ width }}>
           <Chip {...text} selected={value === chosen} onPress={() => onChange(value)} style={styles.cell} />
         </Row>
       ))}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { namesOf } from '../../../domain/catalogue/names';
@@ -15,18 +15,17 @@ import { formatYen } from '../../utils/format';
 import { SakeOrigin } from '../catalogue/SakeOrigin';
 import { SakeRow, type SakeRowProps } from '../catalogue/SakeRow';
 import { IconButton, Row, Stack, Text, useCramped } from '../common';
+import { MenuMarks } from './MenuMarks';
 
 const FEW_LEFT = 3;
 
 interface Props {
   sakeId: string;
   onAdd: (sakeId: string) => void;
-  /** In place of opening the sake's page. */
-  onPress?: (sakeId: string) => void;
 }
 
 /** A sake on the menu. Each row watches its own offer, so that a sale redraws this row and nothing else. */
-export const MenuRow = memo(function MenuRow({ sakeId, onAdd, onPress }: Props) {
+export const MenuRow = memo(function MenuRow({ sakeId, onAdd }: Props) {
   const { t } = useTranslation();
   const locale = useLocale();
   const navigation = useNavigation();
@@ -41,7 +40,8 @@ export const MenuRow = memo(function MenuRow({ sakeId, onAdd, onPress }: Props) 
       sake={sake}
       brewery={brewery}
       offer={offer}
-      onPress={() => (onPress ? onPress(sakeId) : navigation.navigate('SakeDetail', { sakeId }))}
+      marks={<MenuMarks sake={sake} housePick={offer.housePick} />}
+      onPress={() => navigation.navigate('SakeDetail', { sakeId })}
       action={
         <IconButton
           icon="add"
@@ -58,8 +58,9 @@ export const MenuRow = memo(function MenuRow({ sakeId, onAdd, onPress }: Props) 
 /** The usual glass at the right if there is room, and the other sizes beneath the name. */
 export function OfferRow({
   offer,
+  marks,
   ...row
-}: Pick<SakeRowProps, 'sake' | 'brewery' | 'action' | 'onPress'> & { offer: Offer }) {
+}: Pick<SakeRowProps, 'sake' | 'brewery' | 'action' | 'onPress'> & { offer: Offer; marks?: ReactNode }) {
   const cramped = useCramped();
   const lead = leadItem(offer);
   const soldOut = !offer.items.some(isInStock);
@@ -70,6 +71,7 @@ export function OfferRow({
       detail={
         <Stack gap="xs">
           <SakeOrigin sake={row.sake} brewery={row.brewery} />
+          {marks}
           {lead && cramped && (
             <Row wrap align="baseline" style={styles.sizes}>
               <LeadPrice item={lead} />

@@ -17,6 +17,7 @@ import { SakeThumbnail } from '../catalogue/SakePicture';
 import { Button, IconButton, Row, Stack, Tag, Text, Toggle } from '../common';
 import { useQuickOperation } from '../orders/board/useQuickOperation';
 import { StockCounter } from './StockCounter';
+import { StockMarks } from './StockMarks';
 
 interface Props {
   sake: Sake;
@@ -94,6 +95,7 @@ export const StockRow = memo(function StockRow({ sake, onTouch, onCount }: Props
           }}
         />
       )}
+      {priced && offer.onMenu && <StockMarks name={name} offer={offer} />}
     </Stack>
   );
 });

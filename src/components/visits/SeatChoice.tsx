@@ -14,5 +14,5 @@ export function SeatChoice({ value, onChange }: { value: string | null; onChange
     label: seat,
     detail: t(freeSeats.includes(seat) ? 'visits.seats.vacant' : 'visits.seats.taken'),
   }));
-  return <ChipGrid label={t('orders.walkIn.seat')} options={options} value={value} onChange={onChange} />;
+  return <ChipGrid label={t('visits.seat.label')} options={options} value={value} onChange={onChange} />;
 }

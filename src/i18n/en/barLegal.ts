@@ -40,7 +40,7 @@ export const barLegal = {
         title: 'Who sees it',
         points: [
           'Other guests see your reviews, with your display name, stars and the date. Your name appears only from the next business day, so a review does not show that you are in the bar. They never see your seat, orders or history.',
-          'Staff see your display name with your seat, orders and reviews, and whether it is your first visit. An admin can look up an account’s name and e-mail address to give it a staff role.',
+          'Staff see your display name with your seat, orders and reviews, and whether it is your first visit. While you are at the bar they also see how often you have come and the last glasses that the bar served you, but never your ratings or private notes beside them. An admin can look up an account’s name and e-mail address to give it a staff role.',
           'The app shows your private notes and lists to nobody but you.',
           'We give your data to no one else, except the providers below or where the law requires it.',
         ],

@@ -26,6 +26,21 @@ export const menu = {
     noneOfStyle: 'None of this style tonight',
     showAll: 'Show the whole menu',
   },
+  marks: {
+    housePick: 'House pick',
+    new: 'New',
+    flavours: { sweet: 'Sweet', dry: 'Dry', light: 'Light', rich: 'Rich', balanced: 'Balanced' },
+    estimated: '{{flavour}} (est.)',
+  },
+  bottle: {
+    open: 'Open a bottle',
+    today: 'Opened today',
+    days_one: 'Open {{count}} day',
+    days_other: 'Open {{count}} days',
+    question: 'Opened a new bottle of {{name}}?',
+    effect: 'Its days are counted from today. The stock doesn’t change.',
+    confirm: 'New bottle',
+  },
   stock: {
     search: 'Sake or brewery',
     filters: { all: 'All', low: 'Running low', onMenu: 'On menu', offMenu: 'Off menu' },

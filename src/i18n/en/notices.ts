@@ -44,6 +44,7 @@ export const notices = {
     orderHint: 'When your glass is ready',
     notice: 'News from the bar',
     noticeHint: 'New sakes and events',
+    menu: 'Last orders',
     board: 'New orders and calls',
     off: 'Notifications are off',
     offHint: 'Tap to turn them on.\nOrders still update in the app.',

@@ -26,6 +26,20 @@ export const menu: Japanese<typeof english> = {
     noneOfStyle: '本日、このタイプの\nご用意はありません',
     showAll: 'すべて表示',
   },
+  marks: {
+    housePick: 'おすすめ',
+    new: '新入荷',
+    flavours: { sweet: '甘口', dry: '辛口', light: '淡麗', rich: '濃醇', balanced: '中口' },
+    estimated: '{{flavour}}（推定）',
+  },
+  bottle: {
+    open: '開栓を記録',
+    today: '本日開栓',
+    days_other: '開栓から{{count}}日',
+    question: '{{name}}を新しく開栓しましたか？',
+    effect: '今日から日数を数え直します。在庫は変わりません。',
+    confirm: '開栓した',
+  },
   stock: {
     search: '銘柄・蔵元で検索',
     filters: { all: 'すべて', low: '残りわずか', onMenu: '提供中', offMenu: '提供なし' },

@@ -47,6 +47,7 @@ export const notices: Japanese<typeof english> = {
     orderHint: 'お酒のご用意ができたときなど',
     notice: 'お店からのお知らせ',
     noticeHint: '新入荷やイベントのご案内',
+    menu: 'ラストオーダー',
     board: '新しい注文・呼び出し',
     off: '通知がオフになっています',
     offHint: 'タップしてオンにできます。\n注文の状況はアプリでも確認できます。',

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { sumOf } from '../../../domain/numbers';
 import {
-  Button,
+  Callout,
+  IconButton,
   Loadable,
   Row,
   Screen,
@@ -13,96 +13,94 @@ import {
   TopBar,
   useWideScreen,
 } from '../../components/common';
-import { useWalkInDraft, type WalkInDraft } from '../../components/orders/board/useWalkInDraft';
-import { WalkInMenu } from '../../components/orders/board/WalkInMenu';
-import { PlaceWalkInButton, WalkInSlip } from '../../components/orders/board/WalkInSlip';
-import { ServingSheet } from '../../components/orders/cart/ServingSheet';
-import { useFeedLoading } from '../../store/hooks';
-import { useShownPrice } from '../../store/menu/offers';
-import { lineAdded } from '../../store/orders/cart';
+import { RecipientChoice } from '../../components/orders/spoken/RecipientChoice';
+import { SlipButtons, SlipContents, SlipSummary } from '../../components/orders/spoken/Slip';
+import { SpokenMenu } from '../../components/orders/spoken/SpokenMenu';
+import { useSlip, type Slip } from '../../components/orders/spoken/useSlip';
+import { guestLabel } from '../../components/visits/labels';
+import { useAppSelector, useFeedLoading } from '../../store/hooks';
+import { selectBoardOrders } from '../../store/orders/board';
+import { reorderOf } from '../../store/orders/cart';
 import { colors, space } from '../../theme';
-import type { ScreenProps } from '../../types/routes';
-import { formatYen, joinFacts } from '../../utils/format';
+import type { Routes, ScreenProps } from '../../types/routes';
+import { joinFacts } from '../../utils/format';
 
-/** The slip lies beside the menu on a tablet, and in a sheet on a phone. */
 export default function WalkInOrderScreen({ route }: ScreenProps<'WalkInOrder'>) {
   const { t } = useTranslation();
-  const { tablet } = useWideScreen();
-  const loading = useFeedLoading('menu', 'catalogue', 'settings');
-  const [sakeId, setSakeId] = useState<string>();
-  const [reviewing, setReviewing] = useState(false);
-  const draft = useWalkInDraft(route.params?.seat ?? null, () => setReviewing(false));
-  const shown = useShownPrice();
-  const glasses = sumOf(draft.lines, (line) => line.qty);
+  const loading = useFeedLoading('menu', 'catalogue', 'settings', 'board', 'floor');
+  if (loading.status === 'ready') return <OrderPad {...route.params} />;
+  return (
+    <Screen header={<TopBar closes title={t('bar.routes.WalkInOrder')} />}>
+      <Loadable {...loading}>{null}</Loadable>
+    </Screen>
+  );
+}
 
-  const reviewButton = !tablet && glasses > 0 && (
-    <Button
-      label={t('orders.walkIn.review', { count: glasses })}
-      detail={formatYen(draft.totals.totalJpy)}
-      onPress={() => setReviewing(true)}
+/** Asks who the order is for, and then what. The slip lies beside the menu on a tablet, and in a sheet on a phone. */
+function OrderPad({ holderId, seat, repeat }: NonNullable<Routes['WalkInOrder']>) {
+  const { t } = useTranslation();
+  const { tablet } = useWideScreen();
+  const [reviewing, setReviewing] = useState(false);
+  const earlier = useAppSelector((state) => selectBoardOrders(state).find(({ id }) => id === repeat));
+  const newcomers = seat === undefined ? undefined : { seat };
+  const slip = useSlip(holderId ? { holderId } : newcomers, earlier ? reorderOf(earlier) : [], () =>
+    setReviewing(false),
+  );
+  const { recipient, party } = slip;
+
+  if (!recipient) {
+    return (
+      <Screen scroll padding="lg" gap="xxl" header={<TopBar closes title={t('orders.spoken.who')} />}>
+        {slip.left && <Callout tone="warning" text={t('orders.refusals.tab_closed')} />}
+        <RecipientChoice onChoose={slip.choose} />
+      </Screen>
+    );
+  }
+  const title = party
+    ? joinFacts(party.seat, guestLabel(party, t))
+    : joinFacts('seat' in recipient && recipient.seat, t('orders.spoken.newcomers'));
+  const change = (
+    <IconButton
+      icon="swap-horizontal"
+      label={t('orders.spoken.someoneElse')}
+      onPress={() => slip.choose(undefined)}
     />
   );
+  const footer = (
+    <Stack gap="sm" style={tablet && styles.beneathPane}>
+      {!tablet && <SlipSummary slip={slip} onPress={() => setReviewing(true)} />}
+      <SlipButtons slip={slip} />
+    </Stack>
+  );
   return (
-    <Screen
-      wide={tablet}
-      header={<TopBar closes title={joinFacts(t('bar.routes.WalkInOrder'), draft.seat)} />}
-      footer={reviewButton}
-    >
-      <Loadable {...loading}>
-        <Row fill align="stretch">
-          <WalkInMenu onChoose={setSakeId} />
-          {tablet && <SlipPane draft={draft} />}
-        </Row>
-      </Loadable>
+    <Screen wide={tablet} header={<TopBar closes title={title} right={change} />} footer={footer}>
+      <Row fill align="stretch">
+        <SpokenMenu slip={slip} />
+        {tablet && <SlipPane slip={slip} />}
+      </Row>
       {reviewing && (
-        <Sheet
-          title={t('orders.walkIn.order')}
-          onClose={() => setReviewing(false)}
-          footer={<PlaceWalkInButton draft={draft} />}
-        >
-          <WalkInSlip draft={draft} />
+        <Sheet title={title} onClose={() => setReviewing(false)} footer={<SlipButtons slip={slip} />}>
+          <SlipContents slip={slip} />
         </Sheet>
-      )}
-      {sakeId !== undefined && (
-        <ServingSheet
-          id={sakeId}
-          lines={draft.lines}
-          onClose={() => setSakeId(undefined)}
-          renderButtons={(line, disabled) => (
-            <Button
-              label={t('orders.walkIn.add')}
-              detail={formatYen(shown(line.unitPriceJpy * line.qty))}
-              disabled={disabled || draft.busy}
-              onPress={() => {
-                draft.edit(lineAdded(line));
-                setSakeId(undefined);
-              }}
-            />
-          )}
-        />
       )}
     </Screen>
   );
 }
 
-function SlipPane({ draft }: { draft: WalkInDraft }) {
+function SlipPane({ slip }: { slip: Slip }) {
   const { t } = useTranslation();
   return (
-    <Stack style={styles.pane}>
-      <ScrollView contentContainerStyle={styles.slip} keyboardShouldPersistTaps="handled">
-        <Text role="heading" variant="heading">
-          {t('orders.walkIn.order')}
-        </Text>
-        <WalkInSlip draft={draft} />
-      </ScrollView>
-      <Stack gap="sm" padding="xl">
-        <PlaceWalkInButton draft={draft} />
-      </Stack>
-    </Stack>
+    <ScrollView style={styles.pane} contentContainerStyle={styles.slip} keyboardShouldPersistTaps="handled">
+      <Text role="heading" variant="heading">
+        {t('orders.spoken.order')}
+      </Text>
+      <SlipContents slip={slip} />
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  pane: { width: '45%', borderLeftWidth: 1, borderLeftColor: colors.rule },
+  pane: { flexGrow: 0, width: '45%', borderLeftWidth: 1, borderLeftColor: colors.rule },
+  beneathPane: { width: '44%', alignSelf: 'flex-end' },
   slip: { gap: space.lg, padding: space.xl },
 });

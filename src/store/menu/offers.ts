@@ -1,9 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { isNewOn } from '../../../domain/menu/newness';
 import { EMPTY_MENU, type Offer, type Pricing } from '../../../domain/menu/records';
 import { isInStock } from '../../../domain/menu/servings';
 import { shownPrice } from '../../../domain/orders/totals';
 import { useAppSelector } from '../hooks';
 import type { RootState } from '../reducer';
+import { serverNow } from '../sync/device';
 import { onlyRecordOf, recordsOf } from '../sync/records';
 
 const selectStoredMenu = onlyRecordOf('menu');
@@ -12,6 +14,9 @@ export const selectMenu = (state: RootState) => selectStoredMenu(state) ?? EMPTY
 
 export const selectMenuOffer = (state: RootState, sakeId: string): Offer | undefined =>
   selectMenu(state).offers[sakeId];
+
+export const selectIsNew = (state: RootState, sakeId: string): boolean =>
+  isNewOn(selectMenu(state), sakeId, serverNow(state));
 
 /** For staff: every offer by sake id, on the menu or off it. */
 export const selectAllOffers = createSelector(

@@ -1,14 +1,23 @@
 import type { FeedRecord } from '../../../domain/feeds';
-import { noticeKey, noticeMessage, orderMessage } from '../../../domain/notices/messages';
+import { lastOrdersMessage, noticeKey, noticeMessage, orderMessage } from '../../../domain/notices/messages';
 import type { PushMessage } from '../../../domain/notices/push';
+import { SECOND } from '../../../domain/time';
 import { askToNotify, clearNotifications, showNotification } from '../../device/notifications';
 import { i18n } from '../../i18n';
 import { selectLocale, selectProfile } from '../account/profile';
+import { selectLastOrdersAhead } from '../orders/lastOrders';
+import { serverNow } from '../sync/device';
 import { watch } from '../sync/watch';
 import type { StoreAccess } from '../types';
+import { selectSounding } from './alerts';
 import { listenToPush } from './push';
 
-const SWITCHES = { order: 'notifyOrders', notice: 'notifyContent' } as const;
+const SWITCHES = {
+  order: 'notifyOrders',
+  menu: 'notifyOrders',
+  board: 'notifyOrders',
+  notice: 'notifyContent',
+} as const;
 
 /** Reports records that change after the feed has caught up. What changed while the app was closed is old news. */
 function watchNews<Name extends 'orders' | 'notices'>(
@@ -39,13 +48,20 @@ export function keepNotifying(store: StoreAccess): () => void {
 
   function tell(message: PushMessage): void {
     const { kind } = message.target;
-    if (kind === 'board' || told.has(message.key) || !wants(kind)) return;
+    if (told.has(message.key) || !wants(kind) || (kind === 'board' && selectSounding(getState()))) return;
     told.add(message.key);
     // Some phone browsers grant the permission and still refuse to show anything. The screens tell the same news.
     showNotification(message, i18n.t(`notices.settings.${kind}`)).catch(() => undefined);
   }
 
+  // The server runs no clock, so each seated guest's phone calls last orders itself.
+  const clock = setInterval(() => {
+    const at = selectLastOrdersAhead(getState(), serverNow(getState()));
+    if (at !== null) tell(lastOrdersMessage(at, selectLocale(getState())));
+  }, 30 * SECOND);
+
   const stops = [
+    () => clearInterval(clock),
     dispatch(listenToPush(tell)),
     watchNews(store, 'orders', (order, before) => {
       if (order.status === before?.status) return;

@@ -4,6 +4,7 @@ import type { Order } from '../../../domain/orders/records';
 import { pureAlcoholOf, tabOf } from '../../../domain/orders/tab';
 import { selectSettings } from '../bar';
 import type { RootState } from '../reducer';
+import { editQueued } from '../sync/outbox';
 import { recordsOf } from '../sync/records';
 import { selectVisit } from '../visits/ownVisit';
 
@@ -21,6 +22,20 @@ export const selectOrder = (state: RootState, orderId: string): Order | undefine
 export const selectOpenOrders = createSelector([selectOrders], (orders) =>
   orders.filter((order) => order.open),
 );
+
+/** Cancelled by the bar, until the guest has dismissed the news. */
+export const selectCancelledByBar = createSelector([selectOrders], (orders) =>
+  orders.filter((order) => order.cancellationUnseenBy === 'guest'),
+);
+
+/** Goes by the outbox, so that it works offline and reaches the other phones. */
+export const dismissCancellation = (orderId: string, side: 'guest' | 'staff') =>
+  editQueued({
+    feed: 'orders',
+    id: orderId,
+    fields: { cancellationUnseenBy: null },
+    request: { operation: 'dismissCancellation', input: { orderId, side } },
+  });
 
 /** Counts the whole business day, since checking out and in again sobers nobody. */
 export const selectAlcoholTonight = createSelector(

@@ -16,18 +16,24 @@ export interface Basket {
   renderButtons: (line: CartLine, disabled: boolean) => ReactNode;
 }
 
+/** What, if anything, keeps a line from joining these. */
+export function roomFor(lines: readonly CartLine[], line: CartLine) {
+  const held = findLine(lines, line)?.qty ?? 0;
+  const tooMany = held + line.qty > MAX_QTY;
+  const full = held === 0 && lines.length >= MAX_LINES;
+  return { held, tooMany, full, fits: !tooMany && !full };
+}
+
 export function BasketButtons({ wanted, lines, renderButtons }: Basket & { wanted: RequestedLine }) {
   const { t } = useTranslation();
   const line = cartLineFor(useAppSelector(selectMenu), wanted);
   if (!line) return <Button disabled label={t('common.soldOut')} />;
-  const held = findLine(lines, line)?.qty ?? 0;
-  const tooMany = held + line.qty > MAX_QTY;
-  const full = held === 0 && lines.length >= MAX_LINES;
+  const { held, tooMany, full, fits } = roomFor(lines, line);
   return (
     <>
       {tooMany && <Callout text={t('orders.serving.tooMany', { limit: MAX_QTY, count: held })} />}
       {full && <Callout text={t('orders.serving.cartFull')} />}
-      {renderButtons(line, tooMany || full)}
+      {renderButtons(line, !fits)}
     </>
   );
 }
