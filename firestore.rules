@@ -43,11 +43,38 @@ service cloud.firestore {
       return ids is list && ids.size() <= 2000 && ids.join(',').matches('([A-Za-z0-9_-]{1,128}(,|$))*');
     }
 
+    function isAnswers(answers) {
+      return answers == null || answers.size() == 3
+        && answers.sweetness in ['sweet', 'balanced', 'dry']
+        && answers.body in ['light', 'medium', 'rich']
+        && answers.character in ['fruity', 'mellow', 'unusual'];
+    }
+
+    // Lengths are twice the app's, since a character may take two units here.
+    function isOwnEntry(entry) {
+      return entry == null || entry.size() == 11
+        && (entry.sakeId == null || isText(entry.sakeId, 128))
+        && isText(entry.name, 160)
+        && isText(entry.brewery, 160)
+        && isText(entry.place, 160)
+        && isText(entry.note, 4000)
+        && (entry.prefecture == null || entry.prefecture.matches('[a-z]{3,9}'))
+        && (entry.date == null || entry.date.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}'))
+        && [entry.stars, entry.sweetDry, entry.lightRich].hasOnly([null, 1, 2, 3, 4, 5])
+        && entry.createdAt is int;
+    }
+
+    // Rules cannot go through a map, so a write changes one item of a page, and names it.
+    function changesOnlyLastWritten(group) {
+      let before = resource == null ? {} : resource.data.get(group, {});
+      return written().get(group, {}).diff(before).affectedKeys().hasOnly([written().lastWritten]);
+    }
+
     match /{collection}/{id} {
       allow read: if collection in ['edition', 'settings', 'menu', 'catalogue', 'scores', 'badgeDefs', 'notices'] && isMember();
       allow read: if collection in ['orders', 'visits', 'passcode', 'cellar'] && isStaff();
-      allow get: if collection in ['users', 'visits', 'progress', 'lists'] && isSelf(id);
-      allow read: if collection in ['orders', 'history', 'ratings', 'notes'] && isSelf(resource.data.userId);
+      allow get: if collection in ['users', 'visits', 'lists'] && isSelf(id);
+      allow read: if collection in ['orders', 'journals', 'notebooks'] && isSelf(resource.data.userId);
     }
 
     match /users/{userId} {
@@ -60,17 +87,24 @@ service cloud.firestore {
 
     match /lists/{userId} {
       allow create, update: if isOwnWrite(userId)
-        && written().keys().hasOnly(['wantToTry', 'blockedAuthors', 'changedAt'])
+        && written().keys().hasOnly(['wantToTry', 'blockedAuthors', 'followedAuthors', 'finishedLessons', 'finderAnswers', 'changedAt'])
         && isIdList('wantToTry')
-        && isIdList('blockedAuthors');
+        && isIdList('blockedAuthors')
+        && isIdList('followedAuthors')
+        && isIdList('finishedLessons')
+        && isAnswers(written().get('finderAnswers', null));
     }
 
-    match /notes/{entryId} {
+    match /notebooks/{pageId} {
       allow create, update: if isOwnWrite(written().userId)
-        && get(/databases/$(database)/documents/history/$(entryId)).data.userId == request.auth.uid
-        && written().keys().hasOnly(['userId', 'text', 'changedAt'])
-        // 500 characters, of which any may take two units here.
-        && isText(written().text, 1000);
+        && pageId.matches(request.auth.uid + '(_[1-9][0-9]?)?')
+        && written().keys().hasOnly(['userId', 'entries', 'notes', 'lastWritten', 'changedAt'])
+        && isText(written().lastWritten, 300)
+        && changesOnlyLastWritten('entries')
+        && changesOnlyLastWritten('notes')
+        && isOwnEntry(written().get(['entries', written().lastWritten], null))
+        && isText(written().get(['notes', written().lastWritten], ''), 1000)
+        && written().get('entries', {}).size() + written().get('notes', {}).size() <= 200;
     }
   }
 }

@@ -4,10 +4,18 @@ import type { Instant } from './time';
 // How a record lies in a Firestore document, for the phone's library and the server's alike.
 
 /**
- * These large records are never queried by field, so each is kept as one JSON text. As nested fields they would be
- * several times the size on the wire, and slow for every order and every phone to decode.
+ * These large records are queried by their owner at most, so each is kept as one JSON text. As nested fields they
+ * would be several times the size on the wire, and slow for every order and every phone to decode.
  */
-const STORED_AS_JSON: readonly string[] = ['menu', 'catalogue', 'scores'] satisfies CollectionName[];
+const STORED_AS_JSON: readonly string[] = [
+  'menu',
+  'catalogue',
+  'scores',
+  'journals',
+  'reviewPacks',
+  'communityPack',
+  'reviewers',
+] satisfies CollectionName[];
 
 export interface StoredDocument {
   id: string;
@@ -21,8 +29,10 @@ interface Snapshot {
   data(): { [CHANGED_AT]?: { toMillis(): number } | null; json?: string } | undefined;
 }
 
-export const toFields = (collection: string, record: object): object =>
-  STORED_AS_JSON.includes(collection) ? { json: JSON.stringify(record) } : record;
+export function toFields(collection: string, record: object): object {
+  if (!STORED_AS_JSON.includes(collection)) return record;
+  return { json: JSON.stringify(record), ...('userId' in record && { userId: record.userId }) };
+}
 
 export function toStoredDocument(snapshot: Snapshot): StoredDocument {
   const { [CHANGED_AT]: stamp, json, ...fields } = snapshot.data() ?? {};

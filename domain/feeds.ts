@@ -2,7 +2,7 @@ import { hasRole, type Role } from './account/records';
 import { allCataloguePacks } from './catalogue/queries';
 import { CURRENT, type CollectionName, type RecordOf } from './collections';
 import type { StoredDocument } from './documents';
-import { allScorePacks, historyOfGuest, notesOfGuest, ratingsOfGuest } from './journal/queries';
+import { allScorePacks, journalOfGuest, notebookOfGuest } from './journal/queries';
 import { wholeCellar } from './menu/queries';
 import { allNotices } from './notices/queries';
 import { returns, type OperationTable } from './operation';
@@ -52,12 +52,10 @@ export const FEEDS = {
 
   profile: { ...personal, fetch: 'whole', source: own('users') },
   visit: { ...personal, fetch: 'whole', source: own('visits') },
-  progress: { ...personal, fetch: 'whole', source: own('progress') },
   lists: { ...personal, fetch: 'whole', source: own('lists') },
   orders: { ...personal, fetch: 'changes', source: ({ userId }) => ordersOfGuest({ userId }) },
-  history: { ...personal, fetch: 'changes', source: ({ userId }) => historyOfGuest({ userId }) },
-  ratings: { ...personal, fetch: 'changes', source: ({ userId }) => ratingsOfGuest({ userId }) },
-  notes: { ...personal, fetch: 'changes', source: ({ userId }) => notesOfGuest({ userId }) },
+  journal: { ...personal, fetch: 'changes', source: ({ userId }) => journalOfGuest({ userId }) },
+  notebook: { ...personal, fetch: 'changes', source: ({ userId }) => notebookOfGuest({ userId }) },
 
   board: { ...staff, fetch: 'whole', source: () => openOrders({ open: true }) },
   floor: { ...staff, fetch: 'whole', source: ({ now }) => visitsByEnd({}, { after: [now] }) },

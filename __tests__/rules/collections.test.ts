@@ -35,7 +35,7 @@ test.each(rows)('%s lets in exactly those whom its row names', async (name, row)
 
   for (const action of ACTIONS) {
     const prepare = async () => {
-      await world.reset({ 'history/owner': { userId: 'owner' }, [path]: document });
+      await world.reset({ [path]: document });
       if (action === 'create') await world.remove(path);
     };
     const allowed: Who[] = [];

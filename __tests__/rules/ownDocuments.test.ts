@@ -1,15 +1,17 @@
 import { doc, serverTimestamp, setDoc, Timestamp } from 'firebase/firestore';
-import { MAX_NOTE_LENGTH } from '../../domain/journal/schemas';
+import { BLANK_ENTRY, ENTRY_LIMITS, MAX_NOTE_LENGTH } from '../../domain/journal/schemas';
 import { isAllowed, openWorld, profile, type Who } from './world';
+
+const note = (text: string) => ({ userId: 'owner', notes: { glass: text }, lastWritten: 'glass' });
+const entry = (fields: object) => ({
+  userId: 'owner',
+  entries: { own: { ...BLANK_ENTRY, createdAt: 1, ...fields } },
+  lastWritten: 'own',
+});
 
 let world: Awaited<ReturnType<typeof openWorld>>;
 beforeAll(async () => (world = await openWorld()));
-beforeEach(() =>
-  world.reset({
-    'history/mine': { userId: 'owner' },
-    'history/theirs': { userId: 'otherGuest' },
-  }),
-);
+beforeEach(() => world.reset({}));
 afterAll(() => world.close());
 
 const writes = (path: string, fields: object, who: Who = 'owner') =>
@@ -30,20 +32,31 @@ test.each<[string, object, object]>([
   ],
   ['lists/owner', { blockedAuthors: ['a'] }, { blockedAuthors: ['a'.repeat(129)] }],
   ['lists/owner', { blockedAuthors: ['a'] }, { badges: ['gold'] }],
+  ['lists/owner', { followedAuthors: ['a'], finishedLessons: ['kinds'] }, { followedAuthors: ['a/b'] }],
   [
-    'notes/mine',
-    { userId: 'owner', text: '𠮷'.repeat(MAX_NOTE_LENGTH) },
-    { text: 'a'.repeat(2 * MAX_NOTE_LENGTH + 1) },
+    'lists/owner',
+    { finderAnswers: { sweetness: 'dry', body: 'rich', character: 'mellow' } },
+    { finderAnswers: { body: 'heavy' } },
   ],
-  ['notes/mine', { userId: 'owner', text: '' }, { userId: 'otherGuest' }],
+  ['notebooks/owner', note('𠮷'.repeat(MAX_NOTE_LENGTH)), note('a'.repeat(2 * MAX_NOTE_LENGTH + 1))],
+  ['notebooks/owner_99', note(''), { userId: 'otherGuest' }],
+  ['notebooks/owner', note('Melon'), { notes: { unnamed: 'Unchecked' } }],
+  ['notebooks/owner', entry({ stars: 5 }), entry({ stars: 6 })],
+  ['notebooks/owner', entry({ date: '2027-01-08', prefecture: 'yamaguchi' }), entry({ date: 'Friday' })],
+  [
+    'notebooks/owner',
+    entry({ name: '𠮷'.repeat(ENTRY_LIMITS.name), note: '𠮷'.repeat(ENTRY_LIMITS.note) }),
+    entry({ badge: 'gold' }),
+  ],
+  ['notebooks/owner', { ...entry({}), entries: { own: null } }, entry({ place: 7 })],
 ])('%s takes a valid change and refuses a bad one (case %#)', async (path, valid, bad) => {
   expect(await writes(path, valid)).toBe(true);
   expect(await writes(path, bad)).toBe(false);
 });
 
-test('a note goes only on one’s own history entry', async () => {
-  expect(await writes('notes/theirs', { userId: 'owner', text: 'Mine' })).toBe(false);
-  expect(await writes('notes/none', { userId: 'owner', text: 'Mine' })).toBe(false);
+test('nobody writes a page of another’s notebook, or past the last of their own', async () => {
+  for (const pageId of ['otherGuest', 'otherGuest_1', 'owner_100'])
+    expect(await writes(`notebooks/${pageId}`, note('Mine'))).toBe(false);
 });
 
 test('nobody makes their own profile', async () => {

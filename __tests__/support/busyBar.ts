@@ -1,4 +1,6 @@
 import { DEFAULT_SETTINGS } from '../../domain/bar/records';
+import { firstPage } from '../../domain/journal/pages';
+import { applyEdit } from '../../domain/journal/ratings';
 import { byId } from '../../domain/lists';
 import type { OperationName, ResultOf } from '../../domain/operations';
 import { dayReportOf } from '../../domain/till/report';
@@ -13,7 +15,6 @@ import { deliver, USER_ID as userId } from './renderScreen';
 
 const sakeId = 'dassai';
 const businessDay = '2027-01-08';
-const stamps = { createdAt: at, updatedAt: at };
 const author = { id: 'author-ren', name: 'Ren' };
 const admin = { userId, role: 'admin', email: 'aoi@example.com', emailVerified: false } as const;
 
@@ -63,9 +64,17 @@ export const BUSY_BAR_REPLIES: { [Name in OperationName]?: ResultOf<Name> } = {
   listPasskeys: [{ id: 'key', platform: 'ios', createdAt: at, lastUsedAt: null }],
   listStaff: [{ ...admin, displayName: 'Aoi', memberCode: 'A1B2C3' }],
   communityFeed: { reviews: [{ ...review, raised: false }], next: null },
-  reviewerName: author,
+  reviewer: { name: author.name, line: { id: 'line', text: 'Warm sake, always.', hidden: false } },
   reviewsToModerate: {
-    reviews: [{ ...review, hidden: false, reports: { abuse: 0, privacy: 0, spam: 1, other: 0 } }],
+    reviews: [
+      {
+        ...review,
+        hidden: false,
+        withdrawn: false,
+        doubtfulWord: null,
+        reports: { abuse: 0, privacy: 0, spam: 1, other: 0 },
+      },
+    ],
     next: null,
   },
   filteredWords: ['spam'],
@@ -82,7 +91,19 @@ export function busyBarStore() {
   deliver(store, {
     settings: { current: settings },
     catalogue: { pack: CATALOGUE },
-    scores: { pack: { sakes: { [sakeId]: { ratingAvg: 4.5, ratingCount: 2, spread: [0, 0, 0, 1, 1] } } } },
+    scores: {
+      pack: {
+        sakes: {
+          [sakeId]: {
+            ratingAvg: 4.5,
+            ratingCount: 2,
+            spread: [0, 0, 0, 1, 1],
+            words: { melon: 2 },
+            revision: 1,
+          },
+        },
+      },
+    },
     notices: byId([
       {
         id: 'notice',
@@ -114,38 +135,31 @@ export function busyBarStore() {
     floor: { [userId]: calling },
     orders: byId(orders),
     board: byId(orders.filter(({ open }) => open)),
-    history: byId([
-      {
-        id: 'glass',
-        userId,
-        sakeId,
-        type: 'served',
-        orderLineId: 'line',
-        serving: { servingMl: 90, qty: 1 },
-        businessDay,
-        at,
+    journal: {
+      [userId]: {
+        ...firstPage(userId),
+        entries: byId([
+          {
+            id: 'glass',
+            userId,
+            sakeId,
+            type: 'served',
+            orderLineId: 'line',
+            serving: { servingMl: 90, qty: 1 },
+            businessDay,
+            at,
+          },
+        ]),
+        ratings: {
+          [sakeId]: applyEdit(undefined, { userId, sakeId, stars: 5, words: ['melon'], editedAt: at }, at),
+        },
       },
-    ]),
-    notes: { glass: { userId, text: 'With grilled mackerel.' } },
-    ratings: byId([
-      {
-        id: 'rating',
-        userId,
-        sakeId,
-        stars: 5,
-        text: '',
-        hidden: false,
-        deleted: false,
-        blockedWord: null,
-        reviewId: null,
-        ...stamps,
-      },
-    ]),
+    },
+    notebook: { [userId]: { userId, notes: { glass: 'With grilled mackerel.' } } },
     lists: { [userId]: { wantToTry: ['kokuryu'], blockedAuthors: ['author-kai'] } },
     passcode: {
       current: { id: 'code', code: '482913', validFrom: at, validTo: at + HOUR, createdBy: userId },
     },
-    progress: {},
     badgeDefs: {},
     cellar: {},
   });

@@ -1,9 +1,11 @@
 import type { Bar, Member } from '../../dev/harness';
 import { place, serve } from '../../dev/harness/service';
 import type { Sake } from '../../domain/catalogue/records';
+import { journalOfGuest } from '../../domain/journal/queries';
 import { ratingIdOf } from '../../domain/journal/ratings';
 import type { MenuItem } from '../../domain/menu/records';
 import { DAY } from '../../domain/time';
+import { recentJournal } from '../../functions/src/journal/pages';
 
 type SakeRef = Pick<Sake, 'id'>;
 
@@ -19,7 +21,9 @@ export function journalOf(bar: Bar) {
     unrate: (guest: Member, sake: SakeRef, editedAt = bar.now()) =>
       guest.call('deleteRating', { sakeId: sake.id, editedAt }),
     scoreOf: async (sake: Sake) => (await bar.db.get('scores', sake.packId))?.sakes[sake.id],
-    progressOf: async (guest: Member) => (await bar.db.get('progress', guest.userId))!,
+    progressOf: async (guest: Member) => (await recentJournal(bar.db, guest.userId)).progress,
+    historyOf: async ({ userId }: Member) =>
+      (await bar.db.list(journalOfGuest({ userId }))).flatMap(({ entries }) => Object.values(entries)),
     reviewsOf: async (sake: SakeRef, reader: Member) =>
       (await reader.ok('sakeReviews', { sakeId: sake.id, order: 'newest', after: null })).reviews,
 

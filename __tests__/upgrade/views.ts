@@ -113,14 +113,16 @@ export async function sakeViews(staff: TestCaller) {
 }
 
 export async function journalView(guest: TestCaller) {
-  const [ratings, history, notes, [progress], [defs], [lists]] = await Promise.all([
-    listOf(guest, 'ratings'),
-    listOf(guest, 'history'),
-    feedOf(guest, 'notes'),
-    listOf(guest, 'progress'),
+  const [pages, notebook, [defs], [lists]] = await Promise.all([
+    listOf(guest, 'journal'),
+    listOf(guest, 'notebook'),
     listOf(guest, 'badgeDefs'),
     listOf(guest, 'lists'),
   ]);
+  const ratings = pages.flatMap((page) => Object.values(page.ratings));
+  const history = pages.flatMap((page) => Object.values(page.entries));
+  const progress = pages.find((page) => page.progress)?.progress;
+  const notes = Object.assign({}, ...notebook.map((page) => page.notes));
   return {
     ratings: ratings
       .filter(({ deleted }) => !deleted)
@@ -139,7 +141,7 @@ export async function journalView(guest: TestCaller) {
       serving,
       businessDay,
       at,
-      note: notes[id]?.text ?? '',
+      note: notes[id] ?? '',
     })),
     badges: (progress ? standingsOf(progress, defs!.badges) : [])
       .filter(({ count }) => count > 0)

@@ -7,12 +7,12 @@ import type { Bar } from './bar';
 /** Everything that the night wrote, for recounting. */
 export async function readBooks({ db }: Bar) {
   const all = { where: {}, sort: {} };
-  const [orders, entries, history] = await Promise.all([
+  const [orders, entries, journals] = await Promise.all([
     db.list({ collection: 'orders', ...all }),
     db.list({ collection: 'tillEntries', ...all }),
-    db.list({ collection: 'history', ...all }),
+    db.list({ collection: 'journals', ...all }),
   ]);
-  return { orders, entries, history };
+  return { orders, entries, history: journals.flatMap((page) => Object.values(page.entries)) };
 }
 
 interface StockCount {

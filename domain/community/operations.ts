@@ -1,8 +1,7 @@
-import type { InferType } from 'yup';
 import { MAX_REVIEW_LENGTH } from '../journal/schemas';
 import { returns, type OperationTable } from '../operation';
-import { choice, flag, id, plainDate, shape, text, whole } from '../schema';
-import { REPORT_REASONS, type ModeratedReview, type PublicReview } from './records';
+import { choice, flag, id, list, plainDate, shape, text, whole } from '../schema';
+import { REPORT_REASONS, type Cursor, type ModeratedReview, type Page, type PublicReview } from './records';
 
 export type CommunityRefusal = 'word_not_allowed' | 'own_review' | 'too_many_words';
 
@@ -14,20 +13,22 @@ export type ReviewOrder = (typeof REVIEW_ORDERS)[number];
 export const MODERATION_VIEWS = ['all', 'hidden'] as const;
 export type ModerationView = (typeof MODERATION_VIEWS)[number];
 
-/** Where a page ended, by value, so that paging goes on even if that review has gone. */
-const cursor = shape({ stars: whole(1, 5), date: plainDate(), serial: whole(0, Number.MAX_SAFE_INTEGER) });
+const cursor = shape({ stars: whole(0, 5), date: plainDate(), serial: whole(0, Number.MAX_SAFE_INTEGER) });
 const staffCursor = cursor.shape({ reported: flag() });
-export type Cursor = InferType<typeof cursor>;
-export type StaffCursor = InferType<typeof staffCursor>;
+export type StaffCursor = Cursor & { reported: boolean };
 
-export interface Page<Item, Next> {
-  reviews: Item[];
-  next: Next | null;
-}
-export type PublicPage = Page<PublicReview, Cursor>;
+export type PublicPage = Page<PublicReview>;
 export type StaffPage = Page<ModeratedReview, StaffCursor>;
 
 export const wordSchema = shape({ word: text(1, 40) });
+
+export const lineSchema = shape({
+  text: text(0, 80).matches(/^.*$/, 'common.problems.invalid'),
+});
+
+export const MAX_FOLLOWED = 50;
+/** The phone names them, so that a follow which is still waiting to be sent counts too. */
+const authorIds = list(id(), 0, MAX_FOLLOWED);
 
 export const communityOperations = {
   sakeReviews: {
@@ -41,12 +42,25 @@ export const communityOperations = {
     input: shape({ authorId: id().nullable(), after: cursor.nullable() }),
     result: returns<PublicPage>(),
   },
-  /** The name is null once the account has been deleted. */
-  reviewerName: {
+  followedReviews: {
+    access: 'guest',
+    input: shape({ authorIds, after: cursor.nullable() }),
+    result: returns<PublicPage>(),
+  },
+  /** By sake id, the latest first. */
+  followedStars: {
+    access: 'guest',
+    input: shape({ authorIds }),
+    result: returns<Record<string, { name: string; stars: number }[]>>(),
+  },
+  /** The name is null once the account has been deleted. A hidden line is given only to its author. */
+  reviewer: {
     access: 'guest',
     input: shape({ authorId: id() }),
-    result: returns<{ name: string | null }>(),
+    result: returns<{ name: string | null; line: Pick<ModeratedReview, 'id' | 'text' | 'hidden'> | null }>(),
   },
+  /** An empty text removes the line. */
+  saveLine: { access: 'guest', input: lineSchema, result: returns() },
   checkWording: { access: 'guest', input: shape({ text: text(1, MAX_REVIEW_LENGTH) }), result: returns() },
   setKanpai: {
     access: 'guest',

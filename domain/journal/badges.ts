@@ -35,6 +35,11 @@ export function badgesDue(progress: Progress, badges: readonly BadgeDef[]): Badg
 /** Only ever adds: a badge stays even when the count behind it falls. */
 export function awardBadges(progress: Progress, badges: readonly BadgeDef[], now: Instant): Progress {
   const { userId } = progress;
-  const awarded = badgesDue(progress, badges).map(({ id }) => ({ userId, badgeId: id, earnedAt: now }));
+  const awarded = badgesDue(progress, badges).map(({ id, titleJa, titleEn, rule, threshold }) => ({
+    userId,
+    badgeId: id,
+    earnedAt: now,
+    earnedAs: { titleJa, titleEn, rule, threshold },
+  }));
   return { ...progress, badges: [...progress.badges, ...awarded] };
 }

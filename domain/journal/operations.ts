@@ -1,8 +1,8 @@
 import { returns, type OperationTable } from '../operation';
 import { flag, id, instant, shape } from '../schema';
-import { badgeSchema, ratingSchema } from './schemas';
+import { badgeSchema, ratingChangeSchema } from './schemas';
 
-export type JournalRefusal = 'rating_superseded' | 'terms_not_accepted' | 'too_many_badges';
+export type JournalRefusal = 'rating_superseded' | 'terms_not_accepted' | 'too_many_badges' | 'notebook_full';
 
 export const journalOperations = {
   /** Does nothing for a scan outside a visit, or a repeat within one. With no `scannedAt`, the scan is now. */
@@ -14,7 +14,7 @@ export const journalOperations = {
   /** Acceptance of the terms travels with the review, so that a first review can be written offline. */
   saveRating: {
     access: 'guest',
-    input: ratingSchema.shape({ sakeId: id(), editedAt: instant(), acceptsTerms: flag() }),
+    input: ratingChangeSchema.shape({ sakeId: id(), editedAt: instant(), acceptsTerms: flag() }),
     result: returns(),
   },
   deleteRating: { access: 'guest', input: shape({ sakeId: id(), editedAt: instant() }), result: returns() },

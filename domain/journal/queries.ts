@@ -1,8 +1,9 @@
 import { defineQuery } from '../query';
 
 export const allScorePacks = defineQuery('scores', {});
-export const historyOfGuest = defineQuery('history', { match: ['userId'] });
+export const journalOfGuest = defineQuery('journals', { match: ['userId'] });
+export const notebookOfGuest = defineQuery('notebooks', { match: ['userId'] });
 export const ratingsOfGuest = defineQuery('ratings', { match: ['userId'] });
-export const notesOfGuest = defineQuery('notes', { match: ['userId'] });
 export const tastingsOfGuest = defineQuery('tastings', { match: ['userId'] });
-export const progressOfEveryone = defineQuery('progress', { sort: { userId: 'asc' } });
+/** Each guest's open page comes before their others, since its id sorts first. */
+export const journalsOfEveryone = defineQuery('journals', { sort: { userId: 'asc' } });

@@ -1,14 +1,51 @@
-import { choice, flag, shape, text, textOr, whole } from '../schema';
+import { PREFECTURES } from '../catalogue/places';
+import { choice, flag, id, list, plainDate, shape, text, textOr, whole } from '../schema';
 import { MAX_THRESHOLDS } from './badges';
-import { BADGE_RULES } from './records';
+import { BADGE_RULES, type OwnEntry } from './records';
+import { MAX_TASTING_WORDS, TASTING_WORDS } from './tastingWords';
 
 export const MAX_REVIEW_LENGTH = 1000;
 export const MAX_NOTE_LENGTH = 500;
 const MAX_TITLE_LENGTH = 30;
 
-export const ratingSchema = shape({ stars: whole(1, 5), text: text(0, MAX_REVIEW_LENGTH) });
+const review = text(0, MAX_REVIEW_LENGTH);
+const words = list(choice(TASTING_WORDS), 0, MAX_TASTING_WORDS);
+
+export const ratingSchema = shape({ stars: whole(1, 5), text: review, words });
+export const ratingChangeSchema = ratingSchema.shape({ text: review.optional(), words: words.optional() });
 
 export const noteSchema = shape({ text: text(0, MAX_NOTE_LENGTH) });
+
+/** An entry's note has room for an exported note, review and tasting words together. */
+export const ENTRY_LIMITS = { name: 80, note: 2000 };
+
+export type EntryFields = Omit<OwnEntry, 'createdAt'>;
+
+export const entrySchema = shape({
+  sakeId: id().nullable(),
+  name: text(1, ENTRY_LIMITS.name),
+  brewery: text(0, ENTRY_LIMITS.name),
+  prefecture: choice(PREFECTURES).nullable(),
+  sweetDry: whole(1, 5).nullable(),
+  lightRich: whole(1, 5).nullable(),
+  place: text(0, ENTRY_LIMITS.name),
+  date: plainDate().nullable(),
+  stars: whole(1, 5).nullable(),
+  note: text(0, ENTRY_LIMITS.note),
+});
+
+export const BLANK_ENTRY: EntryFields = {
+  sakeId: null,
+  name: '',
+  brewery: '',
+  prefecture: null,
+  sweetDry: null,
+  lightRich: null,
+  place: '',
+  date: null,
+  stars: null,
+  note: '',
+};
 
 const threshold = BADGE_RULES.reduce(
   (schema, rule) => schema.when('rule', { is: rule, then: () => whole(1, MAX_THRESHOLDS[rule]) }),

@@ -22,17 +22,18 @@ const TIER_STEPS: Record<BadgeRule, number[]> = {
 export const tierOf = ({ rule, threshold }: Pick<BadgeDef, 'rule' | 'threshold'>): number =>
   TIER_STEPS[rule].filter((step) => threshold >= step).length;
 
-/** A retired badge is shown only to those who earned it. */
+/** A retired badge is shown only to those who earned it, and one whose goal has changed since, as they earned it. */
 export function standingsOf(progress: Progress, badges: readonly BadgeDef[]): Standing[] {
   const counts = countsOf(progress);
-  const earned = new Map(progress.badges.map(({ badgeId, earnedAt }) => [badgeId, earnedAt]));
+  const earned = new Map(progress.badges.map((each) => [each.badgeId, each]));
   return badges
     .filter(({ id, retired }) => !retired || earned.has(id))
-    .map((badge) => ({
-      badge,
-      count: Math.min(counts[badge.rule], badge.threshold),
-      earnedAt: earned.get(badge.id) ?? null,
-    }));
+    .map((current) => {
+      const { earnedAs = current, earnedAt = null } = earned.get(current.id) ?? {};
+      const sameGoal = earnedAs.rule === current.rule && earnedAs.threshold === current.threshold;
+      const badge = sameGoal ? current : { ...current, ...earnedAs };
+      return { badge, count: Math.min(counts[badge.rule], badge.threshold), earnedAt };
+    });
 }
 
 export const latestFirst = (standings: readonly Standing[]): Standing[] =>

@@ -5,7 +5,7 @@ import { isInStock } from '../menu/servings';
 import { compareText } from '../text';
 import { characterOf, type Character } from './character';
 import { spotOf, stepsBetween } from './flavourMap';
-import type { Taste, Verdict } from './taste';
+import { isEnjoyed, type Taste, type Verdict } from './taste';
 
 export type Reason =
   | { kind: 'onTarget' | 'near' | 'nearestLeft' | 'unmapped' }
@@ -32,7 +32,6 @@ const UNMAPPED = 3;
 const ON_TARGET = 0.9;
 const NEAR = 1.75;
 
-export const isEnjoyed = ({ stars }: { stars: number }): boolean => stars >= 4;
 const isDisliked = ({ stars }: Verdict): boolean => stars <= 2;
 
 /** The sakes that could be poured this minute. */

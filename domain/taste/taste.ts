@@ -21,6 +21,8 @@ export interface Taste {
   ratings: number;
 }
 
+export const isEnjoyed = ({ stars }: { stars: number }): boolean => stars >= 4;
+
 /** Fewer ratings than this say too little without the answers. */
 export const RATINGS_TO_TELL = 3;
 const RATINGS_TO_TAKE_OVER = 5;
@@ -54,7 +56,8 @@ export function tasteOf(answers: Answers | null, verdicts: readonly Verdict[]): 
     })
     .slice(0, RATINGS_REMEMBERED);
   const ratings = rated.length;
-  if (!answers && ratings < RATINGS_TO_TELL) return null;
+  // Dislikes alone say where a taste is not.
+  if (!answers && (ratings < RATINGS_TO_TELL || !rated.some(isEnjoyed))) return null;
 
   const start = answers ? middleOf(answers) : CENTRE;
   const character = answers && ratings < RATINGS_TO_TAKE_OVER ? answers.character : null;

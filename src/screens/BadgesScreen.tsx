@@ -28,7 +28,7 @@ const THREE_COLUMN_WIDTH = 360;
 
 export default function BadgesScreen() {
   const { t } = useTranslation();
-  const loading = useFeedLoading('progress', 'badgeDefs');
+  const loading = useFeedLoading('journal', 'badgeDefs');
   const standings = useAppSelector(selectStandings);
   const earned = useAppSelector(selectEarned).length;
   const [openId, setOpenId] = useState<string>();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Loadable, Row, Rule, Screen, Text, TopBar } from '../components/common';
 import { Monogram } from '../components/community/Monogram';
 import { useBlocking } from '../components/community/useBlocking';
-import { useReviewerNameQuery } from '../store/community';
+import { useReviewerQuery } from '../store/community';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
 import { selectList } from '../store/journal/lists';
 
@@ -36,7 +36,7 @@ export default function BlockedReviewersScreen() {
 /** The list holds only opaque ids, so a name that is changed or deleted is not left behind in it. */
 function BlockedReviewer({ authorId }: { authorId: string }) {
   const { t } = useTranslation();
-  const { currentData: reviewer } = useReviewerNameQuery(authorId);
+  const { currentData: reviewer } = useReviewerQuery(authorId);
   const name = reviewer?.name ?? t(reviewer ? 'community.block.deleted' : 'community.block.unnamed');
   const { toggleBlock } = useBlocking(authorId, name);
   return (

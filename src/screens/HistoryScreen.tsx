@@ -29,7 +29,7 @@ const selectOpeningView = (state: RootState): HistoryView =>
 
 export default function HistoryScreen() {
   const { t } = useTranslation();
-  const loading = useFeedLoading('history', 'ratings', 'notes', 'catalogue');
+  const loading = useFeedLoading('journal', 'notebook', 'catalogue');
   const [chosenView, setView] = useState<HistoryView>();
   const view = useAppSelector((state) => chosenView ?? selectOpeningView(state));
   const entries = useAppSelector((state) => selectHistory(state, view));

@@ -99,7 +99,7 @@ export default function MySakeScreen({ navigation }: TabProps<'MySake'>) {
 
 function Tallies() {
   const { t } = useTranslation();
-  const ready = useFeedLoading('progress').status === 'ready';
+  const ready = useFeedLoading('journal').status === 'ready';
   const counts = countsOf(useAppSelector(selectProgress));
   return (
     <Card color="tile" padding="md">

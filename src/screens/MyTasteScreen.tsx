@@ -7,7 +7,7 @@ import { PLACES, PREFECTURES } from '../../domain/catalogue/places';
 import type { Sake } from '../../domain/catalogue/records';
 import { localised } from '../../domain/language';
 import type { Explored } from '../../domain/taste/explored';
-import { isEnjoyed } from '../../domain/taste/suggest';
+import { isEnjoyed } from '../../domain/taste/taste';
 import { SakeRow } from '../components/catalogue/SakeRow';
 import {
   Button,
@@ -56,7 +56,7 @@ export default function MyTasteScreen({ navigation }: ScreenProps<'MyTaste'>) {
       header={<TopBar title={t('taste.mine.title')} />}
       footer={<Button label={t('taste.finder.open')} onPress={() => navigation.navigate('TasteFinder')} />}
     >
-      <Loadable {...useFeedLoading('catalogue', 'history', 'ratings')}>
+      <Loadable {...useFeedLoading('catalogue', 'journal', 'notebook', 'lists')}>
         <Stack gap="lg">
           <TasteHeading taste={taste} />
           {taste && <PhraseCard taste={taste.spot} />}

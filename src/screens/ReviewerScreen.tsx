@@ -6,14 +6,14 @@ import { PersonHeading } from '../components/community/PersonHeading';
 import { useBlocking } from '../components/community/useBlocking';
 import { usePublicReviews } from '../components/community/useReviewPages';
 import { selectProfile } from '../store/account/profile';
-import { useReviewerNameQuery } from '../store/community';
+import { useReviewerQuery } from '../store/community';
 import { useAppSelector, useLookupLoading } from '../store/hooks';
 import type { ScreenProps } from '../types/routes';
 
 export default function ReviewerScreen({ route }: ScreenProps<'Reviewer'>) {
   const { authorId } = route.params;
   const { t } = useTranslation();
-  const reviewer = useReviewerNameQuery(authorId);
+  const reviewer = useReviewerQuery(authorId);
   const loading = useLookupLoading(reviewer);
   const pages = usePublicReviews({ authorId });
   const own = useAppSelector(selectProfile)?.authorId === authorId;

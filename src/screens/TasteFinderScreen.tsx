@@ -7,15 +7,14 @@ import { CartButton } from '../components/orders/cart/CartButton';
 import { FinderQuestions } from '../components/taste/FinderQuestions';
 import { Suggestions } from '../components/taste/Suggestions';
 import { useAppDispatch, useAppSelector, useFeedLoading } from '../store/hooks';
-import { finderAnswered } from '../store/learn';
 import { selectGlassCount } from '../store/orders/cart';
-import { selectPourableSakes, selectTaste } from '../store/taste';
+import { saveFinderAnswers, selectPourableSakes, selectTaste } from '../store/taste';
 import type { ScreenProps } from '../types/routes';
 
 export default function TasteFinderScreen({ navigation }: ScreenProps<'TasteFinder'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const loading = useFeedLoading('menu', 'catalogue', 'ratings');
+  const loading = useFeedLoading('menu', 'catalogue', 'journal', 'lists');
   const pouring = useAppSelector(selectPourableSakes).length > 0;
   const hasCart = useAppSelector(selectGlassCount) > 0;
   const usualTaste = useAppSelector(selectTaste);
@@ -25,7 +24,7 @@ export default function TasteFinderScreen({ navigation }: ScreenProps<'TasteFind
   const taste = mood ? tasteOf(mood, []) : usualTaste;
 
   function follow(answers: Answers) {
-    dispatch(finderAnswered(answers));
+    dispatch(saveFinderAnswers(answers));
     setMood(answers);
     setAsking(false);
   }

@@ -1,12 +1,11 @@
 import type {
-  Cursor,
   ModerationView,
   PublicPage,
   ReviewOrder,
   StaffCursor,
   StaffPage,
 } from '../../domain/community/operations';
-import type { PublicReview } from '../../domain/community/records';
+import type { Cursor, PublicReview } from '../../domain/community/records';
 import { NO_REPORTS } from '../../domain/community/reviews';
 import type { InputOf, Outcome, ResultOf } from '../../domain/operations';
 import { lookups } from './sync/lookups';
@@ -32,8 +31,8 @@ const community = lookups.injectEndpoints({
           ? { operation: 'sakeReviews', input: { ...source, after } }
           : { operation: 'communityFeed', input: { ...source, after } },
     }),
-    reviewerName: build.query<ResultOf<'reviewerName'>, string>({
-      query: (authorId) => ({ operation: 'reviewerName', input: { authorId } }),
+    reviewer: build.query<ResultOf<'reviewer'>, string>({
+      query: (authorId) => ({ operation: 'reviewer', input: { authorId } }),
     }),
     moderation: build.infiniteQuery<StaffPage, ModerationView, StaffCursor | null>({
       infiniteQueryOptions: paging<StaffCursor>(),
@@ -50,7 +49,7 @@ const community = lookups.injectEndpoints({
 
 export const {
   useReviewsInfiniteQuery,
-  useReviewerNameQuery,
+  useReviewerQuery,
   useModerationInfiniteQuery,
   useFilteredWordsQuery,
 } = community;

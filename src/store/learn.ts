@@ -1,27 +1,6 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Answers } from '../../domain/taste/taste';
+import { selectList, setListed } from './journal/lists';
+import type { RootState } from './reducer';
 
-const initialState: { finished: string[]; finderAnswers: Answers | null } = {
-  finished: [],
-  finderAnswers: null,
-};
+export const selectFinishedLessons = (state: RootState) => selectList(state, 'finishedLessons');
 
-export const learnSlice = createSlice({
-  name: 'learn',
-  initialState,
-  reducers: {
-    lessonFinished(state, { payload: lessonId }: PayloadAction<string>) {
-      if (!state.finished.includes(lessonId)) state.finished.push(lessonId);
-    },
-    finderAnswered(state, { payload }: PayloadAction<Answers>) {
-      state.finderAnswers = payload;
-    },
-  },
-  selectors: {
-    selectFinishedLessons: (state) => state.finished,
-    selectFinderAnswers: (state) => state.finderAnswers,
-  },
-});
-
-export const { lessonFinished, finderAnswered } = learnSlice.actions;
-export const { selectFinishedLessons, selectFinderAnswers } = learnSlice.selectors;
+export const finishLesson = (lessonId: string) => setListed('finishedLessons', lessonId, true);

@@ -1,6 +1,5 @@
 import { combineSlices, type Reducer } from '@reduxjs/toolkit';
 import { accountChanged, sessionSlice } from './account/session';
-import { learnSlice } from './learn';
 import { alertsSlice } from './notices/alerts';
 import { cartSlice } from './orders/cart';
 import { recentsSlice } from './search';
@@ -11,7 +10,7 @@ import { outboxSlice } from './sync/outbox';
 import { checkInLockSlice } from './visits/checkInLock';
 
 /** State that exists only on this phone, stored for each account. */
-const storedSlices = [outboxSlice, cartSlice, checkInLockSlice, recentsSlice, learnSlice] as const;
+const storedSlices = [outboxSlice, cartSlice, checkInLockSlice, recentsSlice] as const;
 export const STORED_SLICES = storedSlices.map((slice) => slice.name);
 
 const combined = combineSlices(sessionSlice, deviceSlice, feedsSlice, alertsSlice, lookups, ...storedSlices);

@@ -1,12 +1,26 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { exploredBy } from '../../domain/taste/explored';
 import { pourableSakes } from '../../domain/taste/suggest';
-import { tasteOf, type Verdict } from '../../domain/taste/taste';
+import { tasteOf, type Answers, type Verdict } from '../../domain/taste/taste';
+import { selectUserId } from './account/session';
 import { selectBreweries, selectSakes } from './catalogue';
 import { selectServedSakeIds } from './journal/history';
 import { selectRatings } from './journal/ratings';
-import { selectFinderAnswers } from './learn';
 import { selectMenu } from './menu/offers';
+import type { RootState } from './reducer';
+import { editQueued } from './sync/outbox';
+import { onlyRecordOf } from './sync/records';
+import type { AppThunk } from './types';
+
+const selectLists = onlyRecordOf('lists');
+const selectFinderAnswers = (state: RootState) => selectLists(state)?.finderAnswers ?? null;
+
+export const saveFinderAnswers =
+  (finderAnswers: Answers): AppThunk =>
+  (dispatch, getState) => {
+    const id = selectUserId(getState());
+    if (id) dispatch(editQueued({ feed: 'lists', id, fields: { finderAnswers } }));
+  };
 
 /** Newest first. */
 export const selectVerdicts = createSelector([selectRatings, selectSakes], (ratings, sakes): Verdict[] =>

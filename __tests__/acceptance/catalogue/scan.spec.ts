@@ -2,7 +2,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import type { Bar } from '../../../dev/harness';
 import { bottleLink } from '../../../domain/catalogue/links';
 import type { Sake } from '../../../domain/catalogue/records';
-import { notesOfGuest } from '../../../domain/journal/queries';
+import { readBooks } from '../../../dev/harness/audit';
 import { expect, test, textsIn } from '../../support/fixtures';
 import { button, field, heading, sakeRow, shown } from '../../support/locators';
 import {
@@ -22,8 +22,8 @@ const HOLD_MS = 3000;
 const labelOf = (bar: Bar, sake: Sake) => bottleLink(bar.controls.siteUrl, sake.qrToken);
 
 async function scannedSakeIds(bar: Bar) {
-  const { docs } = await bar.firestore.collection('history').orderBy('at').get();
-  return docs.map((entry) => entry.get('sakeId'));
+  const { history } = await readBooks(bar);
+  return history.sort((a, b) => a.at - b.at).map(({ sakeId }) => sakeId);
 }
 
 async function seatedGuest(bar: Bar, options?: Parameters<Bar['member']>[1]) {
@@ -116,8 +116,8 @@ test('a scan with no connection opens the stored sake, and is logged with its no
   await page.context().setOffline(false);
   await expect.poll(() => scannedSakeIds(bar)).toEqual([sake.id]);
   await expect
-    .poll(() => bar.db.list(notesOfGuest({ userId: guest.userId })))
-    .toMatchObject([{ text: 'The blue bottle' }]);
+    .poll(async () => Object.values((await bar.db.get('notebooks', guest.userId))?.notes ?? {}))
+    .toEqual(['The blue bottle']);
 });
 
 test('a refused camera and an unknown code each lead onward', async ({ bar, open }) => {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { awardBadges } from '../../../domain/journal/badges';
+import { firstPage } from '../../../domain/journal/pages';
 import { noProgress } from '../../../domain/journal/progress';
 import type { Progress } from '../../../domain/journal/records';
 import { STARTER_BADGES } from '../../../domain/journal/starterBadges';
@@ -10,12 +11,15 @@ import { deliver, memberStore, renderScreen, USER_ID } from '../../support/rende
 
 const feedsWith = (counts: Partial<Progress>) => ({
   badgeDefs: {},
-  progress: {
-    [USER_ID]: awardBadges(
-      { ...noProgress(USER_ID), ...counts },
-      STARTER_BADGES,
-      japanInstant('2027-01-09', '00:30'),
-    ),
+  journal: {
+    [USER_ID]: {
+      ...firstPage(USER_ID),
+      progress: awardBadges(
+        { ...noProgress(USER_ID), ...counts },
+        STARTER_BADGES,
+        japanInstant('2027-01-09', '00:30'),
+      ),
+    },
   },
 });
 
@@ -24,6 +28,14 @@ test('an earned badge shows its date in Japan, and a locked one its progress and
   expect(screen.getByRole('button', { name: 'First pour, earned on 9 Jan 2027' })).toBeOnTheScreen();
   fireEvent.press(screen.getByRole('button', { name: 'Ten labels, locked, 7/10' }));
   expect(screen.getByText('Taste 10 different sakes')).toBeOnTheScreen();
+});
+
+test('a badge whose goal has been raised stays as it was earned', () => {
+  const badges = [{ ...STARTER_BADGES[0]!, titleEn: 'Fifty', threshold: 50 }];
+  const feeds = { ...feedsWith({ distinctSakes: 1 }), badgeDefs: { current: { badges } } };
+  renderScreen(BadgesScreen, { store: memberStore(feeds) });
+  fireEvent.press(screen.getByRole('button', { name: 'First pour, earned on 9 Jan 2027' }));
+  expect(screen.getByText('Taste your first sake')).toBeOnTheScreen();
 });
 
 test('badges earned together are celebrated one after another, and old ones not at all', () => {

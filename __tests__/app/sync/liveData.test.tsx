@@ -66,13 +66,13 @@ test('a catalogue that is slow to arrive is not fetched a second time, unless it
 });
 
 test('a poll from before signing out and in again does not pass an emptied History off as current', async () => {
-  const store = memberStore({ history: {} });
-  const { cursor } = store.getState().feeds.history;
-  answer([{ feed: 'history', cursor, records: {} }]);
-  const polling = store.dispatch(pollFeeds(['history']));
+  const store = memberStore({ journal: {} });
+  const { cursor } = store.getState().feeds.journal;
+  answer([{ feed: 'journal', cursor, records: {} }]);
+  const polling = store.dispatch(pollFeeds(['journal']));
   store.dispatch(accountChanged({ identity: selectIdentity(store.getState()), feeds: {}, slices: {} }));
   await polling;
-  expect(store.getState().feeds.history).toMatchObject({ loaded: false, cursor: 0 });
+  expect(store.getState().feeds.journal).toMatchObject({ loaded: false, cursor: 0 });
 });
 
 test('a review stays on the phone when the signal goes just after it was sent', async () => {
@@ -81,7 +81,7 @@ test('a review stays on the phone when the signal goes just after it was sent', 
     .mockImplementation(async (name) =>
       name === 'poll' ? TIMEOUT : { ok: true, result: null, serverTime: Date.now() },
     );
-  const store = memberStore({ ratings: {} });
+  const store = memberStore({ journal: {} });
   const stop = keepSendingEdits(store, USER_ID);
   store.dispatch(rateSake('kawakaze', { stars: 4, text: 'Melon' }));
   await jest.advanceTimersByTimeAsync(SECOND);

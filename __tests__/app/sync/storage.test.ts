@@ -7,7 +7,7 @@ import { AccountStorage } from '../../../src/store/sync/AccountStorage';
 import { editQueued } from '../../../src/store/sync/outbox';
 import { deliver, EDITION } from '../../support/renderScreen';
 
-const NOTE = { feed: 'notes', id: 'entry', fields: { text: 'Melon' } } as const;
+const NOTE = { feed: 'notebook', id: 'page', fields: { notes: { entry: 'Melon' } } } as const;
 const CATALOGUE_KEY = `mokkiri/v${FORMAT}/shared/feed/catalogue/`;
 
 const settled = () => new Promise((resolve) => setTimeout(resolve));

@@ -6,7 +6,7 @@ import { listen } from '../../../src/api/feeds';
 import { sendRequest } from '../../../src/api/operations';
 import { writeOwnDocument } from '../../../src/api/ownDocuments';
 import UpdateScreen from '../../../src/screens/UpdateScreen';
-import { writeNote } from '../../../src/store/journal/history';
+import { writeNote } from '../../../src/store/journal/notebook';
 import { rateSake } from '../../../src/store/journal/ratings';
 import { selectUpdateNeeded } from '../../../src/store/sync/edition';
 import { keepFeedsLive } from '../../../src/store/sync/live';

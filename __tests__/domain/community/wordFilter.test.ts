@@ -1,6 +1,6 @@
-import { blockedWordIn, foldWording, STARTER_WORDS } from '../../../domain/community/wordFilter';
+import { foldWording, screened, STARTER_WORDS } from '../../../domain/community/wordFilter';
 
-const isBlocked = (word: string, text: string) => blockedWordIn(text, [foldWording(word)]) !== null;
+const isBlocked = (word: string, text: string) => screened(text, [foldWording(word)]).blockedWord !== null;
 
 test.each([
   ['swill', 'SWILL'],
@@ -25,5 +25,31 @@ test.each([
 ])('%s spares %j', (word, text) => expect(isBlocked(word, text)).toBe(false));
 
 test('every starter word catches itself', () => {
-  expect(STARTER_WORDS.map((word) => blockedWordIn(word, STARTER_WORDS))).toEqual(STARTER_WORDS);
+  expect(STARTER_WORDS.map((word) => screened(word, STARTER_WORDS).blockedWord)).toEqual(STARTER_WORDS);
+});
+
+test.each([
+  'これを飲まずには死ねない',
+  'この一杯で死ねる',
+  'ききちがいでした',
+  '聞きちがいかと思う値段',
+  '香りもいいしね',
+  '燗でもうまいしね。',
+  '去年と雰囲気違いますね',
+  'さすが南部杜氏ね',
+  'シネマの帰りに',
+])('the innocent %s passes, and troubles no staff', (text) => {
+  expect(screened(text, STARTER_WORDS)).toEqual({ blockedWord: null, doubtfulWord: null });
+});
+
+test.each(['しね', '店員はしね', 'シネ！', '死ねよ', 'ころすぞ', 'あの客はきちがいだ', 'キチガイ店主'])(
+  '%s is refused',
+  (text) => expect(screened(text, STARTER_WORDS).blockedWord).not.toBeNull(),
+);
+
+test.each([
+  ['店長しね', '死ね'],
+  ['まじきちがいすぎ', 'きちがい'],
+])('%s is left for staff to judge', (text, doubtfulWord) => {
+  expect(screened(text, STARTER_WORDS)).toEqual({ blockedWord: null, doubtfulWord });
 });

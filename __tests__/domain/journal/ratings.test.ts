@@ -1,19 +1,13 @@
 import fc from 'fast-check';
-import {
-  applyEdit,
-  DELETED,
-  rescored,
-  STAR_STEPS,
-  type RatingContent,
-} from '../../../domain/journal/ratings';
+import { applyEdit, DELETED, rescored, STAR_STEPS, type RatingChange } from '../../../domain/journal/ratings';
 import type { Rating, Score } from '../../../domain/journal/records';
 import { ratingSchema } from '../../../domain/journal/schemas';
 
 const NOW = 1_000_000;
 const SEEDED = { seed: 20270108, numRuns: 500 };
 
-const starred = (stars: number): RatingContent => ({ stars, text: '', deleted: false });
-const edit = (stored: Rating | undefined, content: RatingContent, editedAt: number) =>
+const starred = (stars: number): RatingChange => ({ stars, text: '', words: stars > 3 ? ['melon'] : [] });
+const edit = (stored: Rating | undefined, content: RatingChange, editedAt: number) =>
   applyEdit(stored, { ...content, userId: 'aoi', sakeId: 'kawakaze', editedAt }, NOW);
 const anyContent = fc.constantFrom(DELETED, ...STAR_STEPS.map(starred));
 
@@ -35,6 +29,8 @@ test('after hiding, unhiding, editing and deleting in any order, the average equ
       rating && !rating.hidden && !rating.deleted ? rating.stars : [],
     );
     expect(rescored(score, undefined, undefined)).toEqual({
+      revision: 0,
+      words: { melon: visible.filter((stars) => stars > 3).length || undefined },
       ratingCount: visible.length,
       ratingAvg: visible.reduce((sum, stars) => sum + stars, 0) / Math.max(1, visible.length),
       spread: STAR_STEPS.map((step) => visible.filter((stars) => stars === step).length),
@@ -57,6 +53,13 @@ test('whatever order edits and deletions arrive in, the one made last stands', (
   fc.assert(holds, SEEDED);
 });
 
+test('a star changes only stars, whether it arrives before or after an earlier review', () => {
+  const review: RatingChange = { stars: 3, text: 'Melon', words: ['crisp'] };
+  const both = { ...review, stars: 5, updatedAt: 200 };
+  expect(edit(edit(undefined, review, 100), { stars: 5 }, 200)).toMatchObject(both);
+  expect(edit(edit(undefined, { stars: 5 }, 200), review, 100)).toMatchObject(both);
+});
+
 test('an edit keeps the date of creation, and a rating after a deletion starts anew', () => {
   const edited = edit(edit(undefined, starred(3), 100), starred(5), 200);
   expect(edited).toMatchObject({ createdAt: 100, updatedAt: 200 });
@@ -64,10 +67,10 @@ test('an edit keeps the date of creation, and a rating after a deletion starts a
 });
 
 test('a review may have 1,000 characters, counted as a person would', () => {
-  expect(ratingSchema.isValidSync({ stars: 5, text: '𠮷'.repeat(1000) })).toBe(true);
-  expect(ratingSchema.isValidSync({ stars: 5, text: 'a'.repeat(1001) })).toBe(false);
+  expect(ratingSchema.isValidSync({ words: [], stars: 5, text: '𠮷'.repeat(1000) })).toBe(true);
+  expect(ratingSchema.isValidSync({ words: [], stars: 5, text: 'a'.repeat(1001) })).toBe(false);
 });
 
 test.each([0, 3.5, 6])('%s stars is not a rating', (stars) => {
-  expect(ratingSchema.isValidSync({ stars, text: '' })).toBe(false);
+  expect(ratingSchema.isValidSync({ words: [], stars, text: '' })).toBe(false);
 });

@@ -132,7 +132,13 @@ test.each([
   ['name', 'en', ['dassai', 'juyondai', 'kokuryu']],
   ['name', 'ja', ['kubota', 'manju', 'kokuryu']],
 ] as const)('sorting by %s in %s begins with %j', (sort, locale, ids) => {
-  const score = (ratingAvg: number, ratingCount: number) => ({ ratingAvg, ratingCount, spread: [] });
+  const score = (ratingAvg: number, ratingCount: number) => ({
+    ratingAvg,
+    ratingCount,
+    spread: [],
+    words: {},
+    revision: 0,
+  });
   const scores = { kokuryu: score(5, 1), kubota: score(5, 4), moon: score(3, 9) };
   expect(idsOf(sortSakes(sakes, sort, { scores, locale })).slice(0, 3)).toEqual(ids);
 });

@@ -48,7 +48,7 @@ async function regular() {
   await leaver.ok('finishAddingPasskey', newAuthenticator(bar.controls.siteUrl).create(options));
   await bar.db.atomically((tx) => {
     const id = `${userId}_phone`;
-    tx.set('notes', randomUUID(), { userId, text: 'With Ren, by the window' });
+    tx.set('notebooks', userId, { userId, notes: { glass: 'With Ren, by the window' } });
     tx.set('lists', userId, { wantToTry: [evening.sake.id] });
     tx.set('deviceTokens', id, { id, userId, channelId: 'phone', platform: 'ios', updatedAt: bar.now() });
   });
@@ -86,7 +86,7 @@ describe('after a deletion', () => {
 
   test('the id, name and address are in no collection and not in Auth', async () => {
     const used =
-      'auth checkInLocks deviceTokens history kanpais lists notes orders passcode passkeys progress ratings reports reviews tillEntries users visits';
+      'auth checkInLocks deviceTokens journals kanpais lists notebooks orders passcode passkeys ratings reports reviewPacks reviewers reviews tillEntries users visits';
     expect(tracesBefore).toEqual(expect.arrayContaining(used.split(' ')));
     expect(await gone.traces()).toEqual([]);
   });

@@ -1,6 +1,7 @@
 import { openBar, type Bar, type Member } from '../../../dev/harness';
 import type { Sake } from '../../../domain/catalogue/records';
-import type { Cursor, PublicPage, ReviewOrder } from '../../../domain/community/operations';
+import type { Cursor } from '../../../domain/community/records';
+import type { PublicPage, ReviewOrder } from '../../../domain/community/operations';
 import { japanInstant } from '../../../domain/time';
 import { journalOf, type Journal } from '../../support/journal';
 

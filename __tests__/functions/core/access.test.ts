@@ -12,7 +12,8 @@ const FOR_SIGNED_IN = names('createProfile resumeAccount abandonSignUp deleteAcc
 const FOR_GUESTS = names(`
   renameProfile beginAddingPasskey finishAddingPasskey listPasskeys removePasskey poll
   checkIn chooseSeat checkOut callStaff withdrawCall placeOrder cancelOrder paymentOptions pay payAtCounter
-  logScan saveRating deleteRating sakeReviews communityFeed reviewerName checkWording setKanpai reportReview`);
+  logScan saveRating deleteRating sakeReviews communityFeed followedReviews followedStars
+  reviewer saveLine checkWording setKanpai reportReview`);
 const FOR_STAFF = names(`
   saveSake saveReadings saveBrewery deleteBrewery previewImport runImport exportCatalogue
   reviewsToModerate setReviewHidden filteredWords setWordFiltered publishNotice withdrawNotice

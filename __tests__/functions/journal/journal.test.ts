@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { openBar, type Bar, type Member } from '../../../dev/harness';
 import { noProgress } from '../../../domain/journal/progress';
-import { historyOfGuest, progressOfEveryone } from '../../../domain/journal/queries';
+import { firstPage } from '../../../domain/journal/pages';
+import { journalsOfEveryone } from '../../../domain/journal/queries';
 import type { BadgeRule } from '../../../domain/journal/records';
 import { recordVisit } from '../../../functions/src/journal/progress';
 import { journalOf, type Journal } from '../../support/journal';
@@ -15,7 +16,7 @@ beforeAll(async () => {
 beforeEach(async () => (guest = await bar.member()));
 afterAll(() => bar.close());
 
-const history = () => bar.db.list(historyOfGuest({ userId: guest.userId }));
+const history = () => journal.historyOf(guest);
 const badgeIds = async () => (await journal.progressOf(guest)).badges.map(({ badgeId }) => badgeId);
 
 async function defineBadge(rule: BadgeRule, threshold: number, id: string = randomUUID()) {
@@ -79,7 +80,7 @@ test('a scan is logged once for each visit, never outside one, and counts toward
   await bar.seat(guest);
   await scan();
   expect(await history()).toHaveLength(2);
-  expect(await journal.progressOf(guest)).toBeUndefined();
+  expect(await journal.progressOf(guest)).toEqual(noProgress(guest.userId));
 });
 
 test('a scan that arrives after check-out is logged at its own time, if that was during the visit', async () => {
@@ -123,13 +124,15 @@ test('a new badge reaches everyone who already qualifies, once, and raising its 
     visitDays: 39 + (index % 3),
   }));
   await bar.db.atomically((tx) =>
-    regulars.forEach((progress) => tx.set('progress', progress.userId, progress)),
+    regulars.forEach((progress) =>
+      tx.set('journals', progress.userId, { ...firstPage(progress.userId), progress }),
+    ),
   );
 
   const id = await defineBadge('visits', 40);
   await defineBadge('visits', 40, id);
   await defineBadge('visits', 99, id);
-  const awards = (await bar.db.list(progressOfEveryone({}))).flatMap(({ badges }) => badges);
+  const awards = (await bar.db.list(journalsOfEveryone({}))).flatMap(({ progress }) => progress!.badges);
   expect(awards.flatMap(({ badgeId, userId }) => (badgeId === id ? userId : [])).sort()).toEqual(
     regulars.flatMap(({ visitDays, userId }) => (visitDays >= 40 ? userId : [])).sort(),
   );

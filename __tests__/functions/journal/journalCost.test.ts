@@ -1,5 +1,9 @@
 import { openBar, type Bar, type Member } from '../../../dev/harness';
-import { sakeReviews } from '../../../functions/src/community/reading';
+import type { ReviewOrder } from '../../../domain/community/operations';
+import { countKanpai } from '../../../domain/community/reviews';
+import { journalOfGuest } from '../../../domain/journal/queries';
+import { communityFeed, sakeReviews } from '../../../functions/src/community/reading';
+import { storeReview } from '../../../functions/src/community/store';
 import type { Services } from '../../../functions/src/core/services';
 import type { Database, Reader } from '../../../functions/src/database';
 import { recordServed } from '../../../functions/src/journal/progress';
@@ -52,17 +56,41 @@ test('serving and rating a guest’s thirtieth sake read as much as their first'
   expect(await journalOf(bar).progressOf(guest)).toMatchObject({ distinctSakes: 30, reviewsWritten: 30 });
 });
 
-test('a page of a sake with 400 reviews reads the page and no more', async () => {
+test('a first page of reviews is one document, and any other reads the page and no more', async () => {
   const [guest, { sake }] = await Promise.all([bar.member(), bar.addSake()]);
-  const review = (await bar.db.get('reviews', await journalOf(bar).review(guest, sake, 4, 'Good')))!;
-  await bar.db.atomically((tx) => {
-    for (let serial = 101; serial < 500; serial++) {
-      tx.set('reviews', `copy-${serial}`, { ...review, id: `copy-${serial}`, serial, kanpaiCount: 1 });
-    }
+  const journal = journalOf(bar);
+  const review = (await bar.db.get(
+    'reviews',
+    await journal.daysAgo(2, () => journal.review(guest, sake, 4, 'Good')),
+  ))!;
+  await bar.db.atomically(async (tx) => {
+    for (let serial = 101; serial < 200; serial++)
+      await storeReview(tx, undefined, countKanpai({ ...review, id: `copy-${serial}`, serial }, 'ren', 1));
   });
-  const page = { sakeId: sake.id, order: 'highest', after: null } as const;
-  const [caller, settings, reviews, lookAhead, ownKanpais] = [1, 1, 20, 1, 20];
-  expect(await readsOf((services) => sakeReviews(page, callerOf(guest), services))).toBe(
-    caller + settings + reviews + lookAhead + ownKanpais,
-  );
+  const ofSake = (order: ReviewOrder) =>
+    readsOf((services) => sakeReviews({ sakeId: sake.id, order, after: null }, callerOf(guest), services));
+  const ofEveryone = () =>
+    readsOf((services) => communityFeed({ authorId: null, after: null }, callerOf(guest), services));
+
+  const [caller, settings, pack, reviews, lookAhead] = [1, 1, 1, 20, 1];
+  expect(await ofSake('newest')).toBe(caller + settings + pack);
+  expect(await ofSake('highest')).toBe(caller + settings + reviews + lookAhead);
+  await ofEveryone();
+  expect(await ofEveryone()).toBe(caller + settings + pack);
+});
+
+test('3,000 glasses reach a new phone in 31 documents, and a rating is changed on the page that it began on', async () => {
+  const [guest, { sake }] = await Promise.all([bar.member(), bar.addSake()]);
+  const { userId } = guest;
+  const journal = journalOf(bar);
+  await journal.rate(guest, sake, 2, 'Too young');
+  await bar.db.atomically(async (tx) => {
+    for (let number = 1; number <= 3000; number++)
+      await recordServed(tx, { ...placedOrder({ number, sakeId: sake.id }), userId }, bar.now());
+  });
+  await journal.rate(guest, sake, 5, 'It grew on me');
+
+  const pages = await bar.db.list(journalOfGuest({ userId }));
+  expect([pages.length, (await journal.historyOf(guest)).length]).toEqual([31, 3000]);
+  expect(pages.flatMap(({ ratings }) => Object.values(ratings))).toMatchObject([{ text: 'It grew on me' }]);
 });

@@ -1,8 +1,8 @@
 import { openBar, type Bar, type Member } from '../../../dev/harness';
 import { place, serve, servingsLeft, verdictOf } from '../../../dev/harness/service';
-import { historyOfGuest } from '../../../domain/journal/queries';
 import type { MenuItem } from '../../../domain/menu/records';
 import type { Order } from '../../../domain/orders/records';
+import { journalOf } from '../../support/journal';
 
 let bar: Bar;
 let staff: Member;
@@ -11,7 +11,7 @@ let item: MenuItem;
 let order: Order;
 
 const stored = () => bar.db.get('orders', order.id);
-const history = () => bar.db.list(historyOfGuest({ userId: guest.userId }));
+const history = () => journalOf(bar).historyOf(guest);
 const advance = (to: 'ready' | 'served', by = staff) =>
   by.call('advanceOrder', { orderId: order.id, to }).then(verdictOf);
 const cancel = (by: Member, reason = '') =>

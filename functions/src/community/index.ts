@@ -1,12 +1,16 @@
 import { reviewsToModerate, setReviewHidden } from './moderation';
 import { reportReview, setKanpai } from './reactions';
-import { communityFeed, reviewerName, sakeReviews } from './reading';
+import { communityFeed, sakeReviews } from './reading';
+import { followedReviews, followedStars, reviewer, saveLine } from './reviewers';
 import { checkWording, filteredWords, setWordFiltered } from './wordFilter';
 
 export const communityHandlers = {
   sakeReviews,
   communityFeed,
-  reviewerName,
+  followedReviews,
+  followedStars,
+  reviewer,
+  saveLine,
   checkWording,
   setKanpai,
   reportReview,

@@ -1,28 +1,33 @@
 import { newestReviews, reportedFirst } from '../../../domain/community/queries';
-import { faceOf, needsReview, ruledOn } from '../../../domain/community/reviews';
+import type { ModeratedReview, Review } from '../../../domain/community/records';
+import { faceOf, ruledOn } from '../../../domain/community/reviews';
 import { ratingIdOf } from '../../../domain/journal/ratings';
 import { refuse } from '../../../domain/refusal';
 import { atomic, procedure } from '../core/handler';
-import { rescore } from '../journal/scores';
-import { readPage, staffCursorAt } from './pages';
+import { storeRating } from '../journal/ratings';
+import { readPage } from './pages';
+import { storeReview } from './store';
+
+function forStaff(review: Review): ModeratedReview {
+  const { hidden, reports, doubtfulWord, withdrawn } = review;
+  return { ...faceOf(review), hidden, reports, doubtfulWord, withdrawn };
+}
 
 export const reviewsToModerate = procedure('reviewsToModerate', async ({ view, after }, { db }) => {
   const query = view === 'hidden' ? newestReviews({ hidden: true }) : reportedFirst({});
   const { reviews, next } = await readPage(db, query, after);
   return {
-    reviews: reviews.map((review) => ({ ...faceOf(review), hidden: review.hidden, reports: review.reports })),
-    next: next && staffCursorAt(next),
+    reviews: reviews.map(forStaff),
+    next: next && { ...next, reported: reviews.every((each) => each.reported) },
   };
 });
 
-export const setReviewHidden = atomic('setReviewHidden', async ({ reviewId, hidden }, { tx }) => {
+export const setReviewHidden = atomic('setReviewHidden', async ({ reviewId, hidden }, { tx, now }) => {
   const review = (await tx.get('reviews', reviewId)) ?? refuse('not_found');
-  const before = (await tx.get('ratings', ratingIdOf(review.userId, review.sakeId))) ?? refuse('not_found');
+  await storeReview(tx, review, ruledOn(review, hidden));
+  if (review.sakeId === null) return null;
+  const rating = (await tx.get('ratings', ratingIdOf(review.userId, review.sakeId))) ?? refuse('not_found');
   // `updatedAt` stays: a ruling is not the author's edit, and must not beat one that is waiting on their phone.
-  const after = { ...before, hidden };
-  await rescore(tx, review.sakeId, { before, after });
-  tx.set('ratings', after.id, { ...after, reviewId: needsReview(after) ? reviewId : null });
-  if (needsReview(after)) tx.set('reviews', reviewId, ruledOn(review, hidden));
-  else tx.delete('reviews', reviewId);
+  await storeRating(tx, rating, { ...rating, hidden }, now);
   return null;
 });

@@ -1,12 +1,13 @@
 import type { Reaction, Review } from '../../../domain/community/records';
-import { countReport, mayReportAgain, reactionIdOf } from '../../../domain/community/reviews';
+import { countKanpai, countReport, mayReportAgain, reactionIdOf } from '../../../domain/community/reviews';
 import { refuse } from '../../../domain/refusal';
 import { atomic } from '../core/handler';
 import type { Reader } from '../database';
+import { storeReview } from './store';
 
 async function readOthersReview(reader: Reader, userId: string, reviewId: string): Promise<Review> {
   const review = await reader.get('reviews', reviewId);
-  if (!review || review.hidden) refuse('not_found');
+  if (!review || review.hidden || review.withdrawn) refuse('not_found');
   return review.userId === userId ? refuse('own_review') : review;
 }
 
@@ -22,13 +23,12 @@ export const setKanpai = atomic('setKanpai', async ({ reviewId, raised }, { tx, 
     readOthersReview(tx, userId, reviewId),
     tx.get('kanpais', id),
   ]);
-  const kanpaiCount = review.kanpaiCount + Number(raised) - Number(earlier !== undefined);
-  if (kanpaiCount !== review.kanpaiCount) {
-    tx.set('reviews', reviewId, { ...review, kanpaiCount });
-    if (raised) tx.set('kanpais', id, reactionTo(review, userId));
-    else tx.delete('kanpais', id);
-  }
-  return { raised, kanpaiCount };
+  if (raised === (earlier !== undefined)) return { raised, kanpaiCount: review.kanpaiCount };
+  const counted = countKanpai(review, userId, raised ? 1 : -1);
+  await storeReview(tx, review, counted);
+  if (raised) tx.set('kanpais', id, reactionTo(review, userId));
+  else tx.delete('kanpais', id);
+  return { raised, kanpaiCount: counted.kanpaiCount };
 });
 
 export const reportReview = atomic(
@@ -42,7 +42,7 @@ export const reportReview = atomic(
     if (earlier && !mayReportAgain(earlier, review)) return null;
     const report = { ...reactionTo(review, userId), reason, serial: review.serial, rulings: review.rulings };
     tx.set('reports', id, report);
-    tx.set('reviews', reviewId, countReport(review, report, 1));
+    await storeReview(tx, review, countReport(review, report, 1));
     return null;
   },
 );

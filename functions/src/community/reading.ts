@@ -1,51 +1,57 @@
-import { isMember } from '../../../domain/account/records';
 import { businessDayOf } from '../../../domain/bar/businessDay';
-import type { Page, PublicPage } from '../../../domain/community/operations';
+import { CURRENT } from '../../../domain/collections';
+import { REVIEWS_PER_PAGE } from '../../../domain/community/operations';
+import { NO_REVIEWS } from '../../../domain/community/packs';
 import {
   highestOfSake,
   lowestOfSake,
   newestOfSake,
   newestReviews,
   reviewsByAuthor,
-  userByAuthorId,
 } from '../../../domain/community/queries';
-import type { Review } from '../../../domain/community/records';
-import { faceFor, reactionIdOf } from '../../../domain/community/reviews';
+import type { Page, Review } from '../../../domain/community/records';
 import type { PlainDate } from '../../../domain/time';
 import { readSettings } from '../bar/settings';
 import { procedure } from '../core/handler';
-import type { Reader } from '../database';
-import { cursorAt, readPage } from './pages';
+import type { Database } from '../database';
+import { readListed, readPage, toPublicPage } from './pages';
 
 const SAKE_QUERIES = { newest: newestOfSake, highest: highestOfSake, lowest: lowestOfSake };
 
-async function toPublicPage(
-  reader: Reader,
-  { userId, tonight }: { userId: string; tonight: PlainDate },
-  { reviews, next }: Page<Review, Review>,
-): Promise<PublicPage> {
-  const toPublic = async (review: Review) => ({
-    ...faceFor(userId, tonight, review),
-    raised: review.kanpaiCount > 0 && Boolean(await reader.get('kanpais', reactionIdOf(userId, review.id))),
-  });
-  return { reviews: await Promise.all(reviews.map(toPublic)), next: next && cursorAt(next) };
-}
+/** A pack that has lost most of its reviews is passed over. */
+const isAmple = ({ reviews, next }: Page<Review>): boolean => !next || reviews.length >= REVIEWS_PER_PAGE / 2;
 
 export const sakeReviews = procedure('sakeReviews', async ({ sakeId, order, after }, { db, caller, now }) => {
-  const query = SAKE_QUERIES[order]({ sakeId, hidden: false });
-  const [page, settings] = await Promise.all([readPage(db, query, after), readSettings(db)]);
+  const packed = order === 'newest' && !after;
+  const [settings, pack = NO_REVIEWS] = await Promise.all([
+    readSettings(db),
+    packed && db.get('reviewPacks', sakeId),
+  ]);
+  const page =
+    pack && isAmple(pack) ? pack : await readPage(db, SAKE_QUERIES[order]({ sakeId, hidden: false }), after);
   return toPublicPage(db, { userId: caller.userId, tonight: businessDayOf(now, settings) }, page);
 });
+
+const before = (tonight: PlainDate) => ({ date: tonight, serial: 0 });
+
+/** The day's first reader packs it for all the others. */
+async function firstCommunityPage(db: Database, day: PlainDate): Promise<Page<Review>> {
+  const stored = await db.get('communityPack', CURRENT);
+  if (stored?.day === day && isAmple(stored)) return stored;
+  const { reviews, next } = await readPage(db, newestReviews({ hidden: false }), before(day));
+  return db.atomically(async (tx) => {
+    // Read again, so that a review edited or deleted meanwhile is not packed as it was.
+    const pack = { day, next, reviews: await readListed(tx, reviews) };
+    tx.set('communityPack', CURRENT, pack);
+    return pack;
+  });
+}
 
 export const communityFeed = procedure('communityFeed', async ({ authorId, after }, { db, caller, now }) => {
   const query = authorId ? reviewsByAuthor({ authorId, hidden: false }) : newestReviews({ hidden: false });
   const tonight = businessDayOf(now, await readSettings(db));
   // Tonight's reviews would tell who is in the bar, so no cursor can start before the last of them.
-  const start = after && after.date < tonight ? after : { date: tonight, serial: 0 };
-  return toPublicPage(db, { userId: caller.userId, tonight }, await readPage(db, query, start));
-});
-
-export const reviewerName = procedure('reviewerName', async ({ authorId }, { db }) => {
-  const [author] = await db.list(userByAuthorId({ authorId }, { limit: 1 }));
-  return { name: isMember(author) ? author.displayName : null };
+  const start = after && after.date < tonight ? after : before(tonight);
+  const page = await (authorId || after ? readPage(db, query, start) : firstCommunityPage(db, tonight));
+  return toPublicPage(db, { userId: caller.userId, tonight }, page);
 });

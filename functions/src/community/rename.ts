@@ -1,14 +1,20 @@
 import { reviewsOfGuest } from '../../../domain/community/queries';
+import { chunksOf } from '../../../domain/lists';
 import type { Services } from '../core/services';
+import { storeReview } from './store';
 
 /** Reviews carry their author's name, so that a page of them costs no read of any profile. */
-export const renameInCommunity = (
+export async function renameInCommunity(
   { db }: Pick<Services, 'db'>,
   userId: string,
-  displayName: string,
-): Promise<void> =>
-  db.atomically(async (tx) => {
-    for (const review of await tx.list(reviewsOfGuest({ userId }))) {
-      tx.set('reviews', review.id, { ...review, authorName: displayName });
-    }
-  });
+  authorName: string,
+): Promise<void> {
+  const rename = ({ id }: { id: string }) =>
+    db.atomically(async (tx) => {
+      const review = await tx.get('reviews', id);
+      if (review) await storeReview(tx, review, { ...review, authorName });
+    });
+  // Each rewrites a pack, so a few go in each commit.
+  for (const reviews of chunksOf(await db.list(reviewsOfGuest({ userId })), 50))
+    await Promise.all(reviews.map(rename));
+}

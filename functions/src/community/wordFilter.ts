@@ -1,6 +1,6 @@
 import { CURRENT } from '../../../domain/collections';
 import {
-  blockedWordIn,
+  screened,
   foldWording,
   MAX_FILTERED_WORDS,
   STARTER_WORDS,
@@ -15,7 +15,7 @@ export const readFilteredWords = async (reader: Reader): Promise<readonly string
 
 /** Other guests read a display name beside each of its owner's reviews. */
 export async function checkDisplayName(reader: Reader, displayName: string): Promise<void> {
-  if (blockedWordIn(displayName, await readFilteredWords(reader)) !== null) refuse('name_not_allowed');
+  if (screened(displayName, await readFilteredWords(reader)).blockedWord !== null) refuse('name_not_allowed');
 }
 
 export const filteredWords = procedure('filteredWords', (_, { db }) => readFilteredWords(db));
@@ -30,8 +30,10 @@ export const setWordFiltered = atomic('setWordFiltered', async (input, { tx }) =
   return words;
 });
 
-/** Lets the form name a filtered word while the guest is still writing. Saving applies the filter regardless. */
-export const checkWording = procedure('checkWording', async ({ text }, { db }) => {
-  const word = blockedWordIn(text, await readFilteredWords(db));
+export async function refuseFilteredWord(reader: Reader, text: string): Promise<null> {
+  const word = screened(text, await readFilteredWords(reader)).blockedWord;
   return word === null ? null : refuse('word_not_allowed', { word });
-});
+}
+
+/** Lets the form name a filtered word while the guest is still writing. Saving applies the filter regardless. */
+export const checkWording = procedure('checkWording', ({ text }, { db }) => refuseFilteredWord(db, text));

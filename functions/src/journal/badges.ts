@@ -1,15 +1,15 @@
 import { CURRENT } from '../../../domain/collections';
 import { badgeCode, badgesDue, MAX_BADGES } from '../../../domain/journal/badges';
-import { progressOfEveryone } from '../../../domain/journal/queries';
+import { journalsOfEveryone } from '../../../domain/journal/queries';
 import type { BadgeDef } from '../../../domain/journal/records';
 import type { QueryRange } from '../../../domain/query';
 import { refuse } from '../../../domain/refusal';
 import type { Instant } from '../../../domain/time';
 import { procedure } from '../core/handler';
 import type { Database, Transaction } from '../database';
-import { openProgress, readBadges } from './progress';
+import { openJournal, readBadges } from './pages';
 
-const GUESTS_PER_ROUND = 200;
+const PAGES_PER_ROUND = 200;
 
 async function storeBadge(tx: Transaction, badge: BadgeDef): Promise<void> {
   const others = (await readBadges(tx)).filter(({ id }) => id !== badge.id);
@@ -18,20 +18,20 @@ async function storeBadge(tx: Transaction, badge: BadgeDef): Promise<void> {
 }
 
 async function reassess(tx: Transaction, userId: string, now: Instant): Promise<void> {
-  const { progress, saveProgress } = await openProgress(tx, userId, now);
+  const { savePage } = await openJournal(tx, userId, now);
   // The guest may have deleted their account since the round was read.
-  if (await tx.get('progress', userId)) saveProgress(progress);
+  if (await tx.get('journals', userId)) savePage({});
 }
 
 /** Works in rounds, so that orders are committed in between. Whoever it misses is assessed at their next glass. */
 async function awardToQualified(db: Database, badge: BadgeDef, now: Instant): Promise<void> {
   let lastUserId: string | undefined = '';
   while (lastUserId !== undefined) {
-    const range: QueryRange = { after: [lastUserId], limit: GUESTS_PER_ROUND };
-    const round = await db.list(progressOfEveryone({}, range));
-    const qualified = round.filter((progress) => badgesDue(progress, [badge]).length > 0);
+    const range: QueryRange = { after: [lastUserId], limit: PAGES_PER_ROUND };
+    const round = await db.list(journalsOfEveryone({}, range));
+    const qualified = round.filter(({ progress }) => progress && badgesDue(progress, [badge]).length > 0);
     await db.atomically((tx) => Promise.all(qualified.map(({ userId }) => reassess(tx, userId, now))));
-    lastUserId = round[GUESTS_PER_ROUND - 1]?.userId;
+    lastUserId = round[PAGES_PER_ROUND - 1]?.userId;
   }
 }
 

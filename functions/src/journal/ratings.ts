@@ -1,49 +1,74 @@
 import { namesOf } from '../../../domain/catalogue/names';
-import { blockedWordIn } from '../../../domain/community/wordFilter';
-import { applyEdit, DELETED, hasText, ratingIdOf, type RatingEdit } from '../../../domain/journal/ratings';
+import { screened } from '../../../domain/community/wordFilter';
+import { pageIdOf } from '../../../domain/journal/pages';
+import {
+  applyEdit,
+  DELETED,
+  hasText,
+  isSuperseded,
+  ratingIdOf,
+  type RatingEdit,
+} from '../../../domain/journal/ratings';
+import type { Rating } from '../../../domain/journal/records';
 import { refuse } from '../../../domain/refusal';
 import type { Instant } from '../../../domain/time';
-import { publish } from '../community/publish';
+import { publish, requireTerms } from '../community/publish';
 import { readFilteredWords } from '../community/wordFilter';
 import { atomic } from '../core/handler';
 import type { Transaction } from '../database';
-import { openProgress } from './progress';
+import { openJournal } from './pages';
 import { rescore } from './scores';
 
-/** One commit holds the rating, its review, the sake's average and the guest's badges. */
+/** One commit holds the rating, its review, the sake's score, and the guest's journal and badges. */
+export async function storeRating(
+  tx: Transaction,
+  before: Rating | undefined,
+  after: Rating,
+  now: Instant,
+): Promise<void> {
+  const { userId, sakeId } = after;
+  const [{ page: open, savePage }, reviewId] = await Promise.all([
+    openJournal(tx, userId, now),
+    publish(tx, after, now),
+    rescore(tx, sakeId, { before, after }),
+  ]);
+  const rating = { ...after, reviewId, page: before?.page ?? open.number };
+  tx.set('ratings', rating.id, rating);
+
+  const closedId = pageIdOf(userId, rating.page);
+  const closed = rating.page < open.number && (await tx.get('journals', closedId));
+  if (closed) tx.set('journals', closedId, { ...closed, ratings: { ...closed.ratings, [sakeId]: rating } });
+  const reviewsWritten = open.progress.reviewsWritten - Number(hasText(before)) + Number(hasText(after));
+  savePage({
+    progress: { ...open.progress, reviewsWritten },
+    ratings: closed ? open.ratings : { ...open.ratings, [sakeId]: rating },
+  });
+}
+
 export async function editRating(tx: Transaction, edit: RatingEdit, now: Instant): Promise<void> {
-  const { userId, sakeId } = edit;
-  const [sake, before, words, { progress, saveProgress }] = await Promise.all([
-    tx.get('sakes', sakeId),
-    tx.get('ratings', ratingIdOf(userId, sakeId)),
+  const [sake, before, words] = await Promise.all([
+    tx.get('sakes', edit.sakeId),
+    tx.get('ratings', ratingIdOf(edit.userId, edit.sakeId)),
     readFilteredWords(tx),
-    openProgress(tx, userId, now),
   ]);
   if (!sake) refuse('not_found');
 
-  const after = { ...applyEdit(before, edit, now), blockedWord: blockedWordIn(edit.text, words) };
-  if (after.stars !== edit.stars || after.text !== edit.text) {
+  const after = applyEdit(before, edit, now);
+  if (isSuperseded(edit, before, after)) {
     refuse('rating_superseded', { nameJa: namesOf(sake, 'ja').primary, nameEn: namesOf(sake, 'en').primary });
   }
-  const [reviewId] = await Promise.all([publish(tx, after, now), rescore(tx, sakeId, { before, after })]);
-  tx.set('ratings', after.id, { ...after, reviewId });
-  const reviewsWritten = progress.reviewsWritten - Number(hasText(before)) + Number(hasText(after));
-  saveProgress({ ...progress, reviewsWritten });
-}
-
-async function requireTerms(tx: Transaction, userId: string, accepts: boolean, now: Instant): Promise<void> {
-  const user = (await tx.get('users', userId)) ?? refuse('no_profile');
-  if (user.termsAcceptedAt !== null) return;
-  if (!accepts) refuse('terms_not_accepted');
-  tx.set('users', userId, { ...user, termsAcceptedAt: now });
+  // A text that is already published stays so, whatever staff have added to the filter since.
+  const published = before?.text === after.text && before.blockedWord === null;
+  const blockedWord = published ? null : screened(after.text, words).blockedWord;
+  await storeRating(tx, before, { ...after, blockedWord }, now);
 }
 
 export const saveRating = atomic(
   'saveRating',
   async ({ acceptsTerms, ...edit }, { tx, caller: { userId }, now }) => {
     await Promise.all([
-      edit.text === '' ? null : requireTerms(tx, userId, acceptsTerms, now),
-      editRating(tx, { ...edit, userId, deleted: false }, now),
+      edit.text ? requireTerms(tx, userId, acceptsTerms, now) : null,
+      editRating(tx, { ...edit, userId }, now),
     ]);
     return null;
   },

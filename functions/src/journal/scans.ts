@@ -2,6 +2,7 @@ import { scanEntry } from '../../../domain/journal/scanEntry';
 import { refuse } from '../../../domain/refusal';
 import { readSettings } from '../bar/settings';
 import { atomic } from '../core/handler';
+import { openJournal, recentJournal } from './pages';
 
 export const logScan = atomic('logScan', async ({ sakeId, scannedAt }, { tx, caller, now }) => {
   const [sake, visit, settings] = await Promise.all([
@@ -15,6 +16,10 @@ export const logScan = atomic('logScan', async ({ sakeId, scannedAt }, { tx, cal
   if (!visit || at >= visit.endsAt) return null;
 
   const entry = scanEntry(visit, sakeId, Math.max(at, visit.checkedInAt), settings);
-  if (!(await tx.get('history', entry.id))) tx.set('history', entry.id, entry);
+  const [recent, { page, savePage }] = await Promise.all([
+    recentJournal(tx, caller.userId),
+    openJournal(tx, caller.userId, now),
+  ]);
+  if (!(entry.id in recent.entries)) savePage({ entries: { ...page.entries, [entry.id]: entry } });
   return null;
 });

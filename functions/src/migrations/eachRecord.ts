@@ -2,8 +2,9 @@ import type { CollectionName } from '../../../domain/collections';
 import type { MigrationStep } from '../database/migrate';
 
 /** A transaction without today's types: a migration declares the shapes of its own time, which do not drift. */
-interface Records {
+export interface Records {
   get(collection: string, id: string): Promise<object | undefined>;
+  list(query: { collection: string; where: object; sort: object }): Promise<object[]>;
   set(collection: string, id: string, record: object): void;
   delete(collection: string, id: string): void;
 }

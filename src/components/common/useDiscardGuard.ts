@@ -2,11 +2,15 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../context/dialogs';
+import { useSending } from '../../context/sending';
 
+/** A request cannot be called back, so Discard is not offered while one is on its way. */
 function useDiscardQuestion(): (discard: () => void) => void {
   const { t } = useTranslation();
-  const { confirm } = useDialogs();
-  return (discard) =>
+  const { confirm, toast } = useDialogs();
+  const { isSending } = useSending();
+  return (discard) => {
+    if (isSending()) return toast(t('common.discard.sending'));
     void confirm({
       title: t('common.discard.title'),
       message: t('common.discard.message'),
@@ -14,23 +18,29 @@ function useDiscardQuestion(): (discard: () => void) => void {
       cancelLabel: t('common.discard.keep'),
       destructive: true,
     }).then((confirmed) => confirmed && discard());
+  };
 }
 
-/** Asks before a screen's unsaved typing is left behind. Returns a function that leaves without asking, for after a save. */
-export function useDiscardGuard(dirty: boolean): () => void {
+/**
+ * Asks before a screen's unsaved typing is left behind, having first called `onAsk`. Returns a function that leaves
+ * without asking, for after a save.
+ */
+export function useDiscardGuard(dirty: boolean, onAsk?: () => void): () => void {
   const navigation = useNavigation();
   const ask = useDiscardQuestion();
   const saved = useRef(false);
 
   usePreventRemove(dirty, ({ data }) => {
     const leave = () => navigation.dispatch(data.action);
-    if (saved.current) leave();
-    else ask(leave);
+    if (saved.current) return leave();
+    onAsk?.();
+    ask(leave);
   });
 
   return () => {
     saved.current = true;
-    navigation.goBack();
+    // A slow save may end after its form has been closed, and must not close whatever is showing by then.
+    if (navigation.isFocused()) navigation.goBack();
   };
 }
 

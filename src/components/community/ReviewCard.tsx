@@ -27,7 +27,7 @@ export function ReviewCard({ review, on, children }: Props) {
   const locale = useLocale();
   const navigation = useNavigation();
   const { sakeId, author } = review;
-  const sake = useAppSelector((state) => selectSake(state, sakeId));
+  const sake = useAppSelector((state) => selectSake(state, sakeId ?? ''));
   const byline = (
     <>
       <Monogram name={author?.name} />
@@ -54,10 +54,14 @@ export function ReviewCard({ review, on, children }: Props) {
         ) : (
           <View style={styles.byline}>{byline}</View>
         )}
-        <Stars stars={review.stars} size={16} />
+        {sakeId ? (
+          <Stars stars={review.stars} size={16} />
+        ) : (
+          <Text variant="small">{t('community.line.title')}</Text>
+        )}
       </Row>
       {sake && on !== 'sake' && (
-        <Tappable onPress={() => navigation.navigate('SakeDetail', { sakeId })} style={styles.sake}>
+        <Tappable onPress={() => navigation.navigate('SakeDetail', { sakeId: sake.id })} style={styles.sake}>
           <SakeSummary sake={sake} size={44} />
         </Tappable>
       )}

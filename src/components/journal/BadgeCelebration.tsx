@@ -55,7 +55,7 @@ const SCATTER = Array.from({ length: FLAKES }, (_, index) => {
 /** Celebrates each badge that this phone did not yet know of, so signing in on a new one replays none. */
 export function BadgeCelebration() {
   const userId = useAppSelector(selectUserId);
-  const ready = useFeedLoading('progress', 'badgeDefs').status === 'ready';
+  const ready = useFeedLoading('journal', 'badgeDefs').status === 'ready';
   return ready ? <NewBadges key={userId} /> : null;
 }
 

@@ -19,7 +19,7 @@ export function JournalTiles() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { titleOf } = useBadgeWords();
-  const ready = useFeedLoading('progress', 'badgeDefs').status === 'ready';
+  const ready = useFeedLoading('journal', 'badgeDefs').status === 'ready';
   const { distinctSakes } = useAppSelector(selectProgress);
   const standings = useAppSelector(selectStandings);
   const [latest] = useAppSelector(selectEarned);

@@ -6,7 +6,8 @@ import { noteSchema } from '../../../domain/journal/schemas';
 import { useDialogs } from '../../context/dialogs';
 import { selectSake } from '../../store/catalogue';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectNote, writeNote } from '../../store/journal/history';
+import { selectNote } from '../../store/journal/history';
+import { writeNote } from '../../store/journal/notebook';
 import { SakeSummary } from '../catalogue/SakeSummary';
 import { Button, FormField, Row, Sheet, useSheetGuard } from '../common';
 

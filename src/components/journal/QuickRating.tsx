@@ -5,7 +5,7 @@ import { useDialogs } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
 import { useLocale } from '../../i18n';
 import { selectSake } from '../../store/catalogue';
-import { useAppDispatch, useAppSelector, useFeedLoading } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { rateSake, selectRating, selectRatingIsWaiting } from '../../store/journal/ratings';
 import { Button, Card, Text } from '../common';
 import { UnpublishedNote, WaitingMark } from './RatingStatus';
@@ -28,11 +28,10 @@ export function QuickRating({ sakeId, onDone }: Props) {
   const sake = useAppSelector((state) => selectSake(state, sakeId));
   const rating = useAppSelector((state) => selectRating(state, sakeId));
   const waiting = useAppSelector((state) => selectRatingIsWaiting(state, sakeId));
-  // Until the guest's ratings have arrived, a tap would replace a review that this phone has not seen.
-  if (useFeedLoading('ratings').status !== 'ready' || !sake) return null;
+  if (!sake) return null;
 
   function save(stars: number) {
-    dispatch(rateSake(sakeId, { stars, text: rating?.text ?? '' }));
+    dispatch(rateSake(sakeId, { stars }));
     onDone?.();
     toast(t(online ? 'journal.rate.saved' : 'journal.rate.savedOffline'));
   }

@@ -1,15 +1,16 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useController, useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Sake } from '../../../domain/catalogue/records';
-import type { Rating } from '../../../domain/journal/records';
+import type { RatingParts } from '../../../domain/journal/records';
 import { MAX_REVIEW_LENGTH, ratingSchema } from '../../../domain/journal/schemas';
+import type { Refusal } from '../../../domain/refusal';
 import { lengthOf } from '../../../domain/text';
 import { useDialogs } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
-import { useAppDispatch, useAppSelector, useOperation } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   rateSake,
   removeRating,
@@ -17,6 +18,7 @@ import {
   selectRatingIsWaiting,
   selectTermsAccepted,
 } from '../../store/journal/ratings';
+import { askServer } from '../../store/sync/requests';
 import { formatNumber } from '../../utils/format';
 import { SakeSummary } from '../catalogue/SakeSummary';
 import {
@@ -36,8 +38,33 @@ import {
 import { HouseRulesSheet } from '../community/HouseRulesSheet';
 import { UnpublishedNote, WaitingMark } from './RatingStatus';
 import { StarPicker } from './StarPicker';
+import { TastingWordPicker } from './TastingWords';
 
-type RatingValues = Pick<Rating, 'stars' | 'text'>;
+/** Asks the server about a review's wording. Closing the form calls the question off, and with it the save. */
+function useWordingCheck() {
+  const dispatch = useAppDispatch();
+  const latest = useRef<object>(null);
+  const [busy, setBusy] = useState(false);
+  const [refusal, setRefusal] = useState<Refusal | null>(null);
+
+  async function passes(text: string): Promise<boolean> {
+    setBusy(true);
+    const question = (latest.current = dispatch(askServer('checkWording', { text })));
+    const outcome = await question;
+    if (latest.current !== question) return false;
+    // Only a filtered word stops the guest here. With no answer the review is queued, and filtered as it arrives.
+    const filtered = !outcome.ok && outcome.refusal.code === 'word_not_allowed';
+    setRefusal(filtered ? outcome.refusal : null);
+    setBusy(false);
+    return !filtered;
+  }
+
+  function callOff() {
+    latest.current = null;
+    setBusy(false);
+  }
+  return { busy, refusal, passes, callOff };
+}
 
 export function RatingForm({ sake }: { sake: Sake }) {
   const { t } = useTranslation();
@@ -47,29 +74,33 @@ export function RatingForm({ sake }: { sake: Sake }) {
   const rating = useAppSelector((state) => selectRating(state, sake.id));
   const waiting = useAppSelector((state) => selectRatingIsWaiting(state, sake.id));
   const termsAccepted = useAppSelector(selectTermsAccepted);
-  const wording = useOperation('checkWording');
-  const [awaitingTerms, setAwaitingTerms] = useState<RatingValues>();
-  const { control, handleSubmit, watch, formState } = useForm<RatingValues>({
+  const wording = useWordingCheck();
+  const [awaitingTerms, setAwaitingTerms] = useState<RatingParts>();
+  const { control, handleSubmit, watch, formState } = useForm<RatingParts>({
     resolver: yupResolver(ratingSchema),
     mode: 'onChange',
     // A newer rating from another phone fills in whatever the guest has not touched.
-    values: { stars: rating?.stars ?? 0, text: rating?.text ?? '' },
+    values: { stars: rating?.stars ?? 0, text: rating?.text ?? '', words: rating?.words ?? [] },
     resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
-  const leave = useDiscardGuard(formState.isDirty);
+  const leave = useDiscardGuard(formState.isDirty, wording.callOff);
 
-  function save(values: RatingValues, acceptingTerms: boolean) {
+  function save({ stars, text, words }: RatingParts, acceptingTerms: boolean) {
     setAwaitingTerms(undefined);
-    dispatch(rateSake(sake.id, values, { acceptingTerms }));
+    // What the guest left alone is not sent, since another phone may have changed it.
+    const change = {
+      stars,
+      ...(text !== (rating?.text ?? '') && { text }),
+      ...(String(words) !== String(rating?.words ?? []) && { words }),
+    };
+    dispatch(rateSake(sake.id, change, { acceptingTerms }));
     toast(t(online ? 'journal.rate.saved' : 'journal.rate.savedOffline'));
     leave();
   }
 
-  async function submit(values: RatingValues) {
-    if (values.text === '') return save(values, false);
-    // Only a filtered word stops the guest here. With no answer the review is queued, and filtered as it arrives.
-    const checked = await wording.run({ text: values.text });
-    if (!checked.ok && checked.refusal.code === 'word_not_allowed') return;
+  async function submit(values: RatingParts) {
+    if (values.text === '' || values.text === rating?.text) return save(values, false);
+    if (!(await wording.passes(values.text))) return;
     if (termsAccepted) save(values, false);
     else setAwaitingTerms(values);
   }
@@ -98,7 +129,7 @@ export function RatingForm({ sake }: { sake: Sake }) {
       header={<TopBar closes title={t('journal.rate.title')} right={rating && bin} />}
       footer={
         <>
-          {wording.refusal?.code === 'word_not_allowed' && <RefusalNote refusal={wording.refusal} />}
+          <RefusalNote refusal={wording.refusal} />
           <Button
             label={t('common.save')}
             disabled={watch('stars') === 0}
@@ -131,9 +162,10 @@ export function RatingForm({ sake }: { sake: Sake }) {
   );
 }
 
-function RatingFields({ control }: { control: Control<RatingValues> }) {
+function RatingFields({ control }: { control: Control<RatingParts> }) {
   const { t } = useTranslation();
   const { field: stars } = useController({ control, name: 'stars' });
+  const { field: words } = useController({ control, name: 'words' });
   const length = lengthOf(useWatch({ control, name: 'text' }).trim());
   return (
     <>
@@ -160,6 +192,7 @@ function RatingFields({ control }: { control: Control<RatingValues> }) {
           </Row>
         </Stack>
       </Section>
+      <TastingWordPicker value={words.value} onChange={words.onChange} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { Host } from '../../assets/art/Host';
 import { hapticSuccess } from '../../device/haptics';
 import { useLocale } from '../../i18n';
 import { useAppDispatch } from '../../store/hooks';
-import { lessonFinished } from '../../store/learn';
+import { finishLesson } from '../../store/learn';
 import { Callout, Card, Chip, Row, Section, Stack, Text } from '../common';
 
 /** Answering them all finishes the lesson. They start afresh at each reading. */
@@ -18,7 +18,7 @@ export function LessonQuizzes({ lesson, finished }: { lesson: Lesson; finished: 
     setUnsolved(unsolved - 1);
     if (unsolved > 1) return;
     hapticSuccess();
-    dispatch(lessonFinished(lesson.id));
+    dispatch(finishLesson(lesson.id));
   }
 
   return (

@@ -38,6 +38,7 @@ export const common = {
   failed: { title: 'This didn’t load', hint: 'Check your connection and try again.' },
   offline: { title: 'You’re offline', hint: 'This will load as soon as you’re connected.' },
   discard: {
+    sending: 'Still saving. One moment, please.',
     title: 'Discard your changes?',
     message: 'What you entered hasn’t been saved.',
     confirm: 'Discard',

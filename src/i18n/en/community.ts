@@ -40,6 +40,9 @@ export const community = {
     emptyHint: 'Reviews appear here the day after they’re written.',
     gone: 'This account has been deleted',
   },
+  line: {
+    title: 'Profile line',
+  },
   report: {
     title: 'Report or block',
     question: 'What’s wrong with this review? Staff will look at it, and its author won’t know who told us.',

@@ -37,6 +37,15 @@ export const journal = {
     removeMessage: 'Your stars and review will be removed. Your history and badges stay.',
     removed: 'Rating deleted',
   },
+  words: {
+    title: 'Tasting words',
+    lead: 'Tap up to {{limit}} that fit. There are no wrong answers.',
+    aroma: 'Aroma',
+    taste: 'Taste and feel',
+    meaning: '{{word}}: {{hint}}',
+    explain: 'What these words mean',
+    chosenMost: 'What guests taste',
+  },
   history: {
     title: 'My sake list',
     views: { all: 'All', rated: 'Rated', unrated: 'Unrated', scanned: 'Scanned' },
@@ -129,6 +138,8 @@ export const journal = {
     rating_superseded:
       'You changed your rating of {{nameEn}} more recently on another device, so we kept that one.',
     terms_not_accepted: 'Please accept the house rules before you post a review.',
+    notebook_full:
+      'Your journal has room for {{limit}} entries and notes of your own, and this would go past that.',
     too_many_badges: 'A bar can have up to {{limit}} badges. Edit one that you no longer need.',
   },
 };

@@ -40,6 +40,9 @@ export const community: Japanese<typeof english> = {
     emptyHint: 'レビューは投稿の翌日から掲載されます。',
     gone: 'このアカウントは削除されました',
   },
+  line: {
+    title: '自己紹介',
+  },
   report: {
     title: '報告・ブロック',
     question: '報告の理由を選んでください。スタッフが確認します。報告したことは投稿者に知らされません。',

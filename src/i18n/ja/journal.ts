@@ -41,6 +41,15 @@ export const journal: Japanese<typeof english> = {
     removeMessage: '星とレビューを削除します。飲んだ記録とバッジは残ります。',
     removed: '評価を削除しました',
   },
+  words: {
+    title: '味わいの言葉',
+    lead: '近いものを{{limit}}つまで選べます。正解はありません。',
+    aroma: '香り',
+    taste: '味・口当たり',
+    meaning: '{{word}}：{{hint}}',
+    explain: '言葉の意味',
+    chosenMost: 'みんなが感じた味わい',
+  },
   history: {
     title: '飲んだお酒',
     views: { all: 'すべて', rated: '評価済み', unrated: '未評価', scanned: 'スキャン' },
@@ -127,6 +136,7 @@ export const journal: Japanese<typeof english> = {
   refusals: {
     rating_superseded: '「{{nameJa}}」は別の端末でより新しい評価が保存されていたため、そちらを残しました。',
     terms_not_accepted: 'レビューを投稿するには、投稿ルールへの同意が必要です。',
+    notebook_full: 'ご自分で追加できる記録とメモは、合わせて{{limit}}件までです。',
     too_many_badges: 'バッジは{{limit}}個までです。使っていないバッジを編集してください。',
   },
 };

@@ -3,15 +3,18 @@ import { noProgress } from '../../../domain/journal/progress';
 import { latestFirst, standingsOf } from '../../../domain/journal/standings';
 import { STARTER_BADGES } from '../../../domain/journal/starterBadges';
 import { selectUserId } from '../account/session';
-import { onlyRecordOf } from '../sync/records';
+import type { RootState } from '../reducer';
+import { onlyRecordOf, recordsOf } from '../sync/records';
 
 /** The easiest first. */
 export const selectBadges = createSelector([onlyRecordOf('badgeDefs')], (stored) =>
   [...(stored?.badges ?? STARTER_BADGES)].sort((a, b) => a.threshold - b.threshold),
 );
 
+const selectPages = recordsOf('journal');
+
 export const selectProgress = createSelector(
-  [onlyRecordOf('progress'), selectUserId],
+  [(state: RootState) => selectPages(state)[selectUserId(state) ?? '']?.progress, selectUserId],
   (stored, userId) => stored ?? noProgress(userId ?? ''),
 );
 

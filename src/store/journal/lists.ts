@@ -27,7 +27,7 @@ export const selectList = createSelector(
 export const setListed =
   (list: Listing['list'], itemId: string, listed: boolean): AppThunk =>
   (dispatch, getState) => {
-    const userId = selectUserId(getState());
-    if (userId)
-      dispatch(editQueued({ feed: 'lists', id: userId, fields: {}, listing: { list, itemId, listed } }));
+    // Before sign-in nothing is sent, and a visitor's finished lessons last as long as the page.
+    const id = selectUserId(getState()) ?? '';
+    dispatch(editQueued({ feed: 'lists', id, fields: {}, listing: { list, itemId, listed } }));
   };

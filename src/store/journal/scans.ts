@@ -7,6 +7,7 @@ import { askAndRefresh } from '../sync/poll';
 import { selectLink } from '../sync/records';
 import type { AppThunk } from '../types';
 import { selectVisit } from '../visits/ownVisit';
+import { selectHistoryEntries } from './history';
 
 /** Logs a scan made during a visit. It is queued, so a gap in the bar's signal does not lose it. */
 export const recordScan =
@@ -16,9 +17,12 @@ export const recordScan =
     const [visit, now] = [selectVisit(state), serverNow(state)];
     if (visit && isActive(visit, now)) {
       const entry = scanEntry(visit, sakeId, now, selectSettings(state));
-      if (entry.id in state.feeds.history.records) return;
+      if (entry.id in selectHistoryEntries(state)) return;
       const request = { operation: 'logScan', input: { sakeId, scannedAt: now } } as const;
-      dispatch(editQueued({ feed: 'history', id: entry.id, fields: entry, request }));
+      const fields = { entries: { [entry.id]: entry } };
+      dispatch(
+        editQueued({ feed: 'journal', id: entry.userId, item: `entries/${entry.id}`, fields, request }),
+      );
     } else if (selectLink(state, 'visit') !== 'live') {
       // A link can open the app before the visit has arrived, so the server decides.
       void dispatch(askAndRefresh('logScan', { sakeId, scannedAt: null }));

@@ -14,6 +14,8 @@ interface Manifest {
 
 type CachedFeed = FeedContent & Pick<Manifest, 'editionId'>;
 
+const PACKED: FeedName[] = ['catalogue', 'journal', 'notebook'];
+
 export const feedPrefix = (scope: string): string => `${scope}feed/`;
 
 const samePiece = (piece: Piece, other: Piece | undefined): boolean =>
@@ -27,7 +29,7 @@ export class FeedCache {
 
   constructor(scope: string, feed: FeedName) {
     this.prefix = `${feedPrefix(scope)}${feed}/`;
-    this.recordsPerPiece = feed === 'catalogue' ? 1 : 100;
+    this.recordsPerPiece = PACKED.includes(feed) ? 1 : 100;
   }
 
   /** All of it or nothing: with a piece missing, the cursor would hide that gap for ever. */

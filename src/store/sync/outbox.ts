@@ -10,8 +10,8 @@ interface Sending {
   request?: OperationRequest;
   /** One id of a list is written instead. */
   listing?: Listing;
-  /** A feed whose record of the same id must reach the server first. */
-  waitsFor?: FeedName;
+  /** The one item of a page that the fields hold. It is queued apart from the page's others. */
+  item?: string;
 }
 
 /** A change to one record that shows at once, survives a restart and is sent when it can be. */
@@ -39,8 +39,8 @@ export const outboxSlice = createSlice({
   initialState,
   reducers: {
     editQueued(state, { payload: edit }: PayloadAction<Edit>) {
-      const { feed, id, listing } = edit;
-      const key = keyOf(feed, listing ? `${listing.list}/${listing.itemId}` : id);
+      const { feed, id, listing, item = id } = edit;
+      const key = keyOf(feed, listing ? `${listing.list}/${listing.itemId}` : item);
       state.edits[key] = { ...edit, fields: { ...state.edits[key]?.fields, ...edit.fields } };
     },
     editSettled(state, { payload }: PayloadAction<{ key: string; refusal: Refusal | null }>) {
@@ -52,10 +52,10 @@ export const outboxSlice = createSlice({
     },
   },
   selectors: {
-    selectIsWaiting: (state, feed: FeedName, id: string) => keyOf(feed, id) in state.edits,
+    selectWaitingEdit: (state, feed: FeedName, item: string) => state.edits[keyOf(feed, item)],
     selectEditRefusal: (state) => state.refusals.at(0),
   },
 });
 
 export const { editQueued, editSettled, refusalShown } = outboxSlice.actions;
-export const { selectIsWaiting, selectEditRefusal } = outboxSlice.selectors;
+export const { selectWaitingEdit, selectEditRefusal } = outboxSlice.selectors;

@@ -1,4 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import type { FeedName, FeedRecord } from '../../../domain/feeds';
 import type { LoadStatus } from '../../types/loading';
 import type { RootState } from '../reducer';
@@ -31,3 +32,19 @@ export const selectLink = (state: RootState, feed: FeedName) => state.feeds[feed
 /** Joins what several packs hold into one record by id. */
 export const unpack = <Item>(parts: Record<string, Item>[]): Readonly<Record<string, Item>> =>
   parts.reduce((all, part) => Object.assign(all, part), {});
+
+/** Makes a selector of one group of items from all of a feed's pages, with this phone's unsent ones laid over them. */
+export const itemsOf = <Name extends FeedName, Group extends keyof FeedRecord<Name>>(
+  feed: Name,
+  group: Group,
+) =>
+  createSelector(
+    [(state: RootState) => state.feeds[feed].records, (state: RootState) => state.outbox.edits],
+    (records, edits) => {
+      const unsent = Object.values(edits).flatMap((edit) => (edit.feed === feed ? edit.fields : []));
+      const pages = [...Object.values(records), ...unsent] as FeedRecord<Name>[];
+      return unpack(pages.map((page) => page[group] ?? {})) as Readonly<NonNullable<FeedRecord<Name>[Group]>>;
+    },
+    // An edit of anything else must not have thousands of rows worked out again.
+    { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
+  );

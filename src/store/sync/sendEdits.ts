@@ -6,7 +6,7 @@ import type { RootState } from '../reducer';
 import type { StoreAccess } from '../types';
 import { selectOnline, serverNow } from './device';
 import { selectEditionId } from './edition';
-import { editSettled, selectIsWaiting } from './outbox';
+import { editSettled } from './outbox';
 import { pollFeeds } from './poll';
 import { askServer } from './requests';
 import { watch } from './watch';
@@ -43,8 +43,8 @@ export function keepSendingEdits(store: StoreAccess, userId: string): () => void
 
   function flush(): void {
     if (!selectCanSend(getState())) return;
-    for (const [key, { id, waitsFor }] of Object.entries(getState().outbox.edits)) {
-      if (inFlight.has(key) || (waitsFor && selectIsWaiting(getState(), waitsFor, id))) continue;
+    for (const key of Object.keys(getState().outbox.edits)) {
+      if (inFlight.has(key)) continue;
       inFlight.add(key);
       void send(key).finally(() => inFlight.delete(key));
     }
