@@ -9,6 +9,7 @@ import {
   type Reply,
   type ResultOf,
 } from '../../domain/operations';
+import type { Instant } from '../../domain/time';
 
 export interface TestCaller {
   call<Name extends OperationName>(name: Name, input: InputOf<Name>): Promise<Outcome<ResultOf<Name>>>;
@@ -19,6 +20,8 @@ export interface TestCaller {
 export interface Route {
   url: string;
   headers: Record<string, string>;
+  /** By the bar's clock. */
+  sentAt: Instant;
 }
 
 /** Speaks the callable protocol over plain HTTP, which costs a benchmark's client far less than `fetch`. */
@@ -36,12 +39,12 @@ export function callerWith(route: () => Route, idToken?: string): TestCaller {
     operation: Name,
     input: InputOf<Name>,
   ): Promise<Outcome<ResultOf<Name>>> {
-    const { url, headers } = route();
+    const { url, headers, sentAt } = route();
     const signed = idToken ? { ...headers, authorization: `Bearer ${idToken}` } : headers;
     const answer = await postCallable(
       `${url}/${endpointOf(operation)}`,
       signed,
-      JSON.stringify({ data: { protocol: FORMAT, operation, input } }),
+      JSON.stringify({ data: { protocol: FORMAT, operation, input, sentAt } }),
     );
     const { result: reply } = answer as { result?: Reply<ResultOf<Name>> };
     if (!reply) throw new Error(`${operation} failed: ${JSON.stringify(answer)}`);

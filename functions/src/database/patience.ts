@@ -19,9 +19,9 @@ export async function within<Result>(patience: number, call: Promise<Result>): P
   }
 }
 
-/** Makes a small read again when it hangs, and waits longer each time. */
+/** Makes a small read again when it hangs or fails, and waits longer each time. */
 export const insist = <Result>(read: () => Promise<Result>, patience = CALL_PATIENCE): Promise<Result> =>
   within(patience, read()).catch((error: unknown) => {
-    if (!(error instanceof Stalled) || patience >= MAX_READ_PATIENCE) throw error;
+    if (patience >= MAX_READ_PATIENCE) throw error;
     return insist(read, patience + CALL_PATIENCE);
   });
