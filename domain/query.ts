@@ -4,6 +4,11 @@ export type Scalar = string | number | boolean | null;
 
 type FieldOf<Name extends CollectionName> = keyof RecordOf<Name> & string;
 
+/** A field may be matched against a list of values, of which Firestore takes this many. */
+export const MAX_ALTERNATIVES = 30;
+
+type Matching<Fields> = { [Field in keyof Fields]: Fields[Field] | Fields[Field][] };
+
 export interface QueryRange {
   /** Start after these values of the sort fields. */
   after?: readonly Scalar[];
@@ -18,6 +23,8 @@ export interface Query<Name extends CollectionName = CollectionName> extends Que
   sort: Readonly<Record<string, 'asc' | 'desc' | undefined>>;
 }
 
+export const operatorFor = (value: unknown) => (Array.isArray(value) ? 'in' : '==');
+
 /**
  * Queries are declared as data in each area's `queries.ts`. The phone and the server run the same declaration,
  * and a test checks every one against `firestore.indexes.json`, which the emulator does not enforce.
@@ -26,7 +33,7 @@ export function defineQuery<Name extends CollectionName, Match extends FieldOf<N
   collection: Name,
   { match = [], sort = {} }: { match?: Match[]; sort?: Partial<Record<FieldOf<Name>, 'asc' | 'desc'>> },
 ) {
-  const withValues = (where: Pick<RecordOf<Name>, Match>, range?: QueryRange): Query<Name> => ({
+  const withValues = (where: Matching<Pick<RecordOf<Name>, Match>>, range?: QueryRange): Query<Name> => ({
     collection,
     where,
     sort,

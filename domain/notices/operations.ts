@@ -12,7 +12,12 @@ export const noticeForm = shape({
 });
 
 export const noticeOperations = {
-  publishNotice: { access: 'staff', input: noticeForm.shape({ id: id() }), result: returns() },
+  publishNotice: {
+    access: 'staff',
+    input: noticeForm.shape({ id: id() }),
+    result: returns(),
+    endpoint: 'imports',
+  },
   withdrawNotice: { access: 'staff', input: shape({ id: id() }), result: returns() },
   registerDevice: {
     access: 'guest',

@@ -16,7 +16,7 @@ import {
 import { CHANGED_AT } from '../../domain/collections';
 import { toStoredDocument, type StoredDocument } from '../../domain/documents';
 import type { FeedSource } from '../../domain/feeds';
-import type { Query } from '../../domain/query';
+import { operatorFor, type Query } from '../../domain/query';
 import type { Instant } from '../../domain/time';
 import { client } from './client';
 
@@ -30,7 +30,7 @@ interface FeedObserver {
 
 function constraintsOf(source: Query, changedAfter: Instant | null): QueryConstraint[] {
   return [
-    ...Object.entries(source.where).map(([field, value]) => where(field, '==', value)),
+    ...Object.entries(source.where).map(([field, value]) => where(field, operatorFor(value), value)),
     ...(changedAfter === null ? [] : [where(CHANGED_AT, '>', Timestamp.fromMillis(changedAfter))]),
     ...Object.entries(source.sort).map(([field, direction]) => orderBy(field, direction)),
     ...(source.after ? [startAfter(...source.after)] : []),

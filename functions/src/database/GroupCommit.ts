@@ -148,4 +148,4 @@ const deletionsOf = (snapshot: DocumentSnapshot) =>
   Object.fromEntries(Object.keys(snapshot.data() ?? {}).map((field) => [field, FieldValue.delete()]));
 
 const matches = (record: object, query: Query): boolean =>
-  Object.entries(query.where).every(([field, value]) => Reflect.get(record, field) === value);
+  Object.entries(query.where).every(([field, value]) => [value].flat().includes(Reflect.get(record, field)));

@@ -1,10 +1,11 @@
 import type { DocumentSnapshot, Firestore, Query as FirestoreQuery } from 'firebase-admin/firestore';
 import { toStoredDocument } from '../../../domain/documents';
-import type { Query } from '../../../domain/query';
+import { operatorFor, type Query } from '../../../domain/query';
 
 export function toFirestoreQuery(firestore: Firestore, query: Query): FirestoreQuery {
   let built: FirestoreQuery = firestore.collection(query.collection);
-  for (const [field, value] of Object.entries(query.where)) built = built.where(field, '==', value);
+  for (const [field, value] of Object.entries(query.where))
+    built = built.where(field, operatorFor(value), value);
   for (const [field, direction] of Object.entries(query.sort)) built = built.orderBy(field, direction);
   if (query.after) built = built.startAfter(...query.after);
   if (query.until) built = built.endAt(...query.until);

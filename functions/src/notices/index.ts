@@ -11,7 +11,7 @@ export const noticeHandlers = {
     if (earlier?.withdrawn) return null;
     const notice: Notice = { publishedAt: now, withdrawn: false, ...earlier, ...input };
     tx.set('notices', notice.id, notice);
-    if (!earlier) announceNotice(tx, services, notice);
+    announceNotice(tx, services, notice);
     return null;
   }),
 

@@ -23,9 +23,9 @@ export async function storeAdvance(
   order: Order,
   { tx, services, now }: Context,
 ): Promise<null> {
+  announceOrder(tx, services, order);
   if (order === before) return null;
   tx.set('orders', order.id, order);
-  announceOrder(tx, services, order);
   if (order.status === 'served') await recordServed(tx, order, now);
   return null;
 }
@@ -48,9 +48,9 @@ export const cancelOrder = atomic(
     if (role === 'guest' && soldOutIds.length > 0) refuse('forbidden');
     if (before.userId !== caller.userId && !reason) refuse('reason_required');
     const order = cancelled(before, (role !== 'guest' && reason) || null, now);
+    announceOrder(tx, services, order);
     if (order === before) return null;
     tx.set('orders', orderId, order);
-    announceOrder(tx, services, order);
     await Promise.all([restock(tx, order.lines, soldOutIds), closeTabAfter(tx, order, now)]);
     return null;
   },
