@@ -82,6 +82,7 @@ export async function openBar({
     url: functionsUrl ?? servers[turn++ % servers.length]?.url ?? '',
     // Each bar calls from an address of its own, so bars on one server do not share a rate limit.
     headers: { [CONTROLS_HEADER]: JSON.stringify(controls), 'x-forwarded-for': projectId },
+    sentAt: now(),
   });
   const as = (login: Login): Member => ({ ...login, ...callerWith(route, login.idToken) });
 

@@ -1,8 +1,11 @@
+import type { Response } from 'express';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onRequest, type HttpsOptions } from 'firebase-functions/https';
 import type { IncomingMessage } from 'node:http';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
 import type { Endpoint } from '../../domain/operation';
 import { answer } from './core/answer';
 import type { Services } from './core/services';
@@ -17,6 +20,16 @@ const CORS_HEADERS = {
   'Access-Control-Allow-Headers': 'Authorization, *',
   'Access-Control-Max-Age': '7200',
 };
+
+const WORTH_COMPRESSING = 4000;
+
+/** Cloud Functions compress nothing by themselves. */
+async function sendJson(response: Response, body: object): Promise<void> {
+  const text = JSON.stringify(body);
+  response.type('json');
+  if (text.length < WORTH_COMPRESSING || !response.req.acceptsEncodings('gzip')) response.send(text);
+  else response.set('Content-Encoding', 'gzip').send(await promisify(gzip)(text));
+}
 
 /** Builds the deployed functions. An entry point may hand in a gateway, a push sender or any other service. */
 export function createFunctions(adaptersFor: (request: IncomingMessage) => Partial<Services> = () => ({})) {
@@ -36,8 +49,9 @@ export function createFunctions(adaptersFor: (request: IncomingMessage) => Parti
   const callable = (endpoint: Endpoint, options: HttpsOptions) =>
     onRequest({ region, cors: false, ...options }, async (request, response) => {
       response.set(CORS_HEADERS);
-      if (request.method === 'OPTIONS') response.sendStatus(204);
-      else response.json({ result: await answer(endpoint, request, servicesFor(request)) });
+      // HEAD is a phone asking whether we can still be reached.
+      if (request.method === 'OPTIONS' || request.method === 'HEAD') response.sendStatus(204);
+      else await sendJson(response, { result: await answer(endpoint, request, servicesFor(request)) });
     });
 
   return {

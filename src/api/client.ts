@@ -1,14 +1,12 @@
 import { initializeApp } from 'firebase/app';
 import { initializeAuth, type Auth } from 'firebase/auth';
 import { getFirestore, type Firestore } from 'firebase/firestore';
-import { getFunctions, type Functions } from 'firebase/functions';
 import type { AppConfig } from '../types/config';
 import { authPersistence } from './authPersistence';
 
 export interface FirebaseClient {
   auth: Auth;
   firestore: Firestore;
-  functions: Functions;
   functionsUrl: string;
 }
 
@@ -22,7 +20,6 @@ export function connect({ firebase, functionsUrl }: AppConfig): FirebaseClient {
     get firestore() {
       return getFirestore(app);
     },
-    functions: getFunctions(app),
     functionsUrl,
   };
   return connected;

@@ -47,3 +47,9 @@ export const checkSession = async (): Promise<void> =>
   client()
     .auth.currentUser?.reload()
     .catch(() => undefined);
+
+export async function idToken(): Promise<string | undefined> {
+  const { auth } = client();
+  await auth.authStateReady();
+  return auth.currentUser?.getIdToken();
+}

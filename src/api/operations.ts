@@ -1,6 +1,5 @@
-import { httpsCallableFromURL } from 'firebase/functions';
 import { FORMAT } from '../../domain/format';
-import type { Endpoint } from '../../domain/operation';
+import { PATIENCE } from '../../domain/operation';
 import {
   endpointOf,
   type InputOf,
@@ -9,30 +8,54 @@ import {
   type Reply,
   type ResultOf,
 } from '../../domain/operations';
-import { MINUTE } from '../../domain/time';
+import type { Instant } from '../../domain/time';
 import { client } from './client';
-import { DEADLINE_MS, withDeadline } from './deadline';
+import { withDeadline } from './deadline';
+import { idToken } from './identity';
 
-const DEADLINES: Record<Endpoint, number> = { api: DEADLINE_MS, imports: 2 * MINUTE };
+/** Never throws, and hangs up when it gives up, so that a dead request takes no share of a slow connection. */
+function attempt<Answer extends Outcome<unknown>>(
+  patience: number,
+  request: (signal: AbortSignal) => Promise<Answer>,
+): Promise<Answer | Outcome<never>> {
+  const line = new AbortController();
+  const answer = request(line.signal).catch((): Outcome<never> => ({
+    ok: false,
+    refusal: { code: 'unavailable' },
+  }));
+  return withDeadline(answer, patience).finally(() => line.abort());
+}
 
-/** Never throws: a request that fails on the way comes back as a refusal too. */
+/** With `sentAt`, by the server's clock, a request that is held up on its way is not carried out after we gave up. */
 export function sendRequest<Name extends OperationName>(
   operation: Name,
   input: InputOf<Name>,
+  sentAt?: Instant,
 ): Promise<Reply<ResultOf<Name>> | Outcome<never>> {
-  const { functions, functionsUrl } = client();
   const endpoint = endpointOf(operation);
-  const post = httpsCallableFromURL<unknown, Reply<ResultOf<Name>>>(
-    functions,
-    `${functionsUrl}/${endpoint}`,
-    {
-      timeout: DEADLINES[endpoint],
-    },
-  );
-  const reply = post({ protocol: FORMAT, operation, input }).then(
-    ({ data }) => data,
-    (): Outcome<never> => ({ ok: false, refusal: { code: 'unavailable' } }),
-  );
-  // The library's own timeout does not cover refreshing the ID token first.
-  return withDeadline(reply, DEADLINES[endpoint]);
+  return attempt(PATIENCE[endpoint], async (signal) => {
+    const token = await idToken();
+    const response = await fetch(`${client().functionsUrl}/${endpoint}`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json', ...(token && { Authorization: `Bearer ${token}` }) },
+      body: JSON.stringify({ data: { protocol: FORMAT, operation, input, sentAt } }),
+      signal,
+    });
+    const { result } = (await response.json()) as { result?: Reply<ResultOf<Name>> };
+    if (!result) throw new Error(`Not our server's reply: ${response.status}`);
+    return result;
+  });
+}
+
+/** The least that can be asked: no token, no preflight and no read. */
+export async function serverAnswers(patience: number): Promise<boolean> {
+  const outcome = await attempt(patience, async (signal) => {
+    const { status } = await fetch(`${client().functionsUrl}/api/pulse`, {
+      method: 'HEAD',
+      cache: 'no-store',
+      signal,
+    });
+    return { ok: true, result: status };
+  });
+  return outcome.ok && outcome.result === 204;
 }

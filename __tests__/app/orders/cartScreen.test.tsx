@@ -28,7 +28,11 @@ test('a new price is pointed out, and the total sent is the one on the screen', 
   expect(orderButton()).toHaveTextContent(/¥1,980/);
 
   await place();
-  expect(sendRequest).toHaveBeenCalledWith('placeOrder', expect.objectContaining({ expectedTotalJpy: 1980 }));
+  expect(sendRequest).toHaveBeenCalledWith(
+    'placeOrder',
+    expect.objectContaining({ expectedTotalJpy: 1980 }),
+    expect.any(Number),
+  );
 });
 
 test('low stock warns and does not cap the quantity', () => {

@@ -26,18 +26,29 @@ const firstPreferences = (): DevicePreferences => ({
 
 // A measurement includes the reply's travel time, so small differences are noise.
 const OFFSET_TOLERANCE = 2 * SECOND;
+const SILENT_BEATS_BEFORE_OFFLINE = 4;
 
 export const deviceSlice = createSlice({
   name: 'device',
   initialState: () => ({
-    online: true,
+    /** As the system says. */
+    connected: true,
+    /** Beats of the pulse since the server last answered. */
+    silentBeats: 0,
     /** The server no longer takes this build's requests. */
     refusedAsOld: false,
     preferences: firstPreferences(),
   }),
   reducers: {
     networkChanged(state, { payload }: PayloadAction<boolean>) {
-      state.online = payload;
+      if (payload !== state.connected) state.silentBeats = 0;
+      state.connected = payload;
+    },
+    beatPassed(state) {
+      state.silentBeats++;
+    },
+    serverHeard(state) {
+      state.silentBeats = 0;
     },
     buildRefused(state) {
       state.refusedAsOld = true;
@@ -52,12 +63,13 @@ export const deviceSlice = createSlice({
     },
   },
   selectors: {
-    selectOnline: (state) => state.online,
+    selectOnline: (state) => state.connected && state.silentBeats < SILENT_BEATS_BEFORE_OFFLINE,
     selectClockOffset: (state) => state.preferences.clockOffset,
   },
 });
 
-export const { networkChanged, buildRefused, preferencesChanged, clockMeasured } = deviceSlice.actions;
+export const { networkChanged, beatPassed, serverHeard, buildRefused, preferencesChanged, clockMeasured } =
+  deviceSlice.actions;
 export const { selectOnline, selectClockOffset } = deviceSlice.selectors;
 
 /** The server's time as this phone best knows it. Not a selector: it differs every time. */

@@ -3,6 +3,7 @@ import { shallowEqual } from 'react-redux';
 import type { FeedName, FeedRecord } from '../../../domain/feeds';
 import type { LoadStatus } from '../../types/loading';
 import type { RootState } from '../reducer';
+import { selectOnline } from './device';
 
 /** Makes a selector of a feed's records by id, with this phone's unsent edits laid over them. */
 export const recordsOf = <Name extends FeedName>(feed: Name) =>
@@ -23,7 +24,7 @@ export const onlyRecordOf = <Name extends FeedName>(feed: Name) =>
 export function selectLoadStatus(state: RootState, feeds: readonly FeedName[]): LoadStatus {
   const missing = feeds.map((feed) => state.feeds[feed]).filter(({ loaded }) => !loaded);
   if (missing.length === 0) return 'ready';
-  if (!state.device.online) return 'offline';
+  if (!selectOnline(state)) return 'offline';
   return missing.some(({ link }) => link === 'down') ? 'failed' : 'loading';
 }
 

@@ -2,7 +2,7 @@ import type { InputOf, OperationName, Outcome, ResultOf } from '../../../domain/
 import { renewIdentity } from '../../api/identity';
 import { sendRequest } from '../../api/operations';
 import type { AppThunk } from '../types';
-import { buildRefused, clockMeasured, selectOnline } from './device';
+import { buildRefused, clockMeasured, selectClockOffset, selectOnline, serverHeard } from './device';
 
 export const askServer =
   <Name extends OperationName>(
@@ -12,9 +12,15 @@ export const askServer =
   async (dispatch, getState) => {
     if (!selectOnline(getState())) return { ok: false, refusal: { code: 'offline' } };
     const sentAt = Date.now();
-    const reply = await sendRequest(name, input);
-    if ('serverTime' in reply)
+    const offset = selectClockOffset(getState());
+    const reply = await sendRequest(name, input, sentAt + offset);
+    if ('serverTime' in reply) {
+      dispatch(serverHeard());
       dispatch(clockMeasured({ least: reply.serverTime - Date.now(), most: reply.serverTime - sentAt }));
+      // It only looked too old to carry out, by a clock that has just been corrected.
+      if (!reply.ok && reply.refusal.code === 'timeout' && selectClockOffset(getState()) > offset)
+        return dispatch(askServer(name, input));
+    }
     // Another phone may have deleted the account or changed its password; renewing then signs this one out.
     if (!reply.ok && ['no_profile', 'signed_out'].includes(reply.refusal.code)) void renewIdentity();
     if (!reply.ok && reply.refusal.code === 'update_required') dispatch(buildRefused());

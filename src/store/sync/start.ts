@@ -26,6 +26,7 @@ import { AccountStorage } from './AccountStorage';
 import { networkChanged, preferencesChanged, selectOnline } from './device';
 import { readEntry, SHARED_SCOPE, writeEntry } from './entries';
 import { keepFeedsLive } from './live';
+import { keepTakingPulse } from './pulse';
 import { keepSendingEdits } from './sendEdits';
 import { upgradeStorage } from './upgradeStorage';
 import { watch } from './watch';
@@ -45,6 +46,7 @@ export async function startStore(store: StoreAccess): Promise<void> {
 
 function followNetwork(store: StoreAccess): void {
   watchNetwork((online) => store.dispatch(networkChanged(online)));
+  keepTakingPulse(store);
   setupListeners(store.dispatch, (dispatch, { onOnline, onOffline }) =>
     watch(store, selectOnline, (online) => dispatch(online ? onOnline() : onOffline())),
   );
