@@ -4,6 +4,13 @@ export const lengthOf = (text: string): number => Array.from(text).length;
 /** Japanese keyboards type full-width digits and letters; this reads them as plain ones. */
 export const toHalfWidth = (text: string): string => text.normalize('NFKC').trim();
 
+/** The things in a list that was typed with commas between them. */
+export const itemsIn = (typed: string): string[] =>
+  typed
+    .split(/[,，、､\n]/)
+    .map((item) => item.trim())
+    .filter(Boolean);
+
 /** By character code, since `localeCompare` is slow on Hermes. */
 export const compareText = (a: string, b: string): number => (a < b ? -1 : Number(a > b));
 

@@ -89,6 +89,9 @@ scenes('import', async ({ bar, open, t, shot }) => {
   await firstButton(page, t('common.next')).click();
   await page.getByRole('radio', { name: t('catalogue.import.prices.included') }).click();
   await shot(page, 'import-prices');
+  await page.getByRole('radio', { name: t('common.ml', { ml: 90 }) }).click();
+  await scrollTo(firstButton(page, t('catalogue.import.prices.switch')));
+  await shot(page, 'import-round-prices');
   await firstButton(page, t('common.next')).click();
   await page.getByRole('radio', { name: t('catalogue.import.matches.restore') }).click();
   await shot(page, 'import-matches');

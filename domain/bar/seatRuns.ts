@@ -1,12 +1,14 @@
-import { toHalfWidth } from '../text';
+import { itemsIn, toHalfWidth } from '../text';
 
-/** Spells out a run such as `Counter 1-8`. Anything else is one seat's name, and blank is none. */
+/** Either end may carry the words around its number: `T1-4`, `T1-T4`, `1番〜4番`. */
+const RUN = /^(.*\D)?(\d{1,3})(\D*?) ?[-−–ー~〜] ?\1?(\d{1,3})(\D*)$/;
+
+/** Spells out a run such as `Counter 1-8`. Anything else is one seat's name. */
 function seatsFrom(typed: string): string[] {
   const text = toHalfWidth(typed);
-  const [, prefix = '', first = '', last = '', suffix = ''] =
-    /^(\D*)(\d{1,3}) ?[-−–ー~〜] ?(\d{1,3})(\D*)$/.exec(text) ?? [];
+  const [, prefix = '', first = '', between = '', last = '', suffix = ''] = RUN.exec(text) ?? [];
   const length = Number(last) - Number(first) + 1;
-  if (length < 2) return text ? [text] : [];
+  if (length < 2 || (between && between !== suffix)) return [text];
   return Array.from(
     { length },
     (_, step) => prefix + String(Number(first) + step).padStart(first.length, '0') + suffix,
@@ -14,5 +16,5 @@ function seatsFrom(typed: string): string[] {
 }
 
 export const withSeats = (seats: readonly string[], typed: string): string[] => [
-  ...new Set([...seats, ...seatsFrom(typed)]),
+  ...new Set([...seats, ...itemsIn(typed).flatMap(seatsFrom)]),
 ];

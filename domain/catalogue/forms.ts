@@ -36,10 +36,17 @@ export const sakeForm = sakeFields.shape({
       ...SERVING_FIELDS,
       servingMl: SERVING_FIELDS.servingMl.nullable().test(filledIn),
       priceJpy: SERVING_FIELDS.priceJpy.nullable().test(filledIn),
-      openingStock: SERVING_FIELDS.openingStock.nullable(),
+      /** The size whose servings are counted now. Made another size, it needs a count of its own. */
+      countedMl: SERVING_FIELDS.servingMl.nullable(),
+      openingStock: SERVING_FIELDS.openingStock.nullable().when(['countedMl', 'servingMl'], {
+        is: (countedMl: number | null, servingMl: number | null) =>
+          countedMl !== null && countedMl !== servingMl,
+        then: (schema) => schema.test(filledIn),
+      }),
     }),
   ),
-  onMenu: flag(),
+  /** Null while the switch is untouched, and so shows what is true now. */
+  onMenu: flag().nullable(),
   photo: photoEdit,
 });
 export type SakeForm = InferType<typeof sakeForm>;
@@ -53,12 +60,15 @@ export const sakeFormOf = (sake: Sake | undefined, offer: Offer | undefined): Sa
     id,
     servingMl,
     priceJpy,
+    countedMl: offer?.stockMl === null ? servingMl : null,
     openingStock: null,
   })),
   // Whoever gives a sake its first price usually means to sell it.
-  onMenu: offer?.items.length ? offer.onMenu : true,
+  onMenu: offer?.items.length ? null : true,
   photo: null,
 });
+
+const UUID_LENGTH = 36;
 
 /** Only what was changed since the editor opened. */
 export function sakeEditOf(sakeId: string, opened: SakeForm, saved: SakeForm): InputOf<'saveSake'> {
@@ -66,21 +76,27 @@ export function sakeEditOf(sakeId: string, opened: SakeForm, saved: SakeForm): I
   const revised = servings.flatMap(({ id, servingMl, priceJpy, openingStock }) => {
     const before = opened.servings.find((serving) => serving.id === id);
     const same = before?.servingMl === servingMl && before.priceJpy === priceJpy;
-    return same || !servingMl || !priceJpy
-      ? []
-      : { id, servingMl, priceJpy, openingStock: openingStock ?? 0 };
+    if (same || !servingMl || !priceJpy) return [];
+    // A changed size is a new thing to sell, so that no cart or cancelled order takes it for the old one.
+    const isResized = before && before.servingMl !== servingMl;
+    return {
+      id: isResized ? `${id.slice(0, UUID_LENGTH)}-${servingMl}` : id,
+      servingMl,
+      priceJpy,
+      openingStock: openingStock ?? 0,
+    };
   });
-  const firstPriced = opened.servings.length === 0 && servings.length > 0;
+  const removed = opened.servings.filter(
+    ({ id, servingMl }) => !servings.some((kept) => kept.id === id && kept.servingMl === servingMl),
+  );
   return {
     sakeId,
     fields: changesIn<SakeFields>(opened, fields),
     offer: {
       servings: revised,
-      removedIds: opened.servings
-        .map(({ id }) => id)
-        .filter((id) => !servings.some((kept) => kept.id === id)),
+      removedIds: removed.map(({ id }) => id),
       openingMl: null,
-      onMenu: firstPriced || onMenu !== opened.onMenu ? onMenu : null,
+      onMenu: servings.length > 0 ? onMenu : null,
     },
     photo,
   };

@@ -29,7 +29,12 @@ export const menuOperations = {
   },
   setStockUnit: {
     access: 'staff',
-    input: shape({ editId: id(), sakeId: id(), stockMl: whole(0, MAX_STOCK_ML).nullable() }),
+    input: shape({
+      editId: id(),
+      sakeId: id(),
+      stockMl: whole(0, MAX_STOCK_ML).nullable(),
+      expectedMl: whole(0, Number.MAX_SAFE_INTEGER).optional(),
+    }),
     result: returns(),
   },
   setOnMenu: { access: 'staff', input: shape({ sakeId: id(), onMenu: flag() }), result: returns() },

@@ -1,3 +1,4 @@
+import { sumOf } from '../numbers';
 import { refuse } from '../refusal';
 import type { Offer } from './records';
 import { isInStock } from './servings';
@@ -41,11 +42,16 @@ export function editStock(offer: Offer, { menuItemId, delta, expected }: StockEd
   return withStock({ ...offer, openedAt }, menuItemId, left + delta);
 }
 
+/** All that is left, in either unit. */
+export const millilitresOf = ({ stockMl, items }: Offer): number =>
+  stockMl ?? sumOf(items, (item) => item.servingMl * item.stockServings);
+
 /**
  * Starts counting in millilitres, or with null goes back to servings. Those start from none, because the sizes'
- * counts all described the same bottle.
+ * counts all described the same bottle. With `expectedMl`, it is refused if a sale has overtaken the count.
  */
-export function switchStockUnit(offer: Offer, stockMl: number | null): Offer {
+export function switchStockUnit(offer: Offer, stockMl: number | null, expectedMl?: number): Offer {
+  if (expectedMl !== undefined && expectedMl !== millilitresOf(offer)) refuse('stock_changed');
   if ((offer.stockMl === null) === (stockMl === null)) refuse('stock_changed');
   return { ...withStock(offer, null, stockMl ?? 0), stockMl };
 }

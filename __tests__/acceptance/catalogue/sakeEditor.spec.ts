@@ -63,6 +63,23 @@ test('a sake is made, repriced during a sale, archived and restored', async ({ b
   expect(await bar.db.get('sakes', sake.id)).toEqual({ ...sake, smv: -2.5 });
 });
 
+test('after an edit, archiving and restoring, the switch says what is true', async ({ bar, open }) => {
+  const { sake } = await bar.addSake();
+  const page = await open(await bar.member('staff'), '/staff/sakes');
+  await openRow(page, 'Yukiakari');
+  await field(page, 'SMV').fill('3');
+  await button(page, 'Archive this sake').click();
+  await expect(shown(page, 'Archive “Yukiakari Nama”?')).toBeVisible();
+  await button(page, 'Archive').click();
+  await button(page, 'Restore this sake').click();
+
+  const onMenu = page.getByRole('switch', { name: 'On the menu' });
+  await expect(onMenu).not.toBeChecked();
+  await onMenu.click();
+  await button(page, 'Save').click();
+  await expect.poll(() => readOffer(bar.db, sake.id)).toMatchObject({ onMenu: true });
+});
+
 test('a large label photo is shrunk before it is sent, and then shown', async ({ bar, open }) => {
   await bar.addSake();
   const page = await open(await bar.member('staff'), '/staff/sakes');

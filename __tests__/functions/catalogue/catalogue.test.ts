@@ -4,7 +4,7 @@ import { openBar, type Bar, type Member } from '../../../dev/harness';
 import { cartOf } from '../../../dev/harness/service';
 import { NO_OFFER_EDIT } from '../../../domain/catalogue/edits';
 import { TEXT_LIMITS } from '../../../domain/catalogue/fields';
-import { sakeEditOf, sakeFormOf, type SakeForm } from '../../../domain/catalogue/forms';
+import { sakeEditOf, sakeForm, sakeFormOf, type SakeForm } from '../../../domain/catalogue/forms';
 import { FOODS, METHOD_TAGS, TEMPERATURES } from '../../../domain/catalogue/vocabulary';
 import type { InputOf } from '../../../domain/operations';
 import { PACK_SIZE } from '../../../functions/src/catalogue/packs';
@@ -36,10 +36,31 @@ async function openEditor() {
   };
 }
 
+test('a size that is removed and added again opens with its new stock, once', async () => {
+  const editor = await openEditor();
+  const servings = [{ id: randomUUID(), servingMl: 90, priceJpy: 800, countedMl: null, openingStock: 12 }];
+  await editor.save({ servings });
+  await staff.ok('placeWalkInOrder', { ...cartOf([(await editor.offer())!.items[0]!, 1]), seat: null });
+  await editor.save({ servings });
+  expect((await editor.offer())!.items).toMatchObject([{ stockServings: 11 }]);
+});
+
+test('a size that is made another needs a count, and a cancelled order of the old size adds nothing to it', async () => {
+  const editor = await openEditor();
+  const order = await editor.sell(2);
+  const resized = { ...editor.opened.servings[0]!, servingMl: 720 };
+  await expect(sakeForm.validate({ ...editor.opened, servings: [resized] })).rejects.toMatchObject({
+    path: 'servings[0].openingStock',
+  });
+  await editor.save({ servings: [{ ...resized, openingStock: 1 }] });
+  await staff.ok('cancelOrder', { orderId: order.id, reason: 'Mistake' });
+  expect(await editor.offer()).toMatchObject({ onMenu: true, items: [{ servingMl: 720, stockServings: 1 }] });
+});
+
 test('a new sake, sent twice, is made once with one QR token and one opening stock', async () => {
   const { brewery } = await bar.addSake();
   const [sakeId, blank] = [randomUUID(), sakeFormOf(undefined, undefined)];
-  const servings = [{ id: randomUUID(), servingMl: 90, priceJpy: 800, openingStock: 6 }];
+  const servings = [{ id: randomUUID(), servingMl: 90, priceJpy: 800, countedMl: null, openingStock: 6 }];
   const edit = sakeEditOf(sakeId, blank, {
     ...blank,
     nameJa: '山眠',

@@ -11,6 +11,17 @@ const KANA_IN_BRACKETS = /^(.+?)[(（【《〈[]([ぁ-ゖァ-ー\uff66-\uff9f ]{
 const DESCRIBES =
   /^(なま|ひや|ぬる|あつ)(かん|ざけ)?$|[おオ][すス][すス][めメ]|がらみ|ばしり|なか[どぐ]|あがり|かすみ|どぶろく|しぼり|[ーァィゥェォヴ]|^[パピプペポ]|ッ[クトドプ]|ラベル|ボトル|グラス|ドライ|ロゼ|ホワイト|モダン|ライト|スペシャル|ワイン/;
 
+/** A reading has at least one kana for each kanji, and the name's own kana between them. */
+function couldRead(reading: string, name: string): boolean {
+  const sounds = toHiragana(squeezed(reading));
+  let at = 0;
+  for (const letter of name) {
+    if (hasKanji(letter)) at += 1;
+    else if (/[ぁ-んァ-ン]/.test(letter)) at = sounds.indexOf(toHiragana(letter), at) + 1 || Infinity;
+  }
+  return at <= sounds.length;
+}
+
 /** 銀嶺雪山（ぎんれいせつざん） is a name and its reading; 雪灯（にごり） is only a name. */
 function splitName({ id, sake: { nameJa = '', reading: given } }: Entry) {
   const [, before = '', kana = '', after = ''] = KANA_IN_BRACKETS.exec(nameJa) ?? [];
@@ -19,6 +30,7 @@ function splitName({ id, sake: { nameJa = '', reading: given } }: Entry) {
   const [name, reading] = [tidy(`${before} ${after}`), tidy(toHalfWidth(kana))];
   if (given)
     return toHiragana(squeezed(given)).startsWith(toHiragana(squeezed(reading))) ? { nameJa: name } : null;
+  if (!couldRead(reading, before)) return null;
   const addsMethod = methodsIn(reading)?.some((tag) => !methodsIn(name)?.includes(tag));
   return addsMethod || (DESCRIBES.test(reading) && !DESCRIBES.test(name)) ? null : { nameJa: name, reading };
 }

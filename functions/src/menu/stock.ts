@@ -22,7 +22,7 @@ export const adjustStock = atomic('adjustStock', (input, { tx }) =>
 );
 
 export const setStockUnit = atomic('setStockUnit', (input, { tx }) =>
-  editOnce(tx, input, (offer) => switchStockUnit(offer, input.stockMl)),
+  editOnce(tx, input, (offer) => switchStockUnit(offer, input.stockMl, input.expectedMl)),
 );
 
 export const openBottle = atomic('openBottle', (input, { tx, now }) =>

@@ -97,12 +97,13 @@ export const catalogue = {
     guestsSee: 'Guests see {{price}} tax incl.',
     stepHint: 'In steps of ¥10, the tax never needs rounding:',
     openingStock: 'Opening stock',
+    resized: 'The count was of {{ml}} ml servings. How many are there of this size?',
     unit: 'servings',
     left: '{{left}} left · change this under Stock',
   },
   archive: {
     action: 'Archive this sake',
-    question: 'Archive this sake?',
+    question: 'Archive “{{name}}”?',
     consequence:
       'It leaves the menu and search, but still opens from history, receipts and its QR code. You can restore it at any time.',
     confirm: 'Archive',
@@ -125,7 +126,7 @@ export const catalogue = {
     story: 'Its story',
     storyHint: 'Guests read this when they scan any of its bottles.',
     delete: 'Delete this brewery',
-    deleteQuestion: 'Delete this brewery?',
+    deleteQuestion: 'Delete “{{name}}”?',
   },
   qr: {
     title: 'Bottle QR',

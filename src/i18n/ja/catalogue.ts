@@ -97,12 +97,13 @@ export const catalogue: Japanese<typeof english> = {
     guestsSee: '表示価格 {{price}}（税込）',
     stepHint: '10円単位にすると、消費税に端数が出ません。',
     openingStock: '最初の在庫',
+    resized: '今の在庫は{{ml}} mlの杯数です。このサイズでの数を入力してください。',
     unit: '杯',
     left: '残り{{left}}杯・変更は在庫画面で',
   },
   archive: {
     action: 'このお酒をアーカイブ',
-    question: 'アーカイブしますか？',
+    question: '「{{name}}」をアーカイブしますか？',
     consequence:
       'メニューと検索に出なくなります。履歴・領収書・QRコードからは引き続き見られ、いつでも元に戻せます。',
     confirm: 'アーカイブ',
@@ -125,7 +126,7 @@ export const catalogue: Japanese<typeof english> = {
     story: '蔵元の紹介',
     storyHint: 'この蔵元のお酒の詳細ページに表示されます。',
     delete: 'この蔵元を削除',
-    deleteQuestion: 'この蔵元を削除しますか？',
+    deleteQuestion: '「{{name}}」を削除しますか？',
   },
   qr: {
     title: 'ボトルQR',

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { namesOf } from '../../../domain/catalogue/names';
 import type { Brewery } from '../../../domain/catalogue/records';
 import { BreweryIdentityFields } from '../../components/catalogue/editor/BreweryIdentityFields';
 import { useBreweryForm } from '../../components/catalogue/editor/useBreweryForm';
@@ -17,25 +18,27 @@ import {
   useDiscardGuard,
 } from '../../components/common';
 import { useDialogs } from '../../context/dialogs';
+import { useLocale } from '../../i18n';
 import { selectBreweries, selectSakeCounts } from '../../store/catalogue';
 import { useAppSelector, useFeedLoading, useOperation } from '../../store/hooks';
 import type { ScreenProps } from '../../types/routes';
 
 /** Only a brewery with no sakes can go. */
-function DeleteButton({ breweryId, onDeleted }: { breweryId: string; onDeleted: () => void }) {
+function DeleteButton({ brewery, onDeleted }: { brewery: Brewery; onDeleted: () => void }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   const { confirm } = useDialogs();
   const { run, busy, refusal } = useOperation('deleteBrewery');
-  const hasSakes = useAppSelector((state) => selectSakeCounts(state).has(breweryId));
+  const hasSakes = useAppSelector((state) => selectSakeCounts(state).has(brewery.id));
   if (hasSakes) return null;
 
   async function remove() {
     const question = {
-      title: t('catalogue.breweries.deleteQuestion'),
+      title: t('catalogue.breweries.deleteQuestion', { name: namesOf(brewery, locale).primary }),
       confirmLabel: t('common.delete'),
       destructive: true,
     };
-    if ((await confirm(question)) && (await run({ breweryId })).ok) onDeleted();
+    if ((await confirm(question)) && (await run({ breweryId: brewery.id })).ok) onDeleted();
   }
 
   return (
@@ -89,7 +92,7 @@ function BreweryEditor({ brewery }: { brewery: Brewery | undefined }) {
         <FormField control={control} name="historyJa" label={t('catalogue.fields.historyJa')} multiline />
         <FormField control={control} name="historyEn" label={t('catalogue.fields.historyEn')} multiline />
       </Section>
-      {brewery && <DeleteButton breweryId={brewery.id} onDeleted={leave} />}
+      {brewery && <DeleteButton brewery={brewery} onDeleted={leave} />}
     </Screen>
   );
 }

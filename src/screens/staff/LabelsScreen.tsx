@@ -5,6 +5,7 @@ import { SakeList } from '../../components/catalogue/editor/SakeList';
 import { TextLink } from '../../components/catalogue/editor/TextLink';
 import { useSakeList } from '../../components/catalogue/editor/useSakeList';
 import { useSharing } from '../../components/catalogue/editor/useSharing';
+import { SakeFacts } from '../../components/catalogue/SakeFacts';
 import { SakeRow } from '../../components/catalogue/SakeRow';
 import { Button, Icon, Loadable, Screen, Tappable, Text, TopBar } from '../../components/common';
 import { useConfig } from '../../context/config';
@@ -55,7 +56,7 @@ export default function LabelsScreen() {
   const { t } = useTranslation();
   const loading = useFeedLoading('catalogue', 'menu');
   const list = useSakeList(['all', 'onMenu']);
-  const { sakes, breweries, catalogueIsEmpty } = list;
+  const { sakes, catalogueIsEmpty } = list;
   const [chosen, setChosen] = useState<ReadonlySet<string>>(new Set());
   const allChosen = sakes.every(({ id }) => chosen.has(id));
 
@@ -76,7 +77,7 @@ export default function LabelsScreen() {
     );
     return (
       <Tappable role="checkbox" aria-checked={checked} onPress={() => mark([sake], !checked)}>
-        <SakeRow sake={sake} brewery={breweries[sake.breweryId]} aside={tick} />
+        <SakeRow sake={sake} detail={<SakeFacts sake={sake} />} aside={tick} />
       </Tappable>
     );
   }

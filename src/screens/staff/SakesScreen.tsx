@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { namesOf } from '../../../domain/catalogue/names';
 import type { Sake } from '../../../domain/catalogue/records';
 import type { Offer } from '../../../domain/menu/records';
-import { DesignationTag } from '../../components/catalogue/DesignationTag';
 import { SakeList } from '../../components/catalogue/editor/SakeList';
 import { TextLink } from '../../components/catalogue/editor/TextLink';
 import { useSakeList } from '../../components/catalogue/editor/useSakeList';
 import { useExport } from '../../components/catalogue/import/useExport';
+import { SakeFacts } from '../../components/catalogue/SakeFacts';
 import { SakeRow } from '../../components/catalogue/SakeRow';
 import {
   Button,
@@ -63,18 +63,18 @@ function SaleFacts({ sake, offer }: { sake: Sake; offer: Offer | undefined }) {
   const [smallest] = offer?.items ?? [];
   return (
     <>
+      <SakeFacts sake={sake} />
       <Row wrap gap="xs">
-        <DesignationTag designation={sake.designation} />
         {offer?.onMenu && <Tag label={t('catalogue.filters.onMenu')} color="plum" textColor="lavender" />}
+        <Text variant="caption">
+          {smallest
+            ? t('catalogue.sakes.price', {
+                ml: smallest.servingMl,
+                price: formatYen(shown(smallest.priceJpy)),
+              })
+            : t('catalogue.filters.unpriced')}
+        </Text>
       </Row>
-      <Text variant="caption">
-        {smallest
-          ? t('catalogue.sakes.price', {
-              ml: smallest.servingMl,
-              price: formatYen(shown(smallest.priceJpy)),
-            })
-          : t('catalogue.filters.unpriced')}
-      </Text>
     </>
   );
 }

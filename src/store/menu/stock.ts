@@ -1,5 +1,6 @@
 import type { Offer } from '../../../domain/menu/records';
 import { countsOf, unitOf, type Recount, type StockUnit } from '../../../domain/menu/recount';
+import { millilitresOf } from '../../../domain/menu/stock';
 import type { Outcome } from '../../../domain/operations';
 import { newId } from '../../device/ids';
 import { askAndRefresh } from '../sync/poll';
@@ -15,7 +16,8 @@ export const recountStock =
     const { sakeId } = seen;
     if (unit !== unitOf(seen)) {
       const stockMl = unit === 'ml' ? (amounts.ml ?? null) : null;
-      const outcome = await dispatch(askAndRefresh('setStockUnit', { editId: newId(), sakeId, stockMl }));
+      const edit = { stockMl, expectedMl: millilitresOf(seen) };
+      const outcome = await dispatch(askAndRefresh('setStockUnit', { editId: newId(), sakeId, ...edit }));
       if (!outcome.ok || unit === 'ml') return outcome;
     }
     for (const { field, size, left } of countsOf(seen, unit)) {

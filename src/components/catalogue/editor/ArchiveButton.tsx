@@ -1,13 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { NO_OFFER_EDIT } from '../../../../domain/catalogue/edits';
+import { namesOf } from '../../../../domain/catalogue/names';
 import type { Sake } from '../../../../domain/catalogue/records';
 import { useDialogs } from '../../../context/dialogs';
-import { useOperation } from '../../../store/hooks';
+import { useLocale } from '../../../i18n';
+import { selectBreweryOf } from '../../../store/catalogue';
+import { useAppSelector, useOperation } from '../../../store/hooks';
 import { Button, Callout, RefusalNote, Stack } from '../../common';
+import { sakeFacts } from '../SakeFacts';
 
 /** Archives the sake, or restores an archived one. Either takes effect at once and leaves the form as it is. */
 export function ArchiveButton({ sake, onArchived }: { sake: Sake; onArchived?: () => void }) {
   const { t } = useTranslation();
+  const locale = useLocale();
+  const brewery = useAppSelector((state) => selectBreweryOf(state, sake.id));
   const { confirm, toast } = useDialogs();
   const { run, busy, refusal } = useOperation('saveSake');
   const setArchived = async (archived: boolean) =>
@@ -15,8 +21,8 @@ export function ArchiveButton({ sake, onArchived }: { sake: Sake; onArchived?: (
 
   async function archive() {
     const sure = await confirm({
-      title: t('catalogue.archive.question'),
-      message: t('catalogue.archive.consequence'),
+      title: t('catalogue.archive.question', { name: namesOf(sake, locale).primary }),
+      message: `${sakeFacts(sake, brewery, locale)}\n\n${t('catalogue.archive.consequence')}`,
       confirmLabel: t('catalogue.archive.confirm'),
       destructive: true,
     });

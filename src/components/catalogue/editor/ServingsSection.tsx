@@ -57,12 +57,15 @@ function PriceSteps({ price, onChoose }: { price: number; onChoose: (price: numb
 function ServingCard({ control, offer, index, onRemove }: Props & { index: number; onRemove: () => void }) {
   const { t } = useTranslation();
   const shown = useShownPrice();
-  const id = useWatch({ control, name: `servings.${index}.id` });
+  const [id, servingMl, countedMl] = useWatch({
+    control,
+    name: [`servings.${index}.id`, `servings.${index}.servingMl`, `servings.${index}.countedMl`],
+  });
   const { field } = useController({ control, name: `servings.${index}.priceJpy` });
   const { pricesIncludeTax } = useAppSelector(selectPricing);
   // A price that includes tax is what guests see, and needs neither a preview nor rounding.
   const price = !pricesIncludeTax && priceJpy().isValidSync(field.value) ? field.value : null;
-  const stored = offer?.items.find((item) => item.id === id);
+  const stored = offer?.items.find((item) => item.id === id && item.servingMl === servingMl);
   const sharesBottle = typeof offer?.stockMl === 'number';
 
   return (
@@ -111,7 +114,8 @@ function ServingCard({ control, offer, index, onRemove }: Props & { index: numbe
           name={`servings.${index}.openingStock`}
           label={t('catalogue.servings.openingStock')}
           suffix={t('catalogue.servings.unit')}
-          placeholder="0"
+          hint={countedMl ? t('catalogue.servings.resized', { ml: countedMl }) : undefined}
+          placeholder={countedMl ? undefined : '0'}
           inputMode="numeric"
         />
       )}
@@ -125,12 +129,13 @@ export function ServingsSection({ control, offer, archived }: Props & { archived
   const { field: onMenu } = useController({ control, name: 'onMenu' });
   const { errors } = useFormState({ control, name: 'servings' });
   const sizes = useWatch({ control, name: 'servings' }).map(({ servingMl }) => servingMl);
+  const isOnMenu = offer?.onMenu ?? false;
   const repeats = hasRepeats(sizes);
   const error = problemText(t, errors.servings?.root?.message ?? errors.servings?.message);
 
   const add = (servingMl: number | null) =>
     append(
-      { id: newId(), servingMl, priceJpy: null, openingStock: null },
+      { id: newId(), servingMl, priceJpy: null, countedMl: null, openingStock: null },
       { focusName: `servings.${fields.length}.${servingMl ? 'priceJpy' : 'servingMl'}` },
     );
 
@@ -164,7 +169,11 @@ export function ServingsSection({ control, offer, archived }: Props & { archived
           <Text variant="lead" aria-hidden fill>
             {t('catalogue.fields.onMenu')}
           </Text>
-          <Toggle label={t('catalogue.fields.onMenu')} value={onMenu.value} onChange={onMenu.onChange} />
+          <Toggle
+            label={t('catalogue.fields.onMenu')}
+            value={onMenu.value ?? isOnMenu}
+            onChange={(wanted) => onMenu.onChange(wanted === isOnMenu ? null : wanted)}
+          />
         </Row>
       )}
     </Section>

@@ -9,7 +9,7 @@ import { selectBreweries, selectSakes } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
 import { colors, space } from '../../../theme';
 import { Button, Chip, ChipChoice, Question, Row, Stack, Text } from '../../common';
-import { sakeFacts } from '../sakeFacts';
+import { sakeFacts } from '../SakeFacts';
 import { openQuestions, type ImportDraft } from './useImport';
 
 function useStoredSakeWords() {

@@ -1,9 +1,14 @@
 import type { BreweryFields, SakeFields } from '../../../domain/catalogue/fields';
 import { namesOf } from '../../../domain/catalogue/names';
 import { PLACES } from '../../../domain/catalogue/places';
+import type { Sake } from '../../../domain/catalogue/records';
 import { DESIGNATION_TERMS } from '../../../domain/catalogue/vocabulary';
 import { localised, type Locale } from '../../../domain/language';
+import { useLocale } from '../../i18n';
+import { selectBreweryOf } from '../../store/catalogue';
+import { useAppSelector } from '../../store/hooks';
 import { joinFacts } from '../../utils/format';
+import { Text } from '../common';
 
 /** What tells a sake from others of its name. */
 export const sakeFacts = (
@@ -17,3 +22,8 @@ export const sakeFacts = (
     brewery && namesOf(brewery, locale).primary,
     brewery?.prefecture && localised(PLACES[brewery.prefecture], 'name', locale),
   );
+
+export function SakeFacts({ sake }: { sake: Sake }) {
+  const brewery = useAppSelector((state) => selectBreweryOf(state, sake.id));
+  return <Text variant="caption">{sakeFacts(sake, brewery, useLocale())}</Text>;
+}
