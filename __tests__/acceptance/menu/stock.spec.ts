@@ -56,7 +56,7 @@ test('every size follows an open bottle, until the sake is counted by the servin
   bar,
   open,
 }) => {
-  const [staff, { sake }] = await Promise.all([
+  const [staff, { sake, item }] = await Promise.all([
     bar.member('staff'),
     bar.addSake({ items: [{ servingMl: 90 }, { servingMl: 180 }] }),
   ]);
@@ -65,6 +65,10 @@ test('every size follows an open bottle, until the sake is counted by the servin
   await page.getByRole('radio', { name: 'Open bottle' }).click();
   await button(page, 'Save').click();
   await expect(page.getByText('Please fill this in')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Millilitres left' }).fill('290');
+  await staff.ok('placeWalkInOrder', { ...cartOf([item, 1]), seat: null });
+  await button(page, 'Save').click();
+  await expect(page.getByText('The stock changed while you were editing')).toBeVisible();
   await page.getByRole('textbox', { name: 'Millilitres left' }).fill('200');
   await button(page, 'Save').click();
   await button(page, 'Yukiakari Nama +1,800 ml').click();

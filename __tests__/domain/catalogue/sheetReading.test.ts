@@ -23,6 +23,8 @@ describe('a list as people save it', () => {
     ],
     ['semicolons', csv(...lines(';'), '')],
     ['a title above the header', csv('日本酒 価格表', '2027年1月現在', '', ...lines())],
+    ['groups above the header', csv('基本情報,,,詳細,', ...lines())],
+    ['a note above the prices', csv(',,,,※価格は税抜です', ...lines())],
     ['a line of units', csv(lines()[0]!, ',,,%,円', ...lines().slice(1))],
     [
       'gaps, a repeated header and a total',

@@ -47,7 +47,7 @@ test('a size that is removed and added again opens with its new stock, once', as
 
 test('a size that is made another needs a count, and a cancelled order of the old size adds nothing to it', async () => {
   const editor = await openEditor();
-  const order = await editor.sell(2);
+  const { order } = await editor.sell(2);
   const resized = { ...editor.opened.servings[0]!, servingMl: 720 };
   await expect(sakeForm.validate({ ...editor.opened, servings: [resized] })).rejects.toMatchObject({
     path: 'servings[0].openingStock',
@@ -97,7 +97,7 @@ test('saving a description never undoes a sale made while the editor was open', 
 test('nor does a new price or a new size', async () => {
   const editor = await openEditor();
   await editor.sell(2);
-  const carafe = { id: randomUUID(), servingMl: 180, priceJpy: 1500, openingStock: 4 };
+  const carafe = { id: randomUUID(), servingMl: 180, priceJpy: 1500, countedMl: null, openingStock: 4 };
   await editor.save({ servings: [{ ...editor.opened.servings[0]!, priceJpy: 900 }, carafe] });
   expect((await editor.offer())!.items).toMatchObject([
     { priceJpy: 900, stockServings: 3 },

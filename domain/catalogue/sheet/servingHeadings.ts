@@ -48,7 +48,7 @@ const LARGEST_FLASK_ML = 360;
 const PLAINLY_YEN = 200;
 
 const has = (words: string, text: string): boolean => new RegExp(words).test(text);
-const figureIn = (cell: string): number => Number(/\d+/.exec(plain(cell).replaceAll(',', ''))?.[0]);
+const figureIn = (cell: string): number => Number(/\d+/.exec(plain(cell).replace(/[, ']/g, ''))?.[0]);
 
 export const namesGlass = (heading: string): boolean => has(GLASS, plain(heading));
 
@@ -95,12 +95,11 @@ export function readServingHeadings(columns: Column[]): (ServingHeading | undefi
   const pricesGlass = prices.some((heading) => namesGlass(heading) && !sizeInHeading(heading));
 
   function holdsPours({ heading, values }: Column): boolean {
-    const sizes = values().flatMap((cell) => sizesIn(cell)[0] ?? (figureIn(cell) || []));
-    const allWithin = (most: number) => sizes.every((ml) => ml <= most);
+    const sizes = [...new Set(values())].flatMap((cell) => sizesIn(cell)[0] ?? (figureIn(cell) || []));
+    const within = (most: number) => sizes.filter((ml) => ml <= most && servingMl().isValidSync(ml)).length;
     // No bottle is smaller than a large glass, so such a list is of what the bar serves, bottles included.
-    const isMenu =
-      allWithin(LARGEST_FLASK_ML) || sizes.some((ml) => ml < LARGEST_GLASS_ML && servingMl().isValidSync(ml));
-    return ANY_SIZE.test(wordsOf(heading)) && (pricesGlass ? allWithin(LARGEST_GLASS_ML) : isMenu);
+    const isMenu = within(LARGEST_FLASK_ML) === sizes.length || within(LARGEST_GLASS_ML - 1) > 0;
+    return ANY_SIZE.test(wordsOf(heading)) && (pricesGlass ? within(LARGEST_GLASS_ML) === sizes.length : isMenu);
   }
   const sizes = found.filter(({ field }) => field === 'servingMl');
   const pours = sizes.find(({ isPlain }) => isPlain) ?? sizes.find(holdsPours);
