@@ -14,6 +14,8 @@ export interface QueryRange {
   after?: readonly Scalar[];
   /** End at these values of the sort fields, inclusive. */
   until?: readonly Scalar[];
+  /** Only records whose list of this name holds this value. Not for feeds or transactions. */
+  holding?: [field: string, value: Scalar];
   limit?: number;
 }
 

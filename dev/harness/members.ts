@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getAuth } from 'firebase-admin/auth';
+import { nameKeysOf } from '../../domain/account/nameKeys';
 import type { Role, User } from '../../domain/account/records';
 import type { Database } from '../../functions/src/database';
 import { API_KEY, AUTH_URL, PROJECT_ID } from '../addresses';
@@ -50,11 +51,13 @@ export async function createLogin(
   const { email = `${id}@mokkiri.test`, ...profile } = options;
   await emulatedAuth.createUser({ uid: id, email, password: PASSWORD, emailVerified: true });
   if (role) {
+    const { displayName = { guest: 'Aoi', staff: 'Haru', admin: 'Okami' }[role] } = profile;
     const user: User = {
       id,
       authSubject: id,
       authorId: randomUUID(),
-      displayName: { guest: 'Aoi', staff: 'Haru', admin: 'Okami' }[role],
+      displayName,
+      nameKeys: nameKeysOf(displayName),
       birthDate: '1990-04-01',
       role,
       locale: 'en',

@@ -14,6 +14,8 @@ export interface User {
   /** What other guests see in place of `id`. */
   authorId: string;
   displayName: string;
+  /** What an admin may type to find them. */
+  nameKeys?: string[];
   birthDate: PlainDate;
   role: Role;
   locale: Locale;

@@ -1,5 +1,6 @@
 import type { InferType } from 'yup';
 import { choice, decimal, flag, id, list, shape, text, textOr, whole } from '../schema';
+import { japanDate, type Instant } from '../time';
 import { PREFECTURES } from './places';
 import { DESIGNATIONS, FOODS, METHOD_TAGS, TEMPERATURES } from './vocabulary';
 
@@ -18,6 +19,8 @@ export const RANGES = {
   acidity: [0, 20],
   founded: [1000, 2200],
 } satisfies Record<string, Range>;
+
+export const foundedRange = (now: Instant): Range => [RANGES.founded[0], Number(japanDate(now).slice(0, 4))];
 
 export const hasKanji = (value: string): boolean => /[\u3400-\u9fff]/.test(value);
 

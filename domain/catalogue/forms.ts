@@ -3,13 +3,15 @@ import type { Bilingual } from '../language';
 import { servingList } from '../menu/offers';
 import type { Offer } from '../menu/records';
 import type { InputOf } from '../operations';
-import { flag, shape, text } from '../schema';
+import { flag, shape, text, whole } from '../schema';
 import { toHalfWidth } from '../text';
+import type { Instant } from '../time';
 import { SERVING_FIELDS } from './edits';
 import {
   BLANK_SAKE,
   breweryFields,
   changesIn,
+  foundedRange,
   requiredName,
   sakeFields,
   sameFieldsOf,
@@ -51,7 +53,8 @@ export const sakeForm = sakeFields.shape({
 });
 export type SakeForm = InferType<typeof sakeForm>;
 
-export const breweryForm = breweryFields.shape({ nameJa: requiredName });
+export const breweryForm = (now: Instant) =>
+  breweryFields.shape({ nameJa: requiredName, founded: whole(...foundedRange(now)).nullable() });
 
 export const sakeFormOf = (sake: Sake | undefined, offer: Offer | undefined): SakeForm => ({
   ...BLANK_SAKE,

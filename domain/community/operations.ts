@@ -1,6 +1,7 @@
 import { MAX_REVIEW_LENGTH } from '../journal/schemas';
 import { returns, type OperationTable } from '../operation';
 import { choice, flag, id, list, plainDate, shape, text, whole } from '../schema';
+import { itemsIn } from '../text';
 import { REPORT_REASONS, type Cursor, type ModeratedReview, type Page, type PublicReview } from './records';
 
 export type CommunityRefusal = 'word_not_allowed' | 'own_review' | 'too_many_words';
@@ -20,7 +21,18 @@ export type StaffCursor = Cursor & { reported: boolean };
 export type PublicPage = Page<PublicReview>;
 export type StaffPage = Page<ModeratedReview, StaffCursor>;
 
-export const wordSchema = shape({ word: text(1, 40) });
+const MAX_WORD_LENGTH = 40;
+const wordSchema = shape({ word: text(1, MAX_WORD_LENGTH) });
+
+/** Several may be typed at once, with commas between them. */
+export const wordsForm = shape({
+  words: text(1, 1000)
+    .test({ message: 'common.problems.required', test: (typed) => itemsIn(typed).length > 0 })
+    .test({
+      message: `common.problems.tooLong:${MAX_WORD_LENGTH}`,
+      test: (typed) => itemsIn(typed).every((word) => wordSchema.isValidSync({ word })),
+    }),
+});
 
 export const lineSchema = shape({
   text: text(0, 80).matches(/^.*$/, 'common.problems.invalid'),

@@ -114,6 +114,9 @@ test('a brewery is edited, a twin is refused, and an unused one is deleted', asy
   const { brewery } = await bar.addSake({ brewery: { prefecture: null } });
   const page = await open(await bar.member('staff'), '/staff/breweries');
   await openRow(page, 'Yukiakari');
+  await field(page, 'Year founded').fill('2148');
+  await button(page, 'Save').click();
+  await expect(field(page, 'Year founded')).toHaveAttribute('aria-invalid', 'true');
   await field(page, 'Year founded').fill('1868');
   await button(page, 'Save').click();
   await expect.poll(() => bar.db.get('breweries', brewery.id)).toEqual({ ...brewery, founded: 1868 });

@@ -84,9 +84,10 @@ test('a word that staff filter is named to the guest, whose review is kept for m
     bar.addSake(),
   ]);
   const desk = await open(staff, '/staff/word-filter');
-  await field(desk, 'Word or phrase').fill('Swill');
+  await field(desk, 'Word or phrase').fill('Swill, dishwater');
   await button(desk, 'Add').click();
   await expect(button(desk, 'Remove swill')).toBeVisible();
+  await expect(button(desk, 'Remove dishwater')).toBeVisible();
 
   const page = await open(guest, `/sakes/${sake.id}/rate`);
   const text = field(page, 'A few words (optional)');

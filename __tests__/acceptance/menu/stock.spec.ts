@@ -1,4 +1,4 @@
-import { place, servingsLeft } from '../../../dev/harness/service';
+import { cartOf, place, servingsLeft } from '../../../dev/harness/service';
 import { readOffer } from '../../../functions/src/menu/offers';
 import { expect, test } from '../../support/fixtures';
 import { button } from '../../support/locators';

@@ -109,6 +109,8 @@ test.each([
   ['在庫', 'あり', 'not_count'],
   ['在庫', '3本', 'not_count'],
   ['精米歩合', '麹50% 掛55%', 'not_number'],
+  ['創業', '2148', 'out_of_range'],
+  ['創業', '令和99年', 'out_of_range'],
   ['度数', '43', 'out_of_range'],
   ['産地', '東北', 'not_prefecture'],
   ['種類', '芋焼酎', 'not_designation'],

@@ -37,6 +37,22 @@ test('an admin finds people by the start of a name, an address or a member code'
   expect(await namesFor('half@')).toEqual([]);
 });
 
+test('people are found by any word of their name, as it is now', async () => {
+  const [admin, renamed] = await Promise.all([
+    bar.member('admin'),
+    bar.member('guest', { displayName: 'Aki Mori' }),
+    bar.member('guest', { displayName: 'Natsu Satō' }),
+    bar.member('guest', { displayName: '鈴木フユ' }),
+  ]);
+  await renamed.ok('renameProfile', { displayName: 'Aki McAllister-Hayashi' });
+  const namesFor = async (query: string) =>
+    (await admin.ok('findPeople', { query })).map(({ displayName }) => displayName);
+  expect(await namesFor('sato')).toEqual(['Natsu Satō']);
+  expect(await namesFor('ふゆ')).toEqual(['鈴木フユ']);
+  expect(await namesFor('ＭＣＡＬＬＩＳＴＥＲ hay')).toEqual(['Aki McAllister-Hayashi']);
+  expect([...(await namesFor('mori')), ...(await namesFor('mcallister x'))]).toEqual([]);
+});
+
 test('a promotion reaches the record and the claims, and a demotion bites before the token expires', async () => {
   const [admin, { userId, email }] = await Promise.all([bar.member('admin'), bar.member()]);
   await admin.ok('setRole', { userId, role: 'staff' });

@@ -216,3 +216,10 @@ test('a pack of records with every text at its limit fits a Firestore document',
     expect(PACK_SIZE * Buffer.byteLength(JSON.stringify({ [record!.id]: record }))).toBeLessThan(1024 * 1024);
   }
 });
+
+test('a brewery cannot be founded in a year to come', async () => {
+  const { brewery } = await bar.addSake();
+  const foundIn = async (founded: number) =>
+    (await staff.call('saveBrewery', { breweryId: brewery.id, fields: { founded } })).ok;
+  expect([await foundIn(2148), await foundIn(1848)]).toEqual([false, true]);
+});

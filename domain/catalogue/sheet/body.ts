@@ -1,3 +1,4 @@
+import type { Instant } from '../../time';
 import { readEntry } from './entry';
 import type { List } from './findList';
 import { isCaption, isDitto, isTotal } from './marginalia';
@@ -21,7 +22,12 @@ const isSpare = (cells: string[], columns: Column[]): boolean =>
   });
 
 /** Tells a list's sakes from whatever else is written among them. */
-export function readBody({ topRows, lines, hiddenLines }: List, columns: Column[], defaultMl: number) {
+export function readBody(
+  { topRows, lines, hiddenLines }: List,
+  columns: Column[],
+  defaultMl: number,
+  now: Instant,
+) {
   const result: Pick<Sheet, 'entries' | 'problems' | 'adjustments'> = {
     entries: [],
     problems: [],
@@ -57,7 +63,7 @@ export function readBody({ topRows, lines, hiddenLines }: List, columns: Column[
     else if (caption) leaveOut('not_a_sake');
     else if (cells.slice(columns.length, SHEET_LIMITS.columns).some(isFilled)) leaveOut('extra_cells');
     else {
-      const entry = readEntry(new Row(number, cells, columns, result), defaultMl);
+      const entry = readEntry(new Row(number, cells, columns, result), defaultMl, now);
       if (entry) result.entries.push(entry);
       else leaveOut('no_name');
     }

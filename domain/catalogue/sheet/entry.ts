@@ -1,6 +1,7 @@
-import { RANGES } from '../fields';
+import type { Instant } from '../../time';
+import { foundedRange, RANGES } from '../fields';
 import { readMethods } from './methods';
-import { numberReader, readPolishing, readYear } from './numbers';
+import { numberReader, readPolishing, yearReader } from './numbers';
 import type { Row } from './Row';
 import { readServings, readStockMl } from './servings';
 import { readPairings, readTemperatures } from './termLists';
@@ -34,7 +35,7 @@ function readNames(row: Row) {
 }
 
 /** Null if the row names no sake. */
-export function readEntry(row: Row, defaultMl: number): Entry | null {
+export function readEntry(row: Row, defaultMl: number, now: Instant): Entry | null {
   const names = readNames(row);
   if (!names.nameJa && !names.nameEn) return null;
   return {
@@ -64,7 +65,7 @@ export function readEntry(row: Row, defaultMl: number): Entry | null {
       nameEn: row.valueOf('breweryEn', readName),
       reading: row.valueOf('breweryReading', readReading),
       prefecture: row.valueOf('prefecture', readPrefecture),
-      founded: row.valueOf('founded', readYear),
+      founded: row.valueOf('founded', yearReader(foundedRange(now))),
       historyJa: row.valueOf('historyJa', readHistory),
       historyEn: row.valueOf('historyEn', readHistory),
     }),

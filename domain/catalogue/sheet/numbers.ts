@@ -118,12 +118,15 @@ export const readPolishing: CellReader<number> = (cell) => {
 
 /** The year before each modern era's first. Older breweries are listed with the Western year beside the era's. */
 const ERAS: Record<string, number> = { 明治: 1867, 大正: 1911, 昭和: 1925, 平成: 1988, 令和: 2018 };
-const readWesternYear = numberReader({ range: RANGES.founded, whole: 'exact' });
 
-export const readYear: CellReader<number> = (cell) => {
-  const text = plain(cell);
-  const [, era = '', year] = /(..) ?(元|\d{1,2}(?!\d))/.exec(text) ?? [];
-  const eraStart = ERAS[era];
-  if (eraStart) return { value: eraStart + (year === '元' ? 1 : Number(year)) };
-  return readWesternYear(/\d{4,}/.exec(text)?.[0] ?? text);
-};
+export const yearReader =
+  (range: Range): CellReader<number> =>
+  (cell) => {
+    const text = plain(cell);
+    const [, era = '', year] = /(..) ?(元|\d{1,2}(?!\d))/.exec(text) ?? [];
+    const eraStart = ERAS[era];
+    const western = eraStart
+      ? String(eraStart + (year === '元' ? 1 : Number(year)))
+      : /\d{4,}/.exec(text)?.[0];
+    return numberReader({ range, whole: 'exact' })(western ?? text);
+  };

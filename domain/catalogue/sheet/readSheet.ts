@@ -1,3 +1,4 @@
+import type { Instant } from '../../time';
 import { readBody } from './body';
 import { columnsOf } from './columns';
 import { doubtsAboutHeader, doubtsAboutRows, doubtsAboutWidth } from './doubts';
@@ -8,11 +9,11 @@ import { taxInNotes } from './tax';
 import { ASSUMED_ML, namesSakes, type Sheet, type SheetChoices, type Table } from './types';
 
 /** Reads a sake list as a person would. It has no entries until some column is known to hold the names. */
-export function readSheet(tables: Table[], choices: SheetChoices): Sheet {
+export function readSheet(tables: Table[], choices: SheetChoices, now: Instant): Sheet {
   const list = findList(tables, recogniseHeadings, choices.tableName);
   const columns = columnsOf(list, choices.columns);
   const body = columns.some(namesSakes) ? list : { ...list, lines: [], hiddenLines: [] };
-  const read = readBody(body, columns, choices.servingMl ?? ASSUMED_ML);
+  const read = readBody(body, columns, choices.servingMl ?? ASSUMED_ML, now);
   const { entries, adjustments } = separateReadings(read.entries);
 
   const sakeRows = new Set(entries.map(({ row }) => row));

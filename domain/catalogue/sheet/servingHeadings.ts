@@ -99,7 +99,9 @@ export function readServingHeadings(columns: Column[]): (ServingHeading | undefi
     const within = (most: number) => sizes.filter((ml) => ml <= most && servingMl().isValidSync(ml)).length;
     // No bottle is smaller than a large glass, so such a list is of what the bar serves, bottles included.
     const isMenu = within(LARGEST_FLASK_ML) === sizes.length || within(LARGEST_GLASS_ML - 1) > 0;
-    return ANY_SIZE.test(wordsOf(heading)) && (pricesGlass ? within(LARGEST_GLASS_ML) === sizes.length : isMenu);
+    return (
+      ANY_SIZE.test(wordsOf(heading)) && (pricesGlass ? within(LARGEST_GLASS_ML) === sizes.length : isMenu)
+    );
   }
   const sizes = found.filter(({ field }) => field === 'servingMl');
   const pours = sizes.find(({ isPlain }) => isPlain) ?? sizes.find(holdsPours);

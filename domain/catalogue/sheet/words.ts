@@ -14,8 +14,10 @@ export const plain = (text: string): string =>
 /** Plain, and only its letters and digits. */
 export const squeezed = (text: string): string => plain(text).replace(/[^\p{L}\p{N}]/gu, '');
 
-const FORM_HINT = /[([【※](任意|必須|optional|required|\d+文?字(以内|まで)?|(例|e\.g\.)[^)\]】]*)([)\]】]|$)/g;
-const EMPTY_GROUP = /\(((基本|商品|詳細|販売)?(情報|データ)|詳細|スペック|数値|details|values|data|info|specs|general)\)$/;
+const FORM_HINT =
+  /[([【※](任意|必須|optional|required|\d+文?字(以内|まで)?|(例|e\.g\.)[^)\]】]*)([)\]】]|$)/g;
+const EMPTY_GROUP =
+  /\(((基本|商品|詳細|販売)?(情報|データ)|詳細|スペック|数値|details|values|data|info|specs|general)\)$/;
 
 /** Plain, and without what says nothing of the column: （任意）, (e.g. dry), or a group above it such as "Details". */
 export const withoutHints = (heading: string): string =>

@@ -1,8 +1,10 @@
 import { addressSchema } from '../../../domain/account/credentials';
+import { answersTo, nameKeyFor } from '../../../domain/account/nameKeys';
 import { MAX_PEOPLE_FOUND, type Person } from '../../../domain/account/operations';
 import { memberCodeOf, readMemberCode } from '../../../domain/account/profile';
-import { usersByAuthorId, usersByName, usersInRole, usersNamed } from '../../../domain/account/queries';
+import { allUsers, usersByAuthorId, usersInRole, usersNamed } from '../../../domain/account/queries';
 import { isMember, type User } from '../../../domain/account/records';
+import { compareText } from '../../../domain/text';
 import { procedure } from '../core/handler';
 import { findAuthUser, tolerate, type AccountServices } from './claims';
 
@@ -38,19 +40,12 @@ async function usersIdentifiedBy({ db, auth }: AccountServices, typed: string): 
 }
 
 async function usersCalled({ db }: AccountServices, typed: string): Promise<User[]> {
-  // Firestore compares case, so the usual spellings are each asked for.
-  const lower = typed.toLowerCase();
-  const spellings = new Set([
-    typed,
-    lower,
-    typed.toUpperCase(),
-    lower.replace(/\b[a-z]/g, (initial) => initial.toUpperCase()),
+  const [exact, alike] = await Promise.all([
+    db.list(usersNamed({ displayName: typed }, { limit })),
+    db.list(allUsers({}, { holding: ['nameKeys', nameKeyFor(typed)], limit })),
   ]);
-  const found = await Promise.all([
-    ...[...spellings].map((displayName) => db.list(usersNamed({ displayName }, { limit }))),
-    ...[...spellings].map((start) => db.list(usersByName({}, continuing(start)))),
-  ]);
-  return found.flat();
+  const others = alike.filter(({ displayName }) => answersTo(displayName, typed));
+  return [...exact, ...others.sort((a, b) => compareText(a.displayName, b.displayName))];
 }
 
 /** By e-mail address or member code. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ageRefusalOf } from '../../../domain/account/age';
+import { nameKeysOf } from '../../../domain/account/nameKeys';
 import type { Standing } from '../../../domain/account/operations';
 import type { NewProfile } from '../../../domain/account/profile';
 import { isMember, type User } from '../../../domain/account/records';
@@ -14,6 +15,7 @@ export const newGuest = (userId: string, profile: NewProfile, now: Instant): Use
   id: userId,
   authSubject: userId,
   authorId: randomUUID(),
+  nameKeys: nameKeysOf(profile.displayName),
   role: 'guest',
   notifyOrders: true,
   notifyContent: false,

@@ -1,3 +1,4 @@
+import { nameKeysOf } from '../../../domain/account/nameKeys';
 import { isMember } from '../../../domain/account/records';
 import { refuse } from '../../../domain/refusal';
 import { renameInCommunity } from '../community/rename';
@@ -12,7 +13,7 @@ export const renameProfile = procedure('renameProfile', async ({ displayName }, 
   await context.db.atomically(async (tx) => {
     const user = await tx.get('users', userId);
     if (!isMember(user)) refuse('no_profile');
-    tx.set('users', userId, { ...user, displayName });
+    tx.set('users', userId, { ...user, displayName, nameKeys: nameKeysOf(displayName) });
   });
   await Promise.all(
     [renameInCommunity, renameInOrders, renameInVisits].map((rename) => rename(context, userId, displayName)),

@@ -1,4 +1,5 @@
 import { NO_OFFER_EDIT } from '../../../domain/catalogue/edits';
+import { foundedRange } from '../../../domain/catalogue/fields';
 import { sakesOfBrewery } from '../../../domain/catalogue/queries';
 import { refuse } from '../../../domain/refusal';
 import { atomic } from '../core/handler';
@@ -33,6 +34,8 @@ export const saveReadings = atomic('saveReadings', async ({ readings }, { tx, no
 });
 
 export const saveBrewery = atomic('saveBrewery', async (edit, { tx, now }) => {
+  const [, thisYear] = foundedRange(now);
+  if ((edit.fields.founded ?? thisYear) > thisYear) refuse('invalid_input');
   await applyEdits(tx, { breweries: [edit] }, now);
   return null;
 });

@@ -14,6 +14,7 @@ import { unansweredIn } from '../../../domain/catalogue/sheet/priceColumns';
 import { readSheet } from '../../../domain/catalogue/sheet/readSheet';
 import { namesSakes } from '../../../domain/catalogue/sheet/types';
 import { refuse } from '../../../domain/refusal';
+import type { Instant } from '../../../domain/time';
 import type { Database, Reader } from '../database';
 import { readMenu } from '../menu/offers';
 import { applyEdits } from './edits';
@@ -31,8 +32,8 @@ const idFrom = (seed: string): string =>
     .digest('hex')
     .replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 
-async function readAndPlan(file: SheetFile, choices: ImportChoices, catalogue: Catalogue) {
-  const sheet = readSheet(await readTables(file), choices);
+async function readAndPlan(file: SheetFile, choices: ImportChoices, catalogue: Catalogue, now: Instant) {
+  const sheet = readSheet(await readTables(file), choices, now);
   const { entries, problems, adjustments, ...outline } = sheet;
   return { ...planImport(sheet, catalogue, choices, idFrom), outline };
 }
@@ -42,8 +43,9 @@ export async function planFile(
   file: SheetFile,
   choices: Partial<ImportChoices> = {},
   catalogue = EMPTY_CATALOGUE,
+  now = Date.now(),
 ) {
-  const plan = await readAndPlan(file, { ...NO_CHOICES, ...choices }, catalogue);
+  const plan = await readAndPlan(file, { ...NO_CHOICES, ...choices }, catalogue, now);
   return plan.outline.columns.some(namesSakes) ? plan : refuse('sheet_without_names');
 }
 
@@ -51,9 +53,10 @@ export async function previewFile(
   db: Reader,
   file: SheetFile,
   choices: ImportChoices,
+  now: Instant,
 ): Promise<ImportPreview> {
   const catalogue = await readCatalogue(db);
-  const plan = await readAndPlan(file, choices, catalogue);
+  const plan = await readAndPlan(file, choices, catalogue, now);
   return previewOf(plan.outline, plan, catalogue);
 }
 
@@ -84,7 +87,7 @@ export async function importFile(
   { fromRow = 1, most = Infinity, now = Date.now() } = {},
 ) {
   const catalogue = await readCatalogue(db);
-  const { sakes, problems, questions, outline } = await planFile(file, choices, catalogue);
+  const { sakes, problems, questions, outline } = await planFile(file, choices, catalogue, now);
   if (unansweredIn(outline.columns, outline).length > 0 || questions.some(({ answer }) => !answer))
     refuse('sheet_unanswered');
 

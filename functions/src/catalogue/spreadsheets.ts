@@ -12,8 +12,8 @@ const decoded = ({ name, base64 }: { name: string; base64: string }) => ({
   bytes: Buffer.from(base64, 'base64'),
 });
 
-export const previewImport = procedure('previewImport', async ({ file, choices }, { db }) =>
-  (await importer()).previewFile(db, decoded(file), choices),
+export const previewImport = procedure('previewImport', async ({ file, choices }, { db, now }) =>
+  (await importer()).previewFile(db, decoded(file), choices, now),
 );
 
 export const runImport = procedure('runImport', async ({ file, choices, ...step }, { db }) => {

@@ -7,6 +7,7 @@ export function toFirestoreQuery(firestore: Firestore, query: Query): FirestoreQ
   for (const [field, value] of Object.entries(query.where))
     built = built.where(field, operatorFor(value), value);
   for (const [field, direction] of Object.entries(query.sort)) built = built.orderBy(field, direction);
+  if (query.holding) built = built.where(query.holding[0], 'array-contains', query.holding[1]);
   if (query.after) built = built.startAfter(...query.after);
   if (query.until) built = built.endAt(...query.until);
   return query.limit === undefined ? built : built.limit(query.limit);

@@ -2,13 +2,15 @@ import { FORMAT } from '../../../domain/format';
 import { rebuildPack } from '../catalogue/packs';
 import type { MigrationStep, StepsTo } from '../database/migrate';
 import { accountSteps } from './2/account';
+import { addMergedInto } from './2/catalogue';
 import { packReviews } from './2/community';
 import { packJournals } from './2/journal';
+import { addNameKeys } from './2/nameKeys';
 import { addWares } from './2/wares';
 
 /** By the format that each leads to. A released migration is never changed. */
 const MIGRATIONS: Record<number, MigrationStep[]> = {
-  2: [...addWares, ...accountSteps, ...packJournals, ...packReviews],
+  2: [...addWares, ...accountSteps, addNameKeys, addMergedInto, ...packJournals, ...packReviews],
 };
 
 /** Ends every upgrade, so that no migration need mind the packs or the search keys. */

@@ -13,6 +13,7 @@ import { useLocale } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 import { selectAllOffers } from '../../store/menu/offers';
 import { colors, space } from '../../theme';
+import { SakeFacts } from '../catalogue/SakeFacts';
 import { SakeThumbnail } from '../catalogue/SakePicture';
 import { Button, IconButton, Row, Stack, Tag, Text, Toggle } from '../common';
 import { useQuickOperation } from '../orders/board/useQuickOperation';
@@ -52,6 +53,7 @@ export const StockRow = memo(function StockRow({ sake, onTouch, onCount }: Props
               {secondary}
             </Text>
           </Row>
+          <SakeFacts sake={sake} />
         </Stack>
         {priced ? (
           <>

@@ -88,7 +88,7 @@ export const community = {
     title: 'Word filter',
     lead: 'A review that uses one of these words isn’t published. Reviews already posted stay as they are.',
     label: 'Word or phrase',
-    hint: 'Case and width don’t matter. A word in hiragana also catches its katakana.',
+    hint: 'Put commas between several. Case and width don’t matter. A word in hiragana also catches its katakana.',
     count_one: '{{count}} word',
     count_other: '{{count}} words',
     remove: 'Remove {{word}}',

@@ -9,7 +9,7 @@ export const notices = {
   emptyHint: 'Tell guests about a new arrival or an event. The latest five show on Home.',
   withdraw: {
     label: 'Take down “{{title}}”',
-    question: 'Take this notice down?',
+    question: 'Take down “{{title}}”?',
     effect: 'It leaves every guest’s Home.',
     confirm: 'Take down',
   },

@@ -83,7 +83,7 @@ export const community: Japanese<typeof english> = {
     title: 'NGワード',
     lead: 'NGワードを含むレビューは公開されません。投稿済みのレビューには影響しません。',
     label: '語句',
-    hint: '大文字・小文字、全角・半角は区別しません。ひらがなで登録するとカタカナにも一致します。',
+    hint: '「、」で区切ると、まとめて登録できます。大文字・小文字、全角・半角は区別しません。ひらがなで登録するとカタカナにも一致します。',
     count_other: '{{count}}件',
     remove: '{{word}}を削除',
     removed: '「{{word}}」を削除しました',

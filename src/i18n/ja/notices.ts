@@ -12,7 +12,7 @@ export const notices: Japanese<typeof english> = {
   emptyHint: '新入荷やイベントをお客様に伝えましょう。\n最新の5件がホームに表示されます。',
   withdraw: {
     label: '「{{title}}」の掲載を終了',
-    question: '掲載を終了しますか？',
+    question: '「{{title}}」の掲載を終了しますか？',
     effect: 'お客様のホームに表示されなくなります。',
     confirm: '終了する',
   },

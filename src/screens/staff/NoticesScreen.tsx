@@ -31,10 +31,13 @@ export default function NoticesScreen({ navigation }: ScreenProps<'Notices'>) {
   const notices = useAppSelector(selectNotices);
   const withdrawal = useOperation('withdrawNotice');
 
-  async function withdraw({ id }: Notice) {
-    const question = { title: t('notices.withdraw.question'), message: t('notices.withdraw.effect') };
+  async function withdraw(notice: Notice) {
+    const question = {
+      title: t('notices.withdraw.question', { title: localised(notice, 'title', locale) }),
+      message: t('notices.withdraw.effect'),
+    };
     if (await confirm({ ...question, confirmLabel: t('notices.withdraw.confirm'), destructive: true }))
-      await withdrawal.run({ id });
+      await withdrawal.run({ id: notice.id });
   }
 
   return (

@@ -1,7 +1,8 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { wordSchema } from '../../../domain/community/operations';
+import { wordsForm } from '../../../domain/community/operations';
+import { itemsIn } from '../../../domain/text';
 import {
   Button,
   FormField,
@@ -39,17 +40,18 @@ function NewWord() {
   const { t } = useTranslation();
   const { run, busy, refusal } = useAction(filterWord);
   const { control, handleSubmit, reset } = useForm({
-    resolver: yupResolver(wordSchema),
-    defaultValues: { word: '' },
+    resolver: yupResolver(wordsForm),
+    defaultValues: { words: '' },
   });
-  const add = handleSubmit(async ({ word }) => {
-    if ((await run({ word, filtered: true })).ok) reset();
+  const add = handleSubmit(async ({ words }) => {
+    for (const word of itemsIn(words)) if (!(await run({ word, filtered: true })).ok) return;
+    reset();
   });
   return (
     <Stack gap="md">
       <FormField
         control={control}
-        name="word"
+        name="words"
         label={t('community.words.label')}
         hint={t('community.words.hint')}
         autoCapitalize="none"

@@ -9,9 +9,10 @@ import {
 } from '../../../../domain/catalogue/fields';
 import { breweryForm, isSameBrewery } from '../../../../domain/catalogue/forms';
 import type { Brewery } from '../../../../domain/catalogue/records';
+import { HOUR } from '../../../../domain/time';
 import { newId } from '../../../device/ids';
 import { selectBreweriesByName } from '../../../store/catalogue';
-import { useAppSelector, useOperation } from '../../../store/hooks';
+import { useAppSelector, useNow, useOperation } from '../../../store/hooks';
 
 /** Edits the brewery, or without one makes a new one. */
 export function useBreweryForm(stored?: Brewery) {
@@ -22,7 +23,7 @@ export function useBreweryForm(stored?: Brewery) {
   const breweries = useAppSelector(selectBreweriesByName);
   const { run, busy, refusal } = useOperation('saveBrewery');
   const { control, formState, handleSubmit, register, setError, setValue } = useForm<BreweryFields>({
-    resolver: yupResolver(breweryForm),
+    resolver: yupResolver(breweryForm(useNow(HOUR))),
     defaultValues: opened,
   });
   register('nameEn', { deps: 'nameJa' });
