@@ -14,7 +14,6 @@ export async function sharePdf({ html, fileName }: { html: string; fileName: str
     // iOS would otherwise inset the page and tint it.
     padding: 0,
     bgColor: colors.paper,
-    shouldPrintBackgrounds: true,
   });
   if (!base64) throw new Error('The PDF came back empty');
   await shareFile({ fileName: `${fileName}.pdf`, mimeType: 'application/pdf', base64 });
