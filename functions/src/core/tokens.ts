@@ -1,4 +1,4 @@
-import type { Auth, DecodedIdToken } from 'firebase-admin/auth';
+import { FirebaseAuthError, type Auth, type DecodedIdToken } from 'firebase-admin/auth';
 import { asRole } from '../../../domain/account/records';
 import { SECOND } from '../../../domain/time';
 import type { Caller } from './access';
@@ -17,15 +17,23 @@ async function verify(auth: Auth, token: string): Promise<DecodedIdToken> {
   return claims;
 }
 
-/** The library gives one code to a forged token and to Google's keys being out of reach, which is worth a retry. */
-function unlessOurFault(error: unknown): null {
-  if (/fetching public keys|while making request/.test(String(error))) throw error;
-  return null;
+/**
+ * The library gives one code to a bad signature and to Google's keys being out of reach. So a token that names a key
+ * and has not expired fails as an outage does: it opens nothing, and its phone tries again and stays signed in.
+ */
+function mayBeOurFault(token: string, error: unknown): boolean {
+  const [header = ''] = token.split('.');
+  const isVague = error instanceof FirebaseAuthError && error.code === 'auth/argument-error';
+  return isVague && Buffer.from(header, 'base64url').includes('"kid"');
 }
 
-/** A token that is missing, forged or expired is nobody's. */
+/** A token that is missing, malformed or expired is nobody's. */
 export async function callerOf(auth: Auth, authorization: string | undefined): Promise<Caller | null> {
   const [, token] = /^Bearer (.+)$/i.exec(authorization ?? '') ?? [];
-  const claims = token ? await verify(auth, token).catch(unlessOurFault) : null;
+  if (!token) return null;
+  const claims = await verify(auth, token).catch((error: unknown) => {
+    if (mayBeOurFault(token, error)) throw error;
+    return null;
+  });
   return claims && { userId: claims.uid, role: asRole(claims.role), signedInAt: claims.auth_time * SECOND };
 }
