@@ -27,6 +27,9 @@ async function outputOf({ usage, operands, run }: Command): Promise<string> {
   if (values.help) return help;
   if (!values.project || positionals.length !== operands) throw new Error(help);
 
+  // Auth answers 403 to a person's own credentials unless they name a project to count against.
+  // A service account's key needs none, and may lack the right to name one.
+  if (!process.env.GOOGLE_APPLICATION_CREDENTIALS) process.env.GOOGLE_CLOUD_QUOTA_PROJECT ??= values.project;
   const app = initializeApp({ projectId: values.project });
   return run({ db: openDatabase(getFirestore(app)), auth: getAuth(app) }, values.project, positionals);
 }

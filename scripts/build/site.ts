@@ -3,33 +3,8 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants } from 'node:zlib';
 import { run } from '../processes';
+import { associationFiles } from './associations';
 import type { ReleaseSettings } from './settings';
-
-const APP_ID = 'jp.mokkiri.app';
-
-/** They let the installed apps open bottle links and use the site's passkeys. */
-function associationFiles({ APPLE_TEAM_ID, ANDROID_CERT_SHA256 }: ReleaseSettings) {
-  const apps = [`${APPLE_TEAM_ID}.${APP_ID}`];
-  return {
-    'apple-app-site-association': {
-      applinks: { details: [{ appIDs: apps, components: [{ '/': '/s/*' }] }] },
-      webcredentials: { apps },
-    },
-    'assetlinks.json': [
-      {
-        relation: [
-          'delegate_permission/common.handle_all_urls',
-          'delegate_permission/common.get_login_creds',
-        ],
-        target: {
-          namespace: 'android_app',
-          package_name: APP_ID,
-          sha256_cert_fingerprints: ANDROID_CERT_SHA256.split(/\s*,\s*/),
-        },
-      },
-    ],
-  };
-}
 
 export const compress = (content: Buffer): Promise<Buffer> =>
   promisify(brotliCompress)(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } });
@@ -56,7 +31,7 @@ export async function buildSite(folder: string, settings: ReleaseSettings): Prom
   );
 
   await mkdir(join(folder, '.well-known'));
-  for (const [name, content] of Object.entries(associationFiles(settings))) {
+  for (const [name, content] of associationFiles(settings)) {
     await writeFile(join(folder, '.well-known', name), JSON.stringify(content));
   }
   await compressLargeFiles(folder);

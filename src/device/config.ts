@@ -1,4 +1,4 @@
 import Config from 'react-native-config';
-import type { Settings } from '../types/config';
+import type { Settings } from '../../domain/deployment';
 
 export const buildSettings: Settings = Config;

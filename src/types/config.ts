@@ -1,6 +1,3 @@
-/** The values of `.env`, as the build hands them over. */
-export type Settings = Record<string, string | undefined>;
-
 export interface AppConfig {
   firebase: { apiKey: string; projectId: string; appId: string };
   /** Where the Cloud Functions live, without a function's name. */

@@ -1,22 +1,13 @@
-import type { AppConfig, Settings } from '../types/config';
+import { addressesOf, faultIn, type Settings } from '../../domain/deployment';
+import type { AppConfig } from '../types/config';
 
 export function readConfig(settings: Settings): AppConfig {
-  const missing: string[] = [];
-  const required = (name: string): string => {
-    if (!settings[name]) missing.push(name);
-    return settings[name] ?? '';
-  };
-  const address = (name: string) => required(name).replace(/\/+$/, '');
-  const config = {
-    firebase: {
-      apiKey: required('FIREBASE_API_KEY'),
-      projectId: required('FIREBASE_PROJECT_ID'),
-      appId: required('FIREBASE_APP_ID'),
-    },
-    functionsUrl: address('FUNCTIONS_URL'),
-    siteUrl: address('SITE_URL'),
+  const fault = faultIn(settings);
+  if (fault) throw new Error(fault);
+  const { FIREBASE_API_KEY = '', FIREBASE_PROJECT_ID = '', FIREBASE_APP_ID = '' } = settings;
+  return {
+    firebase: { apiKey: FIREBASE_API_KEY, projectId: FIREBASE_PROJECT_ID, appId: FIREBASE_APP_ID },
+    ...addressesOf(settings),
     sentryDsn: settings.SENTRY_DSN || null,
   };
-  if (missing.length > 0) throw new Error(`Set ${missing.join(', ')} in .env (see .env.example).`);
-  return config;
 }
