@@ -72,6 +72,7 @@ export const accountOperations = {
   },
   beginPasskeySignIn: { access: 'anyone', input: shape({}), result: returns<RequestOptions>() },
   finishPasskeySignIn: { access: 'anyone', input: assertionSchema, result: returns<CustomToken>() },
+  canSignTokens: { access: 'anyone', input: shape({}), result: returns<boolean>() },
   beginAddingPasskey: { access: 'guest', input: shape({}), result: returns<CreationOptions>() },
   finishAddingPasskey: { access: 'guest', input: attestationSchema, result: returns() },
   listPasskeys: { access: 'guest', input: shape({}), result: returns<PasskeySummary[]>() },

@@ -7,7 +7,7 @@ import { sampleInput } from '../../support/sampleInput';
 // Written out, not read from the table of operations, so that loosening a row there fails here.
 const names = (list: string) => list.trim().split(/\s+/);
 const FOR_ANYONE = names(`
-  beginPasskeySignUp finishPasskeySignUp beginPasskeySignIn finishPasskeySignIn accountExists barCard ping`);
+  beginPasskeySignUp finishPasskeySignUp beginPasskeySignIn finishPasskeySignIn accountExists canSignTokens barCard ping`);
 const FOR_SIGNED_IN = names('createProfile resumeAccount abandonSignUp deleteAccount');
 const FOR_GUESTS = names(`
   renameProfile beginAddingPasskey finishAddingPasskey listPasskeys removePasskey poll

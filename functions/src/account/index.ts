@@ -10,6 +10,7 @@ import { findPeople, listStaff } from './people';
 import { abandonSignUp, createProfile, resumeAccount } from './profile';
 import { renameProfile } from './rename';
 import { setRole } from './roles';
+import { canSignTokens } from './signing';
 
 export const accountHandlers = {
   createProfile,
@@ -22,6 +23,7 @@ export const accountHandlers = {
   finishPasskeySignUp,
   beginPasskeySignIn,
   finishPasskeySignIn,
+  canSignTokens,
   beginAddingPasskey,
   finishAddingPasskey,
   listPasskeys,
