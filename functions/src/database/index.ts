@@ -5,6 +5,7 @@ import { FORMAT } from '../../../domain/format';
 import type { Query } from '../../../domain/query';
 import { refuse } from '../../../domain/refusal';
 import { migrationTo } from '../migrations';
+import { rememberDigests } from './digests';
 import { recordIn, toFirestoreQuery } from './documents';
 import { formatOf, stampFormat } from './format';
 import { guardedBy } from './guard';
@@ -13,7 +14,7 @@ import { insist } from './patience';
 import type { Database, Transaction } from './types';
 import { WriteQueue } from './WriteQueue';
 
-export type { Database, Reader, Transaction } from './types';
+export type { Database, Digest, Reader, Transaction } from './types';
 
 export function openDatabase(firestore: Firestore, stepsTo: StepsTo = migrationTo): Database {
   const queue = new WriteQueue(firestore);
@@ -33,6 +34,8 @@ export function openDatabase(firestore: Firestore, stepsTo: StepsTo = migrationT
 
   const db: Database = {
     atomically: (work, deadline) => queue.run((tx) => guardedBy(checkFormat(tx), () => work(tx)), deadline),
+
+    recall: rememberDigests(() => db),
 
     async upgrade(patienceMs = Infinity) {
       const deadline = Date.now() + patienceMs;

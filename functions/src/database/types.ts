@@ -24,12 +24,19 @@ export interface Transaction extends Reader {
 /** May run more than once, so it must touch nothing outside its transaction. */
 export type Work<Result> = (tx: Transaction) => Promise<Result> | Result;
 
+/** Something made of reads that may be a little out of date. `read` may build on the value before. */
+export interface Digest<Value> {
+  lifetime: number;
+  read: (db: Database, earlier: Value | undefined) => Promise<Value>;
+}
+
 export interface Database extends Reader {
   /**
    * Stores all of the work's writes or none, as though nothing else ran at the same time. Once `Date.now()` has passed
    * the deadline, it sends nothing more and refuses with `timeout`.
    */
   atomically<Result>(work: Work<Result>, deadline?: number): Promise<Result>;
+  recall<Value>(digest: Digest<Value>, now: Instant): Promise<Value>;
   readFeed(source: FeedSource, changedAfter: Instant | null): Promise<StoredDocument[]>;
   /**
    * Brings the records to today's format, before which nothing else can be written. Out of patience, it refuses with

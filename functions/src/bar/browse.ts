@@ -1,0 +1,99 @@
+import { createHash } from 'node:crypto';
+import { allCataloguePacks } from '../../../domain/catalogue/queries';
+import type { CataloguePack, Sake } from '../../../domain/catalogue/records';
+import { CURRENT, type CollectionName, type RecordOf } from '../../../domain/collections';
+import { allScorePacks } from '../../../domain/journal/queries';
+import type { ScorePack } from '../../../domain/journal/records';
+import { byId } from '../../../domain/lists';
+import { EMPTY_MENU, type Menu } from '../../../domain/menu/records';
+import type { Query } from '../../../domain/query';
+import { SECOND, type Instant } from '../../../domain/time';
+import type { BarSettings } from '../../../domain/bar/records';
+import { procedure } from '../core/handler';
+import type { Database, Digest } from '../database';
+import { readSettings } from './settings';
+
+// What anyone may read. The rules stay closed to the signed-out, who are served from memory, so that a crowd of
+// them costs no more reads than one, whatever they ask for.
+
+interface Packs<Pack> {
+  cursor: Instant;
+  byId: Record<string, Pack>;
+}
+
+interface Shelves {
+  editionId: string | undefined;
+  settings: BarSettings;
+  catalogue: Packs<CataloguePack>;
+  scores: Packs<ScorePack>;
+  /** Each under its id and under its QR token. */
+  sakes: Map<string, Sake>;
+}
+
+async function caughtUp<Name extends CollectionName>(
+  db: Database,
+  query: Query<Name>,
+  held: Packs<RecordOf<Name>> = { cursor: 0, byId: {} },
+): Promise<Packs<RecordOf<Name>>> {
+  const changed = await db.readFeed(query, held.cursor);
+  return {
+    cursor: Math.max(held.cursor, ...changed.map(({ changedAt }) => changedAt)),
+    byId: {
+      ...held.byId,
+      ...Object.fromEntries(changed.map(({ id, record }) => [id, record as RecordOf<Name>])),
+    },
+  };
+}
+
+const SHELVES: Digest<Shelves> = {
+  lifetime: 30 * SECOND,
+  async read(db, earlier) {
+    const editionId = (await db.get('edition', CURRENT))?.id;
+    const held = earlier?.editionId === editionId ? earlier : undefined;
+    const [settings, catalogue, scores] = await Promise.all([
+      readSettings(db),
+      caughtUp(db, allCataloguePacks({}), held?.catalogue),
+      caughtUp(db, allScorePacks({}), held?.scores),
+    ]);
+    const sakes = new Map<string, Sake>();
+    for (const pack of Object.values(catalogue.byId))
+      for (const sake of Object.values(pack.sakes)) sakes.set(sake.id, sake).set(sake.qrToken, sake);
+    return { editionId, settings, catalogue, scores, sakes };
+  },
+};
+
+const MENU: Digest<Menu> = {
+  lifetime: 10 * SECOND,
+  async read(db) {
+    const menu = (await db.get('menu', CURRENT)) ?? EMPTY_MENU;
+    return { ...menu, wares: menu.wares.filter(({ onMenu }) => onMenu) };
+  },
+};
+
+/** Some sakes with their breweries and averages, packed as a phone holds the whole catalogue. */
+function excerpt(shelves: Shelves, keys: string[]): { pack: CataloguePack; scores: ScorePack } {
+  const sakes = keys.flatMap((key) => shelves.sakes.get(key) ?? []);
+  const breweryIds = new Set(sakes.map(({ breweryId }) => breweryId));
+  const breweries = Object.values(shelves.catalogue.byId)
+    .flatMap((pack) => Object.values(pack.breweries))
+    .filter(({ id }) => breweryIds.has(id));
+  const scores = sakes.flatMap(({ id, packId }) => {
+    const score = shelves.scores.byId[packId]?.sakes[id];
+    return score ? [[id, score] as const] : [];
+  });
+  return {
+    pack: { sakes: byId(sakes), breweries: byId(breweries) },
+    scores: { sakes: Object.fromEntries(scores) },
+  };
+}
+
+export const browseMenu = procedure('browseMenu', async ({ heldTag }, { db, now }) => {
+  const [shelves, menu] = await Promise.all([db.recall(SHELVES, now), db.recall(MENU, now)]);
+  const { pack, scores } = excerpt(shelves, Object.keys(menu.offers));
+  const tag = createHash('sha256').update(JSON.stringify(pack)).digest('hex');
+  return { settings: shelves.settings, menu, scores, tag, pack: tag === heldTag ? null : pack };
+});
+
+export const browseSake = procedure('browseSake', async ({ key }, { db, now }) =>
+  excerpt(await db.recall(SHELVES, now), [key]),
+);
