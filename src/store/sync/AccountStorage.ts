@@ -1,7 +1,7 @@
 import { FEED_NAMES, FEEDS, type FeedName } from '../../../domain/feeds';
-import { STORED_SLICES } from '../reducer';
+import { STORED_SLICES, type RootState } from '../reducer';
 import type { StoreAccess } from '../types';
-import { accountScope, readEntry, removeEntries, SHARED_SCOPE, writeEntry } from './entries';
+import { accountScope, readEntry, removeEntries, SHARED_SCOPE, VISITOR_SCOPE, writeEntry } from './entries';
 import { FeedCache, feedPrefix } from './FeedCache';
 import { editionIn, type StoredFeeds } from './feeds';
 import { watch } from './watch';
@@ -13,9 +13,10 @@ export class AccountStorage {
   private stops: (() => void)[] = [];
   private cacheWrites: Promise<void> = Promise.resolve();
 
-  constructor(userId: string) {
-    this.scope = accountScope(userId);
-    this.caches = FEED_NAMES.filter((feed) => FEEDS[feed].keep !== 'never').map((feed) => [
+  /** With no user it is a visitor's, whose feeds are only excerpts and are not kept. */
+  constructor(userId: string | null) {
+    this.scope = userId ? accountScope(userId) : VISITOR_SCOPE;
+    this.caches = FEED_NAMES.filter((feed) => userId && FEEDS[feed].keep !== 'never').map((feed) => [
       feed,
       new FeedCache(FEEDS[feed].keep === 'shared' ? SHARED_SCOPE : this.scope, feed),
     ]);
@@ -78,3 +79,10 @@ export class AccountStorage {
 
 /** For a deleted account, once it is signed out. */
 export const eraseAccountStorage = (userId: string): Promise<void> => removeEntries(accountScope(userId));
+
+/** From the disk, and only once, since each QR opens another tab and every tab sees the sign-in. */
+export async function takeVisitorSlices(): Promise<Partial<RootState>> {
+  const { slices } = await new AccountStorage(null).read();
+  await removeEntries(VISITOR_SCOPE);
+  return slices;
+}

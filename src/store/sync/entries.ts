@@ -5,6 +5,7 @@ import { FORMAT } from '../../../domain/format';
 export const formatPrefix = (format: number): string => `mokkiri/v${format}/`;
 
 export const SHARED_SCOPE = `${formatPrefix(FORMAT)}shared/`;
+export const VISITOR_SCOPE = `${formatPrefix(FORMAT)}visitor/`;
 const ACCOUNTS = `${formatPrefix(FORMAT)}account/`;
 export const accountScope = (userId: string): string => `${ACCOUNTS}${userId}/`;
 

@@ -4,6 +4,7 @@ import type { InputOf, OperationName, Outcome, ResultOf } from '../../../domain/
 import { selectRole, selectUserId } from '../account/session';
 import type { RootState } from '../reducer';
 import type { AppThunk } from '../types';
+import { browseMenu } from './browse';
 import { feedsDelivered, pollFailed } from './feeds';
 import { askServer } from './requests';
 
@@ -19,6 +20,7 @@ export const pollFeeds =
   (wanted?: readonly FeedName[]): AppThunk<Promise<boolean>> =>
   async (dispatch, getState) => {
     const before = getState();
+    if (!selectRole(before)) return dispatch(browseMenu());
     const feeds = wanted ? [...wanted] : selectUnheardFeeds(before);
     if (feeds.length === 0) return true;
 
