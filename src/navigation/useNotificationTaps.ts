@@ -9,6 +9,7 @@ export function useNotificationTaps(): void {
       watchNotificationTaps(({ kind, id }) => {
         if (kind === 'order') navigation.navigate('OrderStatus', { orderId: id });
         else if (kind === 'notice') navigation.navigate('Notice', { noticeId: id });
+        else if (kind === 'menu') navigation.navigate('Tabs', { screen: 'Menu' }, { pop: true });
         else navigation.navigate('OrderBoard', undefined, { pop: true });
       }),
     [navigation],

@@ -16,8 +16,10 @@ export const previewImport = procedure('previewImport', async ({ file, choices }
   (await importer()).previewFile(db, decoded(file), choices, now),
 );
 
-export const runImport = procedure('runImport', async ({ file, choices, ...step }, { db }) => {
-  const { saved, nextRow } = await (await importer()).importFile(db, decoded(file), choices, step);
+export const runImport = procedure('runImport', async ({ file, choices, ...step }, { db, now }) => {
+  const { saved, nextRow } = await (
+    await importer()
+  ).importFile(db, decoded(file), choices, { ...step, now });
   return { saved, nextRow };
 });
 

@@ -6,11 +6,20 @@ import { addMergedInto } from './2/catalogue';
 import { packReviews } from './2/community';
 import { packJournals } from './2/journal';
 import { addNameKeys } from './2/nameKeys';
+import { addService } from './2/service';
 import { addWares } from './2/wares';
 
 /** By the format that each leads to. A released migration is never changed. */
 const MIGRATIONS: Record<number, MigrationStep[]> = {
-  2: [...addWares, ...accountSteps, addNameKeys, addMergedInto, ...packJournals, ...packReviews],
+  2: [
+    ...addWares,
+    ...addService,
+    ...accountSteps,
+    addNameKeys,
+    addMergedInto,
+    ...packJournals,
+    ...packReviews,
+  ],
 };
 
 /** Ends every upgrade, so that no migration need mind the packs or the search keys. */
