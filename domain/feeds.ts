@@ -8,7 +8,7 @@ import { allNotices } from './notices/queries';
 import { returns, type OperationTable } from './operation';
 import { openOrders, ordersOfGuest } from './orders/queries';
 import type { Query } from './query';
-import { choice, instant, list, shape } from './schema';
+import { choice, id, instant, list, shape } from './schema';
 import type { Instant } from './time';
 import { visitsByEnd } from './visits/queries';
 
@@ -25,6 +25,8 @@ export interface Feed {
   fetch: 'whole' | 'changes';
   /** Where the phone stores it: once for everyone, per account, or not at all. */
   keep: 'shared' | 'personal' | 'never';
+  /** Each document holds many records, so few of them are sent or stored together. */
+  packed?: boolean;
   source: (reader: FeedReader) => FeedSource;
 }
 
@@ -46,7 +48,7 @@ export const FEEDS = {
   settings: { ...shared, fetch: 'whole', source: current('settings') },
   menu: { ...shared, fetch: 'whole', source: current('menu') },
   badgeDefs: { ...shared, fetch: 'whole', source: current('badgeDefs') },
-  catalogue: { ...shared, fetch: 'changes', source: () => allCataloguePacks({}) },
+  catalogue: { ...shared, fetch: 'changes', packed: true, source: () => allCataloguePacks({}) },
   scores: { ...shared, fetch: 'changes', source: () => allScorePacks({}) },
   notices: { ...shared, fetch: 'changes', source: () => allNotices({}) },
 
@@ -54,8 +56,18 @@ export const FEEDS = {
   visit: { ...personal, fetch: 'whole', source: own('visits') },
   lists: { ...personal, fetch: 'whole', source: own('lists') },
   orders: { ...personal, fetch: 'changes', source: ({ userId }) => ordersOfGuest({ userId }) },
-  journal: { ...personal, fetch: 'changes', source: ({ userId }) => journalOfGuest({ userId }) },
-  notebook: { ...personal, fetch: 'changes', source: ({ userId }) => notebookOfGuest({ userId }) },
+  journal: {
+    ...personal,
+    fetch: 'changes',
+    packed: true,
+    source: ({ userId }) => journalOfGuest({ userId }),
+  },
+  notebook: {
+    ...personal,
+    fetch: 'changes',
+    packed: true,
+    source: ({ userId }) => notebookOfGuest({ userId }),
+  },
 
   board: { ...staff, fetch: 'whole', source: () => openOrders({ open: true }) },
   floor: { ...staff, fetch: 'whole', source: ({ now }) => visitsByEnd({}, { after: [now] }) },
@@ -74,9 +86,11 @@ export const feedsFor = (role: Role): FeedName[] =>
   FEED_NAMES.filter((name) => hasRole(role, FEEDS[name].role));
 
 /** How far a phone has read a feed: the time of the latest write that it holds. */
-interface FeedPosition {
+export interface FeedPosition {
   feed: FeedName;
   cursor: Instant;
+  /** Set while pages remain. A page can end within one commit: this is the last id held of the next millisecond's. */
+  afterId?: string;
 }
 
 export interface FeedDelivery extends FeedPosition {
@@ -97,7 +111,11 @@ export const feedOperations = {
   poll: {
     access: 'guest',
     input: shape({
-      positions: list(shape({ feed: choice(FEED_NAMES), cursor: instant() }), 1, FEED_NAMES.length),
+      positions: list(
+        shape({ feed: choice(FEED_NAMES), cursor: instant(), afterId: id().optional() }),
+        1,
+        FEED_NAMES.length,
+      ),
     }),
     result: returns<FeedDelivery[]>(),
   },

@@ -62,10 +62,6 @@ test('a query without an index is caught', () => {
 test('no query is made anywhere but in the declarations', () => {
   const making = (pattern: RegExp) =>
     sourcesIn('domain', 'src', 'functions/src').filter((file) => pattern.test(readFileSync(file, 'utf8')));
-  expect(making(/\b(where|orderBy)\(/)).toEqual([
-    'src/api/feeds.ts',
-    'functions/src/database/documents.ts',
-    'functions/src/database/index.ts',
-  ]);
+  expect(making(/\b(where|orderBy)\(/)).toEqual(['src/api/feeds.ts', 'functions/src/database/documents.ts']);
   expect(making(/\bdefineQuery\(/).filter((file) => !file.endsWith('/queries.ts'))).toEqual([]);
 });

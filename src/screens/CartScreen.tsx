@@ -28,7 +28,7 @@ import { CoverNote } from '../components/visits/CoverNote';
 import { SeatLink } from '../components/visits/SeatLink';
 import { useOnline } from '../context/online';
 import { hapticSuccess } from '../device/haptics';
-import { useAction, useAppDispatch, useAppSelector, useFeedLoading } from '../store/hooks';
+import { useAction, useAppDispatch, useAppSelector, useMenuLoading } from '../store/hooks';
 import {
   keyOfLine,
   noteChanged,
@@ -115,7 +115,7 @@ function Checkout({ onSeatNeeded }: { onSeatNeeded: () => void }) {
       }
     >
       <ChangedCartNote />
-      <Loadable {...useFeedLoading('menu', 'catalogue')}>
+      <Loadable {...useMenuLoading()}>
         {checkedLines.map((checked) => (
           <CartRow key={keyOfLine(checked.line)} checked={checked} placing={busy} />
         ))}

@@ -24,7 +24,7 @@ import { CartButton } from '../components/orders/cart/CartButton';
 import { OrderingNote } from '../components/orders/OrderingNote';
 import { FinderLink } from '../components/taste/FinderLink';
 import { CheckInButton } from '../components/visits/CheckInButton';
-import { useAppSelector, useFeedLoading } from '../store/hooks';
+import { useAppSelector, useMenuLoading } from '../store/hooks';
 import { selectSoldOutIds } from '../store/menu/offers';
 import { MENU_SORTS, selectMenuSakeIds, type MenuSort } from '../store/menu/sorting';
 import { selectGlassCount } from '../store/orders/cart';
@@ -58,7 +58,7 @@ export default function MenuScreen({ navigation }: TabProps<'Menu'>) {
   );
   return (
     <Screen header={<TabTitle title={t('menu.list.title')} right={scanButton} />} footer={footer}>
-      <Loadable {...useFeedLoading('menu', 'catalogue')}>
+      <Loadable {...useMenuLoading()}>
         <MenuSections onAdd={setAddingId}>
           <MenuList onAdd={setAddingId} onBrowse={() => navigation.navigate('Search')} />
         </MenuSections>

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { lacksReading } from '../../domain/catalogue/names';
 import { MAX_IMPORT_STEP, MAX_READINGS_AT_ONCE } from '../../domain/catalogue/operations';
-import type { Brewery, Sake } from '../../domain/catalogue/records';
+import type { Brewery, CataloguePack, Sake } from '../../domain/catalogue/records';
 import { chunksOf, putFirst } from '../../domain/lists';
 import { clamp } from '../../domain/numbers';
 import type { InputOf, Outcome } from '../../domain/operations';
@@ -12,7 +12,10 @@ import { askAndRefresh } from './sync/poll';
 import { recordsOf, unpack } from './sync/records';
 import type { AppThunk } from './types';
 
-const selectPacks = recordsOf('catalogue');
+const selectPacks = createSelector(
+  [recordsOf('catalogue'), (state: RootState) => state.feeds.catalogue.excerpt as CataloguePack | undefined],
+  (packs, excerpt) => (excerpt ? { excerpt, ...packs } : packs),
+);
 
 /** By id, archived ones included. */
 export const selectSakes = createSelector([selectPacks], (packs) =>

@@ -21,6 +21,12 @@ export function useFeedLoading(...feeds: FeedName[]): Loading {
   return { status, retry: async () => void (await dispatch(pollFeeds(feeds))) };
 }
 
+/** The same for a screen that needs the menu and only the sakes on it, which can arrive before the rest. */
+export function useMenuLoading(...feeds: FeedName[]): Loading {
+  const hasMenuSakes = useAppSelector((state) => state.feeds.catalogue.excerpt !== undefined);
+  return useFeedLoading('menu', ...feeds, ...(hasMenuSakes ? [] : (['catalogue'] as const)));
+}
+
 /** The same for an RTK Query lookup. */
 export function useLookupLoading(lookup: {
   currentData?: unknown;

@@ -1,5 +1,6 @@
 import { openBar, type Bar } from '../../../dev/harness';
-import type { FeedName } from '../../../domain/feeds';
+import type { FeedName, FeedPosition } from '../../../domain/feeds';
+import { PAGE } from '../../../functions/src/poll';
 
 let bar: Bar;
 beforeAll(async () => (bar = await openBar()));
@@ -33,4 +34,31 @@ test('staff feeds are withheld from guests and from demoted staff', async () => 
 
   await bar.firestore.doc(`users/${staff.userId}`).update({ role: 'guest' });
   expect(await staff.ok('poll', wanted)).toEqual([]);
+});
+
+test('a feed named many times is sent once', async () => {
+  const guest = await bar.member();
+  expect(await guest.ok('poll', from(0, ...Array(12).fill('catalogue')))).toHaveLength(1);
+});
+
+test('a large feed comes in bounded pages, each record once, though all were written together', async () => {
+  const guest = await bar.member();
+  const sizes = [300_000, 300_000, 300_000, ...Array<number>(11).fill(10)];
+  const ids = sizes.map((_, index) => `big-${String(index).padStart(2, '0')}`);
+  await bar.db.atomically((tx) =>
+    ids.forEach((id, index) => tx.set('catalogue', id, { filler: 'x'.repeat(sizes[index]!) } as never)),
+  );
+
+  const received: string[] = [];
+  let position: FeedPosition = { feed: 'catalogue', cursor: 0 };
+  do {
+    const [page] = await guest.ok('poll', { positions: [position] });
+    const { records, ...next } = page!;
+    expect(Object.keys(records).length).toBeLessThanOrEqual(PAGE.packs);
+    expect(JSON.stringify(records).length).toBeLessThan(PAGE.bytes + 300_000);
+    received.push(...Object.keys(records));
+    position = next;
+  } while (position.afterId);
+  expect(received.filter((id) => id.startsWith('big'))).toEqual(ids);
+  expect(await guest.ok('poll', { positions: [position] })).toEqual([{ ...position, records: {} }]);
 });

@@ -1,6 +1,13 @@
-import type { DocumentSnapshot, Firestore, Query as FirestoreQuery } from 'firebase-admin/firestore';
+import {
+  Timestamp,
+  type DocumentSnapshot,
+  type Firestore,
+  type Query as FirestoreQuery,
+} from 'firebase-admin/firestore';
+import { CHANGED_AT } from '../../../domain/collections';
 import { toStoredDocument } from '../../../domain/documents';
 import { operatorFor, type Query } from '../../../domain/query';
+import type { Instant } from '../../../domain/time';
 
 export function toFirestoreQuery(firestore: Firestore, query: Query): FirestoreQuery {
   let built: FirestoreQuery = firestore.collection(query.collection);
@@ -11,6 +18,14 @@ export function toFirestoreQuery(firestore: Firestore, query: Query): FirestoreQ
   if (query.after) built = built.startAfter(...query.after);
   if (query.until) built = built.endAt(...query.until);
   return query.limit === undefined ? built : built.limit(query.limit);
+}
+
+/** What follows a feed's position, oldest first. */
+export function onlyChanges(all: FirestoreQuery, cursor: Instant, afterId?: string): FirestoreQuery {
+  const inOrder = all.orderBy(CHANGED_AT).orderBy('__name__');
+  return afterId
+    ? inOrder.startAfter(Timestamp.fromMillis(cursor + 1), afterId)
+    : inOrder.startAfter(Timestamp.fromMillis(cursor));
 }
 
 export const recordIn = (snapshot: DocumentSnapshot): object | undefined =>

@@ -1,12 +1,12 @@
-import { Timestamp, type Firestore } from 'firebase-admin/firestore';
-import { CHANGED_AT, CURRENT, HEAD, type CollectionName, type RecordOf } from '../../../domain/collections';
+import type { Firestore } from 'firebase-admin/firestore';
+import { CURRENT, HEAD, type CollectionName, type RecordOf } from '../../../domain/collections';
 import { toStoredDocument } from '../../../domain/documents';
 import { FORMAT } from '../../../domain/format';
 import type { Query } from '../../../domain/query';
 import { refuse } from '../../../domain/refusal';
 import { migrationTo } from '../migrations';
 import { rememberDigests } from './digests';
-import { recordIn, toFirestoreQuery } from './documents';
+import { onlyChanges, recordIn, toFirestoreQuery } from './documents';
 import { formatOf, stampFormat } from './format';
 import { guardedBy } from './guard';
 import { migrateFurther, type StepsTo } from './migrate';
@@ -57,15 +57,14 @@ export function openDatabase(firestore: Firestore, stepsTo: StepsTo = migrationT
       return docs.map(recordIn) as RecordOf<Name>[];
     },
 
-    async readFeed(source, changedAfter) {
+    async readFeed(source, changedAfter, afterId) {
       if ('id' in source) {
         const snapshot = await fetchOne(source.collection, source.id);
         return snapshot.exists ? [toStoredDocument(snapshot)] : [];
       }
       const all = toFirestoreQuery(firestore, source);
-      const query =
-        changedAfter === null ? all : all.where(CHANGED_AT, '>', Timestamp.fromMillis(changedAfter));
-      return (await query.get()).docs.map(toStoredDocument);
+      const query = changedAfter === null ? all : onlyChanges(all, changedAfter, afterId);
+      return (await insist(() => query.get())).docs.map(toStoredDocument);
     },
   };
   return db;

@@ -37,7 +37,7 @@ export interface Database extends Reader {
    */
   atomically<Result>(work: Work<Result>, deadline?: number): Promise<Result>;
   recall<Value>(digest: Digest<Value>, now: Instant): Promise<Value>;
-  readFeed(source: FeedSource, changedAfter: Instant | null): Promise<StoredDocument[]>;
+  readFeed(source: FeedSource, changedAfter: Instant | null, afterId?: string): Promise<StoredDocument[]>;
   /**
    * Brings the records to today's format, before which nothing else can be written. Out of patience, it refuses with
    * `upgrading`; whoever asks next carries on from there.

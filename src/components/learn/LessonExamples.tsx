@@ -5,7 +5,7 @@ import { examplesAmong } from '../../../domain/learn/lessons';
 import type { Lesson } from '../../../domain/learn/lessons/lesson';
 import { useLocale } from '../../i18n';
 import { selectBreweries } from '../../store/catalogue';
-import { useAppSelector, useFeedLoading } from '../../store/hooks';
+import { useAppSelector, useMenuLoading } from '../../store/hooks';
 import { selectPourableSakes } from '../../store/taste';
 import { space } from '../../theme';
 import { Loadable, Section, Text } from '../common';
@@ -27,7 +27,7 @@ export function LessonExamples({ lesson }: { lesson: Lesson }) {
   const taxNote = examples.length > 0 && <Text variant="caption">{t('common.taxIncluded')}</Text>;
   return (
     <Section title={t('learn.lesson.examples')} right={taxNote}>
-      <Loadable {...useFeedLoading('menu', 'catalogue')}>
+      <Loadable {...useMenuLoading()}>
         {examples.length === 0 && <Text color="dim">{t('learn.lesson.noExamples')}</Text>}
         {examples.map(({ sake, why }) => (
           <View key={sake.id}>

@@ -18,7 +18,7 @@ import { SlipButtons, SlipContents, SlipSummary } from '../../components/orders/
 import { SpokenMenu } from '../../components/orders/spoken/SpokenMenu';
 import { useSlip, type Slip } from '../../components/orders/spoken/useSlip';
 import { guestLabel } from '../../components/visits/labels';
-import { useAppSelector, useFeedLoading } from '../../store/hooks';
+import { useAppSelector, useMenuLoading } from '../../store/hooks';
 import { selectBoardOrders } from '../../store/orders/board';
 import { reorderOf } from '../../store/orders/cart';
 import { colors, space } from '../../theme';
@@ -27,7 +27,7 @@ import { joinFacts } from '../../utils/format';
 
 export default function WalkInOrderScreen({ route }: ScreenProps<'WalkInOrder'>) {
   const { t } = useTranslation();
-  const loading = useFeedLoading('menu', 'catalogue', 'settings', 'board', 'floor');
+  const loading = useMenuLoading('settings', 'board', 'floor');
   if (loading.status === 'ready') return <OrderPad {...route.params} />;
   return (
     <Screen header={<TopBar closes title={t('bar.routes.WalkInOrder')} />}>

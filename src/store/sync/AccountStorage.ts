@@ -31,7 +31,7 @@ export class AccountStorage {
     const edition = editionIn(new Map(cached).get('edition'));
     const feeds = cached.flatMap(([feed, content]) =>
       content && content.editionId === edition?.id
-        ? [[feed, { cursor: content.cursor, records: content.records }] as const]
+        ? [[feed, { cursor: content.cursor, loaded: content.loaded, records: content.records }] as const]
         : [],
     );
     return { feeds: Object.fromEntries(feeds), slices: Object.fromEntries(slices) };
@@ -40,7 +40,7 @@ export class AccountStorage {
   follow(store: StoreAccess): void {
     const saveFeed = (feed: FeedName, cache: FeedCache) => {
       const { feeds } = store.getState();
-      if (!feeds[feed].loaded) return;
+      if (!feeds[feed].loaded && feeds[feed].cursor === 0) return;
       const content = { ...feeds[feed], editionId: editionIn(feeds.edition)?.id };
       this.cacheWrites = this.cacheWrites.then(() => cache.write(content)).catch(() => undefined);
     };
@@ -52,11 +52,13 @@ export class AccountStorage {
           (value) => void this.saveSlice(name, value),
         ),
       ),
-      ...this.caches.map(([feed, cache]) =>
-        watch(
-          store,
-          ({ feeds }) => feeds[feed].loaded && feeds[feed].records,
-          () => saveFeed(feed, cache),
+      ...this.caches.flatMap(([feed, cache]) =>
+        (['records', 'loaded'] as const).map((part) =>
+          watch(
+            store,
+            ({ feeds }) => feeds[feed][part],
+            () => saveFeed(feed, cache),
+          ),
         ),
       ),
     ];

@@ -1,4 +1,4 @@
-import type { FeedName } from '../../../domain/feeds';
+import { FEEDS, type Feed, type FeedName } from '../../../domain/feeds';
 import { chunksOf } from '../../../domain/lists';
 import { readEntry, removeEntries, writeEntry } from './entries';
 import type { FeedContent } from './feeds';
@@ -8,13 +8,13 @@ type Piece = [id: string, record: object][];
 interface Manifest {
   editionId: string | undefined;
   cursor: number;
+  /** False while its first pages are still coming. */
+  loaded: boolean;
   pieces: number;
   records: number;
 }
 
 type CachedFeed = FeedContent & Pick<Manifest, 'editionId'>;
-
-const PACKED: FeedName[] = ['catalogue', 'journal', 'notebook'];
 
 export const feedPrefix = (scope: string): string => `${scope}feed/`;
 
@@ -29,7 +29,8 @@ export class FeedCache {
 
   constructor(scope: string, feed: FeedName) {
     this.prefix = `${feedPrefix(scope)}${feed}/`;
-    this.recordsPerPiece = PACKED.includes(feed) ? 1 : 100;
+    const { packed }: Feed = FEEDS[feed];
+    this.recordsPerPiece = packed ? 1 : 100;
   }
 
   /** All of it or nothing: with a piece missing, the cursor would hide that gap for ever. */
@@ -37,6 +38,7 @@ export class FeedCache {
     const {
       editionId,
       cursor,
+      loaded = false,
       pieces = 0,
       records: count,
     }: Partial<Manifest> = (await readEntry(`${this.prefix}manifest`)) ?? {};
@@ -48,11 +50,11 @@ export class FeedCache {
     const records = Object.fromEntries(found.flat());
     if (Object.keys(records).length !== count) return undefined;
     this.onDisk = found;
-    return { editionId, cursor, records: Object.freeze(records) };
+    return { editionId, cursor, loaded, records: Object.freeze(records) };
   }
 
   /** Writes the pieces that changed, then the manifest. If they do not fit, the feed is fetched anew next time. */
-  async write({ editionId, cursor, records }: CachedFeed): Promise<void> {
+  async write({ editionId, cursor, loaded, records }: CachedFeed): Promise<void> {
     const entries = Object.entries(records);
     const pieces = chunksOf(entries, this.recordsPerPiece);
     const written = await Promise.all(
@@ -62,7 +64,7 @@ export class FeedCache {
           : writeEntry(this.prefix + index, Object.fromEntries(piece)),
       ),
     );
-    const manifest: Manifest = { editionId, cursor, pieces: pieces.length, records: entries.length };
+    const manifest: Manifest = { editionId, cursor, loaded, pieces: pieces.length, records: entries.length };
     const fits = written.every(Boolean) && (await writeEntry(`${this.prefix}manifest`, manifest));
     this.onDisk = fits ? pieces : [];
     if (!fits) await removeEntries(this.prefix);

@@ -5,18 +5,22 @@ import { FEED_NAMES, FEEDS, type FeedDelivery, type FeedName } from '../../../do
 import type { Edition } from '../../../domain/format';
 import { accountChanged } from '../account/session';
 
-export type FeedContent = Omit<FeedDelivery, 'feed'>;
+export interface FeedContent extends Omit<FeedDelivery, 'feed'> {
+  /** Tells "empty" from "not all fetched yet". */
+  loaded: boolean;
+}
+
 export type StoredFeeds = Partial<Record<FeedName, FeedContent>>;
 
 /** `waiting` has no listener and no answer from polling yet; `down` has had neither work. */
 export type FeedLink = 'waiting' | 'live' | 'polling' | 'down';
 
 interface FeedState extends FeedContent {
-  /** Tells "empty" from "not fetched yet". */
-  loaded: boolean;
   link: FeedLink;
-  /** Nothing has come yet and its listener has not failed, so all of it may be on its way. */
+  /** It is not loaded and its listener has not failed, so all of it may be on its way. */
   arriving: boolean;
+  /** One record that holds the most urgent part, until the feed is loaded. */
+  excerpt?: object;
 }
 
 const UNLOADED: FeedState = { records: {}, cursor: 0, loaded: false, link: 'waiting', arriving: true };
@@ -26,7 +30,7 @@ const initialState = Object.fromEntries(FEED_NAMES.map((feed) => [feed, UNLOADED
   FeedState
 >;
 
-export const editionIn = (content: FeedContent | undefined) =>
+export const editionIn = (content: Pick<FeedContent, 'records'> | undefined) =>
   content?.records[CURRENT] as Edition | undefined;
 
 export const feedsSlice = createSlice({
@@ -44,23 +48,27 @@ export const feedsSlice = createSlice({
         const link = state.edition.link === 'live' ? 'live' : payload.link;
         return { ...initialState, edition: { ...UNLOADED, records, loaded: true, link } };
       }
-      for (const { feed, records, cursor } of payload.deliveries) {
+      for (const { feed, records, cursor, afterId } of payload.deliveries) {
         const held = original(state)[feed];
         if (cursor < held.cursor) continue;
         const merged = FEEDS[feed].fetch === 'changes' ? { ...held.records, ...records } : records;
+        const link = held.link === 'live' ? 'live' : afterId ? 'waiting' : payload.link;
         state[feed] = {
+          ...(afterId ? { ...held, afterId } : { loaded: true, arriving: false }),
+          link,
           // Unchanged parts keep their identity, so one sale redraws one row. Freezing spares Immer a deep walk.
           records: Object.freeze(copyWithStructuralSharing(held.records, merged)),
           cursor,
-          loaded: true,
-          link: held.link === 'live' ? 'live' : payload.link,
-          arriving: false,
         };
       }
     },
     listenerDropped(state, { payload: feed }: PayloadAction<FeedName>) {
-      state[feed].arriving = false;
+      // The edition's listener is the first, on the connection that all of them share.
+      for (const name of feed === 'edition' ? FEED_NAMES : [feed]) state[name].arriving = false;
       if (state[feed].link === 'live') state[feed].link = 'waiting';
+    },
+    excerptDelivered(state, { payload }: PayloadAction<{ feed: FeedName; excerpt: object }>) {
+      if (!state[payload.feed].loaded) state[payload.feed].excerpt = payload.excerpt;
     },
     pollFailed(state, { payload: feeds }: PayloadAction<FeedName[]>) {
       for (const feed of feeds) if (state[feed].link !== 'live') state[feed].link = 'down';
@@ -74,9 +82,10 @@ export const feedsSlice = createSlice({
     builder.addCase(accountChanged, (state, { payload }) => {
       for (const feed of FEED_NAMES) {
         const stored = payload.feeds[feed];
-        state[feed] = stored ? { ...UNLOADED, ...stored, loaded: true, arriving: false } : UNLOADED;
+        state[feed] = stored ? { ...UNLOADED, ...stored, arriving: !stored.loaded } : UNLOADED;
       }
     }),
 });
 
-export const { feedsDelivered, listenerDropped, pollFailed, recordPreviewed } = feedsSlice.actions;
+export const { feedsDelivered, excerptDelivered, listenerDropped, pollFailed, recordPreviewed } =
+  feedsSlice.actions;

@@ -8,7 +8,7 @@ import type { StoreAccess } from '../types';
 import { selectOnline, serverNow } from './device';
 import { selectEditionId } from './edition';
 import { feedsDelivered, listenerDropped } from './feeds';
-import { pollFeeds } from './poll';
+import { fetchMenuSakesFirst, pollFeeds } from './poll';
 import { selectLink } from './records';
 import { askServer } from './requests';
 import { watch } from './watch';
@@ -57,6 +57,7 @@ export function keepFeedsLive(store: StoreAccess, userId: string, role: Role): (
 
   function fallBack(): void {
     startMissingListeners();
+    void dispatch(fetchMenuSakesFirst());
     void dispatch(pollFeeds());
   }
 

@@ -5,7 +5,7 @@ import { selectRole, selectUserId } from '../account/session';
 import type { RootState } from '../reducer';
 import type { AppThunk } from '../types';
 import { browseMenu } from './browse';
-import { feedsDelivered, pollFailed } from './feeds';
+import { excerptDelivered, feedsDelivered, pollFailed } from './feeds';
 import { askServer } from './requests';
 
 function selectUnheardFeeds(state: RootState): FeedName[] {
@@ -15,7 +15,7 @@ function selectUnheardFeeds(state: RootState): FeedName[] {
   return state.feeds.catalogue.arriving ? without(unheard, 'catalogue') : unheard;
 }
 
-/** Asks the server for feeds in one call; by default, those whose listeners are down. False if it could not. */
+/** Asks the server for feeds, page after page; by default, those whose listeners are down. False if it could not. */
 export const pollFeeds =
   (wanted?: readonly FeedName[]): AppThunk<Promise<boolean>> =>
   async (dispatch, getState) => {
@@ -24,7 +24,11 @@ export const pollFeeds =
     const feeds = wanted ? [...wanted] : selectUnheardFeeds(before);
     if (feeds.length === 0) return true;
 
-    const positions = feeds.map((feed) => ({ feed, cursor: before.feeds[feed].cursor }));
+    const positions = feeds.map((feed) => ({
+      feed,
+      cursor: before.feeds[feed].cursor,
+      afterId: before.feeds[feed].afterId,
+    }));
     const outcome = await dispatch(askServer('poll', { positions }));
     const after = getState();
     if (selectUserId(after) !== selectUserId(before)) return false;
@@ -37,10 +41,25 @@ export const pollFeeds =
       after.feeds[feed].link === 'live' && after.feeds[feed].records !== before.feeds[feed].records;
     // After signing out and in again, the phone no longer holds what these changes follow on from.
     const emptied = (feed: FeedName) => after.feeds[feed].cursor < before.feeds[feed].cursor;
-    const deliveries = outcome.result.filter(({ feed }) => !overtaken(feed) && !emptied(feed));
+    const usable = outcome.result.filter(({ feed }) => !overtaken(feed) && !emptied(feed));
+    // Of two polls that fetch the same page, only the first to get it goes on to the next.
+    const unmoved = (feed: FeedName) =>
+      after.feeds[feed].cursor === before.feeds[feed].cursor &&
+      after.feeds[feed].afterId === before.feeds[feed].afterId;
+    const deliveries = usable.filter(({ feed, afterId }) => !afterId || unmoved(feed));
     dispatch(feedsDelivered({ deliveries, link: 'polling' }));
-    return true;
+    const unfinished = deliveries.flatMap(({ feed, afterId }) => (afterId ? feed : []));
+    return (await dispatch(pollFeeds(unfinished))) && deliveries.length === usable.length;
   };
+
+/** A large catalogue can take a minute to arrive, and ordering needs only the sakes on the menu. */
+export const fetchMenuSakesFirst = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  const { loaded, excerpt } = getState().feeds.catalogue;
+  if (loaded || excerpt) return;
+  const outcome = await dispatch(askServer('browseMenu', { heldTag: '' }));
+  if (outcome.ok && outcome.result.pack)
+    dispatch(excerptDelivered({ feed: 'catalogue', excerpt: outcome.result.pack }));
+};
 
 /** For an operation that changes something. If listeners are down, its effect is fetched without waiting a turn. */
 export const askAndRefresh =
