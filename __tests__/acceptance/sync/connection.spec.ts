@@ -1,5 +1,7 @@
+import { draftSake } from '../../../dev/harness/sakes';
 import { paymentFor, place, serve } from '../../../dev/harness/service';
-import { feedsFor } from '../../../domain/feeds';
+import { feedsFor, type FeedPosition } from '../../../domain/feeds';
+import { saveToCatalogue } from '../../../functions/src/catalogue/packs';
 import { expect, test } from '../../support/fixtures';
 import { guestAt } from '../steps/orders';
 import { blockFirestore, launchOffline, setVisibility } from '../steps/phone';
@@ -62,6 +64,60 @@ test('the banner follows the connection, and check-in waits for it', async ({ ba
   await page.context().setOffline(false);
   await expect(text(/You’re offline/)).toBeHidden();
   await expect(button('Check in')).toBeEnabled();
+});
+
+test('on Wi-Fi that leads nowhere the banner shows, and what was missed follows when it clears', async ({
+  bar,
+  open,
+}) => {
+  const [member, staff, { item }] = await Promise.all([bar.member(), bar.member('staff'), bar.addSake()]);
+  await bar.seat(member);
+  const order = await place(member, item);
+  const { page, text } = guestAt(await open(member, 'about:blank'));
+  await page.clock.install();
+  await page.goto(`/orders/${order.id}`);
+  await expect(text(/We’re pouring/)).toBeVisible();
+
+  await page.route('**', () => undefined);
+  await page.clock.runFor(20_000);
+  await expect(text(/You’re offline\. Ordering/)).toBeVisible({ timeout: 2000 });
+  await staff.ok('cancelOrder', { orderId: order.id, reason: 'The bottle was corked' });
+
+  await page.unrouteAll();
+  await expect(text(/You’re offline/)).toBeHidden();
+  await expect(text(/The bottle was corked/)).toBeVisible();
+});
+
+test('with listeners blocked, the menu comes before a large catalogue, which resumes after a restart', async ({
+  bar,
+  open,
+}) => {
+  const [member, { brewery }] = await Promise.all([bar.member(), bar.addSake({ onMenu: false })]);
+  for (let commit = 0; commit < 4; commit++) {
+    const sakes = Array.from({ length: 150 }, () => draftSake({ breweryId: brewery.id }));
+    await bar.db.atomically((tx) => saveToCatalogue(tx, { sakes }));
+  }
+  await bar.addSake({ nameJa: '', nameEn: 'Newest' });
+  const { page, text, button } = guestAt(await open(member, 'about:blank'));
+  await blockFirestore(page);
+  const cursors: number[] = [];
+  let pagesAllowed = 1;
+  await page.route('**/functions/api', (route) => {
+    const positions: FeedPosition[] = route.request().postDataJSON().data.input.positions ?? [];
+    const asked = positions.find(({ feed }) => feed === 'catalogue');
+    return asked && cursors.push(asked.cursor) > pagesAllowed ? route.abort() : route.continue();
+  });
+  await page.goto('/menu');
+  await expect(button('Newest').first()).toContainText('10 left');
+  await page.waitForFunction(() =>
+    Object.keys(localStorage).some((key) => key.endsWith('catalogue/manifest')),
+  );
+
+  await page.goto('about:blank');
+  [cursors.length, pagesAllowed] = [0, Infinity];
+  await page.goto('/search');
+  await expect(text('602 sakes')).toBeVisible();
+  expect(cursors).not.toContain(0);
 });
 
 test('with Firestore unreachable, stock and status arrive by polling', async ({ bar, open }) => {

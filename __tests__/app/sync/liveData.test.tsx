@@ -65,6 +65,28 @@ test('a catalogue that is slow to arrive is not fetched a second time, unless it
   expect(polled).toContain('catalogue');
 });
 
+test('two polls that meet on a long feed fetch only its first page twice', async () => {
+  const asked: number[] = [];
+  jest.mocked(sendRequest).mockImplementation(async (_, input) => {
+    const { feed, cursor } = (input as InputOf<'poll'>).positions[0]!;
+    asked.push(cursor);
+    const page = {
+      feed,
+      cursor: cursor + 1,
+      records: { [cursor]: {} },
+      ...(cursor < 3 && { afterId: 'more' }),
+    };
+    return { ok: true, result: [page] } as never;
+  });
+  const store = memberStore();
+  const whole = await Promise.all([1, 2].map(() => store.dispatch(pollFeeds(['catalogue']))));
+  expect([asked, whole]).toEqual([
+    [0, 0, 1, 2, 3],
+    [true, false],
+  ]);
+  expect(store.getState().feeds.catalogue).toMatchObject({ loaded: true, records: { 0: {}, 3: {} } });
+});
+
 test('a poll from before signing out and in again does not pass an emptied History off as current', async () => {
   const store = memberStore({ journal: {} });
   const { cursor } = store.getState().feeds.journal;
