@@ -72,7 +72,7 @@ service cloud.firestore {
 
     match /{collection}/{id} {
       allow read: if collection in ['edition', 'settings', 'menu', 'catalogue', 'scores', 'badgeDefs', 'notices'] && isMember();
-      allow read: if collection in ['orders', 'visits', 'passcode', 'cellar'] && isStaff();
+      allow read: if collection in ['orders', 'visits', 'passcode', 'cellar', 'till'] && isStaff();
       allow get: if collection in ['users', 'visits', 'lists'] && isSelf(id);
       allow read: if collection in ['orders', 'journals', 'notebooks'] && isSelf(resource.data.userId);
     }

@@ -72,6 +72,7 @@ export const FEEDS = {
   board: { ...staff, fetch: 'whole', source: () => openOrders({ open: true }) },
   floor: { ...staff, fetch: 'whole', source: ({ now }) => visitsByEnd({}, { after: [now] }) },
   passcode: { ...staff, fetch: 'whole', source: current('passcode') },
+  till: { ...staff, fetch: 'whole', source: current('till') },
   cellar: { ...staff, keep: 'personal', fetch: 'changes', source: () => wholeCellar({}) },
 } satisfies Record<string, Feed>;
 

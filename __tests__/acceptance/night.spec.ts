@@ -9,7 +9,7 @@ import { expect, test } from '../support/fixtures';
 import { button, fact } from '../support/locators';
 import { addToSlip, cardOf, giveReason, guestAt, markReady, markServed } from './steps/orders';
 import { showScreen } from './steps/phone';
-import { settleTab, takePayment } from './steps/till';
+import { openCorrection, openOrder, settleTab, takePayment } from './steps/till';
 import { setPasscode } from './steps/visits';
 
 test.use({
@@ -25,9 +25,6 @@ async function yenBeside(scope: Page | Locator, label: string) {
   const [, digits] = /¥([\d,]+)/.exec(await fact(scope, label).innerText())!;
   return Number(digits!.replaceAll(',', ''));
 }
-
-const openOrder = (page: Page, number: number) =>
-  page.getByRole('button', { name: `No. ${number} ·` }).click();
 
 async function readReceipt(page: Page, number: number) {
   await openOrder(page, number);
@@ -132,7 +129,7 @@ test('night: across midnight, the receipts, the report and the CSV agree to the 
     await expect(button(till, 'Fri 31 Jan 2031')).toBeVisible();
     await till.getByRole('button', { name: 'Orders & Receipts' }).click();
     await openOrder(till, 2);
-    await button(till, 'Refund').click();
+    await openCorrection(till, 'Refund order 2');
     await giveReason(till, 'Refund order 2', 'The sake was off', 'Refund ¥1,553');
     await expect(till.getByText('Refunded on')).toBeVisible();
     await button(till, 'Close').click();

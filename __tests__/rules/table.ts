@@ -25,6 +25,7 @@ export const TABLE: Record<CollectionName, Row> = {
 
   passcode: readBy(STAFF),
   cellar: readBy(STAFF),
+  till: readBy(STAFF),
   visits: { ...readBy(STAFF), get: [...OWNER, ...STAFF] },
   orders: { ...readBy([...OWNER, ...STAFF]), list: STAFF },
 
@@ -51,10 +52,12 @@ export const TABLE: Record<CollectionName, Row> = {
   checkInLocks: serverOnly,
   deviceTokens: serverOnly,
   communityPack: serverOnly,
+  daySummaries: serverOnly,
   kanpais: serverOnly,
   ledger: serverOnly,
   orderCounters: serverOnly,
   passkeys: serverOnly,
+  payments: serverOnly,
   pendingCharges: serverOnly,
   photos: serverOnly,
   ratings: serverOnly,

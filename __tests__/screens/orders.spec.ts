@@ -1,5 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import type { Bar, Member } from '../../dev/harness';
+import { paymentFor } from '../../dev/harness/service';
+import { refundOf } from '../../dev/harness/till';
 import { namesOf } from '../../domain/catalogue/names';
 import { japanInstant } from '../../domain/time';
 import { guestAt, ordersOf } from '../acceptance/steps/orders';
@@ -87,9 +88,9 @@ scenes('ordering', async ({ bar, open, t, locale, shot }) => {
   await showing(t('till.payment.declined'), 'payment-declined');
   await button(t('till.payment.counter')).click();
   await showing(t('till.payment.waiting'), 'payment-counter');
-  await admin.ok('recordPayment', { paymentId: randomUUID(), orderIds: [orderId], method: 'cash' });
+  await admin.ok('recordPayment', paymentFor([(await bar.db.get('orders', orderId))!]));
   await showing(t('till.receipt.share'), 'receipt');
-  await admin.ok('refund', { orderId, reason: t('orders.reasons.wrongSake') });
+  await admin.ok('refund', refundOf({ id: orderId }, t('orders.reasons.wrongSake')));
   await showing(t('till.receipt.refundedAt'), 'receipt-refunded');
   await guest.shareReceipt(`.cache/screenshots/receipt.${locale}.pdf`);
   await page.goto('/orders');

@@ -4,7 +4,6 @@ import { applyEdit } from '../../domain/journal/ratings';
 import { byId } from '../../domain/lists';
 import type { OperationName, ResultOf } from '../../domain/operations';
 import { dayReportOf } from '../../domain/till/report';
-import { paid } from '../../domain/till/settlement';
 import { HOUR } from '../../domain/time';
 import { identityRenewed } from '../../src/store/account/session';
 import { selectVisit } from '../../src/store/visits/ownVisit';
@@ -12,6 +11,7 @@ import { CATALOGUE } from './catalogue';
 import { addToCart, storeAtBar } from './menu';
 import { FRIDAY_EVENING as at, placedOrder, served } from './orders';
 import { deliver, USER_ID as userId } from './renderScreen';
+import { paidBill } from './till';
 
 const sakeId = 'dassai';
 const businessDay = '2027-01-08';
@@ -28,13 +28,9 @@ const settings = {
   ),
 };
 
-const payment = paid(
-  served(placedOrder({ number: 1, sakeId })),
-  { method: 'cash', paymentRef: 'till', issuer: settings },
-  { at, businessDay, by: userId },
-);
+const bill = paidBill([placedOrder({ number: 1, sakeId })], { issuer: settings });
 const orders = [
-  payment.order,
+  ...bill.orders,
   served(placedOrder({ number: 2, sakeId })),
   placedOrder({ number: 3, sakeId }),
 ];
@@ -54,7 +50,8 @@ export const BUSY_BAR_IDS = {
   businessDay,
   qrToken: CATALOGUE.sakes[sakeId]!.qrToken,
   breweryId: 'yamaguchi',
-  orderId: payment.order.id,
+  orderId: orders[0]!.id,
+  paymentId: bill.payment.id,
   authorId: author.id,
   noticeId: 'notice',
 };
@@ -78,7 +75,9 @@ export const BUSY_BAR_REPLIES: { [Name in OperationName]?: ResultOf<Name> } = {
     next: null,
   },
   filteredWords: ['spam'],
-  dayReport: { report: dayReportOf(businessDay, [payment.entry], orders), orders, staffNames: {} },
+  paymentReceipt: bill,
+  dayBooks: { businessDay, cursor: at, orders, entries: bill.entries, summary: null },
+  salesReport: [dayReportOf(businessDay, bill.entries, orders)],
 };
 
 /** The store of an admin who is also drinking tonight, with something in every feed that a screen reads. */

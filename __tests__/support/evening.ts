@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Bar, Member } from '../../dev/harness';
+import { paymentFor } from '../../dev/harness/service';
 
 /** Leaves a seated guest with three orders of ¥880: the first paid, the second served, the third in preparation. */
 export async function spendEvening(bar: Bar, guest: Member, staff: Member) {
@@ -10,7 +11,7 @@ export async function spendEvening(bar: Bar, guest: Member, staff: Member) {
     await guest.ok('placeOrder', { orderId, lines, note: '', expectedTotalJpy: 880 });
   for (const to of ['ready', 'served'] as const)
     await Promise.all([paid, unpaid].map((orderId) => staff.ok('advanceOrder', { orderId, to })));
-  await staff.ok('recordPayment', { paymentId: randomUUID(), orderIds: [paid], method: 'cash' });
+  await staff.ok('recordPayment', paymentFor([{ id: paid, totalJpy: 880 }]));
   const { businessDay } = (await bar.db.get('orders', paid))!;
   return { sake, paid, unpaid, preparing, businessDay };
 }

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import type { TestCaller } from '../../dev/harness';
+import { readDay } from '../../dev/harness/till';
 import { bottleLink, photoLink } from '../../domain/catalogue/links';
 import type { FeedName, FeedRecord } from '../../domain/feeds';
 import { newestFirst } from '../../domain/journal/history';
@@ -65,7 +66,7 @@ export function receiptView(order: Order, locale: Locale) {
     facts: receipt.facts.map(({ value }) => value),
     ...billOf(order, locale),
     ratedTotal: receipt.ratedTotal.value,
-    paidStamp: receipt.paidStamp.date,
+    paidStamp: receipt.paidStamp?.date,
     refundStamp: receipt.refundStamp?.date ?? null,
   };
 }
@@ -178,12 +179,14 @@ export async function memberView(guest: TestCaller) {
 
 /** The orders placed on that business day, oldest first. */
 export async function ordersOn(staff: TestCaller, businessDay: string): Promise<Order[]> {
-  const { orders } = await staff.ok('dayReport', { businessDay });
+  const { orders } = await readDay(staff, businessDay);
   return orders.filter((order) => order.businessDay === businessDay).sort((a, b) => a.number - b.number);
 }
 
-export const closingView = async (staff: TestCaller, businessDay: string) =>
-  (await staff.ok('dayReport', { businessDay })).report;
+export async function closingView(staff: TestCaller, businessDay: string) {
+  const { report, settledLater } = await readDay(staff, businessDay);
+  return { ...report, bestSellers: report.sellers, settledLater };
+}
 
 export const reviewViews = async (reader: TestCaller, sakeId: string) =>
   (await reader.ok('sakeReviews', { sakeId, order: 'newest', after: null })).reviews;

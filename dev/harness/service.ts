@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { EMPTY_MENU, type MenuItem } from '../../domain/menu/records';
 import type { InputOf, Outcome } from '../../domain/operations';
 import type { Order } from '../../domain/orders/records';
+import { grandTotalOf } from '../../domain/orders/tab';
 import { totalsOf } from '../../domain/orders/totals';
+import type { CounterMethod } from '../../domain/till/records';
 import { readOffer } from '../../functions/src/menu/offers';
 import type { Bar } from './bar';
 import type { TestCaller } from './callers';
@@ -27,9 +29,14 @@ export function cartOf(...wanted: (MenuItem | [MenuItem, number])[]): InputOf<'p
 }
 
 export const paymentFor = (
-  orders: Pick<Order, 'id'>[],
-  method: InputOf<'recordPayment'>['method'] = 'cash',
-): InputOf<'recordPayment'> => ({ paymentId: randomUUID(), orderIds: orders.map(({ id }) => id), method });
+  orders: Pick<Order, 'id' | 'totalJpy'>[],
+  method: CounterMethod = 'cash',
+): InputOf<'recordPayment'> => ({
+  paymentId: randomUUID(),
+  orderIds: orders.map(({ id }) => id),
+  tenders: [{ method, amountJpy: grandTotalOf(orders) }],
+  leaving: false,
+});
 
 export const place = async (guest: TestCaller, ...wanted: Parameters<typeof cartOf>): Promise<Order> =>
   (await guest.ok('placeOrder', cartOf(...wanted))).order;

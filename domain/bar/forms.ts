@@ -1,6 +1,7 @@
 import { string } from 'yup';
 import { hasRepeats } from '../lists';
 import { clockTime, list, shape, text, typed, whole } from '../schema';
+import { isWithin } from './businessDay';
 
 const MAX_SEATS = 100;
 const MAX_LAST_ORDERS_MINUTES = 180;
@@ -15,6 +16,8 @@ function asClockTime(time: string): string {
 
 export const typedTime = () => clockTime().transform(typed(asClockTime));
 
+const weeklyHours = list(shape({ opens: typedTime(), closes: typedTime() }).nullable(), 7, 7);
+
 export const settingsForm = shape({
   name: text(1, 60),
   address: text(0, 200),
@@ -24,12 +27,19 @@ export const settingsForm = shape({
     .matches(/^T\d{13}$/, 'bar.problems.registrationNumber')
     .nullable()
     .defined(),
-  weeklyHours: list(shape({ opens: typedTime(), closes: typedTime() }).nullable(), 7, 7),
+  weeklyHours,
   seats: list(seatName(), 0, MAX_SEATS).test({
     message: 'bar.problems.repeatedSeat',
     skipAbsent: true,
     test: (seats) => !hasRepeats(seats),
   }),
   lastOrdersMinutes: whole(0, MAX_LAST_ORDERS_MINUTES),
-  dayCutOff: typedTime(),
+  dayCutOff: typedTime().test({
+    message: 'bar.problems.cutOffWhileOpen',
+    skipAbsent: true,
+    test(cutOff, { parent }) {
+      const week: unknown = (parent as Record<string, unknown>).weeklyHours;
+      return !weeklyHours.isValidSync(week) || !week.some((hours) => hours && isWithin(cutOff, hours));
+    },
+  }),
 });

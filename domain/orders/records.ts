@@ -55,6 +55,8 @@ export interface Order extends Totals, Pricing {
   lines: OrderLine[];
   /** Off the total, so it includes tax. */
   discountJpy: number;
+  /** What staff took off it, for the guest to see. */
+  takenOff: (Pick<OrderLine, 'nameSnapshot' | 'qty'> & { reason: string })[];
   note: string;
   status: OrderStatus;
   paymentStatus: PaymentStatus;
@@ -73,8 +75,9 @@ export interface Order extends Totals, Pricing {
   counterRequestedAt: Instant | null;
   paidAt: Instant | null;
   receipt: Receipt | null;
+  voidedReceipts: Receipt[];
   writeOff: Adjustment | null;
-  refund: Adjustment | null;
+  refund: (Adjustment & { id: string }) | null;
 }
 
 export interface OrderCounter {

@@ -1,4 +1,6 @@
 import { defineQuery } from '../query';
 
 export const tillEntriesByDay = defineQuery('tillEntries', { sort: { businessDay: 'asc' } });
-export const tillEntriesOfStaff = defineQuery('tillEntries', { match: ['by'] });
+export const tillEntriesOfDay = defineQuery('tillEntries', { match: ['businessDay'] });
+export const allTillEntries = defineQuery('tillEntries', {});
+export const allOrders = defineQuery('orders', {});

@@ -1,23 +1,17 @@
+import { groupsOf } from '../lists';
 import { sumOf } from '../numbers';
-import type { Order, OrderLine, Totals } from '../orders/records';
+import type { Order } from '../orders/records';
 import { grandTotalOf } from '../orders/tab';
-import { totalsOf } from '../orders/totals';
 import { HOUR, japanTime, type PlainDate } from '../time';
-import { COUNTER_METHODS, type PaymentMethod, type TillEntry } from './records';
-
-const BEST_SELLERS = 10;
+import { movesMoney, type NewEntry } from './entries';
+import { PAYMENT_METHODS, type DrawerCount, type EntryKind, type PaymentMethod } from './records';
+import { pouredOf, sellersOf, type Poured, type Seller } from './sellers';
 
 export interface Tally {
+  /** Of orders. */
   count: number;
   taxJpy: number;
   totalJpy: number;
-}
-
-export interface BestSeller extends Pick<OrderLine, 'sakeId' | 'nameSnapshot'> {
-  servings: number;
-  ml: number;
-  /** Before tax, which belongs to whole orders. */
-  subtotalJpy: number;
 }
 
 /** Money counts on the day that it moved; what was sold counts on the day that it was ordered. */
@@ -31,39 +25,33 @@ export interface DayReport {
   net: Omit<Tally, 'count'>;
   /** Cash taken less cash refunded. The float is not included. */
   cashExpectedJpy: number;
+  /** The part of that which corrects earlier days, and so may never have been in this day's drawer. */
+  earlierCashJpy: number;
+  comps: Tally;
+  discounts: Tally;
   writeOffs: Tally;
   /** The day's orders that are still to be served or paid. */
   unpaid: Tally;
   cancelled: Tally;
-  bestSellers: BestSeller[];
+  takenOff: Tally;
+  /** The best first. */
+  sellers: Seller[];
+  poured: Poured[];
   /** Every hour in Japan time from the first sale to the last. */
   byHour: (Tally & { hour: number })[];
 }
 
-const tally = (items: readonly Totals[]): Tally => ({
+export const tallyOf = (items: readonly Omit<Tally, 'count'>[]): Tally => ({
   count: items.length,
   taxJpy: sumOf(items, (item) => item.taxJpy),
   totalJpy: grandTotalOf(items),
 });
 
-function bestSellersOf(sold: readonly Order[]): BestSeller[] {
-  const sellers = new Map<string, BestSeller>();
-  const lines = sold.flatMap((order) => order.lines.map((line) => ({ line, order })));
-  for (const { line, order } of lines) {
-    const { sakeId, menuItemId, nameSnapshot, qty, pours } = line;
-    const { servings = 0, ml = 0, subtotalJpy = 0 } = sellers.get(sakeId ?? menuItemId) ?? {};
-    sellers.set(sakeId ?? menuItemId, {
-      sakeId,
-      nameSnapshot,
-      servings: servings + qty,
-      ml: ml + qty * sumOf(pours, (pour) => pour.servingMl),
-      subtotalJpy: subtotalJpy + totalsOf([line], order).subtotalJpy,
-    });
-  }
-  return [...sellers.values()]
-    .sort((a, b) => b.servings - a.servings || b.subtotalJpy - a.subtotalJpy)
-    .slice(0, BEST_SELLERS);
-}
+/** An order counts once however many entries it has, and not at all if they cancel out. */
+const tallyOfEntries = (entries: readonly NewEntry[]): Tally => ({
+  ...tallyOf(entries),
+  count: groupsOf(entries, (entry) => entry.orderId).filter((own) => grandTotalOf(own) !== 0).length,
+});
 
 function hoursOf(sold: readonly Order[]): DayReport['byHour'] {
   if (sold.length === 0) return [];
@@ -71,35 +59,46 @@ function hoursOf(sold: readonly Order[]): DayReport['byHour'] {
   const first = Math.min(...sold.map(hourOf));
   return Array.from({ length: Math.max(...sold.map(hourOf)) - first + 1 }, (_, offset) => ({
     hour: Number(japanTime((first + offset) * HOUR).slice(0, 2)),
-    ...tally(sold.filter((order) => hourOf(order) === first + offset)),
+    ...tallyOf(sold.filter((order) => hourOf(order) === first + offset)),
   }));
 }
 
 /** Takes the day's till entries and the orders placed that day. */
 export function dayReportOf(
   businessDay: PlainDate,
-  entries: readonly TillEntry[],
+  entries: readonly NewEntry[],
   orders: readonly Order[],
 ): DayReport {
-  const ofKind = (kind: TillEntry['kind']) => entries.filter((entry) => entry.kind === kind);
+  const ofKind = (kind: EntryKind) => entries.filter((entry) => entry.kind === kind);
   const payments = ofKind('payment');
-  const moved = [...payments, ...ofKind('refund')];
-  const { count, ...net } = tally(moved);
+  const { count, ...net } = tallyOf(entries.filter(movesMoney));
+  const cash = entries.filter((entry) => entry.method === 'cash');
   const sold = orders.filter((order) => order.open || order.paymentStatus === 'paid');
   return {
     businessDay,
-    takings: tally(payments),
-    byMethod: [...COUNTER_METHODS, 'gateway' as const].map((method) => ({
+    takings: tallyOfEntries(payments),
+    byMethod: PAYMENT_METHODS.map((method) => ({
       method,
-      ...tally(payments.filter((entry) => entry.method === method)),
+      ...tallyOfEntries(payments.filter((entry) => entry.method === method)),
     })),
-    refunds: tally(ofKind('refund')),
+    refunds: tallyOfEntries(ofKind('refund')),
     net,
-    cashExpectedJpy: grandTotalOf(moved.filter((entry) => entry.method === 'cash')),
-    writeOffs: tally(ofKind('write_off')),
-    unpaid: tally(orders.filter((order) => order.open)),
-    cancelled: tally(orders.filter((order) => order.status === 'cancelled')),
-    bestSellers: bestSellersOf(sold),
+    cashExpectedJpy: grandTotalOf(cash),
+    earlierCashJpy: grandTotalOf(cash.filter(({ corrects }) => corrects !== null && corrects < businessDay)),
+    comps: tallyOfEntries(ofKind('comp')),
+    discounts: tallyOfEntries(ofKind('discount')),
+    writeOffs: tallyOfEntries(ofKind('write_off')),
+    unpaid: tallyOf(orders.filter((order) => order.open)),
+    cancelled: tallyOf(orders.filter((order) => order.status === 'cancelled')),
+    takenOff: tallyOfEntries(ofKind('taken_off')),
+    sellers: sellersOf(sold),
+    poured: pouredOf(orders.filter((order) => order.status !== 'cancelled')),
     byHour: hoursOf(sold),
   };
 }
+
+/** Positive when the drawer holds more than it should. */
+export const drawerDifference = (
+  { floatJpy, countedJpy }: Pick<DrawerCount, 'floatJpy' | 'countedJpy'>,
+  { cashExpectedJpy }: DayReport,
+): number => countedJpy - floatJpy - cashExpectedJpy;

@@ -1,44 +1,22 @@
 import type { Order } from '../orders/records';
-import { canWriteOff, isPayable } from '../orders/tab';
+import { canWriteOff, grandTotalOf, isPayable } from '../orders/tab';
 import { refuse } from '../refusal';
-import type { Adjustment, PaymentMethod, Receipt, TillEntry, TillStamp } from './records';
+import { entryFor, negated, referenceOf, type Booking, type NewEntry } from './entries';
+import type { Adjustment, Payment, Receipt } from './records';
+import { amountOf, mergedTenders, partsOf } from './tenders';
 
-/** A change to an order's money, with the line that it adds to the till's books. */
+/** A payment with its orders, in the payment's own order. */
+export interface Bill {
+  payment: Payment;
+  orders: Order[];
+}
+
 export interface Settlement {
-  order: Order;
-  entry: TillEntry;
+  payment: Payment;
+  bookings: Booking[];
 }
 
-interface Payment {
-  method: PaymentMethod;
-  paymentRef: string;
-  issuer: Receipt['issuer'];
-}
-
-const referenceOf = ({ businessDay, number }: Order): string =>
-  `${businessDay.replace(/-/g, '')}-${String(number).padStart(3, '0')}`;
-
-function settlement(order: Order, kind: TillEntry['kind'], stamp: Adjustment): Settlement {
-  // Subtracting from zero, because negating ¥0 of tax would store −0.
-  const signed = (amountJpy: number) => (kind === 'refund' ? 0 - amountJpy : amountJpy);
-  return {
-    order,
-    entry: {
-      ...stamp,
-      id: `${order.id}-${kind}`,
-      kind,
-      orderId: order.id,
-      reference: referenceOf(order),
-      method: order.receipt?.method ?? null,
-      subtotalJpy: signed(order.subtotalJpy),
-      taxRatePercent: order.taxRatePercent,
-      taxJpy: signed(order.taxJpy),
-      totalJpy: signed(order.totalJpy),
-    },
-  };
-}
-
-function checkOpen(order: Order): void {
+export function checkOpen(order: Order): void {
   if (order.status === 'cancelled') refuse('order_cancelled');
   if (order.writeOff) refuse('order_written_off');
   if (order.receipt) refuse('already_paid', { number: order.number });
@@ -49,27 +27,77 @@ export function checkPayable(order: Order): void {
   if (!isPayable(order)) refuse('order_not_served');
 }
 
-export function paid(order: Order, { method, paymentRef, issuer }: Payment, stamp: TillStamp): Settlement {
-  checkPayable(order);
-  const { name, address, contact, registrationNumber } = issuer;
-  const receipt: Receipt = {
+export function checkCovers(tenders: Payment['tenders'], orders: readonly Order[]): void {
+  if (amountOf(tenders) !== grandTotalOf(orders)) refuse('bill_changed');
+}
+
+export const methodsOf = ({ tenders }: Pick<Payment, 'tenders'>): Receipt['methods'] =>
+  mergedTenders(tenders).map(({ method }) => method);
+
+export const paymentEntries = (order: Order, { payment, orders }: Bill, stamp: Adjustment): NewEntry[] =>
+  partsOf(order, orders, payment.tenders).map((part) => entryFor(order, 'payment', part, stamp));
+
+interface Terms extends Pick<Payment, 'id' | 'tenders' | 'issuer'> {
+  /** The gateway's reference. */
+  paymentRef?: string;
+}
+
+/** Settles all of the orders or none. */
+export function paid(due: readonly Order[], terms: Terms, { reason, ...stamp }: Adjustment): Settlement {
+  const { id, tenders, paymentRef = id } = terms;
+  due.forEach(checkPayable);
+  checkCovers(tenders, due);
+  const { name, address, contact, registrationNumber } = terms.issuer;
+  const issuer = { name, address, contact, registrationNumber };
+  const payment: Payment = {
     ...stamp,
-    number: referenceOf(order),
-    method,
-    issuer: { name, address, contact, registrationNumber },
+    id,
+    number: `P${due.map(referenceOf).sort()[0]}`,
+    orderIds: due.map((order) => order.id),
+    tenders,
+    issuer,
+    addressee: '',
+    revision: 0,
+    voided: null,
   };
-  const next: Order = { ...order, paymentStatus: 'paid', paymentRef, paidAt: stamp.at, receipt, open: false };
-  return settlement(next, 'payment', { ...stamp, reason: '' });
+  const orders = due.map((order): Order => {
+    const receipt: Receipt = {
+      ...stamp,
+      number: referenceOf(order),
+      paymentId: id,
+      paymentNumber: payment.number,
+      methods: methodsOf(payment),
+      issuer,
+      voided: null,
+    };
+    return { ...order, paymentStatus: 'paid', paymentRef, paidAt: stamp.at, receipt, open: false };
+  });
+  const bookings = orders.map((order) => ({
+    order,
+    entries: paymentEntries(order, { payment, orders }, { ...stamp, reason }),
+  }));
+  return { payment, bookings };
 }
 
 /** The status stays, and no stock or history changes: the sake was poured. */
-export function writtenOff(order: Order, writeOff: Adjustment): Settlement {
+export function writtenOff(order: Order, writeOff: Adjustment): Booking {
   checkOpen(order);
   if (!canWriteOff(order)) refuse('order_not_ready');
-  return settlement({ ...order, writeOff, open: false }, 'write_off', writeOff);
+  return {
+    order: { ...order, writeOff, open: false },
+    entries: [entryFor(order, 'write_off', order, writeOff)],
+  };
 }
 
-export function refunded(order: Order, refund: Adjustment): Settlement {
+/** Takes one of the bill's orders. Its money goes back by the methods that it came by. */
+export function refunded(order: Order, bill: Bill, refund: NonNullable<Order['refund']>): Booking {
   if (order.paymentStatus !== 'paid') refuse('order_not_paid');
-  return settlement({ ...order, paymentStatus: 'refunded', refund }, 'refund', refund);
+  return {
+    order: { ...order, paymentStatus: 'refunded', refund },
+    entries: paymentEntries(order, bill, refund).map((entry) => ({
+      ...entry,
+      ...negated(entry),
+      kind: 'refund',
+    })),
+  };
 }

@@ -1,3 +1,4 @@
+import { groupsOf } from '../lists';
 import type { Order } from '../orders/records';
 import { holderIdOf, tabOf, type Tab } from '../orders/tab';
 import type { Instant } from '../time';
@@ -54,3 +55,9 @@ export function partiesOf(
   }
   return { present, gone, freeSeats: seats.filter((seat) => !present.some((party) => party.seat === seat)) };
 }
+
+export type Table = [Party, ...Party[]];
+
+/** Parties that share a seat now. Anyone who has none, or has left, is a table alone. */
+export const tablesOf = (parties: readonly Party[]): Table[] =>
+  groupsOf(parties, (party) => party.visit?.seat ?? party);

@@ -14,6 +14,7 @@ import MyTasteScreen from '../screens/MyTasteScreen';
 import NoticeScreen from '../screens/NoticeScreen';
 import OrdersScreen from '../screens/OrdersScreen';
 import OrderStatusScreen from '../screens/OrderStatusScreen';
+import PaymentReceiptScreen from '../screens/PaymentReceiptScreen';
 import RateScreen from '../screens/RateScreen';
 import ReceiptScreen from '../screens/ReceiptScreen';
 import ReviewerScreen from '../screens/ReviewerScreen';
@@ -38,6 +39,7 @@ export const memberScreens = (
     <Stack.Screen name="Tonight" component={TonightScreen} />
     <Stack.Screen name="Orders" component={OrdersScreen} />
     <Stack.Screen name="Receipt" component={ReceiptScreen} />
+    <Stack.Screen name="PaymentReceipt" component={PaymentReceiptScreen} />
     <Stack.Screen name="Scan" component={ScanScreen} />
     <Stack.Screen name="BottleLink" component={BottleLinkScreen} />
     <Stack.Screen name="SakeDetail" component={SakeDetailScreen} />

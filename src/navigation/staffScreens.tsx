@@ -16,6 +16,7 @@ import PasscodeScreen from '../screens/staff/PasscodeScreen';
 import ReadingsScreen from '../screens/staff/ReadingsScreen';
 import SakeEditorScreen from '../screens/staff/SakeEditorScreen';
 import SakesScreen from '../screens/staff/SakesScreen';
+import SalesScreen from '../screens/staff/SalesScreen';
 import SeatsScreen from '../screens/staff/SeatsScreen';
 import StaffAccountsScreen from '../screens/staff/StaffAccountsScreen';
 import StockScreen from '../screens/staff/StockScreen';
@@ -35,6 +36,7 @@ export const staffScreens = (
     <Stack.Screen name="Passcode" component={PasscodeScreen} />
     <Stack.Screen name="Closing" component={ClosingScreen} />
     <Stack.Screen name="DayOrders" component={DayOrdersScreen} />
+    <Stack.Screen name="Sales" component={SalesScreen} />
     <Stack.Screen name="Sakes" component={SakesScreen} />
     <Stack.Screen name="SakeEditor" component={SakeEditorScreen} />
     <Stack.Screen name="Breweries" component={BreweriesScreen} />

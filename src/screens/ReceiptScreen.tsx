@@ -1,18 +1,24 @@
 import { useTranslation } from 'react-i18next';
+import { latestReceipt } from '../../domain/till/corrections';
 import { Button, EmptyState, Screen, TopBar } from '../components/common';
 import { MissingOrder } from '../components/orders/MissingOrder';
 import { ReceiptView } from '../components/till/ReceiptView';
 import { ShareReceiptButton } from '../components/till/ShareReceiptButton';
+import { useLocale } from '../i18n';
 import { useAppSelector } from '../store/hooks';
 import { selectOrder } from '../store/orders/ownOrders';
 import type { ScreenProps } from '../types/routes';
+import { describeReceipt } from '../utils/receiptText';
 
 export default function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
   const { t } = useTranslation();
+  const locale = useLocale();
   const order = useAppSelector((state) => selectOrder(state, route.params.orderId));
   if (!order) return <MissingOrder />;
 
   const { receipt } = order;
+  const latest = latestReceipt(order);
+  const words = latest && describeReceipt(order, latest, t, locale);
   const orderLink = (
     <Button
       kind={receipt ? 'plain' : 'primary'}
@@ -26,11 +32,19 @@ export default function ReceiptScreen({ navigation, route }: ScreenProps<'Receip
       padding="lg"
       gap="sm"
       header={<TopBar title={t('till.receipt.title')} />}
-      footer={receipt && <ShareReceiptButton order={order} receipt={receipt} />}
+      footer={receipt && words && <ShareReceiptButton words={words} />}
     >
-      {receipt ? (
+      {words ? (
         <>
-          <ReceiptView order={order} receipt={receipt} />
+          <ReceiptView words={words} />
+          {receipt && (
+            <Button
+              kind="secondary"
+              icon="receipt-outline"
+              label={t('till.receipt.whole')}
+              onPress={() => navigation.navigate('PaymentReceipt', { paymentId: receipt.paymentId })}
+            />
+          )}
           {orderLink}
         </>
       ) : (

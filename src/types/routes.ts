@@ -28,6 +28,7 @@ export type Routes = {
   Tonight: undefined;
   Orders: undefined;
   Receipt: { orderId: string };
+  PaymentReceipt: { paymentId: string };
   Scan: undefined;
   BottleLink: { qrToken: string };
   SakeDetail: { sakeId: string };
@@ -57,6 +58,7 @@ export type Routes = {
   Passcode: undefined;
   Closing: undefined;
   DayOrders: { businessDay: string };
+  Sales: undefined;
   Sakes: undefined;
   SakeEditor: { sakeId?: string } | undefined;
   Breweries: undefined;

@@ -29,6 +29,13 @@ export function formatDateWithWeekday(date: PlainDate, locale: Locale): string {
     : `${weekday} ${formatDate(date, locale)}`;
 }
 
+/** With no year, for a chart. */
+export function formatShortDate(date: PlainDate, locale: Locale): string {
+  const [, month = 1, day] = date.split('-').map(Number);
+  const weekday = WEEKDAYS[locale][weekdayOf(date)];
+  return locale === 'ja' ? `${month}/${day}（${weekday}）` : `${weekday} ${day} ${MONTHS[month - 1]}`;
+}
+
 export const formatDateTime = (instant: Instant, locale: Locale): string =>
   `${formatDate(japanDate(instant), locale)} ${japanTime(instant)}`;
 

@@ -1,10 +1,8 @@
 import type { TFunction } from 'i18next';
 import type { Locale } from '../../domain/language';
-import type { Order } from '../../domain/orders/records';
-import type { Receipt } from '../../domain/till/records';
 import { html, printablePage } from './html';
-import { describeLine, describeTotals, type Fact } from './orderText';
-import { describeReceipt } from './receiptText';
+import type { Fact } from './orderText';
+import type { ReceiptWords } from './receiptText';
 
 const css = `
   @page { margin: 16mm 0; }
@@ -12,6 +10,7 @@ const css = `
   header, .thanks { text-align: center; }
   h1 { font-size: 22pt; letter-spacing: 0.2em; text-indent: 0.2em; }
   h2 { font-size: 13pt; }
+  .addressee { margin-top: 8mm; border-bottom: 0.5pt solid; font-size: 15pt; }
   .amount { display: flex; align-items: center; gap: 4mm; margin: 8mm 0 4mm; }
   .amount > strong { flex: 1; font-size: 28pt; }
   .stamp { padding: 1mm 3mm; border: 2pt solid; border-radius: 2mm; font-size: 8pt; line-height: 1.3; text-align: center; transform: rotate(-6deg); }
@@ -27,23 +26,23 @@ const css = `
 
 const row = ({ label, value }: Fact) => html`<p class="row"><span>${label}</span> <span>${value}</span></p>`;
 
-export function receiptHtml(order: Order, receipt: Receipt, t: TFunction, locale: Locale): string {
-  const words = describeReceipt(order, receipt, t, locale);
-  const { before, total, after } = describeTotals(order, t);
-  const stamps = [words.paidStamp, words.refundStamp].map(
+export function receiptHtml(words: ReceiptWords, t: TFunction, locale: Locale): string {
+  const { before, total, after } = words.totals;
+  const stamps = [words.paidStamp, words.voidStamp, words.refundStamp].map(
     (stamp) => stamp && html`<p class="stamp"><strong>${stamp.label}</strong>${stamp.date}</p>`,
   );
-  const lines = order.lines.map((line) => {
-    const { name, serving, amount } = describeLine(line, t, locale);
-    return html`<p class="row">
-      <span>${name}<small>${serving}</small></span> <span>${amount}</span>
-    </p>`;
-  });
+  const lines = words.lines.map(
+    ({ name, serving, amount }) =>
+      html`<p class="row">
+        <span>${name}<small>${serving}</small></span> <span>${amount}</span>
+      </p>`,
+  );
   const body = html`<main>
     <header>
       <h1>${t('till.receipt.title')}</h1>
       <p>${words.kind}</p>
     </header>
+    ${words.addressee && html`<p class="addressee">${words.addressee}</p>`}
     <div class="amount"><strong>${total.value}</strong>${stamps}</div>
     <section>${words.facts.map(row)}</section>
     <section>${lines}</section>
@@ -58,5 +57,5 @@ export function receiptHtml(order: Order, receipt: Receipt, t: TFunction, locale
       ${words.issuerDetails.map((detail) => html`<p>${detail}</p>`)}
     </footer>
   </main>`;
-  return printablePage({ locale, title: `${t('till.receipt.title')} ${receipt.number}`, css, body });
+  return printablePage({ locale, title: `${t('till.receipt.title')} ${words.number}`, css, body });
 }

@@ -21,6 +21,16 @@ export async function takePayment(page: Page, number: number, method: Method = '
   await confirmPayment(page, method);
 }
 
+/** On a day's Orders & Receipts. */
+export const openOrder = (page: Page, number: number) =>
+  page.getByRole('button', { name: `No. ${number} ·` }).click();
+
+/** In a paid order's sheet. */
+export async function openCorrection(page: Page, name: string) {
+  await button(page, 'Correct').click();
+  await button(page, name).click();
+}
+
 export async function settleTab(page: Page, seat: string, method: Method) {
   await showScreen(page, '/staff/seats');
   await button(partyAt(page, seat), 'Settle tab').click();

@@ -40,7 +40,8 @@ test('a tab follows its guest to another seat, and stays in sight after the visi
 
   await settleTab(page, 'Table A', 'E-money');
   await expect(partyAt(page, 'Table A')).toBeHidden();
-  for (const { id } of orders) expect((await bar.db.get('orders', id))?.receipt?.method).toBe('e_money');
+  for (const { id } of orders)
+    expect((await bar.db.get('orders', id))?.receipt?.methods).toEqual(['e_money']);
 });
 
 test('a guest who checks in again has one tab, the same as on their own phone', async ({ bar, open }) => {

@@ -84,13 +84,17 @@ test('the board says when it has stopped being live', () => {
   expect(screen.getByText('Not live')).toBeOnTheScreen();
 });
 
-test('the sum being paid does not move when another glass is served, and the change is worked out', () => {
+test('the sum being paid follows another glass being served, and cash that is short is not recorded', () => {
   const first = served(placedOrder());
   const store = showBoard({ ...first, paymentStatus: 'failed', counterRequestedAt: FRIDAY_EVENING });
   expect(screen.getByLabelText('Order 1')).toHaveTextContent(/Payment failed.*Paying at counter/);
   press('Take payment');
   act(() => deliver(store, boardOf(first, served(placedOrder({ number: 2 })))));
-  fireEvent.changeText(screen.getByLabelText('Amount received'), '１０００');
-  expect(screen.getByRole('button', { name: /Record payment/ })).toHaveTextContent(/¥880$/);
-  expect(screen.getByText('¥120')).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('radio', { name: 'Cash' }));
+  fireEvent.changeText(screen.getByLabelText('Amount received'), '500');
+  expect(screen.getByRole('button', { name: /Record payment/ })).toBeDisabled();
+  fireEvent.changeText(screen.getByLabelText('Amount received'), '２０００');
+  expect(screen.getByRole('button', { name: /Record payment/ })).toBeEnabled();
+  expect(screen.getByRole('button', { name: /Record payment/ })).toHaveTextContent(/¥1,760$/);
+  expect(screen.getByText('¥240')).toBeOnTheScreen();
 });

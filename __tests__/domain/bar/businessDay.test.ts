@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { businessDayOf, visitEndFor } from '../../../domain/bar/businessDay';
 import { settingsForm } from '../../../domain/bar/forms';
 import { DEFAULT_SETTINGS } from '../../../domain/bar/records';
-import { DAY, japanDate, japanInstant, japanTime, MINUTE } from '../../../domain/time';
+import { addDays, DAY, japanDate, japanInstant, japanTime, MINUTE } from '../../../domain/time';
 
 fc.configureGlobal({ seed: 500 });
 
@@ -29,13 +29,27 @@ test('Japan time agrees with the time-zone database', () => {
   );
 });
 
-test('a business day is the 24 hours from its cut-off', () => {
+test('a business day is the 24 hours from one cut-off to the next', () => {
   fc.assert(
-    fc.property(instants, settings, (now, bar) => {
-      const elapsed = now - japanInstant(businessDayOf(now, bar), bar.dayCutOff);
-      expect(elapsed).toBeGreaterThanOrEqual(0);
-      expect(elapsed).toBeLessThan(DAY);
+    fc.property(instants, settings, fc.nat(DAY - 1), (now, bar, elapsed) => {
+      const cutOff = japanInstant(japanDate(now), bar.dayCutOff);
+      expect(businessDayOf(cutOff + elapsed, bar)).toBe(addDays(businessDayOf(cutOff - 1, bar), 1));
     }),
+  );
+});
+
+const everyDay = (opens: string, closes: string) => Array(7).fill({ opens, closes });
+
+test('an evening belongs to its own date, wherever outside the hours the cut-off falls', () => {
+  const weeklyHours = everyDay('17:00', '23:00');
+  const closedTimes = times.filter((time) => time <= '17:00' || time >= '23:00');
+  fc.assert(
+    fc.property(closedTimes, (dayCutOff) => {
+      expect(businessDayOf(japanInstant('2027-05-01', '19:00'), { dayCutOff, weeklyHours })).toBe(
+        '2027-05-01',
+      );
+    }),
+    { examples: [['23:30'], ['23:00'], ['17:00'], ['14:00'], ['00:00']] },
   );
 });
 
@@ -71,6 +85,10 @@ describe('the settings form', () => {
     expect(read({ dayCutOff }).dayCutOff).toBe('04:00');
   });
 
+  test('takes a cut-off at closing time', () => {
+    expect(read({ dayCutOff: '2', weeklyHours: everyDay('18:00', '02:00') }).dayCutOff).toBe('02:00');
+  });
+
   test('tidies a registration number, and takes a blank for none', () => {
     expect(read({ registrationNumber: 'ｔ１-2345-6789-0123' }).registrationNumber).toBe('T1234567890123');
     expect(read({ registrationNumber: ' ' }).registrationNumber).toBeNull();
@@ -79,6 +97,8 @@ describe('the settings form', () => {
   test.each([
     [{ registrationNumber: 'T123' }, 'registrationNumber'],
     [{ seats: ['A', 'A '] }, 'repeatedSeat'],
+    [{ dayCutOff: '22:00', weeklyHours: everyDay('17:00', '23:00') }, 'cutOffWhileOpen'],
+    [{ dayCutOff: '00:00', weeklyHours: everyDay('18:00', '26:00') }, 'cutOffWhileOpen'],
     [{ dayCutOff: '5:60' }, 'notTime'],
   ])('refuses %j', (fields, problem) => {
     expect(() => read(fields)).toThrow(problem);

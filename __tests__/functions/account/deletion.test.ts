@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { openBar, signIn, type Bar, type Member } from '../../../dev/harness';
+import { readDay, refundOf } from '../../../dev/harness/till';
 import { HOUR } from '../../../domain/time';
 import { deleteAccount } from '../../../functions/src/account/deletion';
 import { createProfile } from '../../../functions/src/account/profile';
@@ -74,7 +75,7 @@ function deleteWithin(commits: number, { userId }: { userId: string }): Promise<
 describe('after a deletion', () => {
   let gone: Awaited<ReturnType<typeof regular>>;
   let tracesBefore: string[];
-  const dayReport = () => admin.ok('dayReport', { businessDay: gone.evening.businessDay });
+  const dayReport = () => readDay(admin, gone.evening.businessDay);
   let reportBefore: Awaited<ReturnType<typeof dayReport>>['report'];
 
   beforeAll(async () => {
@@ -86,7 +87,7 @@ describe('after a deletion', () => {
 
   test('the id, name and address are in no collection and not in Auth', async () => {
     const used =
-      'auth checkInLocks deviceTokens journals kanpais lists notebooks orders passcode passkeys ratings reports reviewPacks reviewers reviews tillEntries users visits';
+      'auth checkInLocks deviceTokens journals kanpais lists notebooks orders passcode passkeys ratings reports reviewPacks reviewers reviews till users visits';
     expect(tracesBefore).toEqual(expect.arrayContaining(used.split(' ')));
     expect(await gone.traces()).toEqual([]);
   });
@@ -121,7 +122,7 @@ describe('after a deletion', () => {
 
   test('staff can open, refund and export the guest’s order, with no name', async () => {
     const { paid, businessDay } = gone.evening;
-    await admin.ok('refund', { orderId: paid, reason: 'Poured the wrong sake' });
+    await admin.ok('refund', refundOf({ id: paid }));
     const order = (await dayReport()).orders.find(({ id }) => id === paid)!;
     expect(order).toMatchObject({ paymentStatus: 'refunded', userId: null, guestName: null });
     const { base64 } = await admin.ok('monthReport', { month: businessDay.slice(0, 7), locale: 'en' });

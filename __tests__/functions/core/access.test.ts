@@ -12,6 +12,7 @@ const FOR_SIGNED_IN = names('createProfile resumeAccount abandonSignUp deleteAcc
 const FOR_GUESTS = names(`
   renameProfile beginAddingPasskey finishAddingPasskey listPasskeys removePasskey poll
   checkIn chooseSeat checkOut callStaff withdrawCall placeOrder cancelOrder paymentOptions pay payAtCounter
+  paymentReceipt addressReceipt
   logScan saveRating deleteRating sakeReviews communityFeed followedReviews followedStars
   reviewer saveLine checkWording setKanpai reportReview`);
 const FOR_STAFF = names(`
@@ -19,9 +20,10 @@ const FOR_STAFF = names(`
   reviewsToModerate setReviewHidden filteredWords setWordFiltered publishNotice withdrawNotice
   saveFlight saveItem setWareOnMenu deleteWare saveCategory deleteCategory
   adjustStock setStockUnit setOnMenu pauseOrdering setPasscode answerCall moveGuest endVisit
-  placeWalkInOrder advanceOrder recordPayment writeOff dayReport monthReport`);
+  placeWalkInOrder advanceOrder recordPayment writeOff
+  cutLine setComp setDiscount correctPayment voidPayment reinstateOrder dayBooks closeDay salesReport monthReport`);
 const FOR_ADMINS = names(
-  'listStaff findPeople setRole saveSettings saveCover switchPricing saveBadge refund',
+  'listStaff findPeople setRole saveSettings saveCover switchPricing saveBadge refund resolveCharge reopenDay',
 );
 
 const LEVELS = [FOR_ANYONE, FOR_SIGNED_IN, FOR_GUESTS, FOR_STAFF, FOR_ADMINS];

@@ -1,5 +1,6 @@
 import { openBar, type Bar } from '../../../dev/harness';
 import { paymentFor, place, serve, verdictOf } from '../../../dev/harness/service';
+import { refundOf } from '../../../dev/harness/till';
 import { LOCALES } from '../../../domain/language';
 import { byId } from '../../../domain/lists';
 import { japanInstant, MINUTE } from '../../../domain/time';
@@ -179,9 +180,12 @@ describe('a night stored by 1.0.0, once upgraded, carries on:', () => {
 
     await haru.ok('advanceOrder', { orderId: PREPARING.id, to: 'ready' });
     for (const { id } of [READY, PREPARING]) await haru.ok('advanceOrder', { orderId: id, to: 'served' });
-    await haru.ok('recordPayment', paymentFor([...UNPAID, READY, PREPARING]));
+    const stored = byId(await bothDaysOrders());
+    await haru.ok('recordPayment', paymentFor([...UNPAID, READY, PREPARING].map(({ id }) => stored[id]!)));
     bar.setGateway('approve');
-    expect(verdictOf(await haru.call('recordPayment', paymentFor([CHARGING])))).toBe('already_paid');
+    expect(verdictOf(await haru.call('recordPayment', paymentFor([stored[CHARGING.id]!])))).toBe(
+      'already_paid',
+    );
 
     expect(await openOrderIds(haru)).toEqual([]);
     const cashJpy = 610 + 825 + 759 + 1099 + 1540 + 825 + 4147;
@@ -193,18 +197,36 @@ describe('a night stored by 1.0.0, once upgraded, carries on:', () => {
     });
     expect(await closingView(okami, FRIDAY)).toMatchObject({
       net: recorded.closings[0]!.net,
-      unpaid: { count: 0 },
+      unpaid: recorded.closings[0]!.unpaid,
+      settledLater: { count: 2, totalJpy: 1760 + 610 },
     });
   });
 
   test('one of three orders paid together on Friday is refunded from Saturday’s takings', async () => {
     const { okami } = people;
-    await okami.ok('refund', { orderId: recordedOrder(FRIDAY, 4).id, reason: 'Charged in error' });
+    await okami.ok('refund', refundOf(recordedOrder(FRIDAY, 4)));
     const [friday, saturday] = recorded.closings;
     expect(await closingView(okami, FRIDAY)).toMatchObject({ net: friday!.net });
     expect(await closingView(okami, SATURDAY)).toMatchObject({
       net: { totalJpy: saturday!.net.totalJpy - 1969, taxJpy: saturday!.net.taxJpy - 179 },
       cashExpectedJpy: saturday!.cashExpectedJpy,
+    });
+  });
+
+  test('three orders paid together on Friday have one receipt, and their method can be corrected', async () => {
+    const { aoi, okami } = people;
+    const together = (await ordersOn(okami, FRIDAY)).filter(({ number }) => [1, 4, 13].includes(number));
+    const { paymentId } = together[0]!.receipt!;
+    const { payment } = await aoi.ok('paymentReceipt', { paymentId });
+    expect([...payment.orderIds].sort()).toEqual(together.map(({ id }) => id).sort());
+    expect(payment.tenders).toEqual([{ method: 'card_terminal', amountJpy: 880 + 1969 + 770 }]);
+
+    const { tenders } = paymentFor(together);
+    await okami.ok('correctPayment', { paymentId, revision: 0, tenders, reason: 'It was cash' });
+    const saturday = recorded.closings[1]!;
+    expect(await closingView(okami, SATURDAY)).toMatchObject({
+      net: saturday.net,
+      cashExpectedJpy: saturday.cashExpectedJpy + 3619,
     });
   });
 

@@ -110,7 +110,7 @@ test('a spilt Ready order is written off once: it keeps its status, and stock an
   expect(await stored()).toMatchObject({
     status: 'ready',
     open: false,
-    writeOff: { reason: 'Spilt', by: staff.userId },
+    writeOff: { reason: 'Spilt', by: 1 },
   });
   expect(await advance('served')).toBe('order_written_off');
   expect([await servingsLeft(bar, item), await history()]).toEqual([8, []]);

@@ -1,10 +1,15 @@
 import Papa from 'papaparse';
 import { openBar, type Bar, type Member } from '../../../dev/harness';
-import { paymentFor, place, serve, servingsLeft } from '../../../dev/harness/service';
+import { paymentFor, place, serve, servingsLeft, verdictOf } from '../../../dev/harness/service';
+import { readDay, refundOf } from '../../../dev/harness/till';
 import type { Locale } from '../../../domain/language';
+import { openOrders } from '../../../domain/orders/queries';
+import { dayOf, withChanges } from '../../../domain/till/books';
 import { HOUR, japanInstant } from '../../../domain/time';
+import { partiesOf } from '../../../domain/visits/parties';
 import { forgetInOrders } from '../../../functions/src/orders/forget';
 import { renameInOrders } from '../../../functions/src/orders/rename';
+import { forgetInTill } from '../../../functions/src/till/forget';
 import { forgetInVisits } from '../../../functions/src/visits/forget';
 
 let bar: Bar;
@@ -41,25 +46,25 @@ describe('a night across the end of a month', () => {
     await admin.ok('writeOff', { orderId: spilt.id, reason: '=1+1\n"spilt", sorry' });
     at('2027-02-01', '18:00');
     await admin.ok('recordPayment', paymentFor([pair]));
-    await admin.ok('refund', { orderId: a.id, reason: 'Corked' });
+    await admin.ok('refund', refundOf(a));
   });
 
-  test('is reported on the day that it began', async () => {
-    const { report, staffNames } = await admin.ok('dayReport', { businessDay: '2027-01-31' });
+  test('is reported on the day that it began, as it stood at the cut-off', async () => {
+    const { report, settledLater } = await readDay(admin, '2027-01-31');
     expect(report).toMatchObject({
       takings: { count: 3, taxJpy: 256, totalJpy: 2821 },
       cashExpectedJpy: 1879,
       refunds: { count: 0 },
       writeOffs: { count: 1, totalJpy: 1100 },
-      unpaid: { count: 1, totalJpy: 550 },
+      unpaid: { count: 2, totalJpy: 233 + 550 },
     });
     expect(report.byMethod).toContainEqual({ method: 'card_terminal', count: 1, taxJpy: 86, totalJpy: 942 });
-    expect(staffNames).toEqual({ [admin.userId]: '=Okami' });
+    expect(settledLater).toMatchObject({ count: 1, totalJpy: 233 });
   });
 
   test('leaves a late payment and a refund to the day that the money moved, whatever the cut-off becomes', async () => {
     await bar.setSettings({ dayCutOff: '00:00' });
-    const day = await admin.ok('dayReport', { businessDay: '2027-02-01' });
+    const day = await readDay(admin, '2027-02-01');
     expect(day.report).toMatchObject({
       takings: { totalJpy: 233 },
       refunds: { totalJpy: -939 },
@@ -81,8 +86,8 @@ describe('a night across the end of a month', () => {
       'Write-off 20270131-005 0 0 1100',
     ]);
     expect(await summary('2027-02')).toEqual([
-      'Refund 20270131-001 -85 -939 0',
       'Payment 20270131-004 21 233 0',
+      'Refund 20270131-001 -85 -939 0',
     ]);
   });
 
@@ -99,10 +104,11 @@ describe('a forgotten account', () => {
   async function forget({ userId }: Member): Promise<void> {
     await forgetInOrders({ db: bar.db, clock: bar.now }, userId);
     await forgetInVisits(bar, userId);
+    await forgetInTill(bar, userId);
   }
 
   async function everythingStored(): Promise<string> {
-    const names = ['orders', 'tillEntries', 'visits', 'checkInLocks', 'passcode'];
+    const names = ['orders', 'till', 'tillEntries', 'payments', 'visits', 'checkInLocks', 'passcode'];
     const found = await Promise.all(names.map((name) => bar.firestore.collection(name).get()));
     return JSON.stringify(found.flatMap(({ docs }) => docs.map((doc) => [doc.id, doc.data()])));
   }
@@ -115,25 +121,45 @@ describe('a forgotten account', () => {
     ]);
     await bar.seat(guest, 'Table 2');
     const [paid, due] = [await drink(guest, 800), await drink(guest, 600), await place(guest, item)];
-    await admin.ok('recordPayment', paymentFor([paid]));
+    const payment = await admin.ok('recordPayment', paymentFor([paid]));
+    await guest.ok('addressReceipt', { paymentId: payment.id, addressee: 'Tsubaki' });
     await guest.call('checkIn', { code: '000000' });
     await Promise.all([forget(guest), forget(guest)]);
 
-    expect((await admin.ok('dayReport', { businessDay: '2027-03-05' })).orders).toMatchObject([
+    expect((await readDay(admin, '2027-03-05')).orders).toMatchObject([
       { number: 3, status: 'cancelled' },
       { number: 2, open: true, seat: 'Table 2', guestName: null },
       { number: 1, paymentStatus: 'paid', guestName: null },
     ]);
     expect(await servingsLeft(bar, item)).toBe(10);
-    await admin.ok('refund', { orderId: paid.id, reason: 'Asked' });
+    await admin.ok('refund', refundOf(paid));
     await admin.ok('recordPayment', paymentFor([due]));
     expect((await rowsOf('2027-03')).map((row) => row.Total)).toEqual(['880', '-880', '660']);
     expect(await everythingStored()).not.toMatch(new RegExp(`Tsubaki|${guest.userId}`));
   });
 
-  test('of staff leaves their payments, write-offs and passcode unsigned', async () => {
+  test('with two unpaid visits leaves one tab', async () => {
+    const guest = await bar.member();
+    for (const [date, seat] of [
+      ['2027-03-12', 'Table 7'],
+      ['2027-03-19', 'Table 8'],
+    ] as const) {
+      at(date, '19:00');
+      await bar.seat(guest, seat);
+      await drink(guest, 800);
+    }
+    await forget(guest);
+    const open = (await bar.db.list(openOrders({ open: true }))).filter(
+      ({ businessDay }) => businessDay >= '2027-03-12',
+    );
+    expect(partiesOf([], open, [], bar.now()).gone).toMatchObject([
+      { seat: 'Table 8', tab: { dueJpy: 1760 } },
+    ]);
+  });
+
+  test('of staff keeps its number on its entries, and a new name changes none of them', async () => {
     at('2027-04-02', '19:00');
-    const [guest, staff] = await Promise.all([bar.member(), bar.member('staff')]);
+    const [guest, staff] = await Promise.all([bar.member(), bar.member('staff', { displayName: 'Haru' })]);
     await bar.seat(guest);
     await staff.ok('setPasscode', {
       passcodeId: 'april',
@@ -142,11 +168,130 @@ describe('a forgotten account', () => {
       validTo: bar.now() + HOUR,
     });
     await staff.ok('recordPayment', paymentFor([await drink(guest, 800)]));
+    await staff.ok('renameProfile', { displayName: 'Mio' });
+    at('2027-04-02', '19:30');
     await staff.ok('writeOff', { orderId: (await drink(guest, 800)).id, reason: 'Spilt' });
-    await forget(staff);
+    const signatures = async () =>
+      (await rowsOf('2027-04')).map((row) => `${row['Recorded by']} ${row['Staff no.']}`);
+    expect(await signatures()).toEqual(['Haru 2', 'Mio 2']);
 
+    await forget(staff);
     expect(await everythingStored()).not.toContain(staff.userId);
-    expect((await rowsOf('2027-04')).map((row) => row['Recorded by'])).toEqual(['', '']);
+    expect(await signatures()).toEqual(['#2 2', '#2 2']);
+  });
+});
+
+describe('closing the day', () => {
+  let guest: Member;
+  let staff: Member;
+  const count = (businessDay: string, cashExpectedJpy: number, countedJpy = 30_000 + cashExpectedJpy) => ({
+    businessDay,
+    cashExpectedJpy,
+    floatJpy: 30_000,
+    countedJpy,
+    note: '',
+  });
+  const takeCash = async (priceJpy: number) =>
+    staff.ok('recordPayment', paymentFor([await drink(guest, priceJpy)]));
+
+  async function openOn(date: string) {
+    at(date, '19:00');
+    await bar.seat(guest);
+    await takeCash(800);
+  }
+
+  beforeAll(async () => {
+    [guest, staff] = await Promise.all([bar.member(), bar.member('staff')]);
+    await bar.setSettings({
+      dayCutOff: '23:30',
+      weeklyHours: Array(7).fill({ opens: '17:00', closes: '23:00' }),
+    });
+  });
+
+  test('freezes its figures, and later money counts on the next day', async () => {
+    await openOn('2027-05-01');
+    const late = await drink(guest, 500);
+    expect(verdictOf(await staff.call('closeDay', count('2027-05-01', 0)))).toBe('cash_changed');
+    expect(verdictOf(await staff.call('closeDay', count('2027-05-02', 0)))).toBe('invalid_input');
+    await staff.ok('closeDay', count('2027-05-01', 880));
+    const { report } = await readDay(staff, '2027-05-01');
+
+    at('2027-05-01', '19:30');
+    await staff.ok('setDiscount', { orderIds: [late.id], discountJpy: 50, reason: 'Rounded' });
+    await staff.ok('recordPayment', paymentFor([{ ...late, totalJpy: 500 }]));
+    await drink(guest, 100);
+    expect(await readDay(staff, '2027-05-01')).toMatchObject({
+      report,
+      settledLater: { count: 1, totalJpy: 500 },
+      orderedLater: { count: 1, totalJpy: 110 },
+    });
+    expect(
+      (await rowsOf('2027-05')).map((row) =>
+        [row['Business day'], row.Type, row.Number, row.Total, row['Given away']].join(' '),
+      ),
+    ).toEqual([
+      '2027-05-01 Payment 20270501-001 880 0',
+      '2027-05-02 Discount 20270501-002 0 50',
+      '2027-05-02 Payment 20270501-002 500 0',
+    ]);
+    expect(verdictOf(await admin.call('reopenDay', { businessDay: '2027-05-01' }))).toBe(
+      'too_late_to_reopen',
+    );
+  });
+
+  test('keeps every count of the drawer, and lets only its counter or an admin add one', async () => {
+    await openOn('2027-05-04');
+    for (const countedJpy of [30_000, 30_000, 30_880])
+      await staff.ok('closeDay', count('2027-05-04', 880, countedJpy));
+    const colleague = await bar.member('staff');
+    expect(verdictOf(await colleague.call('closeDay', count('2027-05-04', 880, 1)))).toBe('already_closed');
+    expect((await readDay(staff, '2027-05-04')).summary?.counts).toMatchObject([
+      { countedJpy: 30_000 },
+      { countedJpy: 30_880 },
+    ]);
+  });
+
+  test('too early is undone by an admin', async () => {
+    await openOn('2027-05-06');
+    await staff.ok('closeDay', count('2027-05-06', 880));
+    await admin.ok('reopenDay', { businessDay: '2027-05-06' });
+    await takeCash(100);
+    expect(await readDay(staff, '2027-05-06')).toMatchObject({
+      summary: null,
+      report: { cashExpectedJpy: 990 },
+    });
+  });
+
+  test('or leaving it to the cut-off gives Sales a summary that needs no orders', async () => {
+    at('2027-05-08', '19:00');
+    const week = await staff.ok('salesReport', { days: 7 });
+    expect(week.map(({ businessDay, net }) => `${businessDay.slice(8)}:${net.totalJpy}`)).toEqual([
+      '01:880',
+      '02:500',
+      '03:0',
+      '04:880',
+      '05:0',
+      '06:990',
+      '07:0',
+    ]);
+    await bar.firestore.recursiveDelete(bar.firestore.collection('orders'));
+    expect(await staff.ok('salesReport', { days: 7 })).toEqual(week);
+  });
+
+  test('is counted against books that a phone keeps current from their changes alone', async () => {
+    await openOn('2027-05-10');
+    const [, last] = [await takeCash(100), await drink(guest, 200)];
+    const held = await staff.ok('dayBooks', { businessDay: '2027-05-10', cursor: null });
+    const first = held.orders.find(({ number }) => number === 1)!;
+    await admin.ok('refund', refundOf(first));
+
+    const changes = await staff.ok('dayBooks', { businessDay: '2027-05-10', cursor: held.cursor });
+    // The commit that the cursor stands on may come once more.
+    expect(changes.orders.filter(({ id }) => id !== last.id)).toMatchObject([{ id: first.id }]);
+    expect(dayOf(withChanges(held, changes))).toMatchObject({
+      entries: (await readDay(staff, '2027-05-10')).entries,
+      report: { net: { totalJpy: 110 }, refunds: { totalJpy: -880 } },
+    });
   });
 });
 

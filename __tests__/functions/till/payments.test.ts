@@ -1,5 +1,6 @@
 import { openBar, type Bar, type Member } from '../../../dev/harness';
 import { paymentFor, place, serve, servingsLeft, verdictOf } from '../../../dev/harness/service';
+import { refundOf } from '../../../dev/harness/till';
 import type { MenuItem } from '../../../domain/menu/records';
 import type { Order } from '../../../domain/orders/records';
 import { DAY, japanInstant } from '../../../domain/time';
@@ -14,11 +15,11 @@ let item: MenuItem;
 let order: Order;
 
 const stored = async ({ id } = order) => (await bar.db.get('orders', id))!;
-const refund = (by: Member) => by.call('refund', { orderId: order.id, reason: 'Wrong sake' }).then(verdictOf);
+const refund = (by: Member, request = refundOf(order)) => by.call('refund', request).then(verdictOf);
 
 beforeAll(async () => {
   bar = await openBar();
-  [staff, admin] = await Promise.all([bar.member('staff'), bar.member('admin')]);
+  [staff, admin] = await Promise.all([bar.member('staff'), bar.member('admin', { displayName: 'Okami' })]);
 });
 beforeEach(async () => {
   bar.setGateway('none');
@@ -47,7 +48,7 @@ test('a declined payment fails the order, and can be tried again', async () => {
   expect(await stored()).toMatchObject({
     paymentStatus: 'paid',
     open: false,
-    receipt: { method: 'gateway', by: null },
+    receipt: { methods: ['gateway'], by: null },
   });
 });
 
@@ -65,7 +66,7 @@ test("only the guest's own served order can be paid", async () => {
 
 test('a whole tab is settled in one step, with a frozen receipt for each order', async () => {
   const second = await serve(staff, await place(guest, item));
-  const payment = paymentFor([order, second, order], 'e_money');
+  const payment = { ...paymentFor([order, second], 'e_money'), orderIds: [order.id, second.id, order.id] };
   await staff.ok('recordPayment', payment);
 
   await bar.setSettings({ name: 'Renamed' });
@@ -74,9 +75,10 @@ test('a whole tab is settled in one step, with a frozen receipt for each order',
   for (const each of [order, second]) {
     expect((await stored(each)).receipt).toMatchObject({
       number: `20270108-${String(each.number).padStart(3, '0')}`,
-      method: 'e_money',
+      methods: ['e_money'],
+      paymentId: payment.paymentId,
       at: NOW,
-      by: staff.userId,
+      by: 1,
       issuer: { name: '升や', registrationNumber: 'T1234567890123' },
     });
   }
@@ -91,18 +93,64 @@ test('a tab with an order that is already paid is not settled at all', async () 
   expect(await stored()).toMatchObject({ paymentStatus: 'unpaid' });
 });
 
+test('a payment that is not the sum of its orders is not recorded', async () => {
+  const short = { ...paymentFor([order]), tenders: [{ method: 'cash' as const, amountJpy: 500 }] };
+  expect(verdictOf(await staff.call('recordPayment', short))).toBe('bill_changed');
+  expect(await stored()).toMatchObject({ paymentStatus: 'unpaid' });
+});
+
+test('a payment tried again by another method answers with what was recorded first', async () => {
+  const first = await staff.ok('recordPayment', paymentFor([order]));
+  expect(await staff.ok('recordPayment', { ...paymentFor([order], 'e_money'), paymentId: first.id })).toEqual(
+    first,
+  );
+});
+
+test('freeing the seat ends the visits of only those who owe nothing more', async () => {
+  const friend = await bar.member();
+  await bar.seat(friend);
+  const [drunk] = [await serve(staff, await place(friend, item)), await place(friend, item)];
+  await staff.ok('recordPayment', { ...paymentFor([order, drunk]), leaving: true });
+  const visits = await Promise.all([guest, friend].map(({ userId }) => bar.db.get('visits', userId)));
+  expect(visits).toMatchObject([{ status: 'ended' }, { status: 'active' }]);
+});
+
+test('a guest sees and addresses a payment only if all of its orders are theirs', async () => {
+  const [friend, stranger] = await Promise.all([bar.member(), bar.member()]);
+  await bar.seat(friend);
+  const [own, theirs] = [
+    await serve(staff, await place(guest, item)),
+    await serve(staff, await place(friend, item)),
+  ];
+  const alone = await staff.ok('recordPayment', paymentFor([own]));
+  const together = await staff.ok('recordPayment', paymentFor([order, theirs]));
+  const tries = async (who: Member, { id: paymentId }: { id: string }) => [
+    verdictOf(await who.call('addressReceipt', { paymentId, addressee: '山田商事' })),
+    verdictOf(await who.call('paymentReceipt', { paymentId })),
+  ];
+
+  expect(await tries(guest, together)).toEqual(['payment_shared', 'payment_shared']);
+  expect(await tries(stranger, alone)).toEqual(['not_found', 'not_found']);
+  expect([await tries(guest, alone), await tries(staff, together)].flat()).toEqual(Array(4).fill('ok'));
+  expect(await bar.db.get('payments', alone.id)).toMatchObject({ addressee: '山田商事' });
+});
+
 test('an admin refunds a paid order once, with both dates kept and no restock', async () => {
   expect(await refund(admin)).toBe('order_not_paid');
   await staff.ok('recordPayment', paymentFor([order]));
   bar.setClock(NOW + DAY);
-  expect([await refund(staff), await refund(admin)]).toEqual(['forbidden', 'ok']);
+  const request = refundOf(order, 'Wrong sake');
+  expect([await refund(staff), await refund(admin, request)]).toEqual(['forbidden', 'ok']);
   bar.setClock(NOW + 2 * DAY);
-  expect(await refund(admin)).toBe('ok');
+  expect(await refund(admin, request)).toBe('ok');
+  expect(await admin.call('refund', refundOf(order))).toMatchObject({
+    refusal: { code: 'already_refunded', details: { name: 'Okami (#2)' } },
+  });
 
   expect(await stored()).toMatchObject({
     paymentStatus: 'refunded',
     receipt: { businessDay: '2027-01-08' },
-    refund: { businessDay: '2027-01-09', by: admin.userId, reason: 'Wrong sake' },
+    refund: { businessDay: '2027-01-09', by: 2, reason: 'Wrong sake' },
   });
   expect(await servingsLeft(bar, item)).toBe(9);
   expect(verdictOf(await staff.call('recordPayment', paymentFor([order])))).toBe('already_paid');

@@ -9,6 +9,8 @@ import type { Placement } from '../../../domain/orders/operations';
 import type { Order } from '../../../domain/orders/records';
 import { grandTotalOf } from '../../../domain/orders/tab';
 import { Refused } from '../../../domain/refusal';
+import { COUNTER_METHODS } from '../../../domain/till/records';
+import { amountOf, sharesOf } from '../../../domain/till/tenders';
 import { japanInstant } from '../../../domain/time';
 import type { Services } from '../../../functions/src/core/services';
 import { menuHandlers } from '../../../functions/src/menu';
@@ -18,7 +20,7 @@ import { catchLoggedErrors, instanceOn, RecordingGateway } from '../../support/g
 
 const server = { ...menuHandlers, ...orderHandlers, ...tillHandlers };
 
-type Stage = 'placed' | 'ready' | 'served';
+type Stage = 'placed' | 'ready' | 'served' | 'paid';
 
 /** How often each happens, and the stage whose latest orders it mostly aims at, so that steps collide. */
 const KINDS = {
@@ -34,6 +36,12 @@ const KINDS = {
   tab: [2, 'served'],
   writeOff: [1, 'ready'],
   refund: [1, 'served'],
+  cut: [1, 'placed'],
+  comp: [1, 'ready'],
+  discount: [1, 'served'],
+  correct: [2, 'paid'],
+  void: [1, 'paid'],
+  reinstate: [1, 'ready'],
   restock: [2, 'placed'],
   spill: [1, 'placed'],
   toggle: [1, 'placed'],
@@ -63,24 +71,43 @@ async function openNight(bar: Bar) {
   const offers = [glasses.offer, bottle.offer];
   const items = offers.flatMap((offer) => offer.items);
   const placed = new Map<string, Order>();
-  const reached: Record<Stage, Set<string>> = { placed: new Set(), ready: new Set(), served: new Set() };
+  const reached: Record<Stage, Set<string>> = {
+    placed: new Set(),
+    ready: new Set(),
+    served: new Set(),
+    paid: new Set(),
+  };
   const edits = new Map<string, { id: string; delta: number }>();
 
-  function requestFor({ kind, pick, qty }: Step): (services: Services) => Promise<unknown> {
+  async function requestFor({ kind, pick, qty }: Step): Promise<(services: Services) => Promise<unknown>> {
     const item = nth(items, pick);
     const cart = cartOf([item, qty], nth(items, pick >> 2));
     const note = ({ order }: Placement) => {
       placed.set(order.id, order);
       reached.placed.add(order.id);
     };
-    const recent = ['unknown', ...reached[pick % 7 ? KINDS[kind][1] : 'placed']]
-      .slice(-2)
-      .map((id) => ({ id }));
-    const orderId = nth(recent, pick).id;
+    // As the staff's screen shows them when the wave begins.
+    const recent = await Promise.all(
+      ['unknown', ...reached[pick % 7 ? KINDS[kind][1] : 'placed']]
+        .slice(-2)
+        .map(async (id) => (await bar.db.get('orders', id)) ?? { id, totalJpy: 1, receipt: null }),
+    );
+    const { id: orderId, receipt } = nth(recent, pick);
     const owner = guests.find(({ userId }) => userId === placed.get(orderId)?.userId) ?? nth(guests, pick);
     const advance = (to: 'ready' | 'served') => (services: Services) =>
       server.advanceOrder({ orderId, to }, admin, services).then(() => reached[to].add(orderId));
-    const [cash, tab] = [paymentFor([{ id: orderId }]), paymentFor(recent.slice(0, 2), 'card_terminal')];
+    const record = (payment: ReturnType<typeof paymentFor>) => (services: Services) =>
+      server
+        .recordPayment(payment, admin, services)
+        .then(({ orderIds }) => orderIds.forEach((id) => reached.paid.add(id)));
+    const halves = (totalJpy: number) =>
+      sharesOf(totalJpy, [null, null]).map((amountJpy, index) => ({
+        method: nth(COUNTER_METHODS, pick + index),
+        amountJpy,
+      }));
+    const line = { orderId, lineId: `${orderId}-1`, reason: 'Asked' };
+    const mistake = { paymentId: receipt?.paymentId ?? 'unknown', reason: 'A slip' };
+    const { tenders = [], revision = 0 } = (await bar.db.get('payments', mistake.paymentId)) ?? {};
 
     const editId = randomUUID();
     const adjust = (servings: number) => async (services: Services) => {
@@ -100,10 +127,18 @@ async function openNight(bar: Bar) {
       staffCancel: (on) => server.cancelOrder({ orderId, reason: 'Corked' }, admin, on),
       pay: (on) => server.pay({ orderId }, owner, on),
       payAtCounter: (on) => server.payAtCounter({ orderIds: [orderId] }, owner, on),
-      cash: (on) => server.recordPayment(cash, admin, on),
-      tab: (on) => server.recordPayment(tab, admin, on),
+      cash: record(paymentFor([nth(recent, pick)])),
+      tab: record({ ...paymentFor(recent), tenders: halves(grandTotalOf(recent)) }),
+      cut: (on) => server.cutLine({ ...line, qty: qty - 1 }, admin, on),
+      comp: (on) => server.setComp({ ...line, compedQty: qty - 1 }, admin, on),
+      discount: (on) =>
+        server.setDiscount({ orderIds: [orderId], discountJpy: pick % 500, reason: 'Rounded' }, admin, on),
+      correct: (on) =>
+        server.correctPayment({ ...mistake, revision, tenders: halves(amountOf(tenders)) }, admin, on),
+      void: (on) => server.voidPayment(mistake, admin, on),
+      reinstate: (on) => server.reinstateOrder({ orderId, reason: 'Came back' }, admin, on),
       writeOff: (on) => server.writeOff({ orderId, reason: 'Spilt' }, admin, on),
-      refund: (on) => server.refund({ orderId, reason: 'Asked' }, admin, on),
+      refund: (on) => server.refund({ refundId: editId, orderId, reason: 'Asked' }, admin, on),
       restock: adjust(4 * qty),
       spill: adjust(-qty),
       toggle: async (on) => {
@@ -122,7 +157,7 @@ async function openNight(bar: Bar) {
 }
 
 /** Plays the waves in turn, the steps of each all at once across three servers, and recounts the books. */
-async function playAndAudit(bar: Bar, waves: Step[][]): Promise<Order[]> {
+async function playAndAudit(bar: Bar, waves: Step[][]) {
   bar.setClock(japanInstant('2027-01-08', '19:00'));
   const { offers, placed, edits, requestFor } = await openNight(bar);
   const gateway = new RecordingGateway();
@@ -133,8 +168,9 @@ async function playAndAudit(bar: Bar, waves: Step[][]): Promise<Order[]> {
   const instances = [1, 2, 3].map(() => instanceOn(bar, gateway));
 
   for (const wave of waves) {
+    const requests = await Promise.all(wave.map(requestFor));
     const sent = wave.flatMap((each, index) => {
-      const request = requestFor(each);
+      const request = nth(requests, index);
       return Array.from({ length: each.copies }, (_, copy) => request(nth(instances, index + copy)));
     });
     const failures = (await Promise.allSettled(sent)).filter((outcome) => outcome.status === 'rejected');
@@ -159,13 +195,13 @@ async function playAndAudit(bar: Bar, waves: Step[][]): Promise<Order[]> {
     orders.map((_, index) => index + 1),
   );
 
-  const charged = orders.filter((order) => order.receipt?.method === 'gateway');
+  const charged = orders.filter((order) => order.receipt?.methods.includes('gateway'));
   expect(gateway.statement.map(({ orderId }) => orderId).sort()).toEqual(charged.map(({ id }) => id).sort());
   expect(gateway.refunds.size).toBe(charged.filter((order) => order.refund).length);
   expect(orders.filter((order) => order.receipt && (order.writeOff || order.status !== 'served'))).toEqual(
     [],
   );
-  expect(grandTotalOf(entries.filter(({ kind }) => kind !== 'write_off'))).toBe(
+  expect(grandTotalOf(entries.filter(({ method }) => method !== null))).toBe(
     grandTotalOf(orders.filter((order) => order.paymentStatus === 'paid')),
   );
 
@@ -173,7 +209,7 @@ async function playAndAudit(bar: Bar, waves: Step[][]): Promise<Order[]> {
     .filter((order) => order.status === 'served' && !order.walkIn)
     .flatMap(({ lines }) => lines);
   expect(history.map(({ orderLineId }) => orderLineId).sort()).toEqual(drunk.map(({ id }) => id).sort());
-  return orders;
+  return { orders, entries };
 }
 
 test('whatever happens at once, stock is conserved, numbers are unique, nothing is paid twice and history is exact', async () => {
@@ -183,18 +219,18 @@ test('whatever happens at once, stock is conserved, numbers are unique, nothing 
   await fc.assert(
     fc.asyncProperty(waves, async (night) => {
       const bar = await openBar({ processes: 0, settings: { seats: ['A'] } });
-      const orders = await playAndAudit(bar, night).finally(() => bar.close());
-      orders.forEach((order) =>
-        endings
-          .add(order.status)
-          .add(order.paymentStatus)
-          .add(order.writeOff ? 'written_off' : order.receipt?.method),
+      const { orders, entries } = await playAndAudit(bar, night).finally(() => bar.close());
+      orders.forEach(({ status }) => endings.add(status));
+      entries.forEach(({ kind, method, reversal }) =>
+        endings.add(method).add(reversal ? `${kind}_reversed` : kind),
       );
     }),
     // Races do not repeat, so shrinking a failure would only lose it.
     { seed: 20270108, numRuns: 4, unbiased: true, endOnFailure: true },
   );
   expect([...endings]).toEqual(
-    expect.arrayContaining(['served', 'cancelled', 'cash', 'gateway', 'refunded', 'written_off']),
+    expect.arrayContaining(
+      'served cancelled cash gateway refund write_off taken_off comp discount payment_reversed'.split(' '),
+    ),
   );
 }, 240_000);

@@ -7,6 +7,7 @@ import type { Transaction } from '../database';
 import { forgetInJournal } from '../journal/forget';
 import { forgetInNotices } from '../notices/forget';
 import { forgetInOrders } from '../orders/forget';
+import { forgetInTill } from '../till/forget';
 import { forgetInVisits } from '../visits/forget';
 import { LEAVING_CLAIMS, tolerate } from './claims';
 import { refuseIfLastAdmin } from './roles';
@@ -37,7 +38,7 @@ export const deleteAccount = procedure('deleteAccount', async (_, context) => {
   // Orders go first, so that a glass served meanwhile writes no new history.
   await forgetInOrders(context, userId);
   await Promise.all(
-    [forgetInVisits, forgetInCommunity, forgetInJournal, forgetInNotices].map((forget) =>
+    [forgetInVisits, forgetInTill, forgetInCommunity, forgetInJournal, forgetInNotices].map((forget) =>
       forget(context, userId),
     ),
   );

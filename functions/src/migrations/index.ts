@@ -7,12 +7,14 @@ import { packReviews } from './2/community';
 import { packJournals } from './2/journal';
 import { addNameKeys } from './2/nameKeys';
 import { addService } from './2/service';
+import { addPayments } from './2/payments';
 import { addWares } from './2/wares';
 
 /** By the format that each leads to. A released migration is never changed. */
 const MIGRATIONS: Record<number, MigrationStep[]> = {
   2: [
     ...addWares,
+    ...addPayments,
     ...addService,
     ...accountSteps,
     addNameKeys,

@@ -1,58 +1,47 @@
-import { ordersOfGuest } from '../../../domain/orders/queries';
+import { openOrdersOfGuest, ordersOfGuest } from '../../../domain/orders/queries';
 import type { Order } from '../../../domain/orders/records';
 import { cancelled } from '../../../domain/orders/transitions';
-import { tillEntriesOfStaff } from '../../../domain/till/queries';
-import type { TillEntry, TillStamp } from '../../../domain/till/records';
 import type { Instant } from '../../../domain/time';
 import type { Services } from '../core/services';
 import type { Transaction } from '../database';
+import { storeCancelled } from '../till/books';
+import { forgetAddressees } from '../till/forget';
 import { readOrders, restock } from './store';
 
 const PAGE = { limit: 100 };
 
-async function anonymise(tx: Transaction, page: Order[], now: Instant): Promise<void> {
-  for (const order of await readOrders(
-    tx,
-    page.map(({ id }) => id),
-  )) {
-    const kept = order.status === 'in_preparation' ? cancelled(order, null, now) : order;
-    if (kept !== order) await restock(tx, order.lines);
-    // The note goes too: it is in the guest's own words.
-    tx.set('orders', order.id, { ...kept, userId: null, guestName: null, note: '' });
+/** Cancels what is not poured. With no account, a tab goes by its visit, so what is left moves to the latest. */
+async function gatherTab(tx: Transaction, userId: string, now: Instant): Promise<void> {
+  const open = await tx.list(openOrdersOfGuest({ userId, open: true }));
+  const [latest] = open.sort((a, b) => b.createdAt - a.createdAt);
+  for (const order of open) {
+    if (order.status === 'in_preparation') {
+      await storeCancelled(tx, cancelled(order, null, now), now);
+      await restock(tx, order.lines);
+    } else if (latest && order.visitId !== latest.visitId) {
+      tx.set('orders', order.id, { ...order, visitId: latest.visitId, seat: latest.seat });
+    }
   }
 }
 
-async function unsign(tx: Transaction, entries: TillEntry[], userId: string): Promise<void> {
-  const unsigned = <Stamp extends TillStamp | null>(stamp: Stamp): Stamp =>
-    stamp?.by === userId ? { ...stamp, by: null } : stamp;
-  entries.forEach((entry) => tx.set('tillEntries', entry.id, unsigned(entry)));
-  for (const order of await readOrders(
-    tx,
-    entries.map(({ orderId }) => orderId),
-  )) {
-    tx.set('orders', order.id, {
-      ...order,
-      receipt: unsigned(order.receipt),
-      writeOff: unsigned(order.writeOff),
-      refund: unsigned(order.refund),
-    });
-  }
+async function anonymise(tx: Transaction, orderIds: string[]): Promise<void> {
+  const orders = await readOrders(tx, orderIds);
+  // The note goes too: it is in the guest's own words.
+  orders.forEach((order) =>
+    tx.set('orders', order.id, { ...order, userId: null, guestName: null, note: '' }),
+  );
+  await forgetAddressees(tx, orders);
 }
 
-/** Orders are kept for the accounts, with no trace of who ordered them or, for staff, who took the money. */
+/** Orders are kept for the accounts, with no trace of who ordered them. */
 export async function forgetInOrders(
   { db, clock }: Pick<Services, 'db' | 'clock'>,
   userId: string,
 ): Promise<void> {
+  await db.atomically((tx) => gatherTab(tx, userId, clock()));
   for (;;) {
-    const [orders, entries] = await Promise.all([
-      db.list(ordersOfGuest({ userId }, PAGE)),
-      db.list(tillEntriesOfStaff({ by: userId }, PAGE)),
-    ]);
-    if (orders.length + entries.length === 0) return;
-    await db.atomically(async (tx) => {
-      await anonymise(tx, orders, clock());
-      await unsign(tx, entries, userId);
-    });
+    const orderIds = (await db.list(ordersOfGuest({ userId }, PAGE))).map(({ id }) => id);
+    if (orderIds.length === 0) return;
+    await db.atomically((tx) => anonymise(tx, orderIds));
   }
 }

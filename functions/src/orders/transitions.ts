@@ -8,6 +8,7 @@ import type { Services } from '../core/services';
 import type { Transaction } from '../database';
 import { recordServed } from '../journal/progress';
 import { announceOrder } from '../notices/announce';
+import { storeCancelled } from '../till/books';
 import { closeTabAfter } from '../visits/tabs';
 import { checkOwner, readOrder, restock } from './store';
 
@@ -50,7 +51,7 @@ export const cancelOrder = atomic(
     const order = cancelled(before, (role !== 'guest' && reason) || null, now);
     announceOrder(tx, services, order);
     if (order === before) return null;
-    tx.set('orders', orderId, order);
+    await storeCancelled(tx, order, now);
     await Promise.all([restock(tx, order.lines, soldOutIds), closeTabAfter(tx, order, now)]);
     return null;
   },

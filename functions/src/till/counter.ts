@@ -1,19 +1,16 @@
+import type { Order } from '../../../domain/orders/records';
+import { holderIdOf } from '../../../domain/orders/tab';
 import { refuse } from '../../../domain/refusal';
 import { checkPayable, paid, refunded, writtenOff } from '../../../domain/till/settlement';
 import type { Instant } from '../../../domain/time';
+import { ended } from '../../../domain/visits/lifecycle';
 import { readSettings } from '../bar/settings';
-import { confirmedRole, type Caller } from '../core/access';
 import { atomic, procedure } from '../core/handler';
 import type { Transaction } from '../database';
 import { checkOwner, flagForCounter, readOrder, readOrders } from '../orders/store';
+import { readTab } from '../visits/tabs';
+import { readBill, refuseAsDone, signedStamp, storeBookings, storeSettlement } from './books';
 import { clearOfCharges } from './charges';
-import { stampOf, storeSettlements } from './settlements';
-
-/** Looks at the account again inside the commit, so that no stamp can name someone who has just been forgotten. */
-async function signedStamp(tx: Transaction, { caller, now }: { caller: Caller; now: Instant }) {
-  const [settings] = await Promise.all([readSettings(tx), confirmedRole(tx, caller)]);
-  return stampOf(settings, caller.userId, now);
-}
 
 export const payAtCounter = atomic('payAtCounter', async ({ orderIds }, { tx, caller, now }) => {
   const orders = await readOrders(tx, orderIds);
@@ -24,39 +21,62 @@ export const payAtCounter = atomic('payAtCounter', async ({ orderIds }, { tx, ca
   return null;
 });
 
-/** Settles all of the orders or none. `paymentId` tells a repeat from a colleague taking the same money again. */
-export const recordPayment = procedure('recordPayment', ({ paymentId, orderIds, method }, context) =>
-  clearOfCharges(context, orderIds, async (tx) => {
-    const [orders, issuer, stamp] = await Promise.all([
-      readOrders(tx, orderIds),
-      readSettings(tx),
-      signedStamp(tx, context),
-    ]);
-    const payments = orders
-      .filter((order) => order.paymentRef !== paymentId || order.receipt?.method !== method)
-      .map((order) => paid(order, { method, paymentRef: paymentId, issuer }, stamp));
-    await storeSettlements(tx, payments);
-  }),
+/** Whoever still has something open keeps their seat. */
+async function freeSeats(tx: Transaction, settled: readonly Order[], now: Instant): Promise<void> {
+  const free = async (holderId: string) => {
+    const visit = await tx.get('visits', holderId);
+    if (visit?.status !== 'active' || (await readTab(tx, visit)).length > 0) return;
+    tx.set('visits', holderId, ended(visit, now));
+  };
+  await Promise.all([...new Set(settled.map(holderIdOf))].map(free));
+}
+
+/** `paymentId` tells a repeat from a colleague taking the same money again. */
+export const recordPayment = procedure(
+  'recordPayment',
+  ({ paymentId, orderIds, tenders, leaving }, context) =>
+    clearOfCharges(context, orderIds, async (tx) => {
+      const [recorded, orders, issuer, stamp] = await Promise.all([
+        tx.get('payments', paymentId),
+        readOrders(tx, orderIds),
+        readSettings(tx),
+        signedStamp(tx, context),
+      ]);
+      if (recorded) return recorded.voided ? refuse('payment_voided') : recorded;
+      const settlement = paid(orders, { id: paymentId, tenders, issuer }, { ...stamp, reason: '' });
+      await storeSettlement(tx, settlement, context.now);
+      if (leaving) await freeSeats(tx, orders, context.now);
+      return settlement.payment;
+    }),
 );
 
 export const writeOff = procedure('writeOff', ({ orderId, reason }, context) =>
   clearOfCharges(context, [orderId], async (tx) => {
     const [order, stamp] = await Promise.all([readOrder(tx, orderId), signedStamp(tx, context)]);
-    if (!order.writeOff) await storeSettlements(tx, [writtenOff(order, { ...stamp, reason })]);
+    if (!order.writeOff) return storeBookings(tx, [writtenOff(order, { ...stamp, reason })], context.now);
+    return order.writeOff.by === stamp.by ? null : refuseAsDone(tx, 'already_written_off', order.writeOff);
   }),
 );
 
-/** Staff hand back what was paid at the counter. What the gateway took, it returns before the refund is recorded. */
-export const refund = procedure('refund', async ({ orderId, reason }, context) => {
-  const { paymentStatus, paymentRef, receipt, totalJpy } = await readOrder(context.db, orderId);
+/**
+ * Staff hand back what was paid at the counter, so `refundId` tells a repeat from a second refund. What the gateway
+ * took, it returns before the refund is recorded.
+ */
+export const refund = procedure('refund', async ({ refundId: id, orderId, reason }, context) => {
+  const { paymentStatus, paymentRef, receipt, totalJpy } = await context.db.atomically((tx) =>
+    readOrder(tx, orderId),
+  );
   if (!receipt) refuse('order_not_paid');
-  if (paymentStatus === 'paid' && receipt.method === 'gateway' && paymentRef !== null) {
+  if (paymentStatus === 'paid' && receipt.methods.includes('gateway') && paymentRef !== null) {
     const gateway = context.paymentGateway ?? refuse('refund_unavailable');
     await gateway.refund({ idempotencyKey: `${orderId}-refund`, reference: paymentRef, amountJpy: totalJpy });
   }
-  await context.db.atomically(async (tx) => {
-    const [order, stamp] = await Promise.all([readOrder(tx, orderId), signedStamp(tx, context)]);
-    if (!order.refund) await storeSettlements(tx, [refunded(order, { ...stamp, reason })]);
+  return context.db.atomically(async (tx) => {
+    const [bill, stamp] = await Promise.all([readBill(tx, receipt.paymentId), signedStamp(tx, context)]);
+    const order = bill.orders.find((each) => each.id === orderId);
+    if (!order || bill.payment.voided) refuse('payment_voided');
+    if (order.refund)
+      return order.refund.id === id ? null : refuseAsDone(tx, 'already_refunded', order.refund);
+    return storeBookings(tx, [refunded(order, bill, { ...stamp, id, reason })], context.now);
   });
-  return null;
 });

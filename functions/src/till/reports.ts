@@ -1,42 +1,79 @@
+import { CURRENT, HEAD, type CollectionName, type RecordOf } from '../../../domain/collections';
 import { ordersOfDay } from '../../../domain/orders/queries';
-import { tillEntriesByDay } from '../../../domain/till/queries';
-import type { TillStamp } from '../../../domain/till/records';
-import { dayReportOf } from '../../../domain/till/report';
-import { addDays, type PlainDate } from '../../../domain/time';
+import type { Query } from '../../../domain/query';
+import { inBookedOrder } from '../../../domain/till/entries';
+import { allOrders, allTillEntries, tillEntriesByDay, tillEntriesOfDay } from '../../../domain/till/queries';
+import type { DaySummary } from '../../../domain/till/records';
+import type { SalesDay } from '../../../domain/till/sales';
+import { addDays, HOUR, type Instant, type PlainDate } from '../../../domain/time';
 import { procedure } from '../core/handler';
 import { csvFile } from '../csv';
-import type { Reader } from '../database';
+import type { Database } from '../database';
 import { readOrders } from '../orders/store';
 import { accountantRows } from './accountantRows';
+import { freezeDay, readTill, unsignedStamp } from './books';
 
-const entriesBetween = (db: Reader, first: PlainDate, last: PlainDate) =>
-  db.list(tillEntriesByDay({}, { after: [addDays(first, -1)], until: [last] }));
+/** Further back, what has changed since could be more than the day itself. */
+const OLDEST_CURSOR_MS = 12 * HOUR;
 
-async function namesOn(db: Reader, stamps: readonly (TillStamp | null)[]): Promise<Record<string, string>> {
-  const userIds = new Set(stamps.flatMap((stamp) => stamp?.by ?? []));
-  const users = await Promise.all([...userIds].map((userId) => db.get('users', userId)));
-  return Object.fromEntries(users.flatMap((user) => (user ? [[user.id, user.displayName]] : [])));
-}
+const summaryOf = async (db: Database, businessDay: PlainDate, now: Instant): Promise<DaySummary> =>
+  (await db.get('daySummaries', businessDay)) ?? db.atomically((tx) => freezeDay(tx, businessDay, now));
 
-export const dayReport = procedure('dayReport', async ({ businessDay }, { db }) => {
+async function wholeDay(db: Database, businessDay: PlainDate) {
   const [entries, placed] = await Promise.all([
-    entriesBetween(db, businessDay, businessDay),
+    db.list(tillEntriesOfDay({ businessDay })),
     db.list(ordersOfDay({ businessDay })),
   ]);
   const placedIds = new Set(placed.map(({ id }) => id));
   const carriedOver = entries.map(({ orderId }) => orderId).filter((orderId) => !placedIds.has(orderId));
-  const orders = [...placed, ...(await readOrders(db, carriedOver))];
-  const stamps = orders.flatMap(({ receipt, writeOff, refund }) => [receipt, writeOff, refund]);
+  return { entries, orders: [...placed, ...(await readOrders(db, carriedOver))] };
+}
+
+async function changesToDay(db: Database, businessDay: PlainDate, cursor: Instant) {
+  const changed = async <Name extends CollectionName>(query: Query<Name>) =>
+    (await db.readFeed(query, cursor)).map(({ record }) => record as RecordOf<Name>);
+  const [entries, orders] = await Promise.all([changed(allTillEntries({})), changed(allOrders({}))]);
   return {
-    report: dayReportOf(businessDay, entries, placed),
-    orders: orders.sort((a, b) => b.businessDay.localeCompare(a.businessDay) || b.number - a.number),
-    staffNames: await namesOn(db, stamps),
+    entries: entries.filter((entry) => entry.businessDay === businessDay),
+    orders: orders.filter((order) => order.businessDay <= businessDay),
   };
+}
+
+export const dayBooks = procedure('dayBooks', async ({ businessDay, cursor }, { db, now }) => {
+  // The head is read first, so whatever is committed during the queries comes again next time.
+  const [[head], today] = await Promise.all([
+    db.readFeed({ collection: HEAD, id: CURRENT }, null),
+    unsignedStamp(db, now),
+  ]);
+  const latest = head?.changedAt ?? 0;
+  const follows = cursor !== null && latest - cursor < OLDEST_CURSOR_MS;
+  const [records, summary] = await Promise.all([
+    follows ? changesToDay(db, businessDay, cursor) : wholeDay(db, businessDay),
+    businessDay < today.businessDay ? summaryOf(db, businessDay, now) : null,
+  ]);
+  return { businessDay, cursor: latest, ...records, summary };
+});
+
+export const salesReport = procedure('salesReport', async ({ days }, { db, now }) => {
+  const today = await unsignedStamp(db, now);
+  const dates = Array.from({ length: days }, (_, index) => addDays(today.businessDay, index - days));
+  const stored = await Promise.all(dates.map((date) => db.get('daySummaries', date)));
+  const sales: SalesDay[] = [];
+  // Days that nobody closed are frozen one at a time, so that tonight's orders get their turn in between.
+  for (const [index, date] of dates.entries()) {
+    const { businessDay, net, byHour, sellers, poured } = (
+      stored[index] ?? (await db.atomically((tx) => freezeDay(tx, date, now)))
+    ).report;
+    sales.push({ businessDay, net, byHour, sellers, poured });
+  }
+  return sales;
 });
 
 export const monthReport = procedure('monthReport', async ({ month, locale }, { db }) => {
   // Days compare as text, so the 31st bounds a shorter month too.
-  const entries = await entriesBetween(db, `${month}-01`, `${month}-31`);
-  entries.sort((a, b) => a.at - b.at || a.reference.localeCompare(b.reference));
-  return csvFile(`mokkiri-sales-${month}.csv`, accountantRows(entries, await namesOn(db, entries), locale));
+  const [entries, till] = await Promise.all([
+    db.list(tillEntriesByDay({}, { after: [`${month}-00`], until: [`${month}-31`] })),
+    readTill(db),
+  ]);
+  return csvFile(`mokkiri-sales-${month}.csv`, accountantRows(inBookedOrder(entries), till, locale));
 });

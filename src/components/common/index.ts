@@ -22,6 +22,7 @@ export * from './PictureRow';
 export * from './Pill';
 export * from './Progress';
 export * from './Question';
+export * from './ReasonForm';
 export * from './Screen';
 export * from './SearchField';
 export * from './Section';

@@ -8,7 +8,7 @@ import { useOnline } from '../../context/online';
 import { hapticSuccess } from '../../device/haptics';
 import { useAppDispatch } from '../../store/hooks';
 import { refillCart } from '../../store/orders/checkout';
-import { usePaymentOptionsQuery } from '../../store/till';
+import { usePaymentOptionsQuery } from '../../store/till/payments';
 import { formatYen, joinFacts } from '../../utils/format';
 import { ButtonPair } from '../common';
 import { useOpenMenu } from '../menu/useOpenMenu';

@@ -1,16 +1,38 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { localised } from '../../../domain/language';
 import type { Order } from '../../../domain/orders/records';
 import { useLocale } from '../../i18n';
-import { describeLine } from '../../utils/orderText';
+import { describeLine, describeTotals } from '../../utils/orderText';
 import { Card, Row, Rule, Stack, Text } from '../common';
-import { OrderTotals } from './OrderTotals';
+import { TotalRows } from './OrderTotals';
 
-/** A card of an order's lines and totals. Children go beneath the total. */
 export function OrderSummary({ order, children }: { order: Order; children?: ReactNode }) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const lines = order.lines.map((line) => describeLine(line, t, locale));
+  return (
+    <ChargesCard
+      lines={order.lines.map((line) => describeLine(line, t, locale))}
+      totals={describeTotals(order, t)}
+    >
+      {order.takenOff.map(({ nameSnapshot, qty, reason }, index) => (
+        <Text key={index} variant="small">
+          {t('till.line.takenOff', { name: localised(nameSnapshot, 'name', locale), qty, reason })}
+        </Text>
+      ))}
+      {children}
+    </ChargesCard>
+  );
+}
+
+interface ChargesProps {
+  lines: ReturnType<typeof describeLine>[];
+  totals: ReturnType<typeof describeTotals>;
+  /** They go beneath the total. */
+  children: ReactNode;
+}
+
+export function ChargesCard({ lines, totals, children }: ChargesProps) {
   return (
     <Card gap="md" padding="xl">
       {lines.map(({ id, name, serving, amount }) => (
@@ -23,7 +45,7 @@ export function OrderSummary({ order, children }: { order: Order; children?: Rea
         </Row>
       ))}
       <Rule color="strongRule" />
-      <OrderTotals totals={order} />
+      <TotalRows {...totals} />
       {children}
     </Card>
   );

@@ -6,7 +6,10 @@ import { FactRow, Rule, Stack } from '../common';
 
 export function OrderTotals({ totals }: { totals: Totals & Pricing }) {
   const { t } = useTranslation();
-  const { before, total, after } = describeTotals(totals, t);
+  return <TotalRows {...describeTotals(totals, t)} />;
+}
+
+export function TotalRows({ before, total, after }: ReturnType<typeof describeTotals>) {
   return (
     <Stack gap="md">
       {before.map((fact) => (

@@ -1,27 +1,22 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Order } from '../../../domain/orders/records';
-import type { Receipt } from '../../../domain/till/records';
-import { useLocale } from '../../i18n';
 import { colors, radius, space, type Color } from '../../theme';
-import { formatYen } from '../../utils/format';
-import { describeReceipt } from '../../utils/receiptText';
+import type { ReceiptWords } from '../../utils/receiptText';
 import { Card, FactRow, Row, Rule, Stack, Text } from '../common';
-import { OrderSummary } from '../orders/OrderSummary';
+import { ChargesCard } from '../orders/OrderSummary';
 
-export function ReceiptView({ order, receipt }: { order: Order; receipt: Receipt }) {
-  const { t } = useTranslation();
-  const words = describeReceipt(order, receipt, t, useLocale());
+export function ReceiptView({ words }: { words: ReceiptWords }) {
   return (
     <Stack gap="md">
       <Card gap="lg" padding="xl">
+        {words.addressee ? <Text variant="heading">{words.addressee}</Text> : null}
         <Row wrap gap="md" justify="space-between">
           <Stack>
             {words.kind ? <Text variant="caption">{words.kind}</Text> : null}
-            <Text variant="display">{formatYen(order.totalJpy)}</Text>
+            <Text variant="display">{words.totals.total.value}</Text>
           </Stack>
           <Row wrap gap="md">
-            <Stamp {...words.paidStamp} color="success" />
+            {words.paidStamp && <Stamp {...words.paidStamp} color="success" />}
+            {words.voidStamp && <Stamp {...words.voidStamp} color="dangerText" />}
             {words.refundStamp && <Stamp {...words.refundStamp} color="dangerText" />}
           </Row>
         </Row>
@@ -35,9 +30,9 @@ export function ReceiptView({ order, receipt }: { order: Order; receipt: Receipt
           ))}
         </Stack>
       </Card>
-      <OrderSummary order={order}>
+      <ChargesCard lines={words.lines} totals={words.totals}>
         <FactRow {...words.ratedTotal} color="body" />
-      </OrderSummary>
+      </ChargesCard>
       <Card gap="md" padding="xl">
         {words.facts.map((fact) => (
           <FactRow key={fact.label} {...fact} />

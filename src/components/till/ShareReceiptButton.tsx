@@ -1,14 +1,13 @@
 import { useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Order } from '../../../domain/orders/records';
-import type { Receipt } from '../../../domain/till/records';
 import { useDialogs } from '../../context/dialogs';
 import { sharePdf } from '../../device/pdf';
 import { useLocale } from '../../i18n';
 import { receiptHtml } from '../../utils/receiptHtml';
+import type { ReceiptWords } from '../../utils/receiptText';
 import { Button } from '../common';
 
-export function ShareReceiptButton({ order, receipt }: { order: Order; receipt: Receipt }) {
+export function ShareReceiptButton({ words, disabled }: { words: ReceiptWords; disabled?: boolean }) {
   const { t } = useTranslation();
   const locale = useLocale();
   const { inform } = useDialogs();
@@ -16,7 +15,7 @@ export function ShareReceiptButton({ order, receipt }: { order: Order; receipt: 
 
   async function share() {
     try {
-      await sharePdf({ html: receiptHtml(order, receipt, t, locale), fileName: `receipt-${receipt.number}` });
+      await sharePdf({ html: receiptHtml(words, t, locale), fileName: `receipt-${words.number}` });
     } catch {
       void inform({ title: t('till.receipt.share'), message: t('till.receipt.shareFailed') });
     }
@@ -27,6 +26,7 @@ export function ShareReceiptButton({ order, receipt }: { order: Order; receipt: 
       icon="share-outline"
       label={t('till.receipt.share')}
       busy={sharing}
+      disabled={disabled}
       onPress={() => startSharing(share)}
     />
   );

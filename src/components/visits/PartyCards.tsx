@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { tabOf } from '../../../domain/orders/tab';
 import type { Instant } from '../../../domain/time';
-import type { Party } from '../../../domain/visits/parties';
+import type { Party, Table } from '../../../domain/visits/parties';
 import { useOnline } from '../../context/online';
 import { useLocale } from '../../i18n';
 import { space } from '../../theme';
 import { formatYen, joinFacts } from '../../utils/format';
 import { Button, Card, Icon, Row, Stack, Tappable, Text, useWideScreen } from '../common';
 import { OrderFlags } from '../orders/board/OrderFlags';
+import type { Settling } from '../till/counter/SettleSheet';
 import { guestLabel, placeLabel, whenLabel } from './labels';
 
 const LEAST_CARD_WIDTH = 340;
@@ -15,61 +17,80 @@ const LEAST_CARD_WIDTH = 340;
 interface Props {
   now: Instant;
   onOpen: (party: Party) => void;
-  onSettle: (party: Party) => void;
+  onSettle: (bill: Settling) => void;
 }
 
-/** As many to a row as the screen has room for. */
-export function PartyCards({ parties, ...props }: Props & { parties: readonly Party[] }) {
+/** One card for each table, as many to a row as the screen has room for. */
+export function PartyCards({ tables, ...props }: Props & { tables: readonly Table[] }) {
   const columns = Math.max(1, Math.floor(useWideScreen().width / LEAST_CARD_WIDTH));
   return (
     <Row wrap align="stretch" style={styles.grid}>
-      {parties.map((party) => (
-        <View key={party.visitId} style={[styles.cell, { width: `${Math.floor(1000 / columns) / 10}%` }]}>
-          <PartyCard party={party} {...props} />
+      {tables.map((table) => (
+        <View key={table[0].holderId} style={[styles.cell, { width: `${Math.floor(1000 / columns) / 10}%` }]}>
+          <TableCard table={table} {...props} />
         </View>
       ))}
     </Row>
   );
 }
 
-function PartyCard({ party, now, onOpen, onSettle }: Props & { party: Party }) {
+function TableCard({ table, now, onOpen, onSettle }: Props & { table: Table }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   const online = useOnline();
-  const time = whenLabel(party.since, now, useLocale());
-  const { dueJpy, comingJpy, payable } = party.tab;
+  const [first] = table;
+  const shared = table.length > 1;
+  const orders = table.flatMap((party) => party.orders);
+  const { dueJpy, comingJpy, payable } = tabOf(orders);
+  const since = (party: Party) => t('visits.seats.since', { time: whenLabel(party.since, now, locale) });
+  const chevron = <Icon name="chevron-forward" size={18} color="dim" />;
   return (
     <Card
       fill
       role="article"
-      aria-label={joinFacts(party.seat, guestLabel(party, t))}
-      color={party.visit ? 'card' : 'banner'}
+      aria-label={joinFacts(first.seat, ...table.map((party) => guestLabel(party, t)))}
+      color={first.visit ? 'card' : 'banner'}
       gap="sm"
       justify="space-between"
     >
-      <Tappable onPress={() => onOpen(party)}>
-        <Row gap="sm">
-          <Text variant="title" fill>
-            {placeLabel(party, t)}
-          </Text>
-          <Icon name="chevron-forward" size={18} color="dim" />
-        </Row>
-        <Text color="dim">
-          {joinFacts(party.seat !== null && guestLabel(party, t), t('visits.seats.since', { time }))}
-        </Text>
-      </Tappable>
-      <OrderFlags orders={party.orders} now={now} />
+      {shared ? (
+        <Stack gap="xs">
+          <Text variant="title">{first.seat}</Text>
+          {table.map((party) => (
+            <Tappable key={party.holderId} onPress={() => onOpen(party)} style={styles.party}>
+              <Stack fill>
+                <Text variant="label">{guestLabel(party, t)}</Text>
+                <Text variant="small">{since(party)}</Text>
+              </Stack>
+              <Text>{formatYen(party.tab.dueJpy)}</Text>
+              {chevron}
+            </Tappable>
+          ))}
+        </Stack>
+      ) : (
+        <Tappable onPress={() => onOpen(first)}>
+          <Row gap="sm">
+            <Text variant="title" fill>
+              {placeLabel(first, t)}
+            </Text>
+            {chevron}
+          </Row>
+          <Text color="dim">{joinFacts(first.seat !== null && guestLabel(first, t), since(first))}</Text>
+        </Tappable>
+      )}
+      <OrderFlags orders={orders} now={now} />
       <Row wrap gap="sm" justify="space-between">
         <Stack>
           {payable.length > 0 && <Text variant="strong">{t('till.due', { amount: formatYen(dueJpy) })}</Text>}
           {comingJpy > 0 && <Text>{t('visits.seats.coming', { amount: formatYen(comingJpy) })}</Text>}
-          {party.orders.length === 0 && <Text color="dim">{t('visits.seats.nothingDue')}</Text>}
+          {orders.length === 0 && <Text color="dim">{t('visits.seats.nothingDue')}</Text>}
         </Stack>
         {payable.length > 0 && (
           <Button
             size="small"
-            label={t('visits.seats.settle')}
+            label={t(shared ? 'till.counter.table' : 'visits.seats.settle')}
             disabled={!online}
-            onPress={() => onSettle(party)}
+            onPress={() => onSettle({ holderId: first.holderId, wholeTable: true })}
           />
         )}
       </Row>
@@ -79,5 +100,6 @@ function PartyCard({ party, now, onOpen, onSettle }: Props & { party: Party }) {
 
 const styles = StyleSheet.create({
   grid: { margin: -space.md / 2 },
+  party: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   cell: { padding: space.md / 2 },
 });

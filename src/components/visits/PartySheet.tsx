@@ -6,16 +6,15 @@ import { grandTotalOf } from '../../../domain/orders/tab';
 import type { Party } from '../../../domain/visits/parties';
 import type { Visit } from '../../../domain/visits/records';
 import { useDialogs } from '../../context/dialogs';
-import { useLocale } from '../../i18n';
 import { selectSettings } from '../../store/bar';
 import { useAppSelector } from '../../store/hooks';
 import { formatYen, joinFacts } from '../../utils/format';
-import { describeLine } from '../../utils/orderText';
 import { Button, Card, IconButton, Row, Sheet, Stack, Text } from '../common';
 import { removalOf, REVERSAL_TEXTS, ReasonSheet, type Reversal } from '../orders/board/ReasonSheet';
 import { useQuickOperation } from '../orders/board/useQuickOperation';
 import { StatusChip } from '../orders/StatusChip';
-import { SettleSheet, type Bill } from '../till/SettleSheet';
+import { BillLines } from '../till/counter/BillLines';
+import { SettleSheet } from '../till/counter/SettleSheet';
 import { guestLabel } from './labels';
 import { SeatChoice } from './SeatChoice';
 
@@ -27,13 +26,13 @@ interface Props {
 export function PartySheet({ party, onClose }: Props) {
   const { t } = useTranslation();
   const [removal, setRemoval] = useState<Reversal>();
-  const [bill, setBill] = useState<Bill>();
+  const [settling, setSettling] = useState(false);
   const { tab } = party;
   const settle = tab.payable.length > 0 && (
     <Button
       label={t('visits.seats.settle')}
       detail={formatYen(tab.dueJpy)}
-      onPress={() => setBill({ tab })}
+      onPress={() => setSettling(true)}
     />
   );
   return (
@@ -45,7 +44,7 @@ export function PartySheet({ party, onClose }: Props) {
         ))}
       </Stack>
       {party.visit && <VisitActions party={party} visit={party.visit} onClose={onClose} />}
-      {bill && <SettleSheet {...bill} onClose={() => setBill(undefined)} />}
+      {settling && <SettleSheet holderId={party.holderId} onClose={() => setSettling(false)} />}
       {removal && <ReasonSheet {...removal} onClose={() => setRemoval(undefined)} />}
     </Sheet>
   );
@@ -53,27 +52,16 @@ export function PartySheet({ party, onClose }: Props) {
 
 function OpenOrder({ order, onRemove }: { order: Order; onRemove: (removal: Reversal) => void }) {
   const { t } = useTranslation();
-  const locale = useLocale();
   const removal = removalOf(order);
   return (
     <Card padding="md">
       <Row gap="sm">
-        <Stack fill gap="xs">
-          <Row wrap gap="sm">
-            <Text variant="strong">
-              {joinFacts(t('orders.shortNumber', { number: order.number }), formatYen(order.totalJpy))}
-            </Text>
-            <StatusChip status={order.status} />
-          </Row>
-          {order.lines.map((line) => {
-            const { name, serving } = describeLine(line, t, locale);
-            return (
-              <Text key={line.id} variant="small">
-                {joinFacts(name, serving)}
-              </Text>
-            );
-          })}
-        </Stack>
+        <Row fill wrap gap="sm">
+          <Text variant="strong">
+            {joinFacts(t('orders.shortNumber', { number: order.number }), formatYen(order.totalJpy))}
+          </Text>
+          <StatusChip status={order.status} />
+        </Row>
         <IconButton
           icon="trash-outline"
           size={20}
@@ -82,6 +70,7 @@ function OpenOrder({ order, onRemove }: { order: Order; onRemove: (removal: Reve
           onPress={() => onRemove(removal)}
         />
       </Row>
+      <BillLines order={order} />
     </Card>
   );
 }

@@ -9,6 +9,7 @@ export const bar = {
     Stock: 'Stock',
     Passcode: 'Passcode',
     Closing: 'Closing',
+    Sales: 'Sales',
     DayOrders: 'Orders & Receipts',
     Sakes: 'Sakes',
     Breweries: 'Breweries',
@@ -81,6 +82,7 @@ export const bar = {
   legal: barLegal,
   problems: {
     registrationNumber: 'Enter T followed by 13 digits',
+    cutOffWhileOpen: 'You’re open at that time. Choose one when you’re closed',
     repeatedSeat: 'Two seats have the same name',
   },
 };

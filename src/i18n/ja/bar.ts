@@ -11,6 +11,7 @@ export const bar: Japanese<typeof english> = {
     Stock: '在庫',
     Passcode: 'パスコード',
     Closing: 'レジ締め',
+    Sales: '売上分析',
     DayOrders: '注文と領収書',
     Sakes: 'お酒の一覧',
     Breweries: '蔵元の一覧',
@@ -82,6 +83,7 @@ export const bar: Japanese<typeof english> = {
   legal: barLegal,
   problems: {
     registrationNumber: 'Tに続けて13桁の数字を入力してください',
+    cutOffWhileOpen: '営業時間内です。閉店している時刻にしてください',
     repeatedSeat: '同じ名前の席があります',
   },
 };

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { businessDayOf } from '../../../domain/bar/businessDay';
 import { grandTotalOf } from '../../../domain/orders/tab';
+import type { Day } from '../../../domain/till/books';
 import { addDays, MINUTE, type PlainDate } from '../../../domain/time';
 import {
   Button,
+  Callout,
   EmptyState,
   Icon,
   IconButton,
@@ -21,15 +23,19 @@ import {
   Text,
   TopBar,
 } from '../../components/common';
-import { DayReportView, NetTakings } from '../../components/till/DayReportView';
-import { useDayReport } from '../../components/till/useDayReport';
+import { useQuickOperation } from '../../components/orders/board/useQuickOperation';
+import { DayReportView, NetTakings } from '../../components/till/books/DayReportView';
+import { DrawerSheet } from '../../components/till/books/Drawer';
+import { useDay } from '../../components/till/books/useDay';
 import { useDialogs } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
 import { shareFile } from '../../device/share';
 import { useLocale } from '../../i18n';
+import { selectRole } from '../../store/account/session';
 import { selectSettings } from '../../store/bar';
 import { useAppSelector, useNow, useOperation } from '../../store/hooks';
 import { selectBoardOrders } from '../../store/orders/board';
+import { useTillDay } from '../../store/till/books';
 import { space } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
 import { formatDateWithWeekday, formatMonth, formatYen } from '../../utils/format';
@@ -38,14 +44,26 @@ export default function ClosingScreen({ navigation }: ScreenProps<'Closing'>) {
   const { t } = useTranslation();
   const today = businessDayOf(useNow(MINUTE), useAppSelector(selectSettings));
   const [businessDay = today, setBusinessDay] = useState<PlainDate>();
-  const { day, loading } = useDayReport(businessDay);
+  const tillDay = useTillDay();
+  const [counting, setCounting] = useState(false);
+  const { day, loading } = useDay(businessDay);
   // Earlier days' debts too, so that none is forgotten at closing.
   const stillOpen = useAppSelector(selectBoardOrders).filter((order) => order.businessDay <= businessDay);
 
   const header = (
     <>
-      <TopBar title={t('bar.routes.Closing')} />
-      <DayPicker value={businessDay} today={today} onChange={setBusinessDay} />
+      <TopBar
+        title={t('bar.routes.Closing')}
+        right={
+          <Button
+            kind="plain"
+            size="small"
+            label={t('bar.routes.Sales')}
+            onPress={() => navigation.navigate('Sales')}
+          />
+        }
+      />
+      <DayPicker value={businessDay} today={tillDay} onChange={setBusinessDay} />
       <Rule />
     </>
   );
@@ -57,19 +75,23 @@ export default function ClosingScreen({ navigation }: ScreenProps<'Closing'>) {
       onPress={() => navigation.navigate('OrderBoard')}
     />
   );
+  const closed = Boolean(day?.summary?.counts.length);
+  const count = day && businessDay <= today && (
+    <Button
+      kind={closed || day.orders.length === 0 ? 'secondary' : 'primary'}
+      icon={closed ? 'calculator-outline' : 'lock-closed-outline'}
+      label={t(closed ? 'till.drawer.again' : 'till.drawer.open')}
+      onPress={() => setCounting(true)}
+    />
+  );
   return (
-    <Screen
-      scroll
-      padding="lg"
-      gap="section"
-      header={header}
-      footer={<ShareMonthButton month={businessDay.slice(0, 7)} />}
-    >
+    <Screen scroll padding="lg" gap="section" header={header} footer={count}>
       <Loadable {...loading}>
-        {day?.orders.length ? (
+        {day && (closed || day.orders.length > 0) ? (
           <>
             <Stack gap="md">
-              <NetTakings report={day.report} />
+              <NetTakings totalJpy={day.report.net.totalJpy} hint={t('till.closing.netHint')} />
+              <FrozenNote day={day} today={today} />
               {reminder}
               <LinkCard
                 icon="receipt-outline"
@@ -78,8 +100,7 @@ export default function ClosingScreen({ navigation }: ScreenProps<'Closing'>) {
                 onPress={() => navigation.navigate('DayOrders', { businessDay })}
               />
             </Stack>
-            <DayReportView report={day.report} />
-            <Text variant="small">{t('till.closing.csvHint')}</Text>
+            <DayReportView day={day} />
           </>
         ) : (
           <>
@@ -87,8 +108,34 @@ export default function ClosingScreen({ navigation }: ScreenProps<'Closing'>) {
             <EmptyState title={t('till.closing.quiet')} hint={t('till.closing.quietHint')} />
           </>
         )}
+        <ShareMonthButton month={businessDay.slice(0, 7)} />
       </Loadable>
+      {counting && day && <DrawerSheet day={day} onClose={() => setCounting(false)} />}
     </Screen>
+  );
+}
+
+function FrozenNote({ day: { summary, report }, today }: { day: Day; today: PlainDate }) {
+  const { t } = useTranslation();
+  const { confirm } = useDialogs();
+  const admin = useAppSelector(selectRole) === 'admin';
+  const { run, busy } = useQuickOperation('reopenDay');
+  if (!summary) return null;
+
+  async function reopen() {
+    const question = { title: t('till.closing.reopen'), message: t('till.closing.reopenEffect') };
+    if (await confirm({ ...question, confirmLabel: question.title })) await run({ businessDay: today });
+  }
+
+  return summary.counts.length === 0 ? (
+    <Callout text={t('till.closing.frozen')} />
+  ) : (
+    <>
+      <Callout tone="success" text={t('till.closing.closed')} />
+      {admin && report.businessDay === today && (
+        <Button kind="plain" size="small" label={t('till.closing.reopen')} busy={busy} onPress={reopen} />
+      )}
+    </>
   );
 }
 
@@ -155,7 +202,7 @@ function ShareMonthButton({ month }: { month: string }) {
   }
 
   return (
-    <>
+    <Stack gap="sm">
       <RefusalNote refusal={refusal} />
       <Button
         kind="secondary"
@@ -165,7 +212,8 @@ function ShareMonthButton({ month }: { month: string }) {
         disabled={!online}
         onPress={share}
       />
-    </>
+      <Text variant="small">{t('till.closing.csvHint')}</Text>
+    </Stack>
   );
 }
 

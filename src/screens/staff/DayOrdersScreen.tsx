@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Order } from '../../../domain/orders/records';
+import { holderIdOf } from '../../../domain/orders/tab';
 import { japanTime } from '../../../domain/time';
 import {
   CountLine,
@@ -16,8 +17,9 @@ import {
   Text,
   TopBar,
 } from '../../components/common';
-import { PastOrderSheet } from '../../components/till/PastOrderSheet';
-import { useDayReport } from '../../components/till/useDayReport';
+import { PastOrderSheet } from '../../components/till/books/PastOrderSheet';
+import { useDay } from '../../components/till/books/useDay';
+import { SettleSheet } from '../../components/till/counter/SettleSheet';
 import { guestLabel } from '../../components/visits/labels';
 import { useLocale } from '../../i18n';
 import { colors, space } from '../../theme';
@@ -45,9 +47,10 @@ export default function DayOrdersScreen({ route }: ScreenProps<'DayOrders'>) {
   const { businessDay } = route.params;
   const { t } = useTranslation();
   const locale = useLocale();
-  const { day, loading } = useDayReport(businessDay);
+  const { day, loading } = useDay(businessDay);
   const [filter, setFilter] = useState<Filter>('all');
   const [openId, setOpenId] = useState<string>();
+  const [payerId, setPayerId] = useState<string>();
   const orders = day?.orders.filter((order) => filter === 'all' || fateOf(order) === filter) ?? [];
   const opened = day?.orders.find((order) => order.id === openId);
 
@@ -84,11 +87,15 @@ export default function DayOrdersScreen({ route }: ScreenProps<'DayOrders'>) {
       {day && opened && (
         <PastOrderSheet
           order={opened}
-          staffNames={day.staffNames}
-          onRefunded={loading.retry}
+          entries={day.entries.filter(({ orderId }) => orderId === opened.id)}
+          onSettle={() => {
+            setOpenId(undefined);
+            setPayerId(holderIdOf(opened));
+          }}
           onClose={() => setOpenId(undefined)}
         />
       )}
+      {payerId && <SettleSheet holderId={payerId} onClose={() => setPayerId(undefined)} />}
     </Screen>
   );
 }
@@ -114,7 +121,7 @@ function OrderRow({
           {joinFacts(
             carriedOver ? formatDateTime(order.createdAt, locale) : japanTime(order.createdAt),
             guestLabel(order, t),
-            order.receipt && t(`common.paymentMethods.${order.receipt.method}`),
+            ...(order.receipt?.methods ?? []).map((method) => t(`common.paymentMethods.${method}`)),
           )}
         </Text>
       </Stack>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Party } from '../../../domain/visits/parties';
+import { tablesOf, type Party } from '../../../domain/visits/parties';
 import {
   EmptyState,
   IconButton,
@@ -16,7 +16,7 @@ import {
   TopBar,
 } from '../../components/common';
 import { useQuickOperation } from '../../components/orders/board/useQuickOperation';
-import { SettleSheet, type Bill } from '../../components/till/SettleSheet';
+import { SettleSheet, type Settling } from '../../components/till/counter/SettleSheet';
 import { PartyCards } from '../../components/visits/PartyCards';
 import { PartySheet } from '../../components/visits/PartySheet';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
@@ -30,12 +30,12 @@ export default function SeatsScreen({ navigation }: ScreenProps<'Seats'>) {
   const loading = useFeedLoading('floor', 'board', 'settings', 'menu');
   const { present, gone, freeSeats, now } = useParties();
   const [openId, setOpenId] = useState<string>();
-  const [bill, setBill] = useState<Bill>();
+  const [bill, setBill] = useState<Settling>();
   const opened = [...present, ...gone].find((party) => party.visitId === openId);
   const cardProps = {
     now,
     onOpen: (party: Party) => setOpenId(party.visitId),
-    onSettle: ({ tab }: Party) => setBill({ tab }),
+    onSettle: setBill,
   };
 
   const walkIn = (
@@ -52,12 +52,12 @@ export default function SeatsScreen({ navigation }: ScreenProps<'Seats'>) {
         <Stack gap="section" padding="lg">
           {gone.length > 0 && (
             <Section title={t('visits.seats.gone')}>
-              <PartyCards parties={gone} {...cardProps} />
+              <PartyCards tables={tablesOf(gone)} {...cardProps} />
             </Section>
           )}
           {present.length > 0 ? (
             <Section title={t('visits.seats.parties', { count: present.length })}>
-              <PartyCards parties={present} {...cardProps} />
+              <PartyCards tables={tablesOf(present)} {...cardProps} />
             </Section>
           ) : (
             <EmptyState title={t('visits.seats.empty')} hint={t('visits.seats.emptyHint')} />

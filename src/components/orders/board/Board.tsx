@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Order } from '../../../../domain/orders/records';
-import { holderIdOf, tabOf } from '../../../../domain/orders/tab';
+import { holderIdOf } from '../../../../domain/orders/tab';
 import { SECOND } from '../../../../domain/time';
 import { hapticTap } from '../../../device/haptics';
 import { useAppSelector, useNow } from '../../../store/hooks';
-import { selectBoardOrders, selectLanes } from '../../../store/orders/board';
+import { selectLanes } from '../../../store/orders/board';
 import { colors, radius, space } from '../../../theme';
 import { Stack, Text } from '../../common';
-import { SettleSheet, type Bill } from '../../till/SettleSheet';
+import { SettleSheet, type Settling } from '../../till/counter/SettleSheet';
 import { BoardCard } from './BoardCard';
 import { BoardLanes } from './BoardLanes';
 import { OrderButtons } from './OrderButtons';
@@ -22,9 +22,8 @@ export function Board() {
   const { t } = useTranslation();
   const now = useNow(10 * SECOND);
   const lanes = useAppSelector(selectLanes);
-  const orders = useAppSelector(selectBoardOrders);
   const serves = useHeldServes();
-  const [bill, setBill] = useState<Bill>();
+  const [bill, setBill] = useState<Settling>();
   const [removal, setRemoval] = useState<Reversal>();
 
   const renderCard = ({ item: order }: { item: Order }) => (
@@ -39,12 +38,7 @@ export function Board() {
             hapticTap();
             serves.hold(order.id);
           }}
-          onSettle={() =>
-            setBill({
-              only: order,
-              tab: tabOf(orders.filter((other) => holderIdOf(other) === holderIdOf(order))),
-            })
-          }
+          onSettle={() => setBill({ holderId: holderIdOf(order) })}
           onRemove={setRemoval}
         />
       )}

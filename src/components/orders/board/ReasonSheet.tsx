@@ -1,26 +1,20 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { reasonForm } from '../../../../domain/orders/operations';
 import type { Order } from '../../../../domain/orders/records';
 import { canWriteOff } from '../../../../domain/orders/tab';
 import { useDialogs } from '../../../context/dialogs';
-import { useOnline } from '../../../context/online';
 import { useOperation } from '../../../store/hooks';
 import { formatYen, joinFacts } from '../../../utils/format';
-import { Button, ChipChoice, FormField, FormSheet, Stack, Text } from '../../common';
+import { ReasonForm, Stack, Text } from '../../common';
 import { guestLabel } from '../../visits/labels';
 
 const USUAL_REASONS = {
   cancelOrder: ['guestAsked', 'ranOut', 'mistake'],
-  writeOff: ['spilt', 'guestLeft', 'onTheHouse'],
-  refund: ['wrongSake', 'offCondition', 'wrongCharge'],
+  writeOff: ['spilt', 'guestLeft'],
 } as const;
 
 export const REVERSAL_TEXTS = {
   cancelOrder: 'orders.cancelOrder',
   writeOff: 'till.writeOff',
-  refund: 'till.refund',
 } as const;
 
 export interface Reversal {
@@ -34,66 +28,32 @@ export const removalOf = (order: Order): Reversal => ({
   operation: canWriteOff(order) ? 'writeOff' : 'cancelOrder',
 });
 
-interface Props extends Reversal {
-  onDone?: () => void;
-  onClose: () => void;
-}
-
-/** Cancels, writes off or refunds an order, each of which is recorded with its reason. */
-export function ReasonSheet({ operation, order, onDone, onClose }: Props) {
+/** Cancels or writes off an order. */
+export function ReasonSheet({ operation, order, onClose }: Reversal & { onClose: () => void }) {
   const { t } = useTranslation();
   const { toast } = useDialogs();
-  const online = useOnline();
   const { run, busy, refusal } = useOperation(operation);
-  const { control, handleSubmit, setValue } = useForm({
-    resolver: yupResolver(reasonForm),
-    defaultValues: { reason: '' },
-  });
-  const typed = useWatch({ control, name: 'reason' });
-  const usual = USUAL_REASONS[operation].map((reason) => t(`orders.reasons.${reason}`));
-  const dirty = typed !== '' && !usual.includes(typed);
   const facts = { number: order.number, amount: formatYen(order.totalJpy) };
 
-  const submit = handleSubmit(async ({ reason }) => {
+  async function confirm(reason: string) {
     if (!(await run({ orderId: order.id, reason })).ok) return;
     onClose();
-    onDone?.();
     toast(t(`${REVERSAL_TEXTS[operation]}.done`, facts));
-  });
+  }
 
   return (
-    <FormSheet
+    <ReasonForm
       title={t(`${REVERSAL_TEXTS[operation]}.title`, facts)}
-      action={
-        <Button
-          kind="danger"
-          label={t(`${REVERSAL_TEXTS[operation]}.confirm`, facts)}
-          busy={busy}
-          disabled={!online}
-          onPress={() => submit()}
-        />
-      }
-      dirty={dirty}
+      usual={USUAL_REASONS[operation].map((reason) => t(`orders.reasons.${reason}`))}
+      action={{ kind: 'danger', label: t(`${REVERSAL_TEXTS[operation]}.confirm`, facts), busy }}
       refusal={refusal}
+      onConfirm={confirm}
       onClose={onClose}
     >
       <Stack gap="xs">
-        <Text variant="strong">
-          {joinFacts(
-            order.seat,
-            guestLabel(order, t),
-            facts.amount,
-            order.receipt && t(`common.paymentMethods.${order.receipt.method}`),
-          )}
-        </Text>
+        <Text variant="strong">{joinFacts(order.seat, guestLabel(order, t), facts.amount)}</Text>
         <Text>{t(`${REVERSAL_TEXTS[operation]}.effect`)}</Text>
       </Stack>
-      <ChipChoice
-        options={usual.map((label) => ({ label, value: label }))}
-        value={typed}
-        onChange={(reason) => setValue('reason', reason, { shouldValidate: true })}
-      />
-      <FormField control={control} name="reason" label={t('orders.reason')} />
-    </FormSheet>
+    </ReasonForm>
   );
 }

@@ -1,0 +1,91 @@
+import { groupsOf } from '../lists';
+import type { Shelves } from '../menu/portions';
+import { sumOf } from '../numbers';
+import { grandTotalOf } from '../orders/tab';
+import type { ClockTime } from '../time';
+import type { DayReport } from './report';
+import { ranked, type Seller } from './sellers';
+
+export const SALES_PERIODS = [7, 30] as const;
+
+export type SalesDay = Pick<DayReport, 'businessDay' | 'net' | 'byHour' | 'sellers' | 'poured'>;
+
+export const tradingDays = (days: readonly SalesDay[]): number =>
+  days.filter(({ byHour }) => byHour.length > 0).length;
+
+export const sellersOver = (days: readonly SalesDay[]): Seller[] =>
+  ranked([...days].reverse().flatMap((day) => day.sellers));
+
+/** Every hour from the earliest sale to the latest, in the order of the bar's night. */
+export function hoursOver(days: readonly SalesDay[], dayCutOff: ClockTime) {
+  const sales = days.flatMap((day) => day.byHour);
+  const night = Array.from({ length: 24 }, (_, offset) => {
+    const hour = (Number(dayCutOff.slice(0, 2)) + offset) % 24;
+    return { hour, totalJpy: grandTotalOf(sales.filter((sale) => sale.hour === hour)) };
+  });
+  const selling = night.map(({ totalJpy }) => totalJpy > 0);
+  return night.slice(selling.indexOf(true), selling.lastIndexOf(true) + 1);
+}
+
+/** A sake, or a ware, that is on the menu now. */
+interface Listed {
+  id: string;
+  sakeId: string | null;
+}
+
+/** What is on the menu, least sold first. A sake's pours in flights count. */
+export function slowestOf(days: readonly SalesDay[], { offers, wares }: Shelves) {
+  const sales = [
+    ...days.flatMap((day) => day.poured).map(({ sakeId, servings }) => ({ id: sakeId, servings })),
+    ...days.flatMap((day) => day.sellers).filter(({ sakeId }) => sakeId === null),
+  ];
+  const sold = new Map(
+    groupsOf(sales, (sale) => sale.id).map((same) => [same[0].id, sumOf(same, (sale) => sale.servings)]),
+  );
+  const listed: Listed[] = [
+    ...Object.keys(offers).map((id) => ({ id, sakeId: id })),
+    ...wares.filter(({ onMenu, kind }) => onMenu && kind !== 'cover').map(({ id }) => ({ id, sakeId: null })),
+  ];
+  return listed
+    .map((thing) => ({ ...thing, servings: sold.get(thing.id) ?? 0 }))
+    .sort((a, b) => a.servings - b.servings);
+}
+
+interface Count extends Listed {
+  /** Set when one size of a sake has a count of its own. */
+  servingMl: number | null;
+  unit: 'ml' | 'servings';
+  left: number;
+  used: number;
+}
+
+/** The counts that are being drawn on, by how many nights of trade each would last at this pace. */
+export function runningOut(days: readonly SalesDay[], { offers, wares }: Shelves) {
+  const poured = new Map(
+    groupsOf(
+      days.flatMap((day) => day.poured),
+      (pour) => pour.sakeId,
+    ).map((same) => [same[0].sakeId, same]),
+  );
+  const ofSakes = Object.values(offers).flatMap(({ sakeId, stockMl, items }): Count[] => {
+    const pours = poured.get(sakeId) ?? [];
+    const sake = { id: sakeId, sakeId };
+    if (stockMl !== null) {
+      return [{ ...sake, servingMl: null, unit: 'ml', left: stockMl, used: sumOf(pours, (pour) => pour.ml) }];
+    }
+    return items.map(({ id, servingMl, stockServings: left }) => {
+      const used = sumOf(pours, (pour) => (pour.menuItemId === id ? pour.servings : 0));
+      return { ...sake, servingMl, unit: 'servings', left, used };
+    });
+  });
+  const sellers = sellersOver(days);
+  const ofItems = wares.flatMap((ware): Count[] => {
+    if (ware.kind !== 'item' || !ware.onMenu || ware.stock === null) return [];
+    const used = sellers.find(({ id }) => id === ware.id)?.servings ?? 0;
+    return [{ id: ware.id, sakeId: null, servingMl: null, unit: 'servings', left: ware.stock, used }];
+  });
+  return [...ofSakes, ...ofItems]
+    .filter(({ used }) => used > 0)
+    .map((count) => ({ ...count, nights: (count.left * tradingDays(days)) / count.used }))
+    .sort((a, b) => a.nights - b.nights);
+}

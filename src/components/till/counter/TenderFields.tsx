@@ -1,0 +1,106 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { MAX_TENDERS } from '../../../../domain/till/operations';
+import { COUNTER_METHODS } from '../../../../domain/till/records';
+import { amountOf } from '../../../../domain/till/tenders';
+import { colors, space } from '../../../theme';
+import { formatNumber, formatYen } from '../../../utils/format';
+import { Callout, Chip, FormNumberField, Row, Stack, Stepper, Text } from '../../common';
+import type { TenderDraft } from './useTenders';
+
+/** One method for the whole bill, or shares with a method each. No method is chosen beforehand. */
+export function TenderFields({ draft }: { draft: TenderDraft }) {
+  const { t } = useTranslation();
+  const { shares, dueJpy } = draft;
+  const misses = shares.every(({ valid }) => valid) && amountOf(shares) !== dueJpy;
+  return (
+    <Stack gap="md">
+      <Row gap="md">
+        <Text fill>{t('till.counter.split')}</Text>
+        <Stepper
+          name={t('till.counter.shares')}
+          value={shares.length}
+          min={1}
+          max={MAX_TENDERS}
+          onStep={(step) => draft.splitInto(shares.length + step)}
+        />
+      </Row>
+      {shares.length > 1 && <Text variant="small">{t('till.counter.splitHint')}</Text>}
+      {shares.map(({ method, amountJpy, valid }, index) => {
+        const label = shares.length > 1 ? t('till.counter.share', { number: index + 1 }) : null;
+        return (
+          <Row key={index} wrap gap="sm" align="flex-end">
+            {label && (
+              <Stack style={styles.amount}>
+                <FormNumberField
+                  control={draft.control}
+                  name={`shares.${index}.typedJpy`}
+                  label={label}
+                  prefix="¥"
+                  inputMode="numeric"
+                  placeholder={formatNumber(amountJpy)}
+                  placeholderTextColor={colors.body}
+                  error={valid ? undefined : t('till.counter.badShare')}
+                />
+              </Stack>
+            )}
+            <Row
+              gap="xs"
+              align="stretch"
+              role="radiogroup"
+              aria-label={label ?? t('till.receipt.method')}
+              style={styles.methods}
+            >
+              {COUNTER_METHODS.map((option) => (
+                <Chip
+                  key={option}
+                  label={t(`common.paymentMethods.${option}`)}
+                  selected={option === method}
+                  onPress={() => draft.choose(index, option)}
+                  style={styles.method}
+                />
+              ))}
+            </Row>
+          </Row>
+        );
+      })}
+      {misses && (
+        <Callout
+          tone="danger"
+          text={t('till.counter.sharesMiss', { sum: formatYen(amountOf(shares)), due: formatYen(dueJpy) })}
+        />
+      )}
+    </Stack>
+  );
+}
+
+export function CashFields({ draft: { control, cashJpy, changeJpy } }: { draft: TenderDraft }) {
+  const { t } = useTranslation();
+  const readable = Number.isSafeInteger(changeJpy);
+  return (
+    <Row gap="lg" align="flex-start">
+      <FormNumberField
+        fill
+        control={control}
+        name="receivedJpy"
+        label={t('till.counter.received')}
+        prefix="¥"
+        inputMode="numeric"
+        placeholder={formatNumber(cashJpy)}
+        error={readable ? undefined : t('common.problems.notWhole')}
+      />
+      <Stack fill gap="md" align="flex-end" accessible aria-live="polite">
+        <Text>{t(changeJpy < 0 ? 'till.counter.short' : 'till.counter.change')}</Text>
+        <Text variant="hero" color={changeJpy < 0 ? 'dangerText' : 'heading'}>
+          {readable ? formatYen(Math.abs(changeJpy)) : '–'}
+        </Text>
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { flexGrow: 1, flexBasis: 100 },
+  methods: { flexGrow: 3, flexBasis: 230 },
+  method: { flexGrow: 1, flexShrink: 1, minHeight: 50, paddingHorizontal: space.xs },
+});

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { without } from '../../../../domain/lists';
+import type { Order } from '../../../../domain/orders/records';
+import { grandTotalOf, holderIdOf, tabOf } from '../../../../domain/orders/tab';
+import { discountOn } from '../../../../domain/till/reductions';
+import { tablesOf, type Party } from '../../../../domain/visits/parties';
+import { useParties } from '../../../store/visits/floor';
+
+const beforeDiscount = (orders: readonly Order[]): number => grandTotalOf(orders) + discountOn(orders);
+
+/** Whose orders are being settled. It follows the board, so whatever a ticked party is served joins the bill. */
+export function useBill(holderId: string, wholeTable: boolean) {
+  const { present, gone } = useParties();
+  const parties = [...present, ...gone];
+  const open = parties.flatMap((party) => party.orders);
+  const table = tablesOf(present)
+    .map((sharing) => sharing.map((party) => party.holderId))
+    .find((holderIds) => holderIds.includes(holderId)) ?? [holderId];
+
+  const [openAtFirst] = useState(open);
+  const [listedIds, setListedIds] = useState(table);
+  const [tickedIds, setTickedIds] = useState(wholeTable ? table : [holderId]);
+  const [leftOutIds, setLeftOutIds] = useState<string[]>([]);
+  const isTicked = (order: Order) => tickedIds.includes(holderIdOf(order)) && !leftOutIds.includes(order.id);
+  const { payable: orders, dueJpy, comingJpy } = tabOf(open.filter(isTicked));
+  const owing = parties.filter(({ tab }) => tab.payable.length > 0);
+
+  /** Leaves just these of the party's orders ticked. */
+  function tick(party: Party, wanted: readonly Order[]) {
+    const own = party.tab.payable.map(({ id }) => id);
+    const others = without(tickedIds, party.holderId);
+    setListedIds([...listedIds, party.holderId]);
+    setTickedIds(wanted.length > 0 ? [...others, party.holderId] : others);
+    setLeftOutIds([...leftOutIds, ...own].filter((id) => !wanted.some((order) => order.id === id)));
+  }
+
+  return {
+    orders,
+    dueJpy,
+    comingJpy,
+    changed: beforeDiscount(orders) !== beforeDiscount(tabOf(openAtFirst.filter(isTicked)).payable),
+    listed: owing.filter((party) => listedIds.includes(party.holderId)),
+    elsewhere: owing.filter((party) => !listedIds.includes(party.holderId)),
+    /** Someone who is checked in would owe nothing more. A walk-in's visit ends with their tab anyway. */
+    freesSeat: owing.some(
+      (party) => party.visit && !party.walkIn && party.orders.every((order) => orders.includes(order)),
+    ),
+    tick,
+  };
+}
+
+export type OpenBill = ReturnType<typeof useBill>;
