@@ -10,6 +10,7 @@ import { signIn } from '../harness/members';
 import { addRegulars } from './regulars';
 import { inventOffer, stockSampleBar } from './stock';
 import { testerEmail } from './testers';
+import { stockSampleWares } from './wares';
 
 const ON_MENU = 60;
 const SEATS = [
@@ -54,6 +55,7 @@ async function stockFromFile(db: Database, path: string) {
 export async function seedSampleBar(bar: Bar, cataloguePath: string | undefined): Promise<void> {
   await bar.setSettings({ seats: SEATS });
   const { offers } = await (cataloguePath ? stockFromFile(bar.db, cataloguePath) : stockSampleBar(bar.db));
+  await stockSampleWares(bar.db);
   const staff = bar.as(await signIn(testerEmail('staff')));
   await addRegulars(
     bar,

@@ -1,5 +1,6 @@
 import type { Menu } from '../menu/records';
 import { coverOn } from '../menu/wares';
+import type { Order } from '../orders/records';
 import type { Covers, Visit } from './records';
 
 export const MAX_HEADS = 30;
@@ -12,3 +13,12 @@ export const coversOnArrival = (menu: Menu, earlierToday: Visit | undefined): Co
 
 export const withCoversCharged = (visit: Visit, more: number): Visit =>
   more === 0 ? visit : { ...visit, covers: { ...visit.covers, charged: visit.covers.charged + more } };
+
+export const withHeads = (visit: Visit, heads: number): Visit => ({
+  ...visit,
+  covers: { ...visit.covers, heads },
+});
+
+/** From then on there may be no next order for a cover to wait for. */
+export const hasOrdered = ({ id, covers }: Visit, openOrders: readonly Order[]): boolean =>
+  covers.charged > 0 || openOrders.some(({ visitId }) => visitId === id);

@@ -4,7 +4,7 @@ import { useLocale } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 import { useShownPrice } from '../../store/menu/offers';
 import { selectCover } from '../../store/menu/wares';
-import { formatYen, joinFacts } from '../../utils/format';
+import { formatYen } from '../../utils/format';
 import { Row, Stack, Text } from '../common';
 import { WareThumbnail } from '../menu/wares/WareThumbnail';
 
@@ -23,8 +23,9 @@ export function CoverNote({ due }: { due?: number }) {
       <Stack fill gap="xxs">
         <Text variant="strong">{due ? `${name}\u00a0×\u00a0${due}` : name}</Text>
         <Text variant="small" color="body">
-          {joinFacts(t('menu.cover.each', { price: formatYen(shown(cover.priceJpy)) }), t('menu.cover.once'))}
+          {t('menu.cover.each', { price: formatYen(shown(cover.priceJpy)) })}
         </Text>
+        <Text variant="small">{t('menu.cover.once')} </Text>
         {description ? <Text variant="small">{description}</Text> : null}
       </Stack>
       {due ? <Text variant="strong">{formatYen(cover.priceJpy * due)}</Text> : null}

@@ -29,7 +29,11 @@ export const menuWares = {
     title: 'Cover charge',
     none: 'None',
     each: '{{price}} a person, tax incl.',
-    once: 'once a night, with the first order',
+    once: 'Once a night, with the first order',
+    heads: 'People paying the cover',
+    toWaive: 'Set it to 0 to waive it.',
+    onBill: '{{charged}} charged. For fewer, take it off its order.',
+    chargeNow: 'Add {{due}} to the bill',
     charge: 'Charge a cover',
     chargeHint:
       'Guests are told before they check in, and pay it once a night with their first order. Those already here aren’t charged.',

@@ -31,6 +31,10 @@ export const menuWares: Japanese<typeof english> = {
     none: 'なし',
     each: 'おひとり{{price}}（税込）',
     once: '最初のご注文時に1回のみ',
+    heads: 'お通し・席料の人数',
+    toWaive: 'いただかない場合は0にします。',
+    onBill: '{{charged}}名分は計上済みです。減らすときは注文から取り消します。',
+    chargeNow: '{{due}}名分を伝票に追加',
     charge: 'お通し・席料をいただく',
     chargeHint:
       'チェックイン前にお知らせし、その日の最初の注文に加えます。ご来店中のお客様には加算されません。',

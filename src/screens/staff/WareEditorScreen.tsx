@@ -15,19 +15,17 @@ export default function WareEditorScreen({ route }: ScreenProps<'WareEditor'>) {
   const { wareId, sectionId = FLIGHTS } = route.params ?? {};
   const loading = useFeedLoading('menu', 'catalogue');
   const [freshId] = useState(newId);
-  const live = useAppSelector((state) => selectWare(state, wareId ?? ''));
+  const id = wareId ?? freshId;
+  const live = useAppSelector((state) => selectWare(state, id));
   // Remembered, so that a deletion does not pull the form from under whoever is in it.
   const [stored, setStored] = useState(live);
   if (live && live !== stored) setStored(live);
 
-  if (stored?.kind === 'flight') return <FlightEditor key={stored.id} id={stored.id} stored={stored} />;
+  if (stored?.kind === 'flight') return <FlightEditor key={id} id={id} stored={stored} />;
   if (stored?.kind === 'item')
-    return <ItemEditor key={stored.id} id={stored.id} categoryId={stored.categoryId} stored={stored} />;
+    return <ItemEditor key={id} id={id} categoryId={stored.categoryId} stored={stored} />;
   if (wareId || loading.status !== 'ready')
     return <AwaitedRecord closes title={t('menu.editor.tab')} loading={loading} />;
-  return sectionId === FLIGHTS ? (
-    <FlightEditor id={freshId} />
-  ) : (
-    <ItemEditor id={freshId} categoryId={sectionId} />
-  );
+  if (sectionId === FLIGHTS) return <FlightEditor key={id} id={id} />;
+  return <ItemEditor key={id} id={id} categoryId={sectionId} />;
 }

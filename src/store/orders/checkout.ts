@@ -67,7 +67,7 @@ export function cartTotals(lines: readonly CartLine[], menu: Menu, covers = NO_C
 export const requestedLines = (lines: readonly CartLine[]): RequestedLine[] =>
   lines.map(({ menuItemId, sakeIds, qty, temperature }) => ({ menuItemId, sakeIds, qty, temperature }));
 
-const selectCovers = (state: RootState) => selectVisit(state)?.covers ?? NO_COVERS;
+export const selectCovers = (state: RootState) => selectVisit(state)?.covers ?? NO_COVERS;
 
 /** For how many people the cart's order will carry the cover. */
 export const selectCoversDue = (state: RootState): number =>

@@ -5,7 +5,7 @@ import { hapticTap } from '../../../device/haptics';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectMenu } from '../../../store/menu/offers';
 import { lineAdded, selectCartLines, type CartLine } from '../../../store/orders/cart';
-import { cartTotals } from '../../../store/orders/checkout';
+import { cartTotals, selectCovers } from '../../../store/orders/checkout';
 import { useActiveVisit } from '../../../store/visits/ownVisit';
 import { formatYen, joinFacts } from '../../../utils/format';
 import { ButtonPair } from '../../common';
@@ -19,6 +19,7 @@ export function AddToCartSheet({ onClose, ...wanted }: Choosable & { onClose: ()
   const visit = useActiveVisit();
   const lines = useAppSelector(selectCartLines);
   const menu = useAppSelector(selectMenu);
+  const covers = useAppSelector(selectCovers);
 
   function addThen(line: CartLine, next: () => void) {
     dispatch(lineAdded(line));
@@ -38,7 +39,7 @@ export function AddToCartSheet({ onClose, ...wanted }: Choosable & { onClose: ()
         // The whole cart's total, since that is what the next screen offers to order.
         label: joinFacts(
           t('orders.serving.orderNow'),
-          formatYen(cartTotals([...lines, line], menu).totalJpy),
+          formatYen(cartTotals([...lines, line], menu, covers).totalJpy),
         ),
         disabled,
         onPress: () => addThen(line, () => navigation.navigate(visit ? 'Cart' : 'CheckIn')),
