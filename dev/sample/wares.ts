@@ -1,4 +1,4 @@
-import type { Sake } from '../../domain/catalogue/records';
+import { styleOf, type Style } from '../../domain/catalogue/vocabulary';
 import { poursLeft } from '../../domain/menu/wares';
 import { readCatalogue } from '../../functions/src/catalogue/readCatalogue';
 import type { Database } from '../../functions/src/database';
@@ -69,8 +69,8 @@ export async function stockSampleWares(db: Database) {
       .map(({ sakeId }) => sakeId),
   });
   const plentiful = Object.keys(menu.offers).filter((sakeId) => poursLeft(menu, pick, sakeId) >= 10);
-  const firstOf = (style: Sake['style']) =>
-    plentiful.find((sakeId) => sakes.get(sakeId)?.style === style) ?? [];
+  const firstOf = (style: Style) =>
+    plentiful.find((sakeId) => styleOf(sakes.get(sakeId)?.designation ?? null) === style) ?? [];
   const set = draftFlight({
     nameJa: 'はじめての三種',
     nameEn: 'A first flight',

@@ -87,6 +87,6 @@ test('a sixth of the same glass is refused in words', async () => {
   const store = await openMenu();
   act(() => void addToCart(store, 'Botan', { qty: 5 }));
   await press('button', 'Add Botan');
-  expect(screen.getByText(/up to 5 of the same glass, and your cart has 5/)).toBeOnTheScreen();
+  expect(screen.getByText(/up to 5 of the same thing, and your cart has 5/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add to cart' })).toBeDisabled();
 });

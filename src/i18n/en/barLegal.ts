@@ -93,7 +93,7 @@ export const barLegal = {
       {
         title: 'Prices and payment',
         points: [
-          'Menu prices are in yen and include consumption tax. Tax is worked out once per order, so a total can differ by a few yen from the sum of the menu prices. You see the total before you order.',
+          'Menu prices are in yen and include consumption tax. Tax is worked out once per order, so a total can differ by a few yen from the sum of the menu prices. You see the total before you order, and any cover charge before you check in.',
           'Please pay for what you were served before you leave. A receipt is issued once an order is paid.',
           'Checking out or deleting your account does not cancel what you owe. For a refund, ask the staff.',
         ],

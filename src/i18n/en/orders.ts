@@ -19,7 +19,7 @@ export const orders = {
     addToCart: 'Add to cart',
     orderNow: 'Order now',
     added: 'Added to your cart',
-    tooMany: 'An order can have up to {{limit}} of the same glass, and your cart has {{count}}.',
+    tooMany: 'An order can have up to {{limit}} of the same thing, and your cart has {{count}}.',
     cartFull: 'Your cart is full. Place that order first.',
     offMenu: 'No longer on tonight’s menu',
   },
@@ -120,7 +120,7 @@ export const orders = {
   },
   cancelOrder: {
     title: 'Cancel order {{number}}',
-    effect: 'The sake goes back into stock, and the guest sees the reason.',
+    effect: 'Everything goes back into stock, and the guest sees the reason.',
     confirm: 'Cancel the order',
     done: 'Order {{number}} cancelled',
     soldOut: 'Mark as sold out',

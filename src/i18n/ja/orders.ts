@@ -22,7 +22,7 @@ export const orders: Japanese<typeof english> = {
     addToCart: 'カートに入れる',
     orderNow: '注文へ進む',
     added: 'カートに入れました',
-    tooMany: '同じお酒は1回のご注文で{{limit}}杯までです（カートに{{count}}杯）。',
+    tooMany: '同じ品は1回のご注文で{{limit}}点までです（カートに{{count}}点）。',
     cartFull: 'カートがいっぱいです。先にご注文を確定してください。',
     offMenu: '本日の提供は終了しました',
   },
@@ -50,7 +50,7 @@ export const orders: Japanese<typeof english> = {
     place: '注文を確定する',
     unconfirmed: 'ご注文を確認できませんでした。もう一度確定してください。二重に注文されることはありません。',
     changed: 'カートを変更する前に、注文{{number}}番がお店に届いていました。',
-    keptRest: '以下のお酒はまだ注文されていません。',
+    keptRest: '以下の品はまだ注文されていません。',
   },
   status: {
     headlines: {
