@@ -1,4 +1,5 @@
 import { localised, type Locale } from '../language';
+import { sakeIdsOf } from '../orders/lines';
 import type { Order } from '../orders/records';
 import { japanTime, type Instant } from '../time';
 import type { PushMessage } from './push';
@@ -15,9 +16,9 @@ const ORDER_WORDING: Record<Locale, Wording> = {
       `Order ${number} is ready`,
       seat ? `It’s on its way to ${seat}.` : 'Please collect it at the counter.',
     ],
-    served: ({ number }) => [
+    served: ({ number, lines }) => [
       `Order ${number} has been served`,
-      'Enjoy. It’s in your sake list, ready to rate.',
+      sakeIdsOf(lines).length > 0 ? 'Enjoy. It’s in your sake list, ready to rate.' : 'Enjoy.',
     ],
     cancelled: ({ number, cancelReason }) => [
       `Order ${number} was cancelled`,
@@ -30,9 +31,9 @@ const ORDER_WORDING: Record<Locale, Wording> = {
       `ご注文${number}番のご用意ができました`,
       seat ? `${seat}までお持ちします。` : 'カウンターでお受け取りください。',
     ],
-    served: ({ number }) => [
+    served: ({ number, lines }) => [
       `ご注文${number}番をお出ししました`,
-      'ごゆっくりどうぞ。飲んだ記録にも追加しました。',
+      sakeIdsOf(lines).length > 0 ? 'ごゆっくりどうぞ。飲んだ記録にも追加しました。' : 'ごゆっくりどうぞ。',
     ],
     cancelled: ({ number, cancelReason }) => [
       `ご注文${number}番はキャンセルされました`,

@@ -9,6 +9,7 @@ import type { Transaction } from '../database';
 import { recordServed } from '../journal/progress';
 import { announceOrder } from '../notices/announce';
 import { storeCancelled } from '../till/books';
+import { reopenCovers } from '../visits/covers';
 import { closeTabAfter } from '../visits/tabs';
 import { checkOwner, readOrder, restock } from './store';
 
@@ -52,6 +53,7 @@ export const cancelOrder = atomic(
     announceOrder(tx, services, order);
     if (order === before) return null;
     await storeCancelled(tx, order, now);
+    await reopenCovers(tx, order, order.lines);
     await Promise.all([restock(tx, order.lines, soldOutIds), closeTabAfter(tx, order, now)]);
     return null;
   },
