@@ -45,7 +45,11 @@ export async function stockSampleBar(db: Database) {
   const stock = {
     breweries: houses.map(({ brewery }) => brewery),
     sakes: priced.map(({ sake }) => sake),
-    offers: priced.map(({ sake, glassJpy }, position) => inventOffer(sake.id, glassJpy, position)),
+    offers: priced.map(({ sake, glassJpy }, position) => ({
+      ...inventOffer(sake.id, glassJpy, position),
+      housePick: position % 9 === 0,
+      listedAt: position % 11 === 1 ? Date.now() : 0,
+    })),
   };
   await db.atomically(async (tx) => {
     await saveToCatalogue(tx, stock);

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { SakeRow } from '../../../src/components/catalogue/SakeRow';
 import MenuScreen from '../../../src/screens/MenuScreen';
+import { selectMenu } from '../../../src/store/menu/offers';
 import { addToCart, changeItem, storeAtBar } from '../../support/menu';
-import { renderScreen } from '../../support/renderScreen';
+import { deliver, renderScreen } from '../../support/renderScreen';
 
 jest.mock('../../../src/components/catalogue/SakeRow', () => ({
   SakeRow: jest.fn(jest.requireActual('../../../src/components/catalogue/SakeRow').SakeRow),
@@ -89,4 +90,18 @@ test('a sixth of the same glass is refused in words', async () => {
   await press('button', 'Add Botan');
   expect(screen.getByText(/up to 5 of the same thing, and your cart has 5/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add to cart' })).toBeDisabled();
+});
+
+test('a row shows a house pick, what is new, a word of flavour and the rating', async () => {
+  const store = await openMenu();
+  const menu = JSON.parse(JSON.stringify(selectMenu(store.getState())));
+  Object.assign(menu.offers.Botan, { housePick: true, listedAt: Date.now() });
+  act(() =>
+    deliver(store, {
+      menu: { current: menu },
+      scores: { pack: { sakes: { Botan: { ratingAvg: 4.5, ratingCount: 2, spread: [0, 0, 0, 1, 1] } } } },
+    }),
+  );
+  expect(screen.getByRole('button', { name: /¥770/ })).toHaveTextContent(/House pickNewDry.*4\.5\(2\)/);
+  expect(screen.getAllByText(/House pick|New/)).toHaveLength(2);
 });

@@ -27,6 +27,30 @@ beforeAll(async () => {
 });
 afterAll(() => bar.close());
 
+test('a bottle is open from its first pour, until staff open another or restock after the last glass', async () => {
+  const { item } = await bar.addSake({ stockMl: 270 });
+  const { sakeId } = item;
+  const openedAt = async () => (await readOffer(bar.db, sakeId))!.openedAt;
+  const { createdAt } = await place(guest, item);
+  await place(guest, item);
+  expect(await openedAt()).toBe(createdAt);
+  await staff.ok('openBottle', { editId: randomUUID(), sakeId });
+  expect(await openedAt()).toBeGreaterThan(createdAt);
+  await place(guest, item);
+  await staff.ok('adjustStock', { ...edit(item, 720), menuItemId: null });
+  expect(await openedAt()).toBeNull();
+});
+
+test('a house pick, and the day a sake was first listed, outlast a night off the menu', async () => {
+  const { item } = await bar.addSake({ onMenu: false });
+  await toggle(item, true);
+  await staff.ok('setHousePick', { sakeId: item.sakeId, housePick: true });
+  const listed = await readOffer(bar.db, item.sakeId);
+  expect(listed).toMatchObject({ housePick: true, listedAt: expect.any(Number) });
+  for (const onMenu of [false, true]) await toggle(item, onMenu);
+  expect(await readOffer(bar.db, item.sakeId)).toEqual(listed);
+});
+
 test('a delivery sent three times, beside a sale, is added once', async () => {
   const { item } = await bar.addSake();
   const delivery = edit(item, 20);

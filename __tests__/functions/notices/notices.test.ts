@@ -5,7 +5,7 @@ import { mailboxOf } from '../../../dev/server/adapters';
 import type { User } from '../../../domain/account/records';
 import type { PushSender } from '../../../domain/notices/push';
 import { tokensOfGuest } from '../../../domain/notices/queries';
-import { DAY } from '../../../domain/time';
+import { DAY, HOUR } from '../../../domain/time';
 import { HANDLERS } from '../../../functions/src/handlers';
 import { MAX_DEVICES } from '../../../functions/src/notices/devices';
 import { catchLoggedErrors } from '../../support/gateway';
@@ -22,7 +22,7 @@ const register = (guest: Member, id: string) =>
   guest.call('registerDevice', { deviceId: id, channelId: id, platform: 'ios' }).then(verdictOf);
 
 async function guestWithPhone(profile: Partial<User> = {}) {
-  const guest = await bar.member('guest', profile);
+  const guest = await bar.member(profile.role ?? 'guest', profile);
   const id = randomUUID();
   await register(guest, id);
   const pushed = async () => (await mailboxOf(id).get()).docs.map((message) => message.get('title')).sort();
@@ -46,6 +46,33 @@ test('each transition is pushed once, in the guest’s language', async () => {
     'ご注文1番をお出ししました',
     'ご注文2番はキャンセルされました',
   ]);
+});
+
+test('serving at once tells the guest once', async () => {
+  const guest = await guestWithPhone();
+  const { id: orderId, number } = await orderFor(guest);
+  await staff.ok('serveAtOnce', { orderId });
+  expect(await guest.pushed()).toEqual([`Order ${number} has been served`]);
+});
+
+test('staff are pushed a new order, a call and a guest’s cancellation, unless they switched that off', async () => {
+  const [working, off, other, guest] = await Promise.all([
+    guestWithPhone({ role: 'admin' }),
+    guestWithPhone({ role: 'staff', notifyOrders: false }),
+    guestWithPhone(),
+    bar.member(),
+  ]);
+  // The server looks for new phones only now and then.
+  bar.setClock(bar.now() + HOUR);
+  const { id: orderId, number } = await orderFor(guest);
+  await guest.ok('callStaff', { reason: 'water' });
+  await guest.ok('cancelOrder', { orderId, reason: '' });
+  expect(await working.pushed()).toEqual([
+    'Aoi asks for water',
+    `Aoi cancelled order ${number}`,
+    `New order ${number}: Aoi`,
+  ]);
+  expect([await off.pushed(), await other.pushed()]).toEqual([[], []]);
 });
 
 test('a guest who switched order updates off is sent none', async () => {

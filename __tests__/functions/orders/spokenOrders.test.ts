@@ -62,3 +62,11 @@ test('last orders stop guests, even one who checks in again after closing, and n
   await bar.seat(guest, 'Table');
   expect(await ownOrder()).toBe('past_last_orders');
 });
+
+test('a new party pays the cover for each head, with its first order only', async () => {
+  const cover = { nameJa: 'お通し', nameEn: '', descriptionJa: '', descriptionEn: '', priceJpy: 500 };
+  await (await bar.member('admin')).ok('saveCover', { ...cover, onMenu: true });
+  const request = { ...cartOf(item), seat: 'Table', heads: 3, expectedTotalJpy: 2530 };
+  const { order } = await staff.ok('placeWalkInOrder', request);
+  expect(await ontoTab(order.visitId)).toMatchObject({ result: { order: { totalJpy: 880 } } });
+});

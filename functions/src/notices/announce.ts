@@ -1,16 +1,18 @@
 import * as logger from 'firebase-functions/logger';
+import { usersInRole } from '../../../domain/account/queries';
 import type { User } from '../../../domain/account/records';
 import type { Locale } from '../../../domain/language';
 import { chunksOf } from '../../../domain/lists';
+import { alertMessage, type Alert } from '../../../domain/notices/alerts';
 import { noticeMessage, orderMessage } from '../../../domain/notices/messages';
 import type { PushMessage, PushSender } from '../../../domain/notices/push';
 import { guestsWantingNotices, tokensOfGuest } from '../../../domain/notices/queries';
 import type { Notice } from '../../../domain/notices/records';
 import type { Order } from '../../../domain/orders/records';
 import { MAX_ALTERNATIVES } from '../../../domain/query';
-import { SECOND } from '../../../domain/time';
+import { MINUTE, SECOND } from '../../../domain/time';
 import type { Services } from '../core/services';
-import type { Reader, Transaction } from '../database';
+import type { Digest, Reader, Transaction } from '../database';
 import { insist, within } from '../database/patience';
 
 /** How long a reply waits for a push service that has stopped answering. */
@@ -34,28 +36,60 @@ function once(word: Wording, announce: () => Promise<void>): Promise<void> {
   return announcing;
 }
 
-async function tell(db: Reader, sender: PushSender, guests: User[], word: Wording): Promise<void> {
-  const sending: Promise<void>[] = [];
-  for (const some of chunksOf(guests, MAX_ALTERNATIVES)) {
-    const tokens = await insist(() => db.list(tokensOfGuest({ userId: some.map(({ id }) => id) })));
-    for (const { id: userId, locale } of some) {
-      const message = { ...word(locale), userId };
-      for (const { channelId } of tokens.filter((token) => token.userId === userId))
-        sending.push(within(SEND_PATIENCE, sender.send(channelId, message)).catch(logger.error));
-    }
-  }
-  await Promise.all(sending);
+interface Phone {
+  userId: string;
+  locale: Locale;
+  channelId: string;
 }
 
-/** Pushes an order's status to its guest once it is stored. */
-export function announceOrder(tx: Transaction, { db, pushSender }: Services, order: Order): void {
+async function phonesOf(db: Reader, people: User[]): Promise<Phone[]> {
+  const phones: Phone[] = [];
+  for (const some of chunksOf(people, MAX_ALTERNATIVES)) {
+    const tokens = await insist(() => db.list(tokensOfGuest({ userId: some.map(({ id }) => id) })));
+    for (const { id: userId, locale } of some) {
+      for (const { channelId } of tokens.filter((token) => token.userId === userId))
+        phones.push({ userId, locale, channelId });
+    }
+  }
+  return phones;
+}
+
+async function tell(sender: PushSender, phones: Phone[], word: Wording): Promise<void> {
+  const send = ({ userId, locale, channelId }: Phone) => sender.send(channelId, { ...word(locale), userId });
+  await Promise.all(phones.map((phone) => within(SEND_PATIENCE, send(phone)).catch(logger.error)));
+}
+
+/** Kept for a while, so that telling the staff adds no reads to each order. */
+const STAFF_PHONES: Digest<Phone[]> = {
+  lifetime: 2 * MINUTE,
+  async read(db) {
+    const staff = await db.list(usersInRole({ role: ['staff', 'admin'] }));
+    return phonesOf(
+      db,
+      staff.filter(({ notifyOrders }) => notifyOrders),
+    );
+  },
+};
+
+export function announceAlert(tx: Transaction, { db, clock, pushSender }: Services, alert: Alert): void {
+  if (!pushSender) return;
+  const word: Wording = (locale) => alertMessage(alert, locale);
+  tx.afterCommit(() =>
+    once(word, async () => tell(pushSender, await db.recall(STAFF_PHONES, clock()), word)),
+  );
+}
+
+/** Pushes an order's status to its guest once it is stored, and a guest's cancellation to the staff. */
+export function announceOrder(tx: Transaction, services: Services, order: Order): void {
+  if (order.cancellationUnseenBy === 'staff') announceAlert(tx, services, { kind: 'cancellation', order });
+  const { db, pushSender } = services;
   const { userId } = order;
   if (!pushSender || !userId) return;
   const word: Wording = (locale) => orderMessage(order, locale);
   tx.afterCommit(() =>
     once(word, async () => {
       const guest = await db.get('users', userId);
-      if (guest?.notifyOrders) await tell(db, pushSender, [guest], word);
+      if (guest?.notifyOrders) await tell(pushSender, await phonesOf(db, [guest]), word);
     }),
   );
 }
@@ -67,7 +101,7 @@ export function announceNotice(tx: Transaction, { db, pushSender }: Services, no
   const tellFrom = async (after?: [id: string]): Promise<void> => {
     const page = guestsWantingNotices({ notifyContent: true }, { after, limit: GUESTS_PER_PAGE });
     const guests = await insist(() => db.list({ ...page, sort: { __name__: 'asc' } }));
-    await tell(db, pushSender, guests, word);
+    await tell(pushSender, await phonesOf(db, guests), word);
     const last = guests[GUESTS_PER_PAGE - 1];
     if (last) return tellFrom([last.id]);
   };

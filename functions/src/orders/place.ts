@@ -13,6 +13,7 @@ import { atomic } from '../core/handler';
 import type { Services } from '../core/services';
 import type { Transaction } from '../database';
 import { readMenu } from '../menu/offers';
+import { announceAlert } from '../notices/announce';
 import { readRunningVisit, startWalkIn } from '../visits/tabs';
 import { storeAdvance } from './transitions';
 import { limitUnserved } from './unserved';
@@ -60,17 +61,22 @@ function place(
   return { order, repeated: false };
 }
 
-export const placeOrder = atomic('placeOrder', async (request, { tx, caller: { userId }, now }) => {
+export const placeOrder = atomic('placeOrder', async (request, { tx, services, caller: { userId }, now }) => {
   const [{ first, settings, counter, bar }, visit] = await Promise.all([
     readBar(tx, request, now),
     tx.get('visits', userId),
   ]);
-  if (first) return repeatOf(first, first.userId === userId);
+  const announced = (placement: Placement) => {
+    if (placement.order.status === 'in_preparation')
+      announceAlert(tx, services, { kind: 'order', order: placement.order });
+    return placement;
+  };
+  if (first) return announced(repeatOf(first, first.userId === userId));
   if (!visit || !isActive(visit, now)) refuse('no_visit');
   const stop = orderingStop(bar.menu, settings, now);
   if (stop) refuse(stop);
   const tallied = await limitUnserved(tx, counter, userId, request.lines);
-  return place(tx, request, visit, { bar, counter: tallied });
+  return announced(place(tx, request, visit, { bar, counter: tallied }));
 });
 
 /** A pause and last orders hold back the guests' phones, not the staff. */

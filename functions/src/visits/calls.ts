@@ -2,10 +2,11 @@ import { openOrdersOfGuest } from '../../../domain/orders/queries';
 import type { Order } from '../../../domain/orders/records';
 import { isPayable } from '../../../domain/orders/tab';
 import { refuse } from '../../../domain/refusal';
-import { withCall, withCallAnswered, withoutCall } from '../../../domain/visits/calls';
+import { openCallsOf, withCall, withCallAnswered, withoutCall } from '../../../domain/visits/calls';
 import { isActive, type CallReason } from '../../../domain/visits/records';
 import { atomic } from '../core/handler';
 import type { Transaction } from '../database';
+import { announceAlert } from '../notices/announce';
 import { flagForCounter } from '../orders/store';
 import { changeVisit } from './changeVisit';
 
@@ -14,12 +15,18 @@ const billedBy = async (tx: Transaction, userId: string, reason: CallReason): Pr
   reason === 'bill' ? (await tx.list(openOrdersOfGuest({ userId, open: true }))).filter(isPayable) : [];
 
 /** Asking for the bill also flags what is due on the board, which still works once the visit has ended. */
-export const callStaff = atomic('callStaff', async ({ reason }, { tx, caller: { userId }, now }) => {
-  const [visit, due] = await Promise.all([tx.get('visits', userId), billedBy(tx, userId, reason)]);
-  flagForCounter(tx, due, now);
-  if (visit && isActive(visit, now)) return changeVisit(tx, userId, () => withCall(visit, reason, now));
-  return due.length > 0 ? null : refuse('no_visit');
-});
+export const callStaff = atomic(
+  'callStaff',
+  async ({ reason }, { tx, services, caller: { userId }, now }) => {
+    const [visit, due] = await Promise.all([tx.get('visits', userId), billedBy(tx, userId, reason)]);
+    flagForCounter(tx, due, now);
+    if (!visit || !isActive(visit, now)) return due.length > 0 ? null : refuse('no_visit');
+    const calling = withCall(visit, reason, now);
+    const call = openCallsOf([calling], now).find((open) => open.reason === reason);
+    if (call) announceAlert(tx, services, { kind: 'call', call });
+    return changeVisit(tx, userId, () => calling);
+  },
+);
 
 export const answerCall = atomic('answerCall', ({ holderId, reason }, { tx, now }) =>
   changeVisit(tx, holderId, (visit) => withCallAnswered(visit, reason, now)),
