@@ -6,7 +6,7 @@ import { allScorePacks, journalOfGuest, notebookOfGuest } from './journal/querie
 import { wholeCellar } from './menu/queries';
 import { allNotices } from './notices/queries';
 import { returns, type OperationTable } from './operation';
-import { openOrders, ordersOfGuest } from './orders/queries';
+import { openOrders, ordersOfGuest, unseenCancellations } from './orders/queries';
 import type { Query } from './query';
 import { choice, id, instant, list, shape } from './schema';
 import type { Instant } from './time';
@@ -70,6 +70,11 @@ export const FEEDS = {
   },
 
   board: { ...staff, fetch: 'whole', source: () => openOrders({ open: true }) },
+  cancellations: {
+    ...staff,
+    fetch: 'whole',
+    source: () => unseenCancellations({ cancellationUnseenBy: 'staff' }),
+  },
   floor: { ...staff, fetch: 'whole', source: ({ now }) => visitsByEnd({}, { after: [now] }) },
   passcode: { ...staff, fetch: 'whole', source: current('passcode') },
   till: { ...staff, fetch: 'whole', source: current('till') },

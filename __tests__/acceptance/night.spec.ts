@@ -122,7 +122,7 @@ test('night: across midnight, the receipts, the report and the CSV agree to the 
   });
 
   await test.step('everyone pays, and one order is refunded', async () => {
-    await takePayment(till, 2, 'Cash');
+    await takePayment(till, 'Counter 2', 'Cash');
     await settleTab(till, 'Counter 1', 'Card');
     await settleTab(till, 'Table A', 'Cash');
     await showScreen(till, '/staff/closing');

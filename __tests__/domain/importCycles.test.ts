@@ -11,7 +11,7 @@ async function graphFrom(entry: string, twins: string[]): Promise<Graph> {
     entryPoints: [entry],
     resolveExtensions: [...twins, ''].flatMap((twin) => [`${twin}.tsx`, `${twin}.ts`]),
     packages: 'external',
-    external: ['*.woff2', '*.ttf'],
+    external: ['*.woff2', '*.ttf', '*.wav'],
     bundle: true,
     write: false,
     metafile: true,

@@ -26,5 +26,7 @@ export const coversIn = (lines: readonly OrderLine[]): number =>
 export const flightsOf = ({ lines, status }: Order): OrderLine[] =>
   status === 'cancelled' ? [] : lines.filter(({ kind }) => kind === 'flight');
 
-export const linesInBrief = (lines: readonly OrderLine[], locale: Locale): string =>
-  lines.map((line) => `${localised(line.nameSnapshot, 'name', locale)} × ${line.qty}`).join(' · ');
+export const linesInBrief = (
+  lines: readonly Pick<OrderLine, 'nameSnapshot' | 'qty'>[],
+  locale: Locale,
+): string => lines.map((line) => `${localised(line.nameSnapshot, 'name', locale)} × ${line.qty}`).join(' · ');

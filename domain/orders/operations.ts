@@ -1,5 +1,6 @@
 import { seatName } from '../bar/forms';
 import { TEMPERATURES } from '../catalogue/vocabulary';
+import type { HistoryEntry } from '../journal/records';
 import { MAX_FLIGHT_SAKES } from '../menu/records';
 import { returns, type OperationTable } from '../operation';
 import { choice, flag, id, list, shape, text, whole } from '../schema';
@@ -27,6 +28,12 @@ export interface Placement {
   repeated: boolean;
 }
 
+export interface GuestRecord {
+  visits: number;
+  /** Newest first. */
+  glasses: Pick<HistoryEntry, 'id' | 'sakeId' | 'businessDay'>[];
+}
+
 const MAX_ORDER_NOTE = 100;
 export const MAX_REASON = 200;
 
@@ -34,7 +41,7 @@ export const orderNoteForm = shape({ note: text(0, MAX_ORDER_NOTE) });
 export const reasonForm = shape({ reason: text(1, MAX_REASON) });
 
 /** The sakes and wares that the bar has run out of, which must not go back on sale. */
-const soldOutIds = () => list(id(), 0, MAX_LINES * MAX_FLIGHT_SAKES).optional();
+export const soldOutIds = () => list(id(), 0, MAX_LINES * MAX_FLIGHT_SAKES).optional();
 
 const cartLine = shape({
   menuItemId: id(),
@@ -77,6 +84,7 @@ export const orderOperations = {
     input: shape({ orderId: id(), reason: text(0, MAX_REASON), soldOutIds: soldOutIds() }),
     result: returns(),
   },
+  guestRecord: { access: 'staff', input: shape({ holderId: id() }), result: returns<GuestRecord>() },
   dismissCancellation: {
     access: 'guest',
     input: shape({ orderId: id(), side: choice(['guest', 'staff'] as const) }),

@@ -63,7 +63,7 @@ export interface Order extends Totals, Pricing {
   /** The gateway's reference, or the id that the phone gave a counter payment. */
   paymentRef: string | null;
   cancelReason: string | null;
-  /** The side that did not cancel it, until they have dismissed the news. */
+  /** The side that did not cancel it or take part of it off, until they have dismissed the news. */
   cancellationUnseenBy: 'guest' | 'staff' | null;
   /** Still to be served or paid. Stored, so that the board is one query. */
   open: boolean;

@@ -1,7 +1,7 @@
 import { string } from 'yup';
 import { LOCALES } from '../language';
 import { returns, type OperationTable } from '../operation';
-import { MAX_REASON } from '../orders/operations';
+import { MAX_REASON, soldOutIds } from '../orders/operations';
 import { choice, flag, id, instant, list, plainDate, shape, text, whole } from '../schema';
 import type { DayBooks } from './books';
 import { COUNTER_METHODS, type Payment } from './records';
@@ -78,7 +78,11 @@ export const tillOperations = {
   addressReceipt: { access: 'guest', input: shape({ paymentId: id(), addressee }), result: returns() },
 
   /** `qty` is how many stay. */
-  cutLine: { access: 'staff', input: shape({ ...line, qty: whole(0, MAX_LINE_QTY) }), result: returns() },
+  cutLine: {
+    access: 'staff',
+    input: shape({ ...line, qty: whole(0, MAX_LINE_QTY), soldOutIds: soldOutIds() }),
+    result: returns(),
+  },
   setComp: {
     access: 'staff',
     input: shape({ ...line, compedQty: whole(0, MAX_LINE_QTY) }),

@@ -57,9 +57,10 @@ export function withLineCut(
   if (qty < fewestKept(order)) refuse('nothing_left');
   const kept = qty === 0 ? [] : { ...line, qty, compedQty: Math.min(line.compedQty, qty) };
   const cut = { nameSnapshot: line.nameSnapshot, qty: line.qty - qty, reason: stamp.reason };
-  const changes = {
+  const changes: Partial<Order> = {
     lines: order.lines.flatMap((other) => (other === line ? kept : other)),
     takenOff: [...order.takenOff, cut],
+    ...(order.userId !== null && line.kind !== 'cover' && { cancellationUnseenBy: 'guest' }),
   };
   return { ...repriced(order, changes, stamp), returned: [{ ...line, qty: cut.qty }] };
 }

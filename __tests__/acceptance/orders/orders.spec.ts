@@ -91,7 +91,7 @@ test('check 8: a declined payment offers a retry; paid at the counter, it has a 
   await expect(guest.button('Retry payment')).toBeEnabled();
   await expect(guest.button('Pay at counter')).toBeEnabled();
 
-  await takePayment(board, 1);
+  await takePayment(board, 'Aoi');
   await expect(guest.fact('Payment method')).toContainText('Cash');
   await expect(guest.text('Paid')).toBeVisible();
   const { pdf, words } = await guest.shareReceipt();
@@ -116,7 +116,7 @@ test('with no payment gateway, the sheet leads to the counter and turns into the
   await expect(guest.sheet.getByRole('alert')).toBeHidden();
   await expect(guest.button('Pay in the app')).toBeHidden();
 
-  await takePayment(board, 1);
+  await takePayment(board, 'Aoi');
   await expect(guest.button('Share as PDF')).toBeVisible();
 });
 

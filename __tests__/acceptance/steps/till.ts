@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect } from '../../support/fixtures';
 import { button } from '../../support/locators';
-import { cardOf } from './orders';
 import { showScreen } from './phone';
 import { partyAt } from './visits';
 
@@ -15,9 +14,9 @@ async function confirmPayment(page: Page, method: Method) {
   await expect(sheet).toBeHidden();
 }
 
-export async function takePayment(page: Page, number: number, method: Method = 'Cash') {
+export async function takePayment(page: Page, party: string, method: Method = 'Cash') {
   await showScreen(page, '/staff/board');
-  await button(cardOf(page, number), 'Take payment').click();
+  await button(partyAt(page, party), 'Take payment').click();
   await confirmPayment(page, method);
 }
 

@@ -99,7 +99,13 @@ test('a row shows a house pick, what is new, a word of flavour and the rating', 
   act(() =>
     deliver(store, {
       menu: { current: menu },
-      scores: { pack: { sakes: { Botan: { ratingAvg: 4.5, ratingCount: 2, spread: [0, 0, 0, 1, 1] } } } },
+      scores: {
+        pack: {
+          sakes: {
+            Botan: { ratingAvg: 4.5, ratingCount: 2, spread: [0, 0, 0, 1, 1], words: {}, revision: 0 },
+          },
+        },
+      },
     }),
   );
   expect(screen.getByRole('button', { name: /¥770/ })).toHaveTextContent(/House pickNewDry.*4\.5\(2\)/);

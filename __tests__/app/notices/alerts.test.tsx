@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DEFAULT_SETTINGS } from '../../../domain/bar/records';
 import { alertMessage } from '../../../domain/notices/alerts';
 import { byId } from '../../../domain/lists';
-import { advanced } from '../../../domain/orders/transitions';
+import { advanced, cancelled } from '../../../domain/orders/transitions';
 import { MINUTE } from '../../../domain/time';
 import { withCall, withCallAnswered } from '../../../domain/visits/calls';
 import { startVisit } from '../../../domain/visits/lifecycle';
@@ -59,6 +59,19 @@ test('an order stops chiming once a colleague has poured it', () => {
   const { arrive } = openAt('Stock');
   arrive({ board: byId([order]) });
   arrive({ board: byId([advanced(order, 'ready', FRIDAY_EVENING)]) });
+  expect(chimesInAMinute()).toBe(0);
+});
+
+test('an order that staff took down themselves is no news', () => {
+  openAt('Stock').arrive({ board: byId([{ ...order, spoken: true }]) });
+  expect(chime).not.toHaveBeenCalled();
+});
+
+test('a guest’s cancellation says what not to pour, and chimes until it is dismissed', async () => {
+  openAt('Seats').arrive({ cancellations: byId([cancelled(order, null, FRIDAY_EVENING)]) });
+  expect(chimesInAMinute()).toBe(5);
+  expect(screen.getByText('Kawakaze × 1')).toBeOnTheScreen();
+  await press(/Aoi cancelled order 1/);
   expect(chimesInAMinute()).toBe(0);
 });
 

@@ -43,6 +43,27 @@ test('Served is sent only when the time for undoing has passed', () => {
   expect(screen.getByRole('button', { name: 'Take payment' })).toBeOnTheScreen();
 });
 
+test('Served on a ticket In Preparation leaves within two seconds, so that the guest has it within three', () => {
+  const store = showBoard(placedOrder());
+  press('Served');
+  wait(2000);
+  expect(queuedCalls(store)).toEqual([{ operation: 'serveAtOnce', input: { orderId: ready.id } }]);
+});
+
+test('in a run of Served taps, no ticket moves until the last has been sent', () => {
+  const store = showBoard(placedOrder(), placedOrder({ number: 2 }));
+  const serve = () => fireEvent.press(screen.getAllByRole('button', { name: 'Served' })[0]!);
+  serve();
+  wait(UNDO_WINDOW - 1);
+  serve();
+  wait(1);
+  expect(queuedCalls(store)).toHaveLength(1);
+  expect(screen.getByLabelText('Order 1')).toBeOnTheScreen();
+  wait(UNDO_WINDOW);
+  expect(screen.queryByLabelText(/^Order \d/)).toBeNull();
+  expect(screen.getByLabelText('Aoi')).toHaveTextContent(/¥1,760/);
+});
+
 test('an undone Served is never sent', () => {
   const store = showBoard(ready);
   press('Served');
@@ -87,7 +108,7 @@ test('the board says when it has stopped being live', () => {
 test('the sum being paid follows another glass being served, and cash that is short is not recorded', () => {
   const first = served(placedOrder());
   const store = showBoard({ ...first, paymentStatus: 'failed', counterRequestedAt: FRIDAY_EVENING });
-  expect(screen.getByLabelText('Order 1')).toHaveTextContent(/Payment failed.*Paying at counter/);
+  expect(screen.getByLabelText('Aoi')).toHaveTextContent(/Payment failed.*Paying at counter/);
   press('Take payment');
   act(() => deliver(store, boardOf(first, served(placedOrder({ number: 2 })))));
   fireEvent.press(screen.getByRole('radio', { name: 'Cash' }));

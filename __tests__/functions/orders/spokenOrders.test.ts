@@ -40,6 +40,20 @@ test('a spoken glass, already served, reaches an app guest’s bill and journal 
   expect(await servingsLeft(bar, item)).toBe(9);
 });
 
+test('staff see a seated guest’s visits and glasses, never a rating or a scan, and nothing once they have left', async () => {
+  const { sakeId } = item;
+  const holderId = guest.userId;
+  const { order } = await staff.ok('placeTabOrder', { ...cartOf(item), holderId, served: true });
+  await guest.ok('logScan', { sakeId, scannedAt: null });
+  expect(await staff.ok('guestRecord', { holderId })).toEqual({
+    visits: expect.any(Number),
+    glasses: [{ id: expect.any(String), sakeId, businessDay: '2027-01-08' }],
+  });
+  await staff.ok('recordPayment', paymentFor([order]));
+  await guest.ok('checkOut', { visitId: order.visitId });
+  expect(verdictOf(await staff.call('guestRecord', { holderId }))).toBe('tab_closed');
+});
+
 test('of two walk-in parties at one table, the one that is named is billed', async () => {
   for (const { visitId } of [await walkIn(), await walkIn()])
     expect(await ontoTab(visitId)).toMatchObject({ result: { order: { visitId } } });

@@ -1,3 +1,4 @@
+import { guestRecord } from './guestRecord';
 import { placeOrder, placeTabOrder, placeWalkInOrder } from './place';
 import { advanceOrder, cancelOrder, dismissCancellation, serveAtOnce } from './transitions';
 
@@ -9,4 +10,5 @@ export const orderHandlers = {
   serveAtOnce,
   cancelOrder,
   dismissCancellation,
+  guestRecord,
 };

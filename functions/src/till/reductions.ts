@@ -4,11 +4,11 @@ import { readOrder, readOrders, restock } from '../orders/store';
 import { signedStamp, storeBookings } from './books';
 import { clearOfCharges } from './charges';
 
-export const cutLine = procedure('cutLine', ({ orderId, reason, ...cut }, context) =>
+export const cutLine = procedure('cutLine', ({ orderId, reason, soldOutIds, ...cut }, context) =>
   clearOfCharges(context, [orderId], async (tx) => {
     const [order, stamp] = await Promise.all([readOrder(tx, orderId), signedStamp(tx, context)]);
     const { returned, ...booking } = withLineCut(order, cut, { ...stamp, reason });
-    if (returned.length > 0) await restock(tx, returned);
+    if (returned.length > 0) await restock(tx, returned, soldOutIds);
     return storeBookings(tx, [booking], context.now);
   }),
 );

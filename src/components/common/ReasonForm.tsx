@@ -14,6 +14,8 @@ interface Props {
   title: string;
   /** Reasons that take one tap. */
   usual: string[];
+  /** Whatever more a reason calls for. */
+  renderQuestion?: (reason: string) => ReactNode;
   action: Omit<ComponentProps<typeof Button>, 'onPress'>;
   refusal: Refusal | null;
   onConfirm: (reason: string) => Promise<unknown>;
@@ -22,7 +24,16 @@ interface Props {
 }
 
 /** A sheet for anything that goes on record with its reason. */
-export function ReasonForm({ title, usual, action, refusal, onConfirm, onClose, children }: Props) {
+export function ReasonForm({
+  title,
+  usual,
+  renderQuestion,
+  action,
+  refusal,
+  onConfirm,
+  onClose,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const online = useOnline();
   const { control, handleSubmit, setValue } = useForm({
@@ -45,6 +56,7 @@ export function ReasonForm({ title, usual, action, refusal, onConfirm, onClose, 
         value={typed}
         onChange={(reason) => setValue('reason', reason, { shouldValidate: true })}
       />
+      {renderQuestion?.(typed)}
       <FormField control={control} name="reason" label={t('orders.reason')} />
     </FormSheet>
   );

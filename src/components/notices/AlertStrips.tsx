@@ -13,6 +13,7 @@ import { useLocale } from '../../i18n';
 import { useAppDispatch, useAppSelector, useNow } from '../../store/hooks';
 import { ordersSeen } from '../../store/notices/alerts';
 import { selectBoardLink, selectLanes } from '../../store/orders/board';
+import { dismissCancellation } from '../../store/orders/ownOrders';
 import { colors, radius, space, TOUCH_TARGET, type Color } from '../../theme';
 import { joinFacts } from '../../utils/format';
 import { Icon, IconButton, Row, Stack, Tag, Tappable, Text, type IconName } from '../common';
@@ -30,6 +31,7 @@ export function AlertStrips() {
 function Strips() {
   const { t } = useTranslation();
   const locale = useLocale();
+  const dispatch = useAppDispatch();
   const alerts = useAlerts();
   const turnSoundOn = useSoundSwitch();
   const newOrders = alerts.flatMap((alert) => (alert.kind === 'order' ? alert.order : []));
@@ -51,8 +53,22 @@ function Strips() {
             />
           )}
           {alerts.map((alert) => {
-            const { key, title } = alertMessage(alert, locale);
-            return alert.kind === 'call' && <CallStrip key={key} call={alert.call} title={title} />;
+            const message = alertMessage(alert, locale);
+            if (alert.kind === 'call')
+              return <CallStrip key={message.key} call={alert.call} title={message.title} />;
+            return (
+              alert.kind === 'cancellation' && (
+                <Strip
+                  key={message.key}
+                  icon="close-circle"
+                  color="coral"
+                  title={message.title}
+                  detail={message.body}
+                  action={t('notices.alerts.seen')}
+                  onPress={() => dispatch(dismissCancellation(alert.order.id, 'staff'))}
+                />
+              )
+            );
           })}
           <NewOrdersStrip orders={newOrders} />
         </ScrollView>

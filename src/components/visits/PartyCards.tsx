@@ -78,7 +78,7 @@ function TableCard({ table, now, onOpen, onSettle }: Props & { table: Table }) {
           <Text color="dim">{joinFacts(first.seat !== null && guestLabel(first, t), since(first))}</Text>
         </Tappable>
       )}
-      <OrderFlags orders={orders} now={now} />
+      <OrderFlags orders={orders} />
       <Row wrap gap="sm" justify="space-between">
         <Stack>
           {payable.length > 0 && <Text variant="strong">{t('till.due', { amount: formatYen(dueJpy) })}</Text>}

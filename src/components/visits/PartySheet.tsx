@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Order } from '../../../domain/orders/records';
 import { grandTotalOf } from '../../../domain/orders/tab';
 import type { Party } from '../../../domain/visits/parties';
@@ -12,9 +12,11 @@ import { formatYen, joinFacts } from '../../utils/format';
 import { Button, Card, IconButton, Row, Sheet, Stack, Text } from '../common';
 import { removalOf, REVERSAL_TEXTS, ReasonSheet, type Reversal } from '../orders/board/ReasonSheet';
 import { useQuickOperation } from '../orders/board/useQuickOperation';
+import { useOrderingFor } from '../orders/spoken/useOrderingFor';
 import { StatusChip } from '../orders/StatusChip';
 import { BillLines } from '../till/counter/BillLines';
 import { SettleSheet } from '../till/counter/SettleSheet';
+import { GuestRecord } from './GuestRecord';
 import { guestLabel } from './labels';
 import { SeatChoice } from './SeatChoice';
 
@@ -27,6 +29,7 @@ export function PartySheet({ party, onClose }: Props) {
   const { t } = useTranslation();
   const [removal, setRemoval] = useState<Reversal>();
   const [settling, setSettling] = useState(false);
+  const { again, another } = useOrderingFor(party, onClose);
   const { tab } = party;
   const settle = tab.payable.length > 0 && (
     <Button
@@ -37,6 +40,10 @@ export function PartySheet({ party, onClose }: Props) {
   );
   return (
     <Sheet title={joinFacts(party.seat, guestLabel(party, t))} onClose={onClose} footer={settle}>
+      <Row wrap gap="sm">
+        {again && <Button kind="secondary" {...again} style={styles.grow} />}
+        <Button kind="secondary" {...another} style={styles.grow} />
+      </Row>
       <Stack gap="sm">
         {party.orders.length === 0 && <Text color="dim">{t('visits.seats.noOrders')}</Text>}
         {party.orders.map((order) => (
@@ -44,6 +51,7 @@ export function PartySheet({ party, onClose }: Props) {
         ))}
       </Stack>
       {party.visit && <VisitActions party={party} visit={party.visit} onClose={onClose} />}
+      {party.guestName !== null && <GuestRecord holderId={party.holderId} />}
       {settling && <SettleSheet holderId={party.holderId} onClose={() => setSettling(false)} />}
       {removal && <ReasonSheet {...removal} onClose={() => setRemoval(undefined)} />}
     </Sheet>
@@ -77,17 +85,11 @@ function OpenOrder({ order, onRemove }: { order: Order; onRemove: (removal: Reve
 
 function VisitActions({ party, visit: { id: visitId, holderId, seat }, onClose }: Props & { visit: Visit }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { confirm, toast } = useDialogs();
   const { seats } = useAppSelector(selectSettings);
   const move = useQuickOperation('moveGuest');
   const end = useQuickOperation('endVisit');
   const [moving, setMoving] = useState(false);
-
-  function addOrder() {
-    onClose();
-    navigation.navigate('WalkInOrder', { seat: seat ?? undefined });
-  }
 
   async function moveTo(next: string) {
     if (!(await move.run({ holderId, seat: next }))) return;
@@ -119,9 +121,6 @@ function VisitActions({ party, visit: { id: visitId, holderId, seat }, onClose }
   }
   return (
     <Stack gap="sm">
-      {party.walkIn && seat !== null && (
-        <Button kind="secondary" icon="add" label={t('visits.seats.addOrder')} onPress={addOrder} />
-      )}
       {seats.length > 0 && (
         <Button
           kind="secondary"
@@ -140,3 +139,7 @@ function VisitActions({ party, visit: { id: visitId, holderId, seat }, onClose }
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1, maxWidth: '100%' },
+});

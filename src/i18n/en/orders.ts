@@ -75,6 +75,7 @@ export const orders = {
     cancelMessage: 'You can cancel until it’s ready.',
     notCancelled: 'The order wasn’t cancelled',
     keep: 'Keep it',
+    partCancelled: 'Part of order {{number}} was cancelled',
     dismiss: 'Dismiss',
     again: 'Order again',
     story: 'Read its story',
@@ -100,8 +101,13 @@ export const orders = {
     undo: 'Undo',
     paused: 'Ordering paused',
   },
+  record: {
+    visits_one: 'First visit',
+    visits_other: '{{count}} visits',
+    glasses: 'Last served here',
+    none: 'No sake yet.',
+  },
   flags: {
-    new: 'New',
     checkId: 'First visit: check ID',
     failed: 'Payment failed',
     counter: 'Paying at counter',

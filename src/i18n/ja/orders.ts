@@ -75,6 +75,7 @@ export const orders: Japanese<typeof english> = {
     cancelMessage: 'キャンセルできるのは準備中の間だけです。',
     notCancelled: 'キャンセルできませんでした',
     keep: 'そのまま待つ',
+    partCancelled: 'ご注文{{number}}番の一部がキャンセルされました',
     dismiss: '確認しました',
     again: 'もう一度注文',
     story: 'このお酒を知る',
@@ -99,7 +100,8 @@ export const orders: Japanese<typeof english> = {
     undo: '元に戻す',
     paused: '注文の受付を停止中',
   },
-  flags: { new: '新着', checkId: '初来店・年齢確認', failed: '決済エラー', counter: 'レジ払い希望' },
+  record: { visits_other: '来店{{count}}回目', glasses: '最近お出ししたお酒', none: 'まだありません。' },
+  flags: { checkId: '初来店・年齢確認', failed: '決済エラー', counter: 'レジ払い希望' },
   reason: '理由',
   reasons: {
     guestAsked: 'お客様のご希望',

@@ -1,8 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { lanesOf } from '../../../domain/orders/board';
+import type { GuestRecord } from '../../../domain/orders/operations';
 import type { RootState } from '../reducer';
 import { selectOnline, serverNow } from '../sync/device';
 import type { FeedLink } from '../sync/feeds';
+import { lookups } from '../sync/lookups';
 import { editQueued } from '../sync/outbox';
 import { recordsOf, selectLink } from '../sync/records';
 import type { AppThunk } from '../types';
@@ -13,6 +15,11 @@ export const selectBoardOrders = createSelector([recordsOf('board')], (orders) =
 );
 
 export const selectLanes = createSelector([selectBoardOrders], lanesOf);
+
+/** Cancelled by guests, until one of the staff has dismissed the news. */
+export const selectCancelledByGuests = createSelector([recordsOf('cancellations')], (orders) =>
+  Object.values(orders).filter((order) => order.cancellationUnseenBy === 'staff'),
+);
 
 /** The board is live only while both its orders and its calls are. */
 export function selectBoardLink(state: RootState): FeedLink {
@@ -25,12 +32,23 @@ export function selectBoardLink(state: RootState): FeedLink {
 export const serveOrder =
   (orderId: string): AppThunk =>
   (dispatch, getState) => {
+    const poured = selectLanes(getState()).ready.some(({ id }) => id === orderId);
     dispatch(
       editQueued({
         feed: 'board',
         id: orderId,
         fields: { status: 'served', servedAt: serverNow(getState()) },
-        request: { operation: 'advanceOrder', input: { orderId, to: 'served' } },
+        request: poured
+          ? { operation: 'advanceOrder', input: { orderId, to: 'served' } }
+          : { operation: 'serveAtOnce', input: { orderId } },
       }),
     );
   };
+
+export const { useGuestRecordQuery } = lookups.injectEndpoints({
+  endpoints: (build) => ({
+    guestRecord: build.query<GuestRecord, string>({
+      query: (holderId) => ({ operation: 'guestRecord', input: { holderId } }),
+    }),
+  }),
+});

@@ -31,7 +31,7 @@ export const selectCancelledByBar = createSelector([selectOrders], (orders) =>
 /** Goes by the outbox, so that it works offline and reaches the other phones. */
 export const dismissCancellation = (orderId: string, side: 'guest' | 'staff') =>
   editQueued({
-    feed: 'orders',
+    feed: side === 'guest' ? 'orders' : 'cancellations',
     id: orderId,
     fields: { cancellationUnseenBy: null },
     request: { operation: 'dismissCancellation', input: { orderId, side } },

@@ -1,83 +1,129 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { lanesOf, partiesToPay, type Lane } from '../../../../domain/orders/board';
 import type { Order } from '../../../../domain/orders/records';
 import { holderIdOf } from '../../../../domain/orders/tab';
-import { SECOND } from '../../../../domain/time';
+import type { Party } from '../../../../domain/visits/parties';
 import { hapticTap } from '../../../device/haptics';
-import { useAppSelector, useNow } from '../../../store/hooks';
-import { selectLanes } from '../../../store/orders/board';
+import { useParties } from '../../../store/visits/floor';
 import { colors, radius, space } from '../../../theme';
 import { Stack, Text } from '../../common';
-import { SettleSheet, type Settling } from '../../till/counter/SettleSheet';
-import { BoardCard } from './BoardCard';
+import { SettleSheet } from '../../till/counter/SettleSheet';
+import { PartySheet } from '../../visits/PartySheet';
 import { BoardLanes } from './BoardLanes';
 import { OrderButtons } from './OrderButtons';
 import { ReasonSheet, type Reversal } from './ReasonSheet';
+import { ServedCard } from './ServedCard';
+import { Ticket } from './Ticket';
 import { UndoButton } from './UndoButton';
 import { useHeldServes } from './useHeldServes';
 
 export function Board() {
-  const { t } = useTranslation();
-  const now = useNow(10 * SECOND);
-  const lanes = useAppSelector(selectLanes);
+  const { present, gone, now } = useParties();
   const serves = useHeldServes();
-  const [bill, setBill] = useState<Settling>();
+  const [openId, setOpenId] = useState<string>();
+  const [settlingId, setSettlingId] = useState<string>();
   const [removal, setRemoval] = useState<Reversal>();
 
-  const renderCard = ({ item: order }: { item: Order }) => (
-    // Keyed, so that a recycled card never inherits another order's busy button.
-    <BoardCard key={order.id} order={order} now={now}>
-      {order.status === 'ready' && serves.heldIds.includes(order.id) ? (
-        <UndoButton onPress={() => serves.undo(order.id)} />
-      ) : (
-        <OrderButtons
-          order={order}
-          onServe={() => {
-            hapticTap();
-            serves.hold(order.id);
-          }}
-          onSettle={() => setBill({ holderId: holderIdOf(order) })}
-          onRemove={setRemoval}
-        />
-      )}
-    </BoardCard>
+  const parties = [...present, ...gone];
+  const lanes = lanesOf(
+    parties.flatMap(({ orders }) => orders.map((order) => serves.find(order)?.order ?? order)),
+  );
+  const toPay = partiesToPay(parties);
+  const opened = parties.find(({ holderId }) => holderId === openId);
+  // Or the sheet would open by itself when that guest next checks in.
+  if (openId !== undefined && !opened) setOpenId(undefined);
+
+  function renderTicket(order: Order) {
+    const serve = serves.find(order);
+    return (
+      <Ticket order={order} now={now} onOpen={() => setOpenId(holderIdOf(order))}>
+        {serve ? (
+          <UndoButton disabled={serve.sent} onPress={() => serves.undo(order)} />
+        ) : (
+          <OrderButtons
+            order={order}
+            onServe={() => {
+              hapticTap();
+              serves.hold(order);
+            }}
+            onRemove={setRemoval}
+          />
+        )}
+      </Ticket>
+    );
+  }
+
+  const renderParty = (party: Party) => (
+    <ServedCard
+      party={party}
+      onOpen={() => setOpenId(party.holderId)}
+      onSettle={() => setSettlingId(party.holderId)}
+    />
   );
 
   return (
     <>
       <BoardLanes
-        countOf={(lane) => lanes[lane].length}
-        renderLane={(lane) => (
-          <FlashList
-            data={lanes[lane]}
-            keyExtractor={(order) => order.id}
-            renderItem={renderCard}
-            // Otherwise a card that moves to the top would land above what is in view.
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={styles.lane}
-            ListEmptyComponent={
-              <Stack padding="section" style={styles.empty}>
-                <Text color="dim" align="center">
-                  {t(`orders.board.empty.${lane}`)}
-                </Text>
-              </Stack>
-            }
-          />
-        )}
+        countOf={(lane) => (lane === 'served' ? toPay : lanes[lane]).length}
+        renderLane={(lane) =>
+          lane === 'served' ? (
+            <Cards lane={lane} items={toPay} keyOf={(party) => party.holderId} render={renderParty} />
+          ) : (
+            <Cards lane={lane} items={lanes[lane]} keyOf={(order) => order.id} render={renderTicket} />
+          )
+        }
       />
-      {bill && <SettleSheet {...bill} onClose={() => setBill(undefined)} />}
+      {opened && <PartySheet party={opened} onClose={() => setOpenId(undefined)} />}
+      {settlingId !== undefined && (
+        <SettleSheet holderId={settlingId} onClose={() => setSettlingId(undefined)} />
+      )}
       {removal && <ReasonSheet {...removal} onClose={() => setRemoval(undefined)} />}
     </>
   );
 }
 
+interface CardsProps<Item> {
+  lane: Lane;
+  items: Item[];
+  keyOf: (item: Item) => string;
+  render: (item: Item) => ReactElement;
+}
+
+function Cards<Item>({ lane, items, keyOf, render }: CardsProps<Item>) {
+  const { t } = useTranslation();
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => (
+        // Keyed, so that a recycled card never inherits another order's busy button.
+        <View key={keyOf(item)} style={styles.card}>
+          {render(item)}
+        </View>
+      )}
+      // Otherwise a card that moves to the top would land above what is in view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.lane}
+      ListEmptyComponent={
+        <Stack padding="xl" style={styles.empty}>
+          <Text color="dim" align="center">
+            {t(`orders.board.empty.${lane}`)}
+          </Text>
+        </Stack>
+      }
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   lane: { paddingBottom: space.lg },
+  card: { paddingTop: space.sm, paddingHorizontal: space.xs },
   empty: {
-    marginTop: space.md,
-    marginHorizontal: space.sm,
+    marginTop: space.sm,
+    marginHorizontal: space.xs,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.strongRule,

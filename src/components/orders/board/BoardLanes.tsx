@@ -7,6 +7,8 @@ import { joinFacts } from '../../../utils/format';
 import { Icon, Row, Stack, Tappable, Text, useWideScreen } from '../../common';
 
 const LANE_COLORS: Record<Lane, Color> = { in_preparation: 'warning', ready: 'success', served: 'info' };
+/** Pouring gets the room to lay each ticket's buttons beside it. */
+const LANE_WIDTHS: Record<Lane, number> = { in_preparation: 2.4, ready: 1, served: 1.1 };
 
 interface Props {
   countOf: (lane: Lane) => number;
@@ -24,7 +26,7 @@ function Columns({ countOf, renderLane }: Props) {
   return (
     <Row fill align="stretch" style={styles.gutter}>
       {LANES.map((lane) => (
-        <Stack key={lane} fill>
+        <Stack key={lane} style={{ flex: LANE_WIDTHS[lane] }}>
           <Row gap="sm" style={styles.heading}>
             <Icon name="ellipse" size={12} color={LANE_COLORS[lane]} />
             <Text role="heading" variant="heading">
@@ -87,7 +89,7 @@ function Pages({ countOf, renderLane, width }: Props & { width: number }) {
 
 const styles = StyleSheet.create({
   gutter: { paddingHorizontal: space.sm },
-  heading: { paddingHorizontal: space.sm, paddingTop: space.lg },
+  heading: { paddingHorizontal: space.sm, paddingTop: space.md },
   tab: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { wantsToPay } from '../../../../domain/orders/board';
 import type { Order } from '../../../../domain/orders/records';
 import { useOnline } from '../../../context/online';
-import { colors, radius } from '../../../theme';
+import { colors, space } from '../../../theme';
 import { Button, IconButton } from '../../common';
 import { removalOf, REVERSAL_TEXTS, type Reversal } from './ReasonSheet';
 import { useQuickOperation } from './useQuickOperation';
@@ -11,12 +10,11 @@ import { useQuickOperation } from './useQuickOperation';
 interface Props {
   order: Order;
   onServe: () => void;
-  onSettle: () => void;
   onRemove: (removal: Reversal) => void;
 }
 
-/** A card's next step, and the way to take it off the board without one. */
-export function OrderButtons({ order, onServe, onSettle, onRemove }: Props) {
+/** A ticket's next steps, and the way to take it off the board without them. */
+export function OrderButtons({ order, onServe, onRemove }: Props) {
   const { t } = useTranslation();
   const online = useOnline();
   const advance = useQuickOperation('advanceOrder');
@@ -26,38 +24,34 @@ export function OrderButtons({ order, onServe, onSettle, onRemove }: Props) {
       {order.status === 'in_preparation' && (
         <Button
           fill
+          kind="secondary"
+          size="small"
           label={t('common.orderStatus.ready')}
-          busy={advance.busy}
-          disabled={!online}
+          disabled={!online || advance.busy}
           onPress={() => advance.run({ orderId: order.id, to: 'ready' })}
+          style={[styles.narrow, styles.ready]}
         />
       )}
-      {order.status === 'ready' && <Button fill label={t('common.orderStatus.served')} onPress={onServe} />}
-      {order.status === 'served' && (
-        <Button
-          fill
-          kind={wantsToPay(order) ? 'primary' : 'secondary'}
-          label={t('till.counter.take')}
-          disabled={!online}
-          onPress={onSettle}
-          style={!wantsToPay(order) && styles.quiet}
-        />
-      )}
+      <Button
+        fill
+        size="small"
+        label={t('common.orderStatus.served')}
+        onPress={onServe}
+        style={styles.narrow}
+      />
       <IconButton
         icon="trash-outline"
         size={20}
         color="dim"
-        disc="rule"
         label={t(`${REVERSAL_TEXTS[removal.operation]}.title`, { number: order.number })}
         disabled={!online}
         onPress={() => onRemove(removal)}
-        style={styles.square}
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  quiet: { backgroundColor: colors.strongRule },
-  square: { width: 50, borderRadius: radius.card },
+  narrow: { paddingHorizontal: space.xs },
+  ready: { borderWidth: 1.5, borderColor: colors.success },
 });

@@ -1,25 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { minutesSince } from '../../../../domain/orders/board';
 import type { Order } from '../../../../domain/orders/records';
-import type { Instant } from '../../../../domain/time';
 import { Row, Tag } from '../../common';
 
 const FLAGS = [
-  {
-    name: 'new',
-    color: 'lavender',
-    raised: (order: Order, now: Instant) =>
-      order.status === 'in_preparation' && minutesSince(order.createdAt, now) === 0,
-  },
   { name: 'checkId', color: 'gold', raised: (order: Order) => order.firstVisit && order.status !== 'served' },
   { name: 'failed', color: 'dangerText', raised: (order: Order) => order.paymentStatus === 'failed' },
   { name: 'counter', color: 'lavender', raised: (order: Order) => order.counterRequestedAt !== null },
 ] as const;
 
 /** What staff should know about any of these orders. */
-export function OrderFlags({ orders, now }: { orders: readonly Order[]; now: Instant }) {
+export function OrderFlags({ orders }: { orders: readonly Order[] }) {
   const { t } = useTranslation();
-  const flags = FLAGS.filter(({ raised }) => orders.some((order) => raised(order, now)));
+  const flags = FLAGS.filter(({ raised }) => orders.some(raised));
   if (flags.length === 0) return null;
   return (
     <Row wrap gap="xs">

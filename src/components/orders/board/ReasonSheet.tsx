@@ -6,6 +6,7 @@ import { useOperation } from '../../../store/hooks';
 import { formatYen, joinFacts } from '../../../utils/format';
 import { ReasonForm, Stack, Text } from '../../common';
 import { guestLabel } from '../../visits/labels';
+import { useRanOut } from './useRanOut';
 
 const USUAL_REASONS = {
   cancelOrder: ['guestAsked', 'ranOut', 'mistake'],
@@ -33,10 +34,12 @@ export function ReasonSheet({ operation, order, onClose }: Reversal & { onClose:
   const { t } = useTranslation();
   const { toast } = useDialogs();
   const { run, busy, refusal } = useOperation(operation);
+  const { soldOutIds, renderQuestion } = useRanOut(operation === 'cancelOrder' ? order.lines : []);
   const facts = { number: order.number, amount: formatYen(order.totalJpy) };
 
   async function confirm(reason: string) {
-    if (!(await run({ orderId: order.id, reason })).ok) return;
+    const ranOut = operation === 'cancelOrder' && { soldOutIds: soldOutIds(reason) };
+    if (!(await run({ orderId: order.id, reason, ...ranOut })).ok) return;
     onClose();
     toast(t(`${REVERSAL_TEXTS[operation]}.done`, facts));
   }
@@ -46,6 +49,7 @@ export function ReasonSheet({ operation, order, onClose }: Reversal & { onClose:
       title={t(`${REVERSAL_TEXTS[operation]}.title`, facts)}
       usual={USUAL_REASONS[operation].map((reason) => t(`orders.reasons.${reason}`))}
       action={{ kind: 'danger', label: t(`${REVERSAL_TEXTS[operation]}.confirm`, facts), busy }}
+      renderQuestion={renderQuestion}
       refusal={refusal}
       onConfirm={confirm}
       onClose={onClose}

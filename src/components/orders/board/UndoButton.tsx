@@ -5,7 +5,8 @@ import { SECOND } from '../../../../domain/time';
 import { colors, radius, space } from '../../../theme';
 import { Button, Icon, Row, Text } from '../../common';
 
-export const UNDO_WINDOW = 4 * SECOND;
+/** Short enough that the guest still sees Served within three seconds of the tap. */
+export const UNDO_WINDOW = 1.8 * SECOND;
 
 const DRAIN = {
   animationName: { from: { width: '100%' }, to: { width: '0%' } },
@@ -14,18 +15,26 @@ const DRAIN = {
   animationFillMode: 'forwards',
 } satisfies CSSAnimationProperties;
 
-/** Its colour drains away with the time left. The button keeps to one side, clear of a double tap on Served. */
-export function UndoButton({ onPress }: { onPress: () => void }) {
+/** Its colour drains away with the time left. */
+export function UndoButton({ disabled, onPress }: { disabled: boolean; onPress: () => void }) {
   const { t } = useTranslation();
   const still = useReducedMotion();
   return (
     <Row fill style={styles.track}>
       <Animated.View style={[styles.timeLeft, !still && DRAIN]} />
-      <Row fill gap="sm" style={styles.state}>
+      <Row fill gap="xs" style={styles.state}>
         <Icon name="checkmark-circle" color="success" />
-        <Text variant="strong">{t('common.orderStatus.served')}</Text>
+        <Text variant="label" numberOfLines={1}>
+          {t('common.orderStatus.served')}
+        </Text>
       </Row>
-      <Button kind="plain" icon="arrow-undo" label={t('orders.board.undo')} onPress={onPress} />
+      <Button
+        kind="plain"
+        size="small"
+        label={t('orders.board.undo')}
+        disabled={disabled}
+        onPress={onPress}
+      />
     </Row>
   );
 }

@@ -1,8 +1,18 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
+import type { Order } from '../../../../domain/orders/records';
 import { useAppDispatch } from '../../../store/hooks';
 import { serveOrder } from '../../../store/orders/board';
 import { UNDO_WINDOW } from './UndoButton';
+
+interface Serve {
+  /** As it was when tapped. */
+  order: Order;
+  sent: boolean;
+}
+
+/** A ticket keeps its place until the last of its run is sent, so that nothing slides under the next tap. */
+const whileAnyHeld = (run: Serve[]): Serve[] => (run.every(({ sent }) => sent) ? [] : run);
 
 /**
  * Served is final on the server, so it is held here for a moment in which it can be undone.
@@ -11,33 +21,26 @@ import { UNDO_WINDOW } from './UndoButton';
 export function useHeldServes() {
   const dispatch = useAppDispatch();
   const timers = useRef(new Map<string, ReturnType<typeof setTimeout>>()).current;
-  const [heldIds, setHeldIds] = useState<string[]>([]);
+  const [run, setRun] = useState<Serve[]>([]);
 
-  const undo = useCallback(
-    (orderId: string) => {
+  const release = useCallback(
+    (orderId: string): boolean => {
       clearTimeout(timers.get(orderId));
-      timers.delete(orderId);
-      setHeldIds([...timers.keys()]);
+      return timers.delete(orderId);
     },
     [timers],
   );
 
   const send = useCallback(
     (orderId: string) => {
+      release(orderId);
       dispatch(serveOrder(orderId));
-      undo(orderId);
+      setRun((all) =>
+        whileAnyHeld(all.map(({ order, sent }) => ({ order, sent: sent || order.id === orderId }))),
+      );
     },
-    [dispatch, undo],
+    [dispatch, release],
   );
-
-  function hold(orderId: string): void {
-    if (timers.has(orderId)) return;
-    timers.set(
-      orderId,
-      setTimeout(() => send(orderId), UNDO_WINDOW),
-    );
-    setHeldIds([...timers.keys()]);
-  }
 
   useEffect(() => {
     const sendAll = () => [...timers.keys()].forEach(send);
@@ -50,5 +53,16 @@ export function useHeldServes() {
     };
   }, [send, timers]);
 
-  return { heldIds, hold, undo };
+  return {
+    find: ({ id }: Order) => run.find(({ order }) => order.id === id),
+    hold(order: Order) {
+      if (timers.has(order.id)) return;
+      const timer = setTimeout(() => send(order.id), UNDO_WINDOW);
+      timers.set(order.id, timer);
+      setRun((all) => [...all, { order, sent: false }]);
+    },
+    undo({ id }: Order) {
+      if (release(id)) setRun((all) => whileAnyHeld(all.filter(({ order }) => order.id !== id)));
+    },
+  };
 }

@@ -9,6 +9,7 @@ import { useOperation } from '../../../store/hooks';
 import { joinFacts } from '../../../utils/format';
 import { describeLine } from '../../../utils/orderText';
 import { ReasonForm, Row, Stepper, Text, TextTabs } from '../../common';
+import { useRanOut } from '../../orders/board/useRanOut';
 
 const USUAL_REASONS = {
   takeOff: ['orders.reasons.guestAsked', 'orders.reasons.ranOut', 'orders.reasons.mistake'],
@@ -29,6 +30,7 @@ export function LineSheet({ order, line, onClose }: { order: Order; line: OrderL
   const [change, setChange] = useState<Change>(removable > 0 ? 'takeOff' : 'comp');
   const [wanted, setWanted] = useState(line.compedQty || 1);
   const [min, max] = change === 'comp' ? [0, qty] : [1, Math.max(1, removable)];
+  const { soldOutIds, renderQuestion } = useRanOut([line]);
   const count = clamp(wanted, min, max);
   const { busy, refusal } = change === 'comp' ? comp : cut;
   const outcome = change === 'comp' && count === 0 ? 'charge' : change;
@@ -38,7 +40,7 @@ export function LineSheet({ order, line, onClose }: { order: Order; line: OrderL
     const sent =
       change === 'comp'
         ? comp.run({ ...target, compedQty: count })
-        : cut.run({ ...target, qty: qty - count });
+        : cut.run({ ...target, qty: qty - count, soldOutIds: soldOutIds(reason) });
     if (!(await sent).ok) return;
     onClose();
     toast(t('till.line.done', { number: order.number }));
@@ -55,6 +57,7 @@ export function LineSheet({ order, line, onClose }: { order: Order; line: OrderL
         busy,
         disabled: change === 'comp' && count === line.compedQty,
       }}
+      renderQuestion={change === 'takeOff' ? renderQuestion : undefined}
       refusal={refusal}
       onConfirm={confirm}
       onClose={onClose}
