@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { KEEP_COMPILED } from './__tests__/support/phones';
 import { launchOptions } from './dev/harness/browser';
 
 export default defineConfig({
@@ -9,7 +10,7 @@ export default defineConfig({
   workers: '50%',
   timeout: 240_000,
   expect: { timeout: 30_000 },
-  use: { launchOptions: launchOptions(), actionTimeout: 30_000 },
+  use: { launchOptions: launchOptions(...KEEP_COMPILED), actionTimeout: 30_000 },
   projects: [
     { name: 'acceptance', testDir: '__tests__/acceptance' },
     { name: 'screens', testDir: '__tests__/screens', timeout: 600_000 },

@@ -1,8 +1,8 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { openBar, type Bar, type BarOptions, type Member } from '../../dev/harness';
-import { newPhone } from '../../dev/harness/browser';
-import { startFunctionServer, type FunctionServer } from '../../dev/harness/servers';
-import { serveApp } from '../../dev/harness/site';
+import { startFunctionServer } from '../../dev/harness/servers';
+import { startSite } from '../../dev/harness/site';
+import { phoneRack } from './phones';
 
 export { expect };
 export { textsIn } from './texts';
@@ -10,43 +10,47 @@ export { textsIn } from './texts';
 /** Opens the app on a phone of its own, signed in as the member or signed out. */
 export type Open = (member: Member | null, path?: string, options?: BrowserContextOptions) => Promise<Page>;
 
-export const test = base.extend<{ barOptions: BarOptions; bar: Bar; open: Open }, { server: FunctionServer }>(
-  {
-    barOptions: [{}, { option: true }],
+/** What a worker keeps from one test to the next. */
+interface Premises {
+  functionsUrl: string;
+  site: Awaited<ReturnType<typeof startSite>>;
+  phones: ReturnType<typeof phoneRack>;
+}
 
-    server: [
-      // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-      async ({}, use) => {
-        const server = await startFunctionServer();
-        await use(server);
-        await server.stop();
-      },
-      { scope: 'worker' },
-    ],
+export const test = base.extend<{ barOptions: BarOptions; bar: Bar; open: Open }, { premises: Premises }>({
+  barOptions: [{}, { option: true }],
 
-    async bar({ barOptions, server }, use) {
-      const bar = await openBar({ functionsUrl: server.url, ...barOptions });
-      await use(bar);
-      await bar.close();
-    },
-
-    async open({ bar, browser }, use, testInfo) {
-      const site = await serveApp(bar);
-      const pages: Page[] = [];
-      const crashes: Error[] = [];
-      await use(async (member, path = '/', options) => {
-        const page = await newPhone(browser, site.url, member, options);
-        pages.push(page.on('pageerror', (error) => crashes.push(error)));
-        await page.goto(path);
-        return page;
-      });
-      for (const [index, page] of pages.entries()) {
-        if (testInfo.status !== 'passed' && !page.isClosed())
-          await page.screenshot({ path: testInfo.outputPath(`phone-${index}.png`) });
-        await page.context().close();
-      }
+  premises: [
+    async ({ browser }, use) => {
+      const [server, site] = await Promise.all([startFunctionServer(), startSite()]);
+      await use({ functionsUrl: server.url, site, phones: phoneRack(browser, site.url) });
       site.close();
-      expect(crashes, 'uncaught errors in the app').toEqual([]);
+      await server.stop();
     },
+    { scope: 'worker' },
+  ],
+
+  async bar({ barOptions, premises: { functionsUrl } }, use) {
+    const bar = await openBar({ functionsUrl, ...barOptions });
+    await use(bar);
+    await bar.close();
   },
-);
+
+  async open({ bar, premises: { site, phones } }, use, testInfo) {
+    site.host(bar);
+    const pages: Page[] = [];
+    const crashes: Error[] = [];
+    await use(async (member, path = '/', options) => {
+      const page = await phones.lend(member, options);
+      pages.push(page.on('pageerror', (error) => crashes.push(error)));
+      await page.goto(path);
+      return page;
+    });
+    for (const [index, page] of pages.entries()) {
+      if (testInfo.status !== 'passed' && !page.isClosed())
+        await page.screenshot({ path: testInfo.outputPath(`phone-${index}.png`) });
+    }
+    await phones.takeBack();
+    expect(crashes, 'uncaught errors in the app').toEqual([]);
+  },
+});

@@ -1,5 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
+import type Axe from 'axe-core';
 import { en } from '../../src/i18n/en';
 import { TOUCH_TARGET } from '../../src/theme/metrics';
 
@@ -7,11 +8,17 @@ const ROLES = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch'];
 const CONTROLS = ['input', 'textarea', ...ROLES.map((role) => `[role=${role}]`)].join();
 const TEXT_KEY = new RegExp(`\\b(${Object.keys(en).join('|')})(\\.\\w+){2,}|\\{\\{\\w+\\}\\}`, 'g');
 
+const AXE_SOURCE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
+declare const axe: typeof Axe;
+
 export async function accessibilityFaults(page: Page): Promise<string[]> {
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
-  // Nothing beneath an open dialog can be reached.
-  if (await page.locator('[role=dialog]').count()) axe.include('[role=dialog]');
-  const { violations } = await axe.analyze();
+  // Once for each page, since loading it costs more than running it.
+  if (await page.evaluate(() => typeof axe === 'undefined')) await page.evaluate(AXE_SOURCE);
+  const violations = await page.evaluate(async () => {
+    // Nothing beneath an open dialog can be reached.
+    const scope = document.querySelector('[role=dialog]') ? '[role=dialog]' : document;
+    return (await axe.run(scope, { resultTypes: ['violations'], selectors: false })).violations;
+  });
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>

@@ -19,7 +19,7 @@ export const launchOptions = (...moreArgs: string[]): LaunchOptions => ({
 });
 
 /** What Firebase Auth keeps in a browser after a sign-in, so that a test can start past that screen. */
-function signedInStorage(origin: string, { userId, email, idToken, refreshToken }: Login) {
+export function storedLogin({ userId, email, idToken, refreshToken }: Login) {
   const user = {
     uid: userId,
     email,
@@ -27,8 +27,7 @@ function signedInStorage(origin: string, { userId, email, idToken, refreshToken 
     isAnonymous: false,
     stsTokenManager: { accessToken: idToken, refreshToken, expirationTime: Date.now() + HOUR / 2 },
   };
-  const localStorage = [{ name: `firebase:authUser:${API_KEY}:[DEFAULT]`, value: JSON.stringify(user) }];
-  return { cookies: [], origins: [{ origin, localStorage }] };
+  return { name: `firebase:authUser:${API_KEY}:[DEFAULT]`, value: JSON.stringify(user) };
 }
 
 /** A page with storage of its own, as a separate phone has. It has not opened the app yet. */
@@ -42,7 +41,9 @@ export async function newPhone(
     baseURL: appUrl,
     viewport: PHONE,
     locale: 'en-GB',
-    ...(login && { storageState: signedInStorage(appUrl, login) }),
+    ...(login && {
+      storageState: { cookies: [], origins: [{ origin: appUrl, localStorage: [storedLogin(login)] }] },
+    }),
     ...options,
   });
   const page = await context.newPage();

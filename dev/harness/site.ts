@@ -7,8 +7,10 @@ import { listenOnLoopback } from '../ports';
 import type { Bar } from './bar';
 import { WEB_FOLDER } from './webBuild';
 
-/** Serves the browser build for one bar, and passes its calls on to that bar's server. */
-export async function serveApp(bar: Bar, folder = WEB_FOLDER): Promise<{ url: string; close: () => void }> {
+/** A page of the site that does not start the app. */
+export const BLANK_PAGE = '/blank';
+
+function siteOf(bar: Bar, url: string, folder: string) {
   const toFunctions =
     (prefix: string): RequestHandler =>
     (request, response) => {
@@ -20,9 +22,6 @@ export async function serveApp(bar: Bar, folder = WEB_FOLDER): Promise<{ url: st
       request.pipe(upstream).on('error', () => response.destroy());
     };
 
-  const app = express();
-  const server = createServer(app);
-  const url = `http://localhost:${await listenOnLoopback(server)}`;
   const overrides: DevOverrides = {
     projectId: bar.projectId,
     functionsUrl: `${url}/functions`,
@@ -33,11 +32,30 @@ export async function serveApp(bar: Bar, folder = WEB_FOLDER): Promise<{ url: st
     '</head>',
     `<script>globalThis.MOKKIRI_DEV = ${JSON.stringify(overrides)}</script></head>`,
   );
-  app.use('/functions', toFunctions(''));
-  app.use('/photos', toFunctions('/site/photos'));
-  app.use(express.static(folder, { index: false, maxAge: '1h' }));
-  app.use((_, response) => response.send(page));
-  bar.controls.siteUrl = url;
+  return express()
+    .use('/functions', toFunctions(''))
+    .use('/photos', toFunctions('/site/photos'))
+    .use(express.static(folder, { index: false, maxAge: '1h' }))
+    .use(BLANK_PAGE, (_, response) => response.send('<!doctype html>'))
+    .use((_, response) => response.send(page));
+}
 
-  return { url, close: () => server.close().closeAllConnections() };
+/** Serves the browser build for one bar at a time, and passes its calls on to that bar's server. */
+export async function startSite(folder = WEB_FOLDER) {
+  const server = createServer();
+  const url = `http://localhost:${await listenOnLoopback(server)}`;
+  return {
+    url,
+    host(bar: Bar): void {
+      server.removeAllListeners('request').on('request', siteOf(bar, url, folder));
+      bar.controls.siteUrl = url;
+    },
+    close: () => server.close().closeAllConnections(),
+  };
+}
+
+export async function serveApp(bar: Bar, folder?: string) {
+  const site = await startSite(folder);
+  site.host(bar);
+  return site;
 }

@@ -1,0 +1,4 @@
+import { runCommand } from '../scripts/processes';
+import buildWeb from './harness/webBuild';
+
+runCommand(buildWeb);

@@ -1,0 +1,29 @@
+import { availableParallelism } from 'node:os';
+import { runCommand } from '../scripts/processes';
+import { readFlags } from './flags';
+import { jestStage, quickStages } from './quickStages';
+import { runStages } from './stages';
+
+/** The builds and the browsers take several cores each, and more at once would need too much memory. */
+const MOST_AT_ONCE = 3;
+
+runCommand(async () => {
+  readFlags('npm test', {});
+  const { default: prepareEmulators } = await import('./emulators');
+  let emulators: Promise<unknown> | undefined;
+  const prepare = () => (emulators ??= prepareEmulators());
+
+  await runStages(
+    [
+      { name: 'web', command: 'tsx dev/build-web.ts' },
+      { ...jestStage('rules'), prepare },
+      { name: 'browser', command: 'playwright test', after: 'web', prepare },
+      { ...jestStage('release'), after: 'web', prepare },
+      ...quickStages({ cachedLint: false }),
+      { ...jestStage('functions'), prepare },
+      jestStage('dev'),
+      jestStage('native'),
+    ],
+    { atOnce: Math.min(MOST_AT_ONCE, availableParallelism()) },
+  );
+});
