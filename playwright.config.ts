@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { KEEP_COMPILED } from './__tests__/support/phones';
 import { launchOptions } from './dev/harness/browser';
@@ -7,7 +8,9 @@ export default defineConfig({
   outputDir: '.cache/test-results',
   reporter: 'list',
   forbidOnly: true,
-  workers: '50%',
+  fullyParallel: true,
+  // Each holds about 1.5 GB.
+  workers: Math.min(4, availableParallelism()),
   timeout: 240_000,
   expect: { timeout: 30_000 },
   use: { launchOptions: launchOptions(...KEEP_COMPILED), actionTimeout: 30_000 },

@@ -15,7 +15,10 @@ export function quickStages({ cachedLint }: { cachedLint: boolean }): Stage[] {
     { name: 'lint', command: `eslint . --max-warnings 0${lintCache}` },
     { name: 'types', command: 'tsc --incremental --tsBuildInfoFile .cache/tsbuildinfo' },
     jestStage('domain'),
-    { name: 'format', command: 'prettier --check . --cache --cache-location .cache/prettier --log-level warn' },
+    {
+      name: 'format',
+      command: 'prettier --check . --cache --cache-location .cache/prettier --log-level warn',
+    },
     { name: 'unused', command: 'knip' },
   ];
 }

@@ -38,7 +38,11 @@ async function runStage({ name, command, prepare }: Stage, logs: string): Promis
   beforeExit(() => stopProcess(child, 'SIGINT'));
   await once(child, 'exit');
 
-  const result: Result = { name, verdict: child.exitCode === 0 ? 'passed' : 'FAILED', seconds: secondsSince(start) };
+  const result: Result = {
+    name,
+    verdict: child.exitCode === 0 ? 'passed' : 'FAILED',
+    seconds: secondsSince(start),
+  };
   console.log(`── ${lineOf(result)}\n${readFileSync(`${logs}/${name}.log`, 'utf8')}`.trimEnd());
   return result;
 }
@@ -71,7 +75,11 @@ export async function runStages(stages: Stage[], { atOnce = 1, logs = '.cache/lo
   }
 
   const failed = [...results.values()].filter(({ verdict }) => verdict === 'FAILED').map(({ name }) => name);
-  const whole: Result = { name: 'in all', verdict: failed.length ? 'FAILED' : 'passed', seconds: secondsSince(start) };
+  const whole: Result = {
+    name: 'in all',
+    verdict: failed.length ? 'FAILED' : 'passed',
+    seconds: secondsSince(start),
+  };
   console.log(`\n${[...results.values(), whole].map(lineOf).join('\n')}`);
   if (failed.length) throw new Advice(`Failed: ${failed.join(', ')}. The output is above, and in ${logs}.`);
 }

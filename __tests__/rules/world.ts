@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, setDoc, setLogLevel } from 'firebase/firestore';
+import { setLogLevel } from 'firebase/firestore';
 import { HOST, PORTS } from '../../dev/addresses';
 
 // Every denial would otherwise be logged as a warning.
@@ -44,7 +44,9 @@ export async function openWorld() {
   const seed = (documents: Record<string, object>) =>
     environment.withSecurityRulesDisabled(async (context) => {
       const firestore = context.firestore();
-      await Promise.all(Object.entries(documents).map(([path, data]) => setDoc(doc(firestore, path), data)));
+      const batch = firestore.batch();
+      for (const [path, data] of Object.entries(documents)) batch.set(firestore.doc(path), data);
+      await batch.commit();
     });
 
   return {

@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { render } from '@testing-library/react-native';
+import { cleanup, render } from '@testing-library/react-native';
 import type { ComponentType, ReactNode } from 'react';
 import { devConfig } from '../../dev/app/config';
 import type { Role } from '../../domain/account/records';
@@ -10,6 +10,7 @@ import { Providers } from '../../src/navigation/Providers';
 import { createStore, type AppStore } from '../../src/store';
 import { accountChanged } from '../../src/store/account/session';
 import { feedsDelivered } from '../../src/store/sync/feeds';
+import { lookups } from '../../src/store/sync/lookups';
 
 export const USER_ID = 'user-1';
 export const EDITION = { id: 'first', format: FORMAT, upgrading: false };
@@ -36,12 +37,20 @@ export function memberStore(feeds: Feeds = {}, role: Role = 'guest') {
 }
 
 const Stack = createNativeStackNavigator();
+const renderedStores: AppStore[] = [];
+
+// A lookup is kept for a minute after its screen has gone, by a timer that would keep Jest running.
+afterEach(() => {
+  cleanup();
+  for (const store of renderedStores.splice(0)) store.dispatch(lookups.util.resetApiState());
+});
 
 /** Renders one screen under the app's real providers. */
 export function renderScreen(
   screen: (props: never) => ReactNode,
   { store = memberStore(), params = {} } = {},
 ) {
+  renderedStores.push(store);
   render(
     <Providers store={store} config={devConfig}>
       <NavigationContainer>
