@@ -9,8 +9,8 @@ export default defineConfig({
   reporter: 'list',
   forbidOnly: true,
   fullyParallel: true,
-  // Each holds about 1.5 GB.
-  workers: Math.min(4, availableParallelism()),
+  // Each waits for a third of its time, and holds about 1 GB.
+  workers: Math.min(5, availableParallelism() + 1),
   timeout: 240_000,
   expect: { timeout: 30_000 },
   use: { launchOptions: launchOptions(...KEEP_COMPILED), actionTimeout: 30_000 },
