@@ -54,12 +54,20 @@ scenes('flights, food and the cover', async ({ bar, open, t, locale, shot }) => 
   await shot(page, 'cart-whole-bill');
   await page.getByRole('button', { name: t('orders.cart.place') }).click();
   await page.getByText(t('menu.flight.open')).waitFor();
+  const counter = await open(admin, '/staff/board');
+  await counter.getByRole('article').waitFor();
+  await shot(counter, 'board-flight');
   await serve(admin, (await ordersOf(bar, member))[0]!);
   await page.getByText(t('orders.status.headlines.served')).waitFor();
   await shot(page, 'order-flight');
   await page.goto(`${new URL(page.url()).pathname}/flight`);
   await page.getByRole('radio', { name: t('common.stars', { stars: 4 }), exact: true }).click();
   await shot(page, 'flight-tasting');
+
+  await counter.goto('/staff/seats');
+  await counter.getByRole('button', { name: '¥2,700' }).first().click();
+  await button(counter, t('common.more', { name: t('menu.cover.heads') })).click();
+  await shot(counter, 'party-head-count');
 });
 
 scenes('editing what the bar sells', async ({ bar, open, t, locale, shot }) => {

@@ -16,6 +16,7 @@ export type OrderRefusal =
   | 'past_last_orders'
   | 'too_much_unserved'
   | 'tab_closed'
+  | 'cover_charged'
   | 'order_cancelled'
   | 'order_written_off'
   | 'order_not_ready'
@@ -70,6 +71,12 @@ export const orderOperations = {
     access: 'staff',
     input: shape({ ...spokenCart, holderId: id() }),
     result: returns<Placement>(),
+  },
+  /** How many of a party pay the cover. Once they have ordered, any more get an order of their own at once. */
+  setHeadCount: {
+    access: 'staff',
+    input: shape({ holderId: id(), heads: whole(0, MAX_HEADS) }),
+    result: returns(),
   },
   advanceOrder: {
     access: 'staff',

@@ -1,4 +1,5 @@
 import { guestRecord } from './guestRecord';
+import { setHeadCount } from './headCount';
 import { placeOrder, placeTabOrder, placeWalkInOrder } from './place';
 import { advanceOrder, cancelOrder, dismissCancellation, serveAtOnce } from './transitions';
 
@@ -6,6 +7,7 @@ export const orderHandlers = {
   placeOrder,
   placeWalkInOrder,
   placeTabOrder,
+  setHeadCount,
   advanceOrder,
   serveAtOnce,
   cancelOrder,

@@ -80,7 +80,7 @@ export const placeOrder = atomic('placeOrder', async (request, { tx, services, c
 });
 
 /** A pause and last orders hold back the guests' phones, not the staff. */
-async function placeSpoken(
+export async function placeSpoken(
   { served, ...request }: OrderRequest & { served?: boolean },
   context: { tx: Transaction; services: Services; now: Instant },
   readVisit: () => Promise<Visit>,

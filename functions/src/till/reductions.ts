@@ -1,6 +1,7 @@
 import { withComp, withDiscount, withLineCut } from '../../../domain/till/reductions';
 import { procedure } from '../core/handler';
 import { readOrder, readOrders, restock } from '../orders/store';
+import { waiveCovers } from '../visits/covers';
 import { signedStamp, storeBookings } from './books';
 import { clearOfCharges } from './charges';
 
@@ -9,6 +10,7 @@ export const cutLine = procedure('cutLine', ({ orderId, reason, soldOutIds, ...c
     const [order, stamp] = await Promise.all([readOrder(tx, orderId), signedStamp(tx, context)]);
     const { returned, ...booking } = withLineCut(order, cut, { ...stamp, reason });
     if (returned.length > 0) await restock(tx, returned, soldOutIds);
+    await waiveCovers(tx, order, returned);
     return storeBookings(tx, [booking], context.now);
   }),
 );

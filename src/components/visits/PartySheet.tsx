@@ -17,6 +17,7 @@ import { StatusChip } from '../orders/StatusChip';
 import { BillLines } from '../till/counter/BillLines';
 import { SettleSheet } from '../till/counter/SettleSheet';
 import { GuestRecord } from './GuestRecord';
+import { HeadCount } from './HeadCount';
 import { guestLabel } from './labels';
 import { SeatChoice } from './SeatChoice';
 
@@ -50,6 +51,7 @@ export function PartySheet({ party, onClose }: Props) {
           <OpenOrder key={order.id} order={order} onRemove={setRemoval} />
         ))}
       </Stack>
+      <HeadCount party={party} />
       {party.visit && <VisitActions party={party} visit={party.visit} onClose={onClose} />}
       {party.guestName !== null && <GuestRecord holderId={party.holderId} />}
       {settling && <SettleSheet holderId={party.holderId} onClose={() => setSettling(false)} />}

@@ -164,6 +164,7 @@ export const orders = {
     too_much_unserved:
       'You can have up to {{most}} glasses and dishes on their way at once, so nothing was ordered.',
     tab_closed: 'That party has paid and left, so nothing was ordered. Please choose who this is for.',
+    cover_charged: 'The cover has been charged for {{charged}} already. For fewer, take it off its order.',
     order_cancelled: 'This order has been cancelled.',
     order_written_off: 'This order has been written off.',
     order_not_ready: 'This order is still in preparation.',

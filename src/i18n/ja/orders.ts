@@ -156,6 +156,7 @@ export const orders: Japanese<typeof english> = {
     too_much_unserved: '提供前のご注文は合わせて{{most}}点までのため、ご注文は確定していません。',
     tab_closed:
       'このお客様は会計を終えて退店されたため、注文は確定していません。お客様を選び直してください。',
+    cover_charged: 'お通し・席料は{{charged}}名分を計上済みです。減らすときは注文から取り消してください。',
     order_cancelled: 'この注文はキャンセルされています。',
     order_written_off: 'この注文は損失処理されています。',
     order_not_ready: 'この注文はまだ準備中です。',

@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+import { openBar, type Bar, type Member } from '../../../dev/harness';
+import { atOnce, cartOf, serve, verdictOf } from '../../../dev/harness/service';
+import { addWares, cartFor, draftCover, lineOf } from '../../../dev/harness/wares';
+import type { MenuItem } from '../../../domain/menu/records';
+import { coversIn } from '../../../domain/orders/lines';
+import { ordersOfGuest } from '../../../domain/orders/queries';
+import { DAY, japanInstant } from '../../../domain/time';
+
+const FRIDAY = japanInstant('2027-01-08', '19:00');
+const code = '482913';
+
+let bar: Bar;
+let staff: Member;
+let guest: Member;
+let glass: MenuItem;
+beforeAll(async () => {
+  bar = await openBar();
+  bar.setClock(FRIDAY);
+  [staff, { item: glass }] = await Promise.all([bar.member('staff'), bar.addSake({ stockMl: 9000 })]);
+  await staff.ok('setPasscode', { passcodeId: randomUUID(), code, validFrom: 0, validTo: FRIDAY + 2 * DAY });
+});
+beforeEach(async () => {
+  bar.setClock(FRIDAY);
+  [guest] = await Promise.all([bar.member(), addWares(bar.db, draftCover())]);
+});
+afterAll(() => bar.close());
+
+const checkIn = () => guest.ok('checkIn', { code });
+const cart = () => cartFor(bar.db, guest.userId, lineOf(glass));
+const order = async () => (await guest.ok('placeOrder', await cart())).order;
+const count = (heads: number) => staff.call('setHeadCount', { holderId: guest.userId, heads });
+
+/** How many covers each of the guest's standing orders carries. */
+const covers = async () =>
+  (await bar.db.list(ordersOfGuest({ userId: guest.userId })))
+    .filter(({ status }) => status !== 'cancelled')
+    .sort((a, b) => a.createdAt - b.createdAt)
+    .map(({ lines }) => coversIn(lines));
+
+test('the cover comes with the first order of each business day, however often the guest checks in', async () => {
+  const visit = await checkIn();
+  expect(await order()).toMatchObject({ subtotalJpy: 1300, totalJpy: 1430 });
+  await order();
+  await guest.ok('checkOut', { visitId: visit.id });
+  await checkIn();
+  await order();
+  bar.setClock(FRIDAY + DAY);
+  await checkIn();
+  await order();
+  expect(await covers()).toEqual([1, 0, 0, 1]);
+});
+
+test('a guest can neither leave it out, nor order it, nor pay it twice by racing', async () => {
+  await checkIn();
+  const ordered = await cartFor(bar.db, guest.userId, lineOf(draftCover()));
+  expect(verdictOf(await guest.call('placeOrder', cartOf(glass)))).toBe('price_changed');
+  expect(verdictOf(await guest.call('placeOrder', ordered))).toBe('invalid_input');
+  await Promise.all((await atOnce(2, cart)).map((first) => guest.call('placeOrder', first)));
+  expect(await covers()).toEqual([1]);
+});
+
+test('a guest who checked in before there was a cover is not charged it', async () => {
+  await addWares(bar.db, draftCover({ onMenu: false }));
+  await checkIn();
+  await addWares(bar.db, draftCover());
+  expect(await order()).toMatchObject({ totalJpy: 880 });
+});
+
+test('cancelling the first order moves the cover to the next, but not to another day’s', async () => {
+  await checkIn();
+  await guest.ok('cancelOrder', { orderId: (await order()).id, reason: '' });
+  const second = await order();
+  expect(await covers()).toEqual([1]);
+
+  bar.setClock(FRIDAY + DAY);
+  await checkIn();
+  await order();
+  await staff.ok('cancelOrder', { orderId: second.id, reason: 'Left over' });
+  await order();
+  expect(await covers()).toEqual([1, 0]);
+});
+
+test('staff count heads before the first order, and latecomers are charged at once', async () => {
+  await checkIn();
+  await count(3);
+  await order();
+  await atOnce(2, () => count(5));
+  await order();
+  expect(await covers()).toEqual([3, 2, 0]);
+  expect(verdictOf(await count(4))).toBe('cover_charged');
+});
+
+test('staff waive it beforehand, or take it off the bill for good', async () => {
+  await checkIn();
+  await count(0);
+  await order();
+  expect(await covers()).toEqual([0]);
+
+  guest = await bar.member();
+  await checkIn();
+  await count(4);
+  const first = await serve(staff, await order());
+  await staff.ok('cutLine', { orderId: first.id, lineId: first.lines[1]!.id, qty: 3, reason: 'Miscounted' });
+  await order();
+  expect(await covers()).toEqual([3, 0]);
+  expect(await bar.db.get('visits', guest.userId)).toMatchObject({ covers: { heads: 3, charged: 3 } });
+});
