@@ -1,10 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { ActivityIndicator } from 'react-native';
 import { LESSONS } from '../../domain/learn/lessons';
+import type { Identity } from '../../src/api/identity';
 import { sendRequest } from '../../src/api/operations';
 import { PATHS } from '../../src/navigation/linking';
 import { createStore, type AppStore } from '../../src/store';
-import { identityRenewed } from '../../src/store/account/session';
+import { accountChanged } from '../../src/store/account/session';
 import { BUSY_BAR_IDS, BUSY_BAR_REPLIES, busyBarStore } from '../support/busyBar';
 import { renderApp } from '../support/renderApp';
 import { memberStore } from '../support/renderScreen';
@@ -32,11 +33,15 @@ beforeEach(() => {
 });
 
 function storeFor(route: string): AppStore {
-  if (['Welcome', 'SignIn', 'SignUp', 'ResetPassword'].includes(route)) return createStore();
-  if (route === 'CheckIn') return memberStore({ visit: {} });
-  if (route !== 'CreateProfile') return busyBarStore();
-  const store = createStore();
-  store.dispatch(identityRenewed({ userId: 'newcomer', role: null, email: null, emailVerified: false }));
+  if (['SignIn', 'SignUp', 'ResetPassword'].includes(route)) return createStore();
+  return route === 'CheckIn' ? memberStore({ visit: {} }) : busyBarStore();
+}
+
+/** Holds what anyone may read of the busy bar. */
+function visitorStore(identity: Identity | null = null): AppStore {
+  const store = busyBarStore();
+  const { settings, menu, catalogue, scores } = store.getState().feeds;
+  store.dispatch(accountChanged({ identity, feeds: { settings, menu, catalogue, scores }, slices: {} }));
   return store;
 }
 
@@ -48,7 +53,7 @@ function textOutsideText(node: Drawn): string[] {
 }
 
 /** Returns the name of the screen that is showing once it has loaded. */
-async function open(name: string, params: object) {
+async function open(name: string, params: object, store = storeFor(name)) {
   const navigation = renderApp(storeFor(name), { name, params });
   await act(() => jest.advanceTimersByTimeAsync(100));
   expect(screen.UNSAFE_queryAllByType(ActivityIndicator)).toHaveLength(0);
@@ -62,9 +67,25 @@ test.each(['Home', 'Menu', 'Search', 'Learn', 'MySake'])('the %s tab loads on a 
 });
 
 test.each(Object.keys(PATHS).filter((name) => name !== 'Lesson'))('%s loads on a phone', async (name) => {
-  expect(await open(name, BUSY_BAR_IDS)).toBe(name === 'BottleLink' ? 'SakeDetail' : name);
+  expect(await open(name, BUSY_BAR_IDS)).toBe({ BottleLink: 'SakeDetail', SeatCard: 'Menu' }[name] ?? name);
 });
 
 test.each(LESSONS)('the lesson $id loads on a phone', async ({ id }) => {
   expect(await open('Lesson', { lessonId: id })).toBe('Lesson');
+});
+
+test.each([
+  ['Tabs', 'Sign up with e-mail'],
+  ['SakeDetail', 'Drinking under age 20 is prohibited by law.'],
+  ['Rate', 'That needs an account. We’ll take you there afterwards.'],
+  ['OrderBoard', 'That needs an account. We’ll take you there afterwards.'],
+  ['CheckIn', 'What shall we call you?'],
+])('%s shows a visitor “%s”', async (name, words) => {
+  await open(name, BUSY_BAR_IDS, visitorStore());
+  expect(screen.getByText(words)).toBeOnTheScreen();
+});
+
+test('someone with no profile is asked to finish signing up', async () => {
+  await open('Tabs', {}, visitorStore({ userId: 'newcomer', role: null, email: null, emailVerified: false }));
+  expect(screen.getByText('Which language do you prefer?')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { AndroidConfig, XML } from 'expo/config-plugins';
 import { bottleLink } from '../../domain/catalogue/links';
+import { CHECK_IN_PATH, SEAT_CARD_PATH } from '../../domain/visits/links';
 import { LOCALES } from '../../domain/language';
 import { common as en } from '../../src/i18n/en/common';
 import { common as ja } from '../../src/i18n/ja/common';
@@ -41,14 +42,12 @@ test('every permission in a library’s source is either kept or removed on purp
 test('bottle links on the bar’s domain and the app’s own scheme open the app', async () => {
   const filters = getMainActivityOrThrow(await readManifest())['intent-filter']!;
   const links = filters.flatMap(({ $, data = [] }) => data.map((link) => ({ ...$, ...link.$ })));
+  const site = { 'android:autoVerify': 'true', 'android:scheme': 'https', 'android:host': '${siteHost}' };
   expect(links).toEqual([
     { 'android:scheme': 'mokkiri' },
-    {
-      'android:autoVerify': 'true',
-      'android:scheme': 'https',
-      'android:host': '${siteHost}',
-      'android:pathPrefix': bottleLink('', ''),
-    },
+    { ...site, 'android:pathPrefix': bottleLink('', '') },
+    { ...site, 'android:path': `/${SEAT_CARD_PATH}` },
+    { ...site, 'android:path': `/${CHECK_IN_PATH}` },
   ]);
   expect(gradle).toContain('manifestPlaceholders.put("siteHost"');
 });

@@ -1,4 +1,6 @@
 import { signIn } from '../../dev/harness';
+import { HOUR } from '../../domain/time';
+import { seatCardLink } from '../../domain/visits/links';
 import { LEAVING_CLAIMS } from '../../functions/src/account/claims';
 import {
   addAuthenticator,
@@ -7,10 +9,12 @@ import {
   loseOnce,
   newAddress,
 } from '../acceptance/steps/account';
+import { guestAt } from '../acceptance/steps/orders';
 import { passkeyMember } from '../support/authenticator';
 import { spendEvening } from '../support/evening';
-import { button, field } from '../support/locators';
+import { button, field, scrollTo } from '../support/locators';
 import { scenes } from '../support/scenes';
+import { signedInEarlier } from '../support/sessions';
 
 scenes('signing up', async ({ open, t, shot }) => {
   const page = await open(null);
@@ -40,6 +44,74 @@ scenes('signing up', async ({ open, t, shot }) => {
   await tap(t('account.signUp.email.action'));
   await button(page, t('account.signUp.halfway.action')).waitFor();
   await shot(page, 'sign-up-interrupted');
+});
+
+scenes('from a seat card to the cart', async ({ bar, open, t, locale, shot }) => {
+  const seat = { en: 'Counter 3', ja: 'カウンター3' }[locale];
+  const [{ sake }, staff] = await Promise.all([
+    bar.addSake(),
+    bar.member('staff'),
+    bar.setSettings({ seats: [seat] }),
+  ]);
+  await staff.ok('setPasscode', {
+    passcodeId: 'tonight',
+    code: '482913',
+    validFrom: bar.now(),
+    validTo: bar.now() + HOUR,
+  });
+  const desk = await open(staff, '/staff/passcode');
+  await button(desk, t('visits.passcode.qr.show')).click();
+  await shot(desk, 'passcode-qr');
+  await button(desk, t('common.close')).click();
+  await button(desk, t('visits.cards.title')).click();
+  await shot(desk, 'seat-cards');
+
+  const page = await open(null, seatCardLink('', seat));
+  const guest = guestAt(page, t);
+  await guest.text('¥880').waitFor();
+  await shot(page, 'visitor-menu');
+  await guest.text(sake.nameJa).last().click();
+  await shot(page, 'visitor-sake');
+  await page.getByRole('tab', { name: t('catalogue.detail.tabs.reviews') }).click();
+  await scrollTo(button(page, t('account.visitor.signUp')));
+  await shot(page, 'visitor-reviews');
+  await button(page, t('catalogue.detail.rate')).click();
+  await shot(page, 'welcome-on-the-way');
+  await button(page, t('common.back')).click();
+  await guest.button(t('orders.serving.addToCart')).click();
+  await guest.button(t('orders.serving.orderNow')).click();
+  await field(page, t('account.displayName')).fill('あおい');
+  await shot(page, 'sign-up-to-order');
+  await button(page, t('common.next')).click();
+  await fillBirthDate(page, '2099-4-1', t);
+  await button(page, t('account.signUp.passkey.action')).click();
+  await page.getByRole('alert').waitFor();
+  await shot(page, 'sign-up-to-order-passkey');
+  await fillBirthDate(page, '1990-4-1', t);
+  await button(page, t('account.signUp.email.instead')).click();
+  await button(page, t('common.next')).click();
+  await fillCredentials(page, (await bar.member('guest', { email: newAddress() })).email, undefined, t);
+  await button(page, t('account.signUp.email.action')).click();
+  await page.getByRole('alert').waitFor();
+  await shot(page, 'sign-up-address-taken');
+  await button(page, t('account.signUp.email.signIn')).click();
+  await button(page, t('account.signIn.action')).click();
+  await guest.text(t('visits.checkIn.toSeat', { seat })).waitFor();
+  await shot(page, 'check-in-with-seat');
+});
+
+scenes('inside LINE', async ({ open, t, shot }) => {
+  const page = await open(null, '/', { userAgent: 'Mozilla/5.0 (iPhone) Safari Line/14.5.0' });
+  await button(page, t('account.line.leave')).waitFor();
+  await shot(page, 'welcome-in-line');
+});
+
+scenes('confirming who one is', async ({ bar, open, t, shot }) => {
+  const guest = await signedInEarlier(bar, await bar.member('guest', { email: newAddress() }));
+  const page = await open(guest, '/settings/sign-in');
+  await page.getByRole('button', { name: t('account.methods.addPasskey.title') }).click();
+  await field(page, t('account.identity.password')).waitFor();
+  await shot(page, 'confirm-identity');
 });
 
 scenes('signing in', async ({ open, t, shot }) => {

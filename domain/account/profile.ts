@@ -31,6 +31,11 @@ export type TypedDate = Record<(typeof DATE_PARTS)[number], string>;
 export const toPlainDate = ({ year, month, day }: TypedDate): PlainDate =>
   `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
 
+const FULL_PARTS = { year: /^\d{4}$/, month: /^([2-9]|\d\d)$/, day: /^([4-9]|\d\d)$/ };
+
+/** No further digit could belong to it. */
+export const isFullPart = (part: keyof TypedDate, typed: string): boolean => FULL_PARTS[part].test(typed);
+
 const datePart = (pattern: RegExp, problem: string) =>
   string().transform(toHalfWidth).defined().matches(pattern, problem);
 

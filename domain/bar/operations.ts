@@ -4,7 +4,7 @@ import type { Menu } from '../menu/records';
 import { returns, type OperationTable } from '../operation';
 import { shape, text } from '../schema';
 import { settingsForm } from './forms';
-import type { BarCard, BarSettings } from './records';
+import type { BarSettings } from './records';
 
 export type BarRefusal = 'unknown_seat' | 'seat_required';
 
@@ -25,7 +25,5 @@ export const barOperations = {
     input: shape({ key: text(1, 2000) }),
     result: returns<{ pack: CataloguePack; scores: ScorePack }>(),
   },
-  /** The privacy policy and the terms must name the bar before anyone has signed up. */
-  barCard: { access: 'anyone', input: shape({}), result: returns<BarCard>() },
   saveSettings: { access: 'admin', input: settingsForm, result: returns() },
 } satisfies OperationTable;

@@ -21,8 +21,6 @@ export interface BarSettings {
   lastOrdersMinutes: number;
 }
 
-export type BarCard = Pick<BarSettings, 'name' | 'address' | 'contact'>;
-
 export const DEFAULT_SETTINGS: BarSettings = {
   name: '',
   address: '',

@@ -17,7 +17,12 @@ export const visitOperations = {
     input: shape({ passcodeId: id(), code: sixDigits(), validFrom: instant(), validTo: instant() }),
     result: returns(),
   },
-  checkIn: { access: 'guest', input: checkInForm, result: returns<Visit>() },
+  /** `seat` is from a seat card. One that the bar no longer has is left out, and the guest is asked. */
+  checkIn: {
+    access: 'guest',
+    input: checkInForm.shape({ seat: seatName().optional() }),
+    result: returns<Visit>(),
+  },
   chooseSeat: { access: 'guest', input: shape({ seat: seatName() }), result: returns() },
   checkOut: { access: 'guest', input: shape({ visitId: id() }), result: returns() },
   callStaff: { access: 'guest', input: ownCall, result: returns() },

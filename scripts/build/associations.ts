@@ -1,9 +1,17 @@
+import { CHECK_IN_PATH, SEAT_CARD_PATH } from '../../domain/visits/links';
 import type { ReleaseSettings } from './settings';
 
 const APP_ID = 'jp.mokkiri.app';
 
 const forApple = (apps: string[]) => ({
-  applinks: { details: [{ appIDs: apps, components: [{ '/': '/s/*' }] }] },
+  applinks: {
+    details: [
+      {
+        appIDs: apps,
+        components: ['s/*', SEAT_CARD_PATH, CHECK_IN_PATH].map((path) => ({ '/': `/${path}` })),
+      },
+    ],
+  },
   webcredentials: { apps },
 });
 

@@ -14,10 +14,10 @@ import {
   type Auth,
   type User,
 } from 'firebase/auth';
-import type { Credentials } from '../../domain/account/credentials';
+import { RECENT_SIGN_IN, type Credentials } from '../../domain/account/credentials';
 import type { Locale } from '../../domain/language';
 import type { Outcome } from '../../domain/operations';
-import { refuse, Refused, type RefusalCode } from '../../domain/refusal';
+import { isTemporary, refuse, Refused, type RefusalCode } from '../../domain/refusal';
 import { client } from './client';
 import { withDeadline } from './deadline';
 
@@ -68,27 +68,43 @@ export const enterWithToken = (token: string) => attempt((auth) => signInWithCus
 
 export const endSession = () => attempt(signOut);
 
+/** The address of a sign-up that got no verdict, and so may have made its user. */
+let unanswered: string | undefined;
+
 /** Safe to send twice: if an earlier try made the user, the same password signs in to it. */
 export async function createEmailUser(credentials: Credentials): Promise<Outcome<null>> {
   const { email, password } = credentials;
   const created = await attempt((auth) => createUserWithEmailAndPassword(auth, email, password));
-  if (created.ok || created.refusal.code !== 'email_taken') return created;
+  const perhapsOurs = unanswered === email;
+  unanswered = !created.ok && isTemporary(created.refusal) ? email : undefined;
+  if (created.ok || created.refusal.code !== 'email_taken' || !perhapsOurs) return created;
   const entered = await enterWithEmail(credentials);
-  return !entered.ok && entered.refusal.code === 'wrong_credentials' ? created : entered;
+  return entered.ok ? entered : created;
+}
+
+export const confirmPassword = (password: string) =>
+  attempt((auth) => {
+    const user = userOf(auth);
+    return reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email ?? '', password));
+  });
+
+/** By a fresh token, which a revoked session cannot get, and whose two times are both Google's. */
+async function recentUserOf(auth: Auth): Promise<User> {
+  const user = userOf(auth);
+  const { authTime, issuedAtTime } = await user.getIdTokenResult(true);
+  return Date.parse(issuedAtTime) - Date.parse(authTime) > RECENT_SIGN_IN ? refuse('sign_in_again') : user;
 }
 
 export const linkEmail = ({ email, password }: Credentials) =>
-  attempt((auth) => linkWithCredential(userOf(auth), EmailAuthProvider.credential(email, password)));
+  attempt(async (auth) =>
+    linkWithCredential(await recentUserOf(auth), EmailAuthProvider.credential(email, password)),
+  );
 
 export const mailVerification = () => attempt((auth) => sendEmailVerification(userOf(auth)));
 
-/** Takes the new address and the present password. The address changes once the mailed link is opened. */
-export const mailAddressChange = ({ email, password }: Credentials) =>
-  attempt(async (auth) => {
-    const user = userOf(auth);
-    await reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email ?? '', password));
-    await verifyBeforeUpdateEmail(user, email);
-  });
+/** The address changes once the mailed link is opened. */
+export const mailAddressChange = (email: string) =>
+  attempt(async (auth) => verifyBeforeUpdateEmail(await recentUserOf(auth), email));
 
 /** Answers the same whether or not the address has an account. */
 export async function mailPasswordReset(email: string): Promise<Outcome<null>> {

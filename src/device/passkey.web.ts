@@ -1,4 +1,5 @@
 import { browserSupportsWebAuthn, startAuthentication, startRegistration } from '@simplewebauthn/browser';
+import { leaveLineBrowser } from './lineBrowser';
 import type * as native from './passkey';
 import { outcomeOfPrompt, toAssertion, toAttestation, type Ending } from './passkeyPrompt';
 
@@ -11,7 +12,9 @@ const ENDINGS: Record<string, Ending> = {
 
 const endingOf = (error: unknown) => (error instanceof Error ? ENDINGS[error.name] : undefined);
 
-export const supportsPasskeys: typeof native.supportsPasskeys = browserSupportsWebAuthn;
+/** LINE's browser may have the interface, yet ends every prompt as though the guest had closed it. */
+export const supportsPasskeys: typeof native.supportsPasskeys = () =>
+  !leaveLineBrowser && browserSupportsWebAuthn();
 
 export const createPasskey: typeof native.createPasskey = (options) =>
   outcomeOfPrompt(

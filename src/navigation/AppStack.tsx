@@ -1,5 +1,7 @@
-import type { ComponentProps } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { hasRole } from '../../domain/account/records';
+import CreateProfileScreen from '../screens/CreateProfileScreen';
+import { selectHalfDeleted } from '../store/account/profile';
 import { selectRole, selectUserId } from '../store/account/session';
 import { useAppSelector } from '../store/hooks';
 import { consoleLayout } from './consoleLayout';
@@ -7,9 +9,10 @@ import { memberScreens } from './memberScreens';
 import { Stack } from './stack';
 import { stackSetup } from './stackSetup';
 import { adminScreens, staffScreens } from './staffScreens';
-import { legalScreens, noProfileScreen, signedOutScreens, signUpScreen } from './visitorScreens';
+import { Tabs } from './Tabs';
+import { publicScreens, signedOutScreens, waysIn } from './visitorScreens';
 
-/** A screen opened by its address gets Home or Welcome beneath it, so that "back" always leads somewhere. */
+/** A screen opened by its address gets the tabs beneath it, so that "back" always leads somewhere. */
 const withWayBack: ComponentProps<typeof Stack.Navigator>['UNSTABLE_router'] = (router) => ({
   getRehydratedState(partial, options) {
     const state = router.getRehydratedState(partial, options);
@@ -19,26 +22,35 @@ const withWayBack: ComponentProps<typeof Stack.Navigator>['UNSTABLE_router'] = (
   },
 });
 
+/** Changes each time a member stops being one. */
+function useDepartures(isMember: boolean): number {
+  const [seen, setSeen] = useState({ isMember, departures: 0 });
+  if (seen.isMember !== isMember) setSeen({ isMember, departures: seen.departures + Number(seen.isMember) });
+  return seen.departures;
+}
+
 /**
  * Registers only the screens that this person may open, so nobody can go "back" into another role's.
- * An address that needs an account is remembered, and opens once they have signed in or up.
+ * Signing in keeps the screens that are open, and signing out closes them all.
  */
 export function AppStack() {
   const signedIn = useAppSelector(selectUserId) !== null;
-  const role = useAppSelector(selectRole);
+  const role = useAppSelector((state) => (selectHalfDeleted(state) ? null : selectRole(state)));
+  const isStaff = role !== null && hasRole(role, 'staff');
   return (
     <Stack.Navigator
       {...stackSetup}
-      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       UNSTABLE_router={withWayBack}
-      layout={consoleLayout}
+      layout={isStaff ? consoleLayout : undefined}
     >
-      {!signedIn && signedOutScreens}
-      {signedIn && !role && noProfileScreen}
-      {role ? memberScreens : signUpScreen}
-      {role && hasRole(role, 'staff') && staffScreens}
-      {role === 'admin' && adminScreens}
-      {legalScreens}
+      <Stack.Group navigationKey={String(useDepartures(role !== null))}>
+        <Stack.Screen name="Tabs" component={signedIn && !role ? CreateProfileScreen : Tabs} />
+        {publicScreens}
+        {!signedIn && signedOutScreens}
+        {role ? memberScreens : waysIn(signedIn)}
+        {isStaff && staffScreens}
+        {role === 'admin' && adminScreens}
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FlaskIcon } from '../assets/art/FlaskIcon';
+import { underBarName } from '../components/bar/VisitorBanner';
 import { Icon } from '../components/common';
 import { useSingleTap } from '../components/common/useSingleTap';
 import HomeScreen from '../screens/HomeScreen';
@@ -11,6 +12,9 @@ import LearnScreen from '../screens/LearnScreen';
 import MenuScreen from '../screens/MenuScreen';
 import MySakeScreen from '../screens/MySakeScreen';
 import SearchScreen from '../screens/SearchScreen';
+import WelcomeScreen from '../screens/WelcomeScreen';
+import { selectRole } from '../store/account/session';
+import { useAppSelector } from '../store/hooks';
 import { colors, COLUMN_WIDTH, typography } from '../theme';
 import type { TabRoutes } from '../types/routes';
 import { useNotificationTaps } from './useNotificationTaps';
@@ -21,6 +25,11 @@ const BAR_HEIGHT = 58;
 /** Set tightly, so that five Japanese characters fit a fifth of the narrowest phone. */
 const LABEL = { ...typography.tag, letterSpacing: -0.3 };
 const ICONS = { Home: 'home', Search: 'search', Learn: 'book', MySake: 'person' } as const;
+
+const PublicMenu = underBarName(MenuScreen);
+const PublicLearn = underBarName(LearnScreen);
+/** A visitor is not shown the tab, and is asked to sign in if a link leads there. */
+const FOR_MEMBERS = { component: WelcomeScreen, options: { tabBarItemStyle: { display: 'none' } } } as const;
 
 function TabIcon({ tab, focused }: { tab: keyof TabRoutes; focused: boolean }) {
   const color = focused ? 'accentText' : 'dim';
@@ -36,6 +45,7 @@ export function Tabs() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const besideColumn = Math.max(0, useWindowDimensions().width - COLUMN_WIDTH) / 2;
+  const isMember = useAppSelector(selectRole) !== null;
   useNotificationTaps();
   return (
     <Tab.Navigator
@@ -52,11 +62,15 @@ export function Tabs() {
         tabBarStyle: { height: BAR_HEIGHT + bottom, paddingHorizontal: besideColumn },
       })}
     >
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Menu" component={MenuScreen} />
-      <Tab.Screen name="Search" component={SearchScreen} />
-      <Tab.Screen name="Learn" component={LearnScreen} />
-      <Tab.Screen name="MySake" component={MySakeScreen} />
+      <Tab.Screen
+        name="Home"
+        component={isMember ? HomeScreen : WelcomeScreen}
+        options={isMember ? {} : { title: t('account.welcome.tab') }}
+      />
+      <Tab.Screen name="Menu" component={PublicMenu} />
+      <Tab.Screen name="Search" {...(isMember ? { component: SearchScreen } : FOR_MEMBERS)} />
+      <Tab.Screen name="Learn" component={PublicLearn} />
+      <Tab.Screen name="MySake" {...(isMember ? { component: MySakeScreen } : FOR_MEMBERS)} />
     </Tab.Navigator>
   );
 }

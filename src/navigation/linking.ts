@@ -1,16 +1,16 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { Linking } from 'react-native';
+import { CHECK_IN_PATH, SEAT_CARD_PATH } from '../../domain/visits/links';
 import type { Routes } from '../types/routes';
 
 /** Every screen's address: what the browser shows, and what a bottle's QR or a notification opens. */
 export const PATHS = {
-  Welcome: 'welcome',
   SignIn: 'sign-in',
   SignUp: 'sign-up',
   ResetPassword: 'reset-password',
-  CreateProfile: 'create-profile',
 
-  CheckIn: 'check-in',
+  CheckIn: CHECK_IN_PATH,
+  SeatCard: SEAT_CARD_PATH,
   ChooseSeat: 'seat',
   Cart: 'cart',
   OrderStatus: 'orders/:orderId',
@@ -45,6 +45,7 @@ export const PATHS = {
   Stock: 'staff/stock',
   WareEditor: 'staff/stock/edit',
   Passcode: 'staff/passcode',
+  SeatCards: 'staff/seat-cards',
   Closing: 'staff/closing',
   DayOrders: 'staff/closing/:businessDay',
   Sales: 'staff/sales',

@@ -1,15 +1,11 @@
 import BadgesScreen from '../screens/BadgesScreen';
 import BlockedReviewersScreen from '../screens/BlockedReviewersScreen';
-import BottleLinkScreen from '../screens/BottleLinkScreen';
-import CartScreen from '../screens/CartScreen';
 import CheckInScreen from '../screens/CheckInScreen';
 import ChooseSeatScreen from '../screens/ChooseSeatScreen';
 import CommunityFeedScreen from '../screens/CommunityFeedScreen';
 import DeleteAccountScreen from '../screens/DeleteAccountScreen';
 import FlightScreen from '../screens/FlightScreen';
-import GlossaryScreen from '../screens/GlossaryScreen';
 import HistoryScreen from '../screens/HistoryScreen';
-import LessonScreen from '../screens/LessonScreen';
 import MyTasteScreen from '../screens/MyTasteScreen';
 import NoticeScreen from '../screens/NoticeScreen';
 import OrdersScreen from '../screens/OrdersScreen';
@@ -18,7 +14,6 @@ import PaymentReceiptScreen from '../screens/PaymentReceiptScreen';
 import RateScreen from '../screens/RateScreen';
 import ReceiptScreen from '../screens/ReceiptScreen';
 import ReviewerScreen from '../screens/ReviewerScreen';
-import SakeDetailScreen from '../screens/SakeDetailScreen';
 import ScanScreen from '../screens/ScanScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import SignInMethodsScreen from '../screens/SignInMethodsScreen';
@@ -26,14 +21,11 @@ import TasteFinderScreen from '../screens/TasteFinderScreen';
 import TonightScreen from '../screens/TonightScreen';
 import WantToTryScreen from '../screens/WantToTryScreen';
 import { Stack } from './stack';
-import { Tabs } from './Tabs';
 
 export const memberScreens = (
   <>
-    <Stack.Screen name="Tabs" component={Tabs} />
     <Stack.Screen name="CheckIn" component={CheckInScreen} />
     <Stack.Screen name="ChooseSeat" component={ChooseSeatScreen} />
-    <Stack.Screen name="Cart" component={CartScreen} />
     <Stack.Screen name="OrderStatus" component={OrderStatusScreen} />
     <Stack.Screen name="Flight" component={FlightScreen} />
     <Stack.Screen name="Tonight" component={TonightScreen} />
@@ -41,8 +33,6 @@ export const memberScreens = (
     <Stack.Screen name="Receipt" component={ReceiptScreen} />
     <Stack.Screen name="PaymentReceipt" component={PaymentReceiptScreen} />
     <Stack.Screen name="Scan" component={ScanScreen} />
-    <Stack.Screen name="BottleLink" component={BottleLinkScreen} />
-    <Stack.Screen name="SakeDetail" component={SakeDetailScreen} />
     <Stack.Screen name="WantToTry" component={WantToTryScreen} />
     <Stack.Screen name="Rate" component={RateScreen} />
     <Stack.Screen name="History" component={HistoryScreen} />
@@ -51,8 +41,6 @@ export const memberScreens = (
     <Stack.Screen name="Reviewer" component={ReviewerScreen} />
     <Stack.Screen name="BlockedReviewers" component={BlockedReviewersScreen} />
     <Stack.Screen name="Notice" component={NoticeScreen} />
-    <Stack.Screen name="Lesson" component={LessonScreen} />
-    <Stack.Screen name="Glossary" component={GlossaryScreen} />
     <Stack.Screen name="TasteFinder" component={TasteFinderScreen} />
     <Stack.Screen name="MyTaste" component={MyTasteScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />

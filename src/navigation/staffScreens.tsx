@@ -17,6 +17,7 @@ import ReadingsScreen from '../screens/staff/ReadingsScreen';
 import SakeEditorScreen from '../screens/staff/SakeEditorScreen';
 import SakesScreen from '../screens/staff/SakesScreen';
 import SalesScreen from '../screens/staff/SalesScreen';
+import SeatCardsScreen from '../screens/staff/SeatCardsScreen';
 import SeatsScreen from '../screens/staff/SeatsScreen';
 import StaffAccountsScreen from '../screens/staff/StaffAccountsScreen';
 import StockScreen from '../screens/staff/StockScreen';
@@ -34,6 +35,7 @@ export const staffScreens = (
     <Stack.Screen name="Stock" component={StockScreen} />
     <Stack.Screen name="WareEditor" component={WareEditorScreen} />
     <Stack.Screen name="Passcode" component={PasscodeScreen} />
+    <Stack.Screen name="SeatCards" component={SeatCardsScreen} />
     <Stack.Screen name="Closing" component={ClosingScreen} />
     <Stack.Screen name="DayOrders" component={DayOrdersScreen} />
     <Stack.Screen name="Sales" component={SalesScreen} />

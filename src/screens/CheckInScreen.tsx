@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -23,20 +24,24 @@ import { useOnline } from '../context/online';
 import { hapticAttention, hapticSuccess } from '../device/haptics';
 import { problemText, refusalText } from '../i18n/messages';
 import { selectSettings } from '../store/bar';
-import { useAction, useAppSelector, useNow } from '../store/hooks';
+import { useAction, useAppDispatch, useAppSelector, useNow } from '../store/hooks';
+import { selectCartLines } from '../store/orders/cart';
 import { selectLockedUntil } from '../store/visits/checkInLock';
-import { checkIn, useActiveVisit } from '../store/visits/ownVisit';
+import { checkIn, useActiveVisit, useCardSeat } from '../store/visits/ownVisit';
+import { seatCardUsed } from '../store/visits/seatCard';
 import type { ScreenProps } from '../types/routes';
 
-export default function CheckInScreen({ navigation }: ScreenProps<'CheckIn'>) {
+export default function CheckInScreen({ navigation, route }: ScreenProps<'CheckIn'>) {
   const { t } = useTranslation();
   const online = useOnline();
   const now = useNow(SECOND);
   const lockedUntil = useAppSelector(selectLockedUntil);
   const { run, busy, refusal } = useAction(checkIn);
-  const form = useForm({ resolver: yupResolver(checkInForm), defaultValues: { code: '' } });
+  const seat = useCardSeat();
+  // A QR only fills the code in: the guest must see any cover first, and no link may use up their tries.
+  const form = useForm({ resolver: yupResolver(checkInForm), values: { code: route.params?.code ?? '' } });
   const { field, fieldState } = useController({ control: form.control, name: 'code' });
-  useLeaveOnceCheckedIn(() => navigation.navigate('ChooseSeat'));
+  useLeaveOnceCheckedIn();
 
   const lockSeconds = Math.max(0, Math.ceil((lockedUntil - now) / SECOND));
   const blocked = !online || lockSeconds > 0;
@@ -44,10 +49,10 @@ export default function CheckInScreen({ navigation }: ScreenProps<'CheckIn'>) {
 
   const submit = form.handleSubmit(async (input) => {
     if (blocked || busy) return;
-    const outcome = await run(input);
+    const outcome = await run({ ...input, ...(seat && { seat }) });
     if (outcome.ok || isTemporary(outcome.refusal)) return;
     hapticAttention();
-    form.reset();
+    form.reset({ code: '' });
   });
 
   return (
@@ -82,19 +87,36 @@ export default function CheckInScreen({ navigation }: ScreenProps<'CheckIn'>) {
         refusal={lockSeconds > 0 ? { code: 'check_in_locked' } : refusal}
         lockSeconds={lockSeconds}
       />
+      {seat && <Text>{t('visits.checkIn.toSeat', { seat })}</Text>}
+      {!blocked && field.value === '' && (
+        <Button
+          kind="plain"
+          size="small"
+          icon="scan-outline"
+          label={t('visits.checkIn.scan')}
+          onPress={() => navigation.navigate('Scan')}
+        />
+      )}
     </Screen>
   );
 }
 
 /** Follows the visit rather than the reply, so that a check-in whose reply was lost still leads on. */
-function useLeaveOnceCheckedIn(askForSeat: () => void): void {
+function useLeaveOnceCheckedIn(): void {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const visit = useActiveVisit();
+  const seat = useCardSeat();
   const { seats } = useAppSelector(selectSettings);
+  const ordering = useAppSelector(selectCartLines).length > 0;
   const openMenu = useOpenMenu();
   const leave = useEffectEvent(() => {
     hapticSuccess();
+    dispatch(seatCardUsed());
     openMenu();
-    if (seats.length > 0 && !visit?.seat) askForSeat();
+    if (ordering) navigation.navigate('Cart');
+    const seated = visit?.seat && visit.seat === (seat ?? visit.seat);
+    if (seats.length > 0 && !seated) navigation.navigate('ChooseSeat', seat ? { seat } : undefined);
   });
   const checkedIn = visit !== undefined;
   useEffect(() => {

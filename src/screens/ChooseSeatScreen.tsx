@@ -17,7 +17,7 @@ import { useAppSelector, useFeedLoading, useOperation } from '../store/hooks';
 import { useActiveVisit } from '../store/visits/ownVisit';
 import type { ScreenProps } from '../types/routes';
 
-export default function ChooseSeatScreen({ navigation }: ScreenProps<'ChooseSeat'>) {
+export default function ChooseSeatScreen({ navigation, route }: ScreenProps<'ChooseSeat'>) {
   const { t } = useTranslation();
   const online = useOnline();
   const loading = useFeedLoading('visit', 'settings');
@@ -25,7 +25,7 @@ export default function ChooseSeatScreen({ navigation }: ScreenProps<'ChooseSeat
   const { seats } = useAppSelector(selectSettings);
   const { run, busy, refusal } = useOperation('chooseSeat');
   const [picked, setPicked] = useState<string>();
-  const seat = picked ?? visit?.seat;
+  const seat = picked ?? seats.find((known) => known === route.params?.seat) ?? visit?.seat;
 
   async function sit() {
     if (seat && (await run({ seat })).ok && navigation.isFocused()) navigation.goBack();

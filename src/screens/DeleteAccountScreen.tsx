@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { grandTotalOf } from '../../domain/orders/tab';
-import { useMarkDeletionLinkFollowed } from '../components/account/deletionLink';
 import { HostMessage } from '../components/account/HostMessage';
 import { DeletionPoints } from '../components/account/Points';
 import { useDeletion } from '../components/account/useDeletion';
@@ -36,9 +35,8 @@ function LooseEnds() {
 export default function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>) {
   const { t } = useTranslation();
   const { confirm } = useDialogs();
-  const { erase, busy, refusal } = useDeletion();
+  const { erase, busy, refusal, question } = useDeletion();
   const { status } = useFeedLoading('orders');
-  useMarkDeletionLinkFollowed();
 
   async function ask(): Promise<void> {
     const sure = await confirm({
@@ -75,6 +73,7 @@ export default function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteA
           <DeletionPoints />
         </Stack>
       </HostMessage>
+      {question}
     </Screen>
   );
 }

@@ -32,14 +32,7 @@ export default function ResetPasswordScreen({ navigation }: ScreenProps<'ResetPa
     </>
   );
   return (
-    <Screen
-      scroll
-      color="deepPage"
-      padding="xxl"
-      gap="xxl"
-      header={<TopBar onBack={toSignIn} />}
-      footer={footer}
-    >
+    <Screen scroll color="deepPage" padding="xxl" gap="xxl" header={<TopBar />} footer={footer}>
       {sentTo ? (
         <HostMessage
           pose="writing"

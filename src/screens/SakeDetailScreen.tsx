@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { namesOf } from '../../domain/catalogue/names';
 import type { Sake } from '../../domain/catalogue/records';
+import { SignUpToRead } from '../components/account/SignUpToRead';
 import { BreweryPanel } from '../components/catalogue/detail/BreweryPanel';
 import { FlavourPanel } from '../components/catalogue/detail/FlavourPanel';
 import { Overview } from '../components/catalogue/detail/Overview';
@@ -12,9 +13,11 @@ import { SakeReviews } from '../components/community/SakeReviews';
 import { WantToTryHeart } from '../components/journal/WantToTryHeart';
 import { SearchButton } from '../components/search/SearchButton';
 import { useLocale } from '../i18n';
+import { selectRole } from '../store/account/session';
 import { selectSake } from '../store/catalogue';
-import { useAppDispatch, useAppSelector, useFeedLoading } from '../store/hooks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { sakeViewed } from '../store/search';
+import { useSakeLoading } from '../store/sync/useSakeLoading';
 import type { ScreenProps } from '../types/routes';
 
 const TABS = ['flavour', 'brewery', 'reviews'] as const;
@@ -22,14 +25,15 @@ const TABS = ['flavour', 'brewery', 'reviews'] as const;
 export default function SakeDetailScreen({ navigation, route }: ScreenProps<'SakeDetail'>) {
   const { t } = useTranslation();
   const sake = useAppSelector((state) => selectSake(state, route.params.sakeId));
-  const loading = useFeedLoading('catalogue', 'menu');
+  const loading = useSakeLoading(route.params.sakeId, sake !== undefined);
+  const isMember = useAppSelector(selectRole) !== null;
   const locale = useLocale();
   const [nameHidden, setNameHidden] = useState(false);
   const title = sake && nameHidden ? namesOf(sake, locale).primary : t('catalogue.detail.title');
   return (
     <Screen
       scroll={!sake}
-      header={<TopBar title={title} right={sake && <WantToTryHeart sake={sake} />} />}
+      header={<TopBar title={title} right={sake && isMember && <WantToTryHeart sake={sake} />} />}
       footer={sake && loading.status === 'ready' && <SakeActions sake={sake} />}
     >
       <Loadable {...loading}>
@@ -63,6 +67,7 @@ interface PageProps {
 function SakePage({ sake, onScrolled, onOpen }: PageProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isMember = useAppSelector(selectRole) !== null;
   const [tab, setTab] = useState<(typeof TABS)[number]>('flavour');
 
   useEffect(() => {
@@ -79,7 +84,7 @@ function SakePage({ sake, onScrolled, onOpen }: PageProps) {
     >
       {tab === 'flavour' && <FlavourPanel sake={sake} />}
       {tab === 'brewery' && <BreweryPanel sake={sake} onOpen={onOpen} />}
-      {tab === 'reviews' && <SakeReviews sakeId={sake.id} />}
+      {tab === 'reviews' && (isMember ? <SakeReviews sakeId={sake.id} /> : <SignUpToRead />)}
     </TabbedPage>
   );
 }

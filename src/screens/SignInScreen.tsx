@@ -3,15 +3,15 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { credentialsSchema, NO_CREDENTIALS } from '../../domain/account/credentials';
+import { credentialsSchema } from '../../domain/account/credentials';
 import { CredentialFields } from '../components/account/CredentialFields';
-import { useHandOver, type SignUpMethod } from '../components/account/handover';
+import { useHandedOver, useHandOver, type SignUpMethod } from '../components/account/handover';
+import { LineNote } from '../components/account/LineNote';
 import { Button, Question, RefusalNote, Row, Rule, Screen, Stack, Text, TopBar } from '../components/common';
 import { supportsPasskeys } from '../device/passkey';
 import { signInWithEmail } from '../store/account/email';
 import { signInWithPasskey } from '../store/account/passkeys';
 import { useAction } from '../store/hooks';
-import type { ScreenProps } from '../types/routes';
 
 function OrRule() {
   const { t } = useTranslation();
@@ -29,10 +29,13 @@ function OrRule() {
   );
 }
 
-export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+export default function SignInScreen() {
   const { t } = useTranslation();
   const handOver = useHandOver();
-  const form = useForm({ resolver: yupResolver(credentialsSchema), defaultValues: NO_CREDENTIALS });
+  const form = useForm({
+    resolver: yupResolver(credentialsSchema),
+    defaultValues: useHandedOver().credentials,
+  });
   const actions = { email: useAction(signInWithEmail), passkey: useAction(signInWithPasskey) };
   // Cleared when typing resumes: a small phone has no room for the fields, a refusal and the keyboard together.
   const [tried, setTried] = useState<SignUpMethod | null>(null);
@@ -72,14 +75,7 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     </>
   );
   return (
-    <Screen
-      scroll
-      color="deepPage"
-      padding="xxl"
-      gap="xl"
-      header={<TopBar onBack={() => navigation.popTo('Welcome')} />}
-      footer={footer}
-    >
+    <Screen scroll color="deepPage" padding="xxl" gap="xl" header={<TopBar />} footer={footer}>
       <Question title={t('account.signIn.title')} hint={t('account.signIn.hint')} />
       {supportsPasskeys() && (
         <>
@@ -103,6 +99,7 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           onPress={() => handOver('ResetPassword', { credentials: form.getValues() })}
         />
       </Stack>
+      <LineNote />
     </Screen>
   );
 }

@@ -1,26 +1,33 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { newCredentialsSchema } from '../../domain/account/credentials';
 import type { NewProfile } from '../../domain/account/profile';
 import type { Outcome } from '../../domain/operations';
 import { CredentialFields } from '../components/account/CredentialFields';
-import { useHandedOver } from '../components/account/handover';
+import { easiestSignUp, useHandedOver, useHandOver, type SignUpMethod } from '../components/account/handover';
 import { HostMessage } from '../components/account/HostMessage';
+import { LineNote } from '../components/account/LineNote';
 import { PasskeyPoints } from '../components/account/Points';
 import { SignUpSteps } from '../components/account/SignUpSteps';
-import { Button, Question } from '../components/common';
+import { Button, Callout, Question, Stack } from '../components/common';
 import { supportsPasskeys } from '../device/passkey';
 import { newPasskeySignUp } from '../store/account/passkeys';
 import { selectUserId } from '../store/account/session';
 import { createProfile, signUpWithEmail } from '../store/account/signUp';
 import { useAction, useAppSelector } from '../store/hooks';
 
+/** Also stands in for Check-in until there is an account. A glass is waiting then, so it takes two steps, not four. */
 export default function SignUpScreen() {
   const { t } = useTranslation();
   const start = useHandedOver();
-  const [signUpMethod, setWayIn] = useState(start.signUpMethod);
+  const handOver = useHandOver();
+  const ordering = useRoute().name === 'CheckIn';
+  const [chosenMethod, chooseMethod] = useState<SignUpMethod>();
+  const signUpMethod = chosenMethod ?? (ordering ? easiestSignUp() : start.signUpMethod);
   const form = useForm({ resolver: yupResolver(newCredentialsSchema), defaultValues: start.credentials });
   const [signUpWithPasskey] = useState(newPasskeySignUp);
   const actions = {
@@ -33,11 +40,14 @@ export default function SignUpScreen() {
   const signedIn = useAppSelector(selectUserId) !== null;
   const [arrivedSignedIn] = useState(signedIn);
   const ending = signedIn && (arrivedSignedIn || actions.email.refusal) ? 'halfway' : signUpMethod;
+  const passkeyAtOnce = ordering && ending === 'passkey' && !chosenMethod;
   const otherWay = signUpMethod === 'email' ? 'passkey' : 'email';
   const title = t(`account.signUp.${ending}.title`);
   const hint = t(`account.signUp.${ending}.hint`);
 
   async function finish(profile: NewProfile): Promise<Outcome<unknown> | null> {
+    // A refusal and the ways on from it need the keyboard's room.
+    Keyboard.dismiss();
     if (ending !== 'email') return actions[ending].run(profile);
     let outcome = null;
     await form.handleSubmit(
@@ -46,32 +56,60 @@ export default function SignUpScreen() {
     return outcome;
   }
 
+  const lastStep = (submit: () => void) => (
+    <>
+      {ending === 'halfway' ? (
+        <HostMessage pose="sorry" title={title} line={hint} />
+      ) : (
+        <Question title={title} hint={hint} />
+      )}
+      {ending === 'passkey' && <PasskeyPoints />}
+      {ending === 'email' && <CredentialFields form={form} password="new" onSubmit={submit} />}
+    </>
+  );
+  const opening = ordering && (
+    <Stack gap="sm">
+      <Callout text={t('account.signUp.toOrder')} />
+      <Button kind="plain" label={t('account.welcome.signIn')} onPress={() => handOver('SignIn', {})} />
+      <LineNote />
+    </Stack>
+  );
+  const withTyped = (screen: 'SignIn' | 'ResetPassword') => () =>
+    handOver(screen, { credentials: form.getValues() });
+  const closing = ending !== 'halfway' && (
+    <Stack gap="sm">
+      {passkeyAtOnce && <Callout text={t('account.signUp.passkey.next')} />}
+      {actions[ending].refusal?.code === 'email_taken' && (
+        <>
+          <Button kind="secondary" label={t('account.signUp.email.signIn')} onPress={withTyped('SignIn')} />
+          <Button
+            kind="plain"
+            size="small"
+            label={t('account.signIn.forgot')}
+            onPress={withTyped('ResetPassword')}
+          />
+        </>
+      )}
+      {supportsPasskeys() && (
+        <Button
+          kind="plain"
+          size="small"
+          label={t(`account.signUp.${otherWay}.instead`)}
+          disabled={actions[ending].busy}
+          onPress={() => chooseMethod(otherWay)}
+        />
+      )}
+    </Stack>
+  );
   return (
     <SignUpSteps
+      opening={opening}
+      lastStep={passkeyAtOnce ? undefined : lastStep}
+      closing={closing}
       finishLabel={t(`account.signUp.${ending}.action`)}
       onFinish={finish}
       busy={actions[ending].busy}
       refusal={actions[ending].refusal}
-      lastStep={(submit) => (
-        <>
-          {ending === 'halfway' ? (
-            <HostMessage pose="sorry" title={title} line={hint} />
-          ) : (
-            <Question title={title} hint={hint} />
-          )}
-          {ending === 'passkey' && <PasskeyPoints />}
-          {ending === 'email' && <CredentialFields form={form} password="new" onSubmit={submit} />}
-          {ending !== 'halfway' && supportsPasskeys() && (
-            <Button
-              kind="plain"
-              size="small"
-              label={t(`account.signUp.${otherWay}.instead`)}
-              disabled={actions[ending].busy}
-              onPress={() => setWayIn(otherWay)}
-            />
-          )}
-        </>
-      )}
     />
   );
 }

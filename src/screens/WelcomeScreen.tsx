@@ -1,3 +1,4 @@
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -5,35 +6,32 @@ import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-n
 import { clamp } from '../../domain/numbers';
 import { Host } from '../assets/art/Host';
 import { Logo } from '../assets/art/Logo';
-import { useCameToDelete } from '../components/account/deletionLink';
 import { useHandOver, type SignUpMethod } from '../components/account/handover';
-import { LANGUAGE_NAMES } from '../components/account/languages';
+import { LanguageSwitch } from '../components/account/LanguageSwitch';
 import { LegalLinks } from '../components/account/LegalLinks';
-import { Button, Callout, PageDots, Row, Screen, Stack, Text } from '../components/common';
+import { LineNote } from '../components/account/LineNote';
+import { Button, Callout, IconButton, PageDots, Row, Screen, Stack, Text } from '../components/common';
 import { supportsPasskeys } from '../device/passkey';
-import { useLocale } from '../i18n';
-import { chooseLanguage } from '../store/account/profile';
-import { useAppDispatch } from '../store/hooks';
+import { selectSettings } from '../store/bar';
+import { useAppSelector } from '../store/hooks';
 import { colors, COLUMN_WIDTH, radius, space } from '../theme';
-import type { ScreenProps } from '../types/routes';
 
 function Masthead() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const other = useLocale() === 'ja' ? 'en' : 'ja';
+  const navigation = useNavigation();
+  const { name } = useAppSelector(selectSettings);
+  const isTab = useNavigationState(({ type }) => type === 'tab');
   return (
-    <Row gap="sm" style={styles.masthead}>
-      <Logo size={32} />
-      <Text role="heading" variant="title" fill>
-        {t('common.appName')}
+    <Row gap="sm" padding="sm" style={isTab && styles.masthead}>
+      {isTab ? (
+        <Logo size={32} />
+      ) : (
+        <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />
+      )}
+      <Text role="heading" variant="title" numberOfLines={2} fill>
+        {name || t('common.appName')}
       </Text>
-      <Button
-        kind="plain"
-        size="small"
-        icon="globe-outline"
-        label={LANGUAGE_NAMES[other]}
-        onPress={() => dispatch(chooseLanguage(other))}
-      />
+      <LanguageSwitch />
     </Row>
   );
 }
@@ -48,21 +46,30 @@ function SignUpButtons() {
   return (
     <Stack gap="md">
       {supportsPasskeys() && <Button kind="light" icon="finger-print" {...signUpWith('passkey')} />}
+      <LineNote />
       <Button icon="mail" {...signUpWith('email')} />
     </Stack>
   );
 }
 
-export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+/** A visitor's Home. It also stands in for any screen that needs an account, until they have one. */
+export default function WelcomeScreen() {
   const { t } = useTranslation();
-  const cameToDelete = useCameToDelete();
+  const navigation = useNavigation();
+  const wanted = useRoute().name;
+  const cameToDelete = wanted === 'DeleteAccount';
   return (
     <Stack fill>
       <DriftingCircles />
       <Screen scroll color="clear" header={<Masthead />}>
         <WelcomeCarousel />
         <Stack gap="sm" style={styles.actions}>
-          {cameToDelete ? <Callout text={t('account.welcome.signInToDelete')} /> : <SignUpButtons />}
+          {wanted !== 'Home' && (
+            <Callout
+              text={t(cameToDelete ? 'account.welcome.signInToDelete' : 'account.welcome.needsAccount')}
+            />
+          )}
+          {!cameToDelete && <SignUpButtons />}
           <Button
             kind={cameToDelete ? 'primary' : 'plain'}
             label={t(cameToDelete ? 'account.signIn.action' : 'account.welcome.signIn')}
@@ -83,7 +90,7 @@ const SLIDES = [
 ] as const;
 
 /** What the rest of Welcome needs. The host takes what is left, so the buttons show on a small phone too. */
-const RESERVED_HEIGHT = 560;
+const RESERVED_HEIGHT = 610;
 
 function WelcomeCarousel() {
   const { t } = useTranslation();
@@ -145,7 +152,7 @@ function DriftingCircles() {
 }
 
 const styles = StyleSheet.create({
-  masthead: { padding: space.sm, paddingLeft: space.xxl },
+  masthead: { paddingLeft: space.xxl },
   actions: { paddingHorizontal: space.xxl, paddingTop: space.xl },
   carousel: { flexGrow: 1 },
   pager: { flexGrow: 0, flexShrink: 0 },

@@ -1,4 +1,5 @@
 import { combineSlices, type Reducer } from '@reduxjs/toolkit';
+import { addressChangeSlice } from './account/addressChange';
 import { accountChanged, sessionSlice } from './account/session';
 import { alertsSlice } from './notices/alerts';
 import { cartSlice } from './orders/cart';
@@ -8,9 +9,17 @@ import { feedsSlice } from './sync/feeds';
 import { lookups } from './sync/lookups';
 import { outboxSlice } from './sync/outbox';
 import { checkInLockSlice } from './visits/checkInLock';
+import { seatCardSlice } from './visits/seatCard';
 
 /** State that exists only on this phone, stored for each account. */
-const storedSlices = [outboxSlice, cartSlice, checkInLockSlice, recentsSlice] as const;
+const storedSlices = [
+  outboxSlice,
+  cartSlice,
+  checkInLockSlice,
+  seatCardSlice,
+  addressChangeSlice,
+  recentsSlice,
+] as const;
 export const STORED_SLICES = storedSlices.map((slice) => slice.name);
 
 const combined = combineSlices(sessionSlice, deviceSlice, feedsSlice, alertsSlice, lookups, ...storedSlices);

@@ -13,15 +13,14 @@ export type TabRoutes = {
 };
 
 export type Routes = {
-  Welcome: undefined;
   SignIn: undefined;
   SignUp: undefined;
   ResetPassword: undefined;
-  CreateProfile: undefined;
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  CheckIn: undefined;
-  ChooseSeat: undefined;
+  CheckIn: { code?: string } | undefined;
+  SeatCard: { seat?: string } | undefined;
+  ChooseSeat: { seat?: string } | undefined;
   Cart: undefined;
   OrderStatus: { orderId: string };
   Flight: { orderId: string };
@@ -56,6 +55,7 @@ export type Routes = {
   Stock: undefined;
   WareEditor: { wareId?: string; sectionId?: string } | undefined;
   Passcode: undefined;
+  SeatCards: undefined;
   Closing: undefined;
   DayOrders: { businessDay: string };
   Sales: undefined;

@@ -4,6 +4,7 @@ import { LEAVING_CLAIMS } from '../../../functions/src/account/claims';
 import { spendEvening } from '../../support/evening';
 import { expect, test } from '../../support/fixtures';
 import { button, field } from '../../support/locators';
+import { signedInEarlier } from '../../support/sessions';
 import { tracesOf } from '../../support/traces';
 import {
   answerQuestions,
@@ -111,4 +112,32 @@ test('an interrupted deletion is offered again at the next sign-in', async ({ ba
   await button(page, 'Finish deleting').click();
   await expectFarewell(page);
   expect(await tracesOf(bar, guest.userId)).toEqual([]);
+});
+
+test('a deletion cut short is offered again after a restart, though the token still has its role', async ({
+  bar,
+  open,
+}) => {
+  const guest = await signedInEarlier(bar, await bar.member('guest', { deletedAt: bar.now() }));
+  const page = await open(guest, '/menu');
+  await button(page, 'Finish deleting').click();
+  await expectFarewell(page);
+  expect(await tracesOf(bar, guest.userId)).toEqual([]);
+});
+
+test('a phone that signed in a while ago must give the password before it deletes anything', async ({
+  bar,
+  open,
+}) => {
+  const guest = await signedInEarlier(bar, await bar.member());
+  const page = await open(guest, '/delete-account');
+  await confirmDeletion(page);
+  await field(page, 'Current password').fill('a-guess');
+  await button(page, 'Confirm').click();
+  await expect(page.getByText('That isn’t your password')).toBeVisible();
+  expect(await bar.db.get('users', guest.userId)).toMatchObject({ deletedAt: null });
+
+  await field(page, 'Current password').fill(guest.password);
+  await button(page, 'Confirm').click();
+  await expectFarewell(page);
 });

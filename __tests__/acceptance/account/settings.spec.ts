@@ -1,7 +1,9 @@
 import { signIn } from '../../../dev/harness';
 import { expect, test } from '../../support/fixtures';
 import { button, field } from '../../support/locators';
+import { signedInEarlier } from '../../support/sessions';
 import { mailedLink, newAddress } from '../steps/account';
+import { setVisibility, tokensOf } from '../steps/phone';
 
 test('a guest changes their name and language', async ({ bar, open }) => {
   const guest = await bar.member();
@@ -31,6 +33,24 @@ test('a new address takes over once its link is opened', async ({ bar, open }) =
   await button(page, 'Send the link').click();
   await fetch(await mailedLink(email, 'VERIFY_AND_CHANGE_EMAIL'));
   expect(await signIn(email)).toMatchObject({ userId: guest.userId });
+});
+
+test('a new password signs the other phones out, when they ask for a change or come back to the front', async ({
+  bar,
+  open,
+}) => {
+  const guest = await signedInEarlier(bar, await bar.member());
+  const [busy, idle] = await Promise.all([
+    open(guest, '/settings/sign-in'),
+    open(guest, '/settings/sign-in'),
+  ]);
+  for (const page of [busy, idle]) await expect(button(page, 'Change password')).toBeVisible();
+  await bar.auth.updateUser(guest.userId, { password: 'atsukan-please' });
+
+  await busy.getByRole('button', { name: 'Add a passkey' }).click();
+  await setVisibility(idle, 'visible');
+  for (const page of [busy, idle]) await expect(page.getByText('Have an account? Sign in')).toBeVisible();
+  await expect.poll(() => tokensOf(bar, guest)).toEqual([]);
 });
 
 test('a promotion and a demotion reach the member’s open app', async ({ bar, open }) => {

@@ -3,7 +3,7 @@ import { place, serve } from '../../../dev/harness/service';
 import { localPushSender } from '../../../dev/server/adapters';
 import { expect, test, type Open } from '../../support/fixtures';
 import { button, field } from '../../support/locators';
-import { signOut } from '../steps/account';
+import { answer, signInFromWelcome, signOut } from '../steps/account';
 import { tokensOf, watchNotifications } from '../steps/phone';
 
 async function waitingGuest(bar: Bar, open: Open, permission?: NotificationPermission) {
@@ -87,10 +87,40 @@ test('the switches decide: order updates go quiet, and a notice arrives once opt
   await button(desk, 'Take down “First pressings”').click();
   await button(desk, 'Take down').click();
   await expect(page.getByText('This notice is no longer up')).toBeVisible();
+  expect(await tray.titles()).toEqual([]);
 });
 
 test('signing out removes the phone’s token', async ({ bar, open }) => {
   const { guest, page } = await waitingGuest(bar, open);
   await signOut(page);
+  await expect.poll(() => tokensOf(bar, guest)).toEqual([]);
+});
+
+test('signing out offline clears the tray, and nothing of that guest’s reaches the next', async ({
+  bar,
+  open,
+}) => {
+  const { guest, staff, order, page, tray } = await waitingGuest(bar, open);
+  await staff.ok('advanceOrder', { orderId: order.id, to: 'ready' });
+  await expect.poll(tray.titles).toHaveLength(1);
+  await button(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await page.context().setOffline(true);
+  await answer(page, 'Sign out');
+  await expect.poll(tray.titles).toEqual([]);
+
+  await page.context().setOffline(false);
+  const next = await bar.member();
+  await signInFromWelcome(page, next.email);
+  await expect.poll(() => tokensOf(bar, next)).toHaveLength(1);
   expect(await tokensOf(bar, guest)).toEqual([]);
+
+  await button(page, 'Settings').click();
+  await expect(page.getByRole('switch', { name: 'Order updates' })).toBeChecked();
+  const [token] = await tokensOf(bar, next);
+  for (const { userId } of [guest, next]) {
+    const target = { kind: 'order', id: order.id } as const;
+    await localPushSender.send(token!.channelId, { key: userId, title: userId, body: '', target, userId });
+  }
+  await expect.poll(tray.titles).toEqual([next.userId]);
 });

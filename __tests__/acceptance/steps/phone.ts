@@ -18,6 +18,9 @@ export async function watchNotifications(page: Page, permission: NotificationPer
         this.title = title;
         shownNotifications.push(this);
       }
+      close() {
+        shownNotifications = shownNotifications.filter((other) => other !== this);
+      }
     };`);
   await page.reload();
   return {

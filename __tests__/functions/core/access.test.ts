@@ -7,10 +7,11 @@ import { sampleInput } from '../../support/sampleInput';
 // Written out, not read from the table of operations, so that loosening a row there fails here.
 const names = (list: string) => list.trim().split(/\s+/);
 const FOR_ANYONE = names(`
-  beginPasskeySignUp finishPasskeySignUp beginPasskeySignIn finishPasskeySignIn accountExists canSignTokens barCard ping`);
+  beginPasskeySignUp finishPasskeySignUp beginPasskeySignIn finishPasskeySignIn accountExists canSignTokens
+  withdrawDevice browseMenu browseSake ping`);
 const FOR_SIGNED_IN = names('createProfile resumeAccount abandonSignUp deleteAccount');
 const FOR_GUESTS = names(`
-  renameProfile beginAddingPasskey finishAddingPasskey listPasskeys removePasskey poll
+  renameProfile beginAddingPasskey finishAddingPasskey listPasskeys removePasskey registerDevice poll
   checkIn chooseSeat checkOut callStaff withdrawCall placeOrder cancelOrder paymentOptions pay payAtCounter
   paymentReceipt addressReceipt
   logScan saveRating deleteRating sakeReviews communityFeed followedReviews followedStars

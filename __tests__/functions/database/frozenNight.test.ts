@@ -7,6 +7,7 @@ import { japanInstant, MINUTE } from '../../../domain/time';
 import { openDatabase } from '../../../functions/src/database';
 import type { StepsTo } from '../../../functions/src/database/migrate';
 import { migrationTo } from '../../../functions/src/migrations';
+import { tracesOf } from '../../support/traces';
 import {
   FRIDAY,
   loadFrozenNight,
@@ -136,9 +137,10 @@ describe.each([
     expect(await moderationView(haru)).toMatchObject({ moderation, filteredWords });
   });
 
-  test('settings, notices and staff', async () => {
+  test('settings, staff and notices, with no word of the withdrawn one', async () => {
     const { settings, notices, staff } = recorded;
     expect(await barView(people.okami)).toMatchObject({ settings, notices, staff });
+    expect(await tracesOf(bar, 'We are booked for a party.')).toEqual([]);
   });
 
   test.each(recorded.guests)(

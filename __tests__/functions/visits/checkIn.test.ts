@@ -34,6 +34,19 @@ test('checking in at 23:50 starts a first visit that ends at closing, 02:00', as
   });
 });
 
+test('a seat card chooses the seat if the bar still has it, and is no way past the passcode', async () => {
+  const { weeklyHours } = (await bar.db.get('settings', 'current'))!;
+  await bar.setSettings({ weeklyHours, seats: ['Counter 1'] });
+  expect(verdictOf(await guest.call('checkIn', { code: '000000', seat: 'Counter 1' }))).toBe(
+    'passcode_invalid',
+  );
+  expect(await guest.ok('checkIn', { code: '482913', seat: 'Counter 1' })).toMatchObject({
+    seat: 'Counter 1',
+  });
+  guest = await bar.member();
+  expect(await guest.ok('checkIn', { code: '482913', seat: 'Terrace' })).toMatchObject({ seat: null });
+});
+
 test('checking in several times at once makes one visit', async () => {
   const visits = await atOnce(4, () => guest.ok('checkIn', { code: '482913' }));
   expect(new Set(visits.map(({ id }) => id)).size).toBe(1);

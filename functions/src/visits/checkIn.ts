@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isMember } from '../../../domain/account/records';
 import { businessDayOf } from '../../../domain/bar/businessDay';
 import { CURRENT } from '../../../domain/collections';
-import type { Outcome } from '../../../domain/operations';
+import type { InputOf, Outcome } from '../../../domain/operations';
 import { refuse, Refused } from '../../../domain/refusal';
 import { toHalfWidth } from '../../../domain/text';
 import type { Instant } from '../../../domain/time';
@@ -28,7 +28,12 @@ export const setPasscode = atomic('setPasscode', ({ passcodeId, code, ...window 
   return null;
 });
 
-async function tryCode(tx: Transaction, userId: string, code: string, now: Instant): Promise<Outcome<Visit>> {
+async function tryCode(
+  tx: Transaction,
+  userId: string,
+  { code, seat: wanted }: InputOf<'checkIn'>,
+  now: Instant,
+): Promise<Outcome<Visit>> {
   const [user, passcode, lock, current, settings, menu] = await Promise.all([
     tx.get('users', userId),
     tx.get('passcode', CURRENT),
@@ -49,7 +54,8 @@ async function tryCode(tx: Transaction, userId: string, code: string, now: Insta
   if (current && isActive(current, now)) return { ok: true, result: current };
   const businessDay = businessDayOf(now, settings);
   const { firstVisit } = await recordVisit(tx, userId, businessDay, now);
-  const arrival = { id: randomUUID(), userId, guestName: user.displayName, seat: null, firstVisit };
+  const seat = settings.seats.find((known) => known === wanted) ?? null;
+  const arrival = { id: randomUUID(), userId, guestName: user.displayName, seat, firstVisit };
   const earlier =
     current && businessDayOf(current.checkedInAt, settings) === businessDay ? current : undefined;
   const visit = { ...startVisit(arrival, settings, now), covers: coversOnArrival(menu, earlier) };
@@ -57,9 +63,9 @@ async function tryCode(tx: Transaction, userId: string, code: string, now: Insta
   return { ok: true, result: visit };
 }
 
-export const checkIn = procedure('checkIn', async ({ code }, { db, caller, now }) => {
+export const checkIn = procedure('checkIn', async (input, { db, caller, now }) => {
   // Refused only after the commit, because refusing inside it would drop the count of failures.
-  const outcome = await db.atomically((tx) => tryCode(tx, caller.userId, code, now));
+  const outcome = await db.atomically((tx) => tryCode(tx, caller.userId, input, now));
   if (!outcome.ok) throw new Refused(outcome.refusal);
   return outcome.result;
 });

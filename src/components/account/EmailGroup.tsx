@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { credentialsSchema, newCredentialsSchema, NO_CREDENTIALS } from '../../../domain/account/credentials';
 import { useDialogs } from '../../context/dialogs';
 import { refusalText } from '../../i18n/messages';
-import { addEmail, changeEmail, sendPasswordReset } from '../../store/account/email';
+import { addEmail, changeEmail, selectNextEmail, sendPasswordReset } from '../../store/account/email';
 import { selectIdentity } from '../../store/account/session';
 import { useAction, useAppSelector } from '../../store/hooks';
 import { Button, FormSheet, SettingsGroup, SettingsRow, Stack, Tag, Text } from '../common';
 import { CredentialFields } from './CredentialFields';
+import { useRecentSignIn } from './useRecentSignIn';
 import { VerifyEmailNote } from './VerifyEmailNote';
 
 function PasswordRow({ email }: { email: string }) {
@@ -32,6 +33,7 @@ function PasswordRow({ email }: { email: string }) {
 export function EmailGroup() {
   const { t } = useTranslation();
   const identity = useAppSelector(selectIdentity);
+  const next = useAppSelector(selectNextEmail);
   const [task, setTask] = useState<EmailTask | null>(null);
   return (
     <>
@@ -41,10 +43,12 @@ export function EmailGroup() {
             <SettingsRow
               icon="mail-outline"
               label={identity.email}
+              hint={next ? t('account.methods.changeEmail.waiting', { email: next }) : undefined}
               right={identity.emailVerified && <Tag label={t('account.methods.confirmed')} color="success" />}
             />
             <SettingsRow label={t('account.methods.changeEmail.title')} onPress={() => setTask('change')} />
-            <PasswordRow email={identity.email} />
+            {/* A mistyped address may be a stranger's, who must not be sent a way in. */}
+            {(identity.emailVerified || !next) && <PasswordRow email={identity.email} />}
           </>
         ) : (
           <SettingsRow
@@ -76,8 +80,9 @@ function EmailSheet({ task, onClose }: { task: EmailTask; onClose: () => void })
   const { action, schema, password } = TASKS[task];
   const form = useForm({ resolver: yupResolver(schema), defaultValues: NO_CREDENTIALS });
   const { run, busy, refusal } = useAction(action);
+  const { insist, question } = useRecentSignIn();
   const submit = form.handleSubmit(async (credentials) => {
-    if (!(await run(credentials)).ok) return;
+    if (!(await insist(() => run(credentials)))?.ok) return;
     onClose();
     toast(t('account.mailSent', { email: credentials.email }));
   });
@@ -96,6 +101,7 @@ function EmailSheet({ task, onClose }: { task: EmailTask; onClose: () => void })
         emailLabel={task === 'change' ? t('account.methods.changeEmail.label') : undefined}
         onSubmit={submit}
       />
+      {question}
     </FormSheet>
   );
 }

@@ -10,6 +10,7 @@ import { selectIdentity } from '../../store/account/session';
 import { useAction, useAppSelector, useOperation } from '../../store/hooks';
 import { formatDateTime } from '../../utils/format';
 import { IconButton, SettingsGroup, SettingsRow } from '../common';
+import { useRecentSignIn } from './useRecentSignIn';
 
 interface Props {
   passkeys: PasskeySummary[];
@@ -23,8 +24,10 @@ export function PasskeyGroup({ passkeys, onChanged }: Props) {
   const hasEmail = Boolean(useAppSelector(selectIdentity)?.email);
   const adding = useAction(addPasskey);
   const removing = useOperation('removePasskey');
+  const { insist, question } = useRecentSignIn();
 
-  function report(change: 'add' | 'remove', outcome: Outcome<'dismissed' | null>): void {
+  function report(change: 'add' | 'remove', outcome: Outcome<'dismissed' | null> | null): void {
+    if (!outcome) return;
     onChanged();
     if (!outcome.ok) {
       void inform({
@@ -43,7 +46,7 @@ export function PasskeyGroup({ passkeys, onChanged }: Props) {
       confirmLabel: t('common.delete'),
       destructive: true,
     });
-    if (sure) report('remove', await removing.run({ passkeyId }));
+    if (sure) report('remove', await insist(() => removing.run({ passkeyId })));
   }
 
   return (
@@ -78,8 +81,9 @@ export function PasskeyGroup({ passkeys, onChanged }: Props) {
           supportsPasskeys() ? 'account.methods.addPasskey.hint' : 'account.methods.addPasskey.unsupported',
         )}
         disabled={adding.busy}
-        onPress={supportsPasskeys() ? async () => report('add', await adding.run()) : undefined}
+        onPress={supportsPasskeys() ? async () => report('add', await insist(adding.run)) : undefined}
       />
+      {question}
     </SettingsGroup>
   );
 }

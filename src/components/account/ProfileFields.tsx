@@ -1,7 +1,7 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { DATE_PARTS, NAME_LENGTH, type TypedDate } from '../../../domain/account/profile';
+import { DATE_PARTS, isFullPart, NAME_LENGTH, type TypedDate } from '../../../domain/account/profile';
 import { LOCALES, type Locale } from '../../../domain/language';
 import { Masu } from '../../assets/art/Masu';
 import { Ochoko } from '../../assets/art/Ochoko';
@@ -71,6 +71,9 @@ export function BirthDateFields({ form, onSubmit }: Props<TypedDate>) {
             autoComplete={Platform.OS === 'web' ? 'off' : `birthdate-${part}`}
             enterKeyHint={next ? 'next' : 'done'}
             submitBehavior="submit"
+            onChange={({ nativeEvent: { text } }) => {
+              if (next && isFullPart(part, text) && !form.getValues(next)) form.setFocus(next);
+            }}
             onSubmitEditing={next ? () => form.setFocus(next) : onSubmit}
           />
         );

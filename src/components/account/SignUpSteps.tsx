@@ -2,7 +2,6 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { isOfAge } from '../../../domain/account/age';
 import {
   nameSchema,
   toPlainDate,
@@ -10,22 +9,27 @@ import {
   type NewProfile,
 } from '../../../domain/account/profile';
 import type { Outcome } from '../../../domain/operations';
-import type { Refusal } from '../../../domain/refusal';
-import { MINUTE } from '../../../domain/time';
+import type { Refusal, RefusalCode } from '../../../domain/refusal';
 import { useLocale } from '../../i18n';
 import { chooseLanguage } from '../../store/account/profile';
-import { useAppDispatch, useNow } from '../../store/hooks';
+import { checkBirthDate } from '../../store/account/signUp';
+import { useAction, useAppDispatch } from '../../store/hooks';
 import { Button, Question, RefusalNote, Screen, StepFrame } from '../common';
 import { HostMessage } from './HostMessage';
 import { LegalLinks } from './LegalLinks';
 import { BirthDateFields, LanguageCards, NameField } from './ProfileFields';
+import { useConfirmationMail } from './useConfirmationMail';
 import { useSteps } from './useSteps';
 
 const QUESTIONS = ['language', 'name', 'birthDate'] as const;
 
 interface Props {
+  /** Takes the language question's place, beneath the name: whoever has read the menu has a language already. */
+  opening?: ReactNode;
   /** A further step, for choosing how to sign in. */
   lastStep?: (finish: () => void) => ReactNode;
+  /** Beneath whichever step is the last. */
+  closing?: ReactNode;
   finishLabel: string;
   /** Resolves to null if the last step is not filled in properly. */
   onFinish: (profile: NewProfile) => Promise<Outcome<unknown> | null>;
@@ -33,11 +37,15 @@ interface Props {
   refusal: Refusal | null;
 }
 
-export function SignUpSteps({ lastStep, finishLabel, onFinish, busy, refusal }: Props) {
+/** Each has a page of its own, or is shown beside its field. */
+const TOLD_ELSEWHERE: (RefusalCode | undefined)[] = ['under_age', 'born_in_future', 'name_not_allowed'];
+
+export function SignUpSteps({ opening, lastStep, closing, finishLabel, onFinish, busy, refusal }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const locale = useLocale();
-  const now = useNow(MINUTE);
+  const sendConfirmation = useConfirmationMail();
+  const ageCheck = useAction(checkBirthDate);
   const name = useForm({ resolver: yupResolver(nameSchema), defaultValues: { displayName: '' } });
   const date = useForm({
     resolver: yupResolver(typedBirthDateSchema),
@@ -48,31 +56,41 @@ export function SignUpSteps({ lastStep, finishLabel, onFinish, busy, refusal }: 
     name.formState.isDirty,
     tooYoung ? correctDate : undefined,
   );
+  const questions = QUESTIONS.slice(opening ? 1 : 0);
+
+  function pointOut({ code }: Refusal): void {
+    const problem = { message: `account.refusals.${code}` };
+    setTooYoung(code === 'under_age');
+    if (code === 'name_not_allowed') {
+      name.setError('displayName', problem);
+      backTo(questions.indexOf('name'));
+    } else if (code === 'born_in_future') {
+      date.setError('year', problem);
+      backTo(questions.indexOf('birthDate'));
+    }
+  }
 
   async function finish(): Promise<void> {
     if (busy) return;
     const birthDate = toPlainDate(typedBirthDateSchema.cast(date.getValues()));
     const outcome = await onFinish({ ...nameSchema.cast(name.getValues()), birthDate, locale });
-    const code = outcome?.ok === false && outcome.refusal.code;
-    setTooYoung(code === 'under_age');
-    if (code !== 'name_not_allowed') return;
-    name.setError('displayName', { message: `account.refusals.${code}` });
-    backTo(QUESTIONS.indexOf('name'));
+    if (outcome?.ok) await sendConfirmation();
+    else if (outcome) pointOut(outcome.refusal);
   }
 
   const answers = {
     language: forward,
     name: name.handleSubmit(forward),
-    birthDate: date.handleSubmit((typed) => {
-      // Someone who is already signed in goes straight to the server, whose refusal also removes their Auth user.
+    birthDate: date.handleSubmit(async (typed) => {
       if (!lastStep) return finish();
-      return isOfAge(toPlainDate(typed), now) ? forward() : setTooYoung(true);
+      const checked = await ageCheck.run(toPlainDate(typed));
+      return checked.ok ? forward() : pointOut(checked.refusal);
     }),
   };
-  const question = QUESTIONS[position.index];
-  const total = QUESTIONS.length + (lastStep ? 1 : 0);
+  const question = questions[position.index];
+  const total = questions.length + (lastStep ? 1 : 0);
   const isLast = position.index === total - 1;
-  const toldElsewhere = refusal?.code === 'under_age' || refusal?.code === 'name_not_allowed';
+  const standing = isLast ? refusal : question === 'birthDate' ? ageCheck.refusal : null;
 
   function correctDate(): void {
     setTooYoung(false);
@@ -87,11 +105,11 @@ export function SignUpSteps({ lastStep, finishLabel, onFinish, busy, refusal }: 
       onBack={back}
       footer={
         <>
-          {isLast && !toldElsewhere && <RefusalNote refusal={refusal} />}
+          {!TOLD_ELSEWHERE.includes(standing?.code) && <RefusalNote refusal={standing} />}
           <Button
             size="large"
             label={isLast ? finishLabel : t('common.next')}
-            busy={busy || leaving}
+            busy={busy || leaving || ageCheck.busy}
             onPress={question ? answers[question] : finish}
           />
         </>
@@ -107,6 +125,8 @@ export function SignUpSteps({ lastStep, finishLabel, onFinish, busy, refusal }: 
       )}
       {question === 'name' && <NameField form={name} onSubmit={answers.name} />}
       {question === 'birthDate' && <BirthDateFields form={date} onSubmit={answers.birthDate} />}
+      {position.index === 0 && opening}
+      {isLast && closing}
       {isLast && <LegalLinks note={t('account.signUp.consent')} />}
     </StepFrame>
   );

@@ -1,27 +1,20 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { useDialogs } from '../../context/dialogs';
-import { refreshIdentity, sendVerification } from '../../store/account/email';
+import { refreshIdentity, selectNextEmail, sendVerification } from '../../store/account/email';
 import { selectIdentity } from '../../store/account/session';
-import { useAction, useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAction, useAppSelector } from '../../store/hooks';
 import { Button, Card, Icon, RefusalNote, Row, Stack, Text } from '../common';
+import { useRecentSignIn } from './useRecentSignIn';
 
-function Reminder({ email }: { email: string }) {
+function Reminder({ email, replacing }: { email: string; replacing: boolean }) {
   const { t } = useTranslation();
   const { toast } = useDialogs();
-  const dispatch = useAppDispatch();
   const resend = useAction(sendVerification);
   const check = useAction(refreshIdentity);
   const [checked, setChecked] = useState(false);
-
-  // The link is opened in a mail app, so coming back is the moment to look again.
-  useEffect(() => {
-    const foreground = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void dispatch(refreshIdentity());
-    });
-    return () => foreground.remove();
-  }, [dispatch]);
+  const { insist, question } = useRecentSignIn();
+  const line = replacing ? 'account.verify.replacing' : 'account.verify.line';
 
   return (
     <Card gap="md">
@@ -30,7 +23,7 @@ function Reminder({ email }: { email: string }) {
         <Stack fill gap="xxs">
           <Text variant="strong">{t('account.verify.title')}</Text>
           <Text variant="small" aria-live="polite" color={checked ? 'warning' : 'dim'}>
-            {t(checked ? 'account.verify.notYet' : 'account.verify.line', { email })}
+            {t(checked ? 'account.verify.notYet' : line, { email })}
           </Text>
         </Stack>
       </Row>
@@ -42,7 +35,7 @@ function Reminder({ email }: { email: string }) {
           size="small"
           label={t('account.verify.resend')}
           busy={resend.busy}
-          onPress={async () => (await resend.run()).ok && toast(t('account.mailSent', { email }))}
+          onPress={async () => (await insist(resend.run))?.ok && toast(t('account.mailSent', { email }))}
         />
         <Button
           fill
@@ -53,6 +46,7 @@ function Reminder({ email }: { email: string }) {
           onPress={async () => setChecked((await check.run()).ok)}
         />
       </Row>
+      {question}
     </Card>
   );
 }
@@ -60,5 +54,7 @@ function Reminder({ email }: { email: string }) {
 /** Shown until the address is confirmed. It holds nothing up: a guest at the counter can order first. */
 export function VerifyEmailNote() {
   const identity = useAppSelector(selectIdentity);
-  return identity?.email && !identity.emailVerified ? <Reminder email={identity.email} /> : null;
+  const next = useAppSelector(selectNextEmail);
+  if (!identity?.email || identity.emailVerified) return null;
+  return <Reminder key={next} email={next ?? identity.email} replacing={next !== null} />;
 }

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../context/dialogs';
@@ -20,9 +20,9 @@ export function useSteps(typed: boolean, uncover?: () => void) {
   const [position, setPosition] = useState<StepPosition>({ index: 0, heading: 'forward' });
   const [leaving, setLeaving] = useState(false);
 
-  // Welcome is a route only once the session has ended.
+  // Until the session has ended, the screen beneath would only ask the same questions.
   useEffect(() => {
-    if (leaving && !signedIn) navigation.dispatch(StackActions.popTo('Welcome'));
+    if (leaving && !signedIn) navigation.goBack();
   }, [leaving, signedIn, navigation]);
 
   function leave(): void {

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useBarCard } from '../../store/bar';
+import { selectSettings } from '../../store/bar';
+import { useAppSelector } from '../../store/hooks';
 import { Card, Section, Stack, Text } from '../common';
 
 export function BarContact() {
   const { t } = useTranslation();
-  const bar = useBarCard();
+  const bar = useAppSelector(selectSettings);
   const known = (['name', 'address', 'contact'] as const).filter((fact) => bar[fact]);
   return (
     <Section title={t('bar.legal.bar.title')}>

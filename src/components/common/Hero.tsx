@@ -8,6 +8,8 @@ import { Text } from './Text';
 import { useCramped } from './useCramped';
 
 interface Props {
+  /** A small line above the title. */
+  eyebrow?: string;
   title: string;
   line: string;
   action: string;
@@ -16,10 +18,15 @@ interface Props {
 }
 
 /** The card that opens a tab. The host has a column to himself, so that no words run into him. */
-export function Hero({ title, line, action, pose, onPress }: Props) {
+export function Hero({ eyebrow, title, line, action, pose, onPress }: Props) {
   const cramped = useCramped();
   return (
     <Stack padding="xl" gap="sm" style={styles.card}>
+      {eyebrow ? (
+        <Text variant="label" numberOfLines={1}>
+          {eyebrow}
+        </Text>
+      ) : null}
       <Text role="heading" variant="hero">
         {title}
       </Text>

@@ -26,6 +26,9 @@ interface Props {
 /** Shown on every screen beneath it, just above the footer, where its coming and going moves nothing under a thumb. */
 export const ScreenStripContext = createContext<ReactNode>(null);
 
+/** The same above the header. */
+export const ScreenBannerContext = createContext<ReactNode>(null);
+
 /** The frame of every route: safe areas, the offline banner, the keyboard and a pinned footer. */
 export function Screen({ header, footer, children, scroll, padding, gap, color = 'page', wide }: Props) {
   const insets = useSafeAreaInsets();
@@ -43,6 +46,7 @@ export function Screen({ header, footer, children, scroll, padding, gap, color =
     <View style={[styles.fill, frame]}>
       <OfflineBanner />
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, !wide && styles.column]}>
+        {use(ScreenBannerContext)}
         {header}
         {scroll ? (
           <ScrollView

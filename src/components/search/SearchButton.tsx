@@ -1,12 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import { selectRole } from '../../store/account/session';
+import { useAppSelector } from '../../store/hooks';
 import { Button } from '../common';
+import { useOpenMenu } from '../menu/useOpenMenu';
 
-/** The way forward whenever a bottle cannot be scanned or found. */
+/** The way forward whenever a bottle cannot be scanned or found. A visitor cannot search, and is shown the menu. */
 export function SearchButton({ kind }: Pick<ComponentProps<typeof Button>, 'kind'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openMenu = useOpenMenu();
+  if (!useAppSelector(selectRole)) return <Button kind={kind} label={t('menu.open')} onPress={openMenu} />;
   return (
     <Button
       kind={kind}

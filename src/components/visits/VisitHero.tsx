@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { japanTime } from '../../../domain/time';
+import { selectSettings } from '../../store/bar';
+import { useAppSelector } from '../../store/hooks';
 import { useActiveVisit } from '../../store/visits/ownVisit';
 import { joinFacts } from '../../utils/format';
 import { Hero } from '../common';
@@ -10,10 +12,12 @@ export function VisitHero() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openMenu = useOpenMenu();
+  const { name } = useAppSelector(selectSettings);
   const visit = useActiveVisit();
   if (!visit) {
     return (
       <Hero
+        eyebrow={name}
         pose="greeting"
         title={t('visits.away.title')}
         line={t('visits.away.line')}
@@ -24,6 +28,7 @@ export function VisitHero() {
   }
   return (
     <Hero
+      eyebrow={name}
       pose="serving"
       title={t('visits.here.title')}
       line={joinFacts(

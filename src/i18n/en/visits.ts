@@ -22,6 +22,8 @@ export const visits = {
     triesLeft_other: '{{count}} tries left',
     locked: 'Try again in {{time}}',
     submit: 'Check in',
+    scan: 'Scan its QR code instead',
+    toSeat: 'We’ll bring your order to {{seat}}.',
   },
   seat: {
     title: 'Where are\nyou sitting?',
@@ -84,6 +86,19 @@ export const visits = {
     startsLater: 'The old passcode stops working at once, so nobody can check in until {{from}}.',
     submit: 'Set passcode',
     done: 'The passcode is now {{code}}',
+    qr: {
+      show: 'Show as QR',
+      title: 'Tonight’s passcode',
+      hint: 'A guest’s camera opens check-in with the code filled in.',
+    },
+  },
+  cards: {
+    title: 'Seat cards',
+    hint: 'Each card opens the menu with its seat chosen. Guests still need the passcode, so the cards last from night to night.',
+    make_one: 'Print {{count}} card',
+    make_other: 'Print {{count}} cards',
+    empty: 'No seats yet',
+    emptyHint: 'Once an admin has named the seats in Bar settings, each gets a card.',
   },
   seats: {
     parties_one: '{{count}} party seated',

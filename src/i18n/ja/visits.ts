@@ -24,6 +24,8 @@ export const visits: Japanese<typeof english> = {
     triesLeft_other: 'あと{{count}}回間違えると5分間ロックされます',
     locked: '解除まで {{time}}',
     submit: 'チェックイン',
+    scan: 'QRコードで読み取る',
+    toSeat: 'ご注文は{{seat}}へお持ちします。',
   },
   seat: {
     title: 'お席は\nどちらですか？',
@@ -86,6 +88,18 @@ export const visits: Japanese<typeof english> = {
     startsLater: '今のパスコードはすぐに使えなくなるため、{{from}}まで誰もチェックインできません。',
     submit: 'パスコードを設定',
     done: 'パスコードを{{code}}に設定しました',
+    qr: {
+      show: 'QRで表示',
+      title: '本日のパスコード',
+      hint: 'お客様がカメラで読み取ると、入力済みのチェックイン画面が開きます。',
+    },
+  },
+  cards: {
+    title: '席カード',
+    hint: '読み取ると、その席を選んだ状態でメニューが開きます。チェックインにはパスコードが必要なので、カードは毎日そのまま使えます。',
+    make_other: 'カード{{count}}枚を印刷',
+    empty: '席がまだありません',
+    emptyHint: '管理者が店舗設定で席を登録すると、席ごとのカードを作れます。',
   },
   seats: {
     parties_other: 'ご来店中 {{count}}組',

@@ -1,9 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
 import { useController, useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import type { InferType } from 'yup';
 import { SECOND, type Instant } from '../../../domain/time';
+import { passcodeLink } from '../../../domain/visits/links';
 import {
   passcodeForm,
   passcodeHours,
@@ -18,15 +20,19 @@ import {
   FormField,
   Loadable,
   RefusalNote,
+  Row,
   Screen,
   Section,
+  Sheet,
   Stack,
   Tag,
   Text,
   TopBar,
   useDiscardGuard,
 } from '../../components/common';
+import { QrPaper } from '../../components/common/QrPaper';
 import { windowLabel } from '../../components/visits/labels';
+import { useConfig } from '../../context/config';
 import { useDialogs } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
 import { randomDigits } from '../../device/randomDigits';
@@ -35,9 +41,10 @@ import { selectSettings } from '../../store/bar';
 import { useAction, useAppSelector, useFeedLoading, useNow } from '../../store/hooks';
 import { changePasscode, selectPasscode } from '../../store/visits/floor';
 import { space } from '../../theme';
+import type { ScreenProps } from '../../types/routes';
 import { formatDateTime } from '../../utils/format';
 
-export default function PasscodeScreen() {
+export default function PasscodeScreen({ navigation }: ScreenProps<'Passcode'>) {
   const { t } = useTranslation();
   const locale = useLocale();
   const online = useOnline();
@@ -82,7 +89,20 @@ export default function PasscodeScreen() {
       }
     >
       <Loadable {...loading}>
-        <PasscodeCard now={now} />
+        <Stack gap="md">
+          <PasscodeCard now={now} />
+          <Row gap="sm" align="stretch">
+            <PasscodeQrButton now={now} />
+            <Button
+              fill
+              kind="secondary"
+              size="small"
+              icon="print-outline"
+              label={t('visits.cards.title')}
+              onPress={() => navigation.navigate('SeatCards')}
+            />
+          </Row>
+        </Stack>
         <Section
           title={t('visits.passcode.new')}
           right={
@@ -136,6 +156,35 @@ function PasscodeCard({ now }: { now: Instant }) {
         {windowLabel(passcode, t, locale)}
       </Text>
     </Card>
+  );
+}
+
+function PasscodeQrButton({ now }: { now: Instant }) {
+  const { t } = useTranslation();
+  const { siteUrl } = useConfig();
+  const passcode = useAppSelector(selectPasscode);
+  const [shown, setShown] = useState(false);
+  if (!passcode || passcodeStateOf(passcode, now) !== 'valid') return null;
+  const title = t('visits.passcode.qr.title');
+  return (
+    <>
+      <Button
+        fill
+        kind="secondary"
+        size="small"
+        icon="qr-code-outline"
+        label={t('visits.passcode.qr.show')}
+        onPress={() => setShown(true)}
+      />
+      {shown && (
+        <Sheet title={title} onClose={() => setShown(false)}>
+          <QrPaper link={passcodeLink(siteUrl, passcode.code)} label={title} title={passcode.code} />
+          <Text color="dim" align="center">
+            {t('visits.passcode.qr.hint')}
+          </Text>
+        </Sheet>
+      )}
+    </>
   );
 }
 

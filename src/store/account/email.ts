@@ -1,6 +1,7 @@
 import type { Credentials } from '../../../domain/account/credentials';
 import type { Outcome } from '../../../domain/operations';
 import {
+  confirmPassword,
   enterWithEmail,
   linkEmail,
   mailAddressChange,
@@ -9,9 +10,12 @@ import {
   setMailLanguage,
 } from '../../api/auth';
 import { renewIdentity } from '../../api/identity';
+import type { RootState } from '../reducer';
 import { selectOnline } from '../sync/device';
 import type { AppThunk } from '../types';
+import { addressChangeMailed } from './addressChange';
 import { selectLocale } from './profile';
+import { selectIdentity } from './session';
 
 /** Makes a thunk of a request to Firebase Auth: refused at once when offline, and mailing in the guest's language. */
 export const authRequest =
@@ -24,9 +28,36 @@ export const authRequest =
   };
 
 export const signInWithEmail = authRequest(enterWithEmail);
-export const sendVerification = authRequest(mailVerification);
+export const confirmWithPassword = authRequest(confirmPassword);
 export const sendPasswordReset = authRequest(mailPasswordReset);
-export const changeEmail = authRequest(mailAddressChange);
+const sendAddressChange = authRequest(mailAddressChange);
+
+/** The address that takes over once its link is opened. */
+export const selectNextEmail = ({ addressChange, session }: RootState): string | null =>
+  addressChange.from === session.identity?.email ? addressChange.to : null;
+
+/** Takes the new address and the present password. */
+export const changeEmail =
+  ({ email, password }: Credentials): AppThunk<Promise<Outcome<null>>> =>
+  async (dispatch, getState) => {
+    const confirmed = await dispatch(confirmWithPassword(password));
+    const sent = confirmed.ok ? await dispatch(sendAddressChange(email)) : confirmed;
+    if (sent.ok)
+      dispatch(addressChangeMailed({ from: selectIdentity(getState())?.email ?? null, to: email }));
+    return sent;
+  };
+
+export const sendVerification = (): AppThunk<Promise<Outcome<null>>> => (dispatch, getState) => {
+  const next = selectNextEmail(getState());
+  return dispatch(next ? sendAddressChange(next) : authRequest(mailVerification)());
+};
+
+/** Resolves to the address, if one needed confirming and its mail went. */
+export const sendFirstVerification = (): AppThunk<Promise<string | null>> => async (dispatch, getState) => {
+  const identity = selectIdentity(getState());
+  if (!identity?.email || identity.emailVerified) return null;
+  return (await dispatch(sendVerification())).ok ? identity.email : null;
+};
 
 export const refreshIdentity = authRequest(async () =>
   (await renewIdentity()) ? { ok: true, result: null } : { ok: false, refusal: { code: 'unavailable' } },

@@ -5,7 +5,7 @@ import { eraseAccountStorage } from '../sync/AccountStorage';
 import { storedAccountIds } from '../sync/entries';
 import { askServer } from '../sync/requests';
 import type { AppThunk } from '../types';
-import { selectUserId } from './session';
+import { deletionAwaited, selectUserId } from './session';
 
 const NOT_BEGUN = ['offline', 'last_admin', 'rate_limited', 'sign_in_again'];
 
@@ -14,7 +14,9 @@ export const signOut = (): AppThunk<Promise<Outcome<null>>> => endSession;
 export const deleteAccount = (): AppThunk<Promise<Outcome<null>>> => async (dispatch, getState) => {
   const userId = selectUserId(getState());
   if (!userId) return { ok: false, refusal: { code: 'signed_out' } };
+  dispatch(deletionAwaited(true));
   const outcome = await dispatch(askServer('deleteAccount', {}));
+  if (!outcome.ok) dispatch(deletionAwaited(false));
   if (!outcome.ok && NOT_BEGUN.includes(outcome.refusal.code)) return outcome;
 
   // Perhaps only the reply was lost. Renewing the token of a deleted user ends the session, which settles it.

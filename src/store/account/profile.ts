@@ -14,6 +14,10 @@ export function selectProfile(state: RootState): User | undefined {
   return profile?.id ? profile : undefined;
 }
 
+/** Its deletion began and was cut short, whatever role the token still carries. */
+export const selectHalfDeleted = (state: RootState): boolean =>
+  Boolean(selectProfile(state)?.deletedAt) && !state.session.deleting;
+
 export const selectLocale = (state: RootState): Locale =>
   selectProfile(state)?.locale ?? state.device.preferences.locale;
 

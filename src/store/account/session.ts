@@ -12,6 +12,8 @@ export const accountChanged = createAction<{
 interface SessionState {
   restored: boolean;
   identity: Identity | null;
+  /** This phone is waiting for the account's deletion. */
+  deleting?: boolean;
 }
 
 const initialState: SessionState = { restored: false, identity: null };
@@ -22,6 +24,9 @@ export const sessionSlice = createSlice({
   reducers: {
     identityRenewed(state, { payload }: PayloadAction<Identity>) {
       state.identity = payload;
+    },
+    deletionAwaited(state, { payload }: PayloadAction<boolean>) {
+      state.deleting = payload;
     },
   },
   extraReducers: (builder) =>
@@ -35,6 +40,6 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { identityRenewed } = sessionSlice.actions;
+export const { identityRenewed, deletionAwaited } = sessionSlice.actions;
 export const { selectRestored, selectIdentity, selectUserId, selectMemberId, selectRole } =
   sessionSlice.selectors;

@@ -1,26 +1,37 @@
+import { ageRefusalOf } from '../../../domain/account/age';
 import type { Credentials } from '../../../domain/account/credentials';
 import type { NewProfile } from '../../../domain/account/profile';
 import type { Outcome } from '../../../domain/operations';
+import type { PlainDate } from '../../../domain/time';
 import { createEmailUser, endSession } from '../../api/auth';
+import { serverNow } from '../sync/device';
 import { askServer } from '../sync/requests';
 import type { AppThunk } from '../types';
-import { authRequest, refreshIdentity, sendVerification } from './email';
-import { selectIdentity } from './session';
+import { authRequest, refreshIdentity } from './email';
 
 type Attempt = AppThunk<Promise<Outcome<null>>>;
+
+/** Nobody is turned away by the phone's own clock: a refusal waits for the server's time. */
+export const checkBirthDate =
+  (birthDate: PlainDate): Attempt =>
+  async (dispatch, getState) => {
+    const verdict = () => ageRefusalOf(birthDate, serverNow(getState()));
+    if (!verdict()) return { ok: true, result: null };
+    const timed = await dispatch(askServer('ping', {}));
+    const code = verdict();
+    return timed.ok && code ? { ok: false, refusal: { code } } : timed;
+  };
 
 /** For someone who is signed in. The renewed token carries the role that opens the rest of the app. */
 export const createProfile =
   (profile: NewProfile): Attempt =>
-  async (dispatch, getState) => {
+  async (dispatch) => {
     const created = await dispatch(askServer('createProfile', profile));
     if (!created.ok) {
       // With either of these, the server no longer has the Auth user.
       if (['under_age', 'signed_out'].includes(created.refusal.code)) await endSession();
       return created;
     }
-    // Not waited for: if the mail fails, Home offers to send it again.
-    if (!selectIdentity(getState())?.emailVerified) void dispatch(sendVerification());
     return dispatch(refreshIdentity());
   };
 

@@ -19,10 +19,12 @@ import {
   selectRestored,
   selectRole,
 } from '../account/session';
+import { adoptVisitor } from '../account/visitor';
 import { keepNotifying } from '../notices/notifications';
 import { followPushToken } from '../notices/push';
 import type { StoreAccess } from '../types';
 import { AccountStorage } from './AccountStorage';
+import { keepBrowsing } from './browse';
 import { networkChanged, preferencesChanged, selectOnline } from './device';
 import { readEntry, SHARED_SCOPE, writeEntry } from './entries';
 import { keepFeedsLive } from './live';
@@ -75,9 +77,9 @@ async function followAccount(store: StoreAccess): Promise<void> {
   async function switchTo(identity: Identity | null): Promise<void> {
     stopRunning();
     await storage?.close();
-    storage = identity ? new AccountStorage(identity.userId) : undefined;
-    store.dispatch(accountChanged({ identity, feeds: {}, slices: {}, ...(await storage?.read()) }));
-    storage?.follow(store);
+    storage = new AccountStorage(identity?.userId ?? null);
+    store.dispatch(accountChanged({ identity, ...(await storage.read()) }));
+    storage.follow(store);
   }
 
   async function confirm(reported: ReportedIdentity | null): Promise<void> {
@@ -85,14 +87,20 @@ async function followAccount(store: StoreAccess): Promise<void> {
     const sameAccount = known?.userId === reported?.userId;
     const identity = reported && { role: sameAccount ? (known?.role ?? null) : null, ...reported };
     await writeEntry(IDENTITY_KEY, identity);
-    if (!sameAccount || !selectRestored(store.getState())) await switchTo(identity);
+    // A visitor's feeds are excerpts, so becoming a member starts afresh too.
+    const sameFeeds = sameAccount && !known?.role === !identity?.role;
+    if (!sameFeeds || !selectRestored(store.getState())) await switchTo(identity);
     else if (identity) store.dispatch(identityRenewed(identity));
     void store.dispatch(forgetDeletedAccounts());
 
-    if (running?.role === identity?.role) return;
+    if (running?.role === (identity?.role ?? null)) return;
     stopRunning();
-    if (!identity?.role) return;
+    if (!identity?.role) {
+      running = { role: null, stops: [keepBrowsing(store)] };
+      return;
+    }
     const { userId, role } = identity;
+    await store.dispatch(adoptVisitor());
     running = {
       role,
       stops: [keepFeedsLive(store, userId, role), keepSendingEdits(store, userId), keepNotifying(store)],

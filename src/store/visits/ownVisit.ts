@@ -2,12 +2,14 @@ import type { InputOf, Outcome } from '../../../domain/operations';
 import { SECOND } from '../../../domain/time';
 import { liveCalls } from '../../../domain/visits/calls';
 import { isActive, type StaffCall, type Visit } from '../../../domain/visits/records';
+import { selectSettings } from '../bar';
 import { useAppSelector, useNow } from '../hooks';
 import { pollFeeds } from '../sync/poll';
 import { onlyRecordOf } from '../sync/records';
 import { askServer } from '../sync/requests';
 import type { AppThunk } from '../types';
 import { checkInLocked } from './checkInLock';
+import { selectCardSeat } from './seatCard';
 
 /** The guest's latest visit, ended or not. */
 export const selectVisit = onlyRecordOf('visit');
@@ -16,6 +18,13 @@ export function useActiveVisit(): Visit | undefined {
   const visit = useAppSelector(selectVisit);
   const now = useNow(30 * SECOND);
   return visit && isActive(visit, now) ? visit : undefined;
+}
+
+/** The seat whose card was scanned just now, if the bar still has it. */
+export function useCardSeat(): string | undefined {
+  const now = useNow(30 * SECOND);
+  const seat = useAppSelector((state) => selectCardSeat(state, now));
+  return useAppSelector(selectSettings).seats.find((known) => known === seat);
 }
 
 export function useLiveCalls(): StaffCall[] {

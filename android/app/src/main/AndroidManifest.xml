@@ -57,6 +57,8 @@
         <category android:name="android.intent.category.DEFAULT" />
         <category android:name="android.intent.category.BROWSABLE" />
         <data android:scheme="https" android:host="${siteHost}" android:pathPrefix="/s/" />
+        <data android:scheme="https" android:host="${siteHost}" android:path="/sit" />
+        <data android:scheme="https" android:host="${siteHost}" android:path="/check-in" />
       </intent-filter>
     </activity>
 

@@ -1,8 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { useLinkTo, useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { qrTokenIn } from '../../../../domain/catalogue/links';
+import { arrivalPathIn } from '../../../../domain/visits/links';
 import { useConfig } from '../../../context/config';
 import { hapticAttention, hapticSuccess } from '../../../device/haptics';
 import { selectSakeIdsByToken } from '../../../store/catalogue';
@@ -16,6 +17,7 @@ import { recordScan } from '../../../store/journal/scans';
 export function useBottleScans() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const dispatch = useAppDispatch();
   const { siteUrl } = useConfig();
   const sakeIdsByToken = useAppSelector(selectSakeIdsByToken);
@@ -34,6 +36,13 @@ export function useBottleScans() {
     if (!navigation.isFocused()) return;
     // A brewery's own QR is often in view beside the bar's.
     const inView = codes.flatMap((code) => sakeIdsByToken.get(qrTokenIn(code, siteUrl)) ?? []);
+    // A bottle comes first, since a seat card lies on the same counter.
+    const [path] = inView.length > 0 ? [] : codes.flatMap((code) => arrivalPathIn(code, siteUrl) ?? []);
+    if (path) {
+      hapticSuccess();
+      navigation.goBack();
+      return linkTo(path);
+    }
     const unopened = inView.find((id) => !opened.current.has(id));
     const sakeId = unopened ?? inView[0];
     if (latest && latest.sakeId === sakeId) return;
