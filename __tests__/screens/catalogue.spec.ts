@@ -60,6 +60,13 @@ scenes('sake editors', async ({ bar, open, t, shot }) => {
   await firstButton(page, t('catalogue.labels.selectAll')).click();
   await page.getByRole('checkbox').nth(1).click();
   await shot(page, 'labels');
+
+  await page.goto('/staff/merge');
+  await page.getByRole('radio', { name: t('catalogue.filters.onMenu') }).click();
+  for (const row of [0, 1]) await page.getByRole('checkbox').nth(row).click();
+  await shot(page, 'merge');
+  await firstButton(page, t('common.next')).click();
+  await shot(page, 'merge-questions');
 });
 
 const LIST = `酒亭もっきり 日本酒リスト

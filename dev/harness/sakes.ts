@@ -30,6 +30,7 @@ export const draftSake = (fields: Partial<SakeDraft> & Pick<SakeDraft, 'breweryI
   polishingRatio: 55,
   abv: 15,
   photoId: null,
+  mergedInto: null,
   ...fields,
 });
 

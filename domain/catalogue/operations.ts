@@ -13,6 +13,8 @@ export type CatalogueRefusal =
   | 'brewery_missing'
   | 'brewery_in_use'
   | 'too_many_sizes'
+  | 'merge_unserved'
+  | 'merge_in_one_flight'
   | 'photo_not_image'
   | 'file_too_large'
   | 'file_unreadable'
@@ -67,6 +69,11 @@ export const catalogueOperations = {
   saveReadings: {
     access: 'staff',
     input: shape({ readings: list(shape({ sakeId: id(), reading }), 1, MAX_READINGS_AT_ONCE) }),
+    result: returns(),
+  },
+  mergeSakes: {
+    access: 'staff',
+    input: shape({ keptId: id(), duplicateId: id(), addsStock: flag() }),
     result: returns(),
   },
   saveBrewery: { access: 'staff', input: breweryEdit, result: returns() },

@@ -35,6 +35,8 @@ export interface Sake extends Catalogued {
   notesEn: string;
   photoId: string | null;
   archived: boolean;
+  /** The sake that this archived one turned out to be. */
+  mergedInto: string | null;
 }
 
 export interface Brewery extends Catalogued {

@@ -6,6 +6,7 @@ import { bottleLink } from '../../../domain/catalogue/links';
 import { PHOTO_LIMITS } from '../../../domain/catalogue/operations';
 import { readOffer } from '../../../functions/src/menu/offers';
 import { expect, test } from '../../support/fixtures';
+import { journalOf } from '../../support/journal';
 import { button, field, shown } from '../../support/locators';
 import { loseOnce } from '../steps/account';
 import { chooseFile, codesIn, createSake, printLabels } from '../steps/catalogue';
@@ -133,4 +134,35 @@ test('a brewery is edited, a twin is refused, and an unused one is deleted', asy
   await button(page, 'Delete').click();
   await expect(button(page, 'Add a brewery')).toBeVisible();
   await expect(shown(page, '山眠酒造')).toHaveCount(0);
+});
+
+test('after a merge, a guest’s history, rating, list and old label all lead to the sake that is kept', async ({
+  bar,
+  open,
+}) => {
+  const [staff, guest, kept] = await Promise.all([bar.member('staff'), bar.member(), bar.addSake()]);
+  const duplicate = await bar.addSake({ nameJa: '雪あかり', nameEn: 'Snowlight' });
+  const journal = journalOf(bar);
+  await journal.serve(staff, guest, [duplicate]);
+  await journal.rate(guest, duplicate.sake, 4);
+  await bar.db.atomically((tx) => tx.set('lists', guest.userId, { wantToTry: [duplicate.sake.id] }));
+
+  const desk = await open(staff, '/staff/merge');
+  for (const name of ['Yukiakari Nama', 'Snowlight']) await desk.getByRole('checkbox', { name }).click();
+  await button(desk, 'Next').click();
+  await expect(button(desk, 'Merge')).toBeDisabled();
+  await desk.getByRole('radio', { name: 'Add the two together' }).click();
+  await button(desk, 'Merge').click();
+  await expect(shown(desk, 'Merged into “Yukiakari Nama”')).toBeVisible();
+  await expect(desk.getByRole('checkbox')).toHaveCount(1);
+  expect(await readOffer(bar.db, kept.sake.id)).toMatchObject({ items: [{ stockServings: 19 }] });
+
+  const phone = await open(guest, '/history');
+  await phone.getByRole('radio', { name: 'Rated', exact: true }).click();
+  await expect(shown(phone, 'Yukiakari Nama')).toHaveCount(1);
+  await expect(shown(phone, '90 ml')).toBeVisible();
+  await phone.goto(`/s/${duplicate.sake.qrToken}`);
+  await expect(phone).toHaveURL(new RegExp(kept.sake.id));
+  await phone.getByLabel('Want to try').click();
+  await expect.poll(() => bar.db.get('lists', guest.userId)).toEqual({ wantToTry: [] });
 });

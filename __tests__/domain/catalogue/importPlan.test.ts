@@ -136,6 +136,7 @@ describe.each(LOCALES)('an export in %s', (locale: Locale) => {
     sakes: byId(sakes),
     breweries: byId(breweries),
     offers: new Map(offers.map((offer) => [offer.sakeId, offer])),
+    merged: [],
     pricesIncludeTax: false,
   };
   const rows = exportRows(catalogue, locale);

@@ -4,10 +4,10 @@ import { BLANK_BREWERY } from '../fields';
 import { PLACES } from '../places';
 import { DESIGNATION_TERMS, FOOD_TERMS, METHOD_TERMS, TEMPERATURE_TERMS } from '../vocabulary';
 import { isUnrecorded } from './breweries';
-import type { Catalogue, Listing, StoredSake } from './types';
+import type { Catalogue, Listing } from './types';
 
 type Value = string | number | null | undefined;
-type ExportColumn = [ja: string, en: string, value: (listing: Listing & { sake: StoredSake }) => Value];
+type ExportColumn = [ja: string, en: string, value: (listing: Listing & { qrTokens: string[] }) => Value];
 
 function columnsFor(sizes: number[], pricesIncludeTax: boolean, locale: Locale): ExportColumn[] {
   const ja = locale === 'ja';
@@ -59,13 +59,13 @@ function columnsFor(sizes: number[], pricesIncludeTax: boolean, locale: Locale):
     ['蔵の歴史（英語）', 'Brewery history (English)', ({ brewery }) => brewery.historyEn],
     ['アーカイブ', 'Archived', ({ sake }) => (sake.archived ? yes : no)],
     ['Mokkiri ID', 'Mokkiri ID', ({ offer }) => offer.sakeId],
-    ['Mokkiri QR', 'Mokkiri QR', ({ sake }) => sake.qrToken],
+    ['Mokkiri QR', 'Mokkiri QR', ({ qrTokens }) => qrTokens.join(' ')],
   ];
 }
 
 /** The whole catalogue as a sheet that imports back unchanged. */
 export function exportRows(
-  { sakes, breweries, offers, pricesIncludeTax }: Catalogue,
+  { sakes, merged, breweries, offers, pricesIncludeTax }: Catalogue,
   locale: Locale,
 ): (string | number)[][] {
   const sizes = new Set([...offers.values()].flatMap(({ items }) => items.map(({ servingMl }) => servingMl)));
@@ -86,7 +86,9 @@ export function exportRows(
       const story = described.has(sake.breweryId) ? BLANK_BREWERY : whole;
       described.add(sake.breweryId);
       const brewery = { ...story, nameJa, nameEn, prefecture: whole.prefecture };
-      const listing = { sake, brewery, offer: offers.get(sake.id) ?? emptyOffer(sake.id) };
+      const labelled = [sake, ...merged.filter(({ mergedInto }) => mergedInto === sake.id)];
+      const qrTokens = labelled.map(({ qrToken }) => qrToken);
+      const listing = { sake, brewery, qrTokens, offer: offers.get(sake.id) ?? emptyOffer(sake.id) };
       return columns.map(([, , value]) => value(listing) ?? '');
     });
   return [columns.map(([ja, en]) => (locale === 'ja' ? ja : en)), ...rows];

@@ -66,11 +66,23 @@ export function planImport(
     plan.problems.push({ code, ...wholeRow(entry), column, details: { otherRow } });
   }
 
+  const mergedAway = new Map(
+    catalogue.merged.map((sake) => [identityKey(sake), catalogue.sakes.get(sake.mergedInto ?? '')]),
+  );
   const seen = new Map<string, { planned: PlannedSake; entries: Entry[] }>();
 
   function planRow(entry: Entry, stored: StoredSake | null): void {
     const breweryId = breweries.idOf(entry.brewery, stored?.breweryId);
     const { sake, fields } = describe(entry, stored, breweryId);
+    const kept = !stored && mergedAway.get(identityKey(sake));
+    if (kept) {
+      plan.problems.push({
+        code: 'merged',
+        ...wholeRow(entry),
+        details: { kept: kept.nameJa || kept.nameEn },
+      });
+      return;
+    }
     // Exported twins differ in nothing but their labels.
     const qrTokens = stored ? [] : tokensOf(entry);
     const identity = [identityKey(sake), ...qrTokens].join('|');
@@ -137,8 +149,8 @@ export function planImport(
 }
 
 /** The QR tokens that a new sake keeps: those that no sake has, unless an earlier row gives them to another. */
-function labelKeeper(entries: Entry[], { sakes }: Catalogue): (entry: Entry) => string[] {
-  const taken = new Set([...sakes.values()].map(({ qrToken }) => qrToken));
+function labelKeeper(entries: Entry[], { sakes, merged }: Catalogue): (entry: Entry) => string[] {
+  const taken = new Set([...sakes.values(), ...merged].map(({ qrToken }) => qrToken));
   const holders = new Map<string, string>();
   const holderOf = ({ sake: { nameJa, nameEn, designation, polishingRatio }, brewery }: Entry) =>
     [nameJa, nameEn, designation, polishingRatio, brewery.nameJa, brewery.nameEn, brewery.prefecture].join(

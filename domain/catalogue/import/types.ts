@@ -11,12 +11,15 @@ export type StoredBrewery = BreweryFields & { id: string };
 /** All that the bar has, by id. */
 export interface Catalogue extends Pricing {
   sakes: ReadonlyMap<string, StoredSake>;
+  /** The duplicates that were merged into those sakes. */
+  merged: readonly (StoredSake & Pick<Sake, 'mergedInto'>)[];
   breweries: ReadonlyMap<string, StoredBrewery>;
   offers: ReadonlyMap<string, Offer>;
 }
 
 export const EMPTY_CATALOGUE: Catalogue = {
   sakes: new Map(),
+  merged: [],
   breweries: new Map(),
   offers: new Map(),
   pricesIncludeTax: false,

@@ -93,7 +93,8 @@ type RowProblem =
   | 'second_list'
   | 'taken_as_header'
   | 'clash'
-  | 'ambiguous';
+  | 'ambiguous'
+  | 'merged';
 /** The cell is left out, and the rest of its row is imported. */
 type CellProblem =
   | 'formula_error'

@@ -45,7 +45,7 @@ export const deleteBrewery = atomic('deleteBrewery', async ({ breweryId }, { tx 
     tx.get('breweries', breweryId),
     tx.list(sakesOfBrewery({ breweryId })),
   ]);
-  if (sakes.length > 0) refuse('brewery_in_use');
+  if (sakes.some(({ mergedInto }) => !mergedInto)) refuse('brewery_in_use');
   const pack = brewery && (await tx.get('catalogue', brewery.packId));
   if (!brewery || !pack) return null;
 

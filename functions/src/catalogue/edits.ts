@@ -35,19 +35,28 @@ async function editedBrewery(tx: Transaction, { breweryId, fields }: BreweryEdit
 }
 
 async function editedSake(tx: Transaction, { sakeId, fields, offer: offerEdit, qrTokens = [] }: SakeChange) {
-  const [qrToken = newQrToken()] = qrTokens;
+  const [qrToken = newQrToken(), ...formerTokens] = qrTokens;
   const [stored, storedOffer = emptyOffer(sakeId)] = await Promise.all([
     tx.get('sakes', sakeId),
     readOffer(tx, sakeId),
   ]);
   const sake: SakeDraft = named({
-    ...(stored ?? { ...BLANK_SAKE, id: sakeId, qrToken, photoId: null }),
+    ...(stored ?? { ...BLANK_SAKE, id: sakeId, qrToken, photoId: null, mergedInto: null }),
     ...fields,
   });
   const offer = editOffer(storedOffer, offerEdit, sake);
+  if (sake.mergedInto) refuse('not_found');
   if (!sake.breweryId) refuse('brewery_missing');
   if (offer.items.length > MAX_SERVING_SIZES) refuse('too_many_sizes', { limit: MAX_SERVING_SIZES });
-  return { sakes: ifChanged(stored, sake), offers: ifChanged(storedOffer, offer) };
+  // The labels of sakes that were merged into it before it was exported.
+  const duplicates = formerTokens.map((token) => ({
+    ...sake,
+    id: `label-${token}`,
+    qrToken: token,
+    archived: true,
+    mergedInto: sakeId,
+  }));
+  return { sakes: [...ifChanged(stored, sake), ...duplicates], offers: ifChanged(storedOffer, offer) };
 }
 
 /** Lays edits over what is stored now, and creates the records that are not there yet. */

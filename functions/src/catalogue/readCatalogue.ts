@@ -10,8 +10,10 @@ export async function readCatalogue(db: Reader): Promise<Catalogue> {
     db.list(wholeCellar({})),
     readMenu(db),
   ]);
+  const sakes = packs.flatMap((pack) => Object.values(pack.sakes));
   return {
-    sakes: new Map(packs.flatMap((pack) => Object.entries(pack.sakes))),
+    sakes: new Map(sakes.filter(({ mergedInto }) => !mergedInto).map((sake) => [sake.id, sake])),
+    merged: sakes.filter(({ mergedInto }) => mergedInto),
     breweries: new Map(packs.flatMap((pack) => Object.entries(pack.breweries))),
     offers: new Map([...cellar, ...Object.values(menu.offers)].map((offer) => [offer.sakeId, offer])),
     pricesIncludeTax: menu.pricesIncludeTax,

@@ -6,7 +6,7 @@ import type { Instant, PlainDate } from '../../../domain/time';
 import type { Reader, Transaction } from '../database';
 import { openJournal } from './pages';
 
-const tastingIdOf = (userId: string, sakeId: string): string => `${userId}_${sakeId}`;
+export const tastingIdOf = (userId: string, sakeId: string): string => `${userId}_${sakeId}`;
 
 async function readTasting(reader: Reader, userId: string, sakeId: string): Promise<Tasting> {
   const [sake, tasting] = await Promise.all([

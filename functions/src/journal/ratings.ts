@@ -52,6 +52,7 @@ export async function editRating(tx: Transaction, edit: RatingEdit, now: Instant
     readFilteredWords(tx),
   ]);
   if (!sake) refuse('not_found');
+  if (sake.mergedInto) return editRating(tx, { ...edit, sakeId: sake.mergedInto }, now);
 
   const after = applyEdit(before, edit, now);
   if (isSuperseded(edit, before, after)) {

@@ -112,6 +112,19 @@ export const catalogue = {
     restore: 'Restore this sake',
     restored: 'Restored. It isn’t on the menu yet.',
   },
+  merge: {
+    title: 'Merge two sakes',
+    hint: 'For a sake that is in your list twice.',
+    chooseTwo: 'Choose the two',
+    consequence:
+      'Ratings, reviews and guests’ histories come together, and both labels keep working. This can’t be undone.',
+    which: 'Whose name, details and prices stay?',
+    stock: 'What about their stock?',
+    sameStock: 'Both counted the same bottles',
+    addStock: 'Add the two together',
+    confirm: 'Merge',
+    done: 'Merged into “{{name}}”',
+  },
   breweries: {
     title: 'Breweries',
     search: 'Brewery or prefecture',
@@ -173,6 +186,8 @@ export const catalogue = {
     brewery_missing: 'That brewery is no longer there. Please choose one again.',
     brewery_in_use: 'This brewery still has sakes. Move them to another brewery first.',
     too_many_sizes: 'A sake can have {{limit}} sizes at most.',
+    merge_unserved: 'Order {{number}} has this sake in it. Serve or cancel it first.',
+    merge_in_one_flight: 'A flight pours both of these. Take one out of it first.',
     photo_not_image: 'That file isn’t a photo. Choose a JPEG or PNG picture.',
     file_too_large: 'This file is over {{limit}} MB. Remove its pictures, or split it in two.',
     file_unreadable:

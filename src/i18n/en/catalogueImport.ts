@@ -116,6 +116,8 @@ export const catalogueImport = {
     ambiguous:
       'Several of your sakes could be “{{value}}”, so it is left out. Add its brewery, designation or polishing ratio, or merge the sakes that are one.',
     archived: '“{{value}}” is archived, so it stays off the menu until it is restored.',
+    merged:
+      '“{{value}}” was merged into “{{kept}}”, so it is left out. Delete the row, or write it as that sake.',
     second_list:
       'Another list starts here, at “{{value}}”, and all of it is left out. Move it to a sheet of its own.',
     taken_as_header: 'This row is taken as the header. If “{{value}}” is a sake, add a header row above it.',

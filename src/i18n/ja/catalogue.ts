@@ -112,6 +112,19 @@ export const catalogue: Japanese<typeof english> = {
     restore: 'アーカイブから戻す',
     restored: '元に戻しました。メニューには未掲載です。',
   },
+  merge: {
+    title: '重複したお酒を統合',
+    hint: '同じお酒が2件登録されているときに使います。',
+    chooseTwo: '2件選んでください',
+    consequence:
+      '評価・レビュー・お客様の履歴をひとつにまとめます。ラベルはどちらも引き続き使えます。元には戻せません。',
+    which: 'どちらの名前・情報・価格を残しますか？',
+    stock: '在庫はどうしますか？',
+    sameStock: '同じ在庫を二重に数えていた',
+    addStock: '2件の在庫を合計する',
+    confirm: '統合する',
+    done: '「{{name}}」に統合しました',
+  },
   breweries: {
     title: '蔵元の一覧',
     search: '蔵元名・都道府県',
@@ -169,6 +182,9 @@ export const catalogue: Japanese<typeof english> = {
     brewery_missing: 'その蔵元は見つかりません。もう一度選んでください。',
     brewery_in_use: 'この蔵元のお酒が残っています。先に別の蔵元へ移してください。',
     too_many_sizes: 'サイズは{{limit}}種類まで登録できます。',
+    merge_unserved:
+      '注文{{number}}番にこのお酒が含まれています。提供またはキャンセルしてから統合してください。',
+    merge_in_one_flight: '両方を含む飲み比べがあります。先にどちらかを外してください。',
     photo_not_image: '写真として読み込めません。JPEGかPNGの画像を選んでください。',
     file_too_large: 'ファイルが{{limit}}MBを超えています。画像を削除するか、ファイルを分けてください。',
     file_unreadable:

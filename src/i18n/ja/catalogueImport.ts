@@ -114,6 +114,8 @@ export const catalogueImport: Japanese<typeof english> = {
     ambiguous:
       '「{{value}}」に当てはまるお酒が複数あるため、取り込みません。蔵元・特定名称・精米歩合を書き足すか、重複しているお酒を統合してください。',
     archived: '「{{value}}」はアーカイブ済みのため、元に戻すまでメニューには載りません。',
+    merged:
+      '「{{value}}」は「{{kept}}」に統合済みのため、取り込みません。行を削除するか、統合先の内容に書き換えてください。',
     second_list:
       '「{{value}}」から別の表が始まっているため、その表は取り込みません。別のシートに移してください。',
     taken_as_header:

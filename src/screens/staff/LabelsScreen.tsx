@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { Sake } from '../../../domain/catalogue/records';
 import { SakeList } from '../../components/catalogue/editor/SakeList';
 import { TextLink } from '../../components/catalogue/editor/TextLink';
+import { TickedSake } from '../../components/catalogue/editor/TickedSake';
 import { useSakeList } from '../../components/catalogue/editor/useSakeList';
 import { useSharing } from '../../components/catalogue/editor/useSharing';
-import { SakeFacts } from '../../components/catalogue/SakeFacts';
-import { SakeRow } from '../../components/catalogue/SakeRow';
-import { Button, Icon, Loadable, Screen, Tappable, Text, TopBar } from '../../components/common';
+import { Button, Loadable, Screen, Text, TopBar } from '../../components/common';
 import { useConfig } from '../../context/config';
 import { sharePdf } from '../../device/pdf';
 import { selectSakesByName } from '../../store/catalogue';
@@ -68,18 +67,7 @@ export default function LabelsScreen() {
 
   function renderSake({ item: sake }: { item: Sake }) {
     const checked = chosen.has(sake.id);
-    const tick = (
-      <Icon
-        name={checked ? 'checkbox' : 'square-outline'}
-        size={24}
-        color={checked ? 'accentText' : 'outline'}
-      />
-    );
-    return (
-      <Tappable role="checkbox" aria-checked={checked} onPress={() => mark([sake], !checked)}>
-        <SakeRow sake={sake} detail={<SakeFacts sake={sake} />} aside={tick} />
-      </Tappable>
-    );
+    return <TickedSake sake={sake} checked={checked} onPress={() => mark([sake], !checked)} />;
   }
 
   return (

@@ -39,6 +39,7 @@ function MoreActions({ navigation }: Pick<Props, 'navigation'>) {
     { value: 'Import', icon: 'download-outline', label: t('catalogue.sakes.import') },
     { value: 'export', icon: 'share-outline', label: t('catalogue.sakes.export') },
     { value: 'Labels', icon: 'print-outline', label: t('catalogue.labels.print') },
+    { value: 'MergeSakes', icon: 'git-merge-outline', label: t('catalogue.merge.title') },
     { value: 'Breweries', icon: 'home-outline', label: t('catalogue.breweries.title') },
   ] as const;
 

@@ -11,7 +11,7 @@ interface Props {
   list: ReturnType<typeof useSakeList>;
   renderSake: ListRenderItem<Sake>;
   /** Stands at the right end of the count line. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function SakeList({ list, renderSake, children }: Props) {
