@@ -120,6 +120,7 @@ export function busyBarStore() {
         authSubject: userId,
         authorId: 'author-aoi',
         displayName: 'Aoi',
+        nameKeys: [],
         birthDate: '1990-04-23',
         role: 'admin',
         locale: 'en',

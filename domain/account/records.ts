@@ -15,7 +15,7 @@ export interface User {
   authorId: string;
   displayName: string;
   /** What an admin may type to find them. */
-  nameKeys?: string[];
+  nameKeys: string[];
   birthDate: PlainDate;
   role: Role;
   locale: Locale;

@@ -23,7 +23,7 @@ import { selectProfile } from '../store/account/profile';
 import { selectRole } from '../store/account/session';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
 import { selectProgress } from '../store/journal/badges';
-import { selectList } from '../store/journal/lists';
+import { selectWantToTry } from '../store/journal/lists';
 import { space } from '../theme';
 import type { TabProps } from '../types/routes';
 import { formatMonth, formatNumber } from '../utils/format';
@@ -35,7 +35,7 @@ export default function MySakeScreen({ navigation }: TabProps<'MySake'>) {
   const locale = useLocale();
   const profile = useAppSelector(selectProfile);
   const isStaff = useAppSelector(selectRole) !== 'guest';
-  const wanted = useAppSelector((state) => selectList(state, 'wantToTry').length);
+  const wanted = useAppSelector((state) => selectWantToTry(state).length);
   const gear = (
     <IconButton
       icon="settings-outline"

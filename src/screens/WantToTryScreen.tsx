@@ -8,7 +8,7 @@ import { ListedSake } from '../components/search/ListedSake';
 import { SearchButton } from '../components/search/SearchButton';
 import { selectSakes } from '../store/catalogue';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
-import { selectList } from '../store/journal/lists';
+import { selectWantToTry } from '../store/journal/lists';
 import { selectMenu } from '../store/menu/offers';
 import type { ScreenProps } from '../types/routes';
 import { joinFacts } from '../utils/format';
@@ -17,7 +17,7 @@ export default function WantToTryScreen({ navigation }: ScreenProps<'WantToTry'>
   const { t } = useTranslation();
   const sakes = useAppSelector(selectSakes);
   const { offers } = useAppSelector(selectMenu);
-  const wanted = useAppSelector((state) => selectList(state, 'wantToTry'));
+  const wanted = useAppSelector(selectWantToTry);
 
   // A row stays after its heart is cleared, so that a slip of the thumb can be undone.
   const [shownIds, setShownIds] = useState(wanted);

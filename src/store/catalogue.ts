@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { currentIdOf } from '../../domain/catalogue/merge';
 import { lacksReading } from '../../domain/catalogue/names';
 import { MAX_IMPORT_STEP, MAX_READINGS_AT_ONCE } from '../../domain/catalogue/operations';
 import type { Brewery, CataloguePack, Sake } from '../../domain/catalogue/records';
@@ -17,14 +18,19 @@ const selectPacks = createSelector(
   (packs, excerpt) => (excerpt ? { excerpt, ...packs } : packs),
 );
 
-/** By id, archived ones included. */
+/** By id, archived and merged ones included. */
 export const selectSakes = createSelector([selectPacks], (packs) =>
   unpack(Object.values(packs).map((pack) => pack.sakes)),
 );
 export const selectBreweries = createSelector([selectPacks], (packs) =>
   unpack(Object.values(packs).map((pack) => pack.breweries)),
 );
-export const selectSake = (state: RootState, sakeId: string): Sake | undefined => selectSakes(state)[sakeId];
+
+/** A merged sake's id gives the sake that was kept. */
+export function selectSake(state: RootState, sakeId: string): Sake | undefined {
+  const sakes = selectSakes(state);
+  return sakes[currentIdOf(sakes, sakeId)];
+}
 
 export function selectBreweryOf(state: RootState, sakeId: string): Brewery | undefined {
   const sake = selectSake(state, sakeId);
@@ -35,19 +41,22 @@ export function selectBreweryOf(state: RootState, sakeId: string): Brewery | und
 export const selectSakeIdsByToken = createSelector(
   [selectSakes],
   (sakes): ReadonlyMap<string | null, string> =>
-    new Map(Object.values(sakes).map(({ qrToken, id }) => [qrToken, id])),
+    new Map(Object.values(sakes).map(({ qrToken, id }) => [qrToken, currentIdOf(sakes, id)])),
 );
 
 const inKanaOrder = <Item extends Sake | Brewery>(records: Readonly<Record<string, Item>>): Item[] =>
   sortByName(Object.values(records), 'ja');
 
-export const selectSakesByName = createSelector([selectSakes], inKanaOrder<Sake>);
+export const selectSakesByName = createSelector([selectSakes], (sakes) =>
+  inKanaOrder(sakes).filter(({ mergedInto }) => !mergedInto),
+);
 export const selectBreweriesByName = createSelector([selectBreweries], inKanaOrder<Brewery>);
 
 /** By brewery id, archived sakes included. */
 export const selectSakeCounts = createSelector([selectSakes], (sakes) => {
   const counts = new Map<string, number>();
-  for (const { breweryId } of Object.values(sakes)) counts.set(breweryId, (counts.get(breweryId) ?? 0) + 1);
+  for (const { breweryId, mergedInto } of Object.values(sakes))
+    if (!mergedInto) counts.set(breweryId, (counts.get(breweryId) ?? 0) + 1);
   return counts;
 });
 

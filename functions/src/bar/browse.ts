@@ -72,7 +72,8 @@ const MENU: Digest<Menu> = {
 
 /** Some sakes with their breweries and averages, packed as a phone holds the whole catalogue. */
 function excerpt(shelves: Shelves, keys: string[]): { pack: CataloguePack; scores: ScorePack } {
-  const sakes = keys.flatMap((key) => shelves.sakes.get(key) ?? []);
+  const find = (key: string | null) => shelves.sakes.get(key ?? '') ?? [];
+  const sakes = keys.flatMap(find).flatMap((sake) => [sake].concat(find(sake.mergedInto)));
   const breweryIds = new Set(sakes.map(({ breweryId }) => breweryId));
   const breweries = Object.values(shelves.catalogue.byId)
     .flatMap((pack) => Object.values(pack.breweries))

@@ -4,7 +4,7 @@ import type { Sake } from '../../../domain/catalogue/records';
 import { hapticTap } from '../../device/haptics';
 import { useLocale } from '../../i18n';
 import { useAppDispatch, useAppSelector, useFeedLoading } from '../../store/hooks';
-import { selectList, setListed } from '../../store/journal/lists';
+import { selectWantToTry, setWantToTry } from '../../store/journal/lists';
 import { IconButton } from '../common';
 
 export function WantToTryHeart({ sake }: { sake: Sake }) {
@@ -12,7 +12,7 @@ export function WantToTryHeart({ sake }: { sake: Sake }) {
   const locale = useLocale();
   const dispatch = useAppDispatch();
   const { status } = useFeedLoading('lists');
-  const wanted = useAppSelector((state) => selectList(state, 'wantToTry').includes(sake.id));
+  const wanted = useAppSelector((state) => selectWantToTry(state).includes(sake.id));
   return (
     <IconButton
       role="checkbox"
@@ -23,7 +23,7 @@ export function WantToTryHeart({ sake }: { sake: Sake }) {
       disabled={status !== 'ready'}
       onPress={() => {
         hapticTap();
-        dispatch(setListed('wantToTry', sake.id, !wanted));
+        dispatch(setWantToTry(sake.id, !wanted));
       }}
     />
   );

@@ -74,7 +74,7 @@ export const bar = {
     seats: 'Seats',
     noSeats: 'With no seats, guests collect their orders at the counter.',
     newSeat: 'Seat name',
-    newSeatHint: 'Type “Counter 1-8” to add eight at once.',
+    newSeatHint: 'Type “Counter 1-8” or “A, B, C” to add several at once.',
     removeSeat: 'Remove {{seat}}',
     fix: 'Please check the fields marked in red.',
   },

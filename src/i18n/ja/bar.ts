@@ -75,7 +75,7 @@ export const bar: Japanese<typeof english> = {
     seats: '席',
     noSeats: '席を登録しない場合、注文はカウンターでのお渡しになります。',
     newSeat: '席の名前',
-    newSeatHint: '「カウンター1-8」と入力すると、8席まとめて追加できます。',
+    newSeatHint: '「カウンター1-8」や「松、竹、梅」と入力すると、まとめて追加できます。',
     removeSeat: '{{seat}}を削除',
     fix: '赤枠の項目をご確認ください。',
   },

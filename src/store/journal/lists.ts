@@ -1,6 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { currentIdOf } from '../../../domain/catalogue/merge';
 import type { Listing } from '../../../domain/journal/records';
 import { selectUserId } from '../account/session';
+import { selectSakes } from '../catalogue';
 import type { RootState } from '../reducer';
 import { editQueued } from '../sync/outbox';
 import { onlyRecordOf } from '../sync/records';
@@ -30,4 +32,18 @@ export const setListed =
     // Before sign-in nothing is sent, and a visitor's finished lessons last as long as the page.
     const id = selectUserId(getState()) ?? '';
     dispatch(editQueued({ feed: 'lists', id, fields: {}, listing: { list, itemId, listed } }));
+  };
+
+/** Only its owner can rewrite the list, so it may name a sake that has since been merged into another. */
+export const selectWantToTry = createSelector(
+  [(state: RootState) => selectList(state, 'wantToTry'), selectSakes],
+  (sakeIds, sakes): readonly string[] => [...new Set(sakeIds.map((sakeId) => currentIdOf(sakes, sakeId)))],
+);
+
+export const setWantToTry =
+  (sakeId: string, wanted: boolean): AppThunk =>
+  (dispatch, getState) => {
+    const sakes = selectSakes(getState());
+    const listedAs = selectList(getState(), 'wantToTry').filter((id) => currentIdOf(sakes, id) === sakeId);
+    for (const id of wanted ? [sakeId] : listedAs) dispatch(setListed('wantToTry', id, wanted));
   };
