@@ -55,6 +55,7 @@ export const PATHS = {
   BreweryEditor: 'staff/breweries/edit',
   BottleQr: 'staff/qr/:sakeId',
   Labels: 'staff/labels',
+  MergeSakes: 'staff/merge',
   Import: 'staff/import',
   Readings: 'staff/readings',
   Moderation: 'staff/reviews',

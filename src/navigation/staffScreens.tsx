@@ -8,6 +8,7 @@ import ConsoleScreen from '../screens/staff/ConsoleScreen';
 import DayOrdersScreen from '../screens/staff/DayOrdersScreen';
 import ImportScreen from '../screens/staff/ImportScreen';
 import LabelsScreen from '../screens/staff/LabelsScreen';
+import MergeSakesScreen from '../screens/staff/MergeSakesScreen';
 import ModerationScreen from '../screens/staff/ModerationScreen';
 import NoticeEditorScreen from '../screens/staff/NoticeEditorScreen';
 import NoticesScreen from '../screens/staff/NoticesScreen';
@@ -45,6 +46,7 @@ export const staffScreens = (
     <Stack.Screen name="BreweryEditor" component={BreweryEditorScreen} />
     <Stack.Screen name="BottleQr" component={BottleQrScreen} />
     <Stack.Screen name="Labels" component={LabelsScreen} />
+    <Stack.Screen name="MergeSakes" component={MergeSakesScreen} />
     <Stack.Screen name="Import" component={ImportScreen} />
     <Stack.Screen name="Readings" component={ReadingsScreen} />
     <Stack.Screen name="Moderation" component={ModerationScreen} />

@@ -65,6 +65,7 @@ export type Routes = {
   BreweryEditor: { breweryId?: string } | undefined;
   BottleQr: { sakeId: string };
   Labels: undefined;
+  MergeSakes: undefined;
   Import: undefined;
   Readings: undefined;
   Moderation: undefined;

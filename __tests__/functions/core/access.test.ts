@@ -17,7 +17,7 @@ const FOR_GUESTS = names(`
   logScan saveRating deleteRating sakeReviews communityFeed followedReviews followedStars
   reviewer saveLine checkWording setKanpai reportReview`);
 const FOR_STAFF = names(`
-  saveSake saveReadings saveBrewery deleteBrewery previewImport runImport exportCatalogue
+  saveSake saveReadings mergeSakes saveBrewery deleteBrewery previewImport runImport exportCatalogue
   reviewsToModerate setReviewHidden filteredWords setWordFiltered publishNotice withdrawNotice
   saveFlight saveItem setWareOnMenu deleteWare saveCategory deleteCategory
   adjustStock setStockUnit setOnMenu pauseOrdering setPasscode answerCall moveGuest endVisit
