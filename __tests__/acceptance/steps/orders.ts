@@ -97,7 +97,7 @@ export async function giveReason(page: Page, title: string, reason: string, conf
   await expect(sheet).toBeHidden();
 }
 
-/** On the Walk-in order screen. */
+/** On the Spoken order screen. */
 export async function addToSlip(page: Page, sakeName: string, qty: number) {
   await button(page, `Add ${sakeName}`).click();
   await radio(page.getByRole('dialog'), String(qty)).click();
