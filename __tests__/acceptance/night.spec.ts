@@ -100,7 +100,7 @@ test('night: across midnight, the receipts, the report and the CSV agree to the 
   await test.step('after midnight the numbers carry on, and a walk-in orders', async () => {
     bar.setClock(japanInstant('2031-02-01', '00:10'));
     await order(aoi, 'Yukiakari Nama', 1, 3);
-    await button(till, 'Walk-in order').click();
+    await button(till, 'Spoken order').click();
     await till.getByRole('radio', { name: 'Table A' }).click();
     await addToSlip(till, 'Kawakaze', 3);
     await button(till, 'Put on the board').click();
