@@ -50,6 +50,7 @@ const asPhone = {
 
 module.exports = {
   testTimeout: 120_000,
+  workerIdleMemoryLimit: '800MB',
   projects: [
     project('domain', inNode),
     project('app', asPhone),

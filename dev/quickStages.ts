@@ -1,9 +1,9 @@
 import type { Stage } from './stages';
 
-/** One process, restarted as it grows: the stages beside it keep the other cores busy. */
-export const jestStage = (name: string, workers = 1): Stage => ({
+/** One worker is enough: the stages beside it keep the other cores busy. */
+export const jestStage = (name: string): Stage => ({
   name,
-  command: `jest --selectProjects ${name} --maxWorkers ${workers} --workerIdleMemoryLimit 800MB`,
+  command: `jest --selectProjects ${name} --maxWorkers 1`,
 });
 
 /** What needs neither emulators nor a browser, the longest first. */

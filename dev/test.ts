@@ -4,8 +4,8 @@ import { readFlags } from './flags';
 import { jestStage, quickStages } from './quickStages';
 import { runStages } from './stages';
 
-/** The builds and the browsers take several cores each, and more at once would need too much memory. */
-const MOST_AT_ONCE = 3;
+/** More would need over 10 GB. */
+const MOST_AT_ONCE = 4;
 
 runCommand(async () => {
   readFlags('npm test', {});
@@ -24,6 +24,6 @@ runCommand(async () => {
       jestStage('dev'),
       jestStage('native'),
     ],
-    { atOnce: Math.min(MOST_AT_ONCE, availableParallelism()) },
+    { atOnce: Math.min(MOST_AT_ONCE, availableParallelism() + 1) },
   );
 });
