@@ -13,6 +13,7 @@ const lastTapAt = new WeakMap<Page, number>();
 let paced = false;
 
 function pace(locators: Locator, gesture: 'click' | 'tap' | 'check' | 'uncheck'): void {
+  // eslint-disable-next-line @typescript-eslint/unbound-method -- It is called below with its locator.
   const perform = locators[gesture];
   locators[gesture] = async function (this: Locator, options?: Parameters<Locator['check']>[0]) {
     const page = this.page();
