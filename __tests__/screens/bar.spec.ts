@@ -19,9 +19,10 @@ scenes('running the night', async ({ bar, open, t, locale, shot }) => {
   await page.setViewportSize(PHONE);
   await shot(page, 'board');
   await press(t('orders.cancelOrder.title', { number: 11 }));
+  await page.getByRole('radio', { name: t('orders.reasons.ranOut') }).click();
   await sheetShot('board-cancel');
   await page.getByRole('tab', { name: t('common.orderStatus.ready') }).click();
-  await button(page, t('common.orderStatus.served')).click();
+  await button(page, t('common.orderStatus.served')).last().click();
   await shot(page, 'board-undo');
   await page.getByRole('tab', { name: t('common.orderStatus.served') }).click();
   await shot(page, 'board-served');
@@ -39,12 +40,18 @@ scenes('running the night', async ({ bar, open, t, locale, shot }) => {
 
   await button(page, WORDS[locale].table + 2).click();
   await page.getByRole('button', { name: '90 ml', disabled: false }).first().click();
-  await shot(page, 'walk-in');
+  await shot(page, 'spoken');
   await press(t('orders.spoken.review'));
-  await sheetShot('walk-in-slip');
+  await sheetShot('spoken-slip');
   await page.setViewportSize(TABLET);
-  await shot(page, 'walk-in-tablet');
+  await shot(page, 'spoken-tablet');
   await page.setViewportSize(PHONE);
+  await press(t('orders.spoken.someoneElse'));
+  await shot(page, 'spoken-who');
+  await page.context().setOffline(true);
+  await shown(t('notices.alerts.notLive'));
+  await shot(page, 'console-not-live');
+  await page.context().setOffline(false);
 
   await page.goto('/staff');
   await shown('482913');
@@ -83,7 +90,7 @@ scenes('the console before opening', async ({ bar, open, t, shot }) => {
   for (const [route, name, words] of [
     ['OrderBoard', 'board-empty', t('orders.board.empty.in_preparation')],
     ['Seats', 'seats-empty', t('visits.seats.empty')],
-    ['WalkInOrder', 'walk-in-empty', t('orders.spoken.emptyMenu')],
+    ['WalkInOrder', 'spoken-empty', t('orders.spoken.emptyMenu')],
     ['Stock', 'stock-empty', t('menu.stock.empty')],
     ['Closing', 'closing-empty', t('till.closing.quiet')],
   ] as const) {

@@ -78,6 +78,8 @@ scenes('ordering', async ({ bar, open, t, locale, shot }) => {
 
   const secondId = await orderIdOf(bar, member, 2);
   await admin.ok('cancelOrder', { orderId: secondId, reason: t('orders.reasons.ranOut') });
+  await page.goto('/');
+  await showing(t('orders.status.nothingToPay'), 'home-cancelled');
   await page.goto(`/orders/${secondId}`);
   await showing(t('orders.status.nothingToPay'), 'order-cancelled');
 

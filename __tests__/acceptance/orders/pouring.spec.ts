@@ -27,7 +27,7 @@ test('taps: from a phone’s board, a ticket takes 1, a call 1, another glass 4 
   await place(guest, item);
   await guest.ok('callStaff', { reason: 'water' });
   const [board, phone] = [await open(staff, '/staff/board'), await open(guest)];
-  const served = button(board, 'Already served');
+  const served = button(board, 'Already served').last();
 
   await tap(button(cardOf(board, 1), 'Served'));
   await expect(shown(phone, '¥880 due')).toBeVisible();

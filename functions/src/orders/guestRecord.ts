@@ -2,7 +2,7 @@ import { atomic } from '../core/handler';
 import { recentJournal } from '../journal/pages';
 import { readRunningVisit } from '../visits/tabs';
 
-const LAST_GLASSES = 6;
+const LAST_GLASSES = 12;
 
 /** Only for someone whom the staff are serving now, and only what the bar itself poured. */
 export const guestRecord = atomic('guestRecord', async ({ holderId }, { tx, now }) => {

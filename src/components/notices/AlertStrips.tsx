@@ -11,8 +11,7 @@ import type { CallReason } from '../../../domain/visits/records';
 import { useSoundSwitch } from '../../device/chime';
 import { useLocale } from '../../i18n';
 import { useAppDispatch, useAppSelector, useNow } from '../../store/hooks';
-import { ordersSeen } from '../../store/notices/alerts';
-import { selectBoardLink, selectLanes } from '../../store/orders/board';
+import { noteOrdersSeen, selectBoardLink } from '../../store/orders/board';
 import { dismissCancellation } from '../../store/orders/ownOrders';
 import { colors, radius, space, TOUCH_TARGET, type Color } from '../../theme';
 import { joinFacts } from '../../utils/format';
@@ -100,7 +99,6 @@ function NewOrdersStrip({ orders }: { orders: Order[] }) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const onBoard = useRoute().name === 'OrderBoard';
-  const preparing = useAppSelector(selectLanes).in_preparation;
   const [order] = orders;
   if (!order) return null;
   const who = joinFacts(...new Set(orders.map((each) => placeLabel(each, t))));
@@ -114,11 +112,11 @@ function NewOrdersStrip({ orders }: { orders: Order[] }) {
           : alertMessage({ kind: 'order', order }, locale).title
       }
       action={t('notices.alerts.seen')}
-      onPress={() => dispatch(ordersSeen(preparing.map(({ id }) => id)))}
+      onPress={() => dispatch(noteOrdersSeen())}
     >
       {!onBoard && (
         <IconButton
-          icon="albums"
+          icon="arrow-forward"
           size={20}
           color="ink"
           label={t('notices.alerts.showOrders')}

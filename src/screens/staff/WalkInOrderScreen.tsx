@@ -40,8 +40,9 @@ export default function WalkInOrderScreen({ route }: ScreenProps<'WalkInOrder'>)
 function OrderPad({ holderId, seat, repeat }: NonNullable<Routes['WalkInOrder']>) {
   const { t } = useTranslation();
   const { tablet } = useWideScreen();
-  const [reviewing, setReviewing] = useState(false);
   const earlier = useAppSelector((state) => selectBoardOrders(state).find(({ id }) => id === repeat));
+  // Lines that nobody has just tapped are shown before they can be billed.
+  const [reviewing, setReviewing] = useState(!tablet && earlier !== undefined);
   const newcomers = seat === undefined ? undefined : { seat };
   const slip = useSlip(holderId ? { holderId } : newcomers, earlier ? reorderOf(earlier) : [], () =>
     setReviewing(false),

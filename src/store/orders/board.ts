@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { lanesOf } from '../../../domain/orders/board';
 import type { GuestRecord } from '../../../domain/orders/operations';
+import { ordersSeen } from '../notices/alerts';
 import type { RootState } from '../reducer';
 import { selectOnline, serverNow } from '../sync/device';
 import type { FeedLink } from '../sync/feeds';
@@ -27,6 +28,11 @@ export function selectBoardLink(state: RootState): FeedLink {
   const orders = selectLink(state, 'board');
   return orders === 'live' ? selectLink(state, 'floor') : orders;
 }
+
+/** Stops the chime for the orders that are waiting now. */
+export const noteOrdersSeen = (): AppThunk => (dispatch, getState) => {
+  dispatch(ordersSeen(selectLanes(getState()).in_preparation.map(({ id }) => id)));
+};
 
 /** Goes by the outbox: the glass is on the table, so neither a lost connection nor a restart may drop it. */
 export const serveOrder =

@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Order } from '../../../../domain/orders/records';
 import { useOnline } from '../../../context/online';
+import { useAppDispatch } from '../../../store/hooks';
+import { noteOrdersSeen } from '../../../store/orders/board';
 import { colors, space } from '../../../theme';
 import { Button, IconButton } from '../../common';
 import { removalOf, REVERSAL_TEXTS, type Reversal } from './ReasonSheet';
@@ -16,9 +18,15 @@ interface Props {
 /** A ticket's next steps, and the way to take it off the board without them. */
 export function OrderButtons({ order, onServe, onRemove }: Props) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const online = useOnline();
   const advance = useQuickOperation('advanceOrder');
   const removal = removalOf(order);
+  // Whoever works a ticket has the others before their eyes.
+  const seeing = (act: () => unknown) => () => {
+    dispatch(noteOrdersSeen());
+    act();
+  };
   return (
     <>
       {order.status === 'in_preparation' && (
@@ -28,7 +36,7 @@ export function OrderButtons({ order, onServe, onRemove }: Props) {
           size="small"
           label={t('common.orderStatus.ready')}
           disabled={!online || advance.busy}
-          onPress={() => advance.run({ orderId: order.id, to: 'ready' })}
+          onPress={seeing(() => advance.run({ orderId: order.id, to: 'ready' }))}
           style={[styles.narrow, styles.ready]}
         />
       )}
@@ -36,7 +44,7 @@ export function OrderButtons({ order, onServe, onRemove }: Props) {
         fill
         size="small"
         label={t('common.orderStatus.served')}
-        onPress={onServe}
+        onPress={seeing(onServe)}
         style={styles.narrow}
       />
       <IconButton

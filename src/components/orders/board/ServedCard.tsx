@@ -33,7 +33,7 @@ export function ServedCard({ party, onOpen, onSettle }: Props) {
       aria-label={joinFacts(party.seat, guestLabel(party, t))}
       padding="sm"
       gap="xs"
-      style={styles.card}
+      style={styles.rounded}
     >
       <Tappable onPress={onOpen} style={styles.contents}>
         <Row wrap justify="space-between">
@@ -58,15 +58,23 @@ export function ServedCard({ party, onOpen, onSettle }: Props) {
         <OrderFlags orders={payable} />
       </Tappable>
       <Row wrap gap="xs">
-        {again && <IconButton {...again} size={20} disc="rule" />}
-        <IconButton {...another} size={20} disc="rule" />
+        {again && (
+          <Button
+            kind="secondary"
+            size="small"
+            label={again.label}
+            onPress={again.onPress}
+            style={styles.button}
+          />
+        )}
+        <IconButton {...another} size={20} disc="rule" style={styles.rounded} />
         <Button
           kind={paying ? 'light' : 'secondary'}
           size="small"
           label={t('till.counter.take')}
           disabled={!online}
           onPress={onSettle}
-          style={[styles.settle, !paying && styles.quiet]}
+          style={[styles.button, !paying && styles.quiet]}
         />
       </Row>
     </Card>
@@ -74,9 +82,9 @@ export function ServedCard({ party, onOpen, onSettle }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radius.card },
+  rounded: { borderRadius: radius.card },
   contents: { gap: space.xxs, paddingHorizontal: space.xs },
   whole: { flexShrink: 0 },
-  settle: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.xs },
+  button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.xs },
   quiet: { backgroundColor: colors.strongRule },
 });

@@ -122,6 +122,6 @@ const styles = StyleSheet.create({
   contents: { flexGrow: 1000, flexShrink: 1, flexBasis: 260, gap: space.xxs, paddingLeft: space.xs },
   buttons: { flexGrow: 1, flexShrink: 1, flexBasis: 212 },
   spaced: { columnGap: space.sm },
-  who: { maxWidth: 130 },
+  who: { maxWidth: 110 },
   quantity: { flexShrink: 0 },
 });
