@@ -32,7 +32,7 @@ scenes('flights, food and the cover', async ({ bar, open, t, locale, shot }) => 
   const page = await open(member, '/check-in');
   const add = (ware: Bilingual<'name'>) => button(page, t('menu.list.add', { name: name(ware) })).click();
 
-  await page.getByText(t('menu.cover.once')).waitFor();
+  await page.getByText('¥500').waitFor();
   await shot(page, 'check-in-cover');
   await field(page, t('visits.checkIn.passcode')).fill('482913');
   await button(page, t('visits.checkIn.submit')).last().click();
@@ -65,7 +65,7 @@ scenes('flights, food and the cover', async ({ bar, open, t, locale, shot }) => 
   await shot(page, 'flight-tasting');
 
   await counter.goto('/staff/seats');
-  await counter.getByRole('button', { name: '¥2,700' }).first().click();
+  await counter.getByRole('button', { name: 'Aoi' }).first().click();
   await button(counter, t('common.more', { name: t('menu.cover.heads') })).click();
   await shot(counter, 'party-head-count');
 });

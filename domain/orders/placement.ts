@@ -2,7 +2,7 @@ import { latinName } from '../catalogue/names';
 import type { Sake } from '../catalogue/records';
 import { localised, type Bilingual, type Locale } from '../language';
 import { shortOf, takeStock, withBottlesOpened } from '../menu/draws';
-import { portionOf, wareOn } from '../menu/portions';
+import { glassOf, portionOf, wareOn } from '../menu/portions';
 import { COVER_ID, type Menu } from '../menu/records';
 import { refuse } from '../refusal';
 import { withCoversCharged } from '../visits/covers';
@@ -39,11 +39,10 @@ function snapshotOf(bar: BarState, sakeId: string) {
   return { nameSnapshot: { nameJa: sake.nameJa, nameEn: latinName(sake) }, abv: sake.abv };
 }
 
-function nameOf(bar: BarState, { menuItemId, sakeIds }: RequestedLine): Bilingual<'name'> {
-  const ware = wareOn(bar.menu, menuItemId);
+function nameOf(bar: BarState, wanted: RequestedLine): Bilingual<'name'> {
+  const ware = wareOn(bar.menu, wanted.menuItemId);
   if (ware) return { nameJa: ware.nameJa, nameEn: ware.nameEn };
-  if (sakeIds.length !== 1) refuse('off_menu');
-  return snapshotOf(bar, sakeIds.join()).nameSnapshot;
+  return snapshotOf(bar, glassOf(wanted) ?? refuse('off_menu')).nameSnapshot;
 }
 
 /** Only a name, if the bar no longer sells it. */
@@ -57,7 +56,7 @@ function lineFor(
   const portion = portionOf(bar.menu, wanted);
   if (!portion) return { menuItemId, nameSnapshot };
   const pours = portion.pours.map((pour) => ({ ...pour, ...snapshotOf(bar, pour.sakeId) }));
-  const sakeId = portion.kind === 'glass' ? wanted.sakeIds.join() : null;
+  const sakeId = portion.kind === 'glass' ? glassOf(wanted) : null;
   return { ...portion, ...ids, sakeId, nameSnapshot, pours, qty, compedQty: 0, temperature };
 }
 

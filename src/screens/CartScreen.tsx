@@ -34,7 +34,7 @@ import {
   noteChanged,
   selectCartLines,
   selectCartNote,
-  selectGlassCount,
+  selectCartSize,
   selectPlaced,
 } from '../store/orders/cart';
 import { placeCart, selectCartTotals, selectCheckedLines, selectCoversDue } from '../store/orders/checkout';
@@ -46,7 +46,7 @@ import { formatYen } from '../utils/format';
 export default function CartScreen({ navigation }: ScreenProps<'Cart'>) {
   const { t } = useTranslation();
   const openMenu = useOpenMenu();
-  const filled = useAppSelector(selectGlassCount) > 0;
+  const filled = useAppSelector(selectCartSize) > 0;
   const placed = useAppSelector(selectPlaced);
   const [placedEarlier] = useState(placed);
 
@@ -143,7 +143,7 @@ function ChangedCartNote() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const placed = useAppSelector(selectPlaced);
-  const anyKept = useAppSelector(selectGlassCount) > 0;
+  const anyKept = useAppSelector(selectCartSize) > 0;
   if (!placed?.changedSince) return null;
   const { number, orderId } = placed;
   return (

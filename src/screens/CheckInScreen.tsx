@@ -18,7 +18,7 @@ import {
   useAnnouncement,
 } from '../components/common';
 import { useOpenMenu } from '../components/menu/useOpenMenu';
-import { CoverNote } from '../components/visits/CoverNote';
+import { CoverNotice } from '../components/visits/CoverNote';
 import { PasscodeInput } from '../components/visits/PasscodeInput';
 import { useOnline } from '../context/online';
 import { hapticAttention, hapticSuccess } from '../device/haptics';
@@ -63,17 +63,19 @@ export default function CheckInScreen({ navigation, route }: ScreenProps<'CheckI
       gap="xxl"
       header={<TopBar />}
       footer={
-        <Button
-          size="large"
-          label={t('visits.checkIn.submit')}
-          busy={busy}
-          disabled={blocked}
-          onPress={submit}
-        />
+        <>
+          <CoverNotice />
+          <Button
+            size="large"
+            label={t('visits.checkIn.submit')}
+            busy={busy}
+            disabled={blocked}
+            onPress={submit}
+          />
+        </>
       }
     >
       <Question title={t('visits.checkIn.title')} hint={t('visits.checkIn.lead')} />
-      <CoverNote />
       <PasscodeInput
         label={t('visits.checkIn.passcode')}
         value={field.value}

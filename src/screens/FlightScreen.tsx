@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { flightsOf } from '../../domain/orders/lines';
-import { AwaitedRecord, Loadable, Screen, TopBar } from '../components/common';
+import { flightsOf, sakeIdsOf } from '../../domain/orders/lines';
+import { AwaitedRecord, Loadable, Screen, Text, TopBar } from '../components/common';
+import { QuickRating } from '../components/journal/QuickRating';
 import { FlightTasting } from '../components/orders/FlightTasting';
 import { MissingOrder } from '../components/orders/MissingOrder';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
@@ -11,15 +13,25 @@ export default function FlightScreen({ route }: ScreenProps<'Flight'>) {
   const { t } = useTranslation();
   const loading = useFeedLoading('catalogue');
   const order = useAppSelector((state) => selectOrder(state, route.params.orderId));
+  const [pickedUp, setPickedUp] = useState<string>();
   if (!order) return <MissingOrder />;
 
   const flights = flightsOf(order);
-  if (flights.length === 0) return <AwaitedRecord title={t('menu.flight.title')} loading={loading} />;
+  const inHandId = pickedUp ?? sakeIdsOf(flights)[0];
+  const served = order.status === 'served';
+  if (!inHandId) return <AwaitedRecord title={t('menu.flight.title')} loading={loading} />;
   return (
-    <Screen scroll padding="lg" gap="section" header={<TopBar title={t('menu.flight.title')} />}>
+    <Screen
+      scroll
+      padding="lg"
+      gap="lg"
+      header={<TopBar title={t('menu.flight.title')} />}
+      footer={served && <QuickRating key={inHandId} sakeId={inHandId} />}
+    >
       <Loadable {...loading}>
+        <Text>{t(served ? 'menu.flight.howTo' : 'menu.flight.notYet')}</Text>
         {flights.map((line) => (
-          <FlightTasting key={line.id} line={line} served={order.status === 'served'} />
+          <FlightTasting key={line.id} line={line} inHandId={inHandId} onPickUp={setPickedUp} />
         ))}
       </Loadable>
     </Screen>

@@ -27,7 +27,7 @@ import { CheckInButton } from '../components/visits/CheckInButton';
 import { useAppSelector, useMenuLoading } from '../store/hooks';
 import { selectSoldOutIds } from '../store/menu/offers';
 import { MENU_SORTS, selectMenuSakeIds, type MenuSort } from '../store/menu/sorting';
-import { selectGlassCount } from '../store/orders/cart';
+import { selectCartSize } from '../store/orders/cart';
 import { useOrderingHours } from '../store/orders/lastOrders';
 import { selectLink } from '../store/sync/records';
 import { selectTaste } from '../store/taste';
@@ -39,7 +39,7 @@ export default function MenuScreen({ navigation }: TabProps<'Menu'>) {
   const { t } = useTranslation();
   const visit = useActiveVisit();
   const { stop, lastOrdersAt } = useOrderingHours();
-  const hasCart = useAppSelector(selectGlassCount) > 0;
+  const hasCart = useAppSelector(selectCartSize) > 0;
   const [addingId, setAddingId] = useState<string | null>(null);
 
   const scanButton = (

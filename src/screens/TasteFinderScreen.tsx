@@ -7,7 +7,7 @@ import { CartButton } from '../components/orders/cart/CartButton';
 import { FinderQuestions } from '../components/taste/FinderQuestions';
 import { Suggestions } from '../components/taste/Suggestions';
 import { useAppDispatch, useAppSelector, useFeedLoading } from '../store/hooks';
-import { selectGlassCount } from '../store/orders/cart';
+import { selectCartSize } from '../store/orders/cart';
 import { saveFinderAnswers, selectPourableSakes, selectTaste } from '../store/taste';
 import type { ScreenProps } from '../types/routes';
 
@@ -16,7 +16,7 @@ export default function TasteFinderScreen({ navigation }: ScreenProps<'TasteFind
   const dispatch = useAppDispatch();
   const loading = useFeedLoading('menu', 'catalogue', 'journal', 'lists');
   const pouring = useAppSelector(selectPourableSakes).length > 0;
-  const hasCart = useAppSelector(selectGlassCount) > 0;
+  const hasCart = useAppSelector(selectCartSize) > 0;
   const usualTaste = useAppSelector(selectTaste);
   const [asking, setAsking] = useState(false);
   // Whoever has just asked for something sweet should get it, whatever their ratings say.

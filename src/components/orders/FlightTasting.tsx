@@ -18,7 +18,6 @@ import { selectRating } from '../../store/journal/ratings';
 import { colors, radius, space } from '../../theme';
 import { SakePicture } from '../catalogue/SakePicture';
 import { Button, Row, Section, Stack, Stars, Tappable, Text } from '../common';
-import { QuickRating } from '../journal/QuickRating';
 import { PourNumber } from '../menu/wares/PourNumber';
 
 const NARROWEST_COLUMN = 92;
@@ -41,8 +40,14 @@ function factsOf(sake: Sake, brewery: Brewery | undefined, t: TFunction, locale:
   };
 }
 
-/** A flight's sakes side by side, as they stand on the tray, with stars for whichever is in hand. */
-export function FlightTasting({ line, served }: { line: OrderLine; served: boolean }) {
+interface Props {
+  line: OrderLine;
+  inHandId: string;
+  onPickUp: (sakeId: string) => void;
+}
+
+/** A flight's sakes side by side, as they stand on the tray, and more about whichever is in hand. */
+export function FlightTasting({ line, inHandId, onPickUp }: Props) {
   const { t } = useTranslation();
   const locale = useLocale();
   const navigation = useNavigation();
@@ -51,14 +56,10 @@ export function FlightTasting({ line, served }: { line: OrderLine; served: boole
     (state) => line.pours.flatMap(({ sakeId }) => selectSake(state, sakeId) ?? []),
     shallowEqual,
   );
-  const [place, setPlace] = useState(0);
-  const inHand = sakes[place];
-  if (!inHand) return null;
-
-  const notes = localised(inHand, 'notes', locale);
+  const inHand = sakes.find(({ id }) => id === inHandId);
+  const notes = inHand && localised(inHand, 'notes', locale);
   return (
     <Section title={localised(line.nameSnapshot, 'name', locale)}>
-      <Text>{t(served ? 'menu.flight.howTo' : 'menu.flight.notYet')}</Text>
       <ScrollView
         horizontal
         contentContainerStyle={[styles.table, { width: sakes.length * NARROWEST_COLUMN * fontScale }]}
@@ -69,20 +70,21 @@ export function FlightTasting({ line, served }: { line: OrderLine; served: boole
               key={sake.id}
               sake={sake}
               index={index}
-              inHand={index === place}
-              onPress={() => setPlace(index)}
+              inHand={sake === inHand}
+              onPress={() => onPickUp(sake.id)}
             />
           ))}
         </Row>
         <Comparison sakes={sakes} />
       </ScrollView>
-      {served && <QuickRating key={inHand.id} sakeId={inHand.id} />}
       {notes ? <Text variant="prose">{notes}</Text> : null}
-      <Button
-        kind="secondary"
-        label={t('orders.status.story')}
-        onPress={() => navigation.navigate('SakeDetail', { sakeId: inHand.id })}
-      />
+      {inHand && (
+        <Button
+          kind="secondary"
+          label={t('orders.status.story')}
+          onPress={() => navigation.navigate('SakeDetail', { sakeId: inHand.id })}
+        />
+      )}
     </Section>
   );
 }

@@ -110,7 +110,7 @@ export const cartSlice = createSlice({
     }),
   selectors: {
     selectCartLines: (cart) => cart.lines,
-    selectGlassCount: (cart) => sumOf(cart.lines, (line) => line.qty),
+    selectCartSize: (cart) => sumOf(cart.lines, (line) => line.qty),
     selectCartNote: (cart) => cart.note,
     selectPlaced: (cart) => cart.placed,
   },
@@ -118,4 +118,4 @@ export const cartSlice = createSlice({
 
 export const { lineAdded, quantityChanged, temperatureChanged, noteChanged, orderIdChosen, orderPlaced } =
   cartSlice.actions;
-export const { selectCartLines, selectGlassCount, selectCartNote, selectPlaced } = cartSlice.selectors;
+export const { selectCartLines, selectCartSize, selectCartNote, selectPlaced } = cartSlice.selectors;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { glassOf } from '../../../../domain/menu/portions';
 import { useAppSelector } from '../../../store/hooks';
-import { selectCartLines, selectGlassCount } from '../../../store/orders/cart';
+import { selectCartLines, selectCartSize } from '../../../store/orders/cart';
 import { selectCartTotals } from '../../../store/orders/checkout';
 import { formatYen } from '../../../utils/format';
 import { Button } from '../../common';
@@ -11,7 +11,7 @@ import { Button } from '../../common';
 export function CartButton({ kind }: { kind?: 'primary' | 'secondary' }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const count = useAppSelector(selectGlassCount);
+  const count = useAppSelector(selectCartSize);
   const totalJpy = useAppSelector((state) => selectCartTotals(state).totalJpy);
   const allGlasses = useAppSelector((state) => selectCartLines(state).every(glassOf));
   if (count === 0) return null;
