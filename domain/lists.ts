@@ -25,3 +25,7 @@ export function groupsOf<Item>(items: readonly Item[], keyOf: (item: Item) => un
   }
   return [...groups.values()];
 }
+
+/** Joins what several packs hold into one record by id. */
+export const unpack = <Item>(parts: Record<string, Item>[]): Readonly<Record<string, Item>> =>
+  parts.reduce((all, part) => Object.assign(all, part), {});

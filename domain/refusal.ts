@@ -4,6 +4,7 @@ import type { CatalogueRefusal } from './catalogue/operations';
 import type { CommunityRefusal } from './community/operations';
 import type { JournalRefusal } from './journal/operations';
 import type { MenuRefusal } from './menu/operations';
+import type { NoticeRefusal } from './notices/operations';
 import type { OrderRefusal } from './orders/operations';
 import type { TillRefusal } from './till/operations';
 import type { VisitRefusal } from './visits/operations';
@@ -35,6 +36,7 @@ export type RefusalCode =
   | CommunityRefusal
   | JournalRefusal
   | MenuRefusal
+  | NoticeRefusal
   | OrderRefusal
   | TillRefusal
   | VisitRefusal;

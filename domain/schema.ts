@@ -1,6 +1,7 @@
 import { array, boolean, number, object, string, type ISchema, type ObjectShape } from 'yup';
 import { lengthOf, toHalfWidth, visibleLengthOf } from './text';
 import { isClockTime, isPlainDate } from './time';
+import { readDate } from './writtenDate';
 
 // The building blocks of every input, shared by the forms and the server.
 
@@ -85,3 +86,6 @@ export const typed =
   (tidy: (halfWidth: string) => string | null) =>
   (value: unknown): unknown =>
     typeof value === 'string' ? tidy(toHalfWidth(value)) : value;
+
+/** A date as it is typed into a form, or null if nothing is. */
+export const typedDate = () => plainDate().transform(typed((date) => readDate(date) ?? (date || null)));

@@ -53,6 +53,8 @@ export const TABLE: Record<CollectionName, Row> = {
   deviceTokens: serverOnly,
   communityPack: serverOnly,
   daySummaries: serverOnly,
+  eventCounts: serverOnly,
+  eventPlaces: serverOnly,
   kanpais: serverOnly,
   ledger: serverOnly,
   orderCounters: serverOnly,

@@ -1,7 +1,7 @@
 import { stockSampleBar } from '../../dev/harness';
 import { expect } from '../support/fixtures';
 import { journalOf } from '../support/journal';
-import { button, field } from '../support/locators';
+import { button, field, scrollTo } from '../support/locators';
 import { scenes } from '../support/scenes';
 
 const REVIEWS = [
@@ -27,6 +27,7 @@ scenes('community', async ({ bar, open, t, shot }) => {
     const author = await bar.member('guest', { displayName });
     const reviewId = await journal.daysAgo(20 - index, () => journal.review(author, sake, stars, text));
     await journal.daysAgo(4 - index, () => journal.review(author, sakes[5 * index + 3]!, stars, text));
+    await journal.daysAgo(30, () => author.ok('saveLine', { text: t('community.line.placeholder') }));
     if (stars === 1) await guest.ok('reportReview', { reviewId, reason: 'spam' });
     else await staff.ok('setKanpai', { reviewId, raised: true });
   }
@@ -42,6 +43,21 @@ scenes('community', async ({ bar, open, t, shot }) => {
   await first.getByRole('button').first().click();
   await expect(page.getByText(t('community.reviewer.line'), { exact: true })).toBeVisible();
   await shot(page, 'reviewer');
+  await button(page, t('community.follow.start')).click();
+  await button(page, t('common.back')).click();
+  await page.getByRole('tab', { name: t('community.tabs.following') }).click();
+  await expect(page.getByRole('article')).toHaveCount(2);
+  await shot(page, 'community-following');
+  await button(page, 'みお').click();
+  const reviewerPage = page.url();
+  await page.goto('/menu');
+  await scrollTo(page.getByText('★5 みお').first().locator('../..'));
+  await shot(page, 'menu-followed-stars');
+  await page.goto('/my-sake');
+  await button(page, t('journal.mySake.ownReviews')).click();
+  await button(page, t('community.line.add')).click();
+  await shot(page, 'reviewer-line');
+  await page.goto(reviewerPage);
   await button(page, t('community.block.blockName', { name: 'みお' })).click();
   await shot(page, 'reviewer-blocked');
   await page.goto('/settings/blocked');

@@ -1,8 +1,9 @@
 import { stockSampleBar } from '../../dev/harness';
 import { recordVisit } from '../../functions/src/journal/progress';
+import { chooseFile } from '../acceptance/steps/catalogue';
 import { expect } from '../support/fixtures';
 import { journalOf } from '../support/journal';
-import { button, field } from '../support/locators';
+import { button, field, scrollTo } from '../support/locators';
 import { scenes } from '../support/scenes';
 
 const REVIEW = {
@@ -64,12 +65,55 @@ scenes('journal', async ({ bar, open, t, locale, shot }) => {
   await phone.getByRole('radio', { name: t('common.stars', { stars: 4 }) }).click();
   await field(phone, t('journal.rate.text')).fill(REVIEW[locale]);
   await shot(phone, 'rate');
+  for (const word of [0, 5, 10]) await phone.getByRole('checkbox').nth(word).click();
+  await scrollTo(phone.getByText(t('journal.words.title')));
+  await shot(phone, 'rate-words');
   await phone.context().setOffline(true);
   await button(phone, t('common.save')).click();
   await expect(phone.getByText(t('journal.rate.waiting'))).toBeVisible();
   await shot(phone, 'history-offline');
   await phone.getByRole('radio', { name: t('journal.history.views.scanned') }).click();
   await shot(phone, 'history-scanned');
+
+  await phone.context().setOffline(false);
+  await phone.getByRole('radio', { name: t('journal.history.views.all') }).click();
+  await button(phone, t('journal.entry.add')).click();
+  await field(phone, t('journal.entry.name')).fill(sakes[0]!.nameJa.slice(0, 2));
+  await shot(phone, 'entry-namesakes');
+  await field(phone, t('journal.entry.name')).fill('星空 純米吟醸');
+  await field(phone, t('journal.entry.brewery')).fill('星酒造');
+  await phone.getByRole('radio', { name: t('common.stars', { stars: 5 }) }).click();
+  await field(phone, t('journal.entry.note')).fill(NOTE[locale]);
+  await scrollTo(phone.getByText(t('journal.entry.occasion')));
+  await shot(phone, 'entry');
+  await button(phone, t('common.save')).click();
+  await shot(phone, 'history-own-entry');
+  await phone
+    .getByRole('button', { name: t('journal.picture.of', { date: '' }).trim() })
+    .first()
+    .click();
+  await shot(phone, 'tasting-picture');
+  const [download] = await Promise.all([
+    phone.waitForEvent('download'),
+    button(phone, t('journal.picture.share')).click(),
+  ]);
+  await download.saveAs(`.cache/screenshots/tasting-picture-shared.${locale}.png`);
+
+  await phone.goto(`/sakes/${glasses[4]!.sake.id}`);
+  await scrollTo(phone.getByText(t('journal.tastings.had', { count: 1 })));
+  await shot(phone, 'sake-tasted');
+
+  await phone.goto('/history/import');
+  await expect(phone.getByText(t('journal.import.lead'))).toBeVisible();
+  await shot(phone, 'journal-import');
+  const sheet = `Name,Date,Stars,Note,Price\n星空 45,3/4/2026,4.5,${NOTE[locale]},900\nHoshizora Nigori,5/6/2026,3,,700`;
+  await chooseFile(button(phone, t('journal.import.choose')), 'notes.csv', sheet);
+  await phone.getByRole('radio').first().click();
+  await expect(phone.getByRole('radio').first()).toBeChecked();
+  await shot(phone, 'journal-import-preview');
+  await button(phone, t('journal.import.add', { count: 2 })).click();
+  await expect(button(phone, t('journal.import.undo'))).toBeVisible();
+  await shot(phone, 'journal-import-done');
 });
 
 scenes('badge editor', async ({ bar, open, t, shot }) => {

@@ -16,6 +16,9 @@ scenes('notices', async ({ bar, open, t, shot }) => {
   await button(desk, t('notices.write')).click();
   await button(desk, t('notices.editor.publish')).click();
   await shot(desk, 'notice-editor');
+  await button(desk, t('notices.editor.addEvent')).click();
+  await button(desk, t('notices.editor.noEvent')).scrollIntoViewIfNeeded();
+  await shot(desk, 'notice-editor-event');
 
   const phone = await open(await bar.member());
   const banner = phone.getByRole('button', { name: t('notices.new') }).first();
@@ -23,4 +26,14 @@ scenes('notices', async ({ bar, open, t, shot }) => {
   await shot(phone, 'home-notices');
   await banner.click();
   await shot(phone, 'notice');
+  await button(phone, t('common.back')).click();
+  await phone.getByRole('button', { name: /燗酒|warm sake/i }).click();
+  await button(phone, t('notices.event.come')).click();
+  await phone.getByText(t('notices.event.held')).waitFor();
+  await shot(phone, 'notice-event');
+
+  await desk.goto('/staff/notices');
+  await desk.getByRole('button', { name: /参加者|Who is coming/ }).click();
+  await desk.getByText(/^1\. /).waitFor();
+  await shot(desk, 'notice-event-guests');
 });

@@ -1,13 +1,20 @@
 import type { Bar, Member } from '../../dev/harness';
 import { place, serve } from '../../dev/harness/service';
 import type { Sake } from '../../domain/catalogue/records';
-import { journalOfGuest } from '../../domain/journal/queries';
+import { journalOfGuest, notebookOfGuest } from '../../domain/journal/queries';
 import { ratingIdOf } from '../../domain/journal/ratings';
 import type { MenuItem } from '../../domain/menu/records';
 import { DAY } from '../../domain/time';
 import { recentJournal } from '../../functions/src/journal/pages';
 
 type SakeRef = Pick<Sake, 'id'>;
+
+export const UNTAPPD_EXPORT = `beer_name,brewery_name,beer_type,beer_abv,comment,venue_name,rating_score,created_at,global_rating_score
+Hoshizora 45,Hoshi Shuzo,Sake - Junmai Daiginjo,16,"Pear, then rice",The Cellar,4.25,2024-03-01 20:12:00,3.9
+Harbour Haze,Quay Brewing,IPA - New England,6.1,,,3.5,2024-03-02 18:00:00,3.7
+Kawakaze Dry,Kawakaze Brewery,Sake - Honjozo,15,,,,2024-04-10 21:40:11,3.6
+For Goodness Sake,Quay Brewing,Koji / Ginjo Beer,7,,,4,2024-05-05 17:00:00,3.5
+`;
 
 /** What a guest does to fill their journal, through the real operations, and ways to look at the result. */
 export function journalOf(bar: Bar) {
@@ -24,6 +31,10 @@ export function journalOf(bar: Bar) {
     progressOf: async (guest: Member) => (await recentJournal(bar.db, guest.userId)).progress,
     historyOf: async ({ userId }: Member) =>
       (await bar.db.list(journalOfGuest({ userId }))).flatMap(({ entries }) => Object.values(entries)),
+    ownEntriesOf: async ({ userId }: Member) =>
+      (await bar.db.list(notebookOfGuest({ userId }))).flatMap(({ entries = {} }) =>
+        Object.values(entries).flatMap((entry) => entry ?? []),
+      ),
     reviewsOf: async (sake: SakeRef, reader: Member) =>
       (await reader.ok('sakeReviews', { sakeId: sake.id, order: 'newest', after: null })).reviews,
 

@@ -3,7 +3,7 @@ import type { TestCaller } from '../../dev/harness';
 import { readDay } from '../../dev/harness/till';
 import { bottleLink, photoLink } from '../../domain/catalogue/links';
 import type { FeedName, FeedRecord } from '../../domain/feeds';
-import { newestFirst } from '../../domain/journal/history';
+import { newestFirst } from '../../domain/journal/rows';
 import { standingsOf } from '../../domain/journal/standings';
 import type { Locale } from '../../domain/language';
 import { byId } from '../../domain/lists';

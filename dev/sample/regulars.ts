@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { DAY } from '../../domain/time';
+import type { TastingWord } from '../../domain/journal/tastingWords';
+import { addDays, DAY, japanDate, weekdayOf } from '../../domain/time';
 import type { Bar, Member } from '../harness/bar';
 
 const REGULARS = [
@@ -37,6 +38,14 @@ const OPINIONS: [stars: number, text: string][][] = [
   ],
 ];
 
+const WORDS: TastingWord[][] = [
+  ['melon', 'crisp', 'apple'],
+  ['rice', 'savoury'],
+  ['smooth', 'lingering', 'flowers'],
+  ['crisp'],
+  ['fresh', 'citrus'],
+];
+
 const NOTICES = [
   {
     titleJa: '木曜日は、燗酒の夜',
@@ -66,11 +75,16 @@ export async function addRegulars(bar: Bar, staff: Member, sakeIds: string[]): P
         sakeId,
         stars,
         text,
+        words: WORDS[position]?.slice(0, turn + 1) ?? [],
         editedAt: bar.now(),
         acceptsTerms: true,
       });
     }
   }
   bar.setClock(today);
-  for (const notice of NOTICES) await staff.ok('publishNotice', { id: randomUUID(), ...notice });
+  const thursday = addDays(japanDate(today), 1 + ((10 - weekdayOf(japanDate(today))) % 7));
+  for (const [index, notice] of NOTICES.entries()) {
+    const event = index === 0 ? { date: thursday, places: 12 } : null;
+    await staff.ok('publishNotice', { id: randomUUID(), ...notice, event });
+  }
 }

@@ -59,11 +59,11 @@ export const communityOperations = {
     input: shape({ authorIds, after: cursor.nullable() }),
     result: returns<PublicPage>(),
   },
-  /** By sake id, the latest first. */
-  followedStars: {
+  /** Each one's stars by sake id. The name is null for one who has nothing in public. */
+  followedReviewers: {
     access: 'guest',
     input: shape({ authorIds }),
-    result: returns<Record<string, { name: string; stars: number }[]>>(),
+    result: returns<{ authorId: string; name: string | null; stars: Record<string, number> }[]>(),
   },
   /** The name is null once the account has been deleted. A hidden line is given only to its author. */
   reviewer: {

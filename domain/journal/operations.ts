@@ -1,8 +1,15 @@
+import { sheetFile } from '../catalogue/operations';
+import { LOCALES } from '../language';
 import { returns, type OperationTable } from '../operation';
-import { flag, id, instant, shape } from '../schema';
+import { choice, flag, id, instant, shape } from '../schema';
+import type { Instant } from '../time';
+import { DATE_ORDERS } from '../writtenDate';
 import { badgeSchema, ratingChangeSchema } from './schemas';
+import type { JournalPreview } from './sheet/types';
 
 export type JournalRefusal = 'rating_superseded' | 'terms_not_accepted' | 'too_many_badges' | 'notebook_full';
+
+const upload = shape({ file: sheetFile, dateOrder: choice(DATE_ORDERS).nullable() });
 
 export const journalOperations = {
   /** Does nothing for a scan outside a visit, or a repeat within one. With no `scannedAt`, the scan is now. */
@@ -18,5 +25,25 @@ export const journalOperations = {
     result: returns(),
   },
   deleteRating: { access: 'guest', input: shape({ sakeId: id(), editedAt: instant() }), result: returns() },
+  exportJournal: {
+    access: 'guest',
+    endpoint: 'imports',
+    input: shape({ locale: choice(LOCALES) }),
+    result: returns<{ fileName: string; mimeType: string; base64: string }>(),
+  },
+  previewJournal: { access: 'guest', endpoint: 'imports', input: upload, result: returns<JournalPreview>() },
+  /** Every row becomes an own entry, so nothing is published and no average or badge moves. */
+  importJournal: {
+    access: 'guest',
+    endpoint: 'imports',
+    input: upload,
+    result: returns<{ added: number; importedAt: Instant }>(),
+  },
+  undoJournalImport: {
+    access: 'guest',
+    endpoint: 'imports',
+    input: shape({ importedAt: instant() }),
+    result: returns(),
+  },
   saveBadge: { access: 'admin', input: badgeSchema.shape({ id: id() }), result: returns() },
 } satisfies OperationTable;

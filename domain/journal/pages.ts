@@ -31,7 +31,10 @@ export function pagesToStore(open: OpenPage): Record<string, JournalPage> {
   };
 }
 
-/** The id of the page that holds an item, or else of the first with room for it. Null once the notebook is full. */
+export const notebookPageIds = (userId: string): string[] =>
+  Array.from({ length: NOTEBOOK_PAGES }, (_, number) => (number === 0 ? userId : pageIdOf(userId, number)));
+
+/** The id of the page that holds an item, or else of one with room for it. Null once the notebook is full. */
 export function notebookPageFor(
   userId: string,
   pages: Readonly<Record<string, NotebookPage>>,
@@ -41,12 +44,8 @@ export function notebookPageFor(
     ([, { entries = {}, notes = {} }]) => itemId in entries || itemId in notes,
   );
   if (holder) return holder[0];
-  // Pages fill in order, so those before the last need no counting.
-  for (let number = Math.max(0, Object.keys(pages).length - 1); number < NOTEBOOK_PAGES; number++) {
-    const id = number === 0 ? userId : pageIdOf(userId, number);
-    if (!isFull(pages[id]?.entries ?? {}, pages[id]?.notes ?? {})) return id;
-  }
-  return (
-    Object.entries(pages).find(([, { entries = {}, notes = {} }]) => !isFull(entries, notes))?.[0] ?? null
-  );
+  const hasRoom = (id: string) => !isFull(pages[id]?.entries ?? {}, pages[id]?.notes ?? {});
+  const ids = notebookPageIds(userId);
+  // Pages fill in order, so those before the last are counted only when all the rest are full.
+  return ids.slice(Math.max(0, Object.keys(pages).length - 1)).find(hasRoom) ?? ids.find(hasRoom) ?? null;
 }

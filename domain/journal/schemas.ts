@@ -1,5 +1,5 @@
 import { PREFECTURES } from '../catalogue/places';
-import { choice, flag, id, list, plainDate, shape, text, textOr, whole } from '../schema';
+import { choice, flag, id, list, shape, text, textOr, typedDate, whole } from '../schema';
 import { MAX_THRESHOLDS } from './badges';
 import { BADGE_RULES, type OwnEntry } from './records';
 import { MAX_TASTING_WORDS, TASTING_WORDS } from './tastingWords';
@@ -29,7 +29,7 @@ export const entrySchema = shape({
   sweetDry: whole(1, 5).nullable(),
   lightRich: whole(1, 5).nullable(),
   place: text(0, ENTRY_LIMITS.name),
-  date: plainDate().nullable(),
+  date: typedDate().nullable(),
   stars: whole(1, 5).nullable(),
   note: text(0, ENTRY_LIMITS.note),
 });

@@ -1,6 +1,17 @@
 import { DEVICE_PLATFORMS } from '../account/records';
 import { returns, type OperationTable } from '../operation';
-import { choice, id, shape, text, textOr } from '../schema';
+import { choice, flag, id, shape, text, textOr, typedDate, whole } from '../schema';
+import type { Instant } from '../time';
+
+export type NoticeRefusal = 'event_full' | 'event_over' | 'event_in_past' | 'places_taken';
+
+export const MAX_PLACES = 500;
+
+interface Attendance {
+  taken: number;
+  /** Whether the caller holds a place. */
+  coming: boolean;
+}
 
 const EITHER_LANGUAGE = 'notices.problems.eitherLanguage';
 
@@ -9,9 +20,14 @@ export const noticeForm = shape({
   titleEn: text(0, 60),
   bodyJa: textOr('bodyEn', 1000, EITHER_LANGUAGE),
   bodyEn: text(0, 1000),
+  event: shape({ date: typedDate(), places: whole(1, MAX_PLACES).nullable() })
+    .nullable()
+    .default(undefined)
+    .optional(),
 });
 
 export const noticeOperations = {
+  /** With the id of one that is up, it edits that one and notifies nobody. */
   publishNotice: {
     access: 'staff',
     input: noticeForm.shape({ id: id() }),
@@ -19,6 +35,17 @@ export const noticeOperations = {
     endpoint: 'imports',
   },
   withdrawNotice: { access: 'staff', input: shape({ id: id() }), result: returns() },
+  attendance: { access: 'guest', input: shape({ noticeId: id() }), result: returns<Attendance>() },
+  setComing: {
+    access: 'guest',
+    input: shape({ noticeId: id(), coming: flag() }),
+    result: returns<Attendance>(),
+  },
+  eventGuests: {
+    access: 'staff',
+    input: shape({ noticeId: id() }),
+    result: returns<{ name: string; takenAt: Instant }[]>(),
+  },
   registerDevice: {
     access: 'guest',
     input: shape({ deviceId: id(), channelId: text(1, 1024), platform: choice(DEVICE_PLATFORMS) }),

@@ -1,5 +1,19 @@
 import type { DevicePlatform } from '../account/records';
-import type { Instant } from '../time';
+import type { Instant, PlainDate } from '../time';
+
+export interface NoticeEvent {
+  /** A business day. */
+  date: PlainDate;
+  /** Null if there is room for everyone. */
+  places: number | null;
+}
+
+export interface EventPlace {
+  id: string;
+  noticeId: string;
+  userId: string;
+  takenAt: Instant;
+}
 
 export interface Notice {
   id: string;
@@ -7,6 +21,7 @@ export interface Notice {
   titleEn: string;
   bodyJa: string;
   bodyEn: string;
+  event: NoticeEvent | null;
   publishedAt: Instant;
   withdrawn: false;
 }
@@ -28,5 +43,8 @@ export interface DeviceToken {
 
 export interface NoticeCollections {
   notices: Notice | WithdrawnNotice;
+  eventPlaces: EventPlace;
+  /** Under the notice's id. */
+  eventCounts: { taken: number };
   deviceTokens: DeviceToken;
 }

@@ -1,5 +1,5 @@
 import type { Prefecture } from '../catalogue/places';
-import type { Brewery, Sake } from '../catalogue/records';
+import type { Sake } from '../catalogue/records';
 import type { Style } from '../catalogue/vocabulary';
 import { spotOf, stepsBetween, type Spot } from './flavourMap';
 
@@ -17,17 +17,16 @@ export interface Explored {
   prefectures: Partial<Record<Prefecture, Sake[]>>;
 }
 
-export function exploredBy(tried: readonly Sake[], breweries: Readonly<Record<string, Brewery>>): Explored {
+export function exploredBy(tried: readonly { sake: Sake; prefecture: Prefecture | null }[]): Explored {
   const explored: Explored = {
     clusters: [],
     unmapped: 0,
     styles: { junmai: 0, ginjo: 0, daiginjo: 0, honjozo: 0, other: 0 },
     prefectures: {},
   };
-  for (const sake of tried) {
+  for (const { sake, prefecture } of tried) {
     explored.styles[sake.style]++;
 
-    const prefecture = breweries[sake.breweryId]?.prefecture;
     if (prefecture) (explored.prefectures[prefecture] ??= []).push(sake);
 
     const spot = spotOf(sake);

@@ -6,11 +6,13 @@ import CommunityFeedScreen from '../screens/CommunityFeedScreen';
 import DeleteAccountScreen from '../screens/DeleteAccountScreen';
 import FlightScreen from '../screens/FlightScreen';
 import HistoryScreen from '../screens/HistoryScreen';
+import JournalImportScreen from '../screens/JournalImportScreen';
 import MyTasteScreen from '../screens/MyTasteScreen';
 import NoticeScreen from '../screens/NoticeScreen';
 import OrdersScreen from '../screens/OrdersScreen';
 import OrderStatusScreen from '../screens/OrderStatusScreen';
 import PaymentReceiptScreen from '../screens/PaymentReceiptScreen';
+import OwnEntryScreen from '../screens/OwnEntryScreen';
 import RateScreen from '../screens/RateScreen';
 import ReceiptScreen from '../screens/ReceiptScreen';
 import ReviewerScreen from '../screens/ReviewerScreen';
@@ -18,6 +20,7 @@ import ScanScreen from '../screens/ScanScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import SignInMethodsScreen from '../screens/SignInMethodsScreen';
 import TasteFinderScreen from '../screens/TasteFinderScreen';
+import TastingPictureScreen from '../screens/TastingPictureScreen';
 import TonightScreen from '../screens/TonightScreen';
 import WantToTryScreen from '../screens/WantToTryScreen';
 import { Stack } from './stack';
@@ -36,6 +39,9 @@ export const memberScreens = (
     <Stack.Screen name="WantToTry" component={WantToTryScreen} />
     <Stack.Screen name="Rate" component={RateScreen} />
     <Stack.Screen name="History" component={HistoryScreen} />
+    <Stack.Screen name="JournalImport" component={JournalImportScreen} />
+    <Stack.Screen name="OwnEntry" component={OwnEntryScreen} />
+    <Stack.Screen name="TastingPicture" component={TastingPictureScreen} />
     <Stack.Screen name="Badges" component={BadgesScreen} />
     <Stack.Screen name="CommunityFeed" component={CommunityFeedScreen} />
     <Stack.Screen name="Reviewer" component={ReviewerScreen} />

@@ -4,6 +4,7 @@ import { HostMessage } from '../components/account/HostMessage';
 import { DeletionPoints } from '../components/account/Points';
 import { useDeletion } from '../components/account/useDeletion';
 import { Button, Callout, RefusalNote, Screen, Stack, TopBar } from '../components/common';
+import { ExportButton } from '../components/journal/ExportButton';
 import { useDialogs } from '../context/dialogs';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
 import { selectOpenOrders } from '../store/orders/ownOrders';
@@ -71,6 +72,7 @@ export default function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteA
         <Stack gap="sm">
           <LooseEnds />
           <DeletionPoints />
+          <ExportButton />
         </Stack>
       </HostMessage>
       {question}

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PLACES, PREFECTURES } from '../../domain/catalogue/places';
 import type { Sake } from '../../domain/catalogue/records';
+import { breweryOf, type JournalRow } from '../../domain/journal/rows';
 import { localised } from '../../domain/language';
 import type { Explored } from '../../domain/taste/explored';
 import { isEnjoyed } from '../../domain/taste/taste';
@@ -23,6 +23,7 @@ import {
   Text,
   TopBar,
 } from '../components/common';
+import { useOpenRow } from '../components/journal/useOpenRow';
 import { FlavourMap } from '../components/taste/FlavourMap';
 import { PhraseCard } from '../components/taste/PhraseCard';
 import { PrefectureMap } from '../components/taste/PrefectureMap';
@@ -30,9 +31,9 @@ import { StyleRadar } from '../components/taste/StyleRadar';
 import { TasteHeading } from '../components/taste/TasteHeading';
 import { leaningText, prefecturesText } from '../components/taste/tasteWords';
 import { useLocale } from '../i18n';
-import { selectBreweryOf } from '../store/catalogue';
+import { selectBreweries } from '../store/catalogue';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
-import { selectRating } from '../store/journal/ratings';
+import { selectTasted } from '../store/journal/history';
 import { selectExplored, selectTaste, selectVerdicts } from '../store/taste';
 import { space } from '../theme';
 import type { ScreenProps } from '../types/routes';
@@ -46,7 +47,11 @@ export default function MyTasteScreen({ navigation }: ScreenProps<'MyTaste'>) {
   const { t } = useTranslation();
   const taste = useAppSelector(selectTaste);
   const explored = useAppSelector(selectExplored);
-  const enjoyed = useAppSelector(selectVerdicts).filter(isEnjoyed);
+  const enjoyed = new Set(
+    useAppSelector(selectVerdicts)
+      .filter(isEnjoyed)
+      .map(({ sake }) => sake.id),
+  );
   const [opened, setOpened] = useState<Tried | null>(null);
   return (
     <Screen
@@ -70,7 +75,7 @@ export default function MyTasteScreen({ navigation }: ScreenProps<'MyTaste'>) {
             <FlavourMap
               clusters={explored.clusters}
               taste={taste?.spot}
-              isEnjoyed={({ sakes }) => enjoyed.some(({ sake }) => sakes.includes(sake))}
+              isEnjoyed={({ sakes }) => sakes.some(({ id }) => enjoyed.has(id))}
               onOpen={({ spot, sakes }) => setOpened({ title: leaningText(t, spot), sakes })}
             />
           </Card>
@@ -116,34 +121,35 @@ function PrefectureCard({ explored, onOpen }: { explored: Explored; onOpen: (tri
   );
 }
 
-function TriedRow({ sake, onPress }: { sake: Sake; onPress: () => void }) {
-  const brewery = useAppSelector((state) => selectBreweryOf(state, sake.id));
-  const rating = useAppSelector((state) => selectRating(state, sake.id));
-  return (
-    <SakeRow
-      sake={sake}
-      brewery={brewery}
-      aside={rating && <Stars stars={rating.stars} />}
-      onPress={onPress}
-    />
-  );
-}
-
 /** The sakes behind one mark on a map. */
 function TriedSheet({ title, sakes, onClose }: Tried & { onClose: () => void }) {
-  const navigation = useNavigation();
+  const openRow = useOpenRow();
+  const breweries = useAppSelector(selectBreweries);
+  const starsOf = new Map(useAppSelector(selectVerdicts).map(({ sake, stars }) => [sake.id, stars]));
+  const sakeIds = new Set(sakes.map(({ id }) => id));
+  const rows = useAppSelector(selectTasted).filter(({ sake }) => sakeIds.has(sake.id));
 
-  function open(sakeId: string) {
+  function open(row: JournalRow) {
     onClose();
-    navigation.navigate('SakeDetail', { sakeId });
+    openRow(row);
   }
 
   return (
     <Sheet tall title={title} onClose={onClose}>
       <FlashList
-        data={sakes}
+        data={rows}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <TriedRow sake={item} onPress={() => open(item.id)} />}
+        renderItem={({ item }) => {
+          const stars = starsOf.get(item.sake.id);
+          return (
+            <SakeRow
+              sake={item.sake}
+              brewery={breweryOf(item, breweries)}
+              aside={stars && <Stars stars={stars} />}
+              onPress={() => open(item)}
+            />
+          );
+        }}
       />
     </Sheet>
   );

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { localised } from '../../domain/language';
 import { japanDate } from '../../domain/time';
 import { Button, EmptyState, Loadable, Screen, Stack, Text, TopBar } from '../components/common';
+import { EventCard } from '../components/notices/EventCard';
 import { noticeLook } from '../components/notices/NoticeCard';
 import { useLocale } from '../i18n';
-import { useAppSelector, useFeedLoading } from '../store/hooks';
-import { selectNotices } from '../store/notices/published';
+import { useFeedLoading } from '../store/hooks';
+import { useNotices } from '../store/notices/published';
 import type { ScreenProps } from '../types/routes';
 import { formatDateWithWeekday } from '../utils/format';
 
@@ -13,7 +14,7 @@ export default function NoticeScreen({ navigation, route }: ScreenProps<'Notice'
   const { t } = useTranslation();
   const locale = useLocale();
   const loading = useFeedLoading('notices');
-  const notices = useAppSelector(selectNotices);
+  const notices = useNotices();
   const position = notices.findIndex(({ id }) => id === route.params.noticeId);
   const notice = notices[position];
   const { backgroundColor, Art } = noticeLook(position);
@@ -23,7 +24,11 @@ export default function NoticeScreen({ navigation, route }: ScreenProps<'Notice'
       scroll
       header={<TopBar title={t('notices.title')} />}
       footer={
-        <Button label={t('notices.openMenu')} onPress={() => navigation.popTo('Tabs', { screen: 'Menu' })} />
+        <Button
+          kind={notice?.event ? 'plain' : 'primary'}
+          label={t('notices.openMenu')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Menu' })}
+        />
       }
     >
       <Loadable {...loading}>
@@ -33,10 +38,13 @@ export default function NoticeScreen({ navigation, route }: ScreenProps<'Notice'
               <Art size={160} />
             </Stack>
             <Stack padding="xxl" gap="md">
-              <Text variant="small">{formatDateWithWeekday(japanDate(notice.publishedAt), locale)}</Text>
+              {!notice.event && (
+                <Text variant="small">{formatDateWithWeekday(japanDate(notice.publishedAt), locale)}</Text>
+              )}
               <Text role="heading" variant="hero">
                 {localised(notice, 'title', locale)}
               </Text>
+              {notice.event && <EventCard noticeId={notice.id} event={notice.event} />}
               <Text variant="prose" selectable>
                 {localised(notice, 'body', locale)}
               </Text>

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, IconButton, Loadable, Screen, TopBar } from '../components/common';
+import { Button, EmptyState, IconButton, Loadable, Screen, Stack, TopBar } from '../components/common';
+import { FollowButton } from '../components/community/FollowButton';
 import { GuestReview } from '../components/community/GuestReview';
 import { PagedReviews } from '../components/community/PagedReviews';
 import { PersonHeading } from '../components/community/PersonHeading';
+import { OwnLine, ReviewerLine } from '../components/community/ReviewerLine';
 import { useBlocking } from '../components/community/useBlocking';
 import { usePublicReviews } from '../components/community/useReviewPages';
 import { selectProfile } from '../store/account/profile';
-import { useReviewerQuery } from '../store/community';
+import { selectFollowed, useReviewerQuery } from '../store/community';
 import { useAppSelector, useLookupLoading } from '../store/hooks';
 import type { ScreenProps } from '../types/routes';
 
@@ -18,6 +20,8 @@ export default function ReviewerScreen({ route }: ScreenProps<'Reviewer'>) {
   const pages = usePublicReviews({ authorId });
   const own = useAppSelector(selectProfile)?.authorId === authorId;
   const name = reviewer.currentData?.name ?? '';
+  const line = reviewer.currentData?.line ?? null;
+  const followed = useAppSelector(selectFollowed).includes(authorId);
   const { blocked, toggleBlock } = useBlocking(authorId, name);
 
   const canBlock = name !== '' && !own && !blocked;
@@ -44,15 +48,22 @@ export default function ReviewerScreen({ route }: ScreenProps<'Reviewer'>) {
     <Screen header={<TopBar title={t('community.reviewer.title')} right={canBlock && block} />}>
       <Loadable {...loading}>
         {name === '' ? (
-          <EmptyState pose="sorry" title={t('community.reviewer.gone')} />
+          <EmptyState pose="sorry" title={t('community.reviewer.gone')}>
+            {followed && <FollowButton authorId={authorId} />}
+          </EmptyState>
         ) : (
           <PagedReviews
             {...pages}
             header={
-              <PersonHeading
-                name={name}
-                line={t(own ? 'community.reviewer.ownLine' : 'community.reviewer.line')}
-              />
+              <Stack gap="md">
+                <PersonHeading
+                  name={name}
+                  line={t(own ? 'community.reviewer.ownLine' : 'community.reviewer.line')}
+                />
+                {own && <OwnLine line={line} />}
+                {canBlock && <ReviewerLine author={{ id: authorId, name }} line={line} />}
+                {canBlock && <FollowButton authorId={authorId} />}
+              </Stack>
             }
             renderReview={(review) => <GuestReview review={review} on="reviewer" />}
             empty={empty}

@@ -110,6 +110,13 @@ export default function SearchScreen({ navigation, route }: TabProps<'Search'>) 
                   )}
                 </>
               }
+              ListFooterComponent={
+                approximate && count > 0 ? (
+                  <Stack padding="lg">
+                    <DrunkElsewhere name={text} />
+                  </Stack>
+                ) : null
+              }
               ListEmptyComponent={
                 <NoResults
                   text={text}
@@ -140,6 +147,19 @@ function EmptyCatalogue() {
   );
 }
 
+function DrunkElsewhere({ name }: { name: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      kind="secondary"
+      icon="add"
+      label={t('journal.entry.elsewhere')}
+      onPress={() => navigation.navigate('OwnEntry', { name })}
+    />
+  );
+}
+
 interface NoResultsProps {
   text: string;
   /** How many sakes the text finds with no filters. */
@@ -150,7 +170,9 @@ interface NoResultsProps {
 function NoResults({ text, unfilteredCount: count, onClearFilters }: NoResultsProps) {
   const { t } = useTranslation();
   return count === 0 ? (
-    <EmptyState title={t('search.nothing.title', { text })} hint={t('search.nothing.hint')} />
+    <EmptyState title={t('search.nothing.title', { text })} hint={t('search.nothing.hint')}>
+      <DrunkElsewhere name={text} />
+    </EmptyState>
   ) : (
     <EmptyState title={t('search.filteredOut.title')} hint={t('search.filteredOut.hint', { count })}>
       <Button label={t('search.filters.clearAll')} onPress={onClearFilters} />

@@ -21,6 +21,7 @@ import {
   Text,
   TopBar,
 } from '../components/common';
+import { TonightsPicture } from '../components/journal/TonightsPicture';
 import { OrderCard } from '../components/orders/OrderCard';
 import { CallStaffSheet } from '../components/visits/CallStaffSheet';
 import { CheckInButton } from '../components/visits/CheckInButton';
@@ -80,6 +81,7 @@ export default function TonightScreen({ navigation }: ScreenProps<'Tonight'>) {
           {orders.length === 0 && <Text color="dim">{t('visits.tonight.noOrders')}</Text>}
         </Stack>
       </Section>
+      <TonightsPicture />
       {visit && (
         <Stack gap="md">
           <SeatLink />
@@ -99,6 +101,7 @@ function NoTab() {
   return justPaid ? (
     <EmptyState pose="greeting" title={t('visits.tonight.settled')} hint={t('visits.tonight.farewell')}>
       <Button label={t('orders.list.title')} onPress={() => navigation.navigate('Orders')} />
+      <TonightsPicture />
     </EmptyState>
   ) : (
     <EmptyState title={t('visits.tonight.away')} hint={t('visits.tonight.awayHint')}>

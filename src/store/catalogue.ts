@@ -3,14 +3,14 @@ import { currentIdOf } from '../../domain/catalogue/merge';
 import { lacksReading } from '../../domain/catalogue/names';
 import { MAX_IMPORT_STEP, MAX_READINGS_AT_ONCE } from '../../domain/catalogue/operations';
 import type { Brewery, CataloguePack, Sake } from '../../domain/catalogue/records';
-import { chunksOf, putFirst } from '../../domain/lists';
+import { chunksOf, putFirst, unpack } from '../../domain/lists';
 import { clamp } from '../../domain/numbers';
 import type { InputOf, Outcome } from '../../domain/operations';
 import { sortByName } from '../../domain/search/sorting';
 import { selectMenu } from './menu/offers';
 import type { RootState } from './reducer';
 import { askAndRefresh } from './sync/poll';
-import { recordsOf, unpack } from './sync/records';
+import { recordsOf } from './sync/records';
 import type { AppThunk } from './types';
 
 const selectPacks = createSelector(

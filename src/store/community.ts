@@ -1,19 +1,32 @@
-import type {
-  ModerationView,
-  PublicPage,
-  ReviewOrder,
-  StaffCursor,
-  StaffPage,
+import { createSelector } from '@reduxjs/toolkit';
+import {
+  MAX_FOLLOWED,
+  type ModerationView,
+  type PublicPage,
+  type ReviewOrder,
+  type StaffCursor,
+  type StaffPage,
 } from '../../domain/community/operations';
 import type { Cursor, PublicReview } from '../../domain/community/records';
-import { NO_REPORTS } from '../../domain/community/reviews';
 import type { InputOf, Outcome, ResultOf } from '../../domain/operations';
+import { selectList } from './journal/lists';
+import type { RootState } from './reducer';
 import { lookups } from './sync/lookups';
 import { askAndRefresh } from './sync/poll';
 import { askServer } from './sync/requests';
 import type { AppThunk } from './types';
 
-export type ReviewSource = { sakeId: string; order: ReviewOrder } | { authorId: string | null };
+export type ReviewSource =
+  { sakeId: string; order: ReviewOrder } | { authorId: string | null } | { authorIds: string[] };
+
+/** Blocking someone suspends following them. */
+export const selectFollowed = createSelector(
+  [
+    (state: RootState) => selectList(state, 'followedAuthors'),
+    (state: RootState) => selectList(state, 'blockedAuthors'),
+  ],
+  (followed, blocked) => followed.filter((authorId) => !blocked.includes(authorId)).slice(0, MAX_FOLLOWED),
+);
 
 const paging = <Next>() => ({
   initialPageParam: null,
@@ -22,20 +35,26 @@ const paging = <Next>() => ({
   refetchCachedPages: false,
 });
 
-const community = lookups.injectEndpoints({
+const community = lookups.enhanceEndpoints({ addTagTypes: ['line', 'rulings'] }).injectEndpoints({
   endpoints: (build) => ({
     reviews: build.infiniteQuery<PublicPage, ReviewSource, Cursor | null>({
       infiniteQueryOptions: paging<Cursor>(),
-      query: ({ queryArg: source, pageParam: after }) =>
-        'sakeId' in source
-          ? { operation: 'sakeReviews', input: { ...source, after } }
-          : { operation: 'communityFeed', input: { ...source, after } },
+      query({ queryArg: source, pageParam: after }) {
+        if ('sakeId' in source) return { operation: 'sakeReviews', input: { ...source, after } };
+        if ('authorIds' in source) return { operation: 'followedReviews', input: { ...source, after } };
+        return { operation: 'communityFeed', input: { ...source, after } };
+      },
+    }),
+    followedReviewers: build.query<ResultOf<'followedReviewers'>, string[]>({
+      query: (authorIds) => ({ operation: 'followedReviewers', input: { authorIds } }),
     }),
     reviewer: build.query<ResultOf<'reviewer'>, string>({
       query: (authorId) => ({ operation: 'reviewer', input: { authorId } }),
+      providesTags: ['line'],
     }),
     moderation: build.infiniteQuery<StaffPage, ModerationView, StaffCursor | null>({
-      infiniteQueryOptions: paging<StaffCursor>(),
+      infiniteQueryOptions: { ...paging<StaffCursor>(), refetchCachedPages: true },
+      providesTags: ['rulings'],
       query: ({ queryArg: view, pageParam: after }) => ({
         operation: 'reviewsToModerate',
         input: { view, after },
@@ -49,11 +68,12 @@ const community = lookups.injectEndpoints({
 
 export const {
   useReviewsInfiniteQuery,
+  useFollowedReviewersQuery,
   useReviewerQuery,
   useModerationInfiniteQuery,
   useFilteredWordsQuery,
 } = community;
-const { selectCachedArgsForQuery, updateQueryData } = community.util;
+const { invalidateTags, selectCachedArgsForQuery, updateQueryData } = community.util;
 
 /** Changes a review, or with null removes it, on every page that the phone holds. */
 const patchPublicPages =
@@ -80,22 +100,20 @@ export const toggleKanpai =
     return outcome;
   };
 
-/** The review keeps its place in the staff's list, so that a slip of the thumb is undone with another tap. */
 export const ruleOnReview =
   ({ reviewId, hidden }: InputOf<'setReviewHidden'>): AppThunk<Promise<Outcome<unknown>>> =>
-  async (dispatch, getState) => {
+  async (dispatch) => {
     const outcome = await dispatch(askAndRefresh('setReviewHidden', { reviewId, hidden }));
-    if (!outcome.ok) return outcome;
-    if (hidden) dispatch(patchPublicPages(reviewId, null));
-    for (const view of selectCachedArgsForQuery(getState(), 'moderation')) {
-      dispatch(
-        updateQueryData('moderation', view, ({ pages }) => {
-          for (const review of pages.flatMap(({ reviews }) => reviews)) {
-            if (review.id === reviewId) Object.assign(review, { hidden, reports: NO_REPORTS });
-          }
-        }),
-      );
-    }
+    if (outcome.ok && hidden) dispatch(patchPublicPages(reviewId, null));
+    dispatch(invalidateTags(['line', 'rulings']));
+    return outcome;
+  };
+
+export const saveLine =
+  (line: InputOf<'saveLine'>): AppThunk<Promise<Outcome<unknown>>> =>
+  async (dispatch) => {
+    const outcome = await dispatch(askServer('saveLine', line));
+    dispatch(invalidateTags(['line']));
     return outcome;
   };
 

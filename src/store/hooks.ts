@@ -4,6 +4,7 @@ import type { FeedName } from '../../domain/feeds';
 import type { InputOf, OperationName, Outcome } from '../../domain/operations';
 import type { Refusal } from '../../domain/refusal';
 import type { Instant } from '../../domain/time';
+import { useSending } from '../context/sending';
 import type { Loading } from '../types/loading';
 import type { RootState } from './reducer';
 import { selectClockOffset, selectOnline } from './sync/device';
@@ -49,18 +50,19 @@ export function useAction<Args extends unknown[], Result>(
   subject?: unknown,
 ) {
   const dispatch = useAppDispatch();
+  const { whileSending } = useSending();
   const [busy, setBusy] = useState(false);
   const [refused, setRefused] = useState<{ refusal: Refusal; subject: unknown }>();
   const run = useCallback(
     async (...args: Args): Promise<Outcome<Result>> => {
       setBusy(true);
       setRefused(undefined);
-      const outcome = await dispatch(action(...args));
+      const outcome = await whileSending(dispatch(action(...args)));
       setBusy(false);
       setRefused(outcome.ok ? undefined : { refusal: outcome.refusal, subject });
       return outcome;
     },
-    [dispatch, action, subject],
+    [dispatch, action, subject, whileSending],
   );
   return { run, busy, refusal: refused && refused.subject === subject ? refused.refusal : null };
 }

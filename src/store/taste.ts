@@ -1,10 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { designationIn } from '../../domain/catalogue/sheet/terms';
+import { styleOf } from '../../domain/catalogue/vocabulary';
+import { breweryOf, onePerSake, type JournalRow } from '../../domain/journal/rows';
 import { exploredBy } from '../../domain/taste/explored';
 import { pourableSakes } from '../../domain/taste/suggest';
 import { tasteOf, type Answers, type Verdict } from '../../domain/taste/taste';
+import { japanInstant } from '../../domain/time';
 import { selectUserId } from './account/session';
 import { selectBreweries, selectSakes } from './catalogue';
-import { selectServedSakeIds } from './journal/history';
+import { selectHistory, selectTasted } from './journal/history';
 import { selectRatings } from './journal/ratings';
 import { selectMenu } from './menu/offers';
 import type { RootState } from './reducer';
@@ -22,14 +26,17 @@ export const saveFinderAnswers =
     if (id) dispatch(editQueued({ feed: 'lists', id, fields: { finderAnswers } }));
   };
 
-/** Newest first. */
-export const selectVerdicts = createSelector([selectRatings, selectSakes], (ratings, sakes): Verdict[] =>
-  Object.values(ratings)
-    .sort((a, b) => b.updatedAt - a.updatedAt)
-    .flatMap(({ sakeId, stars }) => {
-      const sake = sakes[sakeId];
-      return sake ? { sake, stars } : [];
-    }),
+/** Newest first. An own entry's stars count from the day that it was drunk. */
+export const selectVerdicts = createSelector(
+  [(state: RootState) => selectHistory(state, 'rated'), selectRatings],
+  (rows, ratings): Verdict[] =>
+    onePerSake(rows)
+      .map(({ sake, stars, businessDay }) => ({
+        sake,
+        stars: stars ?? 0,
+        at: ratings[sake.id]?.updatedAt ?? (businessDay ? japanInstant(businessDay) : 0),
+      }))
+      .sort((a, b) => b.at - a.at),
 );
 
 /** Null until the guest has answered the finder or rated a few sakes. */
@@ -37,12 +44,13 @@ export const selectTaste = createSelector([selectFinderAnswers, selectVerdicts],
 
 export const selectPourableSakes = createSelector([selectMenu, selectSakes], pourableSakes);
 
-/** A sake counts as tried once it has been served or rated. */
-export const selectExplored = createSelector(
-  [selectServedSakeIds, selectRatings, selectSakes, selectBreweries],
-  (served, ratings, sakes, breweries) =>
-    exploredBy(
-      [...new Set([...served, ...Object.keys(ratings)])].flatMap((sakeId) => sakes[sakeId] ?? []),
-      breweries,
-    ),
+/** A sake that the bar does not list usually has its style in its name. */
+function styled({ sake, listed }: JournalRow) {
+  if (listed) return sake;
+  const designation = designationIn(sake.nameJa);
+  return { ...sake, designation, style: styleOf(designation) };
+}
+
+export const selectExplored = createSelector([selectTasted, selectBreweries], (rows, breweries) =>
+  exploredBy(rows.map((row) => ({ sake: styled(row), prefecture: breweryOf(row, breweries).prefecture }))),
 );

@@ -33,7 +33,10 @@ export type Routes = {
   SakeDetail: { sakeId: string };
   WantToTry: undefined;
   Rate: { sakeId: string };
-  History: undefined;
+  History: { search?: string } | undefined;
+  OwnEntry: { entryId?: string; sakeId?: string; name?: string } | undefined;
+  JournalImport: undefined;
+  TastingPicture: { businessDay: string };
   Badges: undefined;
   CommunityFeed: undefined;
   Reviewer: { authorId: string };
@@ -71,7 +74,7 @@ export type Routes = {
   Moderation: undefined;
   WordFilter: undefined;
   Notices: undefined;
-  NoticeEditor: undefined;
+  NoticeEditor: { noticeId?: string } | undefined;
 
   BadgeEditor: undefined;
   StaffAccounts: undefined;

@@ -173,7 +173,7 @@ describe('a guest’s taste', () => {
 
 it('groups tried sakes by flavour and style, and counts those with no place on the map', () => {
   const tried = [at(4, 2, { designation: 'junmai_ginjo' }), at(4, 2), at(1, 5), at(null, 2)];
-  expect(exploredBy(tried, {})).toEqual({
+  expect(exploredBy(tried.map((sake) => ({ sake, prefecture: null })))).toEqual({
     clusters: [
       { spot: { sweetDry: 4, lightRich: 2 }, sakes: tried.slice(0, 2) },
       { spot: { sweetDry: 1, lightRich: 5 }, sakes: [tried[2]] },
@@ -182,4 +182,10 @@ it('groups tried sakes by flavour and style, and counts those with no place on t
     styles: { junmai: 0, ginjo: 1, daiginjo: 0, honjozo: 0, other: 3 },
     prefectures: {},
   });
+});
+
+it('claims to know no taste from dislikes alone', () => {
+  const verdicts = [at(1, 1), at(3, 3), at(5, 5)].map((sake) => ({ sake, stars: 1 }));
+  expect(tasteOf(null, verdicts)).toBeNull();
+  expect(tasteOf(null, [{ sake: at(5, 1), stars: 4 }, ...verdicts])).toMatchObject({ ratings: 4 });
 });

@@ -102,3 +102,51 @@ test('forgetting a reader takes back their stars, kanpai and report once, even w
     spread: [0, 0, 0, 0, 1],
   });
 });
+
+const awaitingStaff = async (id: string) =>
+  (await staff.ok('reviewsToModerate', { view: 'all', after: null })).reviews.find(
+    (review) => review.id === id,
+  );
+
+test.each([
+  ['saved blank', () => journal.rate(author, sake, 5)],
+  ['deleted', () => journal.unrate(author, sake)],
+])('reports outlast a review that is %s and posted again, until staff rule', async (_, takeDown) => {
+  await report(reader);
+  await takeDown();
+  expect(await journal.reviewsOf(sake, reader)).toEqual([]);
+  expect(await awaitingStaff(reviewId)).toMatchObject({
+    text: 'Melon and snow',
+    withdrawn: true,
+    reports: { abuse: 1 },
+  });
+
+  await journal.rate(author, sake, 5, 'Melon and snow');
+  expect(await awaitingStaff(reviewId)).toMatchObject({ withdrawn: false, reports: { abuse: 1 } });
+  await takeDown();
+  await staff.ok('setReviewHidden', { reviewId, hidden: false });
+  expect(await stored()).toBeUndefined();
+});
+
+test('a doubtful word is published and brought to staff, and once they let it stand a star does not bring it back', async () => {
+  await journal.rate(author, sake, 5, '店長しね');
+  expect(await journal.reviewsOf(sake, reader)).toHaveLength(1);
+  expect(await stored()).toMatchObject({ reported: true, doubtfulWord: '死ね' });
+  await staff.ok('setReviewHidden', { reviewId, hidden: false });
+  await journal.rate(author, sake, 4, '店長しね');
+  expect(await stored()).toMatchObject({ reported: false, doubtfulWord: null });
+});
+
+test('an old review that is edited tonight stays signed, with its date, in every list', async () => {
+  const { sake: old } = await bar.addSake();
+  const id = await journal.daysAgo(3, () => journal.review(author, old, 3, 'Shy'));
+  const { date, authorId } = (await bar.db.get('reviews', id))!;
+  const feedOf = async (only: string | null) =>
+    (await reader.ok('communityFeed', { authorId: only, after: null })).reviews;
+  await feedOf(null);
+
+  await journal.rate(author, old, 5, 'It has opened up');
+  const signed = [{ id, date, text: 'It has opened up', author: { id: authorId } }];
+  for (const reviews of [await journal.reviewsOf(old, reader), await feedOf(null), await feedOf(authorId)])
+    expect(reviews).toMatchObject(signed);
+});

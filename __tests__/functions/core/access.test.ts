@@ -14,11 +14,12 @@ const FOR_GUESTS = names(`
   renameProfile beginAddingPasskey finishAddingPasskey listPasskeys removePasskey registerDevice poll
   checkIn chooseSeat checkOut callStaff withdrawCall placeOrder cancelOrder paymentOptions pay payAtCounter
   paymentReceipt addressReceipt
-  logScan saveRating deleteRating sakeReviews communityFeed followedReviews followedStars
+  logScan saveRating deleteRating sakeReviews communityFeed followedReviews followedReviewers
+  exportJournal previewJournal importJournal undoJournalImport attendance setComing
   reviewer saveLine checkWording setKanpai reportReview`);
 const FOR_STAFF = names(`
   saveSake saveReadings mergeSakes saveBrewery deleteBrewery previewImport runImport exportCatalogue
-  reviewsToModerate setReviewHidden filteredWords setWordFiltered publishNotice withdrawNotice
+  reviewsToModerate setReviewHidden filteredWords setWordFiltered publishNotice withdrawNotice eventGuests
   saveFlight saveItem setWareOnMenu deleteWare saveCategory deleteCategory
   adjustStock setStockUnit setOnMenu pauseOrdering setPasscode answerCall moveGuest endVisit
   placeWalkInOrder advanceOrder recordPayment writeOff

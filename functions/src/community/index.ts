@@ -1,14 +1,14 @@
 import { reviewsToModerate, setReviewHidden } from './moderation';
 import { reportReview, setKanpai } from './reactions';
 import { communityFeed, sakeReviews } from './reading';
-import { followedReviews, followedStars, reviewer, saveLine } from './reviewers';
+import { followedReviews, followedReviewers, reviewer, saveLine } from './reviewers';
 import { checkWording, filteredWords, setWordFiltered } from './wordFilter';
 
 export const communityHandlers = {
   sakeReviews,
   communityFeed,
   followedReviews,
-  followedStars,
+  followedReviewers,
   reviewer,
   saveLine,
   checkWording,

@@ -46,20 +46,22 @@ export const saveLine = atomic('saveLine', async ({ text }, { tx, caller: { user
 
 /** One read for each reviewer, however much they have written. Tonight's reviews are unsigned, and so left out. */
 async function readFollowed(db: Reader, authorIds: string[], now: Instant) {
-  const [settings, reviewers] = await Promise.all([
-    readSettings(db),
-    Promise.all([...new Set(authorIds)].map((authorId) => db.get('reviewers', authorId))),
-  ]);
-  const tonight = businessDayOf(now, settings);
-  const marks = reviewers.flatMap((each) => each?.marks.map((mark) => ({ ...mark, name: each.name })) ?? []);
-  return { tonight, marks: marks.filter(({ date }) => date < tonight).sort(newestFirst) };
+  const tonight = businessDayOf(now, await readSettings(db));
+  const read = async (authorId: string) => {
+    const { name = null, marks = [] } = (await db.get('reviewers', authorId)) ?? {};
+    return { authorId, name, marks: marks.filter(({ date }) => date < tonight) };
+  };
+  return { tonight, followed: await Promise.all([...new Set(authorIds)].map(read)) };
 }
 
 export const followedReviews = procedure(
   'followedReviews',
   async ({ authorIds, after }, { db, caller, now }) => {
-    const { tonight, marks } = await readFollowed(db, authorIds, now);
-    const { reviews, next } = pageOf(marks.filter((mark) => !after || newestFirst(mark, after) > 0));
+    const { tonight, followed } = await readFollowed(db, authorIds, now);
+    const unread = followed
+      .flatMap(({ marks }) => marks)
+      .filter((mark) => !after || newestFirst(mark, after) > 0);
+    const { reviews, next } = pageOf(unread.sort(newestFirst));
     return toPublicPage(
       db,
       { userId: caller.userId, tonight },
@@ -68,9 +70,11 @@ export const followedReviews = procedure(
   },
 );
 
-export const followedStars = procedure('followedStars', async ({ authorIds }, { db, now }) => {
-  const bySake = new Map<string, { name: string; stars: number }[]>();
-  for (const { sakeId, name, stars } of (await readFollowed(db, authorIds, now)).marks)
-    bySake.set(sakeId, [...(bySake.get(sakeId) ?? []), { name, stars }]);
-  return Object.fromEntries(bySake);
-});
+export const followedReviewers = procedure('followedReviewers', async ({ authorIds }, { db, now }) =>
+  (await readFollowed(db, authorIds, now)).followed.map(({ authorId, name, marks }) => ({
+    authorId,
+    // A name that appeared with tonight's review would tell who wrote it.
+    name: marks.length > 0 ? name : null,
+    stars: Object.fromEntries(marks.map(({ sakeId, stars }) => [sakeId, stars])),
+  })),
+);

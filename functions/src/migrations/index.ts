@@ -4,6 +4,7 @@ import type { MigrationStep, StepsTo } from '../database/migrate';
 import { accountSteps } from './2/account';
 import { addMergedInto } from './2/catalogue';
 import { packReviews } from './2/community';
+import { addEvents } from './2/events';
 import { packJournals } from './2/journal';
 import { addNameKeys } from './2/nameKeys';
 import { addService } from './2/service';
@@ -21,6 +22,7 @@ const MIGRATIONS: Record<number, MigrationStep[]> = {
     addMergedInto,
     ...packJournals,
     ...packReviews,
+    addEvents,
   ],
 };
 

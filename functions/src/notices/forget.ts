@@ -1,7 +1,11 @@
-import { tokensOfGuest } from '../../../domain/notices/queries';
+import { placesOfGuest, tokensOfGuest } from '../../../domain/notices/queries';
 import type { Services } from '../core/services';
+import { eraseAll } from '../database/erase';
+import { freePlace } from './events';
 
-export const forgetInNotices = ({ db }: Services, userId: string): Promise<void> =>
-  db.atomically(async (tx) => {
-    for (const { id } of await tx.list(tokensOfGuest({ userId }))) tx.delete('deviceTokens', id);
-  });
+export async function forgetInNotices({ db }: Services, userId: string): Promise<void> {
+  await Promise.all([
+    eraseAll(db, tokensOfGuest({ userId })),
+    eraseAll(db, placesOfGuest({ userId }), freePlace),
+  ]);
+}

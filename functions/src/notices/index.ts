@@ -1,15 +1,24 @@
+import { businessDayOf } from '../../../domain/bar/businessDay';
 import type { Notice } from '../../../domain/notices/records';
 import { refuse } from '../../../domain/refusal';
+import { readSettings } from '../bar/settings';
 import { atomic } from '../core/handler';
 import { announceNotice } from './announce';
 import { registerDevice, withdrawDevice } from './devices';
+import { attendance, eraseEvent, eventGuests, placesTaken, setComing } from './events';
 
 export const noticeHandlers = {
-  publishNotice: atomic('publishNotice', async (input, { tx, services, now }) => {
-    // After a lost reply, staff may correct the wording before they try again.
-    const earlier = await tx.get('notices', input.id);
+  publishNotice: atomic('publishNotice', async ({ event = null, ...input }, { tx, services, now }) => {
+    const [earlier, taken, settings] = await Promise.all([
+      tx.get('notices', input.id),
+      placesTaken(tx, input.id),
+      readSettings(tx),
+    ]);
     if (earlier?.withdrawn) return null;
-    const notice: Notice = { publishedAt: now, withdrawn: false, ...earlier, ...input };
+    if (taken > (event ? (event.places ?? Infinity) : 0)) refuse('places_taken', { taken });
+    if (event && event.date !== earlier?.event?.date && event.date < businessDayOf(now, settings))
+      refuse('event_in_past');
+    const notice: Notice = { publishedAt: now, withdrawn: false, ...earlier, ...input, event };
     tx.set('notices', notice.id, notice);
     announceNotice(tx, services, notice);
     return null;
@@ -18,9 +27,13 @@ export const noticeHandlers = {
   withdrawNotice: atomic('withdrawNotice', async ({ id }, { tx }) => {
     if (!(await tx.get('notices', id))) refuse('not_found');
     tx.set('notices', id, { id, withdrawn: true });
+    await eraseEvent(tx, id);
     return null;
   }),
 
+  attendance,
+  setComing,
+  eventGuests,
   registerDevice,
   withdrawDevice,
 };

@@ -1,20 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { STAR_STEPS } from '../../../domain/journal/ratings';
 import type { Score } from '../../../domain/journal/records';
+import { clamp } from '../../../domain/numbers';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 
+const FILLS = ['star', 'star-half', 'star-outline'] as const;
+
+/** To the nearest half. */
 export function Stars({ stars, size = 14 }: { stars: number; size?: number }) {
   const { t } = useTranslation();
+  const halves = Math.round(2 * stars);
   return (
     <Row accessible role="img" aria-label={t('common.stars', { stars })}>
       {STAR_STEPS.map((star) => (
         <Icon
           key={star}
-          name={star <= stars ? 'star' : 'star-outline'}
+          name={FILLS[clamp(2 * star - halves, 0, 2)] ?? 'star'}
           size={size}
-          color={star <= stars ? 'star' : 'outline'}
+          color={2 * star - 1 <= halves ? 'star' : 'outline'}
         />
       ))}
     </Row>

@@ -6,6 +6,7 @@ export * from './Card';
 export * from './Chips';
 export * from './ChoiceCard';
 export * from './CountLine';
+export * from './DateField';
 export * from './DialogOutlet';
 export * from './EmptyState';
 export * from './Field';

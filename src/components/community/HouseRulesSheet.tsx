@@ -11,6 +11,22 @@ const RULES = [
   { rule: 'moderated', icon: 'shield-checkmark-outline' },
 ] as const;
 
+export function HouseRules({ except }: { except?: (typeof RULES)[number]['rule'] }) {
+  const { t } = useTranslation();
+  return (
+    <Stack gap="md">
+      {RULES.filter(({ rule }) => rule !== except).map(({ rule, icon }) => (
+        <Row key={rule} gap="md" align="flex-start">
+          <Icon name={icon} size={22} color="accentText" />
+          <Text variant="prose" fill>
+            {t(`community.rules.${rule}`)}
+          </Text>
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
 export function HouseRulesSheet({ footer, onClose }: { footer: ReactNode; onClose: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -20,16 +36,7 @@ export function HouseRulesSheet({ footer, onClose }: { footer: ReactNode; onClos
   };
   return (
     <Sheet title={t('community.rules.title')} footer={footer} onClose={onClose}>
-      <Stack gap="md">
-        {RULES.map(({ rule, icon }) => (
-          <Row key={rule} gap="md" align="flex-start">
-            <Icon name={icon} size={22} color="accentText" />
-            <Text variant="prose" fill>
-              {t(`community.rules.${rule}`)}
-            </Text>
-          </Row>
-        ))}
-      </Stack>
+      <HouseRules />
       <ContactLine />
       <Button kind="plain" size="small" label={t('community.rules.readTerms')} onPress={openTerms} />
     </Sheet>

@@ -15,7 +15,7 @@ import { ContactLine } from './ContactLine';
 import { useBlocking } from './useBlocking';
 
 interface Props {
-  review: ReviewFace;
+  review: Pick<ReviewFace, 'id' | 'author'>;
   onClose: () => void;
 }
 

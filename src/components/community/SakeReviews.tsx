@@ -13,6 +13,7 @@ import { colors, radius } from '../../theme';
 import { formatNumber } from '../../utils/format';
 import { Button, Card, IconButton, Loadable, Row, SortButton, Stack, Stars, Text } from '../common';
 import { UnpublishedNote, WaitingMark } from '../journal/RatingStatus';
+import { WordTags } from '../journal/TastingWords';
 import { GuestReview } from './GuestReview';
 import { KanpaiTally } from './KanpaiButton';
 import { MoreReviews } from './PagedReviews';
@@ -27,7 +28,7 @@ export function SakeReviews({ sakeId }: { sakeId: string }) {
   const [order, setOrder] = useState<ReviewOrder>('newest');
   const score = useAppSelector((state) => selectScore(state, sakeId));
   const ownId = useAppSelector(selectProfile)?.authorId;
-  const { loading, reviews, next } = usePublicReviews({ sakeId, order });
+  const { loading, reviews, next, heldBack } = usePublicReviews({ sakeId, order });
   const own = reviews.find(({ author }) => author !== null && author.id === ownId);
   const others = without(reviews, own);
   // The rest of a page follows in the background, where it holds up no touch.
@@ -51,7 +52,9 @@ export function SakeReviews({ sakeId }: { sakeId: string }) {
           )}
         </Row>
         <Loadable {...loading}>
-          {none && <Text color="dim">{t('community.noneFromOthers')}</Text>}
+          {(none || heldBack) && (
+            <Text color="dim">{t(heldBack ? 'community.heldBack' : 'community.noneFromOthers')}</Text>
+          )}
           {others.slice(0, drawn).map((review) => (
             <GuestReview key={review.id} review={review} on="sake" />
           ))}
@@ -77,7 +80,7 @@ function StarSpread({ score: { ratingAvg, ratingCount, spread } }: { score: Scor
       >
         <Text variant="display">{average}</Text>
         <View aria-hidden>
-          <Stars stars={Math.round(ratingAvg)} />
+          <Stars stars={ratingAvg} />
         </View>
         <Text variant="caption">{ratings}</Text>
       </Stack>
@@ -137,6 +140,7 @@ function OwnReview({ sakeId, kanpaiCount }: { sakeId: string; kanpaiCount: numbe
         />
       </Row>
       <ReviewText text={rating.text} />
+      <WordTags words={rating.words.map((id) => ({ id }))} />
       <KanpaiTally count={kanpaiCount} />
       <UnpublishedNote rating={rating} />
     </Card>

@@ -1,69 +1,135 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { namesOf } from '../../../domain/catalogue/names';
-import { withDayHeadings } from '../../../domain/journal/history';
-import type { HistoryEntry } from '../../../domain/journal/records';
-import { japanTime } from '../../../domain/time';
+import { UNDATED, withDayHeadings } from '../../../domain/journal/history';
+import type { JournalRow } from '../../../domain/journal/rows';
 import { useLocale } from '../../i18n';
-import { selectSake } from '../../store/catalogue';
 import { useAppSelector } from '../../store/hooks';
-import { selectNote } from '../../store/journal/history';
+import { selectEntryIsWaiting } from '../../store/journal/notebook';
 import { selectRating, selectRatingIsWaiting } from '../../store/journal/ratings';
-import { colors, radius, space } from '../../theme';
-import { formatDateWithWeekday, joinFacts } from '../../utils/format';
+import { colors, radius, space, TOUCH_TARGET } from '../../theme';
+import { formatDateWithWeekday } from '../../utils/format';
 import { SakeRow } from '../catalogue/SakeRow';
-import { Icon, Row, Stack, Tappable, Text } from '../common';
+import { Icon, IconButton, Row, Stack, Tappable, Text } from '../common';
 import { WaitingMark } from './RatingStatus';
+import { describeRow } from './rowText';
+import { useOpenRow } from './useOpenRow';
 
 interface Actions {
-  onRate: (entry: HistoryEntry) => void;
-  onNote: (entry: HistoryEntry) => void;
+  onRate: (row: JournalRow) => void;
+  onNote: (row: JournalRow) => void;
 }
 
-export function HistoryList({ entries, ...actions }: Actions & { entries: readonly HistoryEntry[] }) {
-  const locale = useLocale();
-  const rows = useMemo(() => withDayHeadings(entries), [entries]);
+interface Props extends Actions {
+  rows: readonly JournalRow[];
+  /** The list goes back to its top when this changes. */
+  query: string;
+}
+
+export function HistoryList({ rows, query, ...actions }: Props) {
+  const list = useRef<FlashListRef<string | JournalRow>>(null);
+  const items = useMemo(() => withDayHeadings(rows), [rows]);
+  const drunk = rows[0]?.type !== 'scanned';
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
   return (
     <FlashList
-      data={rows}
-      keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
-      getItemType={(row) => typeof row}
+      ref={list}
+      data={items}
+      keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+      getItemType={(item) => typeof item}
       // A glass that has just been served should push into view, not arrive above it.
       maintainVisibleContentPosition={{ disabled: true }}
-      renderItem={({ item: row }) =>
-        typeof row === 'string' ? (
-          <Text role="heading" variant="label" color="body" style={styles.day}>
-            {formatDateWithWeekday(row, locale)}
-          </Text>
+      onScrollBeginDrag={() => Keyboard.dismiss()}
+      keyboardShouldPersistTaps="handled"
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <DayHeading day={item} drunk={drunk} />
         ) : (
-          <HistoryRow entry={row} {...actions} />
+          <HistoryRow row={item} {...actions} />
         )
       }
     />
   );
 }
 
-function HistoryRow({ entry, onRate, onNote }: Actions & { entry: HistoryEntry }) {
-  const { id, sakeId, serving, at } = entry;
+function DayHeading({ day, drunk }: { day: string; drunk: boolean }) {
   const { t } = useTranslation();
   const locale = useLocale();
   const navigation = useNavigation();
-  const sake = useAppSelector((state) => selectSake(state, sakeId));
-  const rating = useAppSelector((state) => selectRating(state, sakeId));
-  const waiting = useAppSelector((state) => selectRatingIsWaiting(state, sakeId));
-  const note = useAppSelector((state) => selectNote(state, id));
-  if (!sake) return null;
+  const date = day === UNDATED ? null : formatDateWithWeekday(day, locale);
+  return (
+    <Row style={styles.day}>
+      <Text role="heading" variant="label" color="body" fill>
+        {date ?? t('journal.history.undated')}
+      </Text>
+      {date && drunk && (
+        <IconButton
+          icon="image-outline"
+          size={18}
+          color="accentText"
+          label={t('journal.picture.of', { date })}
+          onPress={() => navigation.navigate('TastingPicture', { businessDay: day })}
+        />
+      )}
+    </Row>
+  );
+}
 
-  const what = serving
-    ? `${t('common.ml', { ml: serving.servingMl })}${serving.qty > 1 ? ` × ${serving.qty}` : ''}`
-    : t('journal.history.views.scanned');
-  const facts = (
+const HistoryRow = memo(function HistoryRow({ row, onRate, onNote }: Actions & { row: JournalRow }) {
+  const { id, type, sake, listed, own, stars, note } = row;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const name = namesOf(sake, useLocale()).primary;
+  const open = useOpenRow();
+  const edit = () => navigation.navigate('OwnEntry', { entryId: id });
+  const noteColor = note ? 'lavender' : 'dim';
+  const buttons = (
+    <Stack>
+      <Tappable
+        aria-label={
+          stars ? t('journal.history.changeRating', { name, stars }) : t('journal.history.rateSake', { name })
+        }
+        onPress={listed ? () => onRate(row) : edit}
+        style={type === 'rated' ? styles.onlyButton : styles.rate}
+      >
+        <Row gap="xs" justify="center" style={[styles.pill, !stars && styles.unrated]}>
+          {stars && <Icon name="star" size={14} color="star" />}
+          <Text variant="label">{stars ?? t('journal.history.rate')}</Text>
+        </Row>
+      </Tappable>
+      {type !== 'rated' && (
+        <Tappable
+          aria-label={t(own ? 'journal.entry.editOf' : 'journal.note.about', { name })}
+          onPress={own ? edit : () => onNote(row)}
+          style={styles.addNote}
+        >
+          <Icon name="create-outline" size={14} color={noteColor} />
+          <Text variant="caption" color={noteColor}>
+            {t(own ? 'journal.entry.short' : 'journal.note.short')}
+          </Text>
+        </Tappable>
+      )}
+    </Stack>
+  );
+  return <SakeRow sake={sake} detail={<RowFacts row={row} />} action={buttons} onPress={() => open(row)} />;
+});
+
+function RowFacts({ row }: { row: JournalRow }) {
+  const { id, sake, own, note } = row;
+  const { t } = useTranslation();
+  const rating = useAppSelector((state) => selectRating(state, sake.id));
+  const waiting = useAppSelector(
+    (state) => selectRatingIsWaiting(state, sake.id) || (own !== null && selectEntryIsWaiting(state, id)),
+  );
+  return (
     <>
-      <Text variant="small" color="body">
-        {joinFacts(what, japanTime(at))}
+      <Text variant="small" color="body" numberOfLines={2}>
+        {describeRow(row, t)}
       </Text>
       {waiting && <WaitingMark />}
       {rating?.hidden || rating?.blockedWord ? (
@@ -78,46 +144,18 @@ function HistoryRow({ entry, onRate, onNote }: Actions & { entry: HistoryEntry }
       ) : null}
     </>
   );
-
-  const name = namesOf(sake, locale).primary;
-  const noteColor = note ? 'lavender' : 'dim';
-  const buttons = (
-    <Stack>
-      <Tappable
-        aria-label={
-          rating
-            ? t('journal.history.changeRating', { name, stars: rating.stars })
-            : t('journal.history.rateSake', { name })
-        }
-        onPress={() => onRate(entry)}
-        style={styles.rate}
-      >
-        <Row gap="xs" justify="center" style={[styles.pill, !rating && styles.unrated]}>
-          {rating && <Icon name="star" size={14} color="star" />}
-          <Text variant="label">{rating?.stars ?? t('journal.history.rate')}</Text>
-        </Row>
-      </Tappable>
-      <Tappable
-        aria-label={t('journal.note.about', { name })}
-        onPress={() => onNote(entry)}
-        style={styles.addNote}
-      >
-        <Icon name="create-outline" size={14} color={noteColor} />
-        <Text variant="caption" color={noteColor}>
-          {t('journal.note.short')}
-        </Text>
-      </Tappable>
-    </Stack>
-  );
-
-  const open = () => navigation.navigate('SakeDetail', { sakeId });
-  return <SakeRow sake={sake} detail={facts} action={buttons} onPress={open} />;
 }
 
 const styles = StyleSheet.create({
-  day: { paddingHorizontal: space.lg, paddingVertical: space.sm, backgroundColor: colors.band },
+  day: {
+    minHeight: TOUCH_TARGET,
+    paddingLeft: space.lg,
+    paddingRight: space.xxl,
+    backgroundColor: colors.band,
+  },
   note: { marginTop: space.xs, paddingLeft: space.sm, borderLeftWidth: 2, borderLeftColor: colors.accent },
   rate: { justifyContent: 'flex-end' },
+  onlyButton: { justifyContent: 'center' },
   pill: {
     minWidth: 60,
     paddingHorizontal: space.md,

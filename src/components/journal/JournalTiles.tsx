@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { nearestLocked } from '../../../domain/journal/standings';
 import { Notebook } from '../../assets/art/Notebook';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
-import { selectEarned, selectProgress, selectStandings } from '../../store/journal/badges';
+import { selectEarned, selectStandings } from '../../store/journal/badges';
+import { selectTasted } from '../../store/journal/history';
 import { colors, radius, space } from '../../theme';
 import { Icon, Row, Tappable, Text } from '../common';
 import { StandingMedal } from './BadgeMedal';
@@ -20,7 +21,8 @@ export function JournalTiles() {
   const navigation = useNavigation();
   const { titleOf } = useBadgeWords();
   const ready = useFeedLoading('journal', 'badgeDefs').status === 'ready';
-  const { distinctSakes } = useAppSelector(selectProgress);
+  const count = useAppSelector(selectTasted).length;
+  const counted = useFeedLoading('journal', 'notebook', 'catalogue').status === 'ready';
   const standings = useAppSelector(selectStandings);
   const [latest] = useAppSelector(selectEarned);
   const shown = ready ? (latest ?? nearestLocked(standings)) : undefined;
@@ -29,7 +31,7 @@ export function JournalTiles() {
     <Row gap="md" align="stretch">
       <JournalTile
         caption={t('journal.history.title')}
-        value={ready ? t('common.sakes', { count: distinctSakes }) : UNKNOWN}
+        value={counted ? t('common.sakes', { count }) : UNKNOWN}
         picture={<Notebook size={PICTURE_SIZE} />}
         onPress={() => navigation.navigate('History')}
       />

@@ -1,22 +1,19 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { HistoryEntry } from '../../../domain/journal/records';
+import type { JournalRow } from '../../../domain/journal/rows';
 import { noteSchema } from '../../../domain/journal/schemas';
 import { useDialogs } from '../../context/dialogs';
-import { selectSake } from '../../store/catalogue';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectNote } from '../../store/journal/history';
+import { refusalText } from '../../i18n/messages';
+import { useAppDispatch } from '../../store/hooks';
 import { writeNote } from '../../store/journal/notebook';
 import { SakeSummary } from '../catalogue/SakeSummary';
 import { Button, FormField, Row, Sheet, useSheetGuard } from '../common';
 
-export function NoteSheet({ entry, onClose }: { entry: HistoryEntry; onClose: () => void }) {
+export function NoteSheet({ row: { id, sake, note }, onClose }: { row: JournalRow; onClose: () => void }) {
   const { t } = useTranslation();
-  const { confirm } = useDialogs();
+  const { confirm, inform } = useDialogs();
   const dispatch = useAppDispatch();
-  const sake = useAppSelector((state) => selectSake(state, entry.sakeId));
-  const note = useAppSelector((state) => selectNote(state, entry.id));
   const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(noteSchema),
     defaultValues: { text: note },
@@ -24,8 +21,9 @@ export function NoteSheet({ entry, onClose }: { entry: HistoryEntry; onClose: ()
   const close = useSheetGuard(formState.isDirty, onClose);
 
   function save({ text }: { text: string }) {
-    if (text !== note) dispatch(writeNote(entry.id, text));
-    onClose();
+    const refusal = text === note ? null : dispatch(writeNote(id, text));
+    if (refusal) void inform({ title: refusalText(t, refusal) });
+    else onClose();
   }
 
   async function remove() {
@@ -48,7 +46,7 @@ export function NoteSheet({ entry, onClose }: { entry: HistoryEntry; onClose: ()
         </Row>
       }
     >
-      {sake && <SakeSummary sake={sake} />}
+      <SakeSummary sake={sake} />
       <FormField
         multiline
         control={control}

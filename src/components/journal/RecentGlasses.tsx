@@ -1,23 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { namesOf } from '../../../domain/catalogue/names';
+import type { JournalRow } from '../../../domain/journal/rows';
 import { useLocale } from '../../i18n';
-import { selectSake } from '../../store/catalogue';
 import { useAppSelector } from '../../store/hooks';
-import { selectServedSakeIds } from '../../store/journal/history';
-import { selectRating } from '../../store/journal/ratings';
+import { selectTasted } from '../../store/journal/history';
 import { space } from '../../theme';
 import { SakeThumbnail } from '../catalogue/SakePicture';
 import { Stack, Stars, Tappable, Text } from '../common';
+import { useOpenRow } from './useOpenRow';
 
 const SHOWN = 10;
 const SIZE = 96;
 
 export function RecentGlasses() {
   const { t } = useTranslation();
-  const sakeIds = useAppSelector(selectServedSakeIds).slice(0, SHOWN);
-  if (sakeIds.length === 0) return null;
+  const rows = useAppSelector(selectTasted).slice(0, SHOWN);
+  if (rows.length === 0) return null;
   return (
     <Stack gap="md">
       <Text role="heading" variant="heading" style={styles.margins}>
@@ -28,29 +27,27 @@ export function RecentGlasses() {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={[styles.margins, styles.row]}
       >
-        {sakeIds.map((sakeId) => (
-          <Glass key={sakeId} sakeId={sakeId} />
+        {rows.map((row) => (
+          <Glass key={row.id} row={row} />
         ))}
       </ScrollView>
     </Stack>
   );
 }
 
-function Glass({ sakeId }: { sakeId: string }) {
+function Glass({ row }: { row: JournalRow }) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const navigation = useNavigation();
-  const rating = useAppSelector((state) => selectRating(state, sakeId));
-  const sake = useAppSelector((state) => selectSake(state, sakeId));
-  if (!sake) return null;
+  const open = useOpenRow();
+  const { sake, stars } = row;
   return (
-    <Tappable onPress={() => navigation.navigate('SakeDetail', { sakeId })} style={styles.glass}>
+    <Tappable onPress={() => open(row)} style={styles.glass}>
       <SakeThumbnail sake={sake} size={SIZE} />
       <Text variant="caption" color="heading" numberOfLines={2} style={styles.name}>
         {namesOf(sake, locale).primary}
       </Text>
-      {rating ? (
-        <Stars stars={rating.stars} size={13} />
+      {stars ? (
+        <Stars stars={stars} size={13} />
       ) : (
         <Text variant="caption">{t('journal.mySake.unrated')}</Text>
       )}

@@ -15,6 +15,7 @@ import { formatYen } from '../../utils/format';
 import { SakeOrigin } from '../catalogue/SakeOrigin';
 import { SakeRow, type SakeRowProps } from '../catalogue/SakeRow';
 import { IconButton, Row, Stack, Text, useCramped } from '../common';
+import { FollowedStars } from '../community/FollowedStars';
 import { MenuMarks } from './MenuMarks';
 
 const FEW_LEFT = 3;
@@ -40,7 +41,12 @@ export const MenuRow = memo(function MenuRow({ sakeId, onAdd }: Props) {
       sake={sake}
       brewery={brewery}
       offer={offer}
-      marks={<MenuMarks sake={sake} housePick={offer.housePick} />}
+      marks={
+        <>
+          <MenuMarks sake={sake} housePick={offer.housePick} />
+          <FollowedStars sakeId={sakeId} />
+        </>
+      }
       onPress={() => navigation.navigate('SakeDetail', { sakeId })}
       action={
         <IconButton

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { HOUR } from '../../../domain/time';
-import { useAppSelector, useNow } from '../../store/hooks';
-import { selectNotices } from '../../store/notices/published';
+import { useNow } from '../../store/hooks';
+import { useNotices } from '../../store/notices/published';
 import { space } from '../../theme';
 import { PageDots, Stack } from '../common';
 import { NoticeCard } from './NoticeCard';
@@ -14,7 +14,7 @@ const GAP = space.md;
 /** The latest notices, a page each, as wide as their container. */
 export function NoticeBanners() {
   const navigation = useNavigation();
-  const notices = useAppSelector(selectNotices).slice(0, MOST_SHOWN);
+  const notices = useNotices().slice(0, MOST_SHOWN);
   const now = useNow(HOUR);
   const [pageWidth, setPageWidth] = useState(0);
   const [page, setPage] = useState(0);

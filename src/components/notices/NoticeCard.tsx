@@ -8,7 +8,7 @@ import { Ochoko } from '../../assets/art/Ochoko';
 import { Tokkuri } from '../../assets/art/Tokkuri';
 import { useLocale } from '../../i18n';
 import { colors, radius, space } from '../../theme';
-import { formatDate } from '../../utils/format';
+import { formatDate, formatDateWithWeekday } from '../../utils/format';
 import { Stack, Tag, Tappable, Text, useCramped } from '../common';
 
 const NEW_FOR = 7 * DAY;
@@ -40,7 +40,11 @@ export function NoticeCard({ notice, position, now, width, onPress }: Props) {
   return (
     <Tappable onPress={onPress} style={[styles.card, { width, backgroundColor }]}>
       <Stack fill gap="xs" align="flex-start">
-        <Tag label={when} color="veil" textColor="heading" />
+        {notice.event ? (
+          <Tag label={formatDateWithWeekday(notice.event.date, locale)} color="gold" />
+        ) : (
+          <Tag label={when} color="veil" textColor="heading" />
+        )}
         <Text variant="heading" numberOfLines={3}>
           {localised(notice, 'title', locale)}
         </Text>

@@ -37,6 +37,7 @@ export const common = {
   },
   failed: { title: 'This didn’t load', hint: 'Check your connection and try again.' },
   offline: { title: 'You’re offline', hint: 'This will load as soon as you’re connected.' },
+  date: { hint: 'Year, month and day, like {{example}}', earlier: 'A day earlier', later: 'A day later' },
   discard: {
     sending: 'Still saving. One moment, please.',
     title: 'Discard your changes?',

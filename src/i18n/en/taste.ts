@@ -61,7 +61,7 @@ export const taste = {
   mine: {
     title: 'My taste',
     unknown: 'Still to be discovered',
-    unknownLine: 'Answer a few questions, or rate {{ratings}} sakes.',
+    unknownLine: 'Answer a few questions, or rate {{ratings}} sakes, with one that you’d order again.',
     sayIt: 'Say this at any sake bar',
     map: 'Flavour map',
     mapHint: 'Tap a circle to see its sakes.',

@@ -39,6 +39,7 @@ export const common: Japanese<typeof english> = {
   },
   failed: { title: '読み込めませんでした', hint: '通信状況を確認して、\nもう一度お試しください。' },
   offline: { title: 'オフラインです', hint: '接続が戻ると自動で読み込みます。' },
+  date: { hint: '例：{{example}}', earlier: '前の日', later: '次の日' },
   discard: {
     sending: '保存しています。少々お待ちください。',
     title: '変更を破棄しますか？',

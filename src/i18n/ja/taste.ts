@@ -62,7 +62,7 @@ export const taste: Japanese<typeof english> = {
   mine: {
     title: 'わたしの好み',
     unknown: 'これから見つけましょう',
-    unknownLine: '3つの質問に答えるか、\nお酒を{{ratings}}種評価するとわかります。',
+    unknownLine: '3つの質問に答えるか、\nお気に入りを含む{{ratings}}種を評価するとわかります。',
     sayIt: 'お店では、こう伝えましょう',
     map: '味わいマップ',
     mapHint: '丸をタップすると、お酒の一覧が開きます。',

@@ -4,7 +4,7 @@ import { StyleSheet, type View } from 'react-native';
 import { bottleLink } from '../../../domain/catalogue/links';
 import { namesOf } from '../../../domain/catalogue/names';
 import type { Sake } from '../../../domain/catalogue/records';
-import { useSharing } from '../../components/catalogue/editor/useSharing';
+import { useSharing } from '../../components/common/useSharing';
 import { AwaitedRecord, Button, Screen, Stack, Text, TopBar } from '../../components/common';
 import { QrPaper } from '../../components/common/QrPaper';
 import { useConfig } from '../../context/config';

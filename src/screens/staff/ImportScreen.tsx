@@ -10,7 +10,7 @@ import { IconLine } from '../../components/catalogue/import/IconLine';
 import { MatchesStep } from '../../components/catalogue/import/MatchesStep';
 import { PricesStep } from '../../components/catalogue/import/PricesStep';
 import { PreviewStep } from '../../components/catalogue/import/PreviewStep';
-import { useExport } from '../../components/catalogue/import/useExport';
+import { useExport } from '../../components/catalogue/useExport';
 import {
   chosenColumns,
   openQuestions,
@@ -39,7 +39,7 @@ type Flow = ReturnType<typeof useImport>;
 
 function ChooseFile({ flow }: { flow: Flow }) {
   const { t } = useTranslation();
-  const { share, sharing } = useExport();
+  const { share, sharing } = useExport('exportCatalogue');
   const limits = { mb: SHEET_LIMITS.fileMb, rows: formatNumber(SHEET_LIMITS.rows) };
   return (
     <Screen

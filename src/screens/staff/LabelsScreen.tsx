@@ -5,7 +5,7 @@ import { SakeList } from '../../components/catalogue/editor/SakeList';
 import { TextLink } from '../../components/catalogue/editor/TextLink';
 import { TickedSake } from '../../components/catalogue/editor/TickedSake';
 import { useSakeList } from '../../components/catalogue/editor/useSakeList';
-import { useSharing } from '../../components/catalogue/editor/useSharing';
+import { useSharing } from '../../components/common/useSharing';
 import { Button, Loadable, Screen, Text, TopBar } from '../../components/common';
 import { useConfig } from '../../context/config';
 import { sharePdf } from '../../device/pdf';

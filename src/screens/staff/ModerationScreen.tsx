@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MODERATION_VIEWS, type ModerationView } from '../../../domain/community/operations';
 import { REPORT_REASONS, type ModeratedReview } from '../../../domain/community/records';
+import { NO_REPORTS } from '../../../domain/community/reviews';
 import {
   Button,
   EmptyState,
@@ -25,7 +26,6 @@ import type { ScreenProps } from '../../types/routes';
 export default function ModerationScreen({ navigation }: ScreenProps<'Moderation'>) {
   const { t } = useTranslation();
   const [view, setView] = useState<ModerationView>('all');
-  const pages = useReviewPages(useModerationInfiniteQuery(view));
   const filter = (
     <IconButton
       icon="funnel-outline"
@@ -41,22 +41,47 @@ export default function ModerationScreen({ navigation }: ScreenProps<'Moderation
         value={view}
         onChange={setView}
       />
-      <PagedReviews
-        key={view}
-        {...pages}
-        header={<Text variant="small">{t('community.moderation.lead')}</Text>}
-        renderReview={(review) => (
-          <ReviewCard review={review} on="feed">
-            <Ruling key={review.id} review={review} />
-          </ReviewCard>
-        )}
-        empty={<EmptyState title={t(`community.moderation.empty.${view}`)} />}
-      />
+      <ReviewsToRule key={view} view={view} />
     </Screen>
   );
 }
 
-function Ruling({ review: { id: reviewId, hidden, reports } }: { review: ModeratedReview }) {
+/** A review that has been ruled on keeps its place, so that a slip of the thumb is undone with another tap. */
+function ReviewsToRule({ view }: { view: ModerationView }) {
+  const { t } = useTranslation();
+  const pages = useReviewPages(useModerationInfiniteQuery(view));
+  const [held, setHeld] = useState<Record<string, { review: ModeratedReview; place: number }>>({});
+  const reviews = pages.reviews.filter(({ id }) => !(id in held));
+  for (const { review, place } of Object.values(held).sort((a, b) => a.place - b.place))
+    reviews.splice(place, 0, review);
+  const hold = (review: ModeratedReview) =>
+    setHeld((all) => ({
+      ...all,
+      [review.id]: { review, place: reviews.findIndex(({ id }) => id === review.id) },
+    }));
+  return (
+    <PagedReviews
+      {...pages}
+      reviews={reviews}
+      header={<Text variant="small">{t('community.moderation.lead')}</Text>}
+      renderReview={(review) => (
+        <ReviewCard review={review} on="feed">
+          <Ruling key={review.id} review={review} onRuled={hold} />
+        </ReviewCard>
+      )}
+      empty={<EmptyState title={t(`community.moderation.empty.${view}`)} />}
+    />
+  );
+}
+
+function Ruling({
+  review,
+  onRuled,
+}: {
+  review: ModeratedReview;
+  onRuled: (review: ModeratedReview) => void;
+}) {
+  const { hidden, reports, doubtfulWord: word, withdrawn } = review;
   const { t } = useTranslation();
   const { run, busy, refusal } = useAction(ruleOnReview);
   const complaints = REPORT_REASONS.filter((reason) => reports[reason] > 0).map((reason) =>
@@ -65,7 +90,17 @@ function Ruling({ review: { id: reviewId, hidden, reports } }: { review: Moderat
       count: reports[reason],
     }),
   );
+  if (word) complaints.push(t('community.moderation.doubtful', { word }));
   const reported = complaints.length > 0;
+
+  async function rule(hide: boolean) {
+    // Held first, since the list may hear of the ruling before this does.
+    onRuled(review);
+    if ((await run({ reviewId: review.id, hidden: hide })).ok)
+      onRuled({ ...review, hidden: hide, reports: NO_REPORTS, doubtfulWord: null });
+  }
+
+  if (withdrawn && !reported) return <Text variant="small">{t('community.moderation.closed')}</Text>;
   return (
     <Stack gap="md">
       {reported && (
@@ -75,6 +110,7 @@ function Ruling({ review: { id: reviewId, hidden, reports } }: { review: Moderat
           ))}
         </Row>
       )}
+      {withdrawn && <Text variant="small">{t('community.moderation.withdrawn')}</Text>}
       <RefusalNote refusal={refusal} />
       <Row wrap gap="sm" justify={hidden ? 'space-between' : 'flex-end'}>
         {hidden && <Tag color="slate" label={t('community.moderation.isHidden')} />}
@@ -84,7 +120,7 @@ function Ruling({ review: { id: reviewId, hidden, reports } }: { review: Moderat
             size="small"
             label={t('community.moderation.keep')}
             disabled={busy}
-            onPress={() => run({ reviewId, hidden: false })}
+            onPress={() => rule(false)}
           />
         )}
         <Button
@@ -93,7 +129,7 @@ function Ruling({ review: { id: reviewId, hidden, reports } }: { review: Moderat
           icon={hidden ? 'eye-outline' : 'eye-off-outline'}
           label={t(hidden ? 'community.moderation.unhide' : 'community.moderation.hide')}
           disabled={busy}
-          onPress={() => run({ reviewId, hidden: !hidden })}
+          onPress={() => rule(!hidden)}
         />
       </Row>
     </Stack>

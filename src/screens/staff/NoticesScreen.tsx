@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { localised } from '../../../domain/language';
 import type { Notice } from '../../../domain/notices/records';
@@ -15,13 +16,14 @@ import {
   Stack,
   TopBar,
 } from '../../components/common';
+import { EventGuestsSheet } from '../../components/notices/EventGuestsSheet';
 import { useDialogs } from '../../context/dialogs';
 import { useLocale } from '../../i18n';
 import { useAppSelector, useFeedLoading, useOperation } from '../../store/hooks';
 import { selectNotices } from '../../store/notices/published';
 import { space } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
-import { formatDateTime } from '../../utils/format';
+import { formatDateTime, formatDateWithWeekday } from '../../utils/format';
 
 export default function NoticesScreen({ navigation }: ScreenProps<'Notices'>) {
   const { t } = useTranslation();
@@ -29,6 +31,7 @@ export default function NoticesScreen({ navigation }: ScreenProps<'Notices'>) {
   const { confirm } = useDialogs();
   const loading = useFeedLoading('notices');
   const notices = useAppSelector(selectNotices);
+  const [listed, setListed] = useState<Notice>();
   const withdrawal = useOperation('withdrawNotice');
 
   async function withdraw(notice: Notice) {
@@ -66,11 +69,31 @@ export default function NoticesScreen({ navigation }: ScreenProps<'Notices'>) {
                   <Stack fill>
                     <SettingsRow
                       label={title}
-                      hint={formatDateTime(item.publishedAt, locale)}
+                      hint={
+                        item.event
+                          ? t('notices.event.on', { date: formatDateWithWeekday(item.event.date, locale) })
+                          : formatDateTime(item.publishedAt, locale)
+                      }
                       right={false}
                       onPress={() => navigation.navigate('Notice', { noticeId: item.id })}
                     />
                   </Stack>
+                  {item.event && (
+                    <IconButton
+                      icon="people-outline"
+                      size={20}
+                      color="accentText"
+                      label={t('notices.event.guests', { title })}
+                      onPress={() => setListed(item)}
+                    />
+                  )}
+                  <IconButton
+                    icon="create-outline"
+                    size={20}
+                    color="accentText"
+                    label={t('notices.editOf', { title })}
+                    onPress={() => navigation.navigate('NoticeEditor', { noticeId: item.id })}
+                  />
                   <IconButton
                     icon="trash-outline"
                     size={20}
@@ -85,6 +108,7 @@ export default function NoticesScreen({ navigation }: ScreenProps<'Notices'>) {
           />
         )}
       </Loadable>
+      {listed && <EventGuestsSheet notice={listed} onClose={() => setListed(undefined)} />}
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import type { Offer } from '../../../domain/menu/records';
 import { SakeList } from '../../components/catalogue/editor/SakeList';
 import { TextLink } from '../../components/catalogue/editor/TextLink';
 import { useSakeList } from '../../components/catalogue/editor/useSakeList';
-import { useExport } from '../../components/catalogue/import/useExport';
+import { useExport } from '../../components/catalogue/useExport';
 import { SakeFacts } from '../../components/catalogue/SakeFacts';
 import { SakeRow } from '../../components/catalogue/SakeRow';
 import {
@@ -34,7 +34,7 @@ function MoreActions({ navigation }: Pick<Props, 'navigation'>) {
   const { t } = useTranslation();
   const { toast } = useDialogs();
   const [open, setOpen] = useState(false);
-  const { share, sharing } = useExport();
+  const { share, sharing } = useExport('exportCatalogue');
   const actions = [
     { value: 'Import', icon: 'download-outline', label: t('catalogue.sakes.import') },
     { value: 'export', icon: 'share-outline', label: t('catalogue.sakes.export') },

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { seatCardLink } from '../../../domain/visits/links';
-import { useSharing } from '../../components/catalogue/editor/useSharing';
+import { useSharing } from '../../components/common/useSharing';
 import { Button, EmptyState, Loadable, Screen, Stack, Text, TopBar } from '../../components/common';
 import { QrPaper } from '../../components/common/QrPaper';
 import { useConfig } from '../../context/config';

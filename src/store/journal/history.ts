@@ -1,23 +1,25 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { isInView, newestFirst, type HistoryView } from '../../../domain/journal/history';
+import { isInView, type HistoryView } from '../../../domain/journal/history';
+import { onePerSake, rowsOf } from '../../../domain/journal/rows';
+import { selectSettings } from '../bar';
+import { selectSakes } from '../catalogue';
 import type { RootState } from '../reducer';
 import { itemsOf } from '../sync/records';
-import { selectNotes } from './notebook';
+import { selectNotes, selectOwnEntries } from './notebook';
 import { selectRatings } from './ratings';
 
 export const selectHistoryEntries = itemsOf('journal', 'entries');
-const selectEntries = createSelector([selectHistoryEntries], (entries) =>
-  Object.values(entries).sort(newestFirst),
+
+const selectRows = createSelector(
+  [selectHistoryEntries, selectRatings, selectOwnEntries, selectNotes, selectSakes, selectSettings],
+  (history, ratings, ownEntries, notes, sakes, settings) =>
+    rowsOf({ history, ratings, ownEntries, notes }, sakes, settings),
 );
 
 export const selectHistory = createSelector(
-  [selectEntries, selectRatings, (_: RootState, view: HistoryView) => view],
-  (entries, ratings, view) => entries.filter((entry) => isInView(entry, ratings[entry.sakeId], view)),
+  [selectRows, (_: RootState, view: HistoryView) => view],
+  (rows, view) => rows.filter((row) => isInView(row, view)),
 );
 
-/** Every sake that the guest has been served, the most recent first. */
-export const selectServedSakeIds = createSelector([selectEntries], (entries) => [
-  ...new Set(entries.flatMap(({ type, sakeId }) => (type === 'served' ? sakeId : []))),
-]);
-
-export const selectNote = (state: RootState, entryId: string): string => selectNotes(state)[entryId] ?? '';
+/** The latest row of every sake that the guest has drunk, the most recent first. */
+export const selectTasted = createSelector([(state: RootState) => selectHistory(state, 'all')], onePerSake);

@@ -2,12 +2,16 @@ import { NOTEBOOK_SIZE, notebookPageFor } from '../../../domain/journal/pages';
 import type { NotebookPage, OwnEntry } from '../../../domain/journal/records';
 import type { Refusal } from '../../../domain/refusal';
 import { selectUserId } from '../account/session';
-import { editQueued } from '../sync/outbox';
+import type { RootState } from '../reducer';
+import { editQueued, selectWaitingEdit } from '../sync/outbox';
 import { itemsOf } from '../sync/records';
 import type { AppThunk } from '../types';
 
 export const selectNotes = itemsOf('notebook', 'notes');
 export const selectOwnEntries = itemsOf('notebook', 'entries');
+
+export const selectEntryIsWaiting = (state: RootState, entryId: string): boolean =>
+  selectWaitingEdit(state, 'notebook', `entries/${entryId}`) !== undefined;
 
 const writeItem =
   (group: 'entries' | 'notes', itemId: string, value: OwnEntry | string | null): AppThunk<Refusal | null> =>

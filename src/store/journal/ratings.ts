@@ -1,13 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { applyEdit, DELETED, hasText, type RatingChange } from '../../../domain/journal/ratings';
 import type { Rating, Score } from '../../../domain/journal/records';
+import { unpack } from '../../../domain/lists';
 import type { OperationRequest } from '../../../domain/operations';
 import { selectProfile } from '../account/profile';
 import { selectUserId } from '../account/session';
 import type { RootState } from '../reducer';
 import { serverNow } from '../sync/device';
 import { editQueued, selectWaitingEdit } from '../sync/outbox';
-import { itemsOf, recordsOf, unpack } from '../sync/records';
+import { itemsOf, recordsOf } from '../sync/records';
 import type { AppThunk } from '../types';
 
 export const selectScores = createSelector([recordsOf('scores')], (packs) =>

@@ -69,9 +69,9 @@ export function keepNotifying(store: StoreAccess): () => void {
       // Just after ordering is when the system's question makes sense.
       else if (wants('order')) void askToNotify();
     }),
-    watchNews(store, 'notices', (notice) => {
+    watchNews(store, 'notices', (notice, before) => {
       if (notice.withdrawn) clearNotifications(noticeKey(notice.id)).catch(() => undefined);
-      else tell(noticeMessage(notice, selectLocale(getState())));
+      else if (!before) tell(noticeMessage(notice, selectLocale(getState())));
     }),
   ];
   return () => stops.forEach((stop) => stop?.());

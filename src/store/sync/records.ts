@@ -1,6 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { FeedName, FeedRecord } from '../../../domain/feeds';
+import { unpack } from '../../../domain/lists';
 import type { LoadStatus } from '../../types/loading';
 import type { RootState } from '../reducer';
 import { selectOnline } from './device';
@@ -29,10 +30,6 @@ export function selectLoadStatus(state: RootState, feeds: readonly FeedName[]): 
 }
 
 export const selectLink = (state: RootState, feed: FeedName) => state.feeds[feed].link;
-
-/** Joins what several packs hold into one record by id. */
-export const unpack = <Item>(parts: Record<string, Item>[]): Readonly<Record<string, Item>> =>
-  parts.reduce((all, part) => Object.assign(all, part), {});
 
 /** Makes a selector of one group of items from all of a feed's pages, with this phone's unsent ones laid over them. */
 export const itemsOf = <Name extends FeedName, Group extends keyof FeedRecord<Name>>(

@@ -15,6 +15,7 @@ import { useLocale } from '../../../i18n';
 import { colors, radius, space } from '../../../theme';
 import { joinFacts } from '../../../utils/format';
 import { Card, FactRow, Row, Section, Stack, Tag, Text } from '../../common';
+import { GuestsWords } from '../../journal/TastingWords';
 import { TermButton } from '../../learn/TermButton';
 import { FactTags } from './FactTags';
 
@@ -45,6 +46,7 @@ export function FlavourPanel({ sake }: { sake: Sake }) {
           {notes || t('catalogue.detail.noNotes')}
         </Text>
       </Section>
+      <GuestsWords sakeId={sake.id} />
       {temperatures.length > 0 && (
         <Section title={t('catalogue.detail.temperatures')}>
           <FactTags facts={temperatures} />

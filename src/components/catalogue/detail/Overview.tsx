@@ -19,6 +19,7 @@ import { selectMenuOffer, useShownPrice } from '../../../store/menu/offers';
 import { colors, radius, space } from '../../../theme';
 import { formatYen, joinFacts } from '../../../utils/format';
 import { AverageScore, Band, Row, Stack, Text } from '../../common';
+import { OwnTastings } from '../../journal/OwnTastings';
 import { SakePicture } from '../SakePicture';
 import { FactTags, type SakeFact } from './FactTags';
 
@@ -52,6 +53,7 @@ export function Overview({ sake }: { sake: Sake }) {
         </Stack>
         <FactTags facts={factsOf(sake, brewery, t, locale)} />
         {offer && <Servings items={offer.items} />}
+        <OwnTastings sake={sake} />
       </Stack>
       <Band />
     </>

@@ -11,7 +11,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { Button, RefusalNote, Sheet, Stack, useSheetGuard } from '../../common';
 import { BreweryIdentityFields } from './BreweryIdentityFields';
 import { BreweryList } from './BreweryList';
-import { PickerField } from './PickerField';
+import { PickerField } from '../PickerField';
 import { useBreweryForm } from './useBreweryForm';
 
 /** Lists the breweries, and turns into a short form if the one wanted is missing. */

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { FLAVOUR_ENDS, flavourOf } from '../../../../domain/catalogue/flavour';
+import { flavourOf, type Flavour } from '../../../../domain/catalogue/flavour';
 import type { SakeForm } from '../../../../domain/catalogue/forms';
 import {
   DESIGNATION_TERMS,
@@ -20,13 +20,13 @@ import {
   ChipChoice,
   FormField,
   FormNumberField,
-  NumberCircles,
   Row,
   Section,
   Stack,
   Text,
   type Option,
 } from '../../common';
+import { FlavourScale } from '../FlavourScale';
 import { termOptions } from '../termOptions';
 
 interface Props {
@@ -62,38 +62,14 @@ function Checklist({
   );
 }
 
-function FlavourScale({ control, name }: Props & { name: keyof typeof FLAVOUR_ENDS }) {
+function FlavourField({ control, name }: Props & { name: keyof Flavour }) {
   const { t } = useTranslation();
   const { field } = useController({ control, name });
   const [smv, acidity] = useWatch({ control, name: ['smv', 'acidity'] });
   const measured = Number.isFinite(smv) && Number.isFinite(acidity);
   const estimate = measured && flavourOf({ sweetDry: null, lightRich: null, smv, acidity })[name];
-  const unset = estimate
-    ? t('catalogue.editor.estimated', { level: estimate.level })
-    : t('common.notRecorded');
-  const label = t(`catalogue.fields.${name}`);
-  const [low, high] = FLAVOUR_ENDS[name];
-  return (
-    <Stack gap="sm">
-      <Text aria-hidden>{label}</Text>
-      <NumberCircles
-        label={label}
-        value={field.value}
-        onChange={(level) => field.onChange(level === field.value ? null : level)}
-      />
-      <Row gap="sm" align="flex-start">
-        <Text variant="small" color="body">
-          {t(`common.flavour.${low}`)}
-        </Text>
-        <Text variant="caption" align="center" fill>
-          {field.value === null ? unset : t('catalogue.editor.tapToClear')}
-        </Text>
-        <Text variant="small" color="body">
-          {t(`common.flavour.${high}`)}
-        </Text>
-      </Row>
-    </Stack>
-  );
+  const unset = estimate ? t('catalogue.editor.estimated', { level: estimate.level }) : undefined;
+  return <FlavourScale axis={name} value={field.value} unset={unset} onChange={field.onChange} />;
 }
 
 /** Its child is the brewery's picker. */
@@ -162,8 +138,8 @@ export function TasteSection({ control }: Props) {
   const { t } = useTranslation();
   return (
     <Section title={t('catalogue.editor.taste')}>
-      <FlavourScale control={control} name="sweetDry" />
-      <FlavourScale control={control} name="lightRich" />
+      <FlavourField control={control} name="sweetDry" />
+      <FlavourField control={control} name="lightRich" />
       <FormField control={control} name="notesJa" label={t('catalogue.fields.notesJa')} multiline />
       <FormField control={control} name="notesEn" label={t('catalogue.fields.notesEn')} multiline />
     </Section>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { colors, radius, space } from '../../../theme';
-import { Icon, Stack, Tappable, Text } from '../../common';
+import { colors, radius, space } from '../../theme';
+import { Icon, Stack, Tappable, Text } from '../common';
 
 interface Props {
   label: string;

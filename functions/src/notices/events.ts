@@ -1,0 +1,68 @@
+import { businessDayOf } from '../../../domain/bar/businessDay';
+import { MAX_PLACES } from '../../../domain/notices/operations';
+import { placesAtEvent } from '../../../domain/notices/queries';
+import type { EventPlace } from '../../../domain/notices/records';
+import { refuse } from '../../../domain/refusal';
+import { readSettings } from '../bar/settings';
+import { atomic, procedure } from '../core/handler';
+import type { Reader, Transaction } from '../database';
+
+export const placesTaken = async (reader: Reader, noticeId: string): Promise<number> =>
+  (await reader.get('eventCounts', noticeId))?.taken ?? 0;
+
+const placeIdOf = (noticeId: string, userId: string): string => `${noticeId}_${userId}`;
+
+async function readAttendance(reader: Reader, noticeId: string, userId: string) {
+  const [taken, place] = await Promise.all([
+    placesTaken(reader, noticeId),
+    reader.get('eventPlaces', placeIdOf(noticeId, userId)),
+  ]);
+  return { taken, coming: place !== undefined };
+}
+
+export const attendance = procedure('attendance', ({ noticeId }, { db, caller }) =>
+  readAttendance(db, noticeId, caller.userId),
+);
+
+export const setComing = atomic(
+  'setComing',
+  async ({ noticeId, coming }, { tx, caller: { userId }, now }) => {
+    const [notice, before, settings] = await Promise.all([
+      tx.get('notices', noticeId),
+      readAttendance(tx, noticeId, userId),
+      readSettings(tx),
+    ]);
+    if (!notice || notice.withdrawn || !notice.event) refuse('not_found');
+    if (coming === before.coming) return before;
+    if (notice.event.date < businessDayOf(now, settings)) refuse('event_over');
+    if (coming && before.taken >= (notice.event.places ?? MAX_PLACES)) refuse('event_full');
+
+    const id = placeIdOf(noticeId, userId);
+    const taken = before.taken + (coming ? 1 : -1);
+    tx.set('eventCounts', noticeId, { taken });
+    if (coming) tx.set('eventPlaces', id, { id, noticeId, userId, takenAt: now });
+    else tx.delete('eventPlaces', id);
+    return { taken, coming };
+  },
+);
+
+export const eventGuests = procedure('eventGuests', async ({ noticeId }, { db }) => {
+  const places = await db.list(placesAtEvent({ noticeId }));
+  return Promise.all(
+    places
+      .sort((a, b) => a.takenAt - b.takenAt)
+      .map(async ({ userId, takenAt }) => ({
+        name: (await db.get('users', userId))?.displayName ?? '',
+        takenAt,
+      })),
+  );
+});
+
+export async function freePlace(tx: Transaction, { noticeId }: EventPlace): Promise<void> {
+  tx.set('eventCounts', noticeId, { taken: (await placesTaken(tx, noticeId)) - 1 });
+}
+
+export async function eraseEvent(tx: Transaction, noticeId: string): Promise<void> {
+  for (const { id } of await tx.list(placesAtEvent({ noticeId }))) tx.delete('eventPlaces', id);
+  tx.delete('eventCounts', noticeId);
+}

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import type { NoticeEvent } from '../../../domain/notices/records';
+import { useDialogs } from '../../context/dialogs';
+import { useOnline } from '../../context/online';
+import { useLocale } from '../../i18n';
+import { useBusinessDay } from '../../store/bar';
+import { useAction, useLookupLoading } from '../../store/hooks';
+import { setComing, useAttendanceQuery } from '../../store/notices/events';
+import { formatDateWithWeekday, joinFacts } from '../../utils/format';
+import { Button, Callout, Card, Icon, Loadable, RefusalNote, Row, Text } from '../common';
+
+/** An event's day, how many are coming, and the guest's own place. */
+export function EventCard({ noticeId, event }: { noticeId: string; event: NoticeEvent }) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const over = event.date < useBusinessDay();
+  return (
+    <Card gap="md">
+      <Row gap="sm">
+        <Icon name="calendar-outline" color="accentText" />
+        <Text variant="strong" fill>
+          {formatDateWithWeekday(event.date, locale)}
+        </Text>
+      </Row>
+      {over ? (
+        <Text color="dim">{t('notices.refusals.event_over')}</Text>
+      ) : (
+        <Places noticeId={noticeId} places={event.places} />
+      )}
+    </Card>
+  );
+}
+
+function Places({ noticeId, places }: { noticeId: string; places: number | null }) {
+  const { t } = useTranslation();
+  const { confirm } = useDialogs();
+  const online = useOnline();
+  const lookup = useAttendanceQuery(noticeId);
+  const { taken = 0, coming = false } = lookup.currentData ?? {};
+  const { run, busy, refusal } = useAction(setComing, coming);
+  const full = places !== null && taken >= places;
+
+  async function withdraw() {
+    const question = { title: t('notices.event.withdrawQuestion'), cancelLabel: t('notices.event.keep') };
+    if (await confirm({ ...question, confirmLabel: t('notices.event.giveUp'), destructive: true }))
+      await run({ noticeId, coming: false });
+  }
+
+  return (
+    <Loadable {...useLookupLoading(lookup)}>
+      <Row gap="sm">
+        <Icon name="people-outline" color="accentText" />
+        <Text aria-live="polite" fill>
+          {joinFacts(
+            t('notices.event.taken', { taken }),
+            places !== null &&
+              (full ? t('notices.event.full') : t('notices.event.left', { count: places - taken })),
+          )}
+        </Text>
+      </Row>
+      {coming && <Callout tone="success" text={t('notices.event.held')} />}
+      <RefusalNote refusal={refusal} />
+      <Button
+        kind={coming ? 'secondary' : 'primary'}
+        label={t(coming ? 'notices.event.withdraw' : 'notices.event.come')}
+        busy={busy}
+        disabled={!online || (full && !coming)}
+        onPress={coming ? withdraw : () => run({ noticeId, coming: true })}
+      />
+      <Text variant="caption">{t('notices.event.privacy')}</Text>
+    </Loadable>
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { localised } from '../../../domain/language';
+import type { Notice } from '../../../domain/notices/records';
+import { useLocale } from '../../i18n';
+import { useLookupLoading } from '../../store/hooks';
+import { useEventGuestsQuery } from '../../store/notices/events';
+import { formatDateTime, joinFacts } from '../../utils/format';
+import { Loadable, Row, Sheet, Text } from '../common';
+
+/** For staff: who is coming, in the order that they said so. */
+export function EventGuestsSheet({ notice, onClose }: { notice: Notice; onClose: () => void }) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const lookup = useEventGuestsQuery(notice.id);
+  const guests = lookup.currentData ?? [];
+  const places = notice.event?.places ?? null;
+  return (
+    <Sheet title={localised(notice, 'title', locale)} onClose={onClose}>
+      <Loadable {...useLookupLoading(lookup)}>
+        <Text color="lavender">
+          {joinFacts(
+            t('notices.event.taken', { taken: guests.length }),
+            places !== null && t('notices.event.left', { count: places - guests.length }),
+          )}
+        </Text>
+        {guests.map(({ name, takenAt }, index) => (
+          <Row key={index} accessible gap="md">
+            <Text variant="lead" color="heading" fill>
+              {`${index + 1}. ${name}`}
+            </Text>
+            <Text variant="caption">{formatDateTime(takenAt, locale)}</Text>
+          </Row>
+        ))}
+      </Loadable>
+    </Sheet>
+  );
+}
