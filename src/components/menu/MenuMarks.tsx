@@ -39,5 +39,5 @@ export function MenuMarks({ sake, housePick }: { sake: Sake; housePick: boolean 
 }
 
 const styles = StyleSheet.create({
-  marks: { columnGap: space.sm },
+  marks: { maxWidth: '100%', columnGap: space.sm },
 });

@@ -76,8 +76,10 @@ export function OfferRow({
       muted={soldOut}
       detail={
         <Stack gap="xs">
-          <SakeOrigin sake={row.sake} brewery={row.brewery} />
-          {marks}
+          <Row wrap style={styles.facts}>
+            <SakeOrigin sake={row.sake} brewery={row.brewery} />
+            {marks}
+          </Row>
           {lead && cramped && (
             <Row wrap align="baseline" style={styles.sizes}>
               <LeadPrice item={lead} />
@@ -134,5 +136,6 @@ function OtherSizes({ items }: { items: MenuItem[] }) {
 }
 
 const styles = StyleSheet.create({
+  facts: { columnGap: space.sm, rowGap: space.xs },
   sizes: { columnGap: space.sm },
 });
