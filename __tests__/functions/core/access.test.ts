@@ -12,7 +12,8 @@ const FOR_ANYONE = names(`
 const FOR_SIGNED_IN = names('createProfile resumeAccount abandonSignUp deleteAccount');
 const FOR_GUESTS = names(`
   renameProfile beginAddingPasskey finishAddingPasskey listPasskeys removePasskey registerDevice poll
-  checkIn chooseSeat checkOut callStaff withdrawCall placeOrder cancelOrder paymentOptions pay payAtCounter
+  checkIn chooseSeat checkOut callStaff withdrawCall
+  placeOrder cancelOrder dismissCancellation paymentOptions pay payAtCounter
   paymentReceipt addressReceipt
   logScan saveRating deleteRating sakeReviews communityFeed followedReviews followedReviewers
   exportJournal previewJournal importJournal undoJournalImport attendance setComing
@@ -22,6 +23,7 @@ const FOR_STAFF = names(`
   reviewsToModerate setReviewHidden filteredWords setWordFiltered publishNotice withdrawNotice eventGuests
   saveFlight saveItem setWareOnMenu deleteWare saveCategory deleteCategory
   adjustStock setStockUnit setOnMenu pauseOrdering setPasscode answerCall moveGuest endVisit
+  setHousePick openBottle placeTabOrder serveAtOnce guestRecord
   placeWalkInOrder advanceOrder recordPayment writeOff
   cutLine setComp setDiscount correctPayment voidPayment reinstateOrder dayBooks closeDay salesReport monthReport`);
 const FOR_ADMINS = names(
