@@ -32,7 +32,7 @@ test('a lesson offers the bar’s new flight, and its guest rates the three side
   await tap(counter, 'radio', 'Guests pick any three');
   await tap(counter, 'button', 'Save');
 
-  await tap(guest, 'button', 'Compare these in a flight');
+  await tap(guest, 'button', 'Compare these 3 in a flight');
   await expect(guest.getByRole('checkbox', { checked: true })).toHaveCount(3);
   await tap(guest, 'button', /Order now.*¥1,650/);
   await tap(guest, 'button', 'Place order');

@@ -21,7 +21,7 @@ const FOR_GUESTS = names(`
 const FOR_STAFF = names(`
   saveSake saveReadings mergeSakes saveBrewery deleteBrewery previewImport runImport exportCatalogue
   reviewsToModerate setReviewHidden filteredWords setWordFiltered publishNotice withdrawNotice eventGuests
-  saveFlight saveItem setWareOnMenu deleteWare saveCategory deleteCategory
+  saveFlight saveItem setWareOnMenu deleteWare saveCategory deleteCategory setHeadCount
   adjustStock setStockUnit setOnMenu pauseOrdering setPasscode answerCall moveGuest endVisit
   setHousePick openBottle placeTabOrder serveAtOnce guestRecord
   placeWalkInOrder advanceOrder recordPayment writeOff

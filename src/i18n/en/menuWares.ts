@@ -22,7 +22,7 @@ export const menuWares = {
     pickLead: 'They’re poured in the order you pick them.',
     pickMore: 'Pick {{missing}} more',
     unavailable: 'Can’t be poured right now',
-    offerAll: 'Compare these in a flight',
+    offerAll: 'Compare these {{sakes}} in a flight',
     offerSome: 'Compare {{sakes}} of these in a flight',
   },
   cover: {
