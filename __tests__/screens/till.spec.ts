@@ -1,6 +1,6 @@
 import { paymentFor, place, serve } from '../../dev/harness/service';
+import { openOrders } from '../../domain/orders/queries';
 import { addDays, japanInstant } from '../../domain/time';
-import { showScreen } from '../acceptance/steps/phone';
 import { busyNight, WORDS } from '../support/busyNight';
 import { expect } from '../support/fixtures';
 import { button, field, radio, scrollTo, shown } from '../support/locators';
@@ -57,7 +57,9 @@ scenes('a table pays, and the day is closed', async ({ bar, open, t, locale, sho
   await showing(t('till.discount.before'), 'discount');
   await press(t('till.discount.confirm'));
   await page.getByRole('checkbox', { name: t('till.receipt.title') }).click();
-  await press(t('common.more', { name: t('till.counter.shares') }));
+  await press(t('till.counter.split'));
+  await showing(t('till.counter.unsplit'), 'ways');
+  await sheet.getByRole('radio').nth(1).click();
   await radio(page, t('common.paymentMethods.cash')).first().click();
   await radio(page, t('common.paymentMethods.card_terminal')).last().click();
   await field(page, t('till.counter.received')).fill('5000');
@@ -68,7 +70,18 @@ scenes('a table pays, and the day is closed', async ({ bar, open, t, locale, sho
   await press(t('common.save'));
   await showing(t('till.receipt.changeAddressee'), 'receipt');
 
-  await showScreen(page, '/staff/closing');
+  const [unanswered] = (await bar.db.list(openOrders({ open: true }))).filter(({ walkIn }) => walkIn);
+  await bar.db.atomically((tx) => tx.set('pendingCharges', unanswered!.id, { idempotencyKey: 'key' }));
+  await press(t('common.back'));
+  await button(page.getByRole('article', { name: table + 3 }), t('visits.seats.settle')).click();
+  await radio(page, t('common.paymentMethods.cash')).click();
+  await press(t('till.counter.record'));
+  await showing(t('till.charge.title'), 'pending');
+  await press(t('till.charge.title'));
+  await radio(page, t('till.charge.charged')).click();
+  await showing(t('till.charge.reference'), 'charge');
+
+  await page.goto('/staff/closing');
   await showing(t('till.closing.net'), 'closing');
   await press(t('bar.routes.DayOrders'));
   await radio(page, t('till.dayOrders.filters.paid')).click();

@@ -5,7 +5,7 @@ import { expect, test } from '../../support/fixtures';
 import { button, fact, radio, shown } from '../../support/locators';
 import { loseOnce } from '../steps/account';
 import { showScreen } from '../steps/phone';
-import { openCorrection, openOrder } from '../steps/till';
+import { openCorrection, openOrder, settleTab } from '../steps/till';
 
 test.use({ barOptions: { settings: { seats: ['Counter 1'] } } });
 
@@ -34,13 +34,17 @@ test('the sum follows a colleague’s change, and a payment whose reply is lost 
   bar,
   open,
 }) => {
-  const { staff, guest, item } = await oneGlassServed(bar);
+  const { staff, guest, item, order } = await oneGlassServed(bar);
+  const second = await place(guest, item);
+  // Having left, the party vanishes the moment that it is paid for.
+  await guest.ok('checkOut', { visitId: order.visitId });
   const page = await open(staff, '/staff/seats');
-  await button(page, 'Settle tab').click();
+  await page.getByRole('button', { name: 'Aoi' }).click();
+  await button(page, 'Settle tab ¥880').click();
   const record = page.getByRole('button', { name: 'Record payment' });
   await expect(record).toBeDisabled();
 
-  await serve(staff, await place(guest, item));
+  await serve(staff, second);
   await expect(record).toContainText('¥1,760');
   await expect(shown(page, 'An order has changed')).toBeVisible();
 
@@ -97,4 +101,27 @@ test('a written-off order is paid after all, and a payment made in error is void
   await button(page, 'Void it').click();
   await expect(shown(page, 'Void', { exact: true })).toBeVisible();
   await expect(button(page, 'Take payment')).toBeVisible();
+});
+
+test('an admin resolves a charge that was never answered, and takes cash', async ({ bar, open }) => {
+  const { staff, order } = await oneGlassServed(bar);
+  await bar.db.atomically((tx) => tx.set('pendingCharges', order.id, { idempotencyKey: 'unanswered' }));
+  const page = await open(staff, '/staff/seats');
+  await button(page, 'Settle tab').click();
+  await radio(page, 'Cash').click();
+  await button(page, 'Record payment ¥880').click();
+  await button(page, 'Resolve the app payment').click();
+  await radio(page, 'No money was taken').click();
+  await radio(page, 'Checked with the payment service').click();
+  await button(page, 'Record the answer').click();
+  await page
+    .getByRole('dialog', { name: 'Order 1 can now be paid at the counter' })
+    .getByRole('button')
+    .click();
+
+  await settleTab(page, 'Counter 1', 'Cash');
+  expect((await readDay(staff, order.businessDay)).entries).toMatchObject([
+    { kind: 'charge_dropped' },
+    { method: 'cash' },
+  ]);
 });

@@ -2,8 +2,10 @@ import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { openBar, type Bar } from '../../../dev/harness';
 import { readBooks, recountStock } from '../../../dev/harness/audit';
-import { atOnce, cartOf, nth, paymentFor } from '../../../dev/harness/service';
+import { atOnce, nth, paymentFor } from '../../../dev/harness/service';
+import { addWares, cartFor, draftFlight, draftItem, lineOf } from '../../../dev/harness/wares';
 import type { Role } from '../../../domain/account/records';
+import { EMPTY_MENU } from '../../../domain/menu/records';
 import { sumOf } from '../../../domain/numbers';
 import type { Placement } from '../../../domain/orders/operations';
 import type { Order } from '../../../domain/orders/records';
@@ -70,6 +72,8 @@ async function openNight(bar: Bar) {
   ]);
   const offers = [glasses.offer, bottle.offer];
   const items = offers.flatMap((offer) => offer.items);
+  const [flight, food] = [draftFlight({ sakeIds: offers.map(({ sakeId }) => sakeId) }), draftItem()];
+  await addWares(bar.db, flight, food);
   const placed = new Map<string, Order>();
   const reached: Record<Stage, Set<string>> = {
     placed: new Set(),
@@ -81,7 +85,12 @@ async function openNight(bar: Bar) {
 
   async function requestFor({ kind, pick, qty }: Step): Promise<(services: Services) => Promise<unknown>> {
     const item = nth(items, pick);
-    const cart = cartOf([item, qty], nth(items, pick >> 2));
+    const cart = await cartFor(
+      bar.db,
+      admin.userId,
+      lineOf(item, { qty }),
+      lineOf(nth([...items, flight, food], pick >> 2)),
+    );
     const note = ({ order }: Placement) => {
       placed.set(order.id, order);
       reached.placed.add(order.id);
@@ -105,7 +114,7 @@ async function openNight(bar: Bar) {
         method: nth(COUNTER_METHODS, pick + index),
         amountJpy,
       }));
-    const line = { orderId, lineId: `${orderId}-1`, reason: 'Asked' };
+    const line = { orderId, lineId: `${orderId}-${1 + ((pick >> 3) % 2)}`, reason: 'Asked' };
     const mistake = { paymentId: receipt?.paymentId ?? 'unknown', reason: 'A slip' };
     const { tenders = [], revision = 0 } = (await bar.db.get('payments', mistake.paymentId)) ?? {};
 
@@ -208,17 +217,22 @@ async function playAndAudit(bar: Bar, waves: Step[][]) {
   const drunk = orders
     .filter((order) => order.status === 'served' && !order.walkIn)
     .flatMap(({ lines }) => lines);
-  expect(history.map(({ orderLineId }) => orderLineId).sort()).toEqual(drunk.map(({ id }) => id).sort());
+  expect(history.map(({ orderLineId }) => orderLineId).sort()).toEqual(
+    drunk.flatMap(({ id, pours }) => pours.map(() => id)).sort(),
+  );
   return { orders, entries };
 }
 
 test('whatever happens at once, stock is conserved, numbers are unique, nothing is paid twice and history is exact', async () => {
   catchLoggedErrors();
   const endings = new Set<unknown>();
+  let nights = 0;
   const waves = fc.array(fc.array(step, { minLength: 6, maxLength: 12 }), { minLength: 25, maxLength: 25 });
   await fc.assert(
     fc.asyncProperty(waves, async (night) => {
       const bar = await openBar({ processes: 0, settings: { seats: ['A'] } });
+      const pricesIncludeTax = nights++ % 2 === 1;
+      await bar.db.atomically((tx) => tx.set('menu', 'current', { ...EMPTY_MENU, pricesIncludeTax }));
       const { orders, entries } = await playAndAudit(bar, night).finally(() => bar.close());
       orders.forEach(({ status }) => endings.add(status));
       entries.forEach(({ kind, method, reversal }) =>

@@ -22,7 +22,7 @@ import { signedStamp, storeBookings, storeSettlement, unsignedStamp } from './bo
 // or a race at any step ends in one payment. If no answer ever comes, an admin gives it.
 
 /** Short enough that the phone is still waiting, and hears why. */
-const GATEWAY_PATIENCE_MS = 10 * SECOND;
+const GATEWAY_PATIENCE_MS = 8 * SECOND;
 
 type Charging = Pick<Services, 'db' | 'clock' | 'paymentGateway'>;
 

@@ -1,19 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Person } from '../../../domain/account/operations';
+import { staffNumberOf } from '../../../domain/till/stamps';
+import { useAppSelector } from '../../store/hooks';
+import { selectTill } from '../../store/till/books';
 import { colors, radius, space, TOUCH_TARGET } from '../../theme';
 import { joinFacts } from '../../utils/format';
 import { Icon, Row, Stack, Tag, Tappable, Text } from '../common';
 
 const ROLE_COLORS = { guest: 'slate', staff: 'info', admin: 'gold' } as const;
 
-export function PersonFacts({ person: { email, emailVerified, memberCode } }: { person: Person }) {
+export function PersonFacts({ person: { userId, email, emailVerified, memberCode } }: { person: Person }) {
   const { t } = useTranslation();
+  const number = staffNumberOf(useAppSelector(selectTill), userId);
   return (
     <Stack>
       <Text variant="small">{email ?? t('account.staff.passkeyOnly')}</Text>
       <Text variant="small">
-        {joinFacts(memberCode, email && !emailVerified && t('account.staff.unconfirmed'))}
+        {joinFacts(
+          memberCode,
+          number !== null && t('till.staffNumber', { number }),
+          email && !emailVerified && t('account.staff.unconfirmed'),
+        )}
       </Text>
     </Stack>
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { tabOf } from '../../../domain/orders/tab';
+import { grandTotalOf, tabOf } from '../../../domain/orders/tab';
 import type { Instant } from '../../../domain/time';
 import type { Party, Table } from '../../../domain/visits/parties';
 import { useOnline } from '../../context/online';
@@ -62,7 +62,7 @@ function TableCard({ table, now, onOpen, onSettle }: Props & { table: Table }) {
                 <Text variant="label">{guestLabel(party, t)}</Text>
                 <Text variant="small">{since(party)}</Text>
               </Stack>
-              <Text>{formatYen(party.tab.dueJpy)}</Text>
+              <Text>{formatYen(grandTotalOf(party.orders))}</Text>
               {chevron}
             </Tappable>
           ))}

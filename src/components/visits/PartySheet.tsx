@@ -15,7 +15,6 @@ import { useQuickOperation } from '../orders/board/useQuickOperation';
 import { useOrderingFor } from '../orders/spoken/useOrderingFor';
 import { StatusChip } from '../orders/StatusChip';
 import { BillLines } from '../till/counter/BillLines';
-import { SettleSheet } from '../till/counter/SettleSheet';
 import { GuestRecord } from './GuestRecord';
 import { HeadCount } from './HeadCount';
 import { guestLabel } from './labels';
@@ -26,17 +25,20 @@ interface Props {
   onClose: () => void;
 }
 
-export function PartySheet({ party, onClose }: Props) {
+/** A party can vanish with its last payment, so the payment sheet belongs to the screen, which outlives it. */
+export function PartySheet({ party, onSettle, onClose }: Props & { onSettle: () => void }) {
   const { t } = useTranslation();
   const [removal, setRemoval] = useState<Reversal>();
-  const [settling, setSettling] = useState(false);
   const { again, another } = useOrderingFor(party, onClose);
   const { tab } = party;
   const settle = tab.payable.length > 0 && (
     <Button
       label={t('visits.seats.settle')}
       detail={formatYen(tab.dueJpy)}
-      onPress={() => setSettling(true)}
+      onPress={() => {
+        onClose();
+        onSettle();
+      }}
     />
   );
   return (
@@ -54,7 +56,6 @@ export function PartySheet({ party, onClose }: Props) {
       <HeadCount party={party} />
       {party.visit && <VisitActions party={party} visit={party.visit} onClose={onClose} />}
       {party.guestName !== null && <GuestRecord holderId={party.holderId} />}
-      {settling && <SettleSheet holderId={party.holderId} onClose={() => setSettling(false)} />}
       {removal && <ReasonSheet {...removal} onClose={() => setRemoval(undefined)} />}
     </Sheet>
   );

@@ -30,7 +30,7 @@ export const barLegal = {
         points: [
           'Your e-mail address or your passkey’s public key, to sign you in. Your fingerprint and face never leave your phone.',
           'Your date of birth, to confirm that you are 20 or over, and your display name and language.',
-          'Your check-ins, seat, orders, notes to staff, payments and receipts, to serve you and keep the bar’s accounts. The app never asks for a card number.',
+          'Your check-ins, seat, orders, notes to staff, payments and receipts with any addressee, to serve you and keep the bar’s accounts. The app never asks for a card number.',
           'The sakes you were served or scanned, your ratings, reviews, private notes, want-to-try list and badges, to keep your journal and suggest sakes.',
           'The kanpais and reports you send and the reviewers you block, to run the community.',
           'Your notification choices and an identifier for your phone, to tell you about your orders and, only if you turn it on, the bar’s news.',

@@ -127,11 +127,13 @@ function FrozenNote({ day: { summary, report }, today }: { day: Day; today: Plai
     if (await confirm({ ...question, confirmLabel: question.title })) await run({ businessDay: today });
   }
 
-  return summary.counts.length === 0 ? (
-    <Callout text={t('till.closing.frozen')} />
-  ) : (
+  const closed = summary.counts.length > 0;
+  return (
     <>
-      <Callout tone="success" text={t('till.closing.closed')} />
+      <Callout
+        tone={closed ? 'success' : 'info'}
+        text={t(closed ? 'till.closing.closed' : 'till.closing.frozen')}
+      />
       {admin && report.businessDay === today && (
         <Button kind="plain" size="small" label={t('till.closing.reopen')} busy={busy} onPress={reopen} />
       )}

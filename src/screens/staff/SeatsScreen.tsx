@@ -67,7 +67,13 @@ export default function SeatsScreen({ navigation }: ScreenProps<'Seats'>) {
           )}
         </Stack>
       </Loadable>
-      {opened && <PartySheet party={opened} onClose={() => setOpenId(undefined)} />}
+      {opened && (
+        <PartySheet
+          party={opened}
+          onSettle={() => setBill({ holderId: opened.holderId })}
+          onClose={() => setOpenId(undefined)}
+        />
+      )}
       {bill && <SettleSheet {...bill} onClose={() => setBill(undefined)} />}
     </Screen>
   );

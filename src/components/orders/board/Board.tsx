@@ -76,7 +76,13 @@ export function Board() {
           )
         }
       />
-      {opened && <PartySheet party={opened} onClose={() => setOpenId(undefined)} />}
+      {opened && (
+        <PartySheet
+          party={opened}
+          onSettle={() => setSettlingId(opened.holderId)}
+          onClose={() => setOpenId(undefined)}
+        />
+      )}
       {settlingId !== undefined && (
         <SettleSheet holderId={settlingId} onClose={() => setSettlingId(undefined)} />
       )}

@@ -1,11 +1,12 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MAX_TENDERS } from '../../../../domain/till/operations';
 import { COUNTER_METHODS } from '../../../../domain/till/records';
 import { amountOf } from '../../../../domain/till/tenders';
 import { colors, space } from '../../../theme';
-import { formatNumber, formatYen } from '../../../utils/format';
-import { Callout, Chip, FormNumberField, Row, Stack, Stepper, Text } from '../../common';
+import { formatNumber, formatYen, joinFacts } from '../../../utils/format';
+import { Button, Callout, Chip, FormNumberField, OptionSheet, Row, Stack, Text } from '../../common';
 import type { TenderDraft } from './useTenders';
 
 /** One method for the whole bill, or shares with a method each. No method is chosen beforehand. */
@@ -15,16 +16,6 @@ export function TenderFields({ draft }: { draft: TenderDraft }) {
   const misses = shares.every(({ valid }) => valid) && amountOf(shares) !== dueJpy;
   return (
     <Stack gap="md">
-      <Row gap="md">
-        <Text fill>{t('till.counter.split')}</Text>
-        <Stepper
-          name={t('till.counter.shares')}
-          value={shares.length}
-          min={1}
-          max={MAX_TENDERS}
-          onStep={(step) => draft.splitInto(shares.length + step)}
-        />
-      </Row>
       {shares.length > 1 && <Text variant="small">{t('till.counter.splitHint')}</Text>}
       {shares.map(({ method, amountJpy, valid }, index) => {
         const label = shares.length > 1 ? t('till.counter.share', { number: index + 1 }) : null;
@@ -70,7 +61,43 @@ export function TenderFields({ draft }: { draft: TenderDraft }) {
           text={t('till.counter.sharesMiss', { sum: formatYen(amountOf(shares)), due: formatYen(dueJpy) })}
         />
       )}
+      <SplitButton draft={draft} />
     </Stack>
+  );
+}
+
+function SplitButton({ draft: { shares, dueJpy, splitInto } }: { draft: TenderDraft }) {
+  const { t } = useTranslation();
+  const [choosing, setChoosing] = useState(false);
+  const options = Array.from({ length: Math.min(MAX_TENDERS, dueJpy) }, (_, index) => {
+    const ways = index + 1;
+    const each = t(dueJpy % ways === 0 ? 'till.counter.each' : 'till.counter.aboutEach', {
+      amount: formatYen(Math.floor(dueJpy / ways)),
+    });
+    return {
+      value: ways,
+      label: ways === 1 ? t('till.counter.unsplit') : joinFacts(t('till.counter.ways', { ways }), each),
+    };
+  });
+  return (
+    <>
+      <Button
+        kind="plain"
+        size="small"
+        icon="people-outline"
+        label={t('till.counter.split')}
+        onPress={() => setChoosing(true)}
+      />
+      {choosing && (
+        <OptionSheet
+          title={t('till.counter.split')}
+          options={options}
+          value={shares.length}
+          onChoose={splitInto}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
   );
 }
 
