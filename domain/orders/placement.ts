@@ -132,6 +132,7 @@ export function decideOrder(
       receipt: null,
       voidedReceipts: [],
       writeOff: null,
+      reinstatements: 0,
       refund: null,
       ...stamp,
       ...totals,

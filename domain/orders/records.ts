@@ -77,6 +77,8 @@ export interface Order extends Totals, Pricing {
   receipt: Receipt | null;
   voidedReceipts: Receipt[];
   writeOff: Adjustment | null;
+  /** How often a write-off has been taken back. */
+  reinstatements: number;
   refund: (Adjustment & { id: string }) | null;
 }
 

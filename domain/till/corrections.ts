@@ -66,6 +66,12 @@ export const asReceipted = (order: Order, receipt: Receipt | undefined): Order =
 
 /** Takes a write-off back, so that the order is on its tab again and can be paid. */
 export const reinstated = (order: Order, stamp: Adjustment): Booking => ({
-  order: { ...order, writeOff: null, counterRequestedAt: null, open: true },
+  order: {
+    ...order,
+    writeOff: null,
+    reinstatements: order.reinstatements + 1,
+    counterRequestedAt: null,
+    open: true,
+  },
   entries: [reversed(entryFor(order, 'write_off', order, stamp))],
 });

@@ -40,6 +40,7 @@ const MAX_LINE_QTY = 1000;
 
 const orderIds = list(id(), 1, MAX_BILL_ORDERS);
 const reason = text(1, MAX_REASON);
+const timesSoFar = whole(0, Number.MAX_SAFE_INTEGER);
 const yen = whole(0, MAX_AMOUNT_JPY);
 const tenders = list(
   shape({ method: choice(COUNTER_METHODS), amountJpy: whole(1, MAX_AMOUNT_JPY) }),
@@ -47,6 +48,8 @@ const tenders = list(
   MAX_TENDERS,
 );
 const line = { orderId: id(), lineId: id(), reason };
+/** `reinstatements` is the order's, as on the screen, so that a late repeat cannot undo what followed it. */
+const writeOffInput = shape({ orderId: id(), reinstatements: timesSoFar.optional(), reason });
 const addressee = text(0, MAX_ADDRESSEE);
 const drawer = { floatJpy: yen, countedJpy: yen, note: text(0, MAX_REASON) };
 const gatewayReference = text(1, 200);
@@ -89,17 +92,17 @@ export const tillOperations = {
     result: returns(),
   },
   setDiscount: { access: 'staff', input: shape({ orderIds, discountJpy: yen, reason }), result: returns() },
-  writeOff: { access: 'staff', input: shape({ orderId: id(), reason }), result: returns() },
+  writeOff: { access: 'staff', input: writeOffInput, result: returns() },
   refund: { access: 'admin', input: shape({ refundId: id(), orderId: id(), reason }), result: returns() },
 
   /** `revision` is the one that was on the screen, so that a late repeat cannot undo a newer correction. */
   correctPayment: {
     access: 'staff',
-    input: shape({ paymentId: id(), revision: whole(0, Number.MAX_SAFE_INTEGER), tenders, reason }),
+    input: shape({ paymentId: id(), revision: timesSoFar, tenders, reason }),
     result: returns(),
   },
   voidPayment: { access: 'staff', input: shape({ paymentId: id(), reason }), result: returns() },
-  reinstateOrder: { access: 'staff', input: shape({ orderId: id(), reason }), result: returns() },
+  reinstateOrder: { access: 'staff', input: writeOffInput, result: returns() },
 
   /** With the cursor of its last reply, it brings only what has changed. */
   dayBooks: {

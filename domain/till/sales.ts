@@ -27,12 +27,6 @@ export function hoursOver(days: readonly SalesDay[], dayCutOff: ClockTime) {
   return night.slice(selling.indexOf(true), selling.lastIndexOf(true) + 1);
 }
 
-/** A sake, or a ware, that is on the menu now. */
-interface Listed {
-  id: string;
-  sakeId: string | null;
-}
-
 /** What is on the menu, least sold first. A sake's pours in flights count. */
 export function slowestOf(days: readonly SalesDay[], { offers, wares }: Shelves) {
   const sales = [
@@ -42,16 +36,15 @@ export function slowestOf(days: readonly SalesDay[], { offers, wares }: Shelves)
   const sold = new Map(
     groupsOf(sales, (sale) => sale.id).map((same) => [same[0].id, sumOf(same, (sale) => sale.servings)]),
   );
-  const listed: Listed[] = [
-    ...Object.keys(offers).map((id) => ({ id, sakeId: id })),
-    ...wares.filter(({ onMenu, kind }) => onMenu && kind !== 'cover').map(({ id }) => ({ id, sakeId: null })),
-  ];
-  return listed
-    .map((thing) => ({ ...thing, servings: sold.get(thing.id) ?? 0 }))
+  const wareIds = wares.filter(({ onMenu, kind }) => onMenu && kind !== 'cover').map(({ id }) => id);
+  return [...Object.keys(offers), ...wareIds]
+    .map((id) => ({ id, servings: sold.get(id) ?? 0 }))
     .sort((a, b) => a.servings - b.servings);
 }
 
-interface Count extends Listed {
+interface Count {
+  /** A sake's or a ware's. */
+  id: string;
   /** Set when one size of a sake has a count of its own. */
   servingMl: number | null;
   unit: 'ml' | 'servings';
@@ -69,20 +62,21 @@ export function runningOut(days: readonly SalesDay[], { offers, wares }: Shelves
   );
   const ofSakes = Object.values(offers).flatMap(({ sakeId, stockMl, items }): Count[] => {
     const pours = poured.get(sakeId) ?? [];
-    const sake = { id: sakeId, sakeId };
     if (stockMl !== null) {
-      return [{ ...sake, servingMl: null, unit: 'ml', left: stockMl, used: sumOf(pours, (pour) => pour.ml) }];
+      return [
+        { id: sakeId, servingMl: null, unit: 'ml', left: stockMl, used: sumOf(pours, (pour) => pour.ml) },
+      ];
     }
     return items.map(({ id, servingMl, stockServings: left }) => {
       const used = sumOf(pours, (pour) => (pour.menuItemId === id ? pour.servings : 0));
-      return { ...sake, servingMl, unit: 'servings', left, used };
+      return { id: sakeId, servingMl, unit: 'servings', left, used };
     });
   });
   const sellers = sellersOver(days);
   const ofItems = wares.flatMap((ware): Count[] => {
     if (ware.kind !== 'item' || !ware.onMenu || ware.stock === null) return [];
     const used = sellers.find(({ id }) => id === ware.id)?.servings ?? 0;
-    return [{ id: ware.id, sakeId: null, servingMl: null, unit: 'servings', left: ware.stock, used }];
+    return [{ id: ware.id, servingMl: null, unit: 'servings', left: ware.stock, used }];
   });
   return [...ofSakes, ...ofItems]
     .filter(({ used }) => used > 0)

@@ -143,7 +143,7 @@ describe('a correction', () => {
     expect(await correct(admin, (await stored()).receipt!.paymentId, 'cash')).toBe('paid_in_app');
   });
 
-  test('takes payment for a written-off order, on the day that it is paid', async () => {
+  test('takes payment for a written-off order, on the day that it is paid, whatever is repeated', async () => {
     await staff.ok('writeOff', { orderId: (await serve(staff, order)).id, reason });
     expect(verdictOf(await colleague.call('writeOff', { orderId: order.id, reason }))).toBe(
       'already_written_off',
@@ -151,6 +151,7 @@ describe('a correction', () => {
     const walkedOut = today;
     nextDay();
     for (const _ of ['once', 'again']) await admin.ok('reinstateOrder', { orderId: order.id, reason });
+    expect(verdictOf(await staff.call('writeOff', { orderId: order.id, reason }))).toBe('bill_changed');
     await takeCash();
 
     expect(await entries()).toEqual(['write_off -3520', 'cash 3520']);

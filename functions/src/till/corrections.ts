@@ -39,9 +39,13 @@ export const voidPayment = atomic('voidPayment', async ({ paymentId, reason }, c
   return storeSettlement(context.tx, voided(bill, stamp), context.now);
 });
 
-export const reinstateOrder = atomic('reinstateOrder', async ({ orderId, reason }, context) => {
-  const order = await readOrder(context.tx, orderId);
-  if (!order.writeOff) return null;
-  const stamp = await stampCorrecting(order.writeOff, reason, context);
-  return storeBookings(context.tx, [reinstated(order, stamp)], context.now);
-});
+export const reinstateOrder = atomic(
+  'reinstateOrder',
+  async ({ orderId, reinstatements = 0, reason }, context) => {
+    const order = await readOrder(context.tx, orderId);
+    if (!order.writeOff) return null;
+    if (order.reinstatements !== reinstatements) refuse('bill_changed');
+    const stamp = await stampCorrecting(order.writeOff, reason, context);
+    return storeBookings(context.tx, [reinstated(order, stamp)], context.now);
+  },
+);

@@ -50,9 +50,10 @@ export const recordPayment = procedure(
     }),
 );
 
-export const writeOff = procedure('writeOff', ({ orderId, reason }, context) =>
+export const writeOff = procedure('writeOff', ({ orderId, reinstatements = 0, reason }, context) =>
   clearOfCharges(context, [orderId], async (tx) => {
     const [order, stamp] = await Promise.all([readOrder(tx, orderId), signedStamp(tx, context)]);
+    if (order.reinstatements !== reinstatements) refuse('bill_changed');
     if (!order.writeOff) return storeBookings(tx, [writtenOff(order, { ...stamp, reason })], context.now);
     return order.writeOff.by === stamp.by ? null : refuseAsDone(tx, 'already_written_off', order.writeOff);
   }),

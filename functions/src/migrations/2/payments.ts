@@ -68,6 +68,7 @@ export const addPayments = [
     writeOff: order.writeOff && (await numbered(tx, order.writeOff)),
     refund: order.refund && { ...(await numbered(tx, order.refund)), id: order.id },
     voidedReceipts: [],
+    reinstatements: 0,
     takenOff: [],
   })),
   eachRecord<Stamp & { orderId: string }>('tillEntries', async (entry, { tx }) => {

@@ -38,8 +38,11 @@ export function ReasonSheet({ operation, order, onClose }: Reversal & { onClose:
   const facts = { number: order.number, amount: formatYen(order.totalJpy) };
 
   async function confirm(reason: string) {
-    const ranOut = operation === 'cancelOrder' && { soldOutIds: soldOutIds(reason) };
-    if (!(await run({ orderId: order.id, reason, ...ranOut })).ok) return;
+    const particulars =
+      operation === 'cancelOrder'
+        ? { soldOutIds: soldOutIds(reason) }
+        : { reinstatements: order.reinstatements };
+    if (!(await run({ orderId: order.id, reason, ...particulars })).ok) return;
     onClose();
     toast(t(`${REVERSAL_TEXTS[operation]}.done`, facts));
   }

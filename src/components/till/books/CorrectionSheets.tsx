@@ -127,7 +127,9 @@ export function ReinstateSheet({ order, ...closing }: Closing & { order: Order }
       usual={[t('till.reasons.cameBack'), t('till.reasons.slip')]}
       action={{ label: t('till.reinstate.confirm'), busy }}
       refusal={refusal}
-      onConfirm={(reason) => run({ orderId: order.id, reason }).then(finish)}
+      onConfirm={(reason) =>
+        run({ orderId: order.id, reinstatements: order.reinstatements, reason }).then(finish)
+      }
       onClose={closing.onClose}
     >
       <Subject
