@@ -1,8 +1,8 @@
-import { rmSync, writeFileSync } from 'node:fs';
+import { rmSync, watchFile, writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { watchFunctions } from '../scripts/bundleFunctions';
 import { Advice, beforeExit } from '../scripts/processes';
-import { APP_URL, AUTH_URL, FUNCTIONS_URL, PORT_OFFSET, PORTS, PROJECT_ID } from './addresses';
+import { APP_URL, AUTH_URL, FUNCTIONS_URL, HUB_URL, PORT_OFFSET, PORTS, PROJECT_ID } from './addresses';
 import { accountsIn, isExport, keepExport } from './dataFolder';
 import { EMULATORS_FOLDER, EMULATORS_LOG, FUNCTIONS_ENTRY, startEmulators } from './emulators';
 import { openBar, PASSWORD } from './harness';
@@ -30,6 +30,11 @@ async function reviveSessions(folder: string): Promise<void> {
   }
 }
 
+/** The emulator's own watcher skips hidden folders, but this request has it load the functions again. */
+function reloadFunctions(): void {
+  fetch(`${HUB_URL}/functions/enableBackgroundTriggers`, { method: 'PUT' }).catch(console.error);
+}
+
 async function saveBar(stopEmulators: () => Promise<void>, folder: string): Promise<void> {
   console.log('\nSaving the bar…');
   await stopEmulators();
@@ -52,6 +57,7 @@ export async function openLocalBar({ data, isKept, catalogue, gateway }: StartOp
       );
     },
   });
+  watchFile(`${FUNCTIONS}/index.js`, { interval: 200 }, reloadFunctions);
 
   const bar = await openBar({ projectId: PROJECT_ID, functionsUrl: FUNCTIONS_URL, settings: null });
   if (data && isKept) await Promise.all([bar.db.upgrade(), reviveSessions(data)]);

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { AUTH_URL, FIRESTORE_URL, FUNCTIONS_URL, PROJECT_ID } from '../../dev/addresses';
+import { EMULATORS_FOLDER } from '../../dev/emulators';
 import { openBar, signIn } from '../../dev/harness';
 import { CURRENT, HEAD } from '../../domain/collections';
 import { FORMAT } from '../../domain/format';
@@ -35,12 +36,27 @@ function start(...flags: string[]) {
 
 const valueIn = (greeting: string, label: string) => new RegExp(`${label} +([^\\s,]+)`).exec(greeting)![1]!;
 
-test('a bar is saved on Ctrl-C, and opens again upgraded, with nobody signed out', async () => {
+async function expectSoon(read: () => Promise<unknown> | unknown, text: string) {
+  for (let tries = 0; tries < 300 && !String(await read()).includes(text); tries++) await pause(200);
+  expect(await read()).toContain(text);
+}
+
+async function expectNewBundleToBeServed() {
+  const bundle = `${EMULATORS_FOLDER}/functions/index.js`;
+  writeFileSync(bundle, readFileSync(bundle, 'utf8').replace('Access-Control-Max-Age', 'x-rebuilt'));
+  const headers = async () => [
+    ...(await fetch(`${FUNCTIONS_URL}/api/pulse`, { method: 'HEAD' })).headers.keys(),
+  ];
+  await expectSoon(() => headers().catch(() => []), 'x-rebuilt');
+}
+
+test('a bar follows its functions, is saved on Ctrl-C, and opens again upgraded with nobody signed out', async () => {
   const data = join(folder, 'new/bar');
   expect(await start('--data', data)).toContain(AUTH_URL);
   const bar = await openBar({ projectId: PROJECT_ID, functionsUrl: FUNCTIONS_URL, settings: null });
   const count = async (name: string) => (await bar.firestore.collection(name).get()).size;
   expect(await count('sakes')).toBeGreaterThan(0);
+  await expectNewBundleToBeServed();
 
   await fetch(`${FIRESTORE_URL}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`, {
     method: 'DELETE',
@@ -98,8 +114,7 @@ test('the functions are bundled again when a file that they import is saved', as
   try {
     for (const toast of ['kanpai', 'salud']) {
       writeFileSync(join(folder, 'toast.ts'), `export const toast = '${toast}';`);
-      for (let tries = 0; tries < 300 && !bundle().includes(toast); tries++) await pause(100);
-      expect(bundle()).toContain(toast);
+      await expectSoon(bundle, toast);
     }
   } finally {
     await watcher.dispose();
