@@ -1,8 +1,9 @@
 import type { Locator } from '@playwright/test';
-import { place } from '../../dev/harness/service';
+import { place, serve } from '../../dev/harness/service';
 import { DOUBLE_TAP } from '../../src/components/common/useSingleTap';
 import { expect, test, textsIn } from '../support/fixtures';
 import { button, heading } from '../support/locators';
+import { openReviewsTab, star } from './steps/journal';
 import { cardOf, ordersOf, seatedGuest } from './steps/orders';
 
 const t = textsIn('en');
@@ -23,7 +24,7 @@ async function doubleTap(target: Locator, next: Locator) {
   await tapAt(start);
   await next.hover();
   await tapAt(start + 0.3);
-  await page.waitForTimeout(1500);
+  await page.waitForTimeout(1000);
 }
 
 test('a double tap on Order now shows the cart, and places nothing', async ({ bar, open }) => {
@@ -51,4 +52,31 @@ test('a double tap answers one question of the finder', async ({ bar, open }) =>
   const secondQuestion = heading(page, t('taste.finder.questions.body.title'));
   await doubleTap(page.getByRole('radio').first(), secondQuestion);
   await expect(secondQuestion).toBeVisible();
+});
+
+test('a double tap on Settle tab opens the bill, and records nothing', async ({ bar, open }) => {
+  const [member, staff, { item }] = await Promise.all([bar.member(), bar.member('staff'), bar.addSake()]);
+  const { guestName } = await bar.seat(member);
+  const order = await serve(staff, await place(member, item));
+  const page = await open(staff, '/staff/seats');
+  await page.getByRole('button', { name: guestName! }).first().click();
+  const bill = page.getByRole('dialog', { name: 'Take payment' });
+  await doubleTap(
+    page.getByRole('dialog').getByRole('button', { name: 'Settle tab' }),
+    heading(bill, 'Take payment'),
+  );
+  await expect(bill).toBeVisible();
+  await expect(bill.getByRole('radio', { name: /Cash|Card|E-money/, checked: true })).toHaveCount(0);
+  expect(await bar.db.get('orders', order.id)).toMatchObject({ paymentStatus: 'unpaid' });
+});
+
+test('a double tap on Save closes the review, and opens nothing beneath it', async ({ bar, open }) => {
+  const [member, { sake }] = await Promise.all([bar.member(), bar.addSake()]);
+  await bar.seat(member);
+  const page = await open(member, 'about:blank');
+  await openReviewsTab(page, sake);
+  await button(page, 'Write a review').click();
+  await star(page, 3).click();
+  await doubleTap(button(page, 'Save'), button(page, 'Edit your review'));
+  await expect(page.getByRole('dialog')).toBeHidden();
 });

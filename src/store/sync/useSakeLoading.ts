@@ -18,7 +18,7 @@ const { useBrowsedSakeQuery } = lookups.injectEndpoints({
 
 /** For the page of one sake, by id or QR token. A visitor holds only the menu's sakes, and has to ask for any other. */
 export function useSakeLoading(key: string, held: boolean): Loading {
-  const feeds = useFeedLoading('catalogue', 'menu');
+  const feeds = useFeedLoading('menu', ...(held ? [] : (['catalogue'] as const)));
   const skip = useAppSelector(selectRole) !== null || held || feeds.status !== 'ready';
   const lookup = useLookupLoading(useBrowsedSakeQuery(key, { skip }));
   return skip ? feeds : lookup;
