@@ -41,7 +41,7 @@ test('a double tap on the top card’s Ready leaves the next order alone', async
   await place(member, item);
   const second = await place(member, item);
   const page = await open(staff, '/staff/board');
-  await doubleTap(button(cardOf(page, 1), 'Ready'), button(cardOf(page, 1), 'Write off order 1'));
+  await doubleTap(button(cardOf(page, 1), 'Ready'), page.getByRole('article').first().and(cardOf(page, 2)));
   expect(await bar.db.get('orders', second.id)).toMatchObject({ status: 'in_preparation' });
 });
 
