@@ -90,7 +90,7 @@ scenes('the console before opening', async ({ bar, open, t, shot }) => {
   for (const [route, name, words] of [
     ['OrderBoard', 'board-empty', t('orders.board.empty.in_preparation')],
     ['Seats', 'seats-empty', t('visits.seats.empty')],
-    ['WalkInOrder', 'spoken-empty', t('orders.spoken.emptyMenu')],
+    ['SpokenOrder', 'spoken-empty', t('orders.spoken.emptyMenu')],
     ['Stock', 'stock-empty', t('menu.stock.empty')],
     ['Closing', 'closing-empty', t('till.closing.quiet')],
   ] as const) {

@@ -44,7 +44,7 @@ export const PATHS = {
   Console: 'staff',
   OrderBoard: 'staff/board',
   Seats: 'staff/seats',
-  WalkInOrder: 'staff/walk-in',
+  SpokenOrder: 'staff/walk-in',
   Stock: 'staff/stock',
   WareEditor: 'staff/stock/edit',
   Passcode: 'staff/passcode',

@@ -22,7 +22,7 @@ import SeatCardsScreen from '../screens/staff/SeatCardsScreen';
 import SeatsScreen from '../screens/staff/SeatsScreen';
 import StaffAccountsScreen from '../screens/staff/StaffAccountsScreen';
 import StockScreen from '../screens/staff/StockScreen';
-import WalkInOrderScreen from '../screens/staff/WalkInOrderScreen';
+import SpokenOrderScreen from '../screens/staff/SpokenOrderScreen';
 import WareEditorScreen from '../screens/staff/WareEditorScreen';
 import WordFilterScreen from '../screens/staff/WordFilterScreen';
 import { Stack } from './stack';
@@ -32,7 +32,7 @@ export const staffScreens = (
     <Stack.Screen name="Console" component={ConsoleScreen} />
     <Stack.Screen name="OrderBoard" component={OrderBoardScreen} />
     <Stack.Screen name="Seats" component={SeatsScreen} />
-    <Stack.Screen name="WalkInOrder" component={WalkInOrderScreen} />
+    <Stack.Screen name="SpokenOrder" component={SpokenOrderScreen} />
     <Stack.Screen name="Stock" component={StockScreen} />
     <Stack.Screen name="WareEditor" component={WareEditorScreen} />
     <Stack.Screen name="Passcode" component={PasscodeScreen} />

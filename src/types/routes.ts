@@ -54,7 +54,7 @@ export type Routes = {
   OrderBoard: undefined;
   Seats: undefined;
   /** For the tab of `holderId`, or for a new party at `seat`. `repeat` is an order to start from. */
-  WalkInOrder: { holderId?: string; seat?: string; repeat?: string } | undefined;
+  SpokenOrder: { holderId?: string; seat?: string; repeat?: string } | undefined;
   Stock: undefined;
   WareEditor: { wareId?: string; sectionId?: string } | undefined;
   Passcode: undefined;

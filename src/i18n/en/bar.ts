@@ -5,7 +5,7 @@ export const bar = {
     Console: 'Staff Console',
     OrderBoard: 'Order board',
     Seats: 'Seats',
-    WalkInOrder: 'Spoken order',
+    SpokenOrder: 'Spoken order',
     Stock: 'Stock',
     Passcode: 'Passcode',
     Closing: 'Closing',

@@ -7,7 +7,7 @@ export const bar: Japanese<typeof english> = {
     Console: 'スタッフコンソール',
     OrderBoard: '注文ボード',
     Seats: '席・会計',
-    WalkInOrder: '口頭注文',
+    SpokenOrder: '口頭注文',
     Stock: '在庫',
     Passcode: 'パスコード',
     Closing: 'レジ締め',

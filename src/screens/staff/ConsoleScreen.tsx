@@ -14,7 +14,7 @@ import type { Routes, ScreenProps } from '../../types/routes';
 
 const ROWS = {
   tonight: [
-    ['WalkInOrder', 'add-circle-outline'],
+    ['SpokenOrder', 'add-circle-outline'],
     ['Stock', 'cube-outline'],
     ['Passcode', 'keypad-outline'],
     ['Closing', 'stats-chart-outline'],

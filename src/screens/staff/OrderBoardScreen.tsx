@@ -30,8 +30,8 @@ export default function OrderBoardScreen({ navigation }: ScreenProps<'OrderBoard
       />
       <IconButton
         icon="add"
-        label={t('bar.routes.WalkInOrder')}
-        onPress={() => navigation.navigate('WalkInOrder')}
+        label={t('bar.routes.SpokenOrder')}
+        onPress={() => navigation.navigate('SpokenOrder')}
       />
     </Row>
   );

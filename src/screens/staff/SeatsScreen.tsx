@@ -41,8 +41,8 @@ export default function SeatsScreen({ navigation }: ScreenProps<'Seats'>) {
   const walkIn = (
     <IconButton
       icon="add"
-      label={t('bar.routes.WalkInOrder')}
-      onPress={() => navigation.navigate('WalkInOrder')}
+      label={t('bar.routes.SpokenOrder')}
+      onPress={() => navigation.navigate('SpokenOrder')}
     />
   );
   return (
@@ -63,7 +63,7 @@ export default function SeatsScreen({ navigation }: ScreenProps<'Seats'>) {
             <EmptyState title={t('visits.seats.empty')} hint={t('visits.seats.emptyHint')} />
           )}
           {freeSeats.length > 0 && (
-            <FreeSeats seats={freeSeats} onPress={(seat) => navigation.navigate('WalkInOrder', { seat })} />
+            <FreeSeats seats={freeSeats} onPress={(seat) => navigation.navigate('SpokenOrder', { seat })} />
           )}
         </Stack>
       </Loadable>

@@ -9,7 +9,7 @@ export function useOrderingFor({ holderId, orders }: Party, onLeave?: () => void
   const latest = orders.at(-1);
   const opening = (repeat?: string) => () => {
     onLeave?.();
-    navigation.navigate('WalkInOrder', { holderId, ...(repeat && { repeat }) });
+    navigation.navigate('SpokenOrder', { holderId, ...(repeat && { repeat }) });
   };
   return {
     again:

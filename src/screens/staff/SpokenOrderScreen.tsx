@@ -25,19 +25,19 @@ import { colors, space } from '../../theme';
 import type { Routes, ScreenProps } from '../../types/routes';
 import { joinFacts } from '../../utils/format';
 
-export default function WalkInOrderScreen({ route }: ScreenProps<'WalkInOrder'>) {
+export default function SpokenOrderScreen({ route }: ScreenProps<'SpokenOrder'>) {
   const { t } = useTranslation();
   const loading = useMenuLoading('settings', 'board', 'floor');
   if (loading.status === 'ready') return <OrderPad {...route.params} />;
   return (
-    <Screen header={<TopBar closes title={t('bar.routes.WalkInOrder')} />}>
+    <Screen header={<TopBar closes title={t('bar.routes.SpokenOrder')} />}>
       <Loadable {...loading}>{null}</Loadable>
     </Screen>
   );
 }
 
 /** Asks who the order is for, and then what. The slip lies beside the menu on a tablet, and in a sheet on a phone. */
-function OrderPad({ holderId, seat, repeat }: NonNullable<Routes['WalkInOrder']>) {
+function OrderPad({ holderId, seat, repeat }: NonNullable<Routes['SpokenOrder']>) {
   const { t } = useTranslation();
   const { tablet } = useWideScreen();
   const earlier = useAppSelector((state) => selectBoardOrders(state).find(({ id }) => id === repeat));
