@@ -10,6 +10,7 @@ import type { Instant } from './time';
 const STORED_AS_JSON: readonly string[] = [
   'menu',
   'catalogue',
+  'readings',
   'scores',
   'journals',
   'reviewPacks',

@@ -4,12 +4,14 @@ import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { createInstance } from 'i18next';
+import { readOut } from '../domain/catalogue/drafts';
 import type { PlannedSake } from '../domain/catalogue/import/types';
 import { unansweredIn } from '../domain/catalogue/sheet/priceColumns';
 import { isDoubtful, type Remark, type SheetOutline } from '../domain/catalogue/sheet/types';
 import { styleOf } from '../domain/catalogue/vocabulary';
 import { Refused } from '../domain/refusal';
 import { planFile } from '../functions/src/catalogue/importFile';
+import { SUGGESTED } from '../functions/src/catalogue/readings/lexicon';
 import { en } from '../src/i18n/en';
 import { refusalText } from '../src/i18n/messages';
 import { columnQuestion, remarkPlace, remarkText } from '../src/utils/importRemarks';
@@ -18,10 +20,14 @@ const USAGE = 'Usage: npm run catalogue:check -- FILE [--tax-included]';
 
 const i18n = createInstance();
 
+/** As though staff had confirmed every suggestion. */
+const AS_SUGGESTED = { answered: SUGGESTED, suggested: SUGGESTED };
+
 function describeSake({ after: { sake, brewery, offer } }: PlannedSake) {
   const { breweryId, ...fields } = sake;
   return {
     ...fields,
+    ...(!sake.reading && { suggestedRomaji: readOut(sake, AS_SUGGESTED).romaji }),
     style: styleOf(sake.designation),
     brewery: brewery.nameJa || brewery.nameEn,
     prefecture: brewery.prefecture,

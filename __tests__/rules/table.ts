@@ -48,6 +48,7 @@ export const TABLE: Record<CollectionName, Row> = {
 
   breweries: serverOnly,
   catalogueSize: serverOnly,
+  readings: serverOnly,
   challengeKey: serverOnly,
   checkInLocks: serverOnly,
   deviceTokens: serverOnly,

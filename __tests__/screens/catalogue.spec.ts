@@ -118,9 +118,9 @@ scenes('import', async ({ bar, open, t, shot }) => {
   await shot(page, 'import-done');
 
   await firstButton(page, t('catalogue.import.done.readings')).click();
-  await page.getByLabel(t('catalogue.readings.of', { name: '山眠 生酛' })).fill('やまねむり きもと');
-  await page.keyboard.press('Enter');
-  await expect(page.getByLabel(t('catalogue.readings.of', { name: '月の舟 三割五分' }))).toBeFocused();
+  await page.getByLabel(t('catalogue.readings.of', { name: '山眠' })).fill('やまねむり');
+  await page.getByRole('textbox').first().press('Enter');
+  await expect(page.getByRole('textbox').nth(1)).toBeFocused();
   await shot(page, 'readings');
 });
 

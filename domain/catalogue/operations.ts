@@ -4,8 +4,9 @@ import { servingMl } from '../menu/offers';
 import { returns, type OperationTable } from '../operation';
 import { choice, flag, id, list, shape, text, whole } from '../schema';
 import { breweryEdit, sakeEdit } from './edits';
-import { reading } from './fields';
+import { reading, TEXT_LIMITS } from './fields';
 import type { ImportPreview, ImportProgress } from './import/types';
+import type { WordQuestion } from './readings/questions';
 import { COLUMN_FIELDS, SHEET_LIMITS } from './sheet/types';
 
 export type CatalogueRefusal =
@@ -13,6 +14,7 @@ export type CatalogueRefusal =
   | 'brewery_missing'
   | 'brewery_in_use'
   | 'too_many_sizes'
+  | 'too_many_readings'
   | 'merge_unserved'
   | 'merge_in_one_flight'
   | 'photo_not_image'
@@ -36,7 +38,10 @@ export const photoEdit = shape({
   base64: string().max(PHOTO_LIMITS.base64Length).defined().nullable(),
 }).nullable();
 
+/** A screenful. */
 export const MAX_READINGS_AT_ONCE = 10;
+/** A catalogue of 1,289 real sakes asks about 620. */
+export const MAX_WORDS = 10_000;
 export const MAX_IMPORT_STEP = 2000;
 
 const rowNumber = () => whole(1, Number.MAX_SAFE_INTEGER);
@@ -66,9 +71,19 @@ export const catalogueOperations = {
     input: sakeEdit.shape({ photo: photoEdit }),
     result: returns(),
   },
+  wordQuestions: {
+    access: 'staff',
+    endpoint: 'imports',
+    input: shape({}),
+    result: returns<WordQuestion[]>(),
+  },
+  /** An empty reading takes an answer back. */
   saveReadings: {
     access: 'staff',
-    input: shape({ readings: list(shape({ sakeId: id(), reading }), 1, MAX_READINGS_AT_ONCE) }),
+    endpoint: 'imports',
+    input: shape({
+      readings: list(shape({ word: text(1, TEXT_LIMITS.name), reading }), 1, MAX_READINGS_AT_ONCE),
+    }),
     result: returns(),
   },
   mergeSakes: {

@@ -8,6 +8,10 @@ interface Catalogued {
   nameEn: string;
   /** In kana; empty when unknown. */
   reading: string;
+  /** With no reading of its own: its name read word by word, the unknown words left in kanji. */
+  wordReading: string;
+  /** Whichever reading it has, romanised when it is saved so that phones need not do it. */
+  romaji: string;
   /** The catalogue pack that carries this record to phones. */
   packId: string;
   searchKey: SearchKey;
@@ -65,6 +69,8 @@ export interface CatalogueCollections {
   sakes: Sake;
   breweries: Brewery;
   catalogue: CataloguePack;
+  /** How the staff say that words are read. */
+  readings: { words: [word: string, reading: string][] };
   /** How many records have been given a place in a pack. */
   catalogueSize: { records: number };
 }

@@ -1,7 +1,7 @@
 import type { Bilingual } from '../language';
 
 /** The varieties that labels name most often. Staff type one language; this supplies the other. */
-const VARIETIES = Object.entries({
+export const RICES = Object.entries({
   山田錦: 'Yamada Nishiki',
   五百万石: 'Gohyakumangoku',
   美山錦: 'Miyama Nishiki',
@@ -48,7 +48,7 @@ const VARIETIES = Object.entries({
 const compact = (name: string): string => name.toLowerCase().replace(/[ -]/g, '');
 
 const BY_NAME = new Map(
-  VARIETIES.flatMap((variety) => [variety.nameJa, compact(variety.nameEn)].map((name) => [name, variety])),
+  RICES.flatMap((variety) => [variety.nameJa, compact(variety.nameEn)].map((name) => [name, variety])),
 );
 
 /** Each rice of a blend, in both languages. One that is not known stays as it was written. */

@@ -38,6 +38,8 @@ function standIn({ name, brewery, sweetDry, lightRich }: OwnEntry): Sake {
     qrToken: '',
     packId: '',
     searchKey: '',
+    wordReading: '',
+    romaji: '',
     photoId: null,
     mergedInto: null,
     style: 'other',

@@ -1,6 +1,8 @@
 import type { Prefecture } from '../catalogue/places';
 import type { Brewery, Sake } from '../catalogue/records';
 import { matchesStyle, type Style } from '../catalogue/vocabulary';
+import { markOf } from './keys';
+import { FLAVOURS, type FlavourMeaning } from './meanings';
 
 /** Both ends count. */
 export interface PolishingRange {
@@ -13,6 +15,8 @@ export const ANY_POLISHING: PolishingRange = { min: 0, max: 100 };
 /** An empty list or a null lets everything through. */
 export interface SakeFilters {
   onMenu: boolean;
+  /** A sake must have them all. */
+  flavours: FlavourMeaning[];
   styles: Style[];
   prefectures: Prefecture[];
   breweryId: string | null;
@@ -21,6 +25,7 @@ export interface SakeFilters {
 
 export const NO_FILTERS: SakeFilters = {
   onMenu: false,
+  flavours: [],
   styles: [],
   prefectures: [],
   breweryId: null,
@@ -29,10 +34,11 @@ export const NO_FILTERS: SakeFilters = {
 
 export function filterSakes(
   sakes: readonly Sake[],
-  { onMenu, styles, prefectures, breweryId, polishing }: SakeFilters,
+  { onMenu, flavours, styles, prefectures, breweryId, polishing }: SakeFilters,
   bar: { breweries: Readonly<Record<string, Brewery>>; menuSakeIds: ReadonlySet<string> },
 ): Sake[] {
   const places = new Set<Prefecture | null | undefined>(prefectures);
+  const marks = flavours.map(markOf);
   const isInRange = (ratio: number | null) =>
     !polishing || (ratio !== null && ratio >= polishing.min && ratio <= polishing.max);
   return sakes.filter(
@@ -41,6 +47,19 @@ export function filterSakes(
       (!breweryId || sake.breweryId === breweryId) &&
       (places.size === 0 || places.has(bar.breweries[sake.breweryId]?.prefecture)) &&
       (styles.length === 0 || styles.some((style) => matchesStyle(sake.designation, style))) &&
+      marks.every((mark) => sake.searchKey.includes(mark)) &&
       isInRange(sake.polishingRatio),
   );
+}
+
+/** A filter is offered only if the catalogue records what it asks about. */
+export function usableFilters(sakes: readonly Sake[], breweries: readonly Brewery[]) {
+  const marks = FLAVOURS.map(markOf);
+  return {
+    flavours: sakes.some(({ searchKey }) => marks.some((mark) => searchKey.includes(mark))),
+    styles: sakes.some(({ designation }) => designation),
+    prefectures: breweries.some(({ prefecture }) => prefecture),
+    breweryId: breweries.length > 0,
+    polishing: sakes.some(({ polishingRatio }) => polishingRatio !== null),
+  };
 }

@@ -33,7 +33,7 @@ function wordsOf(text: string): string[] {
   return toRomaji(spaced).replaceAll("'", '').split(' ').filter(Boolean);
 }
 
-interface Folded {
+export interface Folded {
   words: string[];
   /** The words run together, since nobody agrees where the spaces in a Japanese name go. */
   phrase: string;

@@ -1,4 +1,5 @@
-import { NAME_EDGE, WORD_EDGE, type SearchKey } from './keys';
+import { markOf, NAME_EDGE, WORD_EDGE, type SearchKey } from './keys';
+import type { Meaning } from './meanings';
 import { isLatin } from './romaji';
 
 // These run once for every sake on every keystroke, so they use no regular expressions, which are slow on Hermes.
@@ -19,6 +20,15 @@ export function exactly(word: string): Matcher {
     const unfinished = key.includes(wholeWord) ? 0 : PENALTY.unfinishedWord;
     if (key.includes(startOfName)) return unfinished;
     return key.includes(startOfWord) ? PENALTY.laterWord + unfinished : PENALTY.insideWord;
+  };
+}
+
+/** A name that only begins with the word comes after: "nara" is a prefecture, and on the way to Naraman. */
+export function meaning(word: string, meanings: Meaning[]): Matcher {
+  const [marks, startOfName] = [meanings.map(markOf), NAME_EDGE + word];
+  return (key) => {
+    if (marks.every((mark) => key.includes(mark))) return PENALTY.laterWord;
+    return key.includes(startOfName) ? PENALTY.insideWord : Infinity;
   };
 }
 

@@ -1,8 +1,8 @@
-import { PLACES } from '../catalogue/places';
 import type { Brewery } from '../catalogue/records';
 import { fold } from './fold';
-import { NAME_EDGE, type SearchKey } from './keys';
-import { exactly, NEAR_MARGIN, nearly, type Matcher } from './match';
+import { markOf, NAME_EDGE, type SearchKey } from './keys';
+import { exactly, meaning, NEAR_MARGIN, nearly, type Matcher } from './match';
+import { FLAVOURS, interpret, OPPOSITES, spellingsOf } from './meanings';
 import { isLatin } from './romaji';
 
 /** A sake or a brewery. */
@@ -30,15 +30,6 @@ const MAX_QUERY_LENGTH = 100;
 const BREWERY_PENALTY = 2;
 /** Among equal fits the shorter name comes first, up to this length. */
 const LENGTHS_RANKED = 40;
-
-/** Keys say 東京, because 東京都 would answer a search for 京都. */
-const PLACE_ALIASES = new Map([
-  ...Object.values(PLACES).flatMap(({ nameJa }) =>
-    [...'都府県'].map((kind) => [nameJa + kind, nameJa] as const),
-  ),
-  ['関西', '近畿'],
-  ['kinki', 'kansai'],
-]);
 
 /** Each word may be found in the record itself or in its brewery. */
 function hitsFor<Item extends Searchable>(items: readonly Item[], breweries: Breweries, matchers: Matcher[]) {
@@ -101,6 +92,15 @@ function closest<Item>(hits: Hit<Item>[]): Hit<Item>[] {
   return hits.filter(({ penalty }) => penalty <= best + NEAR_MARGIN);
 }
 
+/** 甘口 is one slip from 辛口, and the last thing that was meant. */
+function withoutOpposites<Item extends Searchable>(items: readonly Item[], phrase: string): readonly Item[] {
+  const unwanted = FLAVOURS.flatMap((flavour) => {
+    const [inJapanese = ''] = spellingsOf(flavour);
+    return phrase.includes(inJapanese) ? (OPPOSITES[flavour] ?? []) : [];
+  }).map(markOf);
+  return unwanted.reduce((kept, mark) => kept.filter(({ searchKey }) => !searchKey.includes(mark)), items);
+}
+
 /**
  * Finds sakes (given their breweries) or breweries by scanning their stored keys, so there is no index to build.
  * Blank text finds everything, in the order given.
@@ -114,15 +114,24 @@ export function search<Item extends Searchable>(
   const { words: folded, phrase } = fold(typed);
   // Folding leaves nothing of a name such as ☆.
   if (!phrase) return { matches: items.filter(({ nameJa }) => nameJa.includes(typed)), approximate: false };
-  const words = [...new Set(folded)].map((word) => PLACE_ALIASES.get(word) ?? word);
   const breweries = Object.values(breweriesById);
+  const words = [...new Set(folded)];
+  const parts = interpret(words).filter(({ meanings }) => meanings?.length !== 0);
+  const hasMeaning = parts.some(({ meanings }) => meanings);
+  const byMeaningOr = (bySpelling: (word: string) => Matcher) =>
+    parts.map(({ word, meanings }) => (meanings ? meaning(word, meanings) : bySpelling(word)));
 
-  let hits = hitsFor(items, breweries, words.map(exactly));
+  let hits = hasMeaning ? hitsFor(items, breweries, byMeaningOr(exactly)) : [];
+  if (hits.length === 0) hits = hitsFor(items, breweries, words.map(exactly));
   if (hits.length === 0 && words.length === 1) hits = hitsForTwoWords(items, breweries, phrase);
-  if (hits.length > 0) return { matches: bestFirst(hits, phrase), approximate: false };
+  // Words that we know are not misspelt, so nothing near them will do.
+  if (hits.length > 0 || (hasMeaning && parts.every(({ meanings }) => meanings)))
+    return { matches: bestFirst(hits, phrase), approximate: false };
 
-  hits = hitsFor(items, breweries, [nearly(phrase)]);
-  if (hits.length === 0 && words.length > 1) hits = hitsFor(items, breweries, words.map(nearly));
+  const candidates = withoutOpposites(items, phrase);
+  hits = hitsFor(candidates, breweries, [nearly(phrase)]);
+  if (hits.length === 0 && words.length > 1)
+    hits = hitsFor(candidates, breweries, hasMeaning ? byMeaningOr(nearly) : words.map(nearly));
   const matches = bestFirst(closest(hits), phrase);
   // A space in an unusual place is no misspelling.
   return { matches, approximate: matches[0]?.searchKey.includes(phrase) === false };

@@ -5,10 +5,11 @@ import { MAX_IMPORT_STEP, MAX_READINGS_AT_ONCE } from '../../domain/catalogue/op
 import type { Brewery, CataloguePack, Sake } from '../../domain/catalogue/records';
 import { chunksOf, putFirst, unpack } from '../../domain/lists';
 import { clamp } from '../../domain/numbers';
-import type { InputOf, Outcome } from '../../domain/operations';
+import type { InputOf, Outcome, ResultOf } from '../../domain/operations';
 import { sortByName } from '../../domain/search/sorting';
 import { selectMenu } from './menu/offers';
 import type { RootState } from './reducer';
+import { lookups } from './sync/lookups';
 import { askAndRefresh } from './sync/poll';
 import { recordsOf } from './sync/records';
 import type { AppThunk } from './types';
@@ -68,6 +69,15 @@ export const selectSakesWithoutReading = createSelector(
     return putFirst(lacking, ({ id }) => id in offers);
   },
 );
+
+export const { useWordQuestionsQuery } = lookups.injectEndpoints({
+  endpoints: (build) => ({
+    wordQuestions: build.query<ResultOf<'wordQuestions'>, void>({
+      query: () => ({ operation: 'wordQuestions', input: {} }),
+      keepUnusedDataFor: 0,
+    }),
+  }),
+});
 
 type Done = AppThunk<Promise<Outcome<null>>>;
 

@@ -1,5 +1,7 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { without } from '../../domain/lists';
+import { usableFilters } from '../../domain/search/filters';
+import { selectBreweries, selectSakes } from './catalogue';
 
 const KEPT = 10;
 
@@ -34,3 +36,7 @@ export const recentsSlice = createSlice({
 
 export const { searchMade, searchForgotten, sakeViewed, viewedSakesForgotten } = recentsSlice.actions;
 export const { selectRecentSearches, selectViewedSakeIds } = recentsSlice.selectors;
+
+export const selectUsableFilters = createSelector([selectSakes, selectBreweries], (sakes, breweries) =>
+  usableFilters(Object.values(sakes), Object.values(breweries)),
+);

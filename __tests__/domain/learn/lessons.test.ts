@@ -90,6 +90,9 @@ describe('the glossary', () => {
 
   it('searches meanings too, and finds nothing for stray symbols', () => {
     expect(findTerms('champagne', 'en')).toEqual(['sparkling']);
+    expect(findTerms('jumnai', 'en')[0]).toBe('junmai');
+    expect(findTerms('unpasteurized', 'en')[0]).toBe('nama');
+    expect(findTerms('スパークリング', 'ja')[0]).toBe('sparkling');
     expect(findTerms('.*', 'en')).toEqual([]);
   });
 });

@@ -19,7 +19,8 @@ const FOR_GUESTS = names(`
   exportJournal previewJournal importJournal undoJournalImport attendance setComing
   reviewer saveLine checkWording setKanpai reportReview`);
 const FOR_STAFF = names(`
-  saveSake saveReadings mergeSakes saveBrewery deleteBrewery previewImport runImport exportCatalogue
+  wordQuestions saveReadings
+  saveSake mergeSakes saveBrewery deleteBrewery previewImport runImport exportCatalogue
   reviewsToModerate setReviewHidden filteredWords setWordFiltered publishNotice withdrawNotice eventGuests
   saveFlight saveItem setWareOnMenu deleteWare saveCategory deleteCategory setHeadCount
   adjustStock setStockUnit setOnMenu pauseOrdering setPasscode answerCall moveGuest endVisit

@@ -1,5 +1,7 @@
+import { readOut } from '../drafts';
 import { changesIn, sameFieldsOf, type BreweryFields } from '../fields';
 import { lacksReading } from '../names';
+import { EMPTY_LEXICON, type Lexicon } from '../readings/words';
 import type { SheetOutline } from '../sheet/types';
 import { joinsMenu } from './offers';
 import { changesSake, changesSomething } from './plan';
@@ -70,13 +72,21 @@ function previewBreweries({ sakes }: ImportPlan, { breweries }: Catalogue): Prev
   return [...changes.values()];
 }
 
-const onMenu = ({ sakeEdit, after: { sake, brewery, offer } }: PlannedSake): MenuListing => ({
-  sake: { ...sake, id: sakeEdit.sakeId },
+const onMenu = (
+  { sakeEdit, after: { sake, brewery, offer } }: PlannedSake,
+  lexicon: Lexicon,
+): MenuListing => ({
+  sake: { ...sake, ...readOut(sake, lexicon), id: sakeEdit.sakeId },
   brewery: { prefecture: brewery.prefecture },
   offer,
 });
 
-export function previewOf(outline: SheetOutline, plan: ImportPlan, catalogue: Catalogue): ImportPreview {
+export function previewOf(
+  outline: SheetOutline,
+  plan: ImportPlan,
+  catalogue: Catalogue,
+  lexicon = EMPTY_LEXICON,
+): ImportPreview {
   const touched = plan.sakes.filter(changesSake);
   const previews = touched.map((planned) => previewSake(planned, catalogue));
   const breweryIds = new Set(plan.sakes.map(({ breweryEdit }) => breweryEdit.breweryId));
@@ -84,7 +94,9 @@ export function previewOf(outline: SheetOutline, plan: ImportPlan, catalogue: Ca
     ...outline,
     questions: plan.questions,
     archivedIds: plan.sakes.flatMap(({ foundArchived, sakeEdit }) => (foundArchived ? sakeEdit.sakeId : [])),
-    menu: listed(touched.filter(({ after }) => after.offer.onMenu).map(onMenu)),
+    menu: listed(
+      touched.filter(({ after }) => after.offer.onMenu).map((planned) => onMenu(planned, lexicon)),
+    ),
     added: listed(previews.filter(({ before }) => !before)),
     changed: listed([...previewBreweries(plan, catalogue), ...previews.filter(({ before }) => before)]),
     problems: listed(plan.problems),
@@ -94,6 +106,8 @@ export function previewOf(outline: SheetOutline, plan: ImportPlan, catalogue: Ca
     newBreweries: [...breweryIds].filter((id) => !catalogue.breweries.has(id)).length,
     joiningMenu: plan.sakes.filter(joinsMenu).length,
     keptStock: plan.sakes.filter(({ keptStock }) => keptStock).length,
-    withoutReading: plan.sakes.filter(({ after }) => lacksReading(after.sake)).length,
+    withoutReading: plan.sakes.filter(({ after: { sake } }) =>
+      lacksReading({ ...sake, ...readOut(sake, lexicon) }),
+    ).length,
   };
 }

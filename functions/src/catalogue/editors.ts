@@ -1,4 +1,3 @@
-import { NO_OFFER_EDIT } from '../../../domain/catalogue/edits';
 import { foundedRange } from '../../../domain/catalogue/fields';
 import { sakesOfBrewery } from '../../../domain/catalogue/queries';
 import { refuse } from '../../../domain/refusal';
@@ -19,17 +18,6 @@ export const saveSake = atomic('saveSake', async ({ sakeId, fields, offer, photo
   if (oldPhotoId && oldPhotoId !== photoId) tx.delete('photos', oldPhotoId);
 
   await applyEdits(tx, { sakes: [{ sakeId, fields: { ...fields, photoId }, offer }] }, now);
-  return null;
-});
-
-export const saveReadings = atomic('saveReadings', async ({ readings }, { tx, now }) => {
-  await applyEdits(
-    tx,
-    {
-      sakes: readings.map(({ sakeId, reading }) => ({ sakeId, fields: { reading }, offer: NO_OFFER_EDIT })),
-    },
-    now,
-  );
   return null;
 });
 

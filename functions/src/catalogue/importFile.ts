@@ -19,6 +19,7 @@ import type { Database, Reader } from '../database';
 import { readMenu } from '../menu/offers';
 import { applyEdits } from './edits';
 import { readCatalogue } from './readCatalogue';
+import { readLexicon } from './readings/lexicon';
 import { readTables, type SheetFile } from './tables';
 
 /** All writes share one order, so an import commits little at a time and lets guests' orders in between. */
@@ -55,9 +56,9 @@ export async function previewFile(
   choices: ImportChoices,
   now: Instant,
 ): Promise<ImportPreview> {
-  const catalogue = await readCatalogue(db);
+  const [catalogue, lexicon] = await Promise.all([readCatalogue(db), readLexicon(db)]);
   const plan = await readAndPlan(file, choices, catalogue, now);
-  return previewOf(plan.outline, plan, catalogue);
+  return previewOf(plan.outline, plan, catalogue, lexicon);
 }
 
 function* commitsOf(sakes: PlannedSake[]): Generator<PlannedSake[]> {

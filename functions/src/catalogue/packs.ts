@@ -5,6 +5,7 @@ import { CURRENT } from '../../../domain/collections';
 import { byId } from '../../../domain/lists';
 import type { Database, Transaction } from '../database';
 import { startEdition } from '../database/format';
+import { readLexicon } from './readings/lexicon';
 
 /** Fifty records with every text at its limit still fit Firestore's 1 MiB document. */
 export const PACK_SIZE = 50;
@@ -16,8 +17,9 @@ export async function saveToCatalogue(
   tx: Transaction,
   { sakes = [], breweries = [] }: { sakes?: readonly SakeDraft[]; breweries?: readonly BreweryDraft[] },
 ): Promise<void> {
-  const [size, storedSakes, storedBreweries] = await Promise.all([
+  const [size, lexicon, storedSakes, storedBreweries] = await Promise.all([
     tx.get('catalogueSize', CURRENT),
+    readLexicon(tx),
     Promise.all(sakes.map(({ id }) => tx.get('sakes', id))),
     Promise.all(breweries.map(({ id }) => tx.get('breweries', id))),
   ]);
@@ -25,9 +27,11 @@ export async function saveToCatalogue(
   const nextPackId = () => packIdAt(records++);
 
   const savedBreweries = breweries.map((draft, index) =>
-    breweryFrom(draft, storedBreweries[index]?.packId ?? nextPackId()),
+    breweryFrom(draft, storedBreweries[index]?.packId ?? nextPackId(), lexicon),
   );
-  const savedSakes = sakes.map((draft, index) => sakeFrom(draft, storedSakes[index]?.packId ?? nextPackId()));
+  const savedSakes = sakes.map((draft, index) =>
+    sakeFrom(draft, storedSakes[index]?.packId ?? nextPackId(), lexicon),
+  );
 
   savedBreweries.forEach((brewery) => tx.set('breweries', brewery.id, brewery));
   savedSakes.forEach((sake) => tx.set('sakes', sake.id, sake));

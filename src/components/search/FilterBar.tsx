@@ -4,16 +4,18 @@ import { Keyboard } from 'react-native';
 import { namesOf } from '../../../domain/catalogue/names';
 import { STYLES } from '../../../domain/catalogue/vocabulary';
 import { NO_FILTERS, type SakeFilters } from '../../../domain/search/filters';
+import { FLAVOURS, OPPOSITES } from '../../../domain/search/meanings';
 import { useLocale } from '../../i18n';
 import { selectBreweries } from '../../store/catalogue';
 import { useAppSelector } from '../../store/hooks';
+import { selectUsableFilters } from '../../store/search';
 import { Button, ChipChecklist, IconButton, Pill, PillRow, Row, Sheet, Text } from '../common';
 import { BreweryPicker } from './BreweryPicker';
-import { firstAndMore, placeNames, polishingLabel } from './filterLabels';
+import { firstAndMore, flavourLabel, placeNames, polishingLabel } from './filterLabels';
 import { PlacePicker } from './PlacePicker';
 import { PolishingPicker } from './PolishingPicker';
 
-const SHEET_FILTERS = ['styles', 'prefectures', 'breweryId', 'polishing'] as const;
+const SHEET_FILTERS = ['flavours', 'styles', 'prefectures', 'breweryId', 'polishing'] as const;
 type SheetFilter = (typeof SHEET_FILTERS)[number];
 
 interface Props {
@@ -29,10 +31,15 @@ export function FilterBar(props: Props) {
   const { t } = useTranslation();
   const locale = useLocale();
   const breweries = useAppSelector(selectBreweries);
+  const usable = useAppSelector(selectUsableFilters);
   const [open, setOpen] = useState<SheetFilter | null>(null);
   const brewery = filters.breweryId && breweries[filters.breweryId];
   const styleNames = filters.styles.map((style) => t(`common.styles.${style}`));
   const choices: Record<SheetFilter, string> = {
+    flavours: firstAndMore(
+      t,
+      filters.flavours.map((flavour) => flavourLabel(t, flavour)),
+    ),
     styles: firstAndMore(t, styleNames),
     prefectures: firstAndMore(t, placeNames(filters.prefectures, locale)),
     breweryId: brewery ? namesOf(brewery, locale).primary : '',
@@ -56,7 +63,7 @@ export function FilterBar(props: Props) {
           selected={filters.onMenu}
           onPress={() => onChange({ ...filters, onMenu: !filters.onMenu })}
         />
-        {SHEET_FILTERS.map((name) => {
+        {SHEET_FILTERS.filter((name) => usable[name] || choices[name]).map((name) => {
           const [title, choice] = [t(`search.filters.${name}`), choices[name]];
           return (
             <Pill
@@ -104,6 +111,19 @@ function FilterSheet({
         </Row>
       }
     >
+      {name === 'flavours' && (
+        <>
+          <Text color="dim">{t('search.filters.flavourHint')}</Text>
+          <ChipChecklist
+            options={FLAVOURS.map((flavour) => ({ value: flavour, label: flavourLabel(t, flavour) }))}
+            value={filters.flavours}
+            // Choosing dry lets go of sweet.
+            onChange={(chosen) =>
+              change({ flavours: chosen.filter((one) => OPPOSITES[one] !== chosen.at(-1)) })
+            }
+          />
+        </>
+      )}
       {name === 'styles' && (
         <>
           <Text color="dim">{t('search.filters.junmaiHint')}</Text>

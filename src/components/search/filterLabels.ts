@@ -8,10 +8,14 @@ import {
 } from '../../../domain/catalogue/places';
 import { localised, type Locale } from '../../../domain/language';
 import { ANY_POLISHING, type PolishingRange } from '../../../domain/search/filters';
+import type { FlavourMeaning } from '../../../domain/search/meanings';
 
 /** Empty when nothing is chosen. */
 export const firstAndMore = (t: TFunction, [first = '', ...rest]: string[]): string =>
   rest.length > 0 ? t('search.filters.andMore', { first, more: rest.length }) : first;
+
+export const flavourLabel = (t: TFunction, flavour: FlavourMeaning): string =>
+  t(flavour === 'fruity' ? 'search.filters.fruity' : `common.flavour.${flavour}`);
 
 /** A region whose prefectures are all chosen goes by its own name. */
 export const placeNames = (chosen: readonly Prefecture[], locale: Locale): string[] =>

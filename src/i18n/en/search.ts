@@ -29,6 +29,10 @@ export const search = {
   },
   filters: {
     onMenu: 'On menu now',
+    flavours: 'Flavour',
+    fruity: 'Fruity',
+    flavourHint:
+      'As the bar recorded it, or as the label and the way of brewing suggest. Sakes with nothing to go on are left out.',
     styles: 'Style',
     prefectures: 'Region',
     breweryId: 'Brewery',

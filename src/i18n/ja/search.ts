@@ -33,6 +33,9 @@ export const search: Japanese<typeof english> = {
   },
   filters: {
     onMenu: '提供中',
+    flavours: '味わい',
+    fruity: 'フルーティー',
+    flavourHint: 'お店の記録や、成分・造りからの推定で絞り込みます。手がかりのないお酒は含まれません。',
     styles: 'タイプ',
     prefectures: '産地',
     breweryId: '蔵元',

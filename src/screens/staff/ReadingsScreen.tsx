@@ -1,171 +1,159 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type Ref } from 'react';
+import { useRef, useState, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, type TextInput } from 'react-native';
-import { ValidationError } from 'yup';
+import { Platform, type TextInput } from 'react-native';
 import { reading } from '../../../domain/catalogue/fields';
-import { latinName, namesOf } from '../../../domain/catalogue/names';
-import type { Sake } from '../../../domain/catalogue/records';
+import { MAX_READINGS_AT_ONCE } from '../../../domain/catalogue/operations';
+import type { WordQuestion } from '../../../domain/catalogue/readings/questions';
+import { fold } from '../../../domain/search/fold';
+import { SearchBar } from '../../components/catalogue/editor/SearchBar';
+import { WordRow } from '../../components/catalogue/editor/WordRow';
 import {
   Button,
   EmptyState,
-  Field,
   Loadable,
   RefusalNote,
-  Row,
   Screen,
   Stack,
-  Tag,
   Text,
+  TextTabs,
   TopBar,
   useDiscardGuard,
 } from '../../components/common';
 import { useDialogs } from '../../context/dialogs';
-import { useLocale } from '../../i18n';
-import { problemText } from '../../i18n/messages';
-import { saveReadings, selectBreweryOf, selectSakesWithoutReading } from '../../store/catalogue';
-import { useAction, useAppSelector, useFeedLoading } from '../../store/hooks';
-import { selectMenu } from '../../store/menu/offers';
-import { colors, space } from '../../theme';
-import { joinFacts } from '../../utils/format';
+import { saveReadings, useWordQuestionsQuery } from '../../store/catalogue';
+import { useAction, useLookupLoading } from '../../store/hooks';
+
+function matching(questions: WordQuestion[], text: string): WordQuestion[] {
+  const { phrase } = fold(text);
+  return phrase
+    ? questions.filter((question) => fold(question.word + question.reading).phrase.includes(phrase))
+    : questions;
+}
 
 export default function ReadingsScreen() {
   const { t } = useTranslation();
   const { toast } = useDialogs();
-  const loading = useFeedLoading('catalogue', 'menu');
-  const sakes = useAppSelector(selectSakesWithoutReading);
-  const { run, busy, refusal } = useAction(saveReadings);
-
+  const lookup = useWordQuestionsQuery();
+  const { run, refusal } = useAction(saveReadings);
+  const [busy, startSaving] = useTransition();
+  const [tab, setTab] = useState<'open' | 'answered'>('open');
+  const [searched, setSearched] = useState('');
+  const [skipped, setSkipped] = useState<string[]>([]);
   // Rows are recycled as they scroll, so what is typed lives here.
   const [typed, setTyped] = useState<Record<string, string>>({});
-  const drafts = sakes.flatMap(({ id }) => {
-    const text = typed[id]?.trim();
-    return text ? { sakeId: id, reading: text } : [];
-  });
-  const ready = drafts.filter((draft) => reading.isValidSync(draft.reading));
-  const leave = useDiscardGuard(drafts.length > 0);
 
-  const list = useRef<FlashListRef<Sake>>(null);
+  const questions = lookup.currentData ?? [];
+  const open = questions.filter(({ word, answered }) => !answered && !skipped.includes(word));
+  const answered = questions.filter((question) => question.answered);
+  const textOf = (question: WordQuestion) => typed[question.word] ?? question.reading;
+  const isChanged = (question: WordQuestion) => textOf(question) !== question.reading;
+  const shown = tab === 'open' ? open.slice(0, MAX_READINGS_AT_ONCE) : matching(answered, searched);
+  const readings = (tab === 'open' ? shown : answered.filter(isChanged)).map((question) => ({
+    word: question.word,
+    reading: textOf(question).trim(),
+  }));
+  const toSave = tab === 'open' ? readings.filter((answer) => answer.reading) : readings;
+  const count = toSave.length;
+  const leave = useDiscardGuard(questions.some(isChanged));
+
+  const list = useRef<FlashListRef<WordQuestion>>(null);
   const inputs = useRef(new Map<number, TextInput | null>());
 
   function moveTo(index: number) {
     inputs.current.get(index)?.focus();
-    if (index < sakes.length) void list.current?.scrollToIndex({ index, viewPosition: 0.3, animated: true });
+    if (index < shown.length) void list.current?.scrollToIndex({ index, viewPosition: 0.3, animated: true });
   }
 
   async function save() {
-    if ((await run(ready)).ok) toast(t('common.saved'));
+    if (!(await run(toSave)).ok) return;
+    await lookup.refetch();
+    const words = readings.map(({ word }) => word);
+    setTyped((all) => Object.fromEntries(Object.entries(all).filter(([word]) => !words.includes(word))));
+    if (tab === 'answered') return toast(t('common.saved'));
+    setSkipped((earlier) => [
+      ...earlier,
+      ...readings.flatMap((answer) => (answer.reading ? [] : answer.word)),
+    ]);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   return (
     <Screen
       header={<TopBar title={t('catalogue.readings.title')} />}
       footer={
-        sakes.length > 0 && (
+        readings.length > 0 && (
           <>
             <RefusalNote refusal={refusal} />
             <Button
               label={
-                ready.length > 0 ? t('catalogue.readings.save', { count: ready.length }) : t('common.save')
+                count > 0 ? t(`catalogue.readings.${tab}.save`, { count }) : t('catalogue.readings.skip')
               }
-              disabled={ready.length === 0}
+              disabled={readings.some((answer) => !reading.isValidSync(answer.reading))}
               busy={busy}
-              onPress={save}
+              onPress={() => startSaving(save)}
             />
           </>
         )
       }
     >
-      <Loadable {...loading}>
-        {sakes.length === 0 ? (
-          <EmptyState
-            pose="toasting"
-            title={t('catalogue.readings.none')}
-            hint={t('catalogue.readings.noneHint')}
-          >
-            <Button label={t('common.done')} onPress={leave} />
-          </EmptyState>
-        ) : (
-          <FlashList
-            ref={list}
-            data={sakes}
-            keyExtractor={({ id }) => id}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-            ListHeaderComponent={
-              <Stack gap="xs" padding="lg">
-                <Text variant="heading">{t('catalogue.readings.left', { count: sakes.length })}</Text>
-                <Text color="dim">{t('catalogue.readings.why')}</Text>
-              </Stack>
-            }
-            renderItem={({ item: sake, index }) => (
-              <ReadingRow
-                ref={(input) => void inputs.current.set(index, input)}
-                sake={sake}
-                text={typed[sake.id] ?? ''}
-                onChangeText={(text) => setTyped((all) => ({ ...all, [sake.id]: text }))}
-                onNext={() => moveTo(index + 1)}
-              />
-            )}
+      <Loadable {...useLookupLoading(lookup)}>
+        <TextTabs
+          tabs={[
+            { value: 'open', label: t('catalogue.readings.open.tab', { words: open.length }) },
+            { value: 'answered', label: t('catalogue.readings.answered.tab', { words: answered.length }) },
+          ]}
+          value={tab}
+          onChange={setTab}
+        />
+        {tab === 'answered' && (
+          <SearchBar
+            placeholder={t('catalogue.readings.search')}
+            value={searched}
+            onChangeText={setSearched}
           />
         )}
+        <FlashList
+          key={tab}
+          ref={list}
+          data={shown}
+          keyExtractor={({ word }) => word}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={
+            shown.length > 0 ? (
+              <Stack padding="lg">
+                <Text variant="caption" color="dim">
+                  {t(`catalogue.readings.${tab}.hint`)}
+                </Text>
+              </Stack>
+            ) : null
+          }
+          ListEmptyComponent={
+            tab === 'open' ? (
+              <EmptyState
+                pose="toasting"
+                title={t('catalogue.readings.open.none')}
+                hint={t(skipped.length > 0 ? 'catalogue.readings.skipped' : 'catalogue.readings.noneHint')}
+              >
+                <Button label={t('common.done')} onPress={leave} />
+              </EmptyState>
+            ) : (
+              <EmptyState title={t('catalogue.readings.answered.none')} />
+            )
+          }
+          renderItem={({ item: question, index }) => (
+            <WordRow
+              ref={(input) => void inputs.current.set(index, input)}
+              question={question}
+              text={textOf(question)}
+              onChangeText={(text) => setTyped((all) => ({ ...all, [question.word]: text }))}
+              onNext={() => moveTo(index + 1)}
+            />
+          )}
+        />
       </Loadable>
     </Screen>
   );
 }
-
-function problemWith(text: string): string | undefined {
-  try {
-    reading.validateSync(text);
-  } catch (error) {
-    if (error instanceof ValidationError) return error.message;
-  }
-}
-
-interface RowProps {
-  sake: Sake;
-  text: string;
-  onChangeText: (text: string) => void;
-  onNext: () => void;
-  ref: Ref<TextInput>;
-}
-
-function ReadingRow({ sake, text, onChangeText, onNext, ref }: RowProps) {
-  const { t } = useTranslation();
-  const locale = useLocale();
-  const brewery = useAppSelector((state) => selectBreweryOf(state, sake.id));
-  const onMenu = useAppSelector((state) => sake.id in selectMenu(state).offers);
-  return (
-    <Stack gap="xxs" style={styles.row}>
-      <Row gap="sm">
-        <Text variant="strong" fill>
-          {sake.nameJa}
-        </Text>
-        {onMenu && <Tag label={t('catalogue.filters.onMenu')} color="plum" textColor="lavender" />}
-      </Row>
-      <Field
-        ref={ref}
-        label={joinFacts(sake.nameEn, brewery && namesOf(brewery, locale).primary)}
-        aria-label={t('catalogue.readings.of', { name: sake.nameJa })}
-        placeholder={t('catalogue.readings.placeholder')}
-        hint={latinName({ nameJa: '', nameEn: '', reading: text })}
-        error={problemText(t, problemWith(text))}
-        value={text}
-        onChangeText={onChangeText}
-        onSubmitEditing={onNext}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        autoCapitalize="none"
-      />
-    </Stack>
-  );
-}
-
-const styles = StyleSheet.create({
-  row: {
-    marginHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.rule,
-  },
-});
