@@ -86,3 +86,27 @@ test('every size follows an open bottle, until the sake is counted by the servin
     items: [{ stockServings: 8 }, { stockServings: 0 }],
   });
 });
+
+test('cancelling shows what would return to a bottle counted as empty, and staff can keep it sold out', async ({
+  bar,
+  open,
+}) => {
+  const [staff, { sake, item }] = await Promise.all([bar.member('staff'), bar.addSake({ stockMl: 720 })]);
+  await staff.ok('placeWalkInOrder', { ...cartOf([item, 2]), seat: null });
+  await staff.ok('adjustStock', {
+    editId: 'count',
+    sakeId: sake.id,
+    menuItemId: null,
+    delta: -540,
+    expected: 540,
+  });
+
+  const page = await open(staff, '/staff/board');
+  await button(page, 'Cancel order 1').click();
+  await page.getByRole('dialog').getByRole('radio').first().click();
+  await expect(page.getByText('stock 0 ml → 180 ml')).toBeVisible();
+  await page.getByRole('switch', { name: 'Mark Yukiakari Nama as sold out' }).click();
+  await button(page, 'Cancel the order').click();
+  await expect(page.getByText('Order 1 cancelled')).toBeVisible();
+  expect(await servingsLeft(bar, item)).toBe(0);
+});

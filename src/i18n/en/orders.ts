@@ -126,10 +126,11 @@ export const orders = {
   },
   cancelOrder: {
     title: 'Cancel order {{number}}',
-    effect: 'Everything goes back into stock, and the guest sees the reason.',
+    effect: 'The guest sees the reason. Everything goes back on sale, unless you mark it sold out.',
     confirm: 'Cancel the order',
     done: 'Order {{number}} cancelled',
-    soldOut: 'Mark as sold out',
+    returns: 'stock {{from}} → {{to}}',
+    soldOut: 'Mark {{name}} as sold out',
   },
   spoken: {
     who: 'Who is it for?',

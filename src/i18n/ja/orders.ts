@@ -116,10 +116,11 @@ export const orders: Japanese<typeof english> = {
   },
   cancelOrder: {
     title: '注文{{number}}番をキャンセル',
-    effect: '在庫は元に戻ります。理由はお客様にも表示されます。',
+    effect: '「売り切れ」にしたもの以外は在庫に戻ります。理由はお客様にも表示されます。',
     confirm: '注文をキャンセルする',
     done: '注文{{number}}番をキャンセルしました',
-    soldOut: '売り切れにする',
+    returns: '在庫 {{from}} → {{to}}',
+    soldOut: '{{name}}を売り切れにする',
   },
   spoken: {
     who: 'どなたのご注文ですか？',

@@ -1,46 +1,98 @@
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { localised } from '../../../../domain/language';
 import { byId, without } from '../../../../domain/lists';
+import { returnStock, withNoneOf } from '../../../../domain/menu/draws';
+import { offerOn } from '../../../../domain/menu/offers';
+import { wareOn, type Shelves } from '../../../../domain/menu/portions';
+import { countsOf, unitOf } from '../../../../domain/menu/recount';
 import type { OrderLine } from '../../../../domain/orders/records';
 import { useLocale } from '../../../i18n';
+import { useAppSelector } from '../../../store/hooks';
+import { selectAllOffers, selectMenu } from '../../../store/menu/offers';
+import { formatNumber, joinFacts } from '../../../utils/format';
 import { Row, Stack, Text, Toggle } from '../../common';
 
 /** What these lines draw on: sakes, however they are poured, and items. */
 const suppliesOf = (lines: readonly OrderLine[]) =>
-  lines.flatMap(({ kind, menuItemId, nameSnapshot, pours }) =>
-    kind === 'item'
-      ? { id: menuItemId, ...nameSnapshot }
-      : pours.map((pour) => ({ id: pour.sakeId, ...pour.nameSnapshot })),
+  Object.values(
+    byId(
+      lines.flatMap(({ kind, menuItemId, nameSnapshot, pours }) =>
+        kind === 'item'
+          ? { id: menuItemId, ...nameSnapshot }
+          : pours.map((pour) => ({ id: pour.sakeId, ...pour.nameSnapshot })),
+      ),
+    ),
   );
 
-/** When the reason is that the bar has run out, asks of what, so that it does not go back on sale. */
-export function useRanOut(lines: readonly OrderLine[]) {
+/** Each figure that is kept for a sake or an item. */
+function figuresOf(shelves: Shelves, id: string, t: TFunction): { size?: string; left: string }[] {
+  const [offer, ware] = [offerOn(shelves, id), wareOn(shelves, id)];
+  if (ware?.kind === 'item') return ware.stock === null ? [] : [{ left: String(ware.stock) }];
+  return (offer ? countsOf(offer, unitOf(offer)) : []).map(({ size, left }) =>
+    size
+      ? { size: t('common.ml', { ml: size.servingMl }), left: String(left) }
+      : { left: t('common.ml', { ml: formatNumber(left) }) },
+  );
+}
+
+interface Props {
+  lines: readonly OrderLine[];
+  soldOutIds: string[];
+  onChange: (soldOutIds: string[]) => void;
+}
+
+function ReturningStock({ lines, soldOutIds, onChange }: Props) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const supplies = Object.values(byId(suppliesOf(lines)));
-  const [ids, setIds] = useState(supplies.length === 1 ? supplies.map(({ id }) => id) : []);
-  const applies = (reason: string) => supplies.length > 0 && reason === t('orders.reasons.ranOut');
-  const options = supplies.map((supply) => ({ value: supply.id, label: localised(supply, 'name', locale) }));
-  return {
-    soldOutIds: (reason: string) => (applies(reason) ? ids : []),
-    renderQuestion: (reason: string) =>
-      applies(reason) && (
-        <Stack>
-          <Text variant="label">{t('orders.cancelOrder.soldOut')}</Text>
-          {options.map(({ value, label }) => (
-            <Row key={value} gap="md">
-              <Text variant="lead" fill>
-                {label}
+  const now = { offers: useAppSelector(selectAllOffers), wares: useAppSelector(selectMenu).wares };
+  const after = withNoneOf(returnStock(now, lines), soldOutIds);
+
+  function changesTo(id: string): string[] {
+    const next = figuresOf(after, id, t);
+    return figuresOf(now, id, t).flatMap(({ size, left: from }, index) => {
+      const to = next[index]?.left;
+      return from === to ? [] : joinFacts(size, t('orders.cancelOrder.returns', { from, to }));
+    });
+  }
+
+  return (
+    <Stack gap="xs">
+      {suppliesOf(lines).map(({ id, ...names }) => (
+        <Row key={id} gap="sm">
+          <Stack fill>
+            <Text color="heading">{localised(names, 'name', locale)}</Text>
+            {changesTo(id).map((change) => (
+              <Text key={change} variant="small">
+                {change}
               </Text>
-              <Toggle
-                label={label}
-                value={ids.includes(value)}
-                onChange={(on) => setIds(on ? [...ids, value] : without(ids, value))}
-              />
-            </Row>
-          ))}
-        </Stack>
-      ),
+            ))}
+          </Stack>
+          <Text variant="small" aria-hidden>
+            {t('common.soldOut')}
+          </Text>
+          <Toggle
+            label={t('orders.cancelOrder.soldOut', { name: localised(names, 'name', locale) })}
+            value={soldOutIds.includes(id)}
+            onChange={(on) => onChange(on ? [...soldOutIds, id] : without(soldOutIds, id))}
+          />
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
+/** Shows what these lines would return to stock, and asks what has run out, so that it does not go back on sale. */
+export function useRanOut(lines: readonly OrderLine[]) {
+  const { t } = useTranslation();
+  const [chosen, setChosen] = useState<string[] | null>(null);
+  const ids = suppliesOf(lines).map(({ id }) => id);
+  const soldOutIds = (reason: string) =>
+    chosen ?? (ids.length === 1 && reason === t('orders.reasons.ranOut') ? ids : []);
+  return {
+    soldOutIds,
+    renderQuestion: (reason: string) =>
+      ids.length > 0 && <ReturningStock lines={lines} soldOutIds={soldOutIds(reason)} onChange={setChosen} />,
   };
 }
