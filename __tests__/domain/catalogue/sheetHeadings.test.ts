@@ -74,6 +74,9 @@ describe('a price', () => {
     ['two_prices', '酒名,販売価格,仕入価格,税込価格', '雪灯,900,3000,3300'],
     ['two_prices', '酒名,価格,価格', '雪灯,3300,900'],
     ['no_size', '酒名,価格', '雪灯 720ml,3300'],
+    ['no_size', '酒名,価格', '雪灯（ボトル）,6000'],
+    ['no_size', '酒名,単位,価格', '雪灯,ボトル,6000'],
+    ['no_size', '酒名,容器,価格', '雪灯,1800ml,3300'],
     ['no_size', '酒名,提供量,価格', '雪灯,,900'],
     ['low_price', '酒名,価格,No.', '雪灯,1,200'],
     ['not_number', '酒名,価格', '雪灯,500円 900円'],
@@ -140,7 +143,7 @@ describe('public text', () => {
   const SECRET = 'ねあげ よてい';
 
   test.each(
-    words(`テイスティングノート|テイスティングコメント|味わい|特徴|商品説明|紹介文（100文字以内）|コメント（お客様向け）|Tasting notes
+    words(`テイスティングノート|テイスティングコメント|味わい|特徴|特徴・味わい|商品説明|紹介文（100文字以内）|コメント（お客様向け）|Tasting notes
       |tasting_note|Description|Flavour profile|Notes (Japanese)|notesJa`),
   )('is read under %s', async (heading) => {
     expect(await readCell(heading, '軽やか')).toMatchObject({ listings: [{ notesJa: '軽やか' }], asked: [] });

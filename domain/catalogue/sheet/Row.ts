@@ -13,6 +13,8 @@ type Remarks = Pick<Sheet, 'problems' | 'adjustments'>;
 export class Row {
   readonly number: number;
   readonly columns: Column[];
+  /** What stands in the columns that are left out. */
+  readonly unread: string[];
   private readonly cells: Cell[] = [];
   private readonly remarks: Remarks;
 
@@ -20,6 +22,7 @@ export class Row {
     this.number = number;
     this.remarks = remarks;
     this.columns = columns;
+    this.unread = texts.filter((text, index) => text && columns[index]?.field === null);
     columns.forEach((column, index) => {
       const cell = { column, text: texts[index] ?? '' };
       if (!column.field || !isFilled(cell.text)) return;

@@ -30,7 +30,7 @@ const WHOLE_HEADINGS: Topics = [
   ['brewery', /^(brewer(y|ies)?|kura(moto)?|maker|producer|manufacturer)(name)?$/],
   ['temperatures', /^(おすすめ|お[勧薦]め|推奨|提供|飲用|飲み頃)?の?(温度帯?|飲み方)c?$/],
   ['temperatures', /^(recommended|best)?(serving|serve)?temp(eratures?)?[cf]?$/],
-  ['notes', /^(テイスティング|味わい|味|香味)の?(ノート|コメント|特[徴長]|説明)?$/],
+  ['notes', /^(テイスティング|(特[徴長]|香り)?と?味(わい)?|香味)[のと]?(ノート|コメント|特[徴長]|説明)?$/],
   ['notes', /^(商品|お?酒|メニュー)?の?(説明文?|紹介文?|特[徴長])$/],
   [
     'notes',

@@ -26,12 +26,13 @@ const isPriceWording = madeOf(
   JOINER,
   '販売|提供|メニュー|店内|売り?|円|yen|jpy|sell(?:ing)?|menu',
 );
+const isUnitWording = madeOf(VESSEL, '[1一]?本');
 const STOCK = '在庫|残り?数|杯数|残り|stock|inventory|left|remaining';
 const isStockWording = madeOf(
-  STOCK,
   GLASS,
   JOINER,
-  '現在?|残|数量?|(?:glasse|serving|pour)s|current|opening|count|qty',
+  '現在?|在庫|残り?|数量?',
+  'stock|inventory|left|remaining|(?:glasse|serving|pour)s|current|opening|count|qty',
 );
 
 const SIZE = /^((提供|グラス|[1一]杯)の?(容?量|サイズ)|(serving|pour)(size)?|glasssize)(ml)?$/;
@@ -51,6 +52,16 @@ const has = (words: string, text: string): boolean => new RegExp(words).test(tex
 const figureIn = (cell: string): number => Number(/\d+/.exec(plain(cell).replace(/[, ']/g, ''))?.[0]);
 
 export const namesGlass = (heading: string): boolean => has(GLASS, plain(heading));
+
+/** Whether a sake's name, or a cell beside it that says nothing else, speaks of a bottle or a size other than this. */
+export function namesOtherSize(names: string[], cells: string[], ml: number): boolean {
+  const units = cells.filter((cell) => isUnitWording(squeezed(withoutSizes(cell))));
+  return (
+    units.some((cell) => has(`${VESSEL}|本`, plain(cell))) ||
+    names.some((name) => /(^|[ (])(ボトル|徳利|bottle|carafe)\)?$/.test(plain(name))) ||
+    [...names, ...units].flatMap(sizesIn).some((size) => size !== ml)
+  );
+}
 
 /** The one size that a heading names, if a bar could serve it. */
 export function sizeInHeading(heading: string): number | null {

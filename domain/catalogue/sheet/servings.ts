@@ -7,7 +7,7 @@ import type { Range } from '../fields';
 import { numberReader, sizesIn, type CellReader } from './numbers';
 import { taxOf } from './priceColumns';
 import type { Row } from './Row';
-import { namesGlass } from './servingHeadings';
+import { namesGlass, namesOtherSize } from './servingHeadings';
 import { saysTaxIncluded, withoutTaxWords } from './tax';
 import type { SheetServing } from './types';
 import { plain } from './words';
@@ -65,17 +65,16 @@ const readStock: CellReader<number> = (cell) => {
 function readPrices(row: Row, defaultMl: number) {
   const hasSizes = row.columns.some(({ field }) => field === 'servingMl');
   const rowMl = row.valueOf('servingMl', readSize);
-  const [namedMl = defaultMl] = [...row.cellsOf('nameJa'), ...row.cellsOf('nameEn')].flatMap(({ text }) =>
-    sizesIn(text),
-  );
+  const names = [...row.cellsOf('nameJa'), ...row.cellsOf('nameEn')].map(({ text }) => text);
+  // The price of "雪灯 720ml" may be that bottle's.
+  const chosenMl = (heading: string) =>
+    namesGlass(heading) || !namesOtherSize(names, row.unread, defaultMl) ? defaultMl : undefined;
 
   return row.cellsOf('price').flatMap((cell) => {
     const { heading, servingMl: headingMl } = cell.column;
     const price = row.read(cell, isForeignMoney(heading) ? () => ({ problem: 'not_yen' }) : readPrice);
     if (price === undefined) return [];
-    // The price of "雪灯 720ml" may be that bottle's.
-    const chosenMl = namedMl === defaultMl || namesGlass(heading) ? defaultMl : undefined;
-    const ml = headingMl ?? (hasSizes ? rowMl : chosenMl);
+    const ml = headingMl ?? (hasSizes ? rowMl : chosenMl(heading));
     if (ml === undefined) row.report(cell, 'no_size');
     const includesTax = saysTaxIncluded(cell.text) ?? taxOf(cell.column, row.columns);
     return ml === undefined ? [] : { cell, servingMl: ml, price, includesTax };
