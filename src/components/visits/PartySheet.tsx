@@ -101,12 +101,13 @@ function VisitActions({ party, visit: { id: visitId, holderId, seat }, onClose }
   }
 
   async function endVisit() {
+    const effect =
+      party.orders.length > 0
+        ? t('visits.seats.endWithDebt', { amount: formatYen(grandTotalOf(party.orders)) })
+        : t('visits.seats.endMessage');
     const confirmed = await confirm({
       title: t('visits.seats.endTitle'),
-      message:
-        party.orders.length > 0
-          ? t('visits.seats.endWithDebt', { amount: formatYen(grandTotalOf(party.orders)) })
-          : t('visits.seats.endMessage'),
+      message: `${joinFacts(seat, guestLabel(party, t))}\n\n${effect}`,
       confirmLabel: t('visits.seats.end'),
       destructive: true,
     });

@@ -30,8 +30,8 @@ export function LineSheet({ order, line, onClose }: { order: Order; line: OrderL
   const [change, setChange] = useState<Change>(removable > 0 ? 'takeOff' : 'comp');
   const [wanted, setWanted] = useState(line.compedQty || 1);
   const [min, max] = change === 'comp' ? [0, qty] : [1, Math.max(1, removable)];
-  const { soldOutIds, renderQuestion } = useRanOut([line]);
   const count = clamp(wanted, min, max);
+  const { soldOutIds, renderQuestion } = useRanOut([{ ...line, qty: count }]);
   const { busy, refusal } = change === 'comp' ? comp : cut;
   const outcome = change === 'comp' && count === 0 ? 'charge' : change;
 
