@@ -17,6 +17,8 @@ import { insist, within } from '../database/patience';
 
 /** How long a reply waits for a push service that has stopped answering. */
 const SEND_PATIENCE = 2 * SECOND;
+/** Less than the phone waits, so that staff are never told that a published notice failed. */
+const NOTICE_PATIENCE = 90 * SECOND;
 export const GUESTS_PER_PAGE = 300;
 const MOST_REMEMBERED = 5000;
 
@@ -105,5 +107,10 @@ export function announceNotice(tx: Transaction, { db, pushSender }: Services, no
     const last = guests[GUESTS_PER_PAGE - 1];
     if (last) return tellFrom([last.id]);
   };
-  tx.afterCommit(() => once(word, () => tellFrom()));
+  tx.afterCommit(() =>
+    within(
+      NOTICE_PATIENCE,
+      once(word, () => tellFrom()),
+    ),
+  );
 }
