@@ -79,6 +79,6 @@ export async function stockSampleWares(db: Database) {
     priceJpy: 1600,
     sakeIds: (['daiginjo', 'ginjo', 'junmai'] as const).flatMap(firstOf),
   });
-  await addWares(db, set, pick, ...ITEMS);
+  await addWares(db, ...(set.sakeIds.length === 3 ? [set] : []), pick, ...ITEMS);
   return { set, pick, items: ITEMS };
 }

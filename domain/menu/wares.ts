@@ -3,7 +3,7 @@ import { portionsLeft, yieldOf } from './draws';
 import { flightPour, wareOn, type Shelves } from './portions';
 import { COVER_ID, FLIGHT_PICKS, type Category, type Flight, type Menu, type Ware } from './records';
 
-export const MAX_WARES = 80;
+const MAX_WARES = 80;
 export const MAX_CATEGORIES = 12;
 
 /** The cover charge, if the bar has one. */

@@ -13,7 +13,7 @@ export const MAX_LINES = 20;
 /** The most glasses and dishes that one guest may be waiting for: as many as the largest order. */
 export const MAX_UNSERVED = MAX_QTY * MAX_LINES;
 
-export interface OrderedPour extends Pour {
+interface OrderedPour extends Pour {
   nameSnapshot: Bilingual<'name'>;
   abv: number | null;
 }

@@ -29,7 +29,7 @@ export const menuWares = {
     title: 'Cover charge',
     none: 'None',
     each: '{{price}} a person, tax incl.',
-    notice: '{{name}}: {{each}}, added to your first order.',
+    notice: '{{name}}: {{each}}\nIt’s added to your first order.',
     heads: 'People paying the cover',
     toWaive: 'Set it to 0 to waive it.',
     onBill: '{{charged}} charged. For fewer, take it off its order.',

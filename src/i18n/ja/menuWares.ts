@@ -30,7 +30,7 @@ export const menuWares: Japanese<typeof english> = {
     title: 'お通し・席料',
     none: 'なし',
     each: 'おひとり{{price}}（税込）',
-    notice: '最初のご注文時に、{{name}}として{{each}}をいただきます。',
+    notice: '最初のご注文時に、{{name}}として\n{{each}}をいただきます。',
     heads: 'お通し・席料の人数',
     toWaive: 'いただかない場合は0にします。',
     onBill: '{{charged}}名分は計上済みです。減らすときは注文から取り消します。',
