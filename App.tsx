@@ -1,5 +1,5 @@
 import { StatusBar } from 'react-native';
-import { connect, type FirebaseClient } from './src/api/client';
+import { connect, type Connection } from './src/api/connection';
 import { CrashBoundary } from './src/components/common/CrashBoundary';
 import './src/device/atLaunch';
 import { startCrashReports } from './src/device/crashReports';
@@ -10,15 +10,11 @@ import { startStore } from './src/store/sync/start';
 import type { Adapters } from './src/store/types';
 import type { AppConfig } from './src/types/config';
 
-interface AppAdapters extends Adapters {
-  /** Runs before anything uses Firebase. */
-  prepareFirebase?: (client: FirebaseClient) => void;
-}
+type AppAdapters = Adapters & Pick<Connection, 'prepareFirebase'>;
 
 export function createApp(config: AppConfig, { prepareFirebase, ...adapters }: AppAdapters = {}) {
   startCrashReports(config.sentryDsn);
-  const firebase = connect(config);
-  prepareFirebase?.(firebase);
+  connect({ ...config, prepareFirebase });
   const store = createStore(adapters);
   void startStore(store);
 

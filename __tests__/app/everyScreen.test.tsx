@@ -54,7 +54,7 @@ function textOutsideText(node: Drawn): string[] {
 
 /** Returns the name of the screen that is showing once it has loaded. */
 async function open(name: string, params: object, store = storeFor(name)) {
-  const navigation = renderApp(storeFor(name), { name, params });
+  const navigation = renderApp(store, { name, params });
   await act(() => jest.advanceTimersByTimeAsync(100));
   expect(screen.UNSAFE_queryAllByType(ActivityIndicator)).toHaveLength(0);
   expect([screen.toJSON()!].flat().flatMap(textOutsideText)).toEqual([]);

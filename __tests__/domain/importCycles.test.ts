@@ -50,3 +50,29 @@ test.each([
   expect(Object.keys(graph)).toContain('domain/operations.ts');
   expect(cyclesIn(graph)).toEqual([]);
 });
+
+test('what a visitor reads reaches Firebase only through the part of the start that waits for a sign-in', async () => {
+  const graph = await graphFrom('index.js', ['.web']);
+  const screens = [
+    'Welcome',
+    'Menu',
+    'BottleLink',
+    'SakeDetail',
+    'SeatCard',
+    'Cart',
+    'Learn',
+    'Lesson',
+    'Glossary',
+  ];
+  const reached = new Set([
+    'src/store/sync/start.ts',
+    ...screens.map((name) => `src/screens/${name}Screen.tsx`),
+  ]);
+  for (const file of reached)
+    if (file !== 'src/store/sync/signedIn.ts') graph[file]!.forEach((next) => reached.add(next));
+  expect([...reached].filter((file) => file.startsWith('src/api/')).sort()).toEqual([
+    'src/api/connection.ts',
+    'src/api/deadline.ts',
+    'src/api/operations.ts',
+  ]);
+});

@@ -30,26 +30,8 @@ export function watchIdentity(onChange: (identity: ReportedIdentity | null) => v
   });
 }
 
-/** Fetches the account and its token anew, so that a changed role or a verified address shows. False if it could not. */
-export async function renewIdentity(): Promise<boolean> {
-  const user = client().auth.currentUser;
-  try {
-    await user?.reload();
-    await user?.getIdToken(true);
-    return true;
-  } catch {
-    return false;
-  }
-}
-
 /** Signs this phone out if its session has been revoked, as a change of password on another phone does. */
 export const checkSession = async (): Promise<void> =>
   client()
     .auth.currentUser?.reload()
     .catch(() => undefined);
-
-export async function idToken(): Promise<string | undefined> {
-  const { auth } = client();
-  await auth.authStateReady();
-  return auth.currentUser?.getIdToken();
-}

@@ -9,9 +9,8 @@ import {
   type ResultOf,
 } from '../../domain/operations';
 import type { Instant } from '../../domain/time';
-import { client } from './client';
+import { authTokens, connection } from './connection';
 import { withDeadline } from './deadline';
-import { idToken } from './identity';
 
 /** Never throws, and hangs up when it gives up, so that a dead request takes no share of a slow connection. */
 function attempt<Answer extends Outcome<unknown>>(
@@ -34,8 +33,8 @@ export function sendRequest<Name extends OperationName>(
 ): Promise<Reply<ResultOf<Name>> | Outcome<never>> {
   const endpoint = endpointOf(operation);
   return attempt(PATIENCE[endpoint], async (signal) => {
-    const token = await idToken();
-    const response = await fetch(`${client().functionsUrl}/${endpoint}`, {
+    const token = await authTokens()?.current();
+    const response = await fetch(`${connection().functionsUrl}/${endpoint}`, {
       method: 'POST',
       headers: { 'Content-Type': 'application/json', ...(token && { Authorization: `Bearer ${token}` }) },
       body: JSON.stringify({ data: { protocol: FORMAT, operation, input, sentAt } }),
@@ -50,7 +49,7 @@ export function sendRequest<Name extends OperationName>(
 /** The least that can be asked: no token, no preflight and no read. */
 export async function serverAnswers(patience: number): Promise<boolean> {
   const outcome = await attempt(patience, async (signal) => {
-    const { status } = await fetch(`${client().functionsUrl}/api/pulse`, {
+    const { status } = await fetch(`${connection().functionsUrl}/api/pulse`, {
       method: 'HEAD',
       cache: 'no-store',
       signal,

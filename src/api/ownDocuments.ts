@@ -1,4 +1,4 @@
-import { arrayRemove, arrayUnion, deleteDoc, doc, serverTimestamp, setDoc } from 'firebase/firestore';
+import { arrayRemove, arrayUnion, doc, serverTimestamp, setDoc } from 'firebase/firestore';
 import { CHANGED_AT, type CollectionName } from '../../domain/collections';
 import type { Listing } from '../../domain/journal/records';
 import type { Outcome } from '../../domain/operations';
@@ -26,10 +26,3 @@ export function writeOwnDocument(
 export const fieldsOfListing = ({ list, itemId, listed }: Listing): object => ({
   [list]: listed ? arrayUnion(itemId) : arrayRemove(itemId),
 });
-
-export const deleteOwnDocument = (
-  collection: CollectionName,
-  id: string,
-  deadlineMs: number,
-): Promise<Outcome<null>> =>
-  withDeadline(outcomeOf(deleteDoc(doc(client().firestore, collection, id))), deadlineMs);

@@ -21,6 +21,7 @@ import { useSakeLoading } from '../store/sync/useSakeLoading';
 import type { ScreenProps } from '../types/routes';
 
 const TABS = ['flavour', 'brewery', 'reviews'] as const;
+type Tab = (typeof TABS)[number];
 
 export default function SakeDetailScreen({ navigation, route }: ScreenProps<'SakeDetail'>) {
   const { t } = useTranslation();
@@ -29,6 +30,9 @@ export default function SakeDetailScreen({ navigation, route }: ScreenProps<'Sak
   const isMember = useAppSelector(selectRole) !== null;
   const locale = useLocale();
   const [nameHidden, setNameHidden] = useState(false);
+  // Held here, since the page loads afresh when a visitor signs in to read its reviews.
+  const [tab, setTab] = useState<Tab>('flavour');
+  if (!sake && nameHidden) setNameHidden(false);
   const title = sake && nameHidden ? namesOf(sake, locale).primary : t('catalogue.detail.title');
   return (
     <Screen
@@ -42,6 +46,8 @@ export default function SakeDetailScreen({ navigation, route }: ScreenProps<'Sak
             key={sake.id}
             onScrolled={setNameHidden}
             sake={sake}
+            tab={tab}
+            onTab={setTab}
             onOpen={(sakeId) => navigation.push('SakeDetail', { sakeId })}
           />
         ) : (
@@ -60,15 +66,16 @@ export default function SakeDetailScreen({ navigation, route }: ScreenProps<'Sak
 
 interface PageProps {
   sake: Sake;
+  tab: Tab;
+  onTab: (tab: Tab) => void;
   onScrolled: (pastName: boolean) => void;
   onOpen: (sakeId: string) => void;
 }
 
-function SakePage({ sake, onScrolled, onOpen }: PageProps) {
+function SakePage({ sake, tab, onTab, onScrolled, onOpen }: PageProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isMember = useAppSelector(selectRole) !== null;
-  const [tab, setTab] = useState<(typeof TABS)[number]>('flavour');
 
   useEffect(() => {
     dispatch(sakeViewed(sake.id));
@@ -79,7 +86,7 @@ function SakePage({ sake, onScrolled, onOpen }: PageProps) {
       top={<Overview sake={sake} />}
       tabs={TABS.map((value) => ({ value, label: t(`catalogue.detail.tabs.${value}`) }))}
       value={tab}
-      onChange={setTab}
+      onChange={onTab}
       onScrolled={onScrolled}
     >
       {tab === 'flavour' && <FlavourPanel sake={sake} />}

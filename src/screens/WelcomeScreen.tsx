@@ -22,7 +22,7 @@ function Masthead() {
   const { name } = useAppSelector(selectSettings);
   const isTab = useNavigationState(({ type }) => type === 'tab');
   return (
-    <Row gap="sm" padding="sm" style={isTab && styles.masthead}>
+    <Row gap="sm" style={[styles.masthead, { paddingLeft: isTab ? space.xxl : space.xs }]}>
       {isTab ? (
         <Logo size={32} />
       ) : (
@@ -152,7 +152,7 @@ function DriftingCircles() {
 }
 
 const styles = StyleSheet.create({
-  masthead: { paddingLeft: space.xxl },
+  masthead: { paddingVertical: space.sm, paddingRight: space.sm },
   actions: { paddingHorizontal: space.xxl, paddingTop: space.xl },
   carousel: { flexGrow: 1 },
   pager: { flexGrow: 0, flexShrink: 0 },

@@ -45,8 +45,9 @@ test('a guest signs up with a passkey, and later signs in without typing anythin
 });
 
 test('an under-age passkey sign-up leaves nothing on the server or the device', async ({ bar, open }) => {
-  bar.setClock(japanInstant('2026-01-08'));
   const { page, device, create } = await reachPasskeyStep(open, '2006-01-09');
+  await expect(create).toBeVisible();
+  bar.setClock(japanInstant('2026-01-08'));
   await create.click();
   await expect(page.getByText('This app is for ages 20 and over')).toBeVisible();
   expect(await device.passkeys()).toEqual([]);

@@ -147,6 +147,7 @@ test('a bottle’s page survives signing up, and outside a visit logs nothing', 
   await button(page, 'Use e-mail instead').click();
   await fillCredentials(page, newAddress());
   await button(page, 'Create my account').click();
+  await expect(page.getByRole('tab', { name: 'Reviews', selected: true })).toBeVisible();
   await expect(heading(page, sake.nameEn)).toBeVisible();
 
   await page.goto('/s/0000000000000000');

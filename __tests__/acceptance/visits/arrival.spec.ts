@@ -18,6 +18,7 @@ import {
 } from '../steps/account';
 import { FAKE_CAMERA, holdUp } from '../steps/camera';
 import { guestAt } from '../steps/orders';
+import { setVisibility } from '../steps/phone';
 
 test.use(FAKE_CAMERA);
 
@@ -128,11 +129,14 @@ test('a member’s order goes through sign-in, passcode and seat, and back to th
   await guest.button('Order now').click();
   await expect(field(page, 'Display name')).toBeVisible();
 
-  // A phone's camera opens the passcode's QR as a new page.
-  await page.goto(passcodeLink('', '482913'));
-  await signInFromWelcome(page, member.email);
-  await button(page, 'Check in').click();
-  await guest.takeSeat('Counter 1');
+  // A phone's camera opens the passcode's QR in a new tab.
+  const second = guestAt(await page.context().newPage());
+  await second.page.goto(passcodeLink('', '482913'));
+  await signInFromWelcome(second.page, member.email);
+  await button(second.page, 'Check in').click();
+  await second.takeSeat('Counter 1');
+  await expect(second.button('Place order')).toContainText('¥1,760');
+  await setVisibility(page, 'visible');
   await expect(guest.button('Place order')).toContainText('¥1,760');
 
   await signOut(page);

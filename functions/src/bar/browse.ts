@@ -21,7 +21,7 @@ interface Packs<Pack> {
   byId: Record<string, Pack>;
 }
 
-interface Shelves {
+interface PublicRecords {
   editionId: string | undefined;
   settings: BarSettings;
   catalogue: Packs<CataloguePack>;
@@ -45,7 +45,7 @@ async function caughtUp<Name extends CollectionName>(
   };
 }
 
-const SHELVES: Digest<Shelves> = {
+const PUBLIC_RECORDS: Digest<PublicRecords> = {
   lifetime: 30 * SECOND,
   async read(db, earlier) {
     const editionId = (await db.get('edition', CURRENT))?.id;
@@ -71,15 +71,15 @@ const MENU: Digest<Menu> = {
 };
 
 /** Some sakes with their breweries and averages, packed as a phone holds the whole catalogue. */
-function excerpt(shelves: Shelves, keys: string[]): { pack: CataloguePack; scores: ScorePack } {
-  const find = (key: string | null) => shelves.sakes.get(key ?? '') ?? [];
+function excerpt(records: PublicRecords, keys: string[]): { pack: CataloguePack; scores: ScorePack } {
+  const find = (key: string | null) => records.sakes.get(key ?? '') ?? [];
   const sakes = keys.flatMap(find).flatMap((sake) => [sake].concat(find(sake.mergedInto)));
   const breweryIds = new Set(sakes.map(({ breweryId }) => breweryId));
-  const breweries = Object.values(shelves.catalogue.byId)
+  const breweries = Object.values(records.catalogue.byId)
     .flatMap((pack) => Object.values(pack.breweries))
     .filter(({ id }) => breweryIds.has(id));
   const scores = sakes.flatMap(({ id, packId }) => {
-    const score = shelves.scores.byId[packId]?.sakes[id];
+    const score = records.scores.byId[packId]?.sakes[id];
     return score ? [[id, score] as const] : [];
   });
   return {
@@ -89,12 +89,12 @@ function excerpt(shelves: Shelves, keys: string[]): { pack: CataloguePack; score
 }
 
 export const browseMenu = procedure('browseMenu', async ({ heldTag }, { db, now }) => {
-  const [shelves, menu] = await Promise.all([db.recall(SHELVES, now), db.recall(MENU, now)]);
-  const { pack, scores } = excerpt(shelves, Object.keys(menu.offers));
+  const [records, menu] = await Promise.all([db.recall(PUBLIC_RECORDS, now), db.recall(MENU, now)]);
+  const { pack, scores } = excerpt(records, Object.keys(menu.offers));
   const tag = createHash('sha256').update(JSON.stringify(pack)).digest('hex');
-  return { settings: shelves.settings, menu, scores, tag, pack: tag === heldTag ? null : pack };
+  return { settings: records.settings, menu, scores, tag, pack: tag === heldTag ? null : pack };
 });
 
 export const browseSake = procedure('browseSake', async ({ key }, { db, now }) =>
-  excerpt(await db.recall(SHELVES, now), [key]),
+  excerpt(await db.recall(PUBLIC_RECORDS, now), [key]),
 );

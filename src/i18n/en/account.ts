@@ -71,7 +71,7 @@ export const account = {
       hint: 'It takes a few seconds, and needs no e-mail address.',
       action: 'Create a passkey',
       instead: 'Use a passkey instead',
-      next: 'With a passkey, your face, fingerprint or screen lock signs you in. No password, no e-mail.',
+      next: 'A passkey signs you in with your face, fingerprint or screen lock. There’s no password to remember.',
     },
     email: {
       title: 'Finally, your e-mail\nand a password',

@@ -89,7 +89,7 @@ export const visits = {
     qr: {
       show: 'Show as QR',
       title: 'Tonight’s passcode',
-      hint: 'A guest’s camera opens check-in with the code filled in.',
+      hint: 'Guests scan it with their camera, and the code is filled in for them.',
     },
   },
   cards: {

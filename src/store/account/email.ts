@@ -9,7 +9,7 @@ import {
   mailVerification,
   setMailLanguage,
 } from '../../api/auth';
-import { renewIdentity } from '../../api/identity';
+import { renewIdentity } from '../../api/client';
 import type { RootState } from '../reducer';
 import { selectOnline } from '../sync/device';
 import type { AppThunk } from '../types';

@@ -1,7 +1,7 @@
 import type { ResultOf } from '../../../domain/operations';
 import type { Refusal } from '../../../domain/refusal';
 import { endSession } from '../../api/auth';
-import { renewIdentity } from '../../api/identity';
+import { renewIdentity } from '../../api/client';
 import { sendRequest } from '../../api/operations';
 import { lookups } from '../sync/lookups';
 

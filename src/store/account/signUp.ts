@@ -15,11 +15,10 @@ type Attempt = AppThunk<Promise<Outcome<null>>>;
 export const checkBirthDate =
   (birthDate: PlainDate): Attempt =>
   async (dispatch, getState) => {
-    const verdict = () => ageRefusalOf(birthDate, serverNow(getState()));
-    if (!verdict()) return { ok: true, result: null };
     const timed = await dispatch(askServer('ping', {}));
-    const code = verdict();
-    return timed.ok && code ? { ok: false, refusal: { code } } : timed;
+    const code = ageRefusalOf(birthDate, serverNow(getState()));
+    if (!code) return { ok: true, result: null };
+    return timed.ok ? { ok: false, refusal: { code } } : timed;
   };
 
 /** For someone who is signed in. The renewed token carries the role that opens the rest of the app. */

@@ -1,5 +1,5 @@
 import type { InputOf, OperationName, Outcome, ResultOf } from '../../../domain/operations';
-import { renewIdentity } from '../../api/identity';
+import { authTokens } from '../../api/connection';
 import { sendRequest } from '../../api/operations';
 import type { AppThunk } from '../types';
 import { buildRefused, clockMeasured, selectClockOffset, selectOnline, serverHeard } from './device';
@@ -22,7 +22,7 @@ export const askServer =
         return dispatch(askServer(name, input));
     }
     // Another phone may have deleted the account or changed its password; renewing then signs this one out.
-    if (!reply.ok && ['no_profile', 'signed_out'].includes(reply.refusal.code)) void renewIdentity();
+    if (!reply.ok && ['no_profile', 'signed_out'].includes(reply.refusal.code)) void authTokens()?.renew();
     if (!reply.ok && reply.refusal.code === 'update_required') dispatch(buildRefused());
     return reply;
   };

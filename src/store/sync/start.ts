@@ -1,35 +1,22 @@
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { AppState } from 'react-native';
-import {
-  checkSession,
-  renewIdentity,
-  watchIdentity,
-  type Identity,
-  type ReportedIdentity,
-} from '../../api/identity';
+import { firebaseStarted } from '../../api/connection';
+import type { Identity, ReportedIdentity } from '../../api/identity';
 import { reportCrash } from '../../device/crashReports';
 import { watchNetwork } from '../../device/network';
 import { i18n } from '../../i18n';
-import { forgetDeletedAccounts } from '../account/leave';
-import { selectLocale, selectProfile } from '../account/profile';
-import {
-  accountChanged,
-  identityRenewed,
-  selectIdentity,
-  selectRestored,
-  selectRole,
-} from '../account/session';
+import { forgetDeletedAccounts } from '../account/forget';
+import { selectLocale } from '../account/profile';
+import { accountChanged, identityRenewed, selectIdentity, selectRestored } from '../account/session';
 import { adoptVisitor } from '../account/visitor';
-import { keepNotifying } from '../notices/notifications';
 import { followPushToken } from '../notices/push';
 import type { StoreAccess } from '../types';
 import { AccountStorage } from './AccountStorage';
 import { keepBrowsing } from './browse';
 import { networkChanged, preferencesChanged, selectOnline } from './device';
-import { readEntry, SHARED_SCOPE, writeEntry } from './entries';
-import { keepFeedsLive } from './live';
+import { keysUnder, readEntry, SHARED_SCOPE, writeEntry } from './entries';
 import { keepTakingPulse } from './pulse';
-import { keepSendingEdits } from './sendEdits';
+import { keepMemberCurrent, watchSession } from './signedIn';
 import { upgradeStorage } from './upgradeStorage';
 import { watch } from './watch';
 
@@ -101,29 +88,24 @@ async function followAccount(store: StoreAccess): Promise<void> {
     }
     const { userId, role } = identity;
     await store.dispatch(adoptVisitor());
-    running = {
-      role,
-      stops: [keepFeedsLive(store, userId, role), keepSendingEdits(store, userId), keepNotifying(store)],
-    };
+    running = { role, stops: keepMemberCurrent(store, userId, role) };
   }
 
-  // Firebase Auth asks its server before it names the user. The last known identity opens Home without that wait.
-  const lastKnown = await readEntry(IDENTITY_KEY);
-  if (lastKnown) await switchTo(lastKnown as Identity);
+  let turn = Promise.resolve();
+  const inTurn = (step: () => Promise<void>) => void (turn = turn.then(step, step));
+  const report = (reported: ReportedIdentity | null) => inTurn(() => confirm(reported));
 
-  let confirming = Promise.resolve();
-  watchIdentity((reported) => {
-    const next = () => confirm(reported);
-    confirming = confirming.then(next, next);
-  });
-  // A promotion, demotion or deletion reaches the profile at once, and the token only when it is renewed.
-  const renewIfStale = () => {
-    const state = store.getState();
-    const stale = state.feeds.profile.loaded && selectProfile(state)?.role !== selectRole(state);
-    if (running && stale) void renewIdentity();
-  };
-  watch(store, ({ feeds }) => feeds.profile, renewIfStale);
-  AppState.addEventListener('change', (state) => {
-    if (state === 'active' && running) void checkSession();
-  });
+  const [lastKnown, hasSession] = await Promise.all([readEntry(IDENTITY_KEY), sessionIsStored()]);
+  // Firebase Auth asks its server before it names the user. The last known identity opens Home without that wait.
+  if (lastKnown) inTurn(() => switchTo(lastKnown as Identity));
+  if (lastKnown || hasSession) return watchSession(store, report);
+  report(null);
+  void Promise.race([firebaseStarted, signInInAnotherTab()]).then(() => watchSession(store, report));
 }
+
+const sessionIsStored = async (): Promise<boolean> => (await keysUnder('firebase:authUser')).length > 0;
+
+const signInInAnotherTab = () =>
+  new Promise<void>((resolve) =>
+    AppState.addEventListener('change', () => void sessionIsStored().then((stored) => stored && resolve())),
+  );
