@@ -62,6 +62,16 @@ test('an order stops chiming once a colleague has poured it', () => {
   expect(chimesInAMinute()).toBe(0);
 });
 
+test('working one ticket hushes the others that are waiting, but not the next to come', async () => {
+  const { arrive } = openAt('OrderBoard');
+  const waiting = [order, placedOrder({ number: 2 })];
+  arrive({ board: byId(waiting) });
+  await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Ready' })[0]!));
+  expect(chimesInAMinute()).toBe(0);
+  arrive({ board: byId([...waiting, placedOrder({ number: 3 })]) });
+  expect(chimesInAMinute()).toBe(5);
+});
+
 test('an order that staff took down themselves is no news', () => {
   openAt('Stock').arrive({ board: byId([{ ...order, spoken: true }]) });
   expect(chime).not.toHaveBeenCalled();

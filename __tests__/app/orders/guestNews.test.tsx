@@ -4,6 +4,8 @@ import type { User } from '../../../domain/account/records';
 import { DEFAULT_SETTINGS } from '../../../domain/bar/records';
 import { byId } from '../../../domain/lists';
 import { cancelled } from '../../../domain/orders/transitions';
+import type { Adjustment } from '../../../domain/till/records';
+import { withLineCut } from '../../../domain/till/reductions';
 import { japanInstant, MINUTE } from '../../../domain/time';
 import CartScreen from '../../../src/screens/CartScreen';
 import HomeScreen from '../../../src/screens/HomeScreen';
@@ -39,6 +41,15 @@ test('an order that the bar cancels stays on Home with its reason, until it is d
   expect(screen.getByText('Reason: We’ve run out')).toBeOnTheScreen();
   fireEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
   expect(screen.queryByText(/was cancelled/)).toBeNull();
+});
+
+test('a line that the bar takes off is told on Home too, with its reason', () => {
+  const order = placedOrder({ qty: 4 });
+  const cut = withLineCut(order, { lineId: order.lines[0]!.id, qty: 1 }, { reason: 'Corked' } as Adjustment);
+  const store = renderScreen(HomeScreen, { store: barClosingAt23() });
+  act(() => deliver(store, { orders: byId([cut.order]) }));
+  for (const words of ['Part of order 1 was cancelled', 'Kawakaze × 3', 'Reason: Corked'])
+    expect(screen.getByText(words)).toBeOnTheScreen();
 });
 
 test('a seated guest is told of last orders a quarter of an hour ahead, once', async () => {

@@ -43,6 +43,7 @@ export function PartySheet({ party, onSettle, onClose }: Props & { onSettle: () 
   );
   return (
     <Sheet title={joinFacts(party.seat, guestLabel(party, t))} onClose={onClose} footer={settle}>
+      {party.guestName !== null && <GuestRecord holderId={party.holderId} />}
       <Row wrap gap="sm">
         {again && <Button kind="secondary" {...again} style={styles.grow} />}
         <Button kind="secondary" {...another} style={styles.grow} />
@@ -55,7 +56,6 @@ export function PartySheet({ party, onSettle, onClose }: Props & { onSettle: () 
       </Stack>
       <HeadCount party={party} />
       {party.visit && <VisitActions party={party} visit={party.visit} onClose={onClose} />}
-      {party.guestName !== null && <GuestRecord holderId={party.holderId} />}
       {removal && <ReasonSheet {...removal} onClose={() => setRemoval(undefined)} />}
     </Sheet>
   );

@@ -31,6 +31,7 @@ export function ServedCard({ party, onOpen, onSettle }: Props) {
     <Card
       role="article"
       aria-label={joinFacts(party.seat, guestLabel(party, t))}
+      color={party.visit ? 'card' : 'banner'}
       padding="sm"
       gap="xs"
       style={styles.rounded}
@@ -38,7 +39,7 @@ export function ServedCard({ party, onOpen, onSettle }: Props) {
       <Tappable onPress={onOpen} style={styles.contents}>
         <Row wrap justify="space-between">
           <Text variant="label" color="lavender">
-            {placeLabel(party, t)}
+            {joinFacts(placeLabel(party, t), !party.visit && t('orders.spoken.gone'))}
           </Text>
           <Text variant="strong">{formatYen(dueJpy)}</Text>
         </Row>
