@@ -165,8 +165,12 @@ describe('the functions package, installed outside the checkout', () => {
         const url = route.request().url().replace(SETTINGS.SITE_URL, `${server.url}/site`);
         await route.fulfill({ response: await route.fetch({ url }) });
       });
+      await page.route(`${SETTINGS.FUNCTIONS_URL}/**`, async (route) => {
+        const url = route.request().url().replace(SETTINGS.FUNCTIONS_URL, server.url);
+        await route.fulfill({ response: await route.fetch({ url }) });
+      });
       await page.goto('/s/0123456789abcdef');
-      await page.getByRole('button', { name: 'Sign up with e-mail' }).click();
+      await page.getByRole('button', { name: 'Open menu' }).click();
       await page.evaluate('document.fonts.ready');
       await page.unrouteAll({ behavior: 'wait' });
       expect(complaints).toEqual([]);

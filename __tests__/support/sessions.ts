@@ -11,13 +11,16 @@ const post = async (path: string, body: object, headers = {}) =>
     })
   ).json();
 
-/** The member's session as it would be had they signed in an hour ago. */
-export async function signedInEarlier(bar: Bar, member: Member): Promise<Member> {
-  await post(
+/** From now on, the user's renewed tokens say that they signed in an hour ago. */
+export const backdateSignIn = (localId: string) =>
+  post(
     `identitytoolkit.googleapis.com/v1/projects/${PROJECT_ID}/accounts:update`,
-    { localId: member.userId, lastLoginAt: String(Date.now() - HOUR), validSince: '1' },
+    { localId, lastLoginAt: String(Date.now() - HOUR), validSince: '1' },
     { authorization: 'Bearer owner' },
   );
+
+export async function signedInEarlier(bar: Bar, member: Member): Promise<Member> {
+  await backdateSignIn(member.userId);
   const renewed = await post(`securetoken.googleapis.com/v1/token?key=${API_KEY}`, {
     grant_type: 'refresh_token',
     refresh_token: member.refreshToken,

@@ -1,7 +1,7 @@
-import { Platform } from 'react-native';
 import { Passkey, type PasskeyError } from 'react-native-passkey';
 import type { Assertion, Attestation, CreationOptions, RequestOptions } from '../../domain/account/passkeys';
 import { outcomeOfPrompt, toAssertion, toAttestation, type Ending, type Prompted } from './passkeyPrompt';
+import { devicePlatform } from './platform';
 
 const ENDINGS: Record<string, Ending> = {
   UserCancelled: 'dismissed',
@@ -18,9 +18,7 @@ export const supportsPasskeys = (): boolean => Passkey.isSupported();
 
 export const createPasskey = (options: CreationOptions): Prompted<Attestation> =>
   outcomeOfPrompt(
-    Passkey.create(options).then((made) =>
-      toAttestation(options, made, Platform.OS === 'ios' ? 'ios' : 'android'),
-    ),
+    Passkey.create(options).then((made) => toAttestation(options, made, devicePlatform)),
     endingOf,
   );
 

@@ -40,6 +40,7 @@ export default function MenuScreen({ navigation }: TabProps<'Menu'>) {
   const visit = useActiveVisit();
   const { stop, lastOrdersAt } = useOrderingHours();
   const hasCart = useAppSelector(selectCartSize) > 0;
+  const loading = useMenuLoading();
   const [addingId, setAddingId] = useState<string | null>(null);
 
   const scanButton = (
@@ -57,8 +58,12 @@ export default function MenuScreen({ navigation }: TabProps<'Menu'>) {
     </>
   );
   return (
-    <Screen header={<TabTitle title={t('menu.list.title')} right={scanButton} />} footer={footer}>
-      <Loadable {...useMenuLoading()}>
+    <Screen
+      scroll={loading.status !== 'ready'}
+      header={<TabTitle title={t('menu.list.title')} right={scanButton} />}
+      footer={footer}
+    >
+      <Loadable {...loading}>
         <MenuSections onAdd={setAddingId}>
           <MenuList onAdd={setAddingId} onBrowse={() => navigation.navigate('Search')} />
         </MenuSections>

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { TABLET } from '../../../dev/harness/browser';
+import { FORMAT } from '../../../domain/format';
 import { LEAVING_CLAIMS } from '../../../functions/src/account/claims';
 import { spendEvening } from '../../support/evening';
 import { expect, test } from '../../support/fixtures';
@@ -74,7 +75,10 @@ test('the public deletion address leads a visitor through sign-in to the page', 
 test('a deletion whose reply is lost still signs out and clears the phone', async ({ bar, open }) => {
   const guest = await bar.member();
   const page = await open(guest, '/delete-account');
-  await page.evaluate((id) => localStorage.setItem(`mokkiri/v1/account/${id}/recents`, '{}'), guest.userId);
+  await page.evaluate(
+    (key) => localStorage.setItem(key, '{}'),
+    `mokkiri/v${FORMAT}/account/${guest.userId}/recents`,
+  );
   await loseOnce(page, 'deleteAccount', 'reply');
   await confirmDeletion(page);
   await expectFarewell(page);

@@ -3,6 +3,7 @@ import { usersInRole } from '../../../domain/account/queries';
 import { japanInstant } from '../../../domain/time';
 import { expect, test, type Open } from '../../support/fixtures';
 import { button } from '../../support/locators';
+import { backdateSignIn } from '../../support/sessions';
 import {
   addAuthenticator,
   answerQuestions,
@@ -75,7 +76,10 @@ test('a closed prompt is no error, and a lost reply makes no second account', as
   expect(await bar.db.list(usersInRole({ role: 'guest' }))).toHaveLength(1);
 });
 
-test('the only passkey can be deleted once an e-mail address has been added', async ({ open }) => {
+test('the only passkey can be deleted once an e-mail address has been added, which takes that passkey', async ({
+  bar,
+  open,
+}) => {
   const page = await signUpWithPasskey(open);
   await page.goto('/settings/sign-in');
   const bin = page.getByRole('button', { name: 'Delete passkey' });
@@ -84,9 +88,11 @@ test('the only passkey can be deleted once an e-mail address has been added', as
   await button(page, 'OK').click();
 
   const email = newAddress();
+  await backdateSignIn((await bar.db.list(usersInRole({ role: 'guest' })))[0]!.id);
   await page.getByRole('button', { name: 'Add e-mail sign-in' }).click();
   await fillCredentials(page, email);
   await button(page, 'Add').click();
+  await button(page, 'Confirm with a passkey').click();
   await expect(button(page, 'Change password')).toBeVisible();
   await bin.click();
   await button(page, 'Delete').click();

@@ -20,7 +20,11 @@ function VisitorBanner() {
           <Text variant="strong" numberOfLines={1}>
             {name || t('common.appName')}
           </Text>
-          {seat && <Tag label={seat} color="paper" />}
+          {seat && (
+            <Stack style={styles.seat}>
+              <Tag label={seat} color="paper" />
+            </Stack>
+          )}
         </Row>
         <LanguageSwitch />
       </Row>
@@ -45,5 +49,6 @@ export const underBarName = <Props extends object>(Page: ComponentType<Props>) =
 
 const styles = StyleSheet.create({
   banner: { paddingLeft: space.xl, backgroundColor: colors.selected },
+  seat: { maxWidth: '45%' },
   warning: { marginTop: -space.sm, paddingRight: space.xl, paddingBottom: space.sm, pointerEvents: 'none' },
 });
