@@ -7,7 +7,7 @@ import { TERM_GROUPS, TERM_IDS, termOfRice, TERMS } from '../../../domain/learn/
 import { findTerms } from '../../../domain/learn/glossary/findTerms';
 import { examplesAmong, LESSONS, nextLesson } from '../../../domain/learn/lessons';
 import { kinds } from '../../../domain/learn/lessons/kinds';
-import { TILE_ROWS } from '../../../src/components/taste/prefectureTiles';
+import { TILE_ROWS, tileLabel } from '../../../src/components/taste/prefectureTiles';
 import { sakeWith } from '../../support/taste';
 
 function wordsIn(content: unknown): Words[] {
@@ -25,8 +25,8 @@ it('has every lesson and term in both languages', () => {
 });
 
 describe('the lessons', () => {
-  it('are ten, each with an address of its own', () => {
-    expect(new Set(LESSONS.map(({ id }) => id)).size).toBe(10);
+  it('are eleven, each with an address of its own', () => {
+    expect(new Set(LESSONS.map(({ id }) => id)).size).toBe(11);
   });
 
   it.each(LESSONS)('$id has a figure, answerable questions and two minutes of reading', (lesson) => {
@@ -100,4 +100,8 @@ describe('the glossary', () => {
 it('draws each of the 47 prefectures once on the tile map', () => {
   const tiles = TILE_ROWS.flat().filter(Boolean);
   expect(tiles.sort()).toEqual(PREFECTURES.filter((place) => place !== 'overseas').sort());
+});
+
+it('gives each tile an English label of its own', () => {
+  expect(new Set(PREFECTURES.map((prefecture) => tileLabel(prefecture, 'en'))).size).toBe(PREFECTURES.length);
 });

@@ -17,8 +17,8 @@ export const brewing = {
     reading: 'せいしゅ',
     gloss: 'Sake’s legal name',
     meaning: {
-      en: 'The word on every label: rice, koji and water, fermented and strained, with less than 22% alcohol.',
-      ja: '酒税法での呼び名。米、米麹、水などを発酵させてこした、アルコール分22度未満のお酒を指します。',
+      en: 'Rice, koji and water, fermented and strained, with less than 22% alcohol. A label says this or, if the sake was brewed in Japan from Japanese rice, it may say nihonshu instead.',
+      ja: '酒税法での呼び名。米、米麹、水などを発酵させてこした、アルコール分22度未満のお酒を指します。国産米を使って国内で造ったものは、ラベルに「日本酒」と書くこともできます。',
     },
   },
   kura: {
@@ -129,6 +129,16 @@ export const brewing = {
     meaning: {
       en: 'Hung green under a brewery’s eaves when the new sake is pressed. It browns as the sake matures.',
       ja: '新酒ができた合図に蔵の軒先へ吊るす、杉の葉の玉。緑から茶色へ変わる色が、熟成の進みを伝えます。',
+    },
+  },
+  brewingYear: {
+    nameJa: '酒造年度',
+    nameEn: 'BY',
+    reading: 'しゅぞうねんど',
+    gloss: 'Brewery year',
+    meaning: {
+      en: 'When a sake was brewed, counted from 1 July to 30 June so that one winter’s work shares a number. R6BY and 2024BY both began in July 2024.',
+      ja: '7月1日から翌年6月30日までを1年とする数え方で、ラベルには「BY」と書かれます。「R6BY」は、2024年7月からの1年間に造られたお酒です。',
     },
   },
 } satisfies Record<string, Term>;

@@ -8,8 +8,8 @@ export const designations = {
     reading: 'とくていめいしょうしゅ',
     gloss: 'Premium sake',
     meaning: {
-      en: 'Any of the eight legal grades, from honjozo to junmai daiginjo. They are set by how far the rice is polished and whether alcohol is added.',
-      ja: '原料や精米歩合などの基準を満たした日本酒の総称。本醸造から純米大吟醸まで、8種類があります。',
+      en: 'Any of the eight legal grades, from honjozo to junmai daiginjo. They are set by how far the rice is polished and whether alcohol is added. All need officially graded rice, at least 15% of it made into koji.',
+      ja: '原料や精米歩合などの基準を満たした日本酒の総称。本醸造から純米大吟醸まで、8種類があります。いずれも、3等以上に格付けされた米を使い、麹米の割合が15%以上であることが条件です。',
     },
   },
   junmai: {
@@ -90,8 +90,8 @@ export const designations = {
     reading: 'ふつうしゅ',
     gloss: 'Table sake',
     meaning: {
-      en: 'Sake with none of the eight designations. Most sake made in Japan is this, and a good one is a town’s everyday pride.',
-      ja: '特定名称を名乗らない日本酒の通称。生産量の半分以上を占め、地元の晩酌酒として親しまれています。',
+      en: 'Sake with none of the eight designations. It may have more alcohol added, and sugars and acids too. Most sake made in Japan is this, and a good one is a town’s everyday pride.',
+      ja: '特定名称を名乗らない日本酒の通称。醸造アルコールのほか、糖類や酸味料を加えることも認められています。生産量の半分以上を占め、地元の晩酌酒として親しまれています。',
     },
   },
   brewersAlcohol: {

@@ -27,8 +27,8 @@ export const ingredients = {
     reading: 'やまだにしき',
     gloss: 'The king of sake rice',
     meaning: {
-      en: 'Named in Hyogo in 1936, and the most widely grown sake rice. It takes deep polishing and gives fragrant, full, graceful sake.',
-      ja: '1936年に兵庫で生まれた、生産量日本一の「酒米の王様」。よく磨いても割れにくく、香り高くふくよかなお酒になります。',
+      en: 'Crossed in Hyogo in 1923, named in 1936, and now the most widely grown sake rice. It takes deep polishing and gives fragrant, full, graceful sake.',
+      ja: '1923年に兵庫で交配され、1936年に命名された、生産量日本一の「酒米の王様」。よく磨いても割れにくく、香り高くふくよかなお酒になります。',
     },
   },
   gohyakumangoku: {
@@ -65,7 +65,7 @@ export const ingredients = {
     nameJa: '麹',
     nameEn: 'Koji',
     reading: 'こうじ',
-    gloss: 'Moulded rice',
+    gloss: 'Cultured rice',
     meaning: {
       en: 'Steamed rice on which a friendly mould has been grown for two days. Its enzymes turn starch into sugar. Miso and soy sauce rely on koji too.',
       ja: '蒸した米に麹菌を2日ほどかけて育てたもの。酵素がでんぷんを糖に変えます。味噌や醤油にも欠かせません。',
@@ -99,6 +99,16 @@ export const ingredients = {
     meaning: {
       en: 'Well water from Nishinomiya in Hyogo, rich in minerals and almost free of iron. It made Nada’s firm, dry sake famous.',
       ja: '兵庫県西宮に湧く、ミネラルが豊富で鉄分の少ない水。灘の力強い辛口を支えてきました。',
+    },
+  },
+  shirokoji: {
+    nameJa: '白麹',
+    nameEn: 'Shirokoji',
+    reading: 'しろこうじ',
+    gloss: 'White koji',
+    meaning: {
+      en: 'A koji borrowed from shochu. Unlike sake’s usual yellow koji it makes plenty of citric acid, which gives a bright, lemony tartness.',
+      ja: 'おもに焼酎に使われる麹。日本酒で一般的な黄麹と違ってクエン酸を多くつくり、柑橘のような酸味を生みます。',
     },
   },
 } satisfies Record<string, Term>;

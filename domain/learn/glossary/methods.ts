@@ -158,4 +158,54 @@ export const methods = {
       ja: '搾りの中ほどで取れる澄んだ部分。香りと味のバランスが最もよいとされます。',
     },
   },
+  seme: {
+    nameJa: '責め',
+    nameEn: 'Seme',
+    reading: 'せめ',
+    gloss: 'Last run',
+    meaning: {
+      en: 'The end of a pressing, squeezed out under the most pressure. It is firmer and more bitter than the middle, and is usually blended back in.',
+      ja: '搾りの最後に、強く圧力をかけて取る部分。中取りより力強く苦味もあり、ふつうは他の部分と合わせます。',
+    },
+  },
+  fukurotsuri: {
+    nameJa: '袋吊り',
+    nameEn: 'Fukurotsuri',
+    reading: 'ふくろつり',
+    gloss: 'Drip pressing',
+    meaning: {
+      en: 'The mash is hung in cloth bags, and only what drips out by itself is kept. Slow and costly, and used for competition sake. Also called shizuku.',
+      ja: '醪を入れた酒袋を吊るし、自然に滴る分だけを集める搾り方。手間がかかり、鑑評会の出品酒などに使われます。「雫取り」とも。',
+    },
+  },
+  origarami: {
+    nameJa: 'おりがらみ',
+    nameEn: 'Origarami',
+    reading: 'おりがらみ',
+    gloss: 'With fine lees',
+    meaning: {
+      en: 'Bottled with the fine sediment that is usually left to settle out. Only faintly hazy, and a little rounder for it.',
+      ja: '搾ったあと、ふつうは沈めて除く細かな「おり」を残したお酒。にごり酒より淡く、ほのかな旨味が加わります。',
+    },
+  },
+  bodaimoto: {
+    nameJa: '菩提酛',
+    nameEn: 'Bodaimoto',
+    reading: 'ぼだいもと',
+    gloss: 'Temple starter',
+    meaning: {
+      en: 'A starter from the temple of Shoryakuji in Nara, in the 1400s. Raw rice is steeped until the water sours, and that water guards the yeast. Sweet and sharp.',
+      ja: '室町時代に奈良の正暦寺で生まれた酒母の造り方。生米を浸して乳酸発酵させた「そやし水」で仕込み、甘酸っぱく濃い味になります。',
+    },
+  },
+  doburoku: {
+    nameJa: 'どぶろく',
+    nameEn: 'Doburoku',
+    reading: 'どぶろく',
+    gloss: 'Unstrained brew',
+    meaning: {
+      en: 'Rice, koji and water, fermented and never strained, so as thick as porridge. Nigori has passed through a mesh and counts as sake in law; this does not.',
+      ja: '米、米麹、水を発酵させ、こさずに仕上げたお酒。粗くてもこしてあるにごり酒と違い、酒税法では清酒に含まれません。',
+    },
+  },
 } satisfies Record<string, Term>;

@@ -78,7 +78,7 @@ export const table = {
     gloss: 'Water on the side',
     meaning: {
       en: 'Water drunk between sips. It slows you down and clears the palate. Drink at least as much of it as sake.',
-      ja: 'お酒の合間に飲む水。ペースをゆるめ、舌も新しくしてくれます。お酒と同じ量以上が目安です。',
+      ja: 'お酒の合間に飲む水。酔いをゆるやかにし、口の中もさっぱりします。お酒と同じ量以上が目安です。',
     },
   },
   oshaku: {
@@ -109,6 +109,26 @@ export const table = {
     meaning: {
       en: 'Any small dish eaten with a drink. Also called tsumami or ate.',
       ja: 'お酒に添える料理のこと。「つまみ」「あて」とも呼びます。',
+    },
+  },
+  otoshi: {
+    nameJa: 'お通し',
+    nameEn: 'Otoshi',
+    reading: 'おとおし',
+    gloss: 'Cover dish',
+    meaning: {
+      en: 'A small dish that arrives unasked with your first drink, and is on the bill. It is Japan’s cover charge, in a country with no tipping.',
+      ja: '最初の一杯とともに出される小鉢。席料を兼ねていて、お会計に含まれます。関西では「突き出し」とも。',
+    },
+  },
+  nomikurabe: {
+    nameJa: '飲み比べ',
+    nameEn: 'Nomikurabe',
+    reading: 'のみくらべ',
+    gloss: 'Tasting flight',
+    meaning: {
+      en: 'Small glasses of several sakes, side by side. Go from the lightest to the richest, with a sip of water in between.',
+      ja: '数種類のお酒を少しずつ並べて味わうこと。軽いものから濃いものへ、合間に水をはさむと違いがよくわかります。',
     },
   },
 } satisfies Record<string, Term>;

@@ -4,6 +4,7 @@ import { compareText } from '../../text';
 import { TERM_GROUP_IDS, TERM_GROUPS, type TermGroup, type TermId } from '../glossary';
 import { brewing } from './brewing';
 import { foodAndSeasons } from './foodAndSeasons';
+import { history } from './history';
 import { ingredients } from './ingredients';
 import { kinds } from './kinds';
 import { labels } from './labels';
@@ -25,6 +26,7 @@ export const LESSONS: readonly Lesson[] = [
   regions,
   foodAndSeasons,
   manners,
+  history,
 ];
 
 export const numberOf = (lesson: Lesson): number => LESSONS.indexOf(lesson) + 1;

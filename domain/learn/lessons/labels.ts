@@ -7,7 +7,7 @@ export const labels: Lesson = {
   title: { en: 'Reading a label', ja: 'ラベルの読み方' },
   summary: {
     en: 'Seven things to spot, with no Japanese needed.',
-    ja: '7か所を見れば、飲む前に味がわかる。',
+    ja: '7か所を見れば、味の見当がつく。',
   },
   passages: [
     {

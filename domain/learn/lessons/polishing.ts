@@ -20,8 +20,8 @@ export const polishing: Lesson = {
     {
       heading: { en: 'Three words unlock eight names', ja: '3つの言葉で、8種類が読める' },
       text: {
-        en: 'Junmai means pure rice; without that word, a little brewer’s alcohol was added to lighten the sake, not to strengthen it. Ginjo means polished to 60% or less and fermented cold and slowly. Daiginjo is the same at 50% or less. That leaves honjozo, the simplest grade with added alcohol, and tokubetsu, which just means special.',
-        ja: '「純米」は米と米麹だけで造ったしるし。付かないものは、香りとキレのために醸造アルコールを少量加えています。「吟醸」は60%以下に磨いて低温でゆっくり醸したもの、「大吟醸」は50%以下。あとは、アルコールを加えた基本の「本醸造」と、ひと工夫を示す「特別」だけです。',
+        en: 'Junmai means pure rice; without that word, a little brewer’s alcohol was added to lighten the sake, not to strengthen it. Ginjo means polished to 60% or less and fermented cold and slowly. Daiginjo is the same at 50% or less. That leaves honjozo, the simplest grade with added alcohol, and tokubetsu, which just means special. All eight also need graded rice, at least 15% of it made into koji.',
+        ja: '「純米」は米と米麹だけで造ったしるし。付かないものは、香りとキレのために醸造アルコールを少量加えています。「吟醸」は60%以下に磨いて低温でゆっくり醸したもの、「大吟醸」は50%以下。あとは、アルコールを加えた基本の「本醸造」と、ひと工夫を示す「特別」だけです。8種類とも、格付けされた米を使い、麹米を15%以上にする決まりがあります。',
       },
     },
     {

@@ -20,8 +20,8 @@ export const whatSakeIs: Lesson = {
     {
       heading: { en: 'Four things make it', ja: '基本の材料は4つだけ' },
       text: {
-        en: 'Melon, pear, cream, mushroom: whatever you find in the glass, nobody put it there. It all comes from these.',
-        ja: 'メロンのような香りも、だしのような旨味も、あとから加えたものではありません。すべてこの4つから生まれます。',
+        en: 'Melon, pear, cream, mushroom: no flavouring is allowed, so these all come from the four below. Some sake also has a little alcohol added, and ordinary sake may have sugars and acids.',
+        ja: 'メロンのような香りも、香料ではなくこの4つから生まれます。ほかに醸造アルコールを加えるお酒があり、普通酒には糖類や酸味料を使うものもあります。',
       },
       figure: {
         kind: 'gallery',

@@ -1,22 +1,21 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PLACES, type Prefecture } from '../../../domain/catalogue/places';
+import type { Prefecture } from '../../../domain/catalogue/places';
 import { useLocale } from '../../i18n';
 import { colors, radius } from '../../theme';
 import { Row, Text } from '../common';
-import { TILE_COLUMNS, TILE_ROWS } from './prefectureTiles';
+import { TILE_COLUMNS, TILE_ROWS, tileLabel } from './prefectureTiles';
 
 function Tile({ prefecture, lit, size }: { prefecture: Prefecture; lit: boolean; size: number }) {
-  const { nameJa, nameEn } = PLACES[prefecture];
-  const japanese = useLocale() === 'ja';
-  const name = japanese ? nameJa : nameEn.slice(0, 4);
+  const name = tileLabel(prefecture, useLocale());
   const fontSize = size * (name.length > 2 ? 0.29 : 0.38);
   return (
     <View style={[styles.tile, lit && styles.lit]}>
       <Text
         color={lit ? 'heading' : 'dim'}
+        align="center"
         allowFontScaling={false}
-        style={{ fontSize, lineHeight: size / 2 }}
+        style={{ fontSize, lineHeight: fontSize * 1.3 }}
       >
         {name}
       </Text>

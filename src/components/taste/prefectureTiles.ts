@@ -1,4 +1,5 @@
-import type { Prefecture } from '../../../domain/catalogue/places';
+import { PLACES, type Prefecture } from '../../../domain/catalogue/places';
+import type { Locale } from '../../../domain/language';
 
 const _ = null;
 
@@ -31,3 +32,14 @@ export const TILE_ROWS: (Prefecture | null)[][] = [
 ];
 
 export const TILE_COLUMNS = Math.max(...TILE_ROWS.map((row) => row.length));
+
+/** A tile holds four letters to a line. Three names begin with Yama and three with Fuku, so those take two lines. */
+export function tileLabel(prefecture: Prefecture, locale: Locale): string {
+  const { nameJa, nameEn } = PLACES[prefecture];
+  if (locale === 'ja') return nameJa;
+  const start = nameEn.slice(0, 4);
+  const isShared = Object.values(PLACES).some(
+    (other) => other.nameEn !== nameEn && other.nameEn.startsWith(start),
+  );
+  return isShared ? `${start}\n${nameEn.slice(4)}` : start;
+}

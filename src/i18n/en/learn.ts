@@ -1,11 +1,11 @@
 export const learn = {
   course: {
-    title: 'Sake in ten short lessons',
+    title: 'Sake in eleven short lessons',
     progress: '{{done}} of {{total}} finished',
     start: 'Start learning',
     resume: 'Next lesson',
     complete: 'You know your sake',
-    completeLine: 'All ten lessons finished. The rest is tasting.',
+    completeLine: 'All eleven lessons finished. The rest is tasting.',
     finished: 'Finished',
     communityLine: 'What other guests are saying',
   },

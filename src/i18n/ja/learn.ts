@@ -3,11 +3,11 @@ import type { Japanese } from '../types';
 
 export const learn: Japanese<typeof english> = {
   course: {
-    title: '10回でわかる日本酒',
+    title: '11回でわかる日本酒',
     progress: '全{{total}}回中 {{done}}回修了',
     start: 'はじめる',
     resume: '次のレッスンへ',
-    complete: '全10回、修了です',
+    complete: '全11回、修了です',
     completeLine: 'おつかれさまでした。あとは舌で確かめるだけ。',
     finished: '修了',
     communityLine: 'ほかのお客様の感想を読む',
