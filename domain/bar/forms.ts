@@ -1,6 +1,7 @@
 import { string } from 'yup';
+import { TEMPERATURES } from '../catalogue/vocabulary';
 import { hasRepeats } from '../lists';
-import { clockTime, list, shape, text, typed, whole } from '../schema';
+import { choice, clockTime, list, shape, text, typed, whole } from '../schema';
 import { isWithin } from './businessDay';
 
 const MAX_SEATS = 100;
@@ -34,6 +35,7 @@ export const settingsForm = shape({
     test: (seats) => !hasRepeats(seats),
   }),
   lastOrdersMinutes: whole(0, MAX_LAST_ORDERS_MINUTES),
+  temperatures: list(choice(TEMPERATURES), 0, TEMPERATURES.length),
   dayCutOff: typedTime().test({
     message: 'bar.problems.cutOffWhileOpen',
     skipAbsent: true,

@@ -1,3 +1,4 @@
+import type { Temperature } from '../catalogue/vocabulary';
 import type { ClockTime } from '../time';
 
 /** Closing at or before opening means the next morning. */
@@ -19,6 +20,8 @@ export interface BarSettings {
   dayCutOff: ClockTime;
   /** How long before closing guests' ordering stops. With none, the bar calls no last orders. */
   lastOrdersMinutes: number;
+  /** Offered for any sake that lists none of its own. */
+  temperatures: Temperature[];
 }
 
 export const DEFAULT_SETTINGS: BarSettings = {
@@ -30,6 +33,7 @@ export const DEFAULT_SETTINGS: BarSettings = {
   seats: [],
   dayCutOff: '05:00',
   lastOrdersMinutes: 0,
+  temperatures: [],
 };
 
 export interface BarCollections {

@@ -1,3 +1,4 @@
+import type { BarSettings } from '../bar/records';
 import type { Sake } from '../catalogue/records';
 import type { OrderLine } from '../orders/records';
 import type { MenuItem, Offer } from './records';
@@ -18,6 +19,10 @@ export const usualItem = (items: readonly MenuItem[]): MenuItem | undefined =>
 /** The size to offer first: the usual glass, or the nearest that is left. */
 export const leadItem = ({ items }: Offer): MenuItem | undefined =>
   usualItem(items.filter(isInStock)) ?? usualItem(items);
+
+/** A sake that lists no temperatures is served at the bar's usual ones. */
+export const asServed = (sake: Sake, { temperatures }: Pick<BarSettings, 'temperatures'>): Sake =>
+  sake.temperatures.length > 0 || temperatures.length === 0 ? sake : { ...sake, temperatures };
 
 export const firstServing = (sake: Sake, offer: Offer): ServingChoice => ({
   menuItemId: leadItem(offer)?.id ?? '',

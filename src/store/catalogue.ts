@@ -4,9 +4,11 @@ import { lacksReading } from '../../domain/catalogue/names';
 import { MAX_IMPORT_STEP, MAX_READINGS_AT_ONCE } from '../../domain/catalogue/operations';
 import type { Brewery, CataloguePack, Sake } from '../../domain/catalogue/records';
 import { chunksOf, putFirst, unpack } from '../../domain/lists';
+import { asServed } from '../../domain/menu/servings';
 import { clamp } from '../../domain/numbers';
 import type { InputOf, Outcome, ResultOf } from '../../domain/operations';
 import { sortByName } from '../../domain/search/sorting';
+import { selectSettings } from './bar';
 import { selectMenu } from './menu/offers';
 import type { RootState } from './reducer';
 import { lookups } from './sync/lookups';
@@ -32,6 +34,12 @@ export function selectSake(state: RootState, sakeId: string): Sake | undefined {
   const sakes = selectSakes(state);
   return sakes[currentIdOf(sakes, sakeId)];
 }
+
+/** With the temperatures at which it can be ordered. */
+export const selectSakeAsServed = createSelector(
+  [selectSake, selectSettings],
+  (sake, settings) => sake && asServed(sake, settings),
+);
 
 export function selectBreweryOf(state: RootState, sakeId: string): Brewery | undefined {
   const sake = selectSake(state, sakeId);

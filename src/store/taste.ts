@@ -2,11 +2,13 @@ import { createSelector } from '@reduxjs/toolkit';
 import { designationIn } from '../../domain/catalogue/sheet/terms';
 import { styleOf } from '../../domain/catalogue/vocabulary';
 import { breweryOf, onePerSake, type JournalRow } from '../../domain/journal/rows';
+import { asServed } from '../../domain/menu/servings';
 import { exploredBy } from '../../domain/taste/explored';
 import { pourableSakes } from '../../domain/taste/suggest';
 import { tasteOf, type Answers, type Verdict } from '../../domain/taste/taste';
 import { japanInstant } from '../../domain/time';
 import { selectUserId } from './account/session';
+import { selectSettings } from './bar';
 import { selectBreweries, selectSakes } from './catalogue';
 import { selectHistory, selectTasted } from './journal/history';
 import { selectRatings } from './journal/ratings';
@@ -42,7 +44,10 @@ export const selectVerdicts = createSelector(
 /** Null until the guest has answered the finder or rated a few sakes. */
 export const selectTaste = createSelector([selectFinderAnswers, selectVerdicts], tasteOf);
 
-export const selectPourableSakes = createSelector([selectMenu, selectSakes], pourableSakes);
+export const selectPourableSakes = createSelector(
+  [selectMenu, selectSakes, selectSettings],
+  (menu, sakes, settings) => pourableSakes(menu, sakes).map((sake) => asServed(sake, settings)),
+);
 
 /** A sake that the bar does not list usually has its style in its name. */
 function styled({ sake, listed }: JournalRow) {

@@ -91,6 +91,16 @@ test('what is off the menu, mispriced, malformed or not offered is refused, and 
   expect(await servingsLeft(bar, item)).toBe(10);
 });
 
+test('the bar’s usual temperatures serve for a sake that lists none, and for no other', async () => {
+  await bar.setSettings({ temperatures: ['hanabie', 'atsukan'] });
+  const orderHot = async (temperatures: 'yukibie'[]) => {
+    const cart = cartOf((await bar.addSake({ temperatures })).item);
+    const lines = cart.lines.map((line) => ({ ...line, temperature: 'atsukan' as const }));
+    return verdictOf(await guest.call('placeOrder', { ...cart, lines }));
+  };
+  expect([await orderHot([]), await orderHot(['yukibie'])]).toEqual(['ok', 'temperature_unavailable']);
+});
+
 test('ordering, marking Ready and adjusting stock each wait for one round of reads', async () => {
   const { item } = await bar.addSake();
   const [cart, server] = [cartOf(item), instanceOn(bar)];

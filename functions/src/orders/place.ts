@@ -1,5 +1,6 @@
 import { businessDayOf } from '../../../domain/bar/businessDay';
 import { CURRENT } from '../../../domain/collections';
+import { asServed } from '../../../domain/menu/servings';
 import { orderingStop } from '../../../domain/orders/lastOrders';
 import type { Placement } from '../../../domain/orders/operations';
 import { decideOrder, type BarState, type OrderRequest } from '../../../domain/orders/placement';
@@ -39,7 +40,7 @@ async function readBar(tx: Transaction, { orderId, lines }: OrderRequest, now: I
     readCounter(tx, now),
     Promise.all([...new Set(lines.flatMap((line) => line.sakeIds))].map((sakeId) => tx.get('sakes', sakeId))),
   ]);
-  const sakes = found.filter((sake) => sake !== undefined);
+  const sakes = found.flatMap((sake) => (sake ? asServed(sake, settings) : []));
   const stamp = { businessDay, number: counter.lastNumber + 1, createdAt: now };
   return { first, settings, counter, bar: { ...stamp, menu, seats: settings.seats, sakes } };
 }

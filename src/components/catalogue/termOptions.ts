@@ -1,3 +1,4 @@
+import { TEMPERATURE_TERMS, TEMPERATURES } from '../../../domain/catalogue/vocabulary';
 import { localised, type Bilingual, type Locale } from '../../../domain/language';
 import type { Option } from '../common';
 
@@ -6,3 +7,9 @@ export const termOptions = <Term extends string>(
   words: Record<Term, Bilingual<'name'>>,
   locale: Locale,
 ): Option<Term>[] => terms.map((value) => ({ value, label: localised(words[value], 'name', locale) }));
+
+export const temperatureOptions = (locale: Locale) =>
+  termOptions(TEMPERATURES, TEMPERATURE_TERMS, locale).map((option) => ({
+    ...option,
+    detail: `${TEMPERATURE_TERMS[option.value].celsius}°C`,
+  }));

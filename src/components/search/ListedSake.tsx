@@ -14,7 +14,7 @@ interface Props {
   onOpen: (sakeId: string) => void;
 }
 
-/** A catalogue row with the sake's average, marked if it is on tonight's menu. */
+/** A catalogue row with the sake's average, marked if it is on tonight's menu or no longer stocked. */
 export const ListedSake = memo(function ListedSake({ sakeId, action, onOpen }: Props) {
   const { t } = useTranslation();
   const sake = useAppSelector((state) => selectSake(state, sakeId));
@@ -31,6 +31,11 @@ export const ListedSake = memo(function ListedSake({ sakeId, action, onOpen }: P
       aside={
         <Stack align="flex-end" gap="xs">
           <AverageScore score={score} />
+          {sake.archived && (
+            <Text variant="tag" color="dim">
+              {t('catalogue.detail.archived')}
+            </Text>
+          )}
           {inStock !== undefined && (
             <Text variant="tag" color={inStock ? 'success' : 'dim'}>
               {t(inStock ? 'search.onMenu' : 'common.soldOut')}

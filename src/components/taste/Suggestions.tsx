@@ -45,7 +45,10 @@ export function Suggestions({ taste, onAsk }: { taste: Taste; onAsk: () => void 
   const [food, setFood] = useState<Food | null>(null);
   const [addingId, setAddingId] = useState<string | null>(null);
   const suggestions = suggest(menu, sakes, { taste, food, verdicts });
-  const foods = [null, ...FOODS].map((value) => ({
+  const paired = FOODS.filter((dish) =>
+    Object.keys(menu.offers).some((id) => sakes[id]?.pairings.includes(dish)),
+  );
+  const foods = [null, ...paired].map((value) => ({
     value,
     label: value ? localised(FOOD_TERMS[value], 'name', locale) : t('taste.finder.noFood'),
   }));
@@ -61,10 +64,14 @@ export function Suggestions({ taste, onAsk }: { taste: Taste; onAsk: () => void 
           onPress={onAsk}
         />
       </Row>
-      <Text variant="label" style={styles.question}>
-        {t('taste.finder.food')}
-      </Text>
-      <PillFilter options={foods} value={food} onChange={setFood} />
+      {paired.length > 0 && (
+        <>
+          <Text variant="label" style={styles.question}>
+            {t('taste.finder.food')}
+          </Text>
+          <PillFilter options={foods} value={food} onChange={setFood} />
+        </>
+      )}
       <Stack gap="md" padding="lg" style={styles.cards}>
         {suggestions.map(({ sake, reasons }, rank) => {
           const offer = menu.offers[sake.id];

@@ -66,6 +66,9 @@ export const bar = {
     opens: 'Opens',
     closes: 'Closes',
     copyHours: 'Use {{day}}’s hours for every open day',
+    temperatures: 'Serving temperatures',
+    temperaturesHint:
+      'Guests choose among these for any sake that lists none of its own. With none ticked, they are not asked.',
     lastOrders: 'Last orders: minutes before closing',
     lastOrdersHint:
       'Guests are told 15 minutes ahead, and then only staff can order. Leave it at 0 to take orders until closing.',

@@ -67,6 +67,9 @@ export const bar: Japanese<typeof english> = {
     opens: '開店',
     closes: '閉店',
     copyHours: '{{day}}の時間をすべての営業日に適用',
+    temperatures: '提供温度',
+    temperaturesHint:
+      '提供温度を登録していないお酒は、ここで選んだ温度で注文できます。何も選ばなければ、温度はお聞きしません。',
     lastOrders: 'ラストオーダー（閉店の何分前）',
     lastOrdersHint:
       '15分前にお客様へお知らせし、以降はスタッフのみ注文できます。0のままなら閉店まで受け付けます。',

@@ -1,15 +1,18 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { settingsForm } from '../../../domain/bar/forms';
 import type { BarSettings } from '../../../domain/bar/records';
 import { withSeats } from '../../../domain/bar/seatRuns';
+import { TEMPERATURES } from '../../../domain/catalogue/vocabulary';
 import { HoursEditor } from '../../components/bar/HoursEditor';
 import { SeatsEditor } from '../../components/bar/SeatsEditor';
+import { temperatureOptions } from '../../components/catalogue/termOptions';
 import {
   Button,
   Callout,
+  ChipChecklist,
   FormField,
   FormNumberField,
   Loadable,
@@ -23,12 +26,14 @@ import {
 import { PriceSettings } from '../../components/menu/editor/PriceSettings';
 import { useDialogs } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
+import { useLocale } from '../../i18n';
 import { selectSettings } from '../../store/bar';
 import { useAppSelector, useFeedLoading, useOperation } from '../../store/hooks';
 
 export default function BarSettingsScreen() {
   const { t } = useTranslation();
   const { toast } = useDialogs();
+  const locale = useLocale();
   const online = useOnline();
   const loading = useFeedLoading('settings');
   const { run, busy, refusal } = useOperation('saveSettings');
@@ -103,6 +108,20 @@ export default function BarSettingsScreen() {
           />
         </Section>
         <PriceSettings />
+        <Section title={t('bar.settings.temperatures')}>
+          <Text variant="small">{t('bar.settings.temperaturesHint')}</Text>
+          <Controller
+            control={control}
+            name="temperatures"
+            render={({ field }) => (
+              <ChipChecklist
+                options={temperatureOptions(locale)}
+                value={field.value}
+                onChange={(chosen) => field.onChange(TEMPERATURES.filter((one) => chosen.includes(one)))}
+              />
+            )}
+          />
+        </Section>
         <Section title={t('bar.settings.seats')}>
           <SeatsEditor control={control} typed={typedSeat} onType={setTypedSeat} onAdd={addSeats} />
         </Section>

@@ -10,7 +10,7 @@ export const addService = [
     spoken: order.walkIn,
     cancellationUnseenBy: null,
   })),
-  eachRecord<object>('settings', (settings) => ({ ...settings, lastOrdersMinutes: 0 })),
+  eachRecord<object>('settings', (settings) => ({ ...settings, lastOrdersMinutes: 0, temperatures: [] })),
   eachRecord<object>('cellar', unmarked),
   eachRecord<{ offers: Record<string, object> }>('menu', (menu) => ({
     ...menu,

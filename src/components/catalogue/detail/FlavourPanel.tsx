@@ -11,7 +11,10 @@ import type { Sake } from '../../../../domain/catalogue/records';
 import { ricesOf } from '../../../../domain/catalogue/rice';
 import { DESIGNATION_TERMS, FOOD_TERMS, TEMPERATURE_TERMS } from '../../../../domain/catalogue/vocabulary';
 import { localised } from '../../../../domain/language';
+import { asServed } from '../../../../domain/menu/servings';
 import { useLocale } from '../../../i18n';
+import { selectSettings } from '../../../store/bar';
+import { useAppSelector } from '../../../store/hooks';
 import { colors, radius, space } from '../../../theme';
 import { joinFacts } from '../../../utils/format';
 import { Card, FactRow, Row, Section, Stack, Tag, Text } from '../../common';
@@ -29,7 +32,7 @@ export function FlavourPanel({ sake }: { sake: Sake }) {
   const locale = useLocale();
   const flavour = flavourOf(sake);
   const notes = localised(sake, 'notes', locale);
-  const temperatures = sake.temperatures.map((term) => {
+  const temperatures = asServed(sake, useAppSelector(selectSettings)).temperatures.map((term) => {
     const { celsius, ...names } = TEMPERATURE_TERMS[term];
     return { term, label: `${localised(names, 'name', locale)} ${celsius}°C` };
   });

@@ -23,7 +23,9 @@ import { OwnTastings } from '../../journal/OwnTastings';
 import { SakePicture } from '../SakePicture';
 import { FactTags, type SakeFact } from './FactTags';
 
-const PICTURE_SIZE = 200;
+const PHOTO_SIZE = 200;
+/** A drawn bottle says little, so it leaves the room to the flavour. */
+const DRAWING_SIZE = 72;
 
 export function Overview({ sake }: { sake: Sake }) {
   const { t } = useTranslation();
@@ -35,13 +37,18 @@ export function Overview({ sake }: { sake: Sake }) {
   const otherNames = joinFacts(secondary, sake.reading !== sake.nameJa && sake.reading);
   return (
     <>
-      <LitPicture sake={sake} />
+      {sake.photoId && <LitPicture sake={sake} />}
       <Stack gap="md" padding="xl">
         <Stack gap="xs">
-          <Text role="heading" variant="hero">
-            {primary}
-          </Text>
-          {otherNames ? <Text color="dim">{otherNames}</Text> : null}
+          <Row gap="md">
+            <Stack fill gap="xs">
+              <Text role="heading" variant="hero">
+                {primary}
+              </Text>
+              {otherNames ? <Text color="dim">{otherNames}</Text> : null}
+            </Stack>
+            {!sake.photoId && <SakePicture sake={sake} size={DRAWING_SIZE} />}
+          </Row>
           <Row wrap gap="sm" justify="space-between">
             {brewery && <Text variant="prose">{namesOf(brewery, locale).primary}</Text>}
             {score?.ratingCount ? (
@@ -60,7 +67,7 @@ export function Overview({ sake }: { sake: Sake }) {
   );
 }
 
-/** The bottle or its photo, in a soft pool of light. */
+/** The photo, in a soft pool of light. */
 function LitPicture({ sake }: { sake: Sake }) {
   const light = useId();
   return (
@@ -75,7 +82,7 @@ function LitPicture({ sake }: { sake: Sake }) {
         <Rect width="100%" height="100%" fill={`url(#${light})`} />
       </Svg>
       <View style={styles.picture}>
-        <SakePicture sake={sake} size={PICTURE_SIZE} />
+        <SakePicture sake={sake} size={PHOTO_SIZE} />
       </View>
     </View>
   );

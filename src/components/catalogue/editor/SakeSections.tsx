@@ -11,8 +11,6 @@ import {
   FOODS,
   METHOD_TAGS,
   METHOD_TERMS,
-  TEMPERATURE_TERMS,
-  TEMPERATURES,
 } from '../../../../domain/catalogue/vocabulary';
 import { useLocale } from '../../../i18n';
 import {
@@ -27,7 +25,7 @@ import {
   type Option,
 } from '../../common';
 import { FlavourScale } from '../FlavourScale';
-import { termOptions } from '../termOptions';
+import { temperatureOptions, termOptions } from '../termOptions';
 
 interface Props {
   control: Control<SakeForm>;
@@ -149,13 +147,9 @@ export function TasteSection({ control }: Props) {
 export function EnjoyingSection({ control }: Props) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const temperatures = termOptions(TEMPERATURES, TEMPERATURE_TERMS, locale).map((option) => ({
-    ...option,
-    detail: `${TEMPERATURE_TERMS[option.value].celsius}°C`,
-  }));
   return (
     <Section title={t('catalogue.editor.enjoying')}>
-      <Checklist control={control} name="temperatures" options={temperatures} />
+      <Checklist control={control} name="temperatures" options={temperatureOptions(locale)} />
       <Checklist control={control} name="pairings" options={termOptions(FOODS, FOOD_TERMS, locale)} />
     </Section>
   );

@@ -5,7 +5,7 @@ import { glassOf } from '../../../../domain/menu/portions';
 import { MAX_QTY } from '../../../../domain/orders/records';
 import { shownPrice } from '../../../../domain/orders/totals';
 import { useLocale } from '../../../i18n';
-import { selectSake } from '../../../store/catalogue';
+import { selectSakeAsServed } from '../../../store/catalogue';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { quantityChanged, temperatureChanged } from '../../../store/orders/cart';
 import type { CheckedLine } from '../../../store/orders/checkout';
@@ -33,7 +33,7 @@ export function CartRow({ checked, placing }: { checked: CheckedLine; placing: b
   const dispatch = useAppDispatch();
   const sakeId = glassOf(line);
   const { name, contents } = useLineName(line);
-  const offered = useAppSelector((state) => selectSake(state, sakeId ?? ''))?.temperatures ?? [];
+  const offered = useAppSelector((state) => selectSakeAsServed(state, sakeId ?? ''))?.temperatures ?? [];
   const [choosing, setChoosing] = useState(false);
 
   const temperatures = offered.map((value) => ({

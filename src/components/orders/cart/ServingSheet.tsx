@@ -8,7 +8,7 @@ import type { Offer } from '../../../../domain/menu/records';
 import { firstServing, isInStock, type ServingChoice } from '../../../../domain/menu/servings';
 import { guestPicks } from '../../../../domain/menu/wares';
 import { useLocale } from '../../../i18n';
-import { selectSake } from '../../../store/catalogue';
+import { selectSakeAsServed } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMenuOffer, useShownPrice } from '../../../store/menu/offers';
 import { selectWare } from '../../../store/menu/wares';
@@ -41,7 +41,7 @@ export function ServingSheet({ id, picked, ...props }: Props & Choosable) {
 function GlassSheet({ sakeId, onClose, ...basket }: Props & { sakeId: string }) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const sake = useAppSelector((state) => selectSake(state, sakeId));
+  const sake = useAppSelector((state) => selectSakeAsServed(state, sakeId));
   const offer = useAppSelector((state) => selectMenuOffer(state, sakeId));
   const [serving, setServing] = useState(() => sake && offer && firstServing(sake, offer));
   if (!sake) return null;

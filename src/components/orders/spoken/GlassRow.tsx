@@ -5,6 +5,7 @@ import type { Sake } from '../../../../domain/catalogue/records';
 import { isInStock } from '../../../../domain/menu/servings';
 import { sumOf } from '../../../../domain/numbers';
 import { useLocale } from '../../../i18n';
+import { selectSakeAsServed } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMenuOffer, useShownPrice } from '../../../store/menu/offers';
 import type { CartLine } from '../../../store/orders/cart';
@@ -26,6 +27,7 @@ export function GlassRow({ sake, lines, onAdd, onOpen }: Props) {
   const { t } = useTranslation();
   const shown = useShownPrice();
   const { primary, secondary } = namesOf(sake, useLocale());
+  const { temperatures } = useAppSelector((state) => selectSakeAsServed(state, sake.id)) ?? sake;
   const offer = useAppSelector((state) => selectMenuOffer(state, sake.id));
   return (
     <Row wrap justify="flex-end" style={styles.row}>
@@ -35,8 +37,8 @@ export function GlassRow({ sake, lines, onAdd, onOpen }: Props) {
         style={styles.name}
       >
         <Text variant="strong">{primary}</Text>
-        <Text variant="caption" numberOfLines={1} color={sake.temperatures.length > 1 ? 'accentText' : 'dim'}>
-          {sake.temperatures.length > 1 ? t('orders.spoken.temperature') : secondary}
+        <Text variant="caption" numberOfLines={1} color={temperatures.length > 1 ? 'accentText' : 'dim'}>
+          {temperatures.length > 1 ? t('orders.spoken.temperature') : secondary}
         </Text>
       </Tappable>
       <Row wrap gap="xs" style={styles.keys}>
