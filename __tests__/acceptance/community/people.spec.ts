@@ -91,8 +91,8 @@ test('on a slow link, a discarded review is never saved, and a form that is bein
   const [staff, { sake }] = await Promise.all([bar.member('staff', { termsAcceptedAt: 1 }), bar.addSake()]);
   const page = await open(staff, `/sakes/${sake.id}/rate`);
   const held: (() => void)[] = [];
-  await page.route('**/functions/api', async (route) => {
-    if (/checkWording|publishNotice/.test(route.request().postData()!))
+  await page.route('**/functions/*', async (route) => {
+    if (/checkWording|publishNotice/.test(route.request().postData() ?? ''))
       await new Promise<void>((go) => held.push(go));
     await route.fallback();
   });
