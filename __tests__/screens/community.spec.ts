@@ -1,7 +1,7 @@
 import { stockSampleBar } from '../../dev/harness';
 import { expect } from '../support/fixtures';
 import { journalOf } from '../support/journal';
-import { button, field, scrollTo } from '../support/locators';
+import { button, field } from '../support/locators';
 import { scenes } from '../support/scenes';
 
 const REVIEWS = [
@@ -22,7 +22,7 @@ scenes('community', async ({ bar, open, t, shot }) => {
     bar.member(),
     stockSampleBar(bar.db),
   ]);
-  const sake = sakes[0]!;
+  const sake = sakes.find(({ nameEn }) => nameEn === 'Iteboshi Junmai Ginjo')!;
   for (const [index, [displayName, stars, text]] of REVIEWS.entries()) {
     const author = await bar.member('guest', { displayName });
     const reviewId = await journal.daysAgo(20 - index, () => journal.review(author, sake, stars, text));
@@ -51,7 +51,7 @@ scenes('community', async ({ bar, open, t, shot }) => {
   await button(page, 'みお').click();
   const reviewerPage = page.url();
   await page.goto('/menu');
-  await scrollTo(page.getByText('★5 みお').first().locator('../..'));
+  await expect(page.getByText('★5 みお').first()).toBeVisible();
   await shot(page, 'menu-followed-stars');
   await page.goto('/my-sake');
   await button(page, t('journal.mySake.ownReviews')).click();

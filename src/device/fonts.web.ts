@@ -6,9 +6,13 @@ import regularEveryday from '../assets/fonts/NotoSansJP-Regular-everyday.woff2';
 import regular from '../assets/fonts/NotoSansJP-Regular.ttf';
 import type * as native from './fonts';
 
+// Declared in a style sheet, since a snapshot is drawn from a copy of the page, which would lack `document.fonts`.
+const fontFaces = document.head.appendChild(document.createElement('style'));
+
 /** The browser fetches a declared font only when it first needs a character from it. */
 function declare(family: string, asset: number, display: FontDisplay = 'swap'): string {
-  document.fonts.add(new FontFace(family, `url("${Asset.fromModule(asset).uri}")`, { display }));
+  const { uri } = Asset.fromModule(asset);
+  fontFaces.append(`@font-face { font-family: "${family}"; src: url("${uri}"); font-display: ${display} }`);
   return family;
 }
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BLANK_ENTRY } from '../../domain/journal/schemas';
 import { AwaitedRecord } from '../components/common';
@@ -13,7 +14,10 @@ export default function OwnEntryScreen({ route }: ScreenProps<'OwnEntry'>) {
   const { entryId, sakeId = '', name = '' } = route.params ?? {};
   const { t } = useTranslation();
   const loading = useFeedLoading('notebook', 'catalogue');
-  const stored = useAppSelector(selectOwnEntries)[entryId ?? ''];
+  const current = useAppSelector(selectOwnEntries)[entryId ?? ''];
+  // Held, so that a deleted entry's form slides away as it was.
+  const [stored, setStored] = useState(current);
+  if (current && current !== stored) setStored(current);
   const sake = useAppSelector((state) => selectSake(state, sakeId));
   const settings = useAppSelector(selectSettings);
   const today = useBusinessDay();

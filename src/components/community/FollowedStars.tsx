@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { selectFollowed, useFollowedReviewersQuery } from '../../store/community';
 import { useAppSelector } from '../../store/hooks';
 import { joinFacts } from '../../utils/format';
@@ -27,7 +28,13 @@ function Verdicts({ authorIds, sakeId }: { authorIds: string[]; sakeId: string }
       all.length > NAMED && `+${all.length - NAMED}`,
     );
   return (
-    <Row accessible role="img" aria-label={line((stars) => t('common.stars', { stars }))} gap="xs">
+    <Row
+      accessible
+      role="img"
+      aria-label={line((stars) => t('common.stars', { stars }))}
+      gap="xs"
+      style={styles.line}
+    >
       <Icon name="people" size={14} color="lavender" />
       <Text variant="caption" color="lavender" numberOfLines={1} fill>
         {line((stars) => `★${stars}`)}
@@ -35,3 +42,7 @@ function Verdicts({ authorIds, sakeId }: { authorIds: string[]; sakeId: string }
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { width: '100%' },
+});

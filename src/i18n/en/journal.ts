@@ -24,7 +24,7 @@ export const journal = {
     review: 'Your review',
     text: 'A few words (optional)',
     placeholder: 'The aroma, the taste, what it went well with…',
-    audience: 'Other guests can read this. Your display name appears beside it from tomorrow.',
+    audience: 'Other guests can read this. Your display name appears from the day after you first post it.',
     write: 'Write a review',
     edit: 'Edit your review',
     saved: 'Rating saved',

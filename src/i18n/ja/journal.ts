@@ -27,7 +27,7 @@ export const journal: Japanese<typeof english> = {
     review: 'レビュー',
     text: 'ひとこと（任意）',
     placeholder: '香りや味わい、よく合ったお料理など',
-    audience: 'レビューは公開されます。あなたの表示名が載るのは翌日からです。',
+    audience: 'レビューは公開されます。表示名が載るのは、初回投稿の翌日からです。',
     write: 'レビューを書く',
     edit: 'レビューを編集',
     saved: '評価を保存しました',
