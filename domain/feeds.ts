@@ -6,7 +6,14 @@ import { allScorePacks, journalOfGuest, notebookOfGuest } from './journal/querie
 import { wholeCellar } from './menu/queries';
 import { allNotices } from './notices/queries';
 import { returns, type OperationTable } from './operation';
-import { openOrders, ordersOfGuest, unseenCancellations } from './orders/queries';
+import { ORDERS_PER_PAGE } from './orders/operations';
+import {
+  newestOrdersOfGuest,
+  openOrders,
+  openOrdersOfGuest,
+  ordersOfGuest,
+  unseenCancellations,
+} from './orders/queries';
 import type { Query } from './query';
 import { choice, id, instant, list, shape } from './schema';
 import type { Instant } from './time';
@@ -28,6 +35,8 @@ export interface Feed {
   /** Each document holds many records, so few of them are sent or stored together. */
   packed?: boolean;
   source: (reader: FeedReader) => FeedSource;
+  /** A new phone polls for these in place of the whole past, and listens from there. */
+  beginning?: (reader: FeedReader) => { latest: Query; unfinished: Query };
 }
 
 const current =
@@ -55,7 +64,15 @@ export const FEEDS = {
   profile: { ...personal, fetch: 'whole', source: own('users') },
   visit: { ...personal, fetch: 'whole', source: own('visits') },
   lists: { ...personal, fetch: 'whole', source: own('lists') },
-  orders: { ...personal, fetch: 'changes', source: ({ userId }) => ordersOfGuest({ userId }) },
+  orders: {
+    ...personal,
+    fetch: 'changes',
+    source: ({ userId }) => ordersOfGuest({ userId }),
+    beginning: ({ userId }) => ({
+      latest: newestOrdersOfGuest({ userId }, { limit: ORDERS_PER_PAGE }),
+      unfinished: openOrdersOfGuest({ userId, open: true }),
+    }),
+  },
   journal: {
     ...personal,
     fetch: 'changes',

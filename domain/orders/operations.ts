@@ -3,7 +3,7 @@ import { TEMPERATURES } from '../catalogue/vocabulary';
 import type { HistoryEntry } from '../journal/records';
 import { MAX_FLIGHT_SAKES } from '../menu/records';
 import { returns, type OperationTable } from '../operation';
-import { choice, flag, id, list, shape, text, whole } from '../schema';
+import { choice, flag, id, instant, list, shape, text, whole } from '../schema';
 import { MAX_HEADS } from '../visits/covers';
 import { MAX_LINES, MAX_QTY, type Order } from './records';
 
@@ -59,7 +59,17 @@ const cart = {
 /** `served` says that it is on the table already. */
 const spokenCart = { ...cart, served: flag().optional() };
 
+export const ORDERS_PER_PAGE = 50;
+
 export const orderOperations = {
+  /** The page of the guest's own orders that follows this one, newest first. */
+  earlierOrders: {
+    access: 'guest',
+    input: shape({ createdAt: instant(), number: whole(1, Number.MAX_SAFE_INTEGER) }),
+    result: returns<Order[]>(),
+  },
+  /** Null unless it is the guest's own. */
+  ownOrder: { access: 'guest', input: shape({ orderId: id() }), result: returns<Order | null>() },
   placeOrder: { access: 'guest', input: shape(cart), result: returns<Placement>() },
   /** Always starts a party of its own, whoever else is or was at that seat. `heads` pay the cover. */
   placeWalkInOrder: {

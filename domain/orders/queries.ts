@@ -1,6 +1,10 @@
 import { defineQuery } from '../query';
 
 export const ordersOfGuest = defineQuery('orders', { match: ['userId'] });
+export const newestOrdersOfGuest = defineQuery('orders', {
+  match: ['userId'],
+  sort: { createdAt: 'desc', number: 'desc' },
+});
 export const openOrders = defineQuery('orders', { match: ['open'] });
 export const openOrdersOfGuest = defineQuery('orders', { match: ['userId', 'open'] });
 export const openOrdersOfVisit = defineQuery('orders', { match: ['visitId', 'open'] });

@@ -16,8 +16,18 @@ export const PAGE = { packs: 4, documents: 200, bytes: 400_000 };
 
 async function readPage(db: Database, reader: FeedReader, position: FeedPosition): Promise<FeedDelivery> {
   const { feed, cursor, afterId } = position;
-  const { source, fetch, packed }: Feed = FEEDS[feed];
+  const { source, fetch, packed, beginning }: Feed = FEEDS[feed];
   if (fetch === 'whole') return toDelivery(position, await db.readFeed(source(reader), null));
+  if (beginning && cursor === 0) {
+    const queries = beginning(reader);
+    // The cursor is the first query's, so that whatever changes between the two comes again.
+    const latest = toDelivery(position, await db.readFeed(queries.latest, null));
+    const { records } = toDelivery(
+      position,
+      latest.cursor > 0 ? await db.readFeed(queries.unfinished, null) : [],
+    );
+    return { ...latest, records: { ...latest.records, ...records } };
+  }
 
   const limit = packed ? PAGE.packs : PAGE.documents;
   const found = await db.readFeed({ ...source(reader), limit }, cursor, afterId);

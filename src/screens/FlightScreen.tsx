@@ -14,7 +14,7 @@ export default function FlightScreen({ route }: ScreenProps<'Flight'>) {
   const loading = useFeedLoading('catalogue');
   const order = useAppSelector((state) => selectOrder(state, route.params.orderId));
   const [pickedUp, setPickedUp] = useState<string>();
-  if (!order) return <MissingOrder />;
+  if (!order) return <MissingOrder orderId={route.params.orderId} />;
 
   const flights = flightsOf(order);
   const inHandId = pickedUp ?? sakeIdsOf(flights)[0];

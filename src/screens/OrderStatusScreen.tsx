@@ -28,7 +28,7 @@ export default function OrderStatusScreen({ navigation, route }: ScreenProps<'Or
   const order = useAppSelector((state) => selectOrder(state, route.params.orderId));
   const visit = useActiveVisit();
   const [calling, setCalling] = useState(false);
-  if (!order) return <MissingOrder />;
+  if (!order) return <MissingOrder orderId={route.params.orderId} />;
 
   const glasses = order.lines.filter(({ kind }) => kind === 'glass');
   const callStaff = visit && (() => setCalling(true));

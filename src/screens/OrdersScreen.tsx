@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ORDERS_PER_PAGE } from '../../domain/orders/operations';
 import type { Order } from '../../domain/orders/records';
 import {
   Button,
@@ -9,6 +10,7 @@ import {
   EmptyState,
   Loadable,
   PillFilter,
+  RefusalNote,
   Screen,
   Stack,
   Text,
@@ -16,9 +18,11 @@ import {
 } from '../components/common';
 import { useOpenMenu } from '../components/menu/useOpenMenu';
 import { OrderCard } from '../components/orders/OrderCard';
+import { useOnline } from '../context/online';
 import { useLocale } from '../i18n';
-import { useAppSelector, useFeedLoading } from '../store/hooks';
+import { useAction, useAppSelector, useFeedLoading } from '../store/hooks';
 import { selectOrders } from '../store/orders/ownOrders';
+import { fetchOrdersBefore } from '../store/orders/past';
 import { space } from '../theme';
 import type { ScreenProps } from '../types/routes';
 import { formatDateWithWeekday } from '../utils/format';
@@ -56,16 +60,35 @@ export default function OrdersScreen({ navigation }: ScreenProps<'Orders'>) {
   );
 }
 
+/** Past its latest page the phone may hold only some orders, so it shows further ones as the server confirms them. */
+function usePages(orders: Order[]) {
+  const online = useOnline();
+  const [confirmed, setConfirmed] = useState(ORDERS_PER_PAGE);
+  const { run, busy, refusal } = useAction(fetchOrdersBefore);
+  const last = online ? orders[confirmed - 1] : undefined;
+  if (!last) return { unbroken: orders, next: null };
+
+  const load = async () => {
+    const outcome = await run(last);
+    if (outcome.ok)
+      setConfirmed(outcome.result.length < ORDERS_PER_PAGE ? Infinity : confirmed + ORDERS_PER_PAGE);
+  };
+  return { unbroken: orders.slice(0, confirmed), next: { load, busy, refusal } };
+}
+
 function OrderList({ orders, onOpen }: { orders: Order[]; onOpen: (order: Order) => void }) {
   const { t } = useTranslation();
   const locale = useLocale();
   const [filter, setFilter] = useState<Filter>('all');
-  const shown = orders.filter(KEEPS[filter]);
+  const pages = usePages(orders);
+  // The phone holds every open order, however old.
+  const { unbroken, next } = filter === 'open' ? { unbroken: orders, next: null } : pages;
+  const shown = unbroken.filter(KEEPS[filter]);
   const options = FILTERS.map((value) => ({ value, label: t(`orders.list.filters.${value}`) }));
   return (
     <Stack fill style={styles.page}>
       <PillFilter options={options} value={filter} onChange={setFilter} />
-      <CountLine text={t('orders.list.count', { count: shown.length })} />
+      <CountLine text={t(next ? 'orders.list.latest' : 'orders.list.count', { count: shown.length })} />
       <FlashList
         key={filter}
         data={shown}
@@ -81,7 +104,22 @@ function OrderList({ orders, onOpen }: { orders: Order[]; onOpen: (order: Order)
             <OrderCard order={item} onPress={() => onOpen(item)} />
           </Stack>
         )}
-        ListEmptyComponent={filter === 'all' ? null : <EmptyState title={t(`orders.list.none.${filter}`)} />}
+        ListFooterComponent={
+          next && (
+            <Stack gap="sm" style={styles.row}>
+              <RefusalNote refusal={next.refusal} />
+              <Button
+                kind="secondary"
+                label={t('orders.list.earlier')}
+                busy={next.busy}
+                onPress={next.load}
+              />
+            </Stack>
+          )
+        }
+        ListEmptyComponent={
+          filter === 'all' || next ? null : <EmptyState title={t(`orders.list.none.${filter}`)} />
+        }
       />
     </Stack>
   );

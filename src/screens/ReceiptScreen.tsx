@@ -14,7 +14,7 @@ export default function ReceiptScreen({ navigation, route }: ScreenProps<'Receip
   const { t } = useTranslation();
   const locale = useLocale();
   const order = useAppSelector((state) => selectOrder(state, route.params.orderId));
-  if (!order) return <MissingOrder />;
+  if (!order) return <MissingOrder orderId={route.params.orderId} />;
 
   const { receipt } = order;
   const latest = latestReceipt(order);

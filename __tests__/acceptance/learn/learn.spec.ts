@@ -21,9 +21,13 @@ test('a term on Sake Detail is explained in place, and leads to its lesson', asy
   await expect(text(sake.nameEn)).toBeVisible();
 });
 
-test('a lesson is read and finished offline, and stays finished after a restart', async ({ bar, open }) => {
+test('a lesson is read and finished offline, and follows the account to another phone', async ({
+  bar,
+  open,
+}) => {
   const { sake } = await bar.addSake({ designation: 'junmai_daiginjo', polishingRatio: 45 });
-  const { page, button, text, fact, guess, pass } = learnerAt(await open(await bar.member(), '/menu'));
+  const guest = await bar.member();
+  const { page, button, text, fact, guess, pass, prefer } = learnerAt(await open(guest, '/menu'));
   await expect(text(sake.nameEn)).toBeVisible();
   await page.context().setOffline(true);
 
@@ -47,8 +51,12 @@ test('a lesson is read and finished offline, and stays finished after a restart'
   await expect(text('1 of 10 finished')).toBeVisible();
 
   await page.context().setOffline(false);
-  await page.reload();
-  await expect(text('1 of 10 finished')).toBeVisible();
+  await page.goto('/taste-finder');
+  await prefer('dry', 'light', 'fruity');
+  const second = learnerAt(await open(guest, '/learn'));
+  await expect(second.text('1 of 10 finished')).toBeVisible();
+  await second.page.goto('/taste-finder');
+  await expect(second.text(sake.nameEn)).toBeVisible();
 });
 
 test('dragging along the temperature scale warms the flask', async ({ bar, open }) => {

@@ -16,7 +16,7 @@ const FOR_GUESTS = names(`
   placeOrder cancelOrder dismissCancellation paymentOptions pay payAtCounter
   paymentReceipt addressReceipt
   logScan saveRating deleteRating sakeReviews communityFeed followedReviews followedReviewers
-  exportJournal previewJournal importJournal undoJournalImport attendance setComing
+  exportJournal previewJournal importJournal undoJournalImport attendance setComing earlierOrders ownOrder
   reviewer saveLine checkWording setKanpai reportReview`);
 const FOR_STAFF = names(`
   wordQuestions saveReadings

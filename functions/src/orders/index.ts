@@ -1,5 +1,6 @@
 import { guestRecord } from './guestRecord';
 import { setHeadCount } from './headCount';
+import { earlierOrders, ownOrder } from './past';
 import { placeOrder, placeTabOrder, placeWalkInOrder } from './place';
 import { advanceOrder, cancelOrder, dismissCancellation, serveAtOnce } from './transitions';
 
@@ -13,4 +14,6 @@ export const orderHandlers = {
   cancelOrder,
   dismissCancellation,
   guestRecord,
+  earlierOrders,
+  ownOrder,
 };

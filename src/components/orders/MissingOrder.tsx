@@ -1,21 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppSelector, useFeedLoading } from '../../store/hooks';
-import { selectLink } from '../../store/sync/records';
-import { Button, EmptyState, Loadable, Screen, Spinner, TopBar } from '../common';
+import { useAppDispatch, useLookupLoading } from '../../store/hooks';
+import { keepOrders, useOwnOrderQuery } from '../../store/orders/past';
+import { Button, EmptyState, Loadable, Screen, TopBar } from '../common';
 
-/** The page for an order that the phone does not hold: still on its way, or not this guest's. */
-export function MissingOrder() {
+/** The page for an order that the phone does not hold, until it has been fetched or proves not to be this guest's. */
+export function MissingOrder({ orderId }: { orderId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // A notification can open an order that is newer than the stored ones.
-  const catchingUp = useAppSelector((state) => selectLink(state, 'orders')) === 'waiting';
+  const dispatch = useAppDispatch();
+  const lookup = useOwnOrderQuery(orderId);
+  const order = lookup.currentData;
+  useEffect(() => {
+    if (order) dispatch(keepOrders([order]));
+  }, [dispatch, order]);
   return (
     <Screen scroll header={<TopBar />}>
-      <Loadable {...useFeedLoading('orders')}>
-        {catchingUp ? (
-          <Spinner />
-        ) : (
+      <Loadable {...useLookupLoading(lookup)}>
+        {order === null && (
           <EmptyState pose="sorry" title={t('orders.status.missing')}>
             <Button label={t('orders.list.title')} onPress={() => navigation.navigate('Orders')} />
           </EmptyState>

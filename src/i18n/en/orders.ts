@@ -82,6 +82,9 @@ export const orders = {
     missing: 'We couldn’t find that order',
   },
   list: {
+    latest_one: 'Your latest order',
+    latest_other: 'Your latest {{count}} orders',
+    earlier: 'Show earlier orders',
     title: 'Orders & Receipts',
     count_one: '{{count}} order',
     count_other: '{{count}} orders',

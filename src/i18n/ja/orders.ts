@@ -82,6 +82,8 @@ export const orders: Japanese<typeof english> = {
     missing: 'ご注文が見つかりません',
   },
   list: {
+    latest_other: '最近の{{count}}件',
+    earlier: '以前のご注文を表示',
     title: '注文履歴・領収書',
     count_other: '{{count}}件',
     filters: { all: 'すべて', open: '未払い', receipts: '領収書' },

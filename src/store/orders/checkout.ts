@@ -12,7 +12,7 @@ import { NO_COVERS } from '../../../domain/visits/covers';
 import { newId } from '../../device/ids';
 import { selectMenu } from '../menu/offers';
 import type { RootState } from '../reducer';
-import { recordPreviewed } from '../sync/feeds';
+import { recordsFetched } from '../sync/feeds';
 import { askAndRefresh, pollFeeds } from '../sync/poll';
 import type { AppThunk } from '../types';
 import { selectVisit } from '../visits/ownVisit';
@@ -89,7 +89,7 @@ export const placeCart =
       // The server may know a price or a stock that has not reached this phone.
       if (!isTemporary(outcome.refusal)) void dispatch(pollFeeds(['menu', 'visit']));
     } else if (getState().cart.orderId === orderId) {
-      dispatch(recordPreviewed({ feed: 'orders', id: orderId, record: outcome.result.order }));
+      dispatch(recordsFetched({ feed: 'orders', records: [outcome.result.order] }));
       dispatch(orderPlaced(outcome.result.order));
     }
     return outcome;

@@ -73,9 +73,9 @@ export const feedsSlice = createSlice({
     pollFailed(state, { payload: feeds }: PayloadAction<FeedName[]>) {
       for (const feed of feeds) if (state[feed].link !== 'live') state[feed].link = 'down';
     },
-    /** Shows a record from a reply at once. It never replaces one that the feed delivered, which may be newer. */
-    recordPreviewed(state, { payload }: PayloadAction<{ feed: FeedName; id: string; record: object }>) {
-      state[payload.feed].records[payload.id] ??= payload.record;
+    /** Adds records from a reply. None replaces one that the feed delivered, which may be newer. */
+    recordsFetched(state, { payload }: PayloadAction<{ feed: FeedName; records: { id: string }[] }>) {
+      for (const record of payload.records) state[payload.feed].records[record.id] ??= record;
     },
   },
   extraReducers: (builder) =>
@@ -87,5 +87,5 @@ export const feedsSlice = createSlice({
     }),
 });
 
-export const { feedsDelivered, excerptDelivered, listenerDropped, pollFailed, recordPreviewed } =
+export const { feedsDelivered, excerptDelivered, listenerDropped, pollFailed, recordsFetched } =
   feedsSlice.actions;

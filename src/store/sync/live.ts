@@ -41,9 +41,12 @@ export function keepFeedsLive(store: StoreAccess, userId: string, role: Role): (
     });
   }
 
+  const isUnbegun = (feed: FeedName) => 'beginning' in FEEDS[feed] && !getState().feeds[feed].loaded;
+
   function startMissingListeners(): void {
     const readable: FeedName[] = selectEditionId(getState()) ? feeds : ['edition'];
-    for (const feed of readable) if (!listeners.has(feed)) listeners.set(feed, startListener(feed));
+    for (const feed of readable)
+      if (!listeners.has(feed) && !isUnbegun(feed)) listeners.set(feed, startListener(feed));
   }
 
   function followEdition(editionId: string | null): void {
@@ -52,7 +55,8 @@ export function keepFeedsLive(store: StoreAccess, userId: string, role: Role): (
       listeners.delete(feed);
     }
     startMissingListeners();
-    if (editionId && selectLink(getState(), 'edition') !== 'live') void dispatch(pollFeeds());
+    const heard = selectLink(getState(), 'edition') === 'live';
+    if (editionId) void dispatch(pollFeeds(heard ? feeds.filter(isUnbegun) : undefined));
   }
 
   function fallBack(): void {
@@ -62,6 +66,7 @@ export function keepFeedsLive(store: StoreAccess, userId: string, role: Role): (
   }
 
   startMissingListeners();
+  if (selectEditionId(getState())) void dispatch(pollFeeds(feeds.filter(isUnbegun)));
   // This phone's clock must have been measured before it edits a rating offline. A request also starts any upgrade.
   void dispatch(askServer('ping', {}));
   const firstPoll = setTimeout(fallBack, FIRST_POLL_DELAY);
@@ -71,7 +76,11 @@ export function keepFeedsLive(store: StoreAccess, userId: string, role: Role): (
     if (back) void dispatch(pollFeeds(feeds));
   };
   const foreground = AppState.addEventListener('change', (state) => catchUpIf(state === 'active'));
-  const watchers = [watch(store, selectOnline, catchUpIf), watch(store, selectEditionId, followEdition)];
+  const watchers = [
+    watch(store, selectOnline, catchUpIf),
+    watch(store, selectEditionId, followEdition),
+    watch(store, () => feeds.some(isUnbegun), startMissingListeners),
+  ];
 
   return () => {
     clearTimeout(firstPoll);
