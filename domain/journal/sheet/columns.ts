@@ -61,5 +61,10 @@ export function columnOf(heading: string): Column | null {
   if (/^[★☆⭐]+$/.test(heading)) return 'stars';
   const words = squeezed(heading.replace(/[(（].*|out of 5|\/\s*5/i, ''));
   const isCalled = ({ also }: Words & { also?: RegExp }) => also?.test(words);
-  return BY_HEADING.get(words) ?? COLUMN_NAMES.find((column) => isCalled(COLUMNS[column])) ?? null;
+  return (
+    BY_HEADING.get(squeezed(heading)) ??
+    BY_HEADING.get(words) ??
+    COLUMN_NAMES.find((column) => isCalled(COLUMNS[column])) ??
+    null
+  );
 }
