@@ -1,5 +1,5 @@
 import { openBar, type Bar, type Member } from '../../../dev/harness';
-import { paymentFor, place, serve, servingsLeft, verdictOf } from '../../../dev/harness/service';
+import { atOnce, paymentFor, place, serve, servingsLeft, verdictOf } from '../../../dev/harness/service';
 import { readDay, refundOf } from '../../../dev/harness/till';
 import type { MenuItem } from '../../../domain/menu/records';
 import type { Order } from '../../../domain/orders/records';
@@ -116,7 +116,7 @@ describe('a correction', () => {
   test('that voids a payment makes its order due again, and the next receipt has a number of its own', async () => {
     const paymentId = await takeCash();
     const { number } = (await stored()).receipt!;
-    for (const _ of ['once', 'again']) await staff.ok('voidPayment', { paymentId, reason });
+    await atOnce(2, () => staff.ok('voidPayment', { paymentId, reason }));
     expect(verdictOf(await staff.call('recordPayment', { ...paymentFor([order]), paymentId }))).toBe(
       'payment_voided',
     );
@@ -150,7 +150,7 @@ describe('a correction', () => {
     );
     const walkedOut = today;
     nextDay();
-    for (const _ of ['once', 'again']) await admin.ok('reinstateOrder', { orderId: order.id, reason });
+    await atOnce(2, () => admin.ok('reinstateOrder', { orderId: order.id, reason }));
     expect(verdictOf(await staff.call('writeOff', { orderId: order.id, reason }))).toBe('bill_changed');
     await takeCash();
 

@@ -1,5 +1,4 @@
 import { openOrdersOfGuest, ordersOfGuest } from '../../../domain/orders/queries';
-import type { Order } from '../../../domain/orders/records';
 import { cancelled } from '../../../domain/orders/transitions';
 import type { Instant } from '../../../domain/time';
 import type { Services } from '../core/services';

@@ -122,7 +122,6 @@ export const orders = {
     mistake: 'Ordered by mistake',
     spilt: 'Spilt',
     guestLeft: 'The guest left',
-    onTheHouse: 'On the house',
     wrongSake: 'Wrong sake served',
     offCondition: 'The sake was off',
     wrongCharge: 'Charged by mistake',

@@ -111,7 +111,6 @@ export const orders: Japanese<typeof english> = {
     mistake: '注文の間違い',
     spilt: 'こぼした',
     guestLeft: 'お客様が退店済み',
-    onTheHouse: 'お店からのサービス',
     wrongSake: '提供の間違い',
     offCondition: '品質不良',
     wrongCharge: '会計の間違い',
