@@ -152,5 +152,5 @@ export function SlipButtons({ slip }: Props) {
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   whole: { flexShrink: 0 },
-  half: { flexGrow: 1, maxWidth: '100%' },
+  half: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.xs },
 });
