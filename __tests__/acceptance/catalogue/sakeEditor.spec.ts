@@ -130,7 +130,7 @@ test('a brewery is edited, a twin is refused, and an unused one is deleted', asy
   await field(page, 'Brewery name').fill('山眠酒造');
   await button(page, 'Save').click();
 
-  await openRow(page, '山眠酒造');
+  await page.getByRole('button', { name: '山眠酒造' }).click();
   await button(page, 'Delete this brewery').click();
   await button(page, 'Delete').click();
   await expect(button(page, 'Add a brewery')).toBeVisible();

@@ -12,6 +12,7 @@ test('low stock comes first, and a row stays put while it is topped up', async (
   const page = await open(staff, '/staff/stock');
   const rows = page.getByRole('group');
   await expect(rows).toContainText([/Kawakaze.*Low/, 'Yukiakari Nama']);
+  await expect(rows.first()).toContainText('Junmai ginjo · 55% · Yukiakari Brewery');
 
   await button(page, 'One more: Kawakaze 90 ml').click({ clickCount: 3 });
   await expect(rows.first().getByText('5', { exact: true })).toBeVisible();

@@ -144,7 +144,7 @@ describe('public text', () => {
 
   test.each(
     words(`テイスティングノート|テイスティングコメント|味わい|特徴|特徴・味わい|商品説明|紹介文（100文字以内）|コメント（お客様向け）|Tasting notes
-      |tasting_note|Description|Flavour profile|Notes (Japanese)|notesJa`),
+      |menu_description|Description|Flavour profile|Notes (Japanese)|notesJa`),
   )('is read under %s', async (heading) => {
     expect(await readCell(heading, '軽やか')).toMatchObject({ listings: [{ notesJa: '軽やか' }], asked: [] });
   });

@@ -1,4 +1,4 @@
-import iconv from 'iconv-lite';
+import Encoding from 'encoding-japanese';
 import { MB } from '../../../domain/catalogue/sheet/types';
 import { planFile } from '../../../functions/src/catalogue/importFile';
 import type { SheetFile } from '../../../functions/src/catalogue/tables';
@@ -12,10 +12,12 @@ describe('a list as people save it', () => {
     ['山眠', '山眠酒造', '秋田県', 65, 1200],
   ];
   const lines = (separator = ',') => ROWS.map((row) => row.join(separator));
+  const shiftJis = (text: string) =>
+    Buffer.from(Encoding.convert(text, { from: 'UNICODE', to: 'SJIS', type: 'array' }));
 
   test.each<[string, SheetFile]>([
     ['clean', csv(...lines())],
-    ['Shift_JIS', { name: 'list.CSV', bytes: iconv.encode(`${lines().join('\r\n')}\r\n`, 'cp932') }],
+    ['Shift_JIS', { name: 'list.CSV', bytes: shiftJis(`${lines().join('\r\n')}\r\n`) }],
     ['UTF-8 with a byte-order mark', csv(`\ufeff${lines().join('\r\n')}`)],
     [
       'UTF-16 with tabs',
@@ -127,15 +129,14 @@ test.each([
   expect(listings).toEqual((await readCell(column, '')).listings);
 });
 
-test.each(['Château', 'Rosé “Snow”', 'Brewer’s Cuvée'])(
-  '%s is read from a Windows-1252 file',
-  async (nameEn) => {
-    const bytes = iconv.encode(`Name,Price\r\n${nameEn},¥800`, 'cp1252');
-    expect((await read({ name: 'list.csv', bytes })).listings).toMatchObject([
-      { nameEn, prices: { 90: 800 } },
-    ]);
-  },
-);
+test.each([
+  ['Château', 'Ch\xe2teau'],
+  ['Rosé “Snow”', 'Ros\xe9 \x93Snow\x94'],
+  ['Brewer’s Cuvée', 'Brewer\x92s Cuv\xe9e'],
+])('%s is read from a Windows-1252 file', async (nameEn, saved) => {
+  const bytes = Buffer.from(`Name,Price\r\n${saved},¥800`, 'latin1');
+  expect((await read({ name: 'list.csv', bytes })).listings).toMatchObject([{ nameEn, prices: { 90: 800 } }]);
+});
 
 test.each([
   ['銀嶺雪山（ぎんれいせつざん）', '銀嶺雪山', 'ぎんれいせつざん'],

@@ -46,7 +46,10 @@ test('ratings and reviews follow, and a guest who rated both keeps the later sta
     hidden: true,
   });
 
-  for (const _ of ['once', 'again']) expect(await merge(kept, duplicate)).toMatchObject({ ok: true });
+  expect([await merge(kept, duplicate), await merge(kept, duplicate)]).toMatchObject([
+    { ok: true },
+    { ok: true },
+  ]);
 
   expect(await journal.scoreOf(kept.sake)).toMatchObject({ ratingCount: 3, ratingAvg: 4 });
   expect(await journal.scoreOf(duplicate.sake)).toMatchObject({ ratingCount: 0 });

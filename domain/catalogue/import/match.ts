@@ -163,7 +163,7 @@ function rowsOf(entries: Entry[], all: Known[]): Row[] {
   });
 }
 
-export interface Match {
+interface Match {
   /** Null for a new sake, and undefined while nobody can tell. */
   sake: StoredSake | null | undefined;
   /** What staff may choose between, if there is any doubt and a choice would settle it. */

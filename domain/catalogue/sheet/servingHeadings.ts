@@ -6,7 +6,7 @@ import { madeOf, plain, squeezed, withoutHints } from './words';
 // A heading sets a price, a size or a stock only if every word of it is listed here. So 仕入価格, "Staff price" and
 // 在庫(本) stay out without anyone having thought of them.
 
-export interface ServingHeading {
+interface ServingHeading {
   field: 'price' | 'stock' | 'servingMl';
   /** False if the column only resembles that, so that staff must choose it. */
   isPlain: boolean;
