@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -20,7 +19,9 @@ import { SakePicture } from '../catalogue/SakePicture';
 import { Button, Row, Section, Stack, Stars, Tappable, Text } from '../common';
 import { PourNumber } from '../menu/wares/PourNumber';
 
-const NARROWEST_COLUMN = 92;
+/** On a phone, half of a fourth column shows that there are more to scroll to. */
+const COLUMNS_IN_VIEW = 3.5;
+const ROOMY_COLUMN = 114;
 const LEVELS = [1, 2, 3, 4, 5] as const;
 const FACTS = ['sweetDry', 'lightRich', 'designation', 'polishingRatio', 'prefecture'] as const;
 
@@ -51,7 +52,8 @@ export function FlightTasting({ line, inHandId, onPickUp }: Props) {
   const { t } = useTranslation();
   const locale = useLocale();
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const column = Math.min(ROOMY_COLUMN, (width - 2 * space.lg) / COLUMNS_IN_VIEW) * fontScale;
   const sakes = useAppSelector(
     (state) => line.pours.flatMap(({ sakeId }) => selectSake(state, sakeId) ?? []),
     shallowEqual,
@@ -60,10 +62,7 @@ export function FlightTasting({ line, inHandId, onPickUp }: Props) {
   const notes = inHand && localised(inHand, 'notes', locale);
   return (
     <Section title={localised(line.nameSnapshot, 'name', locale)}>
-      <ScrollView
-        horizontal
-        contentContainerStyle={[styles.table, { width: sakes.length * NARROWEST_COLUMN * fontScale }]}
-      >
+      <ScrollView horizontal contentContainerStyle={[styles.table, { width: sakes.length * column }]}>
         <Row role="radiogroup" aria-label={t('menu.flight.title')} align="stretch">
           {sakes.map((sake, index) => (
             <Glass

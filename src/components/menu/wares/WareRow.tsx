@@ -69,7 +69,12 @@ function ListedWare({ ware, onAdd }: { ware: Ware; onAdd: () => void }) {
           {size}
         </Text>
       ) : null}
-      {contents || allergens ? <Text variant="caption">{contents || allergens}</Text> : null}
+      {contents ? (
+        <Text variant="caption" numberOfLines={3}>
+          {contents}
+        </Text>
+      ) : null}
+      {allergens ? <Text variant="caption">{allergens}</Text> : null}
       {cramped && price}
     </PictureRow>
   );
