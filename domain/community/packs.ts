@@ -8,7 +8,7 @@ const MARKS_KEPT = 500;
 
 export const NO_REVIEWS: Page<Review> = { reviews: [], next: null };
 
-export const cursorAt = ({ stars, date, serial }: Cursor): Cursor => ({ stars, date, serial });
+const cursorAt = ({ stars, date, serial }: Cursor): Cursor => ({ stars, date, serial });
 
 export const newestFirst = (a: Cursor, b: Cursor): number =>
   compareText(b.date, a.date) || b.serial - a.serial;

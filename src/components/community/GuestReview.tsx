@@ -11,7 +11,7 @@ import { useAction, useAppSelector } from '../../store/hooks';
 import { IconButton, Row } from '../common';
 import { KanpaiButton, KanpaiTally } from './KanpaiButton';
 import { ReportSheet } from './ReportSheet';
-import { ReviewCard, type ReviewPlace } from './ReviewCard';
+import { PostedReview, type ReviewPlace } from './PostedReview';
 
 export const GuestReview = memo(function GuestReview({
   review,
@@ -23,9 +23,9 @@ export const GuestReview = memo(function GuestReview({
   const { author } = review;
   const own = useAppSelector((state) => author !== null && author.id === selectProfile(state)?.authorId);
   return (
-    <ReviewCard review={review} on={on}>
+    <PostedReview review={review} on={on}>
       {own ? <KanpaiTally count={review.kanpaiCount} /> : <Reactions review={review} />}
-    </ReviewCard>
+    </PostedReview>
   );
 });
 

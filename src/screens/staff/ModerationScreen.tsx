@@ -17,7 +17,7 @@ import {
   TopBar,
 } from '../../components/common';
 import { PagedReviews } from '../../components/community/PagedReviews';
-import { ReviewCard } from '../../components/community/ReviewCard';
+import { PostedReview } from '../../components/community/PostedReview';
 import { useReviewPages } from '../../components/community/useReviewPages';
 import { ruleOnReview, useModerationInfiniteQuery } from '../../store/community';
 import { useAction } from '../../store/hooks';
@@ -65,9 +65,9 @@ function ReviewsToRule({ view }: { view: ModerationView }) {
       reviews={reviews}
       header={<Text variant="small">{t('community.moderation.lead')}</Text>}
       renderReview={(review) => (
-        <ReviewCard review={review} on="feed">
+        <PostedReview review={review} on="feed">
           <Ruling key={review.id} review={review} onRuled={hold} />
-        </ReviewCard>
+        </PostedReview>
       )}
       empty={<EmptyState title={t(`community.moderation.empty.${view}`)} />}
     />

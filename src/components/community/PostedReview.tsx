@@ -22,7 +22,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function ReviewCard({ review, on, children }: Props) {
+export function PostedReview({ review, on, children }: Props) {
   const { t } = useTranslation();
   const locale = useLocale();
   const navigation = useNavigation();
