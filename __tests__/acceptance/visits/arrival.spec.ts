@@ -7,7 +7,7 @@ import { openOrders } from '../../../domain/orders/queries';
 import { HOUR } from '../../../domain/time';
 import { passcodeLink, seatCardLink } from '../../../domain/visits/links';
 import { expect, test } from '../../support/fixtures';
-import { button, field, heading, radio, shown } from '../../support/locators';
+import { button, field, radio, shown } from '../../support/locators';
 import {
   addAuthenticator,
   fillBirthDate,

@@ -54,7 +54,8 @@ function* junkFor(name: OperationName) {
     JSON.stringify({ ...valid, [field]: '<junk>' }).replace('"<junk>"', json);
   yield withField('unheardOf', '1');
   for (const field of Object.keys(valid)) {
-    const badIds = /^id$|Id$/.test(field) ? ['"a/b"', '"../users/a"', '""'] : [];
+    // A push service's address may be a URL, and names no document.
+    const badIds = /^id$|Id$/.test(field) && field !== 'channelId' ? ['"a/b"', '"../users/a"', '""'] : [];
     // Firestore reserves this form. A passkey's credential id may have it, and is hashed before use.
     if (badIds.length > 0 && field !== 'credentialId') badIds.push('"__a__"');
     yield* [...WRONG_ANYWHERE, ...badIds].map((json) => withField(field, json));

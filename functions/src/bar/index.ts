@@ -1,5 +1,5 @@
 import { CURRENT } from '../../../domain/collections';
-import { atomic, procedure } from '../core/handler';
+import { atomic } from '../core/handler';
 import { browseMenu, browseSake } from './browse';
 
 export const barHandlers = {
