@@ -39,7 +39,7 @@ export const photoEdit = shape({
 }).nullable();
 
 /** A screenful. */
-export const MAX_READINGS_AT_ONCE = 10;
+export const MAX_READINGS_AT_ONCE = 12;
 /** A catalogue of 1,289 real sakes asks about 620. */
 export const MAX_WORDS = 10_000;
 export const MAX_IMPORT_STEP = 2000;
