@@ -2,10 +2,15 @@ import { markOf, NAME_EDGE, WORD_EDGE, type SearchKey } from './keys';
 import type { Meaning } from './meanings';
 import { isLatin } from './romaji';
 
-// These run once for every sake on every keystroke, so they use no regular expressions, which are slow on Hermes.
+// These run for many sakes on every keystroke, so they use no regular expressions, which are slow on Hermes.
 
-/** How poorly a key fits one typed word: 0 is perfect, and Infinity is not at all. */
-export type Matcher = (key: SearchKey) => number;
+/** Judges keys against one typed word. */
+export interface Matcher {
+  /** Only a key that holds one of these can fit. */
+  clues: string[];
+  /** 0 is a perfect fit, and Infinity is none. */
+  penaltyOf: (key: SearchKey) => number;
+}
 
 const PENALTY = { unfinishedWord: 1, laterWord: 2, insideWord: 6, wrongLetter: 4 };
 const PLACE_AFTER: Record<string, number> = { [NAME_EDGE]: 0, [WORD_EDGE]: PENALTY.laterWord };
@@ -15,21 +20,23 @@ const isRomaji = (word: string): boolean => Array.from(word).every(isLatin);
 export function exactly(word: string): Matcher {
   const [startOfName, startOfWord] = [NAME_EDGE + word, WORD_EDGE + word];
   const wholeWord = startOfWord + WORD_EDGE;
-  return (key) => {
+  const penaltyOf = (key: SearchKey) => {
     if (!key.includes(word)) return Infinity;
     const unfinished = key.includes(wholeWord) ? 0 : PENALTY.unfinishedWord;
     if (key.includes(startOfName)) return unfinished;
     return key.includes(startOfWord) ? PENALTY.laterWord + unfinished : PENALTY.insideWord;
   };
+  return { clues: [word], penaltyOf };
 }
 
 /** A name that only begins with the word comes after: "nara" is a prefecture, and on the way to Naraman. */
 export function meaning(word: string, meanings: Meaning[]): Matcher {
   const [marks, startOfName] = [meanings.map(markOf), NAME_EDGE + word];
-  return (key) => {
+  const penaltyOf = (key: SearchKey) => {
     if (marks.every((mark) => key.includes(mark))) return PENALTY.laterWord;
     return key.includes(startOfName) ? PENALTY.insideWord : Infinity;
   };
+  return { clues: [...marks.slice(-1), startOfName], penaltyOf };
 }
 
 /**
@@ -38,7 +45,7 @@ export function meaning(word: string, meanings: Meaning[]): Matcher {
  */
 function toleranceOf(word: string): number {
   if (!Number.isNaN(Number(word))) return 0;
-  return (isRomaji(word) ? [3, 5, 7, 10] : [2, 4, 8]).filter((length) => word.length >= length).length;
+  return (isRomaji(word) ? [3, 5, 7, 10] : [2, 4, 7, 8]).filter((length) => word.length >= length).length;
 }
 
 function kanjiIn(text: string): number {
@@ -81,12 +88,15 @@ export function nearly(word: string): Matcher {
   const end = word.slice(start.length + tolerance - 1);
   const lengths = Array.from({ length: 2 * tolerance + 1 }, (_, extra) => word.length - tolerance + extra);
 
-  // Each reads on to the slip, and gives up cheaply unless the key also holds what lies beyond it.
+  // Each reads on to the slip, and gives up cheaply unless the key also holds what lies beyond it. Where that is long
+  // enough to be sure of, it also tells how long a stretch of the key to compare.
   function startingAt(key: SearchKey, from: number): number {
     let slip = start.length;
     while (slip < word.length && word[slip] === key[from + slip]) slip++;
-    const beyond = key.indexOf(word.slice(slip + tolerance), from + slip);
+    const rest = word.slice(slip + tolerance);
+    const beyond = key.indexOf(rest, from + slip);
     if (beyond < 0 || beyond > from + slip + 2 * tolerance) return Infinity;
+    if (rest.length > tolerance) return misfit(word, tolerance, key, from, beyond + rest.length);
     return Math.min(...lengths.map((length) => misfit(word, tolerance, key, from, from + length)));
   }
   function endingAt(key: SearchKey, to: number): number {
@@ -95,18 +105,33 @@ export function nearly(word: string): Matcher {
     while (slip > 0 && word[slip - 1] === key[from + slip - 1]) slip--;
     const beyond = key.indexOf(word.substring(0, slip - tolerance), from - tolerance);
     if (beyond < 0 || beyond > from + tolerance) return Infinity;
-    return Math.min(...lengths.map((length) => misfit(word, tolerance, key, Math.max(to - length, 0), to)));
+    // A stretch never reaches back past the start of its word.
+    const room = to - 1 - Math.max(key.lastIndexOf(WORD_EDGE, to - 1), key.lastIndexOf(NAME_EDGE, to - 1));
+    let best = Infinity;
+    for (let length = word.length - tolerance; length <= Math.min(word.length + tolerance, room); length++)
+      best = Math.min(best, misfit(word, tolerance, key, to - length, to));
+    return best;
   }
 
-  return (key) => {
+  const penaltyOf = (key: SearchKey) => {
     let at = key.indexOf(start);
-    if (at >= 0 && key.includes(word)) return exact(key);
+    if (at >= 0 && key.includes(word)) return exact.penaltyOf(key);
     let best = Infinity;
     for (; at >= 0; at = key.indexOf(start, at + 1)) best = Math.min(best, startingAt(key, at));
     for (at = key.indexOf(end); at >= 0; at = key.indexOf(end, at + 1))
       best = Math.min(best, endingAt(key, at + end.length));
     return best;
   };
+  return { clues: [start, end], penaltyOf };
+}
+
+/**
+ * Long names end alike, in their grade, so a mistyped one's end is a poor clue. Nearly every slip leaves either the
+ * very start of the name, or enough of its brand before the grade.
+ */
+export function brandClues(name: string): string[] | undefined {
+  if (isRomaji(name)) return name.length > 8 ? [NAME_EDGE + name.slice(0, 2), name.slice(4)] : undefined;
+  return name.length > 3 ? [NAME_EDGE + name.slice(0, 1), name.slice(1)] : undefined;
 }
 
 /** Near matches that fit worse than the best by more than this are noise. */

@@ -68,16 +68,18 @@ const SHORT_FORMS: Record<string, Meaning[]> = {
 const FILLERS =
   '酒 shu sake zake o酒 osake 日本酒 nihonshu no na yaya 県 府 都 ken fu to 産 地方 prefecture from';
 
-const spelt = (list = ''): string[] => list.split(' ').map(plainRomaji);
+const spelt = (list: string): string[] => list.split(' ').map(plainRomaji);
 
-export const spellingsOf = (meaning: Meaning): string[] => spelt(SPELLINGS[meaning]);
+const FOLDED = new Map(Object.entries(SPELLINGS).map(([meaning, list]) => [meaning as Meaning, spelt(list)]));
+
+export const spellingsOf = (meaning: Meaning): string[] => FOLDED.get(meaning) ?? [];
 
 const MEANINGS = new Map<string, Meaning[]>();
-const define = (list: string, meanings: Meaning[]) =>
-  spelt(list).forEach((word) => MEANINGS.set(word, meanings));
-for (const [meaning, list] of Object.entries(SPELLINGS)) define(list, [meaning as Meaning]);
-for (const [list, meanings] of Object.entries(SHORT_FORMS)) define(list, meanings);
-define(FILLERS, []);
+const define = (words: string[], meanings: Meaning[]) =>
+  words.forEach((word) => MEANINGS.set(word, meanings));
+for (const [meaning, words] of FOLDED) define(words, [meaning]);
+for (const [list, meanings] of Object.entries(SHORT_FORMS)) define(spelt(list), meanings);
+define(spelt(FILLERS), []);
 
 const LONGEST_SPELLING = 14;
 

@@ -1,0 +1,72 @@
+import type { SearchKey } from './keys';
+
+/** A sake, a brewery or a term. */
+export interface Searchable {
+  nameJa: string;
+  searchKey: SearchKey;
+  breweryId?: string;
+}
+
+/** All the keys as one text, which the engine searches natively far faster than a loop can visit them. */
+export class Scan<Item extends Searchable> {
+  private readonly text: string;
+  /** Where each item's key ends. */
+  private readonly ends: number[];
+  /** One search asks for the same text several times running. */
+  private latest: { clue: string; places: number[] } | undefined;
+  private byBrewery: Map<string | undefined, number[]> | undefined;
+
+  constructor(readonly items: readonly Item[]) {
+    const keys = items.map(({ searchKey }) => searchKey);
+    let end = 0;
+    this.ends = keys.map((key) => (end += key.length));
+    this.text = keys.join('');
+  }
+
+  /** The items that hold any of the clues or come from any of the breweries, in their order. */
+  select(clues: string[], breweryIds: string[] = []): Item[] {
+    const found = [...clues.map((clue) => this.holding(clue)), ...breweryIds.map((id) => this.brewedBy(id))];
+    const places = Uint32Array.from(new Set(found.flat())).sort();
+    return Array.from(places, (place) => this.items[place] as Item);
+  }
+
+  private holding(clue: string): number[] {
+    if (this.latest?.clue === clue) return this.latest.places;
+    const { text, ends } = this;
+    const places: number[] = [];
+    for (
+      let at = text.indexOf(clue), low = 0;
+      at >= 0 && at < text.length;
+      at = text.indexOf(clue, ends[low])
+    ) {
+      for (let high = ends.length - 1; low < high;) {
+        const middle = (low + high) >> 1;
+        if ((ends[middle] ?? 0) > at) high = middle;
+        else low = middle + 1;
+      }
+      places.push(low);
+    }
+    this.latest = { clue, places };
+    return places;
+  }
+
+  private brewedBy(breweryId: string): number[] {
+    if (!this.byBrewery) {
+      const groups = (this.byBrewery = new Map<string | undefined, number[]>());
+      this.items.forEach(
+        (item, place) => groups.get(item.breweryId)?.push(place) ?? groups.set(item.breweryId, [place]),
+      );
+    }
+    return this.byBrewery.get(breweryId) ?? [];
+  }
+}
+
+const scans = new WeakMap<object, Scan<Searchable>>();
+
+/** Kept for as long as the collection is, which must not change. */
+export function scanOf<Item extends Searchable>(
+  items: readonly Item[] | Readonly<Record<string, Item>>,
+): Scan<Item> {
+  if (!scans.has(items)) scans.set(items, new Scan(Object.values(items)));
+  return scans.get(items) as Scan<Item>;
+}
