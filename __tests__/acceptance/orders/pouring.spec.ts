@@ -1,5 +1,5 @@
 import type { Locator } from '@playwright/test';
-import { TABLET } from '../../../dev/harness/browser';
+import { PHONE, TABLET } from '../../../dev/harness/browser';
 import { atOnce, place } from '../../../dev/harness/service';
 import { expect, test } from '../../support/fixtures';
 import { button, shown } from '../../support/locators';
@@ -70,7 +70,7 @@ test('a spoken order’s “Sold out” goes once the quantity is corrected, and
   await expect(glass).toContainText('Sold out');
 });
 
-test('eight one-line tickets fit whole on a tablet, above a call and the strip of new orders', async ({
+test('eight one-line tickets fit whole on a tablet, above the strips, and scroll on a phone', async ({
   bar,
   open,
 }) => {
@@ -83,6 +83,12 @@ test('eight one-line tickets fit whole on a tablet, above a call and the strip o
   await expect(page.getByRole('article')).toHaveCount(8);
   for (const ticket of await page.getByRole('article').all())
     await expect(ticket).toBeInViewport({ ratio: 1 });
+
+  await page.setViewportSize(PHONE);
+  await expect(page.getByRole('tablist')).toBeVisible();
+  await cardOf(page, 1).hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(cardOf(page, 8)).toBeInViewport({ ratio: 1 });
 });
 
 test('a browser says that sound is off until one tap, chimes after it, and keeps asking to stay awake', async ({

@@ -100,16 +100,6 @@ interface CardsProps<Item> {
 
 function Cards<Item>({ lane, items, keyOf, render }: CardsProps<Item>) {
   const { t } = useTranslation();
-  // An emptied list keeps its height and its place, so its own empty state could be scrolled out of sight.
-  if (items.length === 0) {
-    return (
-      <Stack padding="xl" style={styles.empty}>
-        <Text color="dim" align="center">
-          {t(`orders.board.empty.${lane}`)}
-        </Text>
-      </Stack>
-    );
-  }
   return (
     <FlashList
       data={items}
@@ -123,6 +113,13 @@ function Cards<Item>({ lane, items, keyOf, render }: CardsProps<Item>) {
       // Otherwise a card that moves to the top would land above what is in view.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.lane}
+      ListEmptyComponent={
+        <Stack padding="xl" style={styles.empty}>
+          <Text color="dim" align="center">
+            {t(`orders.board.empty.${lane}`)}
+          </Text>
+        </Stack>
+      }
     />
   );
 }

@@ -78,7 +78,7 @@ function Pages({ countOf, renderLane, width }: Props & { width: number }) {
         tabIndex={0}
       >
         {LANES.map((lane) => (
-          <View key={lane} style={[styles.gutter, { width }]}>
+          <View key={lane} style={[styles.gutter, styles.page, { width }]}>
             {renderLane(lane)}
           </View>
         ))}
@@ -89,6 +89,8 @@ function Pages({ countOf, renderLane, width }: Props & { width: number }) {
 
 const styles = StyleSheet.create({
   gutter: { paddingHorizontal: space.sm },
+  // A browser wraps each page in a column, which it would outgrow instead of scrolling.
+  page: { flexShrink: 1 },
   heading: { paddingHorizontal: space.sm, paddingTop: space.md },
   tab: {
     flexGrow: 1,
