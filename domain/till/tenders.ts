@@ -24,7 +24,7 @@ export const mergedTenders = (tenders: readonly Tender[]): Tender[] =>
   })).filter(({ amountJpy }) => amountJpy > 0);
 
 /** What one method paid of one order. An order with nothing to pay has one part, with no method. */
-export interface Part extends Totals {
+interface Part extends Totals {
   method: PaymentMethod | null;
 }
 
