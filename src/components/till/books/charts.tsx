@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radius, space } from '../../../theme';
 import { formatYen } from '../../../utils/format';
 import { Card, Row, Stack, Text } from '../../common';
@@ -14,11 +14,12 @@ const shareOfPeak = (bars: readonly Bar[], { totalJpy }: Bar) =>
 
 /** Bars lie on their sides, so that every amount can be written out even on a small phone. */
 export function BarChart({ bars, labelWidth }: { bars: readonly Bar[]; labelWidth: number }) {
+  const minWidth = labelWidth * useWindowDimensions().fontScale;
   return (
     <Card gap="sm">
       {bars.map((bar, index) => (
         <Row key={index} accessible gap="sm">
-          <Text variant="small" align="right" style={{ minWidth: labelWidth, flexShrink: 0 }}>
+          <Text variant="small" align="right" style={{ minWidth, flexShrink: 0 }}>
             {bar.label}
           </Text>
           <View style={styles.track}>
