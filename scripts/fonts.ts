@@ -1,27 +1,26 @@
-// Cuts the everyday characters out of each font, so that a browser seldom needs the whole 5.7 MB.
-import { readFile, writeFile } from 'node:fs/promises';
+// Cuts the icons that the app names out of their font. A browser fetches the whole of it only for any other.
+import { readFileSync, writeFileSync } from 'node:fs';
+import glyphs from '@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json';
 import subsetFont from 'subset-font';
+import { filesIn } from './files';
 import { runCommand } from './processes';
 
-/** The app's own words use these, though JIS X 0208 lacks them. */
-const EXTRAS = '酛﨑髙𠮷–—−〜•';
-
-const range = (first: number, last: number) =>
-  Array.from({ length: last - first + 1 }, (_, index) => first + index);
-
-function everydayCharacters(): string {
-  const jisX0208 = range(0xa1, 0xf4).flatMap((row) => range(0xa1, 0xfe).flatMap((cell) => [row, cell]));
-  const latinAndWidths = String.fromCodePoint(...range(0x20, 0x17f), ...range(0xff01, 0xff9f));
-  return new TextDecoder('euc-jp').decode(Uint8Array.from(jisX0208)) + latinAndWidths + EXTRAS;
-}
+const SLICE = 'src/assets/fonts/Ionicons-in-use';
 
 runCommand(async () => {
-  for (const weight of ['Regular', 'Bold']) {
-    const font = `src/assets/fonts/NotoSansJP-${weight}`;
-    const options = { targetFormat: 'woff2', noLayoutClosure: true } as const;
-    await writeFile(
-      `${font}-everyday.woff2`,
-      await subsetFont(await readFile(`${font}.ttf`), everydayCharacters(), options),
-    );
-  }
+  const source = filesIn('src')
+    .filter((file) => /\.tsx?$/.test(file))
+    .map((file) => readFileSync(file, 'utf8'))
+    .join('');
+  const quoted = new Set(source.match(/(?<=['"])[a-z-]+(?=['"])/g));
+  // Some parts add the suffix themselves.
+  const codes = Object.entries(glyphs).flatMap(([name, code]) =>
+    quoted.has(name) || quoted.has(name.replace(/-outline$/, '')) ? code : [],
+  );
+
+  const font = readFileSync(require.resolve('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf'));
+  const slice = await subsetFont(font, String.fromCodePoint(...codes), { targetFormat: 'woff2' });
+  const range = codes.map((code) => `U+${code.toString(16)}`).join();
+  writeFileSync(`${SLICE}.woff2`, slice);
+  writeFileSync(`${SLICE}.json`, `${JSON.stringify({ range }, null, 2)}\n`);
 });

@@ -1,19 +1,14 @@
 import { registerRootComponent } from 'expo';
-import { connectAuthEmulator } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
 import { lazy } from 'react';
 import { createApp } from '../../App';
-import { AUTH_URL, HOST, PORTS } from '../addresses';
+import { DEV_FIREBASE } from './chunks';
 import { devConfig } from './config';
 import { forgetEarlierBars } from './forgetEarlierBars';
 import { createLocalPushChannel } from './localPushChannel';
 
 const createDevApp = () =>
   createApp(devConfig, {
-    prepareFirebase({ auth, firestore }) {
-      connectAuthEmulator(auth, AUTH_URL, { disableWarnings: true });
-      connectFirestoreEmulator(firestore, HOST, PORTS.firestore);
-    },
+    prepareFirebase: (client) => DEV_FIREBASE.held()?.connectEmulators(client),
     pushChannel: createLocalPushChannel(),
   });
 

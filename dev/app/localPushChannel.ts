@@ -1,25 +1,19 @@
-import { initializeApp } from 'firebase/app';
-import { collection, connectFirestoreEmulator, getFirestore, onSnapshot } from 'firebase/firestore';
 import type { PushChannel, PushMessage } from '../../domain/notices/push';
 import { newId } from '../../src/device/ids';
-import { HOST, PORTS, PUSH_PROJECT_ID } from '../addresses';
+import { DEV_FIREBASE } from './chunks';
 
 /** Stands in for a push service: the development server drops messages in a mailbox on the emulator. */
 export function createLocalPushChannel(): PushChannel {
-  const firestore = getFirestore(initializeApp({ projectId: PUSH_PROJECT_ID }, PUSH_PROJECT_ID));
-  connectFirestoreEmulator(firestore, HOST, PORTS.firestore, { mockUserToken: 'owner' });
   const listeners = new Set<(message: PushMessage) => void>();
   let closeMailbox: (() => void) | undefined;
 
   return {
-    register() {
+    async register() {
+      const { watchMailbox } = await DEV_FIREBASE.load();
       const channelId = newId();
       closeMailbox?.();
-      closeMailbox = onSnapshot(collection(firestore, `localPush/${channelId}/messages`), (mail) => {
-        for (const { doc } of mail.docChanges())
-          listeners.forEach((listener) => listener(doc.data() as PushMessage));
-      });
-      return Promise.resolve(channelId);
+      closeMailbox = watchMailbox(channelId, (message) => listeners.forEach((listener) => listener(message)));
+      return channelId;
     },
     onMessage(listener) {
       listeners.add(listener);

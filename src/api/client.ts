@@ -29,7 +29,7 @@ function start(): FirebaseClient {
 /** Starts Firebase when it is first needed. */
 export const client = (): FirebaseClient => (started ??= start());
 
-async function idToken(): Promise<string | undefined> {
+export async function idToken(): Promise<string | undefined> {
   const { auth } = client();
   await auth.authStateReady();
   return auth.currentUser?.getIdToken();

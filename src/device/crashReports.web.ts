@@ -1,21 +1,28 @@
-import { SECOND } from '../../domain/time';
+import { fetched, whenLoaded } from '../utils/chunks';
 import type * as native from './crashReports';
 
-// Sentry is a quarter of the app's script, so a browser fetches it apart, once Home has had time to appear.
-const DELAY = 3 * SECOND;
+// Sentry weighs half as much as a whole first visit, so a browser fetches it only when there is something to report.
 
-let sentry: Promise<typeof native | undefined> | undefined;
+const SENTRY = fetched(() => import('./sentry'));
+const standingIn = new AbortController();
+let sentryDsn: string | null = null;
+let started: Promise<typeof native> | undefined;
 
-async function startLater(dsn: string): Promise<typeof native> {
-  await new Promise((resume) => setTimeout(resume, DELAY));
-  const loaded = await import('./sentry');
-  loaded.startCrashReports(dsn);
-  return loaded;
+async function start(): Promise<typeof native> {
+  const sentry = await whenLoaded(SENTRY);
+  standingIn.abort();
+  sentry.startCrashReports(sentryDsn);
+  return sentry;
 }
 
-export const startCrashReports: typeof native.startCrashReports = (dsn) => {
-  if (dsn) sentry = startLater(dsn).catch(() => undefined);
+export const reportCrash: typeof native.reportCrash = (...crash) => {
+  if (sentryDsn) void (started ??= start()).then((sentry) => sentry.reportCrash(...crash));
 };
 
-export const reportCrash: typeof native.reportCrash = (...crash) =>
-  void sentry?.then((loaded) => loaded?.reportCrash(...crash));
+export const startCrashReports: typeof native.startCrashReports = (dsn) => {
+  sentryDsn = dsn;
+  const { signal } = standingIn;
+  const report = (thrown: unknown) => thrown instanceof Error && reportCrash(thrown);
+  window.addEventListener('error', ({ error }) => report(error), { signal });
+  window.addEventListener('unhandledrejection', ({ reason }) => report(reason), { signal });
+};

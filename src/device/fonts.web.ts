@@ -1,27 +1,34 @@
-import icons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
+import allIcons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 import { Asset } from 'expo-asset';
-import boldEveryday from '../assets/fonts/NotoSansJP-Bold-everyday.woff2';
-import bold from '../assets/fonts/NotoSansJP-Bold.ttf';
-import regularEveryday from '../assets/fonts/NotoSansJP-Regular-everyday.woff2';
-import regular from '../assets/fonts/NotoSansJP-Regular.ttf';
+import iconsInUse from '../assets/fonts/Ionicons-in-use.woff2';
+import { range as rangeInUse } from '../assets/fonts/Ionicons-in-use.json';
+import { fetched, whenLoaded } from '../utils/chunks';
 import type * as native from './fonts';
+import { previewEnded } from './preview';
+
+const FAMILIES = { 400: 'NotoSansJP-Regular', 700: 'NotoSansJP-Bold' };
 
 // Declared in a style sheet, since a snapshot is drawn from a copy of the page, which would lack `document.fonts`.
-const fontFaces = document.head.appendChild(document.createElement('style'));
+const declare = (faces: string[]) =>
+  document.head.appendChild(document.createElement('style')).append(faces.join(''));
 
-/** The browser fetches a declared font only when it first needs a character from it. */
-function declare(family: string, asset: number, display: FontDisplay = 'swap'): string {
-  const { uri } = Asset.fromModule(asset);
-  fontFaces.append(`@font-face { font-family: "${family}"; src: url("${uri}"); font-display: ${display} }`);
-  return family;
-}
+/** The browser fetches a face when it first needs a character in its range. Of two that have it, the later wins. */
+const face = (family: string, display: FontDisplay, { asset, range }: { asset: number; range: string }) =>
+  `@font-face { font-family: "${family}"; src: url("${Asset.fromModule(asset).uri}"); font-display: ${display}; unicode-range: ${range} }`;
 
-declare('Ionicons', icons, 'block');
+declare([
+  face('Ionicons', 'block', { asset: allIcons, range: 'U+E000-F8FF' }),
+  face('Ionicons', 'block', { asset: iconsInUse, range: rangeInUse }),
+]);
 
-const stack = (name: string, everyday: number, whole: number): string =>
-  `${declare(`${name}-everyday`, everyday)}, ${declare(name, whole)}, sans-serif`;
+// The system's font serves until then, so that on a slow link ours never hold up the first order.
+void previewEnded.then(async () => {
+  const { slicesOf } = await whenLoaded(fetched(() => import('./textFonts')));
+  for (const weight of [400, 700] as const)
+    declare(slicesOf(weight).map((slice) => face(FAMILIES[weight], 'swap', slice)));
+});
 
 export const FONTS: typeof native.FONTS = {
-  regular: stack('NotoSansJP-Regular', regularEveryday, regular),
-  bold: stack('NotoSansJP-Bold', boldEveryday, bold),
+  regular: `${FAMILIES[400]}, sans-serif`,
+  bold: `${FAMILIES[700]}, sans-serif`,
 };

@@ -1,23 +1,32 @@
-// Hermes has no Intl.PluralRules, without which i18next prints raw keys for plurals.
-import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import type { Locale } from '../../domain/language';
+import { LOCALES, type Locale } from '../../domain/language';
 import { setPageLanguage } from '../device/pageLanguage';
+import { whenLoaded } from '../utils/chunks';
+import { TEXTS } from './chunks';
 import { deviceLocale } from './deviceLocale';
-import { en } from './en';
-import { ja } from './ja';
 
 export const i18n = createInstance();
 
 i18n.on('languageChanged', setPageLanguage);
 
 void i18n.init({
-  resources: { en: { translation: en }, ja: { translation: ja } },
+  resources: Object.fromEntries(
+    LOCALES.map((locale) => [locale, { translation: TEXTS[locale].held() ?? {} }]),
+  ),
   lng: deviceLocale(),
   initAsync: false,
   // React Native shows text as text; whatever builds HTML escapes it there.
   interpolation: { escapeValue: false },
 });
+
+let wanted: Locale;
+
+/** A browser may have to fetch the words first, and keeps its present language until then. */
+export async function speak(locale: Locale): Promise<void> {
+  wanted = locale;
+  if (!TEXTS[locale].held()) i18n.addResourceBundle(locale, 'translation', await whenLoaded(TEXTS[locale]));
+  if (locale === wanted) await i18n.changeLanguage(locale);
+}
 
 export const useLocale = (): Locale => (useTranslation().i18n.language === 'ja' ? 'ja' : 'en');

@@ -1,29 +1,33 @@
 import type { TFunction } from 'i18next';
 import type { Refusal, RefusalCode } from '../../domain/refusal';
-import { en } from './en';
+import type { en } from './en';
 
 // The one place where codes become words.
 
-type Texts = typeof en;
-type WordedCode = {
-  [Area in keyof Texts]: Texts[Area] extends { refusals: infer Words } ? keyof Words : never;
-}[keyof Texts];
+const AREAS = [
+  'common',
+  'account',
+  'catalogue',
+  'community',
+  'journal',
+  'menu',
+  'notices',
+  'orders',
+  'till',
+  'visits',
+] as const;
 
-/** Stops compiling when a refusal has no words in any area's `refusals`. */
+type Area = (typeof AREAS)[number];
+type WordedCode = { [Name in Area]: keyof (typeof en)[Name]['refusals'] }[Area];
+
+/** Stops compiling when a refusal has no words in the `refusals` of any of these areas. */
 const worded = (code: RefusalCode): WordedCode => code;
-
-const KEY_OF_CODE = new Map(
-  Object.entries(en).flatMap(([area, texts]) =>
-    Object.keys('refusals' in texts ? texts.refusals : {}).map(
-      (code) => [code, `${area}.refusals.${code}`] as const,
-    ),
-  ),
-);
 
 export function refusalText(t: TFunction, { code, details }: Refusal): string {
   // A newer server may send a code that this version of the app has never heard of.
   const defaultValue = t('common.refusals.unavailable');
-  return t(KEY_OF_CODE.get(worded(code)) ?? code, { ...details, defaultValue });
+  const keys = AREAS.map((area): string => `${area}.refusals.${worded(code)}`);
+  return t(keys, { ...details, defaultValue });
 }
 
 /** A schema's message is a translation key, perhaps with a limit after a colon. */

@@ -1,6 +1,5 @@
 import { useState, type ComponentProps } from 'react';
 import { hasRole } from '../../domain/account/records';
-import CreateProfileScreen from '../screens/CreateProfileScreen';
 import { selectHalfDeleted } from '../store/account/profile';
 import { selectRole, selectUserId } from '../store/account/session';
 import { useAppSelector } from '../store/hooks';
@@ -10,7 +9,7 @@ import { Stack } from './stack';
 import { stackSetup } from './stackSetup';
 import { adminScreens, staffScreens } from './staffScreens';
 import { Tabs } from './Tabs';
-import { publicScreens, signedOutScreens, waysIn } from './visitorScreens';
+import { CreateProfileScreen, publicScreens, signedOutScreens, waysIn } from './visitorScreens';
 
 /** A screen opened by its address gets the tabs beneath it, so that "back" always leads somewhere. */
 const withWayBack: ComponentProps<typeof Stack.Navigator>['UNSTABLE_router'] = (router) => ({

@@ -1,15 +1,16 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BadgeCelebration } from '../components/journal/BadgeCelebration';
 import { useConfig } from '../context/config';
 import LaunchScreen from '../screens/LaunchScreen';
 import UpdateScreen from '../screens/UpdateScreen';
-import { selectRestored } from '../store/account/session';
+import { selectRestored, selectUserId } from '../store/account/session';
 import { useAppSelector } from '../store/hooks';
 import { selectUpdateNeeded } from '../store/sync/edition';
 import { colors } from '../theme';
 import { AppStack } from './AppStack';
+import { partIn, useChunk } from './awaited';
+import { MEMBER, READING } from './chunks';
 import { linkingFor } from './linking';
 import { useRefusedEditAlerts } from './useRefusedEditAlerts';
 
@@ -24,14 +25,27 @@ const THEME: Theme = {
   },
 };
 
+const BadgeCelebration = partIn(MEMBER, 'BadgeCelebration');
+
+/** A member's screens are all fetched at launch, so that they open even if the connection drops later. */
+function useLaunched(signedIn: boolean): boolean {
+  const restored = useAppSelector(selectRestored);
+  const waiting = useChunk(MEMBER, signedIn).status === 'loading' && signedIn;
+  useChunk(READING, signedIn);
+  const [launched, setLaunched] = useState(false);
+  if (!launched && restored && !waiting) setLaunched(true);
+  return launched;
+}
+
 export function Navigation() {
   const { t } = useTranslation();
   const { siteUrl } = useConfig();
   const linking = useMemo(() => linkingFor(siteUrl), [siteUrl]);
   useRefusedEditAlerts();
-  const restored = useAppSelector(selectRestored);
+  const signedIn = useAppSelector(selectUserId) !== null;
+  const launched = useLaunched(signedIn);
   if (useAppSelector(selectUpdateNeeded)) return <UpdateScreen />;
-  if (!restored) return <LaunchScreen />;
+  if (!launched) return <LaunchScreen />;
   return (
     <NavigationContainer
       theme={THEME}
@@ -40,7 +54,7 @@ export function Navigation() {
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <AppStack />
-      <BadgeCelebration />
+      {signedIn && <BadgeCelebration />}
     </NavigationContainer>
   );
 }

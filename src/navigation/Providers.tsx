@@ -1,17 +1,22 @@
 import type { ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { DialogOutlet } from '../components/common';
+import { LessonLinkContext } from '../components/learn/TermSheet';
 import { ConfigContext } from '../context/config';
 import { DialogProvider } from '../context/dialogs';
 import { OnlineContext } from '../context/online';
+import { GestureRoot } from '../device/gestures';
 import { i18n } from '../i18n';
 import type { AppStore } from '../store';
 import { useAppSelector } from '../store/hooks';
 import { selectOnline } from '../store/sync/device';
 import type { AppConfig } from '../types/config';
+import { partIn } from './awaited';
+import { READING } from './chunks';
+
+const LessonLink = partIn(READING, 'LessonLink');
 
 function OnlineProvider({ children }: { children: ReactNode }) {
   return <OnlineContext value={useAppSelector(selectOnline)}>{children}</OnlineContext>;
@@ -28,14 +33,14 @@ export function Providers({
   children: ReactNode;
 }) {
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <Provider store={store}>
           <ConfigContext value={config}>
             <OnlineProvider>
               <I18nextProvider i18n={i18n}>
                 <DialogProvider>
-                  {children}
+                  <LessonLinkContext value={LessonLink}>{children}</LessonLinkContext>
                   <DialogOutlet />
                 </DialogProvider>
               </I18nextProvider>
@@ -43,6 +48,6 @@ export function Providers({
           </ConfigContext>
         </Provider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -7,16 +7,14 @@ import { FlaskIcon } from '../assets/art/FlaskIcon';
 import { underBarName } from '../components/bar/VisitorBanner';
 import { Icon } from '../components/common';
 import { useSingleTap } from '../components/common/useSingleTap';
-import HomeScreen from '../screens/HomeScreen';
-import LearnScreen from '../screens/LearnScreen';
 import MenuScreen from '../screens/MenuScreen';
-import MySakeScreen from '../screens/MySakeScreen';
-import SearchScreen from '../screens/SearchScreen';
 import WelcomeScreen from '../screens/WelcomeScreen';
 import { selectRole } from '../store/account/session';
 import { useAppSelector } from '../store/hooks';
 import { colors, COLUMN_WIDTH, typography } from '../theme';
 import type { TabRoutes } from '../types/routes';
+import { screenIn } from './awaited';
+import { MEMBER, READING } from './chunks';
 import { useNotificationTaps } from './useNotificationTaps';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -26,8 +24,11 @@ const BAR_HEIGHT = 58;
 const LABEL = { ...typography.tag, letterSpacing: -0.3 };
 const ICONS = { Home: 'home', Search: 'search', Learn: 'book', MySake: 'person' } as const;
 
+const HomeScreen = screenIn(MEMBER, 'Home');
+const MySakeScreen = screenIn(MEMBER, 'MySake');
+const SearchScreen = screenIn(MEMBER, 'Search');
 const PublicMenu = underBarName(MenuScreen);
-const PublicLearn = underBarName(LearnScreen);
+const PublicLearn = underBarName(screenIn(READING, 'Learn'));
 /** A visitor is not shown the tab, and is asked to sign in if a link leads there. */
 const FOR_MEMBERS = { component: WelcomeScreen, options: { tabBarItemStyle: { display: 'none' } } } as const;
 

@@ -1,10 +1,12 @@
 import type { ComponentProps } from 'react';
 import { ScreenStripContext } from '../components/common';
-import { Alarm } from '../components/notices/Alarm';
-import { AlertStrips } from '../components/notices/AlertStrips';
+import { partIn } from './awaited';
+import { STAFF } from './chunks';
 import { PATHS } from './linking';
 import type { Stack } from './stack';
 
+const Alarm = partIn(STAFF, 'Alarm');
+const AlertStrips = partIn(STAFF, 'AlertStrips');
 const strips = <AlertStrips />;
 
 /** While any console screen is on top, it shows and sounds whatever needs the staff. */

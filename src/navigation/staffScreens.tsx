@@ -1,65 +1,40 @@
-import BadgeEditorScreen from '../screens/staff/BadgeEditorScreen';
-import BarSettingsScreen from '../screens/staff/BarSettingsScreen';
-import BottleQrScreen from '../screens/staff/BottleQrScreen';
-import BreweriesScreen from '../screens/staff/BreweriesScreen';
-import BreweryEditorScreen from '../screens/staff/BreweryEditorScreen';
-import ClosingScreen from '../screens/staff/ClosingScreen';
-import ConsoleScreen from '../screens/staff/ConsoleScreen';
-import DayOrdersScreen from '../screens/staff/DayOrdersScreen';
-import ImportScreen from '../screens/staff/ImportScreen';
-import LabelsScreen from '../screens/staff/LabelsScreen';
-import MergeSakesScreen from '../screens/staff/MergeSakesScreen';
-import ModerationScreen from '../screens/staff/ModerationScreen';
-import NoticeEditorScreen from '../screens/staff/NoticeEditorScreen';
-import NoticesScreen from '../screens/staff/NoticesScreen';
-import OrderBoardScreen from '../screens/staff/OrderBoardScreen';
-import PasscodeScreen from '../screens/staff/PasscodeScreen';
-import ReadingsScreen from '../screens/staff/ReadingsScreen';
-import SakeEditorScreen from '../screens/staff/SakeEditorScreen';
-import SakesScreen from '../screens/staff/SakesScreen';
-import SalesScreen from '../screens/staff/SalesScreen';
-import SeatCardsScreen from '../screens/staff/SeatCardsScreen';
-import SeatsScreen from '../screens/staff/SeatsScreen';
-import StaffAccountsScreen from '../screens/staff/StaffAccountsScreen';
-import StockScreen from '../screens/staff/StockScreen';
-import SpokenOrderScreen from '../screens/staff/SpokenOrderScreen';
-import WareEditorScreen from '../screens/staff/WareEditorScreen';
-import WordFilterScreen from '../screens/staff/WordFilterScreen';
+import { screenIn } from './awaited';
+import { STAFF } from './chunks';
 import { Stack } from './stack';
 
 export const staffScreens = (
   <>
-    <Stack.Screen name="Console" component={ConsoleScreen} />
-    <Stack.Screen name="OrderBoard" component={OrderBoardScreen} />
-    <Stack.Screen name="Seats" component={SeatsScreen} />
-    <Stack.Screen name="SpokenOrder" component={SpokenOrderScreen} />
-    <Stack.Screen name="Stock" component={StockScreen} />
-    <Stack.Screen name="WareEditor" component={WareEditorScreen} />
-    <Stack.Screen name="Passcode" component={PasscodeScreen} />
-    <Stack.Screen name="SeatCards" component={SeatCardsScreen} />
-    <Stack.Screen name="Closing" component={ClosingScreen} />
-    <Stack.Screen name="DayOrders" component={DayOrdersScreen} />
-    <Stack.Screen name="Sales" component={SalesScreen} />
-    <Stack.Screen name="Sakes" component={SakesScreen} />
-    <Stack.Screen name="SakeEditor" component={SakeEditorScreen} />
-    <Stack.Screen name="Breweries" component={BreweriesScreen} />
-    <Stack.Screen name="BreweryEditor" component={BreweryEditorScreen} />
-    <Stack.Screen name="BottleQr" component={BottleQrScreen} />
-    <Stack.Screen name="Labels" component={LabelsScreen} />
-    <Stack.Screen name="MergeSakes" component={MergeSakesScreen} />
-    <Stack.Screen name="Import" component={ImportScreen} />
-    <Stack.Screen name="Readings" component={ReadingsScreen} />
-    <Stack.Screen name="Moderation" component={ModerationScreen} />
-    <Stack.Screen name="WordFilter" component={WordFilterScreen} />
-    <Stack.Screen name="Notices" component={NoticesScreen} />
-    <Stack.Screen name="NoticeEditor" component={NoticeEditorScreen} />
+    <Stack.Screen name="Console" component={screenIn(STAFF, 'Console')} />
+    <Stack.Screen name="OrderBoard" component={screenIn(STAFF, 'OrderBoard')} />
+    <Stack.Screen name="Seats" component={screenIn(STAFF, 'Seats')} />
+    <Stack.Screen name="SpokenOrder" component={screenIn(STAFF, 'SpokenOrder')} />
+    <Stack.Screen name="Stock" component={screenIn(STAFF, 'Stock')} />
+    <Stack.Screen name="WareEditor" component={screenIn(STAFF, 'WareEditor')} />
+    <Stack.Screen name="Passcode" component={screenIn(STAFF, 'Passcode')} />
+    <Stack.Screen name="SeatCards" component={screenIn(STAFF, 'SeatCards')} />
+    <Stack.Screen name="Closing" component={screenIn(STAFF, 'Closing')} />
+    <Stack.Screen name="DayOrders" component={screenIn(STAFF, 'DayOrders')} />
+    <Stack.Screen name="Sales" component={screenIn(STAFF, 'Sales')} />
+    <Stack.Screen name="Sakes" component={screenIn(STAFF, 'Sakes')} />
+    <Stack.Screen name="SakeEditor" component={screenIn(STAFF, 'SakeEditor')} />
+    <Stack.Screen name="Breweries" component={screenIn(STAFF, 'Breweries')} />
+    <Stack.Screen name="BreweryEditor" component={screenIn(STAFF, 'BreweryEditor')} />
+    <Stack.Screen name="BottleQr" component={screenIn(STAFF, 'BottleQr')} />
+    <Stack.Screen name="Labels" component={screenIn(STAFF, 'Labels')} />
+    <Stack.Screen name="MergeSakes" component={screenIn(STAFF, 'MergeSakes')} />
+    <Stack.Screen name="Import" component={screenIn(STAFF, 'Import')} />
+    <Stack.Screen name="Readings" component={screenIn(STAFF, 'Readings')} />
+    <Stack.Screen name="Moderation" component={screenIn(STAFF, 'Moderation')} />
+    <Stack.Screen name="WordFilter" component={screenIn(STAFF, 'WordFilter')} />
+    <Stack.Screen name="Notices" component={screenIn(STAFF, 'Notices')} />
+    <Stack.Screen name="NoticeEditor" component={screenIn(STAFF, 'NoticeEditor')} />
   </>
 );
 
 export const adminScreens = (
   <>
-    <Stack.Screen name="BadgeEditor" component={BadgeEditorScreen} />
-    <Stack.Screen name="StaffAccounts" component={StaffAccountsScreen} />
-    <Stack.Screen name="BarSettings" component={BarSettingsScreen} />
+    <Stack.Screen name="BadgeEditor" component={screenIn(STAFF, 'BadgeEditor')} />
+    <Stack.Screen name="StaffAccounts" component={screenIn(STAFF, 'StaffAccounts')} />
+    <Stack.Screen name="BarSettings" component={screenIn(STAFF, 'BarSettings')} />
   </>
 );

@@ -1,20 +1,12 @@
 import type { ReactElement } from 'react';
 import { underBarName } from '../components/bar/VisitorBanner';
-import AboutScreen from '../screens/AboutScreen';
 import BottleLinkScreen from '../screens/BottleLinkScreen';
 import CartScreen from '../screens/CartScreen';
-import CreateProfileScreen from '../screens/CreateProfileScreen';
-import GlossaryScreen from '../screens/GlossaryScreen';
-import LessonScreen from '../screens/LessonScreen';
-import LicencesScreen from '../screens/LicencesScreen';
-import PrivacyScreen from '../screens/PrivacyScreen';
-import ResetPasswordScreen from '../screens/ResetPasswordScreen';
 import SakeDetailScreen from '../screens/SakeDetailScreen';
 import SeatCardScreen from '../screens/SeatCardScreen';
-import SignInScreen from '../screens/SignInScreen';
-import SignUpScreen from '../screens/SignUpScreen';
-import TermsScreen from '../screens/TermsScreen';
 import WelcomeScreen from '../screens/WelcomeScreen';
+import { screenIn } from './awaited';
+import { MEMBER, READING } from './chunks';
 import { PATHS } from './linking';
 import { Stack } from './stack';
 
@@ -25,23 +17,26 @@ export const publicScreens: Screens = (
   <>
     <Stack.Screen name="BottleLink" component={underBarName(BottleLinkScreen)} />
     <Stack.Screen name="SakeDetail" component={underBarName(SakeDetailScreen)} />
-    <Stack.Screen name="Lesson" component={underBarName(LessonScreen)} />
-    <Stack.Screen name="Glossary" component={underBarName(GlossaryScreen)} />
+    <Stack.Screen name="Lesson" component={underBarName(screenIn(READING, 'Lesson'))} />
+    <Stack.Screen name="Glossary" component={underBarName(screenIn(READING, 'Glossary'))} />
     <Stack.Screen name="SeatCard" component={SeatCardScreen} />
     <Stack.Screen name="Cart" component={CartScreen} />
-    <Stack.Screen name="About" component={AboutScreen} />
-    <Stack.Screen name="Privacy" component={PrivacyScreen} />
-    <Stack.Screen name="Terms" component={TermsScreen} />
-    <Stack.Screen name="Licences" component={LicencesScreen} />
+    <Stack.Screen name="About" component={screenIn(READING, 'About')} />
+    <Stack.Screen name="Privacy" component={screenIn(READING, 'Privacy')} />
+    <Stack.Screen name="Terms" component={screenIn(READING, 'Terms')} />
+    <Stack.Screen name="Licences" component={screenIn(READING, 'Licences')} />
   </>
 );
 
 export const signedOutScreens: Screens = (
   <>
-    <Stack.Screen name="SignIn" component={SignInScreen} />
-    <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+    <Stack.Screen name="SignIn" component={screenIn(MEMBER, 'SignIn')} />
+    <Stack.Screen name="ResetPassword" component={screenIn(MEMBER, 'ResetPassword')} />
   </>
 );
+
+export const CreateProfileScreen = screenIn(MEMBER, 'CreateProfile');
+const SignUpScreen = screenIn(MEMBER, 'SignUp');
 
 const OPEN = [publicScreens, signedOutScreens].flatMap(({ props }) =>
   props.children.map((screen) => screen.props.name),

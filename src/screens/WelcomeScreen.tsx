@@ -2,7 +2,6 @@ import { useNavigation, useNavigationState, useRoute } from '@react-navigation/n
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { clamp } from '../../domain/numbers';
 import { Host } from '../assets/art/Host';
 import { Logo } from '../assets/art/Logo';
@@ -11,6 +10,7 @@ import { LanguageSwitch } from '../components/account/LanguageSwitch';
 import { LegalLinks } from '../components/account/LegalLinks';
 import { LineNote } from '../components/account/LineNote';
 import { Button, Callout, IconButton, PageDots, Row, Screen, Stack, Text } from '../components/common';
+import { animation, MovingView, useReducedMotion } from '../device/motion';
 import { supportsPasskeys } from '../device/passkey';
 import { selectSettings } from '../store/bar';
 import { useAppSelector } from '../store/hooks';
@@ -126,13 +126,13 @@ function WelcomeCarousel() {
 }
 
 const drift = (x: number, y: number, animationDuration: number) =>
-  ({
+  animation({
     animationName: { to: { transform: [{ translateX: x }, { translateY: y }] } },
     animationDuration,
     animationDirection: 'alternate',
     animationIterationCount: 'infinite',
     animationTimingFunction: 'ease-in-out',
-  }) satisfies CSSAnimationProperties;
+  });
 
 const CIRCLES = [
   { place: { width: 300, top: -110, left: -90, opacity: 0.15 }, motion: drift(16, 20, 4200) },
@@ -145,7 +145,7 @@ function DriftingCircles() {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
       {CIRCLES.map(({ place, motion }) => (
-        <Animated.View key={place.width} style={[styles.circle, place, !still && motion]} />
+        <MovingView key={place.width} style={[styles.circle, place, !still && motion]} />
       ))}
     </View>
   );

@@ -12,3 +12,10 @@ declare module '*.wav' {
   const asset: number;
   export default asset;
 }
+
+declare namespace NodeJS {
+  interface Require {
+    /** Metro bundles every matching file of a folder. */
+    context(folder: string, deep: boolean, names: RegExp): <Module>(name: string) => Module;
+  }
+}

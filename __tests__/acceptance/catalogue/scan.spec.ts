@@ -84,12 +84,16 @@ test('a scan with no connection opens the stored sake, and is logged with its no
   open,
 }) => {
   const { sake } = await bar.addSake();
-  holdUp(labelOf(bar, sake));
+  holdUp('0123456789abcdef');
   const guest = await seatedGuest(bar);
-  const page = await open(guest, '/');
-  await page.getByRole('button', { name: 'Open menu' }).click();
+  const page = await open(guest, '/menu');
   await expect(shown(page, sake.nameEn)).toBeVisible();
+  // A browser fetches its decoder for its first scan.
+  await button(page, 'Scan a bottle').click();
+  await expect(shown(page, /This bottle isn.t in our list/)).toBeVisible();
+  await page.goBack();
 
+  holdUp(labelOf(bar, sake));
   await page.context().setOffline(true);
   await button(page, 'Scan a bottle').click();
   await expect(heading(page, sake.nameEn)).toBeVisible();

@@ -6,7 +6,7 @@ import { LOCALES, type Locale } from '../../../domain/language';
 import { Masu } from '../../assets/art/Masu';
 import { Ochoko } from '../../assets/art/Ochoko';
 import { ChoiceCard, FormField, Row, Stack } from '../common';
-import { LANGUAGE_NAMES } from './languages';
+import { GREETINGS, LANGUAGE_NAMES } from './languages';
 
 export function LanguageCards({ value, onChange }: { value: Locale; onChange: (locale: Locale) => void }) {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export function LanguageCards({ value, onChange }: { value: Locale; onChange: (l
         <ChoiceCard
           key={locale}
           title={LANGUAGE_NAMES[locale]}
-          line={t('account.signUp.language.greeting', { lng: locale })}
+          line={GREETINGS[locale]}
           picture={locale === 'ja' ? <Masu size={64} /> : <Ochoko size={64} />}
           selected={locale === value}
           onPress={() => onChange(locale)}

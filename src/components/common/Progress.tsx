@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { MovingView } from '../../device/motion';
 import { colors, radius } from '../../theme';
 import { Row } from './Stack';
+import { useGlide } from './useGlide';
 
 export function ProgressBar({ label, done, total }: { label: string; done: number; total: number }) {
   const percent = total === 0 ? 0 : (100 * done) / total;
-  const growth = useAnimatedStyle(() => ({ width: withTiming(`${percent}%` as const) }));
+  const glide = useGlide();
   return (
     <View
       accessible
@@ -16,7 +17,7 @@ export function ProgressBar({ label, done, total }: { label: string; done: numbe
       aria-valuenow={done}
       style={styles.track}
     >
-      <Animated.View style={[styles.bar, growth]} />
+      <MovingView style={[styles.bar, glide, { width: `${percent}%` }]} />
     </View>
   );
 }

@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
-import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { animation, MovingView, useReducedMotion } from '../../device/motion';
 import { colors, COLUMN_WIDTH, radius, space } from '../../theme';
 import { DialogOutlet } from './DialogOutlet';
 import { IconButton } from './IconButton';
@@ -21,11 +21,11 @@ interface Props {
   tall?: boolean;
 }
 
-const RISE = {
+const RISE = animation({
   animationName: { from: { opacity: 0, transform: [{ translateY: 120 }] } },
   animationDuration: 220,
   animationTimingFunction: 'ease-out',
-} satisfies CSSAnimationProperties;
+});
 
 /** A bottom sheet. It is open while it is mounted, so its state starts afresh each time. */
 export function Sheet({ title, onClose, children, footer, tall }: Props) {
@@ -39,7 +39,7 @@ export function Sheet({ title, onClose, children, footer, tall }: Props) {
     <Overlay label={title} onDismiss={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable accessible={false} tabIndex={-1} onPress={tapOutside} style={StyleSheet.absoluteFill} />
-        <Animated.View style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }, !still && RISE]}>
+        <MovingView style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }, !still && RISE]}>
           <Row style={styles.header}>
             <Text role="heading" variant="heading" fill>
               {title}
@@ -62,7 +62,7 @@ export function Sheet({ title, onClose, children, footer, tall }: Props) {
               {footer}
             </Stack>
           ) : null}
-        </Animated.View>
+        </MovingView>
       </KeyboardAvoidingView>
       <DialogOutlet />
     </Overlay>

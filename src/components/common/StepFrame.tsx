@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import { animation, MovingView, useReducedMotion } from '../../device/motion';
 import { space } from '../../theme';
 import { ProgressBar } from './Progress';
 import { Screen } from './Screen';
 import { TopBar } from './TopBar';
 
 const slideFrom = (translateX: number) =>
-  ({
+  animation({
     animationName: { from: { opacity: 0, transform: [{ translateX }] } },
     animationDuration: 250,
     animationTimingFunction: 'ease-out',
-  }) satisfies CSSAnimationProperties;
+  });
 
 const SLIDES = { forward: slideFrom(space.xxl), back: slideFrom(-space.xxl) };
 
@@ -44,9 +44,9 @@ export function StepFrame({ position: { index, heading }, total, onBack, footer,
   );
   return (
     <Screen scroll color="deepPage" padding="xxl" header={header} footer={footer}>
-      <Animated.View key={index} style={[styles.step, !still && SLIDES[heading]]}>
+      <MovingView key={index} style={[styles.step, !still && SLIDES[heading]]}>
         {children}
-      </Animated.View>
+      </MovingView>
     </Screen>
   );
 }

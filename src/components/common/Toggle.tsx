@@ -1,19 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { MovingView } from '../../device/motion';
 import { colors, radius } from '../../theme';
 import { Tappable } from './Tappable';
+import { useGlide } from './useGlide';
 
 const KNOB = 24;
 const TRAVEL = 20;
 
 /** Drawn, because the platform's switch is smaller than a thumb and cannot share its row's touch area. */
 export function ToggleTrack({ on }: { on: boolean }) {
-  const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(on ? TRAVEL : 0, { duration: 150 }) }],
-  }));
+  const glide = useGlide(150);
   return (
     <View style={[styles.track, on && styles.on]}>
-      <Animated.View style={[styles.knob, slide]} />
+      <MovingView style={[styles.knob, glide, { transform: [{ translateX: on ? TRAVEL : 0 }] }]} />
     </View>
   );
 }

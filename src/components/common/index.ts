@@ -43,4 +43,5 @@ export * from './option';
 export * from './useAnnouncement';
 export * from './useCramped';
 export * from './useDiscardGuard';
+export * from './useGlide';
 export * from './useWideScreen';

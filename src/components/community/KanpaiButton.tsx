@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { Ochoko } from '../../assets/art/Ochoko';
+import { MovingView } from '../../device/motion';
 import { colors, radius, space } from '../../theme';
-import { Row, Tappable, Text } from '../common';
+import { Row, Tappable, Text, useGlide } from '../common';
 
 interface Props {
   count: number;
@@ -14,7 +14,7 @@ interface Props {
 
 export function KanpaiButton({ count, raised, disabled, onPress }: Props) {
   const { t } = useTranslation();
-  const tilt = useAnimatedStyle(() => ({ transform: [{ rotate: withSpring(raised ? '-18deg' : '0deg') }] }));
+  const glide = useGlide();
   return (
     <Tappable
       role="checkbox"
@@ -24,9 +24,9 @@ export function KanpaiButton({ count, raised, disabled, onPress }: Props) {
       style={styles.target}
     >
       <Row gap="sm" style={[styles.pill, raised && styles.raised]}>
-        <Animated.View style={tilt}>
+        <MovingView style={[glide, { transform: [{ rotate: raised ? '-18deg' : '0deg' }] }]}>
           <Ochoko size={22} />
-        </Animated.View>
+        </MovingView>
         <Text variant="label" color={raised ? 'lavender' : 'body'}>
           {count > 0 ? `${t('community.kanpai')} ${count}` : t('community.kanpai')}
         </Text>

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { BadgeDef } from '../../../domain/journal/records';
 import { SECOND } from '../../../domain/time';
 import { hapticSuccess } from '../../device/haptics';
+import { animation, MovingView, useReducedMotion } from '../../device/motion';
 import { selectUserId } from '../../store/account/session';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import { selectEarned } from '../../store/journal/badges';
@@ -21,13 +21,13 @@ const SHOWN_FOR = 6 * SECOND;
 const LIFT = 96;
 const FLAKES = 14;
 
-const RISE = {
+const RISE = animation({
   animationName: { from: { opacity: 0, transform: [{ translateY: 40 }] } },
   animationDuration: 250,
   animationTimingFunction: 'ease-out',
-} satisfies CSSAnimationProperties;
+});
 
-const POP = {
+const POP = animation({
   animationName: {
     from: { transform: [{ scale: 0.2 }, { rotate: '-25deg' }] },
     '60%': { transform: [{ scale: 1.3 }, { rotate: '8deg' }] },
@@ -35,12 +35,12 @@ const POP = {
   },
   animationDuration: 500,
   animationTimingFunction: 'ease-out',
-} satisfies CSSAnimationProperties;
+});
 
 /** Flakes of gold leaf, thrown out from behind the medal. */
 const SCATTER = Array.from({ length: FLAKES }, (_, index) => {
   const rotate = `${(360 * index) / FLAKES}deg`;
-  return {
+  return animation({
     animationName: {
       from: { opacity: 1, transform: [{ rotate }, { translateY: -16 }] },
       '70%': { opacity: 1 },
@@ -49,7 +49,7 @@ const SCATTER = Array.from({ length: FLAKES }, (_, index) => {
     animationDelay: 200 + 60 * (index % 4),
     animationDuration: 500,
     animationTimingFunction: 'ease-out',
-  } satisfies CSSAnimationProperties;
+  });
 });
 
 /** Celebrates each badge that this phone did not yet know of, so signing in on a new one replays none. */
@@ -91,14 +91,14 @@ function Celebration({ badge, onSeen }: { badge: BadgeDef; onSeen: () => void })
   };
   return (
     <View style={[styles.lane, { bottom: bottom + LIFT }]}>
-      <Animated.View role="status" style={[styles.card, moving && RISE]}>
+      <MovingView role="status" style={[styles.card, moving && RISE]}>
         <Tappable onPress={open} style={styles.main}>
           <Stack align="center" justify="center">
             {moving &&
-              SCATTER.map((scatter, index) => <Animated.View key={index} style={[styles.flake, scatter]} />)}
-            <Animated.View style={moving && POP}>
+              SCATTER.map((scatter, index) => <MovingView key={index} style={[styles.flake, scatter]} />)}
+            <MovingView style={moving && POP}>
               <BadgeMedal badge={badge} size={76} />
-            </Animated.View>
+            </MovingView>
           </Stack>
           <Stack fill>
             <Text variant="label" color="gold">
@@ -111,7 +111,7 @@ function Celebration({ badge, onSeen }: { badge: BadgeDef; onSeen: () => void })
           </Stack>
         </Tappable>
         <IconButton icon="close" size={20} label={t('journal.badges.dismiss')} onPress={onSeen} />
-      </Animated.View>
+      </MovingView>
     </View>
   );
 }

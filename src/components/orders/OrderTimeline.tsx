@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import type { Order, OrderStatus } from '../../../domain/orders/records';
 import { japanTime, type Instant } from '../../../domain/time';
+import { MovingView } from '../../device/motion';
 import { colors, radius, space, type Color } from '../../theme';
-import { Card, Icon, Row, Text, type IconName } from '../common';
+import { Card, Icon, Row, Text, useGlide, type IconName } from '../common';
 
 interface Step {
   status: OrderStatus;
@@ -51,10 +51,9 @@ export function OrderTimeline({ order }: { order: Order }) {
 }
 
 function Mark({ number, fill, icon }: { number: number; fill: Color; icon?: IconName }) {
-  const color = colors[fill];
-  const tint = useAnimatedStyle(() => ({ backgroundColor: withTiming(color) }));
+  const glide = useGlide();
   return (
-    <Animated.View aria-hidden style={[styles.mark, tint]}>
+    <MovingView aria-hidden style={[styles.mark, glide, { backgroundColor: colors[fill] }]}>
       {icon ? (
         <Icon name={icon} size={16} color="ink" />
       ) : (
@@ -62,7 +61,7 @@ function Mark({ number, fill, icon }: { number: number; fill: Color; icon?: Icon
           {number}
         </Text>
       )}
-    </Animated.View>
+    </MovingView>
   );
 }
 

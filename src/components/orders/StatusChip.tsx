@@ -1,15 +1,12 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
 import type { OrderStatus } from '../../../domain/orders/records';
+import { MovingView } from '../../device/motion';
 import { colors, radius, space, type Color } from '../../theme';
-import { Text } from '../common';
+import { Text, useGlide } from '../common';
+
+const SWELL_MS = 200;
 
 const FILLS: Record<OrderStatus, Color> = {
   in_preparation: 'warning',
@@ -21,24 +18,23 @@ const FILLS: Record<OrderStatus, Color> = {
 /** An order's state. A change fades to the new colour and swells once, unless the phone asks for less motion. */
 export function StatusChip({ status }: { status: OrderStatus }) {
   const { t } = useTranslation();
-  const shown = useRef(status);
-  const fill = useSharedValue<string>(colors[FILLS[status]]);
-  const scale = useSharedValue(1);
+  const glide = useGlide(SWELL_MS);
+  const [settledOn, settle] = useState(status);
+  const changed = status !== settledOn;
 
   useEffect(() => {
-    if (shown.current === status) return;
-    shown.current = status;
-    fill.set(withTiming(colors[FILLS[status]]));
-    scale.set(withSequence(withTiming(1.2, { duration: 150 }), withTiming(1)));
-  }, [status, fill, scale]);
+    if (!changed) return;
+    const timer = setTimeout(() => settle(status), SWELL_MS);
+    return () => clearTimeout(timer);
+  }, [changed, status]);
 
-  const look = useAnimatedStyle(() => ({ backgroundColor: fill.get(), transform: [{ scale: scale.get() }] }));
+  const look = { backgroundColor: colors[FILLS[status]], transform: [{ scale: glide && changed ? 1.2 : 1 }] };
   return (
-    <Animated.View style={[styles.chip, look]}>
+    <MovingView style={[styles.chip, glide, look]}>
       <Text variant="tag" color="ink" numberOfLines={1} aria-live="polite">
         {t(`common.orderStatus.${status}`)}
       </Text>
-    </Animated.View>
+    </MovingView>
   );
 }
 

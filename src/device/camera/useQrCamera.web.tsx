@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useState, type CSSProperties } from 'react';
-import { loadDecoder } from './browserDecoder';
 import type { CameraTrouble, CodesListener, UseQrCamera } from './types';
 
 const PAUSE_BETWEEN_FRAMES_MS = 150;
@@ -13,6 +12,7 @@ const TROUBLES: Record<string, CameraTrouble> = {
 async function scanUntilAborted(video: HTMLVideoElement, onCodes: CodesListener, signal: AbortSignal) {
   const stream = await navigator.mediaDevices.getUserMedia({ video: { facingMode: 'environment' } });
   try {
+    const { loadDecoder } = await import('./browserDecoder');
     const decoder = await loadDecoder();
     if (signal.aborted) return;
     video.srcObject = stream;

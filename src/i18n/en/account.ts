@@ -52,7 +52,6 @@ export const account = {
     language: {
       title: 'Which language\ndo you prefer?',
       hint: 'You can change it later in Settings.',
-      greeting: 'Welcome, come on in',
     },
     name: {
       title: 'What shall we\ncall you?',

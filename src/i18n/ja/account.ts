@@ -55,7 +55,6 @@ export const account: Japanese<typeof english> = {
     language: {
       title: 'どちらの言語で\nご案内しましょう？',
       hint: 'あとから設定で変更できます。',
-      greeting: 'いらっしゃいませ',
     },
     name: {
       title: '何とお呼びすれば\nよろしいですか？',

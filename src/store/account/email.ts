@@ -1,15 +1,6 @@
 import type { Credentials } from '../../../domain/account/credentials';
 import type { Outcome } from '../../../domain/operations';
-import {
-  confirmPassword,
-  enterWithEmail,
-  linkEmail,
-  mailAddressChange,
-  mailPasswordReset,
-  mailVerification,
-  setMailLanguage,
-} from '../../api/auth';
-import { renewIdentity } from '../../api/client';
+import { firebase } from '../../api/firebase';
 import type { RootState } from '../reducer';
 import { selectOnline } from '../sync/device';
 import type { AppThunk } from '../types';
@@ -23,14 +14,16 @@ export const authRequest =
   (...args: Args): AppThunk<Promise<Outcome<null>>> =>
   async (_, getState) => {
     if (!selectOnline(getState())) return { ok: false, refusal: { code: 'offline' } };
-    setMailLanguage(selectLocale(getState()));
+    firebase().setMailLanguage(selectLocale(getState()));
     return request(...args);
   };
 
-export const signInWithEmail = authRequest(enterWithEmail);
-export const confirmWithPassword = authRequest(confirmPassword);
-export const sendPasswordReset = authRequest(mailPasswordReset);
-const sendAddressChange = authRequest(mailAddressChange);
+export const signInWithEmail = authRequest((credentials: Credentials) =>
+  firebase().enterWithEmail(credentials),
+);
+export const confirmWithPassword = authRequest((password: string) => firebase().confirmPassword(password));
+export const sendPasswordReset = authRequest((email: string) => firebase().mailPasswordReset(email));
+const sendAddressChange = authRequest((email: string) => firebase().mailAddressChange(email));
 
 /** The address that takes over once its link is opened. */
 export const selectNextEmail = ({ addressChange, session }: RootState): string | null =>
@@ -49,7 +42,7 @@ export const changeEmail =
 
 export const sendVerification = (): AppThunk<Promise<Outcome<null>>> => (dispatch, getState) => {
   const next = selectNextEmail(getState());
-  return dispatch(next ? sendAddressChange(next) : authRequest(mailVerification)());
+  return dispatch(next ? sendAddressChange(next) : authRequest(firebase().mailVerification)());
 };
 
 /** Resolves to the address, if one needed confirming and its mail went. */
@@ -60,12 +53,14 @@ export const sendFirstVerification = (): AppThunk<Promise<string | null>> => asy
 };
 
 export const refreshIdentity = authRequest(async () =>
-  (await renewIdentity()) ? { ok: true, result: null } : { ok: false, refusal: { code: 'unavailable' } },
+  (await firebase().renewIdentity())
+    ? { ok: true, result: null }
+    : { ok: false, refusal: { code: 'unavailable' } },
 );
 
 export const addEmail = authRequest(async (credentials: Credentials) => {
-  const linked = await linkEmail(credentials);
+  const linked = await firebase().linkEmail(credentials);
   // If the mail fails, Home offers to send it again.
-  if (linked.ok) await Promise.all([mailVerification(), renewIdentity()]);
+  if (linked.ok) await Promise.all([firebase().mailVerification(), firebase().renewIdentity()]);
   return linked;
 });

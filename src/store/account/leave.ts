@@ -1,6 +1,5 @@
 import type { Outcome } from '../../../domain/operations';
-import { endSession, hasSession } from '../../api/auth';
-import { renewIdentity } from '../../api/client';
+import { firebase } from '../../api/firebase';
 import { askServer } from '../sync/requests';
 import type { AppThunk } from '../types';
 import { forgetAccount } from './forget';
@@ -8,7 +7,7 @@ import { deletionAwaited, selectUserId } from './session';
 
 const NOT_BEGUN = ['offline', 'last_admin', 'rate_limited', 'sign_in_again'];
 
-export const signOut = (): AppThunk<Promise<Outcome<null>>> => endSession;
+export const signOut = (): AppThunk<Promise<Outcome<null>>> => firebase().endSession;
 
 export const deleteAccount = (): AppThunk<Promise<Outcome<null>>> => async (dispatch, getState) => {
   const userId = selectUserId(getState());
@@ -19,8 +18,8 @@ export const deleteAccount = (): AppThunk<Promise<Outcome<null>>> => async (disp
   if (!outcome.ok && NOT_BEGUN.includes(outcome.refusal.code)) return outcome;
 
   // Perhaps only the reply was lost. Renewing the token of a deleted user ends the session, which settles it.
-  await (outcome.ok ? endSession() : renewIdentity());
-  if (hasSession()) return outcome;
+  await (outcome.ok ? firebase().endSession() : firebase().renewIdentity());
+  if (firebase().hasSession()) return outcome;
   await dispatch(forgetAccount(userId));
   return { ok: true, result: null };
 };

@@ -1,7 +1,6 @@
 import type { ResultOf } from '../../../domain/operations';
 import type { Refusal } from '../../../domain/refusal';
-import { endSession } from '../../api/auth';
-import { renewIdentity } from '../../api/client';
+import { firebase } from '../../api/firebase';
 import { sendRequest } from '../../api/operations';
 import { lookups } from '../sync/lookups';
 
@@ -9,10 +8,11 @@ import { lookups } from '../sync/lookups';
 async function resumeAccount(): Promise<{ data: ResultOf<'resumeAccount'> } | { error: Refusal }> {
   const outcome = await sendRequest('resumeAccount', {});
   if (!outcome.ok) {
-    if (outcome.refusal.code === 'signed_out') await endSession();
+    if (outcome.refusal.code === 'signed_out') await firebase().endSession();
     return { error: outcome.refusal };
   }
-  if (outcome.result === 'member' && !(await renewIdentity())) return { error: { code: 'unavailable' } };
+  if (outcome.result === 'member' && !(await firebase().renewIdentity()))
+    return { error: { code: 'unavailable' } };
   return { data: outcome.result };
 }
 

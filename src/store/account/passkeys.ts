@@ -1,7 +1,7 @@
 import type { NewProfile } from '../../../domain/account/profile';
 import type { InputOf, Outcome } from '../../../domain/operations';
 import { isTemporary } from '../../../domain/refusal';
-import { enterWithToken } from '../../api/auth';
+import { firebase } from '../../api/firebase';
 import { createPasskey, presentPasskey, retirePasskey } from '../../device/passkey';
 import { askServer } from '../sync/requests';
 import type { AppThunk } from '../types';
@@ -19,7 +19,7 @@ export const signInWithPasskey = (): Ceremony => async (dispatch) => {
   if (!presented.result) return DISMISSED;
 
   const finished = await dispatch(askServer('finishPasskeySignIn', presented.result));
-  if (finished.ok) return enterWithToken(finished.result.token);
+  if (finished.ok) return firebase().enterWithToken(finished.result.token);
   if (finished.refusal.code === 'passkey_unknown')
     void retirePasskey(begun.result.rpId, presented.result.credentialId);
   return finished;
@@ -41,7 +41,7 @@ export function newPasskeySignUp(): (profile: NewProfile) => Ceremony {
       made = { userId: begun.result.userId, attestation: created.result };
     }
     const finished = await dispatch(askServer('finishPasskeySignUp', { ...made, profile }));
-    if (finished.ok) return enterWithToken(finished.result.token);
+    if (finished.ok) return firebase().enterWithToken(finished.result.token);
     if (finished.refusal.code === 'passkey_exists') return dispatch(signInWithPasskey());
     if (!isTemporary(finished.refusal)) made = undefined;
     return finished;

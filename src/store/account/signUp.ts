@@ -3,7 +3,7 @@ import type { Credentials } from '../../../domain/account/credentials';
 import type { NewProfile } from '../../../domain/account/profile';
 import type { Outcome } from '../../../domain/operations';
 import type { PlainDate } from '../../../domain/time';
-import { createEmailUser, endSession } from '../../api/auth';
+import { firebase } from '../../api/firebase';
 import { serverNow } from '../sync/device';
 import { askServer } from '../sync/requests';
 import type { AppThunk } from '../types';
@@ -28,7 +28,7 @@ export const createProfile =
     const created = await dispatch(askServer('createProfile', profile));
     if (!created.ok) {
       // With either of these, the server no longer has the Auth user.
-      if (['under_age', 'signed_out'].includes(created.refusal.code)) await endSession();
+      if (['under_age', 'signed_out'].includes(created.refusal.code)) await firebase().endSession();
       return created;
     }
     return dispatch(refreshIdentity());
@@ -37,12 +37,12 @@ export const createProfile =
 export const signUpWithEmail =
   (profile: NewProfile, credentials: Credentials): Attempt =>
   async (dispatch) => {
-    const entered = await dispatch(authRequest(createEmailUser)(credentials));
+    const entered = await dispatch(authRequest(firebase().createEmailUser)(credentials));
     return entered.ok ? dispatch(createProfile(profile)) : entered;
   };
 
 /** Takes back the Auth user of a sign-up that got no further. Offline it stays, for the next sign-in to finish. */
 export const abandonSignUp = (): Attempt => async (dispatch) => {
   await dispatch(askServer('abandonSignUp', {}));
-  return endSession();
+  return firebase().endSession();
 };

@@ -3,7 +3,7 @@ import type { Role } from '../../../domain/account/records';
 import { FEEDS, feedsFor, toDelivery, type Feed, type FeedName } from '../../../domain/feeds';
 import { without } from '../../../domain/lists';
 import { SECOND } from '../../../domain/time';
-import { listen } from '../../api/feeds';
+import { firebase } from '../../api/firebase';
 import type { StoreAccess } from '../types';
 import { selectOnline, serverNow } from './device';
 import { selectEditionId } from './edition';
@@ -26,19 +26,25 @@ export function keepFeedsLive(store: StoreAccess, userId: string, role: Role): (
   function startListener(feed: FeedName): () => void {
     const { source, fetch }: Feed = FEEDS[feed];
     const cursor = () => getState().feeds[feed].cursor;
-    return listen(source({ userId, now: serverNow(getState()) }), fetch === 'changes' ? cursor() : null, {
-      onDocuments(documents) {
-        const position = { feed, cursor: cursor() };
-        const news =
-          fetch === 'changes' ? documents.filter(({ changedAt }) => changedAt > position.cursor) : documents;
-        dispatch(feedsDelivered({ deliveries: [toDelivery(position, news)], link: 'live' }));
+    return firebase().listen(
+      source({ userId, now: serverNow(getState()) }),
+      fetch === 'changes' ? cursor() : null,
+      {
+        onDocuments(documents) {
+          const position = { feed, cursor: cursor() };
+          const news =
+            fetch === 'changes'
+              ? documents.filter(({ changedAt }) => changedAt > position.cursor)
+              : documents;
+          dispatch(feedsDelivered({ deliveries: [toDelivery(position, news)], link: 'live' }));
+        },
+        onDropped: () => dispatch(listenerDropped(feed)),
+        onEnded() {
+          listeners.delete(feed);
+          dispatch(listenerDropped(feed));
+        },
       },
-      onDropped: () => dispatch(listenerDropped(feed)),
-      onEnded() {
-        listeners.delete(feed);
-        dispatch(listenerDropped(feed));
-      },
-    });
+    );
   }
 
   const isUnbegun = (feed: FeedName) => 'beginning' in FEEDS[feed] && !getState().feeds[feed].loaded;

@@ -1,7 +1,7 @@
 import { FEEDS, type Feed } from '../../../domain/feeds';
 import { isTemporary } from '../../../domain/refusal';
 import { SECOND } from '../../../domain/time';
-import { fieldsOfListing, writeOwnDocument } from '../../api/ownDocuments';
+import { firebase } from '../../api/firebase';
 import type { RootState } from '../reducer';
 import type { StoreAccess } from '../types';
 import { selectOnline, serverNow } from './device';
@@ -27,10 +27,10 @@ export function keepSendingEdits(store: StoreAccess, userId: string): () => void
     const { source }: Feed = FEEDS[edit.feed];
     const outcome = edit.request
       ? await dispatch(askServer(edit.request.operation, edit.request.input))
-      : await writeOwnDocument(
+      : await firebase().writeOwnDocument(
           source({ userId, now: serverNow(getState()) }).collection,
           edit.id,
-          edit.listing ? fieldsOfListing(edit.listing) : edit.fields,
+          edit.listing ? firebase().fieldsOfListing(edit.listing) : edit.fields,
         );
     if (stopped || (!outcome.ok && (isTemporary(outcome.refusal) || outcome.refusal.code === 'signed_out')))
       return;

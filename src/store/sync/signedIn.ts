@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 import type { Role } from '../../../domain/account/records';
-import { renewIdentity } from '../../api/client';
-import { checkSession, watchIdentity, type ReportedIdentity } from '../../api/identity';
+import { firebase, loadFirebase } from '../../api/firebase';
+import type { ReportedIdentity } from '../../api/identity';
 import { selectProfile } from '../account/profile';
 import { selectRole } from '../account/session';
 import { keepNotifying } from '../notices/notifications';
@@ -12,19 +12,21 @@ import { watch } from './watch';
 
 // All that the store's start needs of Firebase.
 
-export function watchSession(
+export async function watchSession(
   store: StoreAccess,
   onReport: (identity: ReportedIdentity | null) => void,
-): void {
-  watchIdentity(onReport);
+): Promise<void> {
+  await loadFirebase();
+  firebase().watchIdentity(onReport);
   // A promotion, demotion or deletion reaches the profile at once, and the token only when it is renewed.
   const renewIfStale = () => {
     const state = store.getState();
-    if (state.feeds.profile.loaded && selectProfile(state)?.role !== selectRole(state)) void renewIdentity();
+    if (state.feeds.profile.loaded && selectProfile(state)?.role !== selectRole(state))
+      void firebase().renewIdentity();
   };
   watch(store, ({ feeds }) => feeds.profile, renewIfStale);
   AppState.addEventListener('change', (state) => {
-    if (state === 'active') void checkSession();
+    if (state === 'active') void firebase().checkSession();
   });
 }
 

@@ -4,7 +4,7 @@ import { firebaseStarted } from '../../api/connection';
 import type { Identity, ReportedIdentity } from '../../api/identity';
 import { reportCrash } from '../../device/crashReports';
 import { watchNetwork } from '../../device/network';
-import { i18n } from '../../i18n';
+import { speak } from '../../i18n';
 import { forgetDeletedAccounts } from '../account/forget';
 import { selectLocale } from '../account/profile';
 import { accountChanged, identityRenewed, selectIdentity, selectRestored } from '../account/session';
@@ -43,13 +43,14 @@ function followNetwork(store: StoreAccess): void {
 
 async function followPreferences(store: StoreAccess): Promise<void> {
   watch(store, selectLocale, (locale) => {
-    void i18n.changeLanguage(locale);
+    void speak(locale);
     store.dispatch(preferencesChanged({ locale }));
   });
   store.dispatch(preferencesChanged((await readEntry(PREFERENCES_KEY)) ?? {}));
   const save = () => void writeEntry(PREFERENCES_KEY, store.getState().device.preferences);
   watch(store, ({ device }) => device.preferences, save);
   save();
+  await speak(selectLocale(store.getState()));
 }
 
 async function followAccount(store: StoreAccess): Promise<void> {

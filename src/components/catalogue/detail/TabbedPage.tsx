@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '../../../device/motion';
 import { space, TOUCH_TARGET } from '../../../theme';
 import { TextTabs, type Option } from '../../common';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from '../../../../domain/numbers';
+import { SlideArea } from '../../../device/gestures';
 import { hapticTap } from '../../../device/haptics';
 import { colors, radius, space, TOUCH_TARGET, type Color } from '../../../theme';
 import { IconButton, Row } from '../../common';
@@ -28,11 +28,6 @@ export function Scale<Stop>({ name, stops, value, colorOf, onChange }: Props<Sto
     onChange(stop);
   }
 
-  const follow = ({ x }: { x: number }) => moveTo(Math.floor((x / width) * stops.length));
-  // Only a sideways drag belongs to the slider; any other scrolls the page.
-  const drag = Gesture.Pan().runOnJS(true).activeOffsetX([-space.xs, space.xs]).onUpdate(follow);
-  const tap = Gesture.Tap().runOnJS(true).maxDistance(space.sm).onEnd(follow);
-
   const stepButton = (step: 1 | -1) => (
     <IconButton
       icon={step > 0 ? 'add' : 'remove'}
@@ -47,7 +42,7 @@ export function Scale<Stop>({ name, stops, value, colorOf, onChange }: Props<Sto
   return (
     <Row gap="md">
       {stepButton(-1)}
-      <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+      <SlideArea onSlide={(x) => moveTo(Math.floor((x / width) * stops.length))}>
         <View
           aria-hidden
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
@@ -58,7 +53,7 @@ export function Scale<Stop>({ name, stops, value, colorOf, onChange }: Props<Sto
           ))}
           <View style={[styles.thumb, { left: `${(100 * (at + 0.5)) / stops.length}%` }]} />
         </View>
-      </GestureDetector>
+      </SlideArea>
       {stepButton(1)}
     </Row>
   );

@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { SECOND } from '../../../../domain/time';
+import { animation, MovingView, useReducedMotion } from '../../../device/motion';
 import { colors, radius, space } from '../../../theme';
 import { Button, Icon, Row, Text } from '../../common';
 
 /** Short enough that the guest still sees Served within three seconds of the tap. */
 export const UNDO_WINDOW = 1.8 * SECOND;
 
-const DRAIN = {
+const DRAIN = animation({
   animationName: { from: { width: '100%' }, to: { width: '0%' } },
   animationDuration: UNDO_WINDOW,
   animationTimingFunction: 'linear',
   animationFillMode: 'forwards',
-} satisfies CSSAnimationProperties;
+});
 
 /** Its colour drains away with the time left. */
 export function UndoButton({ disabled, onPress }: { disabled: boolean; onPress: () => void }) {
@@ -21,7 +21,7 @@ export function UndoButton({ disabled, onPress }: { disabled: boolean; onPress: 
   const still = useReducedMotion();
   return (
     <Row fill style={styles.track}>
-      <Animated.View style={[styles.timeLeft, !still && DRAIN]} />
+      <MovingView style={[styles.timeLeft, !still && DRAIN]} />
       <Row fill gap="xs" style={styles.state}>
         <Icon name="checkmark-circle" color="success" />
         <Text variant="label" numberOfLines={1}>
