@@ -67,8 +67,13 @@ export default defineConfig(
       ],
     },
   },
+  { files: ['public/service-worker.js'], languageOptions: { globals: globals.serviceworker } },
   layer(['domain/**'], serverOnly, firebase, packages('react.*'), folders('src', 'functions')),
   layer(['functions/**'], firebase, packages('react.*'), folders('src')),
+  // The page that goes ahead of the app takes its words and colours from the app.
+  layer(['functions/src/site/preview.ts'], firebase, packages('react.*'), {
+    regex: '/src/(?!i18n|theme|utils)',
+  }),
   appLayer(['App.tsx', 'index.js', 'src/**'], firebase),
   appLayer(['src/screens/**'], firebase, folders('navigation', 'api')),
   appLayer(['src/components/**'], firebase, folders('navigation', 'screens', 'api')),

@@ -8,25 +8,37 @@
     />
     <meta name="color-scheme" content="dark" />
     <meta name="theme-color" content="#1a1a1a" />
-    <meta
-      name="description"
-      content="日本酒を知って、頼んで、記録する。 Learn about sake, order it and keep a tasting journal."
-    />
     <title>もっきり Mokkiri</title>
     <link rel="icon" type="image/png" href="/favicon.png" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <style>
-      html,
-      body,
-      #root {
-        height: 100%;
+      @media screen {
+        html,
+        body,
+        #root {
+          height: 100%;
+        }
+        body {
+          position: fixed;
+          width: 100%;
+          margin: 0;
+          overflow: hidden;
+          background: #1a1a1a;
+          line-break: strict;
+          word-break: auto-phrase;
+        }
+        #printed-page {
+          display: none;
+        }
       }
-      body {
-        margin: 0;
-        overflow: hidden;
-        background: #1a1a1a;
-        line-break: strict;
-        word-break: auto-phrase;
+      @media print {
+        html {
+          color-scheme: light;
+        }
+        body:has(> #printed-page) > :not(#printed-page) {
+          display: none !important;
+        }
       }
       /* Japanese breaks between phrases, unless one phrase is longer than its line. */
       :where([dir]) {

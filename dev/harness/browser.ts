@@ -41,6 +41,8 @@ export async function newPhone(
     baseURL: appUrl,
     viewport: PHONE,
     locale: 'en-GB',
+    // Playwright cannot intercept what passes through a worker.
+    serviceWorkers: 'block',
     ...(login && {
       storageState: { cookies: [], origins: [{ origin: appUrl, localStorage: [storedLogin(login)] }] },
     }),

@@ -1,13 +1,11 @@
-import type { Response } from 'express';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onRequest, type HttpsOptions } from 'firebase-functions/https';
 import type { IncomingMessage } from 'node:http';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
 import type { Endpoint } from '../../domain/operation';
 import { answer } from './core/answer';
+import { sendText } from './core/sendText';
 import type { Services } from './core/services';
 import { openDatabase } from './database';
 import { createSite } from './site';
@@ -20,16 +18,6 @@ const CORS_HEADERS = {
   'Access-Control-Allow-Headers': 'Authorization, *',
   'Access-Control-Max-Age': '7200',
 };
-
-const WORTH_COMPRESSING = 4000;
-
-/** Cloud Functions compress nothing by themselves. */
-async function sendJson(response: Response, body: object): Promise<void> {
-  const text = JSON.stringify(body);
-  response.type('json');
-  if (text.length < WORTH_COMPRESSING || !response.req.acceptsEncodings('gzip')) response.send(text);
-  else response.set('Content-Encoding', 'gzip').send(await promisify(gzip)(text));
-}
 
 /** Builds the deployed functions. An entry point may hand in a gateway, a push sender or any other service. */
 export function createFunctions(adaptersFor: (request: IncomingMessage) => Partial<Services> = () => ({})) {
@@ -51,16 +39,18 @@ export function createFunctions(adaptersFor: (request: IncomingMessage) => Parti
       response.set(CORS_HEADERS);
       // HEAD is a phone asking whether we can still be reached.
       if (request.method === 'OPTIONS' || request.method === 'HEAD') response.sendStatus(204);
-      else await sendJson(response, { result: await answer(endpoint, request, servicesFor(request)) });
+      else
+        await sendText(
+          response,
+          'json',
+          JSON.stringify({ result: await answer(endpoint, request, servicesFor(request)) }),
+        );
     });
 
   return {
     // One function for every operation: a bar's traffic keeps one instance warm, where forty would each start cold.
     api: callable('api', { memory: '512MiB', cpu: 1, concurrency: 250, maxInstances: 3 }),
     imports: callable('imports', { memory: '1GiB', timeoutSeconds: 300, maxInstances: 2 }),
-    site: onRequest(
-      { region, maxInstances: 2 },
-      createSite((request) => servicesFor(request).db),
-    ),
+    site: onRequest({ region, maxInstances: 2 }, createSite(servicesFor)),
   };
 }

@@ -27,6 +27,8 @@ const PICTURES: Picture[] = [
   ]),
   ['android/app/src/main/ic_launcher-playstore.png', 'square', 512],
   ['public/favicon.png', 'rounded', 96],
+  ['public/icon-192.png', 'rounded', 192],
+  ['public/icon-512.png', 'square', 512],
   ['public/apple-touch-icon.png', 'square', 180],
   ['public/launch-mark.png', 'launch', LAUNCH_POINTS * 2],
 ];

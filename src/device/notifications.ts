@@ -9,6 +9,7 @@ import notifee, {
 import { Linking, Platform } from 'react-native';
 import type { PushMessage, PushTarget } from '../../domain/notices/push';
 import { colors } from '../theme/colors';
+import { reportTap } from './notificationTaps';
 
 const isAllowed = ({ authorizationStatus }: NotificationSettings) =>
   authorizationStatus >= AuthorizationStatus.AUTHORIZED;
@@ -18,6 +19,12 @@ export const notificationsAllowed = async (): Promise<boolean> =>
 
 /** The system shows its prompt only while the person has not decided. */
 export const askToNotify = async (): Promise<boolean> => isAllowed(await notifee.requestPermission());
+
+/** Asks at a moment that the app chooses. A browser does nothing, since it may ask only on a tap. */
+export const offerToNotify = (): void => void askToNotify();
+
+/** True in a browser whose user has not decided. */
+export const needsTapToAsk = (): boolean => false;
 
 /** Null where the app cannot open the system's settings. */
 export const openNotificationSettings: (() => Promise<void>) | null = () => Linking.openSettings();
@@ -59,15 +66,8 @@ const asPlainText = (text: string): string =>
     ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('\n', '<br>')
     : text;
 
-let onTap: ((target: PushTarget) => void) | undefined;
-/** A tap that launched the app comes before any screen can open. */
-let earlyTap: PushTarget | undefined;
-
-function tapped(notification: Notification | undefined): void {
-  const target = notification?.data as PushTarget | undefined;
-  if (target && onTap) onTap(target);
-  else earlyTap ??= target;
-}
+const tapped = (notification: Notification | undefined) =>
+  reportTap(notification?.data as PushTarget | undefined);
 
 function onEvent({ type, detail }: Event): void {
   if (type === EventType.PRESS) tapped(detail.notification);
@@ -77,10 +77,3 @@ notifee.onForegroundEvent(onEvent);
 notifee.onBackgroundEvent((event) => Promise.resolve(onEvent(event)));
 if (Platform.OS === 'android')
   void notifee.getInitialNotification().then((initial) => tapped(initial?.notification));
-
-export function watchNotificationTaps(listener: (target: PushTarget) => void): () => void {
-  onTap = listener;
-  if (earlyTap) listener(earlyTap);
-  earlyTap = undefined;
-  return () => (onTap = undefined);
-}

@@ -1,20 +1,37 @@
 import type * as native from './pdf';
 
-const FRAME_ID = 'printed-page';
+let putAway: (() => void) | undefined;
 
-/** A browser makes its PDFs in the print dialog. */
+/**
+ * A browser makes its PDFs in the print dialog. Phones print the top document, whichever frame asks, so the paper goes
+ * into this one, and public/index.html prints it in place of the app.
+ */
 export const sharePdf: typeof native.sharePdf = async ({ html, fileName }) => {
-  // Safari returns from `print` while its dialog still needs the frame, so each frame stays until the next.
-  document.getElementById(FRAME_ID)?.remove();
-  const frame = Object.assign(document.createElement('iframe'), {
-    id: FRAME_ID,
-    title: fileName,
-    srcdoc: html,
+  putAway?.();
+  const source = new DOMParser().parseFromString(html, 'text/html');
+  const styles = Array.from(source.querySelectorAll('style'), (style) =>
+    Object.assign(style, { media: 'print' }),
+  );
+  const paper = Object.assign(document.createElement('div'), {
+    id: 'printed-page',
+    lang: source.documentElement.lang,
   });
-  frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
-  await new Promise((resolve) => {
-    frame.addEventListener('load', resolve, { once: true });
-    document.body.append(frame);
-  });
-  frame.contentWindow?.print();
+  paper.append(...styles, ...Array.from(source.body.childNodes));
+  document.body.append(paper);
+
+  const { title } = document;
+  document.title = fileName;
+  const printing = new AbortController();
+  putAway = () => {
+    putAway = undefined;
+    printing.abort();
+    paper.remove();
+    document.title = title;
+  };
+  // A phone returns from `print` and fires `afterprint` while its dialog still needs the paper. A touch means it is done.
+  for (const input of ['pointerdown', 'keydown'])
+    window.addEventListener(input, putAway, { capture: true, signal: printing.signal });
+
+  await Promise.all(Array.from(paper.querySelectorAll('img'), (image) => image.decode()));
+  window.print();
 };

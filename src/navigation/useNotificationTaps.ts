@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { watchNotificationTaps } from '../device/notifications';
+import { watchNotificationTaps } from '../device/notificationTaps';
 
 export function useNotificationTaps(): void {
   const navigation = useNavigation();

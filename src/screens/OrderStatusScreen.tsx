@@ -7,6 +7,7 @@ import { Host, type HostPose } from '../assets/art/Host';
 import { WarePicture } from '../assets/art/WarePicture';
 import { Button, IconButton, LinkCard, Row, Screen, Stack, Text, TopBar } from '../components/common';
 import { QuickRating } from '../components/journal/QuickRating';
+import { ReadyPromise } from '../components/notices/ReadyPromise';
 import { MissingOrder } from '../components/orders/MissingOrder';
 import { OrderActions } from '../components/orders/OrderActions';
 import { OrderSummary } from '../components/orders/OrderSummary';
@@ -85,7 +86,6 @@ function whatHappensNext(order: Order, t: TFunction): string {
   if (order.refund) return t('orders.status.refunded');
   if (order.receipt) return t('orders.status.paid');
   if (order.status === 'served') return t('orders.status.payLater');
-  if (order.status === 'in_preparation') return t('orders.status.preparing');
   return order.seat ? t('orders.status.toSeat', { seat: order.seat }) : t('orders.status.toCounter');
 }
 
@@ -106,7 +106,11 @@ function OrderHeadline({ order }: { order: Order }) {
         <Text role="heading" variant="question" align="center">
           {t(headline, { number: order.number })}
         </Text>
-        <Text align="center">{whatHappensNext(order, t)}</Text>
+        {stage === 'in_preparation' ? (
+          <ReadyPromise />
+        ) : (
+          <Text align="center">{whatHappensNext(order, t)}</Text>
+        )}
         {order.cancelReason ? (
           <Text color="dim" align="center">
             {t('orders.status.reason', { reason: order.cancelReason })}

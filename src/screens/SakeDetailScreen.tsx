@@ -12,6 +12,7 @@ import { EmptyState, Loadable, Screen, TopBar } from '../components/common';
 import { SakeReviews } from '../components/community/SakeReviews';
 import { WantToTryHeart } from '../components/journal/WantToTryHeart';
 import { SearchButton } from '../components/search/SearchButton';
+import { endPreview } from '../device/preview';
 import { useLocale } from '../i18n';
 import { selectRole } from '../store/account/session';
 import { selectSake } from '../store/catalogue';
@@ -77,6 +78,7 @@ function SakePage({ sake, tab, onTab, onScrolled, onOpen }: PageProps) {
   const dispatch = useAppDispatch();
   const isMember = useAppSelector(selectRole) !== null;
 
+  useEffect(endPreview, []);
   useEffect(() => {
     dispatch(sakeViewed(sake.id));
   }, [dispatch, sake.id]);

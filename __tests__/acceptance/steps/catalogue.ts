@@ -7,6 +7,7 @@ import { allCataloguePacks } from '../../../domain/catalogue/queries';
 import type { Sake } from '../../../domain/catalogue/records';
 import { expect } from '../../support/fixtures';
 import { button, field } from '../../support/locators';
+import { savePrinted } from './phone';
 
 export const storedSakes = async (bar: Bar): Promise<Sake[]> =>
   (await bar.db.list(allCataloguePacks({}))).flatMap((pack) => Object.values(pack.sakes));
@@ -67,12 +68,8 @@ export async function codesIn(picture: Buffer): Promise<string[]> {
 export async function printLabels(page: Page, pdfPath: string) {
   await page.getByRole('button', { name: 'Select all' }).click();
   await page.getByRole('button', { name: 'Make a PDF' }).click();
-  const markup = await page.locator('#printed-page').getAttribute('srcdoc');
-  const paper = await page.context().newPage();
-  await paper.setContent(markup!);
-  const pdf = await paper.pdf({ path: pdfPath, preferCSSPageSize: true });
-  const names = await paper.locator('.name').allTextContents();
-  await paper.close();
+  const { pdf } = await savePrinted(page, pdfPath);
+  const names = await page.locator('#printed-page .name').allTextContents();
 
   const firstPage = (...crop: string[]) =>
     execFileSync('pdftoppm', ['-png', '-r', '200', '-singlefile', ...crop, pdfPath]);

@@ -4,7 +4,7 @@ import type { SakeOptions } from '../../../dev/harness/sakes';
 import { ordersOfGuest } from '../../../domain/orders/queries';
 import { expect, textsIn, type Open } from '../../support/fixtures';
 import { button, fact, heading, radio, shown } from '../../support/locators';
-import { showScreen } from './phone';
+import { savePrinted, showScreen } from './phone';
 
 /** What a guest does on their phone, in the language of `t`. */
 export function guestAt(page: Page, t = textsIn('en')) {
@@ -49,15 +49,10 @@ export function guestAt(page: Page, t = textsIn('en')) {
 
     openPayment: () => button(`${t('till.payment.pay')} · ¥`).click(),
 
-    /** From the Receipt: prints what the app hands to the browser's print dialog, as "Save as PDF" would. */
+    /** From the Receipt. */
     async shareReceipt(path?: string) {
       await button(t('till.receipt.share')).click();
-      const paper = await page.context().newPage();
-      await paper.setContent((await page.locator('#printed-page').getAttribute('srcdoc'))!);
-      const pdf = await paper.pdf({ path, preferCSSPageSize: true });
-      const words = await paper.locator('body').innerText();
-      await paper.close();
-      return { pdf, words: words.replace(/\s+/g, ' ') };
+      return savePrinted(page, path);
     },
   };
 }

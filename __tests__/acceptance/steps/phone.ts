@@ -3,29 +3,30 @@ import type { Bar, Member } from '../../../dev/harness';
 import { tokensOfGuest } from '../../../domain/notices/queries';
 
 declare global {
-  var shownNotifications: (EventTarget & { title: string })[];
+  var shownNotifications: { title: string; data: unknown }[];
 }
 
 /** Headless Chromium has no notification tray, so this records what the app asks it to show. Reloads the page. */
 export async function watchNotifications(page: Page, permission: NotificationPermission = 'granted') {
   await page.addInitScript(`
     globalThis.shownNotifications = [];
-    globalThis.Notification = class extends EventTarget {
-      static permission = '${permission}';
-      static requestPermission = async () => '${permission}';
-      constructor(title) {
-        super();
-        this.title = title;
-        shownNotifications.push(this);
-      }
-      close() {
-        shownNotifications = shownNotifications.filter((other) => other !== this);
-      }
-    };`);
+    globalThis.Notification = { permission: '${permission}', requestPermission: async () => '${permission}' };
+    navigator.serviceWorker.getRegistration = async () => ({
+      async showNotification(title, options) {
+        const close = () => (shownNotifications = shownNotifications.filter((other) => other.close !== close));
+        shownNotifications.push({ title, ...options, close });
+      },
+      getNotifications: async ({ tag }) => shownNotifications.filter((shown) => !tag || shown.tag === tag),
+    });`);
   await page.reload();
   return {
     titles: () => page.evaluate(() => shownNotifications.map(({ title }) => title)),
-    tapLatest: () => page.evaluate(() => shownNotifications.at(-1)!.dispatchEvent(new Event('click'))),
+    tapLatest: () =>
+      page.evaluate(() =>
+        navigator.serviceWorker.dispatchEvent(
+          new MessageEvent('message', { data: shownNotifications.at(-1)!.data }),
+        ),
+      ),
   };
 }
 
@@ -67,4 +68,14 @@ export async function asOlderBuild(page: Page) {
     route.continue({ postData: { data: { ...route.request().postDataJSON().data, protocol: 1 } } }),
   );
   return () => page.unroute('**/functions/api');
+}
+
+/** Prints what the app has handed to the print dialog, as "Save as PDF" would. */
+export async function savePrinted(page: Page, path?: string) {
+  await page.locator('#printed-page').waitFor({ state: 'attached' });
+  const pdf = await page.pdf({ path, preferCSSPageSize: true });
+  await page.emulateMedia({ media: 'print' });
+  const words = await page.locator('body').innerText();
+  await page.emulateMedia({ media: null });
+  return { pdf, words: words.replace(/\s+/g, ' ') };
 }

@@ -1,11 +1,13 @@
 import { createHash } from 'node:crypto';
 import { allCataloguePacks } from '../../../domain/catalogue/queries';
-import type { CataloguePack, Sake } from '../../../domain/catalogue/records';
+import type { Brewery, CataloguePack, Sake } from '../../../domain/catalogue/records';
 import { CURRENT, type CollectionName, type RecordOf } from '../../../domain/collections';
 import { allScorePacks } from '../../../domain/journal/queries';
 import type { ScorePack } from '../../../domain/journal/records';
 import { byId } from '../../../domain/lists';
 import { EMPTY_MENU, type Menu } from '../../../domain/menu/records';
+import { isInStock } from '../../../domain/menu/servings';
+import { shownPrice } from '../../../domain/orders/totals';
 import type { Query } from '../../../domain/query';
 import { SECOND, type Instant } from '../../../domain/time';
 import type { BarSettings } from '../../../domain/bar/records';
@@ -98,3 +100,23 @@ export const browseMenu = procedure('browseMenu', async ({ heldTag }, { db, now 
 export const browseSake = procedure('browseSake', async ({ key }, { db, now }) =>
   excerpt(await db.recall(PUBLIC_RECORDS, now), [key]),
 );
+
+export interface PublicSake {
+  barName: string;
+  sake: Sake | undefined;
+  brewery: Brewery | undefined;
+  servings: { servingMl: number; shownJpy: number; inStock: boolean }[];
+}
+
+/** By its id or QR token. A sake that was merged away leads to the one that was kept. */
+export async function publicSake(db: Database, key: string, now: Instant): Promise<PublicSake> {
+  const [records, menu] = await Promise.all([db.recall(PUBLIC_RECORDS, now), db.recall(MENU, now)]);
+  const { sakes, breweries } = excerpt(records, [key]).pack;
+  const sake = Object.values(sakes).find(({ mergedInto }) => !mergedInto);
+  const servings = (menu.offers[sake?.id ?? '']?.items ?? []).map((item) => ({
+    servingMl: item.servingMl,
+    shownJpy: shownPrice(item.priceJpy, menu),
+    inStock: isInStock(item),
+  }));
+  return { barName: records.settings.name, sake, brewery: sake && breweries[sake.breweryId], servings };
+}

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Host, type HostPose } from '../../assets/art/Host';
+import { endPreview } from '../../device/preview';
 import { space } from '../../theme';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -14,6 +15,8 @@ interface Props {
 }
 
 export function EmptyState({ title, hint, pose = 'waiting', children }: Props) {
+  // Whatever goes wrong on the way to a sake's page says so here, and must not stay covered.
+  useEffect(endPreview, []);
   return (
     <Stack align="center" justify="center" gap="sm" padding="xxl" style={styles.page}>
       <Host pose={pose} size={160} />

@@ -6,7 +6,7 @@ import { SECOND } from '../../../domain/time';
 import { useChime } from '../../device/chime';
 import { hapticAttention } from '../../device/haptics';
 import { useScreenAwake } from '../../device/keepAwake';
-import { askToNotify, showNotification } from '../../device/notifications';
+import { offerToNotify, showNotification } from '../../device/notifications';
 import { useLocale } from '../../i18n';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { soundingChanged } from '../../store/notices/alerts';
@@ -30,7 +30,7 @@ export function Alarm() {
   useScreenAwake();
 
   useEffect(() => {
-    void askToNotify();
+    offerToNotify();
     dispatch(soundingChanged(true));
     return () => void dispatch(soundingChanged(false));
   }, [dispatch]);

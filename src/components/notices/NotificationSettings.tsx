@@ -1,29 +1,10 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { useDialogs } from '../../context/dialogs';
-import { askToNotify, notificationsAllowed, openNotificationSettings } from '../../device/notifications';
+import { openNotificationSettings } from '../../device/notifications';
 import { editProfile, selectProfile } from '../../store/account/profile';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { SettingsGroup, SettingsRow, SettingsSwitch } from '../common';
-
-function usePermission() {
-  const [allowed, setAllowed] = useState<boolean>();
-  useEffect(() => {
-    const check = () => void notificationsAllowed().then(setAllowed);
-    check();
-    // It may be changed in the system's settings while the app waits behind them.
-    const returning = AppState.addEventListener('change', check);
-    return () => returning.remove();
-  }, []);
-
-  async function ask(): Promise<boolean> {
-    const granted = await askToNotify();
-    setAllowed(granted);
-    return granted;
-  }
-  return { allowed, ask };
-}
+import { usePermission } from './usePermission';
 
 export function NotificationSettings() {
   const { t } = useTranslation();

@@ -33,7 +33,7 @@ export const visits = {
     choose: 'Choose your seat',
     change: 'Change seat',
     counter: 'Collect at the counter',
-    noSeats: 'This bar has no numbered seats. We’ll tell you when your order is ready.',
+    noSeats: 'This bar has no numbered seats. Your order’s screen shows when it is ready.',
     needsVisit: 'Check in to choose a seat',
   },
   calls: {

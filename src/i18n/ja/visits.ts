@@ -35,7 +35,7 @@ export const visits: Japanese<typeof english> = {
     choose: 'お席を選ぶ',
     change: 'お席を変更',
     counter: 'カウンターでお受け取り',
-    noSeats: 'お席の指定はありません。ご用意ができたらお知らせします。',
+    noSeats: 'お席の指定はありません。ご用意ができると、ご注文の画面に表示されます。',
     needsVisit: 'お席はチェックイン後に選べます',
   },
   calls: {

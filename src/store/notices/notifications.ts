@@ -2,7 +2,7 @@ import type { FeedRecord } from '../../../domain/feeds';
 import { lastOrdersMessage, noticeKey, noticeMessage, orderMessage } from '../../../domain/notices/messages';
 import type { PushMessage } from '../../../domain/notices/push';
 import { SECOND } from '../../../domain/time';
-import { askToNotify, clearNotifications, showNotification } from '../../device/notifications';
+import { offerToNotify, clearNotifications, showNotification } from '../../device/notifications';
 import { i18n } from '../../i18n';
 import { selectLocale, selectProfile } from '../account/profile';
 import { selectLastOrdersAhead } from '../orders/lastOrders';
@@ -67,7 +67,7 @@ export function keepNotifying(store: StoreAccess): () => void {
       if (order.status === before?.status) return;
       if (order.status !== 'in_preparation') tell(orderMessage(order, selectLocale(getState())));
       // Just after ordering is when the system's question makes sense.
-      else if (wants('order')) void askToNotify();
+      else if (wants('order')) offerToNotify();
     }),
     watchNews(store, 'notices', (notice, before) => {
       if (notice.withdrawn) clearNotifications(noticeKey(notice.id)).catch(() => undefined);

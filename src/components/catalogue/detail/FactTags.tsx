@@ -1,14 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import type { TermId } from '../../../../domain/learn/glossary';
 import { colors, radius, space } from '../../../theme';
+import type { SakeFact } from '../../../utils/sakeText';
 import { Row, Text } from '../../common';
 import { TermButton } from '../../learn/TermButton';
-
-export interface SakeFact {
-  /** The glossary entry that explains it. */
-  term?: TermId;
-  label: string;
-}
 
 export function FactTags({ facts }: { facts: readonly SakeFact[] }) {
   return (

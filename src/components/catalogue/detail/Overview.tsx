@@ -1,15 +1,9 @@
-import type { TFunction } from 'i18next';
 import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { namesOf } from '../../../../domain/catalogue/names';
-import { PLACES } from '../../../../domain/catalogue/places';
-import type { Brewery, Sake } from '../../../../domain/catalogue/records';
-import { ricesOf } from '../../../../domain/catalogue/rice';
-import { DESIGNATION_TERMS, METHOD_TERMS } from '../../../../domain/catalogue/vocabulary';
-import { localised, type Bilingual, type Locale } from '../../../../domain/language';
-import { termOfRice, type TermId } from '../../../../domain/learn/glossary';
+import type { Sake } from '../../../../domain/catalogue/records';
 import type { MenuItem } from '../../../../domain/menu/records';
 import { useLocale } from '../../../i18n';
 import { selectBreweryOf } from '../../../store/catalogue';
@@ -17,11 +11,12 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectScore } from '../../../store/journal/ratings';
 import { selectMenuOffer, useShownPrice } from '../../../store/menu/offers';
 import { colors, radius, space } from '../../../theme';
-import { formatYen, joinFacts } from '../../../utils/format';
+import { formatYen } from '../../../utils/format';
+import { factsOf, otherNamesOf } from '../../../utils/sakeText';
 import { AverageScore, Band, Row, Stack, Text } from '../../common';
 import { OwnTastings } from '../../journal/OwnTastings';
 import { SakePicture } from '../SakePicture';
-import { FactTags, type SakeFact } from './FactTags';
+import { FactTags } from './FactTags';
 
 const PHOTO_SIZE = 200;
 /** A drawn bottle says little, so it leaves the room to the flavour. */
@@ -33,8 +28,7 @@ export function Overview({ sake }: { sake: Sake }) {
   const brewery = useAppSelector((state) => selectBreweryOf(state, sake.id));
   const score = useAppSelector((state) => selectScore(state, sake.id));
   const offer = useAppSelector((state) => selectMenuOffer(state, sake.id));
-  const { primary, secondary } = namesOf(sake, locale);
-  const otherNames = joinFacts(secondary, sake.reading !== sake.nameJa && sake.reading);
+  const otherNames = otherNamesOf(sake, locale);
   return (
     <>
       {sake.photoId && <LitPicture sake={sake} />}
@@ -43,7 +37,7 @@ export function Overview({ sake }: { sake: Sake }) {
           <Row gap="md">
             <Stack fill gap="xs">
               <Text role="heading" variant="hero">
-                {primary}
+                {namesOf(sake, locale).primary}
               </Text>
               {otherNames ? <Text color="dim">{otherNames}</Text> : null}
             </Stack>
@@ -111,24 +105,6 @@ function Servings({ items }: { items: readonly MenuItem[] }) {
       ))}
     </Row>
   );
-}
-
-/** The tags under a sake's name. What was never recorded has none. */
-function factsOf(sake: Sake, brewery: Brewery | undefined, t: TFunction, locale: Locale): SakeFact[] {
-  const { designation, polishingRatio: ratio, abv } = sake;
-  const named = (term: TermId, names: Bilingual<'name'>) => ({
-    term,
-    label: localised(names, 'name', locale),
-  });
-  const facts: (SakeFact | null | undefined)[] = [
-    designation && named(designation, DESIGNATION_TERMS[designation]),
-    brewery?.prefecture && { label: localised(PLACES[brewery.prefecture], 'name', locale) },
-    ratio === null ? null : { term: 'polishingRatio', label: t('catalogue.detail.polishedTo', { ratio }) },
-    ...ricesOf(sake.rice).map((rice) => named(termOfRice(rice), rice)),
-    ...sake.tags.map((tag) => named(tag, METHOD_TERMS[tag])),
-    abv === null ? null : { term: 'abv', label: t('catalogue.detail.strength', { abv }) },
-  ];
-  return facts.flatMap((fact) => fact ?? []);
 }
 
 const styles = StyleSheet.create({
