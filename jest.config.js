@@ -59,5 +59,6 @@ module.exports = {
     project('functions', onEmulators),
     project('dev', { ...inNode, setupFiles: [support('jest/secondBar.js')] }),
     project('release', onEmulators),
+    project('webkit', onEmulators),
   ],
 };

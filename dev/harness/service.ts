@@ -5,6 +5,7 @@ import type { Order } from '../../domain/orders/records';
 import { grandTotalOf } from '../../domain/orders/tab';
 import { totalsOf } from '../../domain/orders/totals';
 import type { CounterMethod } from '../../domain/till/records';
+import { HOUR } from '../../domain/time';
 import { readOffer } from '../../functions/src/menu/offers';
 import type { Bar } from './bar';
 import type { TestCaller } from './callers';
@@ -63,4 +64,12 @@ export function nth<Item>(items: readonly Item[], index: number): Item {
   const item = items[index % items.length];
   if (item === undefined) throw new Error('There is nothing to choose from');
   return item;
+}
+
+/** Sets tonight's passcode, and resolves to it. */
+export async function openDoors(bar: Bar): Promise<string> {
+  const code = '482913';
+  const staff = await bar.member('staff');
+  await staff.ok('setPasscode', { passcodeId: randomUUID(), code, validFrom: 0, validTo: bar.now() + HOUR });
+  return code;
 }

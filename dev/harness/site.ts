@@ -1,6 +1,7 @@
-import { readFileSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer, request as forward } from 'node:http';
 import express, { type RequestHandler } from 'express';
+import { createSite } from '../../functions/src/site';
 import { PORT_OFFSET } from '../addresses';
 import type { DevOverrides } from '../app/config';
 import { listenOnLoopback } from '../ports';
@@ -10,7 +11,23 @@ import { WEB_FOLDER } from './webBuild';
 /** A page of the site that does not start the app. */
 export const BLANK_PAGE = '/blank';
 
-function siteOf(bar: Bar, url: string, folder: string) {
+/** Answers with the app's files. The page must run `overrides` before the app. */
+type Pages = (overrides: string, url: string) => RequestHandler;
+
+const pageIn = (folder: string, script: string) =>
+  readFileSync(`${folder}/index.html`, 'utf8').replace('</head>', `${script}</head>`);
+
+const plainPages =
+  (folder: string): Pages =>
+  (overrides) => {
+    const page = pageIn(folder, `<script>${overrides}</script>`);
+    return express()
+      .use(express.static(folder, { index: false, maxAge: '1h' }))
+      .use(BLANK_PAGE, (_, response) => response.send('<!doctype html>'))
+      .use((_, response) => response.send(page));
+  };
+
+function siteOf(bar: Bar, url: string, pages: Pages) {
   const toFunctions =
     (prefix: string): RequestHandler =>
     (request, response) => {
@@ -28,34 +45,52 @@ function siteOf(bar: Bar, url: string, folder: string) {
     siteUrl: url,
     portOffset: PORT_OFFSET,
   };
-  const page = readFileSync(`${folder}/index.html`, 'utf8').replace(
-    '</head>',
-    `<script>globalThis.MOKKIRI_DEV = ${JSON.stringify(overrides)}</script></head>`,
-  );
   return express()
     .use('/functions', toFunctions(''))
     .use('/photos', toFunctions('/site/photos'))
-    .use(express.static(folder, { index: false, maxAge: '1h' }))
-    .use(BLANK_PAGE, (_, response) => response.send('<!doctype html>'))
-    .use((_, response) => response.send(page));
+    .use(pages(`globalThis.MOKKIRI_DEV = ${JSON.stringify(overrides)}`, url));
 }
 
 /** Serves the browser build for one bar at a time, and passes its calls on to that bar's server. */
-export async function startSite(folder = WEB_FOLDER) {
+export async function startSite(pages = plainPages(WEB_FOLDER)) {
   const server = createServer();
   const url = `http://localhost:${await listenOnLoopback(server)}`;
   return {
     url,
     host(bar: Bar): void {
-      server.removeAllListeners('request').on('request', siteOf(bar, url, folder));
+      server.removeAllListeners('request').on('request', siteOf(bar, url, pages));
       bar.controls.siteUrl = url;
     },
     close: () => server.close().closeAllConnections(),
   };
 }
 
-export async function serveApp(bar: Bar, folder?: string) {
-  const site = await startSite(folder);
+export async function serveApp(bar: Bar, folder = WEB_FOLDER) {
+  const site = await startSite(plainPages(folder));
   site.host(bar);
   return site;
+}
+
+/** Serves a copy of the build through the site function, as a release is served. */
+export async function serveRelease(bar: Bar) {
+  const folder = mkdtempSync('.cache/site-');
+  cpSync(WEB_FOLDER, folder, { recursive: true });
+  const site = await startSite((overrides, url) => {
+    // The site's security policy allows no inline script.
+    writeFileSync(`${folder}/assets/overrides.js`, overrides);
+    writeFileSync(
+      `${folder}/index.html`,
+      pageIn(folder, '<script defer src="/assets/overrides.js"></script>'),
+    );
+    return createSite(() => ({ db: bar.db, clock: bar.now, site: { url, androidCertSha256: [] } }), folder);
+  });
+  site.host(bar);
+  return {
+    url: site.url,
+    folder,
+    close(): void {
+      site.close();
+      rmSync(folder, { recursive: true, force: true });
+    },
+  };
 }

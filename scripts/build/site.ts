@@ -1,16 +1,15 @@
 import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { brotliCompress, constants } from 'node:zlib';
+import { brotliCompress } from 'node:zlib';
 import { run } from '../processes';
 import { associationFiles } from './associations';
 import type { ReleaseSettings } from './settings';
 
-export const compress = (content: Buffer): Promise<Buffer> =>
-  promisify(brotliCompress)(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } });
+export const compress = promisify(brotliCompress);
 
 /** Cloud Functions compresses nothing, and doing it once here beats doing it for every guest. */
-async function compressLargeFiles(folder: string): Promise<void> {
+export async function compressLargeFiles(folder: string): Promise<void> {
   const files = (await readdir(folder, { recursive: true })).filter((name) => /\.(js|ttf|wasm)$/.test(name));
   await Promise.all(
     files

@@ -6,6 +6,8 @@ import { DATE_PARTS } from '../../../domain/account/profile';
 import { expect, textsIn } from '../../support/fixtures';
 import { button, field } from '../../support/locators';
 
+export { addAuthenticator } from '../../../dev/harness/authenticator';
+
 const english = textsIn('en');
 
 export const newAddress = () => `${randomUUID().slice(0, 13)}@mokkiri.test`;
@@ -70,27 +72,6 @@ export async function signOut(page: Page) {
 export async function confirmDeletion(page: Page) {
   await button(page, 'Delete my data').click();
   await button(page, 'Delete').click();
-}
-
-/** Gives the phone a fingerprint reader that always says yes. Its passkeys are real ones. */
-export async function addAuthenticator(page: Page) {
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send('WebAuthn.enable');
-  const { authenticatorId } = await devtools.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
-  return {
-    passkeys: async () => (await devtools.send('WebAuthn.getCredentials', { authenticatorId })).credentials,
-    /** To the page, a prompt that the guest fails is the same as one that they close. */
-    consent: (isUserVerified: boolean) =>
-      devtools.send('WebAuthn.setUserVerified', { authenticatorId, isUserVerified }),
-  };
 }
 
 /** The link in the latest mail of a kind, which the Auth emulator keeps instead of sending. */
