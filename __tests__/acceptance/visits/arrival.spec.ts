@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { Bar } from '../../../dev/harness';
+import { openDoors } from '../../../dev/harness/service';
 import { usersInRole } from '../../../domain/account/queries';
 import { LESSONS } from '../../../domain/learn/lessons';
 import { openOrders } from '../../../domain/orders/queries';
-import { HOUR } from '../../../domain/time';
 import { passcodeLink, seatCardLink } from '../../../domain/visits/links';
 import { expect, test } from '../../support/fixtures';
 import { button, field, radio, shown } from '../../support/locators';
@@ -25,19 +24,8 @@ test.use(FAKE_CAMERA);
 const SEAT = '座敷 A&B/2';
 const SAKE = 'Yukiakari Nama';
 
-async function openForTheNight(bar: Bar) {
-  const [staff] = await Promise.all([
-    bar.member('staff'),
-    bar.addSake(),
-    bar.setSettings({ seats: ['Counter 1', SEAT] }),
-  ]);
-  await staff.ok('setPasscode', {
-    passcodeId: randomUUID(),
-    code: '482913',
-    validFrom: 0,
-    validTo: bar.now() + HOUR,
-  });
-}
+const openForTheNight = (bar: Bar) =>
+  Promise.all([openDoors(bar), bar.addSake(), bar.setSettings({ seats: ['Counter 1', SEAT] })]);
 
 /** Counts in the page itself: every touch, and every field that is typed in. */
 async function countEffort(page: Page) {
