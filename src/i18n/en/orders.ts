@@ -105,7 +105,7 @@ export const orders = {
       served: 'Nothing is waiting to be paid.',
     },
     undo: 'Undo',
-    paused: 'Ordering paused',
+    stops: { ordering_paused: 'Ordering paused', past_last_orders: 'Last orders taken' },
   },
   record: {
     visits_one: 'First visit',

@@ -103,7 +103,7 @@ export const orders: Japanese<typeof english> = {
       served: '未払いの注文はありません。',
     },
     undo: '元に戻す',
-    paused: '注文の受付を停止中',
+    stops: { ordering_paused: '注文の受付を停止中', past_last_orders: 'ラストオーダー終了' },
   },
   record: { visits_other: '来店{{count}}回目', glasses: '最近お出ししたお酒', none: 'まだありません。' },
   flags: { checkId: '初来店・年齢確認', failed: '決済エラー', counter: 'レジ払い希望' },

@@ -1,17 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { lastOrdersMessage } from '../../../domain/notices/messages';
 import { Icon, IconButton, Loadable, Row, Screen, Tag, Text } from '../../components/common';
 import { Board } from '../../components/orders/board/Board';
+import { useLocale } from '../../i18n';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
-import { selectOrderingPaused } from '../../store/menu/offers';
 import { selectBoardLink } from '../../store/orders/board';
+import { useOrderingHours } from '../../store/orders/lastOrders';
 import { colors, space, type Color } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
 
 export default function OrderBoardScreen({ navigation }: ScreenProps<'OrderBoard'>) {
   const { t } = useTranslation();
   const loading = useFeedLoading('board', 'floor');
-  const paused = useAppSelector(selectOrderingPaused);
+  const locale = useLocale();
+  const { stop, lastOrdersAt } = useOrderingHours();
 
   const header = (
     <Row gap="xs" padding="xs" style={styles.bar}>
@@ -21,7 +24,8 @@ export default function OrderBoardScreen({ navigation }: ScreenProps<'OrderBoard
           {t('bar.routes.OrderBoard')}
         </Text>
         <LiveIndicator />
-        {paused && <Tag label={t('orders.board.paused')} color="warning" />}
+        {stop && <Tag label={t(`orders.board.stops.${stop}`)} color="warning" />}
+        {lastOrdersAt !== null && <Tag label={lastOrdersMessage(lastOrdersAt, locale).title} color="info" />}
       </Row>
       <IconButton
         icon="people-outline"
