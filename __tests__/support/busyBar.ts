@@ -58,6 +58,9 @@ export const BUSY_BAR_IDS = {
 
 export const BUSY_BAR_REPLIES: { [Name in OperationName]?: ResultOf<Name> } = {
   resumeAccount: 'new',
+  wordQuestions: [
+    { word: '雪灯', reading: '', answered: false, example: '雪灯 生酒', names: 2, onMenu: true },
+  ],
   listPasskeys: [{ id: 'key', platform: 'ios', createdAt: at, lastUsedAt: null }],
   listStaff: [{ ...admin, displayName: 'Aoi', memberCode: 'A1B2C3' }],
   communityFeed: { reviews: [{ ...review, raised: false }], next: null },
