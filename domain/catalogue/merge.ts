@@ -11,6 +11,10 @@ export interface SakeMerge {
 export const currentIdOf = (sakes: Readonly<Record<string, Sake>>, sakeId: string): string =>
   sakes[sakeId]?.mergedInto ?? sakeId;
 
+export const currentIdsOf = (sakes: Readonly<Record<string, Sake>>, sakeIds: readonly string[]): string[] => [
+  ...new Set(sakeIds.map((sakeId) => currentIdOf(sakes, sakeId))),
+];
+
 /** The kept sake, with whatever it lacks filled in from the duplicate. */
 export const mergedSake = (kept: Sake, duplicate: Sake): Sake => ({
   ...duplicate,

@@ -17,6 +17,8 @@ export const reportedFirst = defineQuery('reviews', { sort: { reported: 'desc', 
 
 export const userByAuthorId = defineQuery('users', { match: ['authorId'] });
 
+export const everyonesLists = defineQuery('lists', {});
+
 export const reviewsOfGuest = defineQuery('reviews', { match: ['userId'] });
 export const kanpaisFromGuest = defineQuery('kanpais', { match: ['userId'] });
 export const kanpaisToGuest = defineQuery('kanpais', { match: ['reviewerId'] });

@@ -34,17 +34,18 @@ export function pagesToStore(open: OpenPage): Record<string, JournalPage> {
 export const notebookPageIds = (userId: string): string[] =>
   Array.from({ length: NOTEBOOK_PAGES }, (_, number) => (number === 0 ? userId : pageIdOf(userId, number)));
 
-/** The id of the page that holds an item, or else of one with room for it. Null once the notebook is full. */
+/** The id of the first page that holds an item, or else of one with room for it. Null once the notebook is full. */
 export function notebookPageFor(
   userId: string,
   pages: Readonly<Record<string, NotebookPage>>,
   itemId: string,
 ): string | null {
-  const holder = Object.entries(pages).find(
-    ([, { entries = {}, notes = {} }]) => itemId in entries || itemId in notes,
-  );
-  if (holder) return holder[0];
-  const hasRoom = (id: string) => !isFull(pages[id]?.entries ?? {}, pages[id]?.notes ?? {});
+  const groupsOn = (id: string) => [pages[id]?.entries ?? {}, pages[id]?.notes ?? {}];
+  const holder = Object.keys(pages)
+    .sort()
+    .find((id) => groupsOn(id).some((items) => itemId in items));
+  if (holder) return holder;
+  const hasRoom = (id: string) => !isFull(...groupsOn(id));
   const ids = notebookPageIds(userId);
   // Pages fill in order, so those before the last are counted only when all the rest are full.
   return ids.slice(Math.max(0, Object.keys(pages).length - 1)).find(hasRoom) ?? ids.find(hasRoom) ?? null;

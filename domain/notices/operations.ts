@@ -27,10 +27,10 @@ export const noticeForm = shape({
 });
 
 export const noticeOperations = {
-  /** With the id of one that is up, it edits that one and notifies nobody. */
+  /** With the id of one that is up, it replaces that one. `quiet` tells an edit from a retry, which notifies again. */
   publishNotice: {
     access: 'staff',
-    input: noticeForm.shape({ id: id() }),
+    input: noticeForm.shape({ id: id(), quiet: flag().optional() }),
     result: returns(),
     endpoint: 'imports',
   },

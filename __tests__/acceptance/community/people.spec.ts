@@ -169,7 +169,8 @@ test('journal: two guests share an event’s one place in turn, staff see who ha
   await button(desk, 'Close').click();
   await button(desk, 'Edit “Brewer’s night”').click();
   await field(desk, 'English text').fill('From eight.');
-  await button(desk, 'Save').click();
+  const [edit] = await Promise.all([desk.waitForRequest(/imports/), button(desk, 'Save').click()]);
+  expect(edit.postDataJSON()).toMatchObject({ data: { input: { quiet: true } } });
   await expect(shown(first, 'From eight.')).toBeVisible();
   expect(await notifications.titles()).toEqual([]);
 });

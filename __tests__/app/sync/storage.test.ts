@@ -94,6 +94,14 @@ test('closed just after a new edition arrived, the app reopens with no old cache
   ]);
 });
 
+test('what a restore has taken out of a feed leaves the disk too', async () => {
+  const store = await launchWithData();
+  deliver(store, { edition: { current: { ...EDITION, id: 'second' } } });
+  deliver(store, { catalogue: packs(1) });
+  expect(Object.keys(selectSakes((await launch()).getState()))).toHaveLength(50);
+  expect(await AsyncStorage.getItem(`${CATALOGUE_KEY}1`)).toBeNull();
+});
+
 test('on a full phone, caches give up their room to an unsent edit', async () => {
   const store = await launch();
   deliver(store, { catalogue: packs(3) });

@@ -6,9 +6,11 @@ import { deleteAccount } from '../../../functions/src/account/deletion';
 import { createProfile } from '../../../functions/src/account/profile';
 import { renameProfile } from '../../../functions/src/account/rename';
 import type { Database } from '../../../functions/src/database';
+import { importJournal } from '../../../functions/src/journal/spreadsheets';
 import { ADULT, newAuthenticator, passkeyMember, redeem } from '../../support/authenticator';
 import { spendEvening } from '../../support/evening';
 import { instanceOn, RecordingGateway } from '../../support/gateway';
+import { journalOf } from '../../support/journal';
 import { tracesOf } from '../../support/traces';
 
 let bar: Bar;
@@ -44,17 +46,24 @@ async function regular() {
   await leaver.call('checkIn', { code: '000000' });
   const [evening] = await Promise.all([spendEvening(bar, leaver, admin), spendEvening(bar, other, leaver)]);
   await leaver.ok('logScan', { sakeId: evening.sake.id, scannedAt: null });
-  await reviewAndReact(evening.sake.id, leaver, other);
+  await journalOf(bar).daysAgo(2, () => reviewAndReact(evening.sake.id, leaver, other));
+  await other.ok('communityFeed', { authorId: null, after: null });
+  await leaver.ok('saveLine', { text: 'Warm junmai, please' });
+  const noticeId = randomUUID();
+  const notice = { id: noticeId, titleJa: '試飲会', titleEn: '', bodyJa: '7時から', bodyEn: '' };
+  await leaver.ok('publishNotice', { ...notice, event: { date: '2099-01-15', places: null } });
+  await leaver.ok('setComing', { noticeId, coming: true });
   const options = await leaver.ok('beginAddingPasskey', {});
   await leaver.ok('finishAddingPasskey', newAuthenticator(bar.controls.siteUrl).create(options));
   await bar.db.atomically((tx) => {
     const id = `${userId}_phone`;
     tx.set('notebooks', userId, { userId, notes: { glass: 'With Ren, by the window' } });
     tx.set('lists', userId, { wantToTry: [evening.sake.id] });
+    tx.set('lists', other.userId, { followedAuthors: ['mio', authorId], blockedAuthors: [authorId] });
     tx.set('deviceTokens', id, { id, userId, channelId: 'phone', platform: 'ios', updatedAt: bar.now() });
   });
   const traces = () => tracesOf(bar, userId, displayName, leaver.email, authorId);
-  return { leaver, evening, traces };
+  return { leaver, other, evening, traces };
 }
 
 const servicesOn = (db: Database) => ({ ...instanceOn(bar, new RecordingGateway()), db });
@@ -87,9 +96,16 @@ describe('after a deletion', () => {
 
   test('the id, name and address are in no collection and not in Auth', async () => {
     const used =
-      'auth checkInLocks deviceTokens journals kanpais lists notebooks orders passcode passkeys ratings reports reviewPacks reviewers reviews till users visits';
+      'auth checkInLocks communityPack deviceTokens eventPlaces journals kanpais lists notebooks orders passcode passkeys ratings reports reviewPacks reviewers reviews tastings till users visits';
     expect(tracesBefore).toEqual(expect.arrayContaining(used.split(' ')));
     expect(await gone.traces()).toEqual([]);
+  });
+
+  test('a follower keeps their other follows', async () => {
+    expect(await bar.db.get('lists', gone.other.userId)).toEqual({
+      followedAuthors: ['mio'],
+      blockedAuthors: [],
+    });
   });
 
   test('the day’s takings are unchanged', async () => {
@@ -140,6 +156,19 @@ describe('after a deletion', () => {
     await expect(renameProfile(ADULT, caller, servicesOn(bar.db))).rejects.toThrow('no_profile');
     expect(await traces()).toEqual([]);
   });
+});
+
+test('an import that was under way on another phone leaves nothing behind the deletion', async () => {
+  const leaver = await bar.member();
+  const overtaken = servicesOn({
+    ...bar.db,
+    atomically: (work) => leaver.ok('deleteAccount', {}).then(() => bar.db.atomically(work)),
+  });
+  const upload = { file: { name: 'journal.csv', base64: btoa('Name\nJikon') }, dateOrder: null };
+  await expect(importJournal(upload, { userId: leaver.userId, role: 'guest' }, overtaken)).rejects.toThrow(
+    'no_profile',
+  );
+  expect(await bar.db.get('notebooks', leaver.userId)).toBeUndefined();
 });
 
 describe('an interrupted deletion', () => {

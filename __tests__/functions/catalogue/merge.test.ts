@@ -69,6 +69,32 @@ test('ratings and reviews follow, and a guest who rated both keeps the later sta
   expect(await journal.scoreOf(kept.sake)).toMatchObject({ ratingCount: 3, ratingAvg: 3 });
 });
 
+test('tasting words outlast a later star, and staff can still rule on a reported review that is left over', async () => {
+  const [kept, duplicate, guest] = await Promise.all([bar.addSake(), bar.addSake(), bar.member()]);
+  const earlier = { sakeId: duplicate.sake.id, stars: 1, editedAt: bar.now() - 5000, acceptsTerms: true };
+  await guest.ok('saveRating', { ...earlier, text: 'Swill', words: ['melon'] });
+  const reviewId = (await journal.ratingOf(guest, duplicate.sake))!.reviewId!;
+  await staff.ok('reportReview', { reviewId, reason: 'abuse' });
+  await journal.rate(guest, kept.sake, 4, 'Better warm');
+  await merge(kept, duplicate);
+
+  await staff.ok('setReviewHidden', { reviewId, hidden: false });
+  expect(await bar.db.get('reviews', reviewId)).toBeUndefined();
+  expect(await journal.ratingOf(guest, kept.sake)).toMatchObject({ text: 'Better warm', words: ['melon'] });
+});
+
+test('a guest’s imported journal knows two merged namesakes for one sake', async () => {
+  const kept = await bar.addSake({ nameJa: '星降る夜' });
+  await merge(
+    kept,
+    await bar.addSake({ nameJa: '星降る夜', polishingRatio: 50, breweryId: kept.brewery.id }),
+  );
+  const file = { name: 'journal.csv', base64: Buffer.from('酒名\n星降る夜').toString('base64') };
+  expect(await staff.ok('previewJournal', { file, dateOrder: null })).toMatchObject({
+    first: [{ sakeId: kept.sake.id }],
+  });
+});
+
 test.each([
   ['added', true, null, [14, 2]],
   ['taken as the same bottles', false, null, [10, 2]],

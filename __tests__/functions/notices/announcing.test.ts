@@ -56,3 +56,16 @@ test('a notice reaches each of many guests once, with no more than a page of the
   expect(told.sort()).toEqual(ids.sort());
   expect(inHand.most).toBeLessThanOrEqual(GUESTS_PER_PAGE);
 });
+
+test('a process that never pushed a notice pushes its retry, and not its edit', async () => {
+  const guest = await bar.member('guest', { notifyContent: true });
+  await bar.db.atomically((tx) => tx.set('deviceTokens', guest.userId, phoneOf(guest.userId)));
+  const notice = { id: randomUUID(), titleJa: '試飲会', titleEn: '', bodyJa: '7時から', bodyEn: '' };
+  await HANDLERS.publishNotice(notice, asStaff(), instanceOn(bar));
+
+  const send = jest.fn().mockResolvedValue(undefined);
+  await HANDLERS.publishNotice({ ...notice, bodyJa: '8時から', quiet: true }, asStaff(), instanceWith(send));
+  expect(send).not.toHaveBeenCalled();
+  await HANDLERS.publishNotice(notice, asStaff(), instanceWith(send));
+  expect(send).toHaveBeenCalledWith(`phone of ${guest.userId}`, expect.anything());
+});

@@ -1,3 +1,4 @@
+import { currentIdOf, currentIdsOf } from '../../catalogue/merge';
 import { latinName } from '../../catalogue/names';
 import type { Brewery, Sake } from '../../catalogue/records';
 import { squeezed } from '../../catalogue/sheet/words';
@@ -21,14 +22,15 @@ function sakeFinder({ sakes, breweries }: Catalogue): (fields: EntryFields) => s
     for (const name of spellingsOf(sake)) byName.set(name, [...(byName.get(name) ?? []), sake]);
 
   return ({ sakeId, name, brewery }) => {
-    if (sakeId && Object.hasOwn(sakes, sakeId)) return sakeId;
+    if (sakeId && Object.hasOwn(sakes, sakeId)) return currentIdOf(sakes, sakeId);
     const written = squeezed(brewery);
     const isTheirs = ({ breweryId }: Sake) => {
       const maker = breweries[breweryId];
       return maker && spellingsOf(maker).some((known) => known.includes(written) || written.includes(known));
     };
-    const [only, ...others] = byName.get(squeezed(name))?.filter(isTheirs) ?? [];
-    return only && others.length === 0 ? only.id : null;
+    const namesakeIds = (byName.get(squeezed(name)) ?? []).filter(isTheirs).map(({ id }) => id);
+    const [only, ...others] = currentIdsOf(sakes, namesakeIds);
+    return only && others.length === 0 ? only : null;
   };
 }
 

@@ -25,8 +25,11 @@ export const reviewsToModerate = procedure('reviewsToModerate', async ({ view, a
 export const setReviewHidden = atomic('setReviewHidden', async ({ reviewId, hidden }, { tx, now }) => {
   const review = (await tx.get('reviews', reviewId)) ?? refuse('not_found');
   await storeReview(tx, review, ruledOn(review, hidden));
-  if (review.sakeId === null) return null;
-  const rating = (await tx.get('ratings', ratingIdOf(review.userId, review.sakeId))) ?? refuse('not_found');
+  const rating = review.sakeId
+    ? await tx.get('ratings', ratingIdOf(review.userId, review.sakeId))
+    : undefined;
+  // A reviewer's line has no rating, and nor has a review that a merge of two sakes left over.
+  if (rating?.reviewId !== reviewId) return null;
   // `updatedAt` stays: a ruling is not the author's edit, and must not beat one that is waiting on their phone.
   await storeRating(tx, rating, { ...rating, hidden }, now);
   return null;

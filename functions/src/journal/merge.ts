@@ -10,7 +10,7 @@ import { openJournal } from './pages';
 import { tastingIdOf } from './progress';
 import { storeRating } from './ratings';
 
-/** A guest who rated both keeps their later stars, and their later review with its kanpais. */
+/** A guest who rated both keeps their later stars, their later tasting words, and their later review with its kanpais. */
 async function moveRating(tx: Transaction, moving: Rating, sakeId: string, now: Instant): Promise<void> {
   const id = ratingIdOf(moving.userId, sakeId);
   const [guest, standing] = await Promise.all([tx.get('users', moving.userId), tx.get('ratings', id)]);
@@ -20,6 +20,7 @@ async function moveRating(tx: Transaction, moving: Rating, sakeId: string, now: 
   const rated = both.find(({ deleted }) => !deleted) ?? moving;
   const written = both.find(hasText) ?? rated;
   const { text, blockedWord, reviewId } = written;
+  const { words } = both.find((rating) => rating.words.length > 0) ?? rated;
   const spareReviewId = both.find((rating) => rating !== written)?.reviewId ?? null;
 
   const gone = {
@@ -32,7 +33,7 @@ async function moveRating(tx: Transaction, moving: Rating, sakeId: string, now: 
   };
   await storeRating(tx, moving, gone, now);
   const hidden = both.some((rating) => rating.hidden);
-  await storeRating(tx, standing, { ...rated, id, sakeId, text, blockedWord, reviewId, hidden }, now);
+  await storeRating(tx, standing, { ...rated, id, sakeId, text, words, blockedWord, reviewId, hidden }, now);
 }
 
 async function moveTasting(tx: Transaction, userId: string, sakeId: string, now: Instant): Promise<void> {

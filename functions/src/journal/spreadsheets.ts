@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { isMember } from '../../../domain/account/records';
 import { allCataloguePacks } from '../../../domain/catalogue/queries';
 import { NOTEBOOK_SIZE, notebookPageFor, notebookPageIds } from '../../../domain/journal/pages';
 import { journalOfGuest, notebookOfGuest } from '../../../domain/journal/queries';
@@ -25,6 +26,8 @@ async function readEverything(db: Database, userId: string) {
     db.list(notebookOfGuest({ userId })),
     db.list(allCataloguePacks({})),
   ]);
+  // As on the phone, the first page's copy of an item wins.
+  notebook.reverse();
   const journal: Journal = {
     history: unpack(pages.map(({ entries }) => entries)),
     ratings: unpack(pages.map(({ ratings }) => ratings)),
@@ -92,7 +95,12 @@ async function changeNotebook(
     return Object.fromEntries(ids.flatMap((id, index) => (pages[index] ? [[id, pages[index]]] : [])));
   };
   await db.atomically(async (tx) => {
-    const before = await readPages(tx, notebookPageIds(userId));
+    const [owner, before] = await Promise.all([
+      tx.get('users', userId),
+      readPages(tx, notebookPageIds(userId)),
+    ]);
+    // A deletion may have begun while the file was being read.
+    if (!isMember(owner)) refuse('no_profile');
     const after = { ...before };
     change(after);
     for (const [id, page] of Object.entries(after)) if (page !== before[id]) tx.set('notebooks', id, page);

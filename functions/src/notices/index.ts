@@ -8,7 +8,7 @@ import { registerDevice, withdrawDevice } from './devices';
 import { attendance, eraseEvent, eventGuests, placesTaken, setComing } from './events';
 
 export const noticeHandlers = {
-  publishNotice: atomic('publishNotice', async ({ event = null, ...input }, { tx, services, now }) => {
+  publishNotice: atomic('publishNotice', async ({ event = null, quiet, ...input }, { tx, services, now }) => {
     const [earlier, taken, settings] = await Promise.all([
       tx.get('notices', input.id),
       placesTaken(tx, input.id),
@@ -20,7 +20,7 @@ export const noticeHandlers = {
       refuse('event_in_past');
     const notice: Notice = { publishedAt: now, withdrawn: false, ...earlier, ...input, event };
     tx.set('notices', notice.id, notice);
-    announceNotice(tx, services, notice);
+    if (!quiet) announceNotice(tx, services, notice);
     return null;
   }),
 

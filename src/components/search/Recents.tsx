@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { currentIdsOf } from '../../../domain/catalogue/merge';
 import { namesOf } from '../../../domain/catalogue/names';
 import { useLocale } from '../../i18n';
 import { selectSakes } from '../../store/catalogue';
@@ -27,7 +28,7 @@ export function Recents({ onSearch, onOpen }: Props) {
   const dispatch = useAppDispatch();
   const sakes = useAppSelector(selectSakes);
   const searches = useAppSelector(selectRecentSearches);
-  const viewed = useAppSelector(selectViewedSakeIds).flatMap((id) => sakes[id] ?? []);
+  const viewed = currentIdsOf(sakes, useAppSelector(selectViewedSakeIds)).flatMap((id) => sakes[id] ?? []);
   return (
     <>
       {searches.length > 0 && (

@@ -52,7 +52,7 @@ function NoticeForm({ published }: { published: Notice | undefined }) {
   const publish = handleSubmit(async (notice) => {
     const question = { title: t('notices.editor.question'), message: t('notices.editor.effect') };
     if (!published && !(await confirm({ ...question, confirmLabel: t('notices.editor.confirm') }))) return;
-    if (!(await publishing.run({ ...notice, id })).ok) return;
+    if (!(await publishing.run({ ...notice, id, quiet: published !== undefined })).ok) return;
     toast(t(published ? 'notices.editor.saved' : 'notices.editor.published'));
     leave();
   });

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { currentIdOf } from '../../../domain/catalogue/merge';
+import { currentIdOf, currentIdsOf } from '../../../domain/catalogue/merge';
 import type { Listing } from '../../../domain/journal/records';
 import { selectUserId } from '../account/session';
 import { selectSakes } from '../catalogue';
@@ -29,15 +29,15 @@ export const selectList = createSelector(
 export const setListed =
   (list: Listing['list'], itemId: string, listed: boolean): AppThunk =>
   (dispatch, getState) => {
-    // Before sign-in nothing is sent, and a visitor's finished lessons last as long as the page.
+    // A visitor's listings are never sent: they wait for the account that the visitor signs in to.
     const id = selectUserId(getState()) ?? '';
     dispatch(editQueued({ feed: 'lists', id, fields: {}, listing: { list, itemId, listed } }));
   };
 
-/** Only its owner can rewrite the list, so it may name a sake that has since been merged into another. */
+/** The stored list may name a sake that has since been merged into another. */
 export const selectWantToTry = createSelector(
-  [(state: RootState) => selectList(state, 'wantToTry'), selectSakes],
-  (sakeIds, sakes): readonly string[] => [...new Set(sakeIds.map((sakeId) => currentIdOf(sakes, sakeId)))],
+  [selectSakes, (state: RootState) => selectList(state, 'wantToTry')],
+  currentIdsOf,
 );
 
 export const setWantToTry =

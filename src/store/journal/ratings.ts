@@ -1,10 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { currentIdOf } from '../../../domain/catalogue/merge';
 import { applyEdit, DELETED, hasText, type RatingChange } from '../../../domain/journal/ratings';
 import type { Rating, Score } from '../../../domain/journal/records';
 import { unpack } from '../../../domain/lists';
 import type { OperationRequest } from '../../../domain/operations';
 import { selectProfile } from '../account/profile';
 import { selectUserId } from '../account/session';
+import { selectSakes } from '../catalogue';
 import type { RootState } from '../reducer';
 import { serverNow } from '../sync/device';
 import { editQueued, selectWaitingEdit } from '../sync/outbox';
@@ -29,13 +31,16 @@ export const selectRatings = createSelector(
     ),
 );
 
+/** An old order or entry may name a sake that has been merged since, and its rating has moved. */
+const ratedIdOf = (state: RootState, sakeId: string): string => currentIdOf(selectSakes(state), sakeId);
+
 export const selectRating = (state: RootState, sakeId: string): Rating | undefined =>
-  selectRatings(state)[sakeId];
+  selectRatings(state)[ratedIdOf(state, sakeId)];
 
 const itemOf = (sakeId: string): string => `ratings/${sakeId}`;
 
 export const selectRatingIsWaiting = (state: RootState, sakeId: string): boolean =>
-  selectWaitingEdit(state, 'journal', itemOf(sakeId)) !== undefined;
+  selectWaitingEdit(state, 'journal', itemOf(ratedIdOf(state, sakeId))) !== undefined;
 
 /** A review that is still waiting to be sent carries the acceptance with it. */
 export const selectTermsAccepted = (state: RootState): boolean =>
@@ -48,11 +53,12 @@ function selectUnsentChange(state: RootState, sakeId: string): RatingChange | un
 }
 
 export const rateSake =
-  (sakeId: string, change: RatingChange, { acceptingTerms = false } = {}): AppThunk =>
+  (namedId: string, change: RatingChange, { acceptingTerms = false } = {}): AppThunk =>
   (dispatch, getState) => {
     const state = getState();
     const userId = selectUserId(state);
     if (!userId) return;
+    const sakeId = ratedIdOf(state, namedId);
     const known = selectWithMarkers(state)[sakeId];
     // An edit comes after the version that the guest was looking at, whatever the clock says.
     const editedAt = Math.max(serverNow(state), known?.updatedAt ?? 0);

@@ -48,8 +48,8 @@ export class FeedCache {
     );
     const found = stored.map((piece): Piece => Object.entries(piece ?? {}));
     const records = Object.fromEntries(found.flat());
-    if (Object.keys(records).length !== count) return undefined;
     this.onDisk = found;
+    if (Object.keys(records).length !== count) return undefined;
     return { editionId, cursor, loaded, records: Object.freeze(records) };
   }
 
@@ -57,6 +57,7 @@ export class FeedCache {
   async write({ editionId, cursor, loaded, records }: CachedFeed): Promise<void> {
     const entries = Object.entries(records);
     const pieces = chunksOf(entries, this.recordsPerPiece);
+    if (pieces.length < this.onDisk.length) await this.clear();
     const written = await Promise.all(
       pieces.flatMap((piece, index) =>
         samePiece(piece, this.onDisk[index])
@@ -66,7 +67,12 @@ export class FeedCache {
     );
     const manifest: Manifest = { editionId, cursor, loaded, pieces: pieces.length, records: entries.length };
     const fits = written.every(Boolean) && (await writeEntry(`${this.prefix}manifest`, manifest));
-    this.onDisk = fits ? pieces : [];
-    if (!fits) await removeEntries(this.prefix);
+    if (fits) this.onDisk = pieces;
+    else await this.clear();
+  }
+
+  private clear(): Promise<void> {
+    this.onDisk = [];
+    return removeEntries(this.prefix);
   }
 }

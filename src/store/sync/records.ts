@@ -40,7 +40,9 @@ export const itemsOf = <Name extends FeedName, Group extends keyof FeedRecord<Na
     [(state: RootState) => state.feeds[feed].records, (state: RootState) => state.outbox.edits],
     (records, edits) => {
       const unsent = Object.values(edits).flatMap((edit) => (edit.feed === feed ? edit.fields : []));
-      const pages = [...Object.values(records), ...unsent] as FeedRecord<Name>[];
+      // Two phones can put one item on different pages. The first page's copy wins, since that is the one edited.
+      const lastFirst = Object.keys(records).sort().reverse();
+      const pages = [...lastFirst.map((id) => records[id]), ...unsent] as FeedRecord<Name>[];
       return unpack(pages.map((page) => page[group] ?? {})) as Readonly<NonNullable<FeedRecord<Name>[Group]>>;
     },
     // An edit of anything else must not have thousands of rows worked out again.
