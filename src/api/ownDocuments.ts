@@ -1,4 +1,4 @@
-import { arrayRemove, arrayUnion, doc, serverTimestamp, setDoc } from 'firebase/firestore';
+import { arrayRemove, arrayUnion, doc, serverTimestamp, setDoc, type SetOptions } from 'firebase/firestore';
 import { CHANGED_AT, type CollectionName } from '../../domain/collections';
 import type { Listing } from '../../domain/journal/records';
 import type { Outcome } from '../../domain/operations';
@@ -17,9 +17,15 @@ export function writeOwnDocument(
   collection: CollectionName,
   id: string,
   fields: object,
+  paths?: string[],
 ): Promise<Outcome<null>> {
-  const stamped = { ...fields, [CHANGED_AT]: serverTimestamp() };
-  return withDeadline(outcomeOf(setDoc(doc(client().firestore, collection, id), stamped, { merge: true })));
+  const write = (options: SetOptions) =>
+    setDoc(doc(client().firestore, collection, id), { ...fields, [CHANGED_AT]: serverTimestamp() }, options);
+  const whole = () => write({ merge: true });
+  // The rules take no part of something that another phone has deleted, so the edit brings it back whole.
+  return withDeadline(
+    outcomeOf(paths ? write({ mergeFields: [...paths, CHANGED_AT] }).catch(whole) : whole()),
+  );
 }
 
 /** The fields that make a listing. They leave the rest of the list as the guest's other phones have made it. */

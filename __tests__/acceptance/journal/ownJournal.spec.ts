@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Locator } from '@playwright/test';
+import { BLANK_ENTRY } from '../../../domain/journal/schemas';
 import { expect, test } from '../../support/fixtures';
 import { journalOf, UNTAPPD_EXPORT } from '../../support/journal';
 import { button, fact, field, radio, shown } from '../../support/locators';
@@ -114,6 +115,35 @@ test('a star tapped on a phone that was offline leaves the review written on ano
   await expect
     .poll(() => journal.ratingOf(guest, glass.sake))
     .toMatchObject({ stars: 5, text: 'Written on the other phone' });
+});
+
+test('an entry edited on a phone that was offline keeps what another wrote, and outlasts its deletion there', async ({
+  bar,
+  open,
+}) => {
+  const guest = await bar.member();
+  const entry = (name: string) => ({ ...BLANK_ENTRY, name, createdAt: 1 });
+  const notebook = bar.firestore.doc(`notebooks/${guest.userId}`);
+  const entries = { jikon: entry('Jikon'), nabeshima: entry('Nabeshima') };
+  await bar.db.atomically((tx) => tx.set('notebooks', guest.userId, { userId: guest.userId, entries }));
+  const page = await open(guest, '/history');
+  async function edit(name: string, change: () => Promise<void>) {
+    await button(page, `Edit your entry for ${name}`).click();
+    await change();
+    await button(page, 'Save').click();
+  }
+  await expect(shown(page, 'Jikon')).toBeVisible();
+  await page.context().setOffline(true);
+  await notebook.update({ 'entries.jikon.note': 'Written on the other phone', 'entries.nabeshima': null });
+  await edit('Jikon', () => star(page, 5).click());
+  for (const name of ['Jikon', 'Nabeshima']) await edit(name, () => field(page, 'Place').fill('Kyoto'));
+  await page.context().setOffline(false);
+  await expect
+    .poll(async () => (await notebook.get()).get('entries'))
+    .toEqual({
+      jikon: { ...entries.jikon, stars: 5, place: 'Kyoto', note: 'Written on the other phone' },
+      nabeshima: { ...entries.nabeshima, place: 'Kyoto' },
+    });
 });
 
 test('journal: a leaving guest takes a picture and a file with them, and another account imports it once', async ({

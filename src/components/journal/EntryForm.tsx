@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { changesIn } from '../../../domain/catalogue/fields';
 import type { OwnEntry } from '../../../domain/journal/records';
 import { entrySchema, type EntryFields } from '../../../domain/journal/schemas';
 import type { PlainDate } from '../../../domain/time';
@@ -9,7 +10,7 @@ import { newId } from '../../device/ids';
 import { refusalText } from '../../i18n/messages';
 import { selectSake } from '../../store/catalogue';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { writeOwnEntry } from '../../store/journal/notebook';
+import { changeOwnEntry, writeOwnEntry } from '../../store/journal/notebook';
 import { rateSake, selectRating } from '../../store/journal/ratings';
 import { SakeSummary } from '../catalogue/SakeSummary';
 import {
@@ -49,12 +50,16 @@ export function EntryForm({ entryId, entry: { createdAt, ...entry }, today }: Pr
   const leave = useDiscardGuard(formState.isDirty);
 
   function save(fields: EntryFields) {
+    const touched = changesIn(formState.defaultValues ?? {}, fields);
     // A guest has one rating of a listed sake, so its stars go there.
-    const kept = { ...fields, stars: sake ? entry.stars : fields.stars, createdAt: createdAt ?? Date.now() };
-    const refusal = dispatch(writeOwnEntry(entryId ?? newId(), kept));
+    const { stars: newStars, ...others } = touched;
+    const change = sake ? others : touched;
+    const before = { ...entry, createdAt: createdAt ?? Date.now() };
+    const refusal = dispatch(
+      entryId ? changeOwnEntry(entryId, before, change) : writeOwnEntry(newId(), { ...before, ...change }),
+    );
     if (refusal) return void inform({ title: refusalText(t, refusal) });
-    if (sake && fields.stars && fields.stars !== formState.defaultValues?.stars)
-      dispatch(rateSake(sake.id, { stars: fields.stars }));
+    if (sake && newStars) dispatch(rateSake(sake.id, { stars: newStars }));
     toast(t('journal.entry.saved'));
     leave();
   }

@@ -10,11 +10,19 @@ import type { AppThunk } from '../types';
 export const selectNotes = itemsOf('notebook', 'notes');
 export const selectOwnEntries = itemsOf('notebook', 'entries');
 
+const selectWaitingEntry = (state: RootState, entryId: string) =>
+  selectWaitingEdit(state, 'notebook', `entries/${entryId}`);
+
 export const selectEntryIsWaiting = (state: RootState, entryId: string): boolean =>
-  selectWaitingEdit(state, 'notebook', `entries/${entryId}`) !== undefined;
+  selectWaitingEntry(state, entryId) !== undefined;
 
 const writeItem =
-  (group: 'entries' | 'notes', itemId: string, value: OwnEntry | string | null): AppThunk<Refusal | null> =>
+  (
+    group: 'entries' | 'notes',
+    itemId: string,
+    value: OwnEntry | string | null,
+    paths?: string[],
+  ): AppThunk<Refusal | null> =>
   (dispatch, getState) => {
     const { feeds, outbox } = getState();
     const userId = selectUserId(getState());
@@ -35,7 +43,7 @@ const writeItem =
     if (id === null) return { code: 'notebook_full', details: { limit: NOTEBOOK_SIZE } };
 
     const fields = { userId, [group]: { [itemId]: value }, lastWritten: itemId };
-    dispatch(editQueued({ feed: 'notebook', id, item: `${group}/${itemId}`, fields }));
+    dispatch(editQueued({ feed: 'notebook', id, item: `${group}/${itemId}`, fields, paths }));
     return null;
   };
 
@@ -45,3 +53,12 @@ export const writeNote = (entryId: string, text: string) => writeItem('notes', e
 /** Null deletes the entry. */
 export const writeOwnEntry = (entryId: string, entry: OwnEntry | null) =>
   writeItem('entries', entryId, entry);
+
+/** Sends only the change, with any that is still waiting. An entry that has never been sent goes whole. */
+export const changeOwnEntry =
+  (entryId: string, entry: OwnEntry, change: Partial<OwnEntry>): AppThunk<Refusal | null> =>
+  (dispatch, getState) => {
+    const { paths } = selectWaitingEntry(getState(), entryId) ?? { paths: ['lastWritten'] };
+    const changed = Object.keys(change).map((field) => `entries.${entryId}.${field}`);
+    return dispatch(writeItem('entries', entryId, { ...entry, ...change }, paths?.concat(changed)));
+  };

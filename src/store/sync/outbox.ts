@@ -12,6 +12,8 @@ interface Sending {
   listing?: Listing;
   /** The one item of a page that the fields hold. It is queued apart from the page's others. */
   item?: string;
+  /** Only these paths of the fields are written, since another phone may have changed the rest. */
+  paths?: string[];
 }
 
 /** A change to one record that shows at once, survives a restart and is sent when it can be. */

@@ -31,6 +31,7 @@ export function keepSendingEdits(store: StoreAccess, userId: string): () => void
           source({ userId, now: serverNow(getState()) }).collection,
           edit.id,
           edit.listing ? firebase().fieldsOfListing(edit.listing) : edit.fields,
+          edit.paths,
         );
     if (stopped || (!outcome.ok && (isTemporary(outcome.refusal) || outcome.refusal.code === 'signed_out')))
       return;
