@@ -28,6 +28,8 @@ scenes('notices', async ({ bar, open, t, shot }) => {
   await shot(phone, 'notice');
   await button(phone, t('common.back')).click();
   await phone.getByRole('button', { name: /燗酒|warm sake/i }).click();
+  await phone.getByText(t('notices.event.privacy')).waitFor();
+  await shot(phone, 'notice-event-open');
   await button(phone, t('notices.event.come')).click();
   await phone.getByText(t('notices.event.held')).waitFor();
   await shot(phone, 'notice-event');

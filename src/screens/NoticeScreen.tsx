@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { localised } from '../../domain/language';
 import { japanDate } from '../../domain/time';
 import { Button, EmptyState, Loadable, Screen, Stack, Text, TopBar } from '../components/common';
-import { EventCard } from '../components/notices/EventCard';
+import { EventCard, OwnPlace } from '../components/notices/EventCard';
 import { noticeLook } from '../components/notices/NoticeCard';
 import { useLocale } from '../i18n';
+import { useBusinessDay } from '../store/bar';
 import { useFeedLoading } from '../store/hooks';
 import { useNotices } from '../store/notices/published';
 import type { ScreenProps } from '../types/routes';
@@ -14,6 +15,7 @@ export default function NoticeScreen({ navigation, route }: ScreenProps<'Notice'
   const { t } = useTranslation();
   const locale = useLocale();
   const loading = useFeedLoading('notices');
+  const today = useBusinessDay();
   const notices = useNotices();
   const position = notices.findIndex(({ id }) => id === route.params.noticeId);
   const notice = notices[position];
@@ -24,18 +26,21 @@ export default function NoticeScreen({ navigation, route }: ScreenProps<'Notice'
       scroll
       header={<TopBar title={t('notices.title')} />}
       footer={
-        <Button
-          kind={notice?.event ? 'plain' : 'primary'}
-          label={t('notices.openMenu')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Menu' })}
-        />
+        notice?.event && notice.event.date >= today ? (
+          <OwnPlace noticeId={notice.id} event={notice.event} />
+        ) : (
+          <Button
+            label={t('notices.openMenu')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Menu' })}
+          />
+        )
       }
     >
       <Loadable {...loading}>
         {notice ? (
           <>
             <Stack align="center" padding="xxl" style={{ backgroundColor }}>
-              <Art size={160} />
+              <Art size={notice.event ? 88 : 160} />
             </Stack>
             <Stack padding="xxl" gap="md">
               {!notice.event && (

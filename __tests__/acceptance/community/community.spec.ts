@@ -94,7 +94,7 @@ test('a word that staff filter is named to the guest, whose review is kept for m
   await star(page, 1).click();
   await text.fill('Utter swill');
   await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toContainText('“swill” can’t be used');
+  await expect(page.getByRole('alert')).toContainText('“swill” can’t be posted');
   await expect(text).toHaveValue('Utter swill');
 
   await text.fill('Not for me');

@@ -45,6 +45,9 @@ test('journal: a friend’s glass and a sake from elsewhere are recorded offline
   await field(page, 'Date').fill('2026/2/30');
   await button(page, 'Save').click();
   await expect(page.getByRole('alert').filter({ hasText: 'date' })).toBeVisible();
+  await field(page, 'Date').fill('20620228');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'That date is in the future')).toBeVisible();
   await field(page, 'Date').fill('20260228');
   for (const scale of await page.getByRole('radiogroup', { name: /dry|rich/i }).all())
     await radio(scale, '2').click();
@@ -65,7 +68,7 @@ test('journal: a friend’s glass and a sake from elsewhere are recorded offline
   await field(page, 'Place').fill('Kyoto');
   await button(page, 'Save').click();
   await page.goto('/history');
-  await field(page, 'Search names, places and notes').fill('kyoto');
+  await field(page, 'Name, place or note').fill('kyoto');
   await expect(shown(page, 'A sip of Ren’s')).toBeHidden();
   await button(page, 'Edit your entry for 而今 純米吟醸').click();
   await button(page, 'Delete entry').click();
@@ -132,7 +135,7 @@ test('an entry edited on a phone that was offline keeps what another wrote, and 
     await change();
     await button(page, 'Save').click();
   }
-  await expect(shown(page, 'Jikon')).toBeVisible();
+  await expect(button(page, 'Edit your entry for Jikon')).toBeVisible();
   await page.context().setOffline(true);
   await notebook.update({ 'entries.jikon.note': 'Written on the other phone', 'entries.nabeshima': null });
   await edit('Jikon', () => star(page, 5).click());

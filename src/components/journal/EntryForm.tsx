@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { changesIn } from '../../../domain/catalogue/fields';
 import type { OwnEntry } from '../../../domain/journal/records';
 import { entrySchema, type EntryFields } from '../../../domain/journal/schemas';
-import type { PlainDate } from '../../../domain/time';
+import { addDays, type PlainDate } from '../../../domain/time';
 import { useDialogs } from '../../context/dialogs';
 import { newId } from '../../device/ids';
 import { refusalText } from '../../i18n/messages';
@@ -40,7 +40,7 @@ export function EntryForm({ entryId, entry: { createdAt, ...entry }, today }: Pr
   const { confirm, inform, toast } = useDialogs();
   const dispatch = useAppDispatch();
   const rated = useAppSelector((state) => selectRating(state, entry.sakeId ?? ''))?.stars;
-  const { control, handleSubmit, formState } = useForm<EntryFields>({
+  const { control, handleSubmit, setError, formState } = useForm<EntryFields>({
     resolver: yupResolver(entrySchema),
     defaultValues: { ...entry, stars: rated ?? entry.stars },
   });
@@ -50,6 +50,9 @@ export function EntryForm({ entryId, entry: { createdAt, ...entry }, today }: Pr
   const leave = useDiscardGuard(formState.isDirty);
 
   function save(fields: EntryFields) {
+    // After midnight the calendar is a day ahead of the business day.
+    if (fields.date && fields.date > addDays(today, 1))
+      return setError('date', { message: 'account.refusals.born_in_future' }, { shouldFocus: true });
     const touched = changesIn(formState.defaultValues ?? {}, fields);
     // A guest has one rating of a listed sake, so its stars go there.
     const { stars: newStars, ...others } = touched;

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import type { NoticeEvent } from '../../../domain/notices/records';
 import { useDialogs } from '../../context/dialogs';
@@ -9,8 +10,13 @@ import { setComing, useAttendanceQuery } from '../../store/notices/events';
 import { formatDateWithWeekday, joinFacts } from '../../utils/format';
 import { Button, Callout, Card, Icon, Loadable, RefusalNote, Row, Text } from '../common';
 
-/** An event's day, how many are coming, and the guest's own place. */
-export function EventCard({ noticeId, event }: { noticeId: string; event: NoticeEvent }) {
+interface Props {
+  noticeId: string;
+  event: NoticeEvent;
+}
+
+/** An event's day, and how many are coming. */
+export function EventCard({ noticeId, event }: Props) {
   const { t } = useTranslation();
   const locale = useLocale();
   const over = event.date < useBusinessDay();
@@ -25,18 +31,42 @@ export function EventCard({ noticeId, event }: { noticeId: string; event: Notice
       {over ? (
         <Text color="dim">{t('notices.refusals.event_over')}</Text>
       ) : (
-        <Places noticeId={noticeId} places={event.places} />
+        <Places noticeId={noticeId} event={event} />
       )}
     </Card>
   );
 }
 
-function Places({ noticeId, places }: { noticeId: string; places: number | null }) {
+function Places({ noticeId, event }: Props) {
+  const { t } = useTranslation();
+  const lookup = useAttendanceQuery(noticeId);
+  return (
+    <Loadable {...useLookupLoading(lookup)}>
+      <Row gap="sm">
+        <Icon name="people-outline" color="accentText" />
+        <Text aria-live="polite" fill>
+          {describePlaces(lookup.currentData?.taken ?? 0, event.places, t)}
+        </Text>
+      </Row>
+      <Text variant="caption">{t('notices.event.privacy')}</Text>
+    </Loadable>
+  );
+}
+
+export const describePlaces = (taken: number, places: number | null, t: TFunction): string =>
+  joinFacts(
+    t('notices.event.taken', { taken }),
+    places !== null &&
+      (taken >= places ? t('notices.event.full') : t('notices.event.left', { count: places - taken })),
+  );
+
+/** Takes the guest's own place, or gives it up. */
+export function OwnPlace({ noticeId, event: { places } }: Props) {
   const { t } = useTranslation();
   const { confirm } = useDialogs();
   const online = useOnline();
-  const lookup = useAttendanceQuery(noticeId);
-  const { taken = 0, coming = false } = lookup.currentData ?? {};
+  const { currentData: attendance } = useAttendanceQuery(noticeId);
+  const { taken = 0, coming = false } = attendance ?? {};
   const { run, busy, refusal } = useAction(setComing, coming);
   const full = places !== null && taken >= places;
 
@@ -47,27 +77,16 @@ function Places({ noticeId, places }: { noticeId: string; places: number | null 
   }
 
   return (
-    <Loadable {...useLookupLoading(lookup)}>
-      <Row gap="sm">
-        <Icon name="people-outline" color="accentText" />
-        <Text aria-live="polite" fill>
-          {joinFacts(
-            t('notices.event.taken', { taken }),
-            places !== null &&
-              (full ? t('notices.event.full') : t('notices.event.left', { count: places - taken })),
-          )}
-        </Text>
-      </Row>
+    <>
       {coming && <Callout tone="success" text={t('notices.event.held')} />}
       <RefusalNote refusal={refusal} />
       <Button
         kind={coming ? 'secondary' : 'primary'}
         label={t(coming ? 'notices.event.withdraw' : 'notices.event.come')}
         busy={busy}
-        disabled={!online || (full && !coming)}
+        disabled={!online || !attendance || (full && !coming)}
         onPress={coming ? withdraw : () => run({ noticeId, coming: true })}
       />
-      <Text variant="caption">{t('notices.event.privacy')}</Text>
-    </Loadable>
+    </>
   );
 }

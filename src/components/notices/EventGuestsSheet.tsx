@@ -4,8 +4,9 @@ import type { Notice } from '../../../domain/notices/records';
 import { useLocale } from '../../i18n';
 import { useLookupLoading } from '../../store/hooks';
 import { useEventGuestsQuery } from '../../store/notices/events';
-import { formatDateTime, joinFacts } from '../../utils/format';
+import { formatDateTime } from '../../utils/format';
 import { Loadable, Row, Sheet, Text } from '../common';
+import { describePlaces } from './EventCard';
 
 /** For staff: who is coming, in the order that they said so. */
 export function EventGuestsSheet({ notice, onClose }: { notice: Notice; onClose: () => void }) {
@@ -13,16 +14,10 @@ export function EventGuestsSheet({ notice, onClose }: { notice: Notice; onClose:
   const locale = useLocale();
   const lookup = useEventGuestsQuery(notice.id);
   const guests = lookup.currentData ?? [];
-  const places = notice.event?.places ?? null;
   return (
     <Sheet title={localised(notice, 'title', locale)} onClose={onClose}>
       <Loadable {...useLookupLoading(lookup)}>
-        <Text color="lavender">
-          {joinFacts(
-            t('notices.event.taken', { taken: guests.length }),
-            places !== null && t('notices.event.left', { count: places - guests.length }),
-          )}
-        </Text>
+        <Text color="lavender">{describePlaces(guests.length, notice.event?.places ?? null, t)}</Text>
         {guests.map(({ name, takenAt }, index) => (
           <Row key={index} accessible gap="md">
             <Text variant="lead" color="heading" fill>

@@ -62,7 +62,7 @@ export const journal = {
     rate: 'Rate',
     rateSake: 'Rate {{name}}',
     changeRating: '{{name}}: {{stars}} out of 5 stars. Change rating',
-    search: 'Search names, places and notes',
+    search: 'Name, place or note',
     noMatch: 'Nothing here matches “{{text}}”',
     undated: 'No date',
     ownEntry: 'Added by you',

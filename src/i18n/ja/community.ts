@@ -113,7 +113,7 @@ export const community: Japanese<typeof english> = {
     empty: 'NGワードは未登録です。レビューはすべてそのまま公開されます。',
   },
   refusals: {
-    word_not_allowed: '「{{word}}」はレビューに使えません。表現を変えてください。',
+    word_not_allowed: '「{{word}}」は投稿に使えません。表現を変えてください。',
     own_review: 'ご自身のレビューには、この操作はできません。',
     too_many_words: 'NGワードは{{limit}}件までです。不要なものを削除してください。',
   },

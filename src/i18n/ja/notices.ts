@@ -61,7 +61,7 @@ export const notices: Japanese<typeof english> = {
     withdrawQuestion: '参加を取り消しますか？',
     giveUp: '取り消す',
     keep: 'そのままにする',
-    privacy: '参加される方のお名前は、スタッフだけが確認します。',
+    privacy: '参加される方のお名前は、スタッフにだけ表示されます。',
     guests: '「{{title}}」の参加者',
   },
   problems: { eitherLanguage: '日本語か英語のどちらかで入力してください' },
