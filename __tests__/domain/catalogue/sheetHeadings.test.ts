@@ -1,4 +1,5 @@
 import type { ColumnMatch } from '../../../domain/catalogue/sheet/types';
+import { planFile } from '../../../functions/src/catalogue/importFile';
 import { read, readCell } from '../../support/readList';
 import { csv } from '../../support/sheets';
 
@@ -24,6 +25,7 @@ describe('a price', () => {
   test.each(
     words(`購入価格|仕入価格|仕入値|原価|グラス原価|90ml原価|卸値|納品価格|下代|定価|希望小売価格|参考価格|旧価格|会員価格|従業員価格|持ち帰り価格
       |単価|金額|在庫金額|価格（仕入）|仕入（税込）|ボトル価格|ボトル|一升瓶|720ml|徳利の値段|ケース価格|価格2
+      |1杯あたり|90mlあたり|100mlあたり価格|Per glass
       |Cost|Cost price|Cost per glass|Unit price|Buy price|Retail price|Bottle price|Carafe|Happy hour price|Staff price
       |Old price|Price (supplier)|Price paid|Price (USD)|90ml/180ml 価格`),
   )('is left out under %s, and staff are asked', async (heading) => {
@@ -50,6 +52,9 @@ describe('a price', () => {
     ['グラス,価格', '120,900', { 90: 900 }, ['グラス']],
     ['グラス,ボトル価格（720ml）', '900,6000', { 90: 900, 720: 6000 }, []],
     ['仕入価格,税込', '3000,3300', {}, ['仕入価格', '税込']],
+    ['仕入価格,グラス', '3300,900', { 90: 900 }, ['仕入価格']],
+    ['仕入価格,90ml,売価', '5500,275,900', {}, ['仕入価格', '90ml', '売価']],
+    ['Bottle cost,Per glass,Sell price', '4400,550,1400', { 90: 1400 }, ['Bottle cost', 'Per glass']],
     ['価格,税込価格', '800,880', { 90: 800 }, []],
     ['税込価格,価格', '880,800', { 90: 800 }, []],
     ['価格,税込価格', '800,', { 90: 800 }, []],
@@ -76,6 +81,7 @@ describe('a price', () => {
     ['no_size', '酒名,価格', '雪灯 720ml,3300'],
     ['no_size', '酒名,価格', '雪灯（ボトル）,6000'],
     ['no_size', '酒名,単位,価格', '雪灯,ボトル,6000'],
+    ['no_size', '酒名,単位,価格', '雪灯,合,1500'],
     ['no_size', '酒名,容器,価格', '雪灯,1800ml,3300'],
     ['no_size', '酒名,提供量,価格', '雪灯,,900'],
     ['low_price', '酒名,価格,No.', '雪灯,1,200'],
@@ -85,6 +91,27 @@ describe('a price', () => {
     const { prices, problems } = await pricesIn(...lines);
     expect([prices, problems]).toEqual([{}, [code]]);
   });
+
+  test.each([
+    ['【グラス】', '【ボトル】'],
+    ['By the glass', 'Bottles'],
+    ['■90ml（税抜）', '四合瓶'],
+  ])('is for the size that staff chose only where its caption agrees: %s, %s', async (glasses, bottles) => {
+    const list = csv('酒名,価格', glasses, '雪灯,900', bottles, '純米酒', '山眠,6000');
+    const pricesAt = async (servingMl: number) =>
+      (await read(list, { servingMl })).listings.map(({ prices }) => prices);
+    expect(await pricesAt(90)).toEqual([{ 90: 900 }, {}]);
+    expect(await pricesAt(720)).toEqual([{}, { 720: 6000 }]);
+  });
+
+  test.each(['仕入れ台帳', '北山酒店 卸価格表', 'Wholesale list'])(
+    'is asked about under the title %s',
+    async (title) => {
+      expect(await pricesIn(title, '酒名,価格', '雪灯,3300')).toMatchObject({ asked: ['価格'] });
+      expect((await pricesIn(title, '酒名,価格', '雪灯,3300')).prices).toEqual({});
+      expect((await pricesIn(title, '酒名,グラス価格', '雪灯,900')).prices).toEqual({ 90: 900 });
+    },
+  );
 
   test('is not taken from a second list beside the first', async () => {
     expect((await pricesIn('酒名,価格,,酒名,一合', '雪灯,800,,山眠,1500')).prices).toEqual({ 90: 800 });
@@ -178,7 +205,7 @@ describe('public text', () => {
 
 test.each([
   [7, '在庫|在庫数|現在庫|残り杯数|在庫（90ml）|Stock|In stock|Glasses left'],
-  [0, '在庫（本）|在庫本数|安全在庫|発注数量|数量|Min stock|Stock code|Bottles in stock'],
+  [0, '在庫（本）|在庫本数|杯数|安全在庫|発注数量|数量|Min stock|Stock code|Bottles in stock'],
 ])('stock is %i under %s', async (left, headings) => {
   for (const heading of words(headings)) {
     const { listings } = await read(csv(`酒名,価格,${heading}`, '雪灯,800,7'));
@@ -192,4 +219,12 @@ test.each([
   ['仕入先所在地', '東京都'],
 ])('%s says nothing about the sake', async (heading, cell) => {
   expect((await readCell(heading, cell)).listings).toEqual((await readCell(heading, '')).listings);
+});
+
+test.each(['掲載', '公開', '販売状況'])('under %s, only what is marked goes on the menu', async (heading) => {
+  const rows = ['○', '販売中', '', '×', '非公開', '入荷待ち'].map(
+    (mark, row) => `雪灯 ${row},900,10,${mark}`,
+  );
+  const { sakes } = await planFile(csv(`酒名,価格,在庫,${heading}`, ...rows));
+  expect(sakes.map(({ after }) => after.offer.onMenu)).toEqual([true, true, false, false, false, false]);
 });

@@ -130,12 +130,29 @@ test.each([
 });
 
 test.each([
-  ['Château', 'Ch\xe2teau'],
-  ['Rosé “Snow”', 'Ros\xe9 \x93Snow\x94'],
-  ['Brewer’s Cuvée', 'Brewer\x92s Cuv\xe9e'],
-])('%s is read from a Windows-1252 file', async (nameEn, saved) => {
-  const bytes = Buffer.from(`Name,Price\r\n${saved},¥800`, 'latin1');
-  expect((await read({ name: 'list.csv', bytes })).listings).toMatchObject([{ nameEn, prices: { 90: 800 } }]);
+  ['Windows-1252', ['Ch\xe2teau', 'Brewer\x92s Cuv\xe9e', 'Caf\xe9', 'Pi\xf1a', '\xdcber', '\xe9l\xe9gant']],
+  ['Mac Roman', ['Ch\x89teau', 'Brewer\xd5s Cuv\x8ee', 'Caf\x8e', 'Pi\x96a', '\x86ber', '\xd2Snow\xd3']],
+])('accents saved as %s are refused, not misread', async (_, names) => {
+  for (const name of names) {
+    const bytes = Buffer.from(`Name,Price\r\n${name},800`, 'latin1');
+    await expect(planFile({ name: 'list.csv', bytes })).rejects.toMatchObject({
+      refusal: { code: 'file_garbled' },
+    });
+  }
+});
+
+test.each([
+  ['UTF8', 'Château'],
+  ['UTF16', 'Château'],
+  ['UTF8', 'X-type生'],
+  ['SJIS', '作'],
+  ['EUCJP', '獺祭'],
+] as const)('one name is enough to read an English list saved as %s: %s', async (to, name) => {
+  const bytes = Buffer.from(
+    Encoding.convert(`Name,Price\r\n${name},800`, { from: 'UNICODE', to, type: 'array', bom: 'LE' }),
+  );
+  const { listings } = await read({ name: 'list.csv', bytes });
+  expect(listings.map(({ nameJa, nameEn }) => nameJa || nameEn)).toEqual([name]);
 });
 
 test.each([

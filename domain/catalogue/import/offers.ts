@@ -3,7 +3,7 @@ import type { MenuItem } from '../../menu/records';
 import { isInStock } from '../../menu/servings';
 import { shownPrice, storedPrice } from '../../orders/totals';
 import { editOffer, type OfferEdit } from '../edits';
-import type { Entry, SheetServing } from '../sheet/types';
+import type { Column, Entry, SheetServing } from '../sheet/types';
 import type { Catalogue, ImportPlan, PlannedSake } from './types';
 
 function revise(planned: PlannedSake, change: Partial<OfferEdit>): void {
@@ -87,14 +87,17 @@ export const joinsMenu = ({ before, after }: PlannedSake): boolean =>
   after.offer.onMenu && !before?.offer.onMenu;
 
 /** Unless the sheet says otherwise, a sake joins the menu when it first gets a price and stock, or is restored with them. */
-export function planMenu(plan: ImportPlan, { offers }: Catalogue): void {
+export function planMenu(plan: ImportPlan, { offers }: Catalogue, columns: Column[]): void {
+  const fields = columns.map(({ field }) => field);
+  // Where an owner marks what is on the menu, no mark is a no. A row added to an export has simply not been asked.
+  const isMarked = fields.includes('onMenu') && !fields.includes('id');
   let room = MAX_MENU_SAKES - [...offers.values()].filter(({ onMenu }) => onMenu).length;
 
   for (const planned of plan.sakes) {
     const { row, before, after, sakeEdit } = planned;
     const firstPour =
       (!before?.offer.items.length || isRestored(planned)) && after.offer.items.some(isInStock);
-    if (firstPour && sakeEdit.offer.onMenu === null) revise(planned, { onMenu: true });
+    if (firstPour && !isMarked && sakeEdit.offer.onMenu === null) revise(planned, { onMenu: true });
     // Rows are saved in order, so a place that one frees is only there for later ones.
     if (before?.offer.onMenu && !after.offer.onMenu) room += 1;
     if (!joinsMenu(planned)) continue;

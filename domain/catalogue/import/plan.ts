@@ -143,7 +143,7 @@ export function planImport(
     else planRow(entry, sake);
   });
 
-  planMenu(plan, catalogue);
+  planMenu(plan, catalogue, sheet.columns);
   for (const remarks of [plan.problems, plan.adjustments]) remarks.sort((a, b) => a.row - b.row);
   return plan;
 }

@@ -15,13 +15,16 @@ export class Row {
   readonly columns: Column[];
   /** What stands in the columns that are left out. */
   readonly unread: string[];
+  /** The last caption above it that names a size. */
+  readonly sizeCaption: string;
   private readonly cells: Cell[] = [];
   private readonly remarks: Remarks;
 
-  constructor(number: number, texts: string[], columns: Column[], remarks: Remarks) {
+  constructor(number: number, texts: string[], columns: Column[], sizeCaption: string, remarks: Remarks) {
     this.number = number;
     this.remarks = remarks;
     this.columns = columns;
+    this.sizeCaption = sizeCaption;
     this.unread = texts.filter((text, index) => text && columns[index]?.field === null);
     columns.forEach((column, index) => {
       const cell = { column, text: texts[index] ?? '' };

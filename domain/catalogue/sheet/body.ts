@@ -3,6 +3,7 @@ import { readEntry } from './entry';
 import type { List } from './findList';
 import { isCaption, isDitto, isTotal } from './marginalia';
 import { Row } from './Row';
+import { isSizeCaption } from './servingHeadings';
 import { namesSakes, SHEET_LIMITS, type Column, type ProblemCode, type Sheet } from './types';
 import { excerpt, isFilled, isFormulaError, tidy } from './words';
 
@@ -38,6 +39,7 @@ export function readBody(
   const headings = new Set(columns.flatMap(({ field, heading }) => (field ? heading : [])));
   const nameColumn = columns.findIndex(namesSakes);
   const above: string[] = [];
+  let sizeCaption = '';
   // A hidden row may hold the cell that a merge or a ditto mark repeats.
   const body = [...lines, ...hiddenLines].sort((a, b) => a.number - b.number);
   const hidden = new Set(hiddenLines.map(({ number }) => number));
@@ -57,13 +59,14 @@ export function readBody(
 
     const cells = written.map((cell, column) => (isDitto(cell) ? (above[column] ?? '') : cell));
     const caption = isCaption(first, rest) && !written.some(isDitto);
+    if (caption && isSizeCaption(first)) sizeCaption = first;
     cells.forEach((cell, column) => (above[column] = caption ? cell || (above[column] ?? '') : cell));
 
     if (hidden.has(number)) leaveOut('hidden_row', cells[nameColumn] || first);
     else if (caption) leaveOut('not_a_sake');
     else if (cells.slice(columns.length, SHEET_LIMITS.columns).some(isFilled)) leaveOut('extra_cells');
     else {
-      const entry = readEntry(new Row(number, cells, columns, result), defaultMl, now);
+      const entry = readEntry(new Row(number, cells, columns, sizeCaption, result), defaultMl, now);
       if (entry) result.entries.push(entry);
       else leaveOut('no_name');
     }

@@ -8,6 +8,8 @@ export interface List extends Header, Pick<Table, 'hiddenColumns'> {
   tableNames: string[];
   /** The header's rows, and any title above them. */
   topRows: string[][];
+  /** Those of their cells that are no heading. */
+  titles: string[];
   lines: Line[];
   /** Those that the owner hid or filtered away. */
   hiddenLines: Line[];
@@ -37,11 +39,15 @@ export function findList(allTables: Table[], recognise: Recogniser, tableName: s
   const lines = linesOf(table.rows, header.bodyStart);
   if (lines.length === 0) refuse('sheet_empty');
   const isHidden = ({ number }: Line) => table.hiddenRows.has(number - 1);
+  const topRows = shownRows(table).slice(0, header.bodyStart);
   return {
     ...header,
     tableName: table.name,
     tableNames: tables.map(({ name }) => name),
-    topRows: shownRows(table).slice(0, header.bodyStart),
+    topRows,
+    titles: topRows
+      .flat()
+      .filter((cell) => !header.headings.some((heading) => heading.includes(cell.trim()))),
     lines: lines.filter((line) => !isHidden(line)),
     hiddenLines: lines.filter(isHidden),
     hiddenColumns: table.hiddenColumns,

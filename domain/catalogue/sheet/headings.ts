@@ -60,7 +60,7 @@ const LOOSE_HEADINGS: Topics = [
   ['lightRich', /濃淡|ボディ|light(to)?rich|^body$/],
   ['tags', /製法|^造り$|火入|加水|[濾ろ]過|酒母|^タグ$|^(brewing|production)?methods?$|^tags?$/],
   ['pairings', /ペアリング|料理|つまみ|肴|pairing|^foods?$/],
-  ['onMenu', /^(メニュー掲載|掲載|提供中|販売中|on(the)?menu)$/],
+  ['onMenu', /^((メニュー)?(掲載|公開|表示)|(提供|販売)(中|状況)|on(the)?menu)$/],
   ['archived', /^(アーカイブ|archived?)$/],
 ];
 
@@ -76,6 +76,7 @@ const DOUBTFUL_HEADINGS: Topics = [
   ['notes', /コメント|メモ|備考|説明|紹介|特[徴長]|感想|ノート|note|comment|remark|memo|description/],
   ['brewery', /^(蔵元?|酒蔵|メーカー|会社)名?$|^(brewery|company)(name)?$/],
   ['temperatures', /温度|temp/],
+  ['onMenu', /^(状態|状況|ステータス|status|active)$/],
 ];
 
 const ENGLISH = /英[語文字]?|english|romaji|ローマ字|\beng?\b|(?<=name|notes|history|brewery)en$/;

@@ -1,5 +1,6 @@
 import { PLACES, REGION_NAMES } from '../places';
 import { DESIGNATION_TERMS } from '../vocabulary';
+import { isSizeCaption } from './servingHeadings';
 import { isBlank, isFormulaError, squeezed } from './words';
 
 // What people write in a list besides its sakes. `first` and `rest` are a row's filled cells.
@@ -20,6 +21,7 @@ export const isCaption = (first: string, rest: string[]): boolean =>
   !isFormulaError(first) &&
   (MARKED.test(first) ||
     TAX_NOTE.test(first) ||
+    isSizeCaption(first) ||
     GROUPS.has(squeezed(first).replace(/([酒都府県]|地方|prefecture)$/, '')));
 
 export const isTotal = (first: string, rest: string[]): boolean =>

@@ -22,14 +22,11 @@ export function readSheet(tables: Table[], choices: SheetChoices, now: Instant):
     const filled = cells.filter((cell) => /\p{L}/u.test(cell));
     return sakeRows.has(number) || filled.length > 1 ? [] : filled;
   });
-  const titles = list.topRows
-    .flat()
-    .filter((cell) => !list.headings.some((heading) => heading.includes(cell.trim())));
   return {
     tableName: list.tableName,
     tableNames: list.tableNames,
     columns,
-    pricesIncludeTax: choices.pricesIncludeTax ?? taxInNotes(titles, footnotes),
+    pricesIncludeTax: choices.pricesIncludeTax ?? taxInNotes(list.titles, footnotes),
     servingMl: choices.servingMl,
     entries,
     problems: [

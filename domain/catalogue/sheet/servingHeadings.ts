@@ -17,7 +17,8 @@ const GLASS = 'グラス|[1一]?杯|glass|btg|serving|pour';
 /** These hold no particular amount. */
 const VESSEL =
   '徳利|とっくり|お?銚子|片口|[枡升]|お?猪口|もっきり|ボトル|瓶|carafe|tokkuri|flask|masu|bottle';
-const JOINER = 'の|あたり|当た?り|per|by|the|for|of|in';
+const RATE = 'あたり|当た?り|per';
+const JOINER = `${RATE}|の|by|the|for|of|in`;
 
 const isPriceWording = madeOf(
   PRICE,
@@ -27,7 +28,9 @@ const isPriceWording = madeOf(
   '販売|提供|メニュー|店内|売り?|円|yen|jpy|sell(?:ing)?|menu',
 );
 const isUnitWording = madeOf(VESSEL, '[1一]?本');
-const STOCK = '在庫|残り?数|杯数|残り|stock|inventory|left|remaining';
+const BOTTLE = 'ボトル|瓶|bottle';
+const isSizeWording = madeOf(GLASS, VESSEL, JOINER, '売り?|メニュー|リスト|e?s|menu|list');
+const STOCK = '在庫|残|stock|inventory|left|remaining';
 const isStockWording = madeOf(
   GLASS,
   JOINER,
@@ -40,7 +43,7 @@ const SIZE = /^((提供|グラス|[1一]杯)の?(容?量|サイズ)|(serving|pou
 const ANY_SIZE = /^((内?容量|サイズ|量|size|volume)(ml)?|ml)$/;
 
 const LIKE_MONEY = /価|値段|[値額]$|料金|税[込抜別]|[上下]代|ボトル$|price|cost|amount|bottle$|msrp|rrp/;
-const LIKE_STOCK = /在庫|数量|残数|stock|inventory|qty|quantity/;
+const LIKE_STOCK = /在庫|数量|[残杯]数|stock|inventory|qty|quantity/;
 const LIKE_SIZE = /容量|サイズ|規格|size|(?<!by)volume/;
 
 const LARGEST_GLASS_ML = 180;
@@ -55,12 +58,25 @@ export const namesGlass = (heading: string): boolean => has(GLASS, plain(heading
 
 /** Whether a sake's name, or a cell beside it that says nothing else, speaks of a bottle or a size other than this. */
 export function namesOtherSize(names: string[], cells: string[], ml: number): boolean {
-  const units = cells.filter((cell) => isUnitWording(squeezed(withoutSizes(cell))));
+  const units = cells
+    .map((cell) => cell.replace(/^(?=[合升]$)/, '1'))
+    .filter((cell) => isUnitWording(squeezed(withoutSizes(cell))));
   return (
     units.some((cell) => has(`${VESSEL}|本`, plain(cell))) ||
-    names.some((name) => /(^|[ (])(ボトル|徳利|bottle|carafe)\)?$/.test(plain(name))) ||
+    names.some((name) => /(^|[ (])(ボトル(キープ)?|徳利|bottle|carafe)\)?$/.test(plain(name))) ||
     [...names, ...units].flatMap(sizesIn).some((size) => size !== ml)
   );
+}
+
+/** Such as 【ボトル】 or "By the glass (90 ml)", written over a part of the list. */
+export function isSizeCaption(text: string): boolean {
+  const words = squeezed(withoutSizes(withoutTaxWords(text)));
+  return isSizeWording(words) && (sizesIn(text).length > 0 || has(`${GLASS}|${VESSEL}`, words));
+}
+
+export function suitsCaption(ml: number, caption: string): boolean {
+  const sizes = sizesIn(caption);
+  return sizes.length > 0 ? sizes.includes(ml) : has(BOTTLE, plain(caption)) === ml > LARGEST_GLASS_ML;
 }
 
 /** The one size that a heading names, if a bar could serve it. */
@@ -68,6 +84,9 @@ export function sizeInHeading(heading: string): number | null {
   const [ml, another] = sizesIn(heading.replaceAll('_', ' '));
   return ml && !another && servingMl().isValidSync(ml) ? ml : null;
 }
+
+export const namesServing = (heading: string): boolean =>
+  sizeInHeading(heading) !== null || namesGlass(heading);
 
 function wordsOf(heading: string): string {
   const words = withoutTaxWords(withoutHints(heading));
@@ -90,7 +109,9 @@ function readAlone({ heading, values }: Column): ServingHeading | undefined {
   if (isPriceWording(words) && (ml || namesTax || has(`${PRICE}|${GLASS}|${VESSEL}`, words))) {
     const holdsYen = () => values().length === 0 || values().some((cell) => figureIn(cell) >= PLAINLY_YEN);
     const isPrice = has(PRICE, words) || ((ml ?? 0) <= LARGEST_FLASK_ML && holdsYen());
-    return { field: 'price', isPlain: isPrice && (ml !== null || !has(VESSEL, words)) };
+    // Owners work out what a sake costs them "per glass", or per 100 ml.
+    const isCosting = has(RATE, words) && (ml === 100 || !has(PRICE, words));
+    return { field: 'price', isPlain: isPrice && !isCosting && (ml !== null || !has(VESSEL, words)) };
   }
   const all = squeezed(heading);
   if (LIKE_MONEY.test(all)) return { field: 'price', isPlain: false };
@@ -119,9 +140,10 @@ export function readServingHeadings(columns: Column[]): (ServingHeading | undefi
 
   /** A bare 価格 may be the bottle's, where the sheet lists bottles or prices a glass elsewhere. */
   function isOfServing(heading: string): boolean {
-    if (sizeInHeading(heading) || namesGlass(heading)) return true;
-    // A bare 税込 may go with any other sum in the sheet.
-    if (!has(PRICE, wordsOf(heading)) && money.length > prices.length) return false;
+    // Among other sums, 90ml or 税込 may go with any of them, unless the sheet has no likelier price.
+    if (!has(PRICE, wordsOf(heading)) && money.length > prices.length && !prices.every(namesServing))
+      return false;
+    if (namesServing(heading)) return true;
     return !pricesGlass && (pours !== undefined || (sizes.length === 0 && !prices.some(sizeInHeading)));
   }
 

@@ -7,7 +7,7 @@ import type { Range } from '../fields';
 import { numberReader, sizesIn, type CellReader } from './numbers';
 import { taxOf } from './priceColumns';
 import type { Row } from './Row';
-import { namesGlass, namesOtherSize } from './servingHeadings';
+import { namesGlass, namesOtherSize, suitsCaption } from './servingHeadings';
 import { saysTaxIncluded, withoutTaxWords } from './tax';
 import type { SheetServing } from './types';
 import { plain } from './words';
@@ -66,10 +66,11 @@ function readPrices(row: Row, defaultMl: number) {
   const hasSizes = row.columns.some(({ field }) => field === 'servingMl');
   const rowMl = row.valueOf('servingMl', readSize);
   const names = [...row.cellsOf('nameJa'), ...row.cellsOf('nameEn')].map(({ text }) => text);
-  // The price of "雪灯 720ml" may be that bottle's.
-  const chosenMl = (heading: string) =>
-    namesGlass(heading) || !namesOtherSize(names, row.unread, defaultMl) ? defaultMl : undefined;
-
+  // The price of "雪灯 720ml", or of anything under 【ボトル】, may be a bottle's.
+  const isContradicted = () =>
+    namesOtherSize(names, row.unread, defaultMl) ||
+    (row.sizeCaption !== '' && !suitsCaption(defaultMl, row.sizeCaption));
+  const chosenMl = (heading: string) => (namesGlass(heading) || !isContradicted() ? defaultMl : undefined);
   return row.cellsOf('price').flatMap((cell) => {
     const { heading, servingMl: headingMl } = cell.column;
     const price = row.read(cell, isForeignMoney(heading) ? () => ({ problem: 'not_yen' }) : readPrice);

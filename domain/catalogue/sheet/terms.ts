@@ -66,9 +66,9 @@ export const readLightRich = scaleReader(/淡|軽|ライト|light/, /濃|重|芳
 
 export const readYesOrNo: CellReader<boolean> = (cell) => {
   const text = plain(cell);
-  if (/^(y|yes|true|on|1|[○◯〇◎●✓✔]|はい|あり|有り?|する|(掲載|提供|販売)中?)$/.test(text))
+  if (/^(y|yes|true|on|1|[○◯〇◎●✓✔]|はい|あり|有り?|する|(掲載|提供|販売|公開|表示)中?|active)$/.test(text))
     return { value: true };
-  return /^(n|no|false|off|0|[×✕]|いいえ|なし|無し?|しない|非掲載|終売)$/.test(text)
+  return /^(n|no|false|off|0|[×✕]|いいえ|なし|無し?|しない|非(掲載|表示)|終売|inactive)$/.test(text)
     ? { value: false }
     : { problem: 'not_yes_or_no' };
 };

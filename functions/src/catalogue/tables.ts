@@ -1,5 +1,5 @@
-import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
+import { isUtf8 } from 'node:buffer';
+import Encoding from 'encoding-japanese';
 import Papa from 'papaparse';
 import { MB, SHEET_LIMITS, type Table } from '../../../domain/catalogue/sheet/types';
 import { refuse, Refused } from '../../../domain/refusal';
@@ -10,17 +10,18 @@ export interface SheetFile {
   bytes: Uint8Array;
 }
 
-/** What Excel saves a CSV file as, in Japan and in the West. */
-const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp932', 'euc-jp', 'cp1252'];
+const JAPANESE_WORD = /(?<![\w?ぁ-鿿])[ぁ-鿿]+(?![a-z?ぁ-鿿])/i;
+
+/** The West's old encodings cannot be told apart, and their accents pass for kanji inside words: `Ch穰eau`. */
+function isGarbled(bytes: Uint8Array, text: string): boolean {
+  const isUnicode = isUtf8(bytes) || bytes.includes(0);
+  return /[^\P{Cc}\t\r\n]|\ufffd/u.test(text) || !(isUnicode || JAPANESE_WORD.test(text));
+}
 
 function readCsv(bytes: Uint8Array): Table[] {
-  const { encoding } = chardet.detect(bytes, {
-    includeEncodings: ENCODINGS,
-    maxBytes: SHEET_LIMITS.fileMb * MB,
-  });
-  const text = iconv.decode(bytes, encoding ?? refuse('file_garbled'));
+  const text = Encoding.convert(bytes, { to: 'UNICODE', type: 'string' });
+  if (isGarbled(bytes, text)) refuse('file_garbled');
   const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n').replace(/\n$/, ''));
-  if (/[^\P{Cc}\t\r\n]|\ufffd/u.test(text)) refuse('file_garbled');
   // After a stray quotation mark, rows run into one another.
   const broken = errors.find(({ type }) => type === 'Quotes');
   if (broken) refuse('sheet_open_quote', { row: (broken.row ?? 0) + 1 });
