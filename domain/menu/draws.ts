@@ -102,3 +102,12 @@ export function shortOf<Line extends Draw>(shelves: Shelves, lines: readonly Lin
   const after = takeStock(shelves, lines);
   return lines.filter((line) => yieldsOf(after, line).some((left) => left === null || left < 0));
 }
+
+/** Whether these lines, once returned, are all that is left of something: so it had run out, and may not exist. */
+export function isAllThatIsLeft(shelves: Shelves, lines: readonly Draw[]): boolean {
+  const without = takeStock(shelves, lines);
+  return lines.some((line) => {
+    const before = yieldsOf(without, line);
+    return yieldsOf(shelves, line).some((left, count) => left && (before[count] ?? 0) < 1);
+  });
+}

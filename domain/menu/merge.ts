@@ -13,14 +13,20 @@ export function mergedOffer(kept: Offer, duplicate: Offer, addsStock: boolean): 
     const more = (addsStock && sized(duplicate, item.servingMl)?.stockServings) || 0;
     return { ...item, stockServings: item.stockServings + more };
   });
-  const gained = duplicate.items.filter(({ servingMl }) => !sized(kept, servingMl));
-  const { sakeId } = kept;
+  // Sizes that shared a bottle each described all of it.
+  const gained = duplicate.items
+    .filter(({ servingMl }) => !sized(kept, servingMl))
+    .map((item) => ({
+      ...item,
+      sakeId: kept.sakeId,
+      ...(duplicate.stockMl !== null && { stockServings: 0 }),
+    }));
   const lead = own.length > 0 ? kept : duplicate;
   const merged = {
     ...lead,
-    sakeId,
+    sakeId: kept.sakeId,
     onMenu: kept.onMenu || duplicate.onMenu,
-    items: [...own, ...gained.map((item) => ({ ...item, sakeId }))].sort((a, b) => a.servingMl - b.servingMl),
+    items: [...own, ...gained].sort((a, b) => a.servingMl - b.servingMl),
   };
 
   const counted = addsStock ? [kept, duplicate] : [lead];

@@ -23,6 +23,9 @@ export function coverDue(shelves: Shelves, { heads, charged }: Covers): (Request
 export const coversIn = (lines: readonly OrderLine[]): number =>
   sumOf(lines, ({ kind, qty }) => (kind === 'cover' ? qty : 0));
 
+/** Nobody chose anything in it. */
+export const isCoverAlone = ({ lines }: Order): boolean => lines.every(({ kind }) => kind === 'cover');
+
 export const flightsOf = ({ lines, status }: Order): OrderLine[] =>
   status === 'cancelled' ? [] : lines.filter(({ kind }) => kind === 'flight');
 

@@ -88,6 +88,8 @@ export const orderOperations = {
     input: shape({ holderId: id(), heads: whole(0, MAX_HEADS) }),
     result: returns(),
   },
+  /** Bills, as served, whatever cover these parties have yet to be charged. */
+  chargeCovers: { access: 'staff', input: shape({ holderIds: list(id(), 1, MAX_HEADS) }), result: returns() },
   advanceOrder: {
     access: 'staff',
     input: shape({ orderId: id(), to: choice(['ready', 'served'] as const) }),
@@ -101,6 +103,7 @@ export const orderOperations = {
     input: shape({ orderId: id(), reason: text(0, MAX_REASON), soldOutIds: soldOutIds() }),
     result: returns(),
   },
+  markSoldOut: { access: 'staff', input: shape({ soldOutIds: soldOutIds() }), result: returns() },
   guestRecord: { access: 'staff', input: shape({ holderId: id() }), result: returns<GuestRecord>() },
   dismissCancellation: {
     access: 'guest',

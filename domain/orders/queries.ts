@@ -7,6 +7,7 @@ export const newestOrdersOfGuest = defineQuery('orders', {
 });
 export const openOrders = defineQuery('orders', { match: ['open'] });
 export const openOrdersOfGuest = defineQuery('orders', { match: ['userId', 'open'] });
+export const ordersOfVisit = defineQuery('orders', { match: ['visitId'] });
 export const openOrdersOfVisit = defineQuery('orders', { match: ['visitId', 'open'] });
 export const ordersOfDay = defineQuery('orders', { match: ['businessDay'] });
 export const unseenCancellations = defineQuery('orders', { match: ['cancellationUnseenBy'] });

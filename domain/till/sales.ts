@@ -1,14 +1,36 @@
+import { currentIdOf } from '../catalogue/merge';
+import { latinName } from '../catalogue/names';
+import type { Sake } from '../catalogue/records';
 import { groupsOf } from '../lists';
-import type { Shelves } from '../menu/portions';
+import { flightPour, type Shelves } from '../menu/portions';
 import { sumOf } from '../numbers';
 import { grandTotalOf } from '../orders/tab';
-import type { ClockTime } from '../time';
+import { japanDate, type ClockTime } from '../time';
 import type { DayReport } from './report';
-import { ranked, type Seller } from './sellers';
+import { ranked, type Poured, type Seller } from './sellers';
 
 export const SALES_PERIODS = [7, 30] as const;
 
 export type SalesDay = Pick<DayReport, 'businessDay' | 'net' | 'byHour' | 'sellers' | 'poured'>;
+
+/** A day is frozen with the sakes as they were, so one that has since been merged counts towards the one that was kept. */
+export function afterMerges(day: SalesDay, sakes: Readonly<Record<string, Sake>>): SalesDay {
+  const sellers = day.sellers.map((seller) => {
+    const kept = sakes[sakes[seller.id]?.mergedInto ?? ''];
+    if (!kept) return seller;
+    return {
+      ...seller,
+      id: kept.id,
+      sakeId: kept.id,
+      nameSnapshot: { nameJa: kept.nameJa, nameEn: latinName(kept) },
+    };
+  });
+  return {
+    ...day,
+    sellers,
+    poured: day.poured.map((pour) => ({ ...pour, sakeId: currentIdOf(sakes, pour.sakeId) })),
+  };
+}
 
 export const tradingDays = (days: readonly SalesDay[]): number =>
   days.filter(({ byHour }) => byHour.length > 0).length;
@@ -27,7 +49,7 @@ export function hoursOver(days: readonly SalesDay[], dayCutOff: ClockTime) {
   return night.slice(selling.indexOf(true), selling.lastIndexOf(true) + 1);
 }
 
-/** What is on the menu, least sold first. A sake's pours in flights count. */
+/** What is on the menu, least sold first. A sake's pours in flights count, and one listed since has had no chance. */
 export function slowestOf(days: readonly SalesDay[], { offers, wares }: Shelves) {
   const sales = [
     ...days.flatMap((day) => day.poured).map(({ sakeId, servings }) => ({ id: sakeId, servings })),
@@ -37,7 +59,9 @@ export function slowestOf(days: readonly SalesDay[], { offers, wares }: Shelves)
     groupsOf(sales, (sale) => sale.id).map((same) => [same[0].id, sumOf(same, (sale) => sale.servings)]),
   );
   const wareIds = wares.filter(({ onMenu, kind }) => onMenu && kind !== 'cover').map(({ id }) => id);
-  return [...Object.keys(offers), ...wareIds]
+  const lastDay = days.at(-1)?.businessDay ?? '';
+  const listed = Object.values(offers).filter(({ listedAt }) => japanDate(listedAt ?? 0) <= lastDay);
+  return [...listed.map(({ sakeId }) => sakeId), ...wareIds]
     .map((id) => ({ id, servings: sold.get(id) ?? 0 }))
     .sort((a, b) => a.servings - b.servings);
 }
@@ -67,8 +91,13 @@ export function runningOut(days: readonly SalesDay[], { offers, wares }: Shelves
         { id: sakeId, servingMl: null, unit: 'ml', left: stockMl, used: sumOf(pours, (pour) => pour.ml) },
       ];
     }
+    // A size that has been replaced or merged away lives on in the one that now holds its pours.
+    const sizeOf = ({ menuItemId, ml, servings }: Poured) =>
+      items.some(({ id }) => id === menuItemId)
+        ? menuItemId
+        : flightPour({ offers, wares }, { pourMl: ml / servings }, sakeId).menuItemId;
     return items.map(({ id, servingMl, stockServings: left }) => {
-      const used = sumOf(pours, (pour) => (pour.menuItemId === id ? pour.servings : 0));
+      const used = sumOf(pours, (pour) => (sizeOf(pour) === id ? pour.servings : 0));
       return { id: sakeId, servingMl, unit: 'servings', left, used };
     });
   });

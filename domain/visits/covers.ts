@@ -1,5 +1,6 @@
 import type { Menu } from '../menu/records';
 import { coverOn } from '../menu/wares';
+import { sumOf } from '../numbers';
 import type { Order } from '../orders/records';
 import type { Covers, Visit } from './records';
 
@@ -22,3 +23,9 @@ export const withHeads = (visit: Visit, heads: number): Visit => ({
 /** From then on there may be no next order for a cover to wait for. */
 export const hasOrdered = ({ id, covers }: Visit, openOrders: readonly Order[]): boolean =>
   covers.charged > 0 || openOrders.some(({ visitId }) => visitId === id);
+
+/** Those at a table whose cover is on no order, as when a friend ordered for them, unless the friend was charged for all. */
+export function yetToBeCharged(table: readonly Visit[]): Visit[] {
+  const waiting = table.filter(({ covers }) => covers.heads > covers.charged);
+  return sumOf(table, ({ covers }) => Math.max(0, covers.charged - 1)) < waiting.length ? waiting : [];
+}

@@ -1,8 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
+import { draftCover } from '../../../dev/harness/wares';
+import { DEFAULT_SETTINGS } from '../../../domain/bar/records';
+import { byId } from '../../../domain/lists';
+import { EMPTY_MENU } from '../../../domain/menu/records';
 import type { Order } from '../../../domain/orders/records';
 import { advanced } from '../../../domain/orders/transitions';
+import { startVisit } from '../../../domain/visits/lifecycle';
 import { UNDO_WINDOW } from '../../../src/components/orders/board/UndoButton';
 import OrderBoardScreen from '../../../src/screens/staff/OrderBoardScreen';
 import type { AppStore } from '../../../src/store';
@@ -118,4 +123,29 @@ test('the sum being paid follows another glass being served, and cash that is sh
   expect(screen.getByRole('button', { name: /Record payment/ })).toBeEnabled();
   expect(screen.getByRole('button', { name: /Record payment/ })).toHaveTextContent(/¥1,760$/);
   expect(screen.getByText('¥240')).toBeOnTheScreen();
+});
+
+test('taking payment offers the covers of friends who ordered nothing, unless their heads were counted already', () => {
+  const seated = (id: string, seat: string, heads: number, charged: number) => ({
+    ...startVisit(
+      { id, userId: id, guestName: id, seat, firstVisit: false },
+      DEFAULT_SETTINGS,
+      FRIDAY_EVENING,
+    ),
+    covers: { heads, charged },
+  });
+  const others = [
+    seated('ben', 'T1', 1, 0),
+    seated('chie', 'T1', 1, 0),
+    seated('waived', 'T1', 0, 0),
+    seated('dai', 'T2', 1, 0),
+  ];
+  const store = showBoard(served(placedOrder()));
+  const menu = { current: { ...EMPTY_MENU, wares: [draftCover()] } };
+  act(() => deliver(store, { menu, floor: byId([seated('aoi', 'T1', 1, 1), ...others]) }));
+  press('Take payment');
+  expect(screen.getByText(/^No cover charged yet: ben\W+chie$/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Add 2 to the bill/ })).toHaveTextContent(/¥1,100$/);
+  act(() => deliver(store, { floor: byId([seated('aoi', 'T1', 3, 3), ...others]) }));
+  expect(screen.queryByText(/No cover charged/)).toBeNull();
 });

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { returnStock, shortOf, takeStock } from '../../../domain/menu/draws';
+import { mergedOffer } from '../../../domain/menu/merge';
 import { offerOn, servingList, withServings } from '../../../domain/menu/offers';
 import type { Offer } from '../../../domain/menu/records';
-import { editStock, switchStockUnit, withStock } from '../../../domain/menu/stock';
+import { editStock, millilitresOf, switchStockUnit, withStock } from '../../../domain/menu/stock';
 import { sumOf } from '../../../domain/numbers';
 import { offerIn } from '../../support/orders';
 
@@ -120,4 +121,12 @@ describe('changing the servings', () => {
 
 test('no sake is on the menu by inheritance', () => {
   expect(offerOn({ offers: {} }, 'constructor')).toBeUndefined();
+});
+
+test('merging in a bottle that was counted twice does not count it again for each of its sizes', () => {
+  const kept = withStock(offerIn([90]), '90', 8);
+  const duplicate = withStock(offerIn([60, 180], 800, 'twin'), null, 720);
+  expect([false, true].map((addsStock) => millilitresOf(mergedOffer(kept, duplicate, addsStock)))).toEqual([
+    720, 1440,
+  ]);
 });

@@ -1,6 +1,9 @@
+import { draftSake } from '../../../dev/harness/sakes';
+import { sakeFrom } from '../../../domain/catalogue/drafts';
+import { byId } from '../../../domain/lists';
 import { withStock } from '../../../domain/menu/stock';
 import { dayReportOf } from '../../../domain/till/report';
-import { hoursOver, runningOut, sellersOver, slowestOf } from '../../../domain/till/sales';
+import { afterMerges, hoursOver, runningOut, sellersOver, slowestOf } from '../../../domain/till/sales';
 import { DAY, HOUR } from '../../../domain/time';
 import { FRIDAY_EVENING, offerIn, placedOrder } from '../../support/orders';
 
@@ -55,4 +58,23 @@ test('what runs out first goes by pace on the nights that traded, not by what is
     { id: 'rare', unit: 'ml', left: 135, nights: 1.5 },
     { id: 'house', unit: 'servings', left: 12, nights: 3 },
   ]);
+});
+
+test('a sake listed since those days is not among the slowest', () => {
+  const offers = { ...menu.offers, shy: { ...menu.offers.shy, listedAt: FRIDAY_EVENING + 3 * DAY } };
+  expect(slowestOf(days, { ...menu, offers }).map(({ id }) => id)).toEqual(['rare', 'house']);
+});
+
+test('what a duplicate sold counts towards the sake that it was merged into, under its name and size', () => {
+  const drafts = [
+    { id: 'house', mergedInto: 'rare' },
+    { id: 'rare', nameJa: '雪灯' },
+  ];
+  const sakes = byId(drafts.map((draft) => sakeFrom(draftSake({ breweryId: 'brewery', ...draft }), 'pack')));
+  const merged = days.map((day) => afterMerges(day, sakes));
+  const items = [{ id: 'kept', sakeId: 'rare', servingMl: 90, priceJpy: 800, stockServings: 20 }];
+  const shelves = { wares: [], offers: { rare: { ...offerIn([90], 800, 'rare'), items } } };
+  expect(sellersOver(merged)).toMatchObject([{ id: 'rare', servings: 10, nameSnapshot: { nameJa: '雪灯' } }]);
+  expect(slowestOf(merged, shelves)).toEqual([{ id: 'rare', servings: 10 }]);
+  expect(runningOut(merged, shelves)).toMatchObject([{ id: 'rare', nights: 4 }]);
 });

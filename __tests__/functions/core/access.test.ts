@@ -22,7 +22,7 @@ const FOR_STAFF = names(`
   wordQuestions saveReadings
   saveSake mergeSakes saveBrewery deleteBrewery previewImport runImport exportCatalogue
   reviewsToModerate setReviewHidden filteredWords setWordFiltered publishNotice withdrawNotice eventGuests
-  saveFlight saveItem setWareOnMenu deleteWare saveCategory deleteCategory setHeadCount
+  saveFlight saveItem setWareOnMenu deleteWare saveCategory deleteCategory setHeadCount chargeCovers markSoldOut
   adjustStock setStockUnit setOnMenu pauseOrdering setPasscode answerCall moveGuest endVisit
   setHousePick openBottle placeTabOrder serveAtOnce guestRecord
   placeWalkInOrder advanceOrder recordPayment writeOff

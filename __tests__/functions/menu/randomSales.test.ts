@@ -6,6 +6,7 @@ import { addWares, cartFor, draftCover, draftFlight, draftItem, lineOf } from '.
 import { wareOn } from '../../../domain/menu/portions';
 import type { Item } from '../../../domain/menu/records';
 import { sumOf } from '../../../domain/numbers';
+import { coversIn } from '../../../domain/orders/lines';
 import type { RequestedLine } from '../../../domain/orders/lines';
 import { recentJournal } from '../../../functions/src/journal/pages';
 import { readMenu, readOffer } from '../../../functions/src/menu/offers';
@@ -112,11 +113,16 @@ async function sellAndRecount(bar: Bar, steps: Step[]): Promise<string[]> {
   const drunk = served.flatMap(({ line, ml }) =>
     line.qty > 0 ? line.sakeIds.map((sakeId) => [sakeId, ml, line.qty]) : [],
   );
-  const [{ history }, { progress }] = await Promise.all([readBooks(bar), recentJournal(bar.db, holderId)]);
+  const [{ history, orders }, { progress }] = await Promise.all([
+    readBooks(bar),
+    recentJournal(bar.db, holderId),
+  ]);
   expect(history.map(({ sakeId, serving }) => [sakeId, serving?.servingMl, serving?.qty]).sort()).toEqual(
     drunk.sort(),
   );
   expect(progress.distinctSakes).toBe(new Set(drunk.map(([sakeId]) => sakeId)).size);
+  const billed = orders.filter(({ status }) => status !== 'cancelled').flatMap(({ lines }) => lines);
+  expect(coversIn(billed)).toBe(2);
   return happened;
 }
 

@@ -82,6 +82,12 @@ test('what staff cancel as run out does not go back on sale, and a guest cannot 
   expect(await servingsLeft(bar, item)).toBe(0);
 });
 
+test('what a guest’s cancellation put back on sale can be marked sold out', async () => {
+  await cancel(guest);
+  await staff.ok('markSoldOut', { soldOutIds: [item.sakeId] });
+  expect(await servingsLeft(bar, item)).toBe(0);
+});
+
 test('nobody cancels an order that is Ready', async () => {
   await advance('ready');
   expect([await cancel(guest), await cancel(staff, 'Late')]).toEqual([

@@ -3,7 +3,7 @@ import { openBar, type Bar, type Member } from '../../../dev/harness';
 import { atOnce, cartOf, serve, verdictOf } from '../../../dev/harness/service';
 import { addWares, cartFor, draftCover, lineOf } from '../../../dev/harness/wares';
 import type { MenuItem } from '../../../domain/menu/records';
-import { coversIn } from '../../../domain/orders/lines';
+import { coversIn, isCoverAlone } from '../../../domain/orders/lines';
 import { ordersOfGuest } from '../../../domain/orders/queries';
 import { DAY, japanInstant } from '../../../domain/time';
 
@@ -35,7 +35,7 @@ const count = (heads: number) => staff.call('setHeadCount', { holderId: guest.us
 const covers = async () =>
   (await bar.db.list(ordersOfGuest({ userId: guest.userId })))
     .filter(({ status }) => status !== 'cancelled')
-    .sort((a, b) => a.createdAt - b.createdAt)
+    .sort((a, b) => a.createdAt - b.createdAt || a.number - b.number)
     .map(({ lines }) => coversIn(lines));
 
 test('the cover comes with the first order of each business day, however often the guest checks in', async () => {
@@ -79,6 +79,40 @@ test('cancelling the first order moves the cover to the next, but not to another
   await staff.ok('cancelOrder', { orderId: second.id, reason: 'Left over' });
   await order();
   expect(await covers()).toEqual([1, 0]);
+});
+
+test.each(['open', 'paid'])(
+  'cancelling the first order beside another that is %s bills the cover alone, which only staff can waive',
+  async (other) => {
+    await checkIn();
+    const [first, second] = [await order(), await serve(staff, await order())];
+    if (other === 'paid') {
+      const tenders = [{ method: 'cash', amountJpy: 880 } as const];
+      await staff.ok('recordPayment', {
+        paymentId: randomUUID(),
+        orderIds: [second.id],
+        tenders,
+        leaving: false,
+      });
+    }
+    await atOnce(2, () => guest.ok('cancelOrder', { orderId: first.id, reason: '' }));
+    expect(await covers()).toEqual([0, 1]);
+
+    const alone = (await bar.db.list(ordersOfGuest({ userId: guest.userId }))).find(isCoverAlone)!;
+    expect(alone).toMatchObject({ status: 'in_preparation', totalJpy: 550 });
+    expect(verdictOf(await guest.call('cancelOrder', { orderId: alone.id, reason: '' }))).toBe('forbidden');
+    await staff.ok('cancelOrder', { orderId: alone.id, reason: 'Waived' });
+    await order();
+    expect(await covers()).toEqual([0, 0]);
+  },
+);
+
+test('a guest whose friend did the ordering is billed it once, ready to pay', async () => {
+  await checkIn();
+  await atOnce(2, () => staff.ok('chargeCovers', { holderIds: [guest.userId, guest.userId] }));
+  expect(await bar.db.list(ordersOfGuest({ userId: guest.userId }))).toMatchObject([
+    { status: 'served', totalJpy: 550 },
+  ]);
 });
 
 test('staff count heads before the first order, and latecomers are charged at once', async () => {

@@ -1,17 +1,20 @@
+import { cancelOrder, dismissCancellation, markSoldOut } from './cancel';
+import { chargeCovers, setHeadCount } from './covers';
 import { guestRecord } from './guestRecord';
-import { setHeadCount } from './headCount';
 import { earlierOrders, ownOrder } from './past';
 import { placeOrder, placeTabOrder, placeWalkInOrder } from './place';
-import { advanceOrder, cancelOrder, dismissCancellation, serveAtOnce } from './transitions';
+import { advanceOrder, serveAtOnce } from './transitions';
 
 export const orderHandlers = {
   placeOrder,
   placeWalkInOrder,
   placeTabOrder,
   setHeadCount,
+  chargeCovers,
   advanceOrder,
   serveAtOnce,
   cancelOrder,
+  markSoldOut,
   dismissCancellation,
   guestRecord,
   earlierOrders,

@@ -11,12 +11,11 @@ import { addDays, japanDate, type Instant } from '../../../domain/time';
 import { isActive, type Visit } from '../../../domain/visits/records';
 import { readSettings } from '../bar/settings';
 import { atomic } from '../core/handler';
-import type { Services } from '../core/services';
 import type { Transaction } from '../database';
 import { readMenu } from '../menu/offers';
 import { announceAlert } from '../notices/announce';
 import { readRunningVisit, startWalkIn } from '../visits/tabs';
-import { storeAdvance } from './transitions';
+import { storeAdvance, type Context } from './transitions';
 import { limitUnserved } from './unserved';
 
 async function readCounter(tx: Transaction, now: Instant) {
@@ -83,7 +82,7 @@ export const placeOrder = atomic('placeOrder', async (request, { tx, services, c
 /** A pause and last orders hold back the guests' phones, not the staff. */
 export async function placeSpoken(
   { served, ...request }: OrderRequest & { served?: boolean },
-  context: { tx: Transaction; services: Services; now: Instant },
+  context: Context,
   readVisit: () => Promise<Visit>,
 ): Promise<Placement> {
   const { tx, now } = context;

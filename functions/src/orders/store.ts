@@ -32,7 +32,7 @@ export async function restock(
 ): Promise<void> {
   const [menu, found] = await Promise.all([
     readMenu(tx),
-    Promise.all(sakeIdsOf(lines).map((sakeId) => readOffer(tx, sakeId))),
+    Promise.all([...sakeIdsOf(lines), ...soldOutIds].map((id) => readOffer(tx, id))),
   ]);
   const drawnOn = Object.fromEntries(found.flatMap((offer) => (offer ? [[offer.sakeId, offer]] : [])));
   const returned = returnStock({ offers: drawnOn, wares: menu.wares }, lines);

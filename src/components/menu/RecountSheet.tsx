@@ -6,13 +6,16 @@ import { namesOf } from '../../../domain/catalogue/names';
 import type { Sake } from '../../../domain/catalogue/records';
 import type { Offer } from '../../../domain/menu/records';
 import { countsOf, recountForm, STOCK_UNITS, unitOf, type Recount } from '../../../domain/menu/recount';
+import { sumOf } from '../../../domain/numbers';
+import { pouredOf } from '../../../domain/till/sellers';
 import { useDialogs } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
 import { useLocale } from '../../i18n';
-import { useAction } from '../../store/hooks';
+import { useAction, useAppSelector } from '../../store/hooks';
 import { recountStock } from '../../store/menu/stock';
+import { selectLanes } from '../../store/orders/board';
 import { formatNumber } from '../../utils/format';
-import { Button, ChipChoice, FormNumberField, FormSheet, Stack, Text } from '../common';
+import { Button, Callout, ChipChoice, FormNumberField, FormSheet, Stack, Text } from '../common';
 
 interface Props {
   sake: Sake;
@@ -26,6 +29,9 @@ export function RecountSheet({ sake, offer, onClose }: Props) {
   const online = useOnline();
   const { toast } = useDialogs();
   const { run, busy, refusal } = useAction(recountStock);
+  const unpouredMl = useAppSelector((state) =>
+    sumOf(pouredOf(selectLanes(state).in_preparation), ({ sakeId, ml }) => (sakeId === sake.id ? ml : 0)),
+  );
   const [opened] = useState(offer);
   const [warned, setWarned] = useState(false);
   const [unit, setUnit] = useState(unitOf(offer));
@@ -61,6 +67,7 @@ export function RecountSheet({ sake, offer, onClose }: Props) {
         />
         <Text variant="small">{t(`menu.stock.units.${unit}.hint`)}</Text>
       </Stack>
+      {unpouredMl > 0 && <Callout text={t('menu.stock.unpoured', { ml: formatNumber(unpouredMl) })} />}
       {counts.map(({ field, size, left }) => (
         <FormNumberField
           key={field}

@@ -1,7 +1,8 @@
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { isAllThatIsLeft } from '../../../domain/menu/draws';
 import { alertMessage } from '../../../domain/notices/alerts';
 import { minutesSince } from '../../../domain/orders/board';
 import type { Order } from '../../../domain/orders/records';
@@ -11,11 +12,13 @@ import type { CallReason } from '../../../domain/visits/records';
 import { useSoundSwitch } from '../../device/chime';
 import { useLocale } from '../../i18n';
 import { useAppDispatch, useAppSelector, useNow } from '../../store/hooks';
+import { selectMenu } from '../../store/menu/offers';
 import { noteOrdersSeen, selectBoardLink } from '../../store/orders/board';
 import { dismissCancellation } from '../../store/orders/ownOrders';
 import { colors, radius, space, TOUCH_TARGET, type Color } from '../../theme';
 import { joinFacts } from '../../utils/format';
 import { Icon, IconButton, Row, Stack, Tag, Tappable, Text, type IconName } from '../common';
+import { ReturnedStockSheet } from '../orders/board/ReturnedStockSheet';
 import { useQuickOperation } from '../orders/board/useQuickOperation';
 import { placeLabel } from '../visits/labels';
 import { useAlerts } from './useAlerts';
@@ -30,7 +33,6 @@ export function AlertStrips() {
 function Strips() {
   const { t } = useTranslation();
   const locale = useLocale();
-  const dispatch = useAppDispatch();
   const alerts = useAlerts();
   const turnSoundOn = useSoundSwitch();
   const newOrders = alerts.flatMap((alert) => (alert.kind === 'order' ? alert.order : []));
@@ -56,17 +58,7 @@ function Strips() {
             if (alert.kind === 'call')
               return <CallStrip key={message.key} call={alert.call} title={message.title} />;
             return (
-              alert.kind === 'cancellation' && (
-                <Strip
-                  key={message.key}
-                  icon="close-circle"
-                  color="coral"
-                  title={message.title}
-                  detail={message.body}
-                  action={t('notices.alerts.seen')}
-                  onPress={() => dispatch(dismissCancellation(alert.order.id, 'staff'))}
-                />
-              )
+              alert.kind === 'cancellation' && <CancellationStrip key={message.key} order={alert.order} />
             );
           })}
           <NewOrdersStrip orders={newOrders} />
@@ -89,6 +81,29 @@ function CallStrip({ call: { reason, calledAt, visit }, title }: { call: OpenCal
       action={t('notices.alerts.answer')}
       onPress={() => run({ holderId: visit.holderId, reason })}
     />
+  );
+}
+
+/** Where it has put a sold-out thing back on sale, staff are asked whether they really have it. */
+function CancellationStrip({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { title, body } = alertMessage({ kind: 'cancellation', order }, useLocale());
+  const inDoubt = useAppSelector((state) => isAllThatIsLeft(selectMenu(state), order.lines));
+  const [checking, setChecking] = useState(false);
+  const dismiss = () => dispatch(dismissCancellation(order.id, 'staff'));
+  return (
+    <>
+      <Strip
+        icon="close-circle"
+        color="coral"
+        title={title}
+        detail={body}
+        action={t(inDoubt ? 'orders.returned.check' : 'notices.alerts.seen')}
+        onPress={inDoubt ? () => setChecking(true) : dismiss}
+      />
+      {checking && <ReturnedStockSheet order={order} onDone={dismiss} onClose={() => setChecking(false)} />}
+    </>
   );
 }
 

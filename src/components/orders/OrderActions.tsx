@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { sakeIdsOf } from '../../../domain/orders/lines';
+import { isCoverAlone, sakeIdsOf } from '../../../domain/orders/lines';
 import type { Order } from '../../../domain/orders/records';
 import { isPayable } from '../../../domain/orders/tab';
 import { useOnline } from '../../context/online';
@@ -40,7 +40,7 @@ export function OrderActions({ order, onCallStaff }: Props) {
     navigation.navigate('Receipt', { orderId: order.id });
   }, [justPaid, navigation, order.id]);
 
-  const again = {
+  const repeat = {
     label: t('orders.status.again'),
     icon: 'repeat',
     onPress() {
@@ -48,6 +48,7 @@ export function OrderActions({ order, onCallStaff }: Props) {
       navigation.navigate('Cart');
     },
   } as const;
+  const again = isCoverAlone(order) ? undefined : repeat;
 
   if (order.receipt) {
     const openReceipt = () => navigation.navigate('Receipt', { orderId: order.id });

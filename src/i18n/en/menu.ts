@@ -58,6 +58,7 @@ export const menu = {
     servingsOf: '{{ml}} ml servings',
     mlLeft: 'Millilitres left',
     now: 'Now {{left}}. Leave blank to keep it.',
+    unpoured: '{{ml}} ml is ordered and not yet poured. Leave that out of your count.',
     afresh: 'This replaces the old count.',
     saved: 'Stock updated',
   },

@@ -33,6 +33,7 @@ export const menuWares = {
     heads: 'People paying the cover',
     toWaive: 'Set it to 0 to waive it.',
     onBill: '{{charged}} charged. For fewer, take it off its order.',
+    uncharged: 'No cover charged yet: {{names}}',
     chargeNow: 'Add {{due}} to the bill',
     charge: 'Charge a cover',
     chargeHint:

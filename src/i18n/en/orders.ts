@@ -137,6 +137,12 @@ export const orders = {
     returns: 'stock {{from}} → {{to}}',
     soldOut: 'Mark {{name}} as sold out',
   },
+  returned: {
+    check: 'Check stock',
+    title: 'Is it really left?',
+    lead: 'Cancelling order {{number}} put this back on sale. Mark what you no longer have.',
+    left: 'stock {{left}}',
+  },
   spoken: {
     who: 'Who is it for?',
     tabs: 'Add to a tab',

@@ -57,6 +57,7 @@ export const menu: Japanese<typeof english> = {
     servingsOf: '{{ml}} mlの杯数',
     mlLeft: '残量',
     now: '現在 {{left}}。空欄なら変更しません。',
+    unpoured: '準備中の注文が{{ml}} ml分あります。その分を除いて数えてください。',
     afresh: 'これまでの在庫数は、この値に置き換わります。',
     saved: '在庫を更新しました',
   },

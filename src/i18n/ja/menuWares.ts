@@ -34,6 +34,7 @@ export const menuWares: Japanese<typeof english> = {
     heads: 'お通し・席料の人数',
     toWaive: 'いただかない場合は0にします。',
     onBill: '{{charged}}名分は計上済みです。減らすときは注文から取り消します。',
+    uncharged: 'お通し・席料が未計上：{{names}}',
     chargeNow: '{{due}}名分を伝票に追加',
     charge: 'お通し・席料をいただく',
     chargeHint:

@@ -126,6 +126,12 @@ export const orders: Japanese<typeof english> = {
     returns: '在庫 {{from}} → {{to}}',
     soldOut: '{{name}}を売り切れにする',
   },
+  returned: {
+    check: '在庫を確認',
+    title: '実際に残っていますか？',
+    lead: '注文{{number}}番のキャンセルで在庫に戻りました。残っていないものは売り切れにしてください。',
+    left: '在庫 {{left}}',
+  },
   spoken: {
     who: 'どなたのご注文ですか？',
     tabs: '伝票に追加',

@@ -4,6 +4,7 @@ import { latinName } from '../../../domain/catalogue/names';
 import { wareOn } from '../../../domain/menu/portions';
 import { sumOf } from '../../../domain/numbers';
 import {
+  afterMerges,
   hoursOver,
   runningOut,
   SALES_PERIODS,
@@ -43,7 +44,8 @@ export default function SalesScreen() {
   const [period, setPeriod] = useState<number>(WEEK);
   const { dayCutOff } = useAppSelector(selectSettings);
   const lookup = useSalesReportQuery(period);
-  const days = lookup.currentData ?? [];
+  const sakes = useAppSelector(selectSakes);
+  const days = (lookup.currentData ?? []).map((day) => afterMerges(day, sakes));
   const nights = tradingDays(days);
   const totalJpy = sumOf(days, (day) => day.net.totalJpy);
 

@@ -39,21 +39,24 @@ function figuresOf(shelves: Shelves, id: string, t: TFunction): { size?: string;
 
 interface Props {
   lines: readonly OrderLine[];
+  /** They are back in stock already. */
+  returned?: boolean;
   soldOutIds: string[];
   onChange: (soldOutIds: string[]) => void;
 }
 
-function ReturningStock({ lines, soldOutIds, onChange }: Props) {
+export function ReturningStock({ lines, returned = false, soldOutIds, onChange }: Props) {
   const { t } = useTranslation();
   const locale = useLocale();
   const now = { offers: useAppSelector(selectAllOffers), wares: useAppSelector(selectMenu).wares };
-  const after = withNoneOf(returnStock(now, lines), soldOutIds);
+  const after = withNoneOf(returned ? now : returnStock(now, lines), soldOutIds);
 
   function changesTo(id: string): string[] {
     const next = figuresOf(after, id, t);
     return figuresOf(now, id, t).flatMap(({ size, left: from }, index) => {
       const to = next[index]?.left;
-      return from === to ? [] : joinFacts(size, t('orders.cancelOrder.returns', { from, to }));
+      if (from !== to) return joinFacts(size, t('orders.cancelOrder.returns', { from, to }));
+      return returned ? joinFacts(size, t('orders.returned.left', { left: from })) : [];
     });
   }
 

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { isCoverAlone } from '../../../../domain/orders/lines';
 import type { Party } from '../../../../domain/visits/parties';
 
 /** The two buttons that add to a party's tab. `again` needs an order to repeat. */
 export function useOrderingFor({ holderId, orders }: Party, onLeave?: () => void) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const latest = orders.at(-1);
+  const latest = orders.filter((order) => !isCoverAlone(order)).at(-1);
   const opening = (repeat?: string) => () => {
     onLeave?.();
     navigation.navigate('SpokenOrder', { holderId, ...(repeat && { repeat }) });

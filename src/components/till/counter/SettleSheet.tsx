@@ -16,6 +16,7 @@ import { BillParties } from './BillParties';
 import { DiscountSheet } from './DiscountSheet';
 import { ResolveChargeButton } from './ResolveChargeButton';
 import { CashFields, TenderFields } from './TenderFields';
+import { UnchargedCovers } from './UnchargedCovers';
 import { useBill, type OpenBill } from './useBill';
 import { useRecordPayment } from './useRecordPayment';
 import { useTenders } from './useTenders';
@@ -84,6 +85,7 @@ export function SettleSheet({ holderId, wholeTable = false, onClose }: Settling 
         {formatYen(dueJpy)}
       </Text>
       <BillParties bill={bill} />
+      <UnchargedCovers bill={bill} />
       <Row wrap style={{ columnGap: space.sm }}>
         <AnotherParty bill={bill} />
         <Discount bill={bill} />

@@ -3,6 +3,7 @@ import { without } from '../../../../domain/lists';
 import type { Order } from '../../../../domain/orders/records';
 import { grandTotalOf, holderIdOf, tabOf } from '../../../../domain/orders/tab';
 import { discountOn } from '../../../../domain/till/reductions';
+import { yetToBeCharged } from '../../../../domain/visits/covers';
 import { tablesOf, type Party } from '../../../../domain/visits/parties';
 import { useParties } from '../../../store/visits/floor';
 
@@ -45,7 +46,14 @@ export function useBill(holderId: string, wholeTable: boolean) {
     freesSeat: owing.some(
       (party) => party.visit && !party.walkIn && party.orders.every((order) => orders.includes(order)),
     ),
+    uncharged: yetToBeCharged(
+      present.flatMap((party) => (table.includes(party.holderId) && party.visit) || []),
+    ),
     tick,
+    /** For parties whose orders are about to arrive. */
+    include(holderIds: string[]) {
+      setTickedIds((ids) => [...ids, ...holderIds]);
+    },
   };
 }
 
