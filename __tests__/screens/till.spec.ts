@@ -1,4 +1,5 @@
 import { paymentFor, place, serve } from '../../dev/harness/service';
+import { addWares, draftCover } from '../../dev/harness/wares';
 import { openOrders } from '../../domain/orders/queries';
 import { addDays, japanInstant } from '../../domain/time';
 import { busyNight, WORDS } from '../support/busyNight';
@@ -26,6 +27,9 @@ scenes('a table pays, and the day is closed', async ({ bar, open, t, locale, sho
     await admin.ok('recordPayment', paymentFor([await serve(admin, order)]));
   }
   bar.setClock(tonight);
+  const treated = await bar.member('guest', { displayName: 'Mio' });
+  await Promise.all([bar.seat(treated, table + 1), addWares(bar.db, draftCover())]);
+  await admin.ok('setHeadCount', { holderId: treated.userId, heads: 1 });
 
   const page = await open(admin, '/staff/seats');
   const sheet = page.getByRole('dialog').last();
@@ -49,6 +53,9 @@ scenes('a table pays, and the day is closed', async ({ bar, open, t, locale, sho
   await close();
 
   await press(t('till.counter.table'));
+  await showing(t('menu.cover.uncharged', { names: 'Mio' }), 'cover');
+  await press(t('menu.cover.chargeNow', { due: 1 }));
+  await expect(page.getByRole('checkbox', { name: 'Mio' })).toBeChecked();
   await press(t('till.counter.ordersOf', { name: names[3] }));
   await showing(t('till.counter.split'), 'bill');
   await press(t('till.discount.title'));
