@@ -1,4 +1,5 @@
 import { PHONE, TABLET } from '../../dev/harness/browser';
+import { place, servingsLeft } from '../../dev/harness/service';
 import { busyNight, WORDS } from '../support/busyNight';
 import { expect } from '../support/fixtures';
 import { button } from '../support/locators';
@@ -30,6 +31,20 @@ scenes('running the night', async ({ bar, open, t, locale, shot }) => {
   await page.getByRole('radio', { name: t('common.paymentMethods.cash') }).click();
   await page.getByRole('textbox', { name: t('till.counter.received') }).fill('5000');
   await sheetShot('board-payment');
+
+  const [leaver, { item: lastGlass }] = await Promise.all([
+    bar.member('guest'),
+    bar.addSake({ items: [{ stockServings: 1 }] }),
+  ]);
+  await bar.seat(leaver, WORDS[locale].counter + 2);
+  await leaver.ok('cancelOrder', { orderId: (await place(leaver, lastGlass)).id, reason: '' });
+  await shown(t('orders.returned.check'));
+  await shot(page, 'board-cancelled');
+  await press(t('orders.returned.check'));
+  await page.getByRole('switch').click();
+  await shot(page, 'board-returned');
+  await button(page.getByRole('dialog'), t('common.done')).click();
+  await expect.poll(() => servingsLeft(bar, lastGlass)).toBe(0);
 
   await press(t('bar.routes.Seats'));
   await shot(page, 'seats');

@@ -2,6 +2,7 @@ import { paymentFor, place, serve } from '../../dev/harness/service';
 import { addWares, draftCover } from '../../dev/harness/wares';
 import { openOrders } from '../../domain/orders/queries';
 import { addDays, japanInstant } from '../../domain/time';
+import { guestAt } from '../acceptance/steps/orders';
 import { busyNight, WORDS } from '../support/busyNight';
 import { expect } from '../support/fixtures';
 import { button, field, radio, scrollTo, shown } from '../support/locators';
@@ -76,6 +77,7 @@ scenes('a table pays, and the day is closed', async ({ bar, open, t, locale, sho
   await field(page, t('till.receipt.addresseeName')).fill('株式会社 山田商事');
   await press(t('common.save'));
   await showing(t('till.receipt.changeAddressee'), 'receipt');
+  await guestAt(page, t).shareReceipt(`.cache/screenshots/till-receipt.${locale}.pdf`);
 
   const [unanswered] = (await bar.db.list(openOrders({ open: true }))).filter(({ walkIn }) => walkIn);
   await bar.db.atomically((tx) => tx.set('pendingCharges', unanswered!.id, { idempotencyKey: 'key' }));

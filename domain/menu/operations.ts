@@ -10,6 +10,7 @@ export type MenuRefusal =
   | 'menu_full'
   | 'menu_archived'
   | 'menu_no_serving'
+  | 'too_many_prices'
   | 'wares_full'
   | 'categories_full'
   | 'category_in_use'

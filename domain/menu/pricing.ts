@@ -1,4 +1,6 @@
 import { shownPrice, storedPrice } from '../orders/totals';
+import { refuse } from '../refusal';
+import { offerOn } from './offers';
 import type { Menu, Offer, Pricing } from './records';
 
 /** Keeps the price that guests see, or where no whole yen gives it, the one just below. */
@@ -11,7 +13,7 @@ const repriced = <Priced extends { priceJpy: number }>(
   priceJpy: storedPrice(shownPrice(priced.priceJpy, from), to),
 });
 
-export const repricedOffer = (offer: Offer, from: Pricing, to: Pricing): Offer => ({
+const repricedOffer = (offer: Offer, from: Pricing, to: Pricing): Offer => ({
   ...offer,
   items: offer.items.map((item) => repriced(item, from, to)),
 });
@@ -25,6 +27,16 @@ export const withPricing = (menu: Menu, to: Pricing): Menu => ({
   ),
   wares: menu.wares.map((ware) => repriced(ware, menu, to)),
 });
+
+/** Firestore takes 10 MiB in one commit, indexes included. */
+const MAX_REPRICED = 5000;
+
+/** The priced offers that are off the menu. */
+export function repricedCellar(cellar: readonly Offer[], menu: Menu, to: Pricing): Offer[] {
+  const priced = cellar.filter(({ sakeId, items }) => items.length > 0 && !offerOn(menu, sakeId));
+  if (priced.length > MAX_REPRICED) refuse('too_many_prices', { most: MAX_REPRICED });
+  return priced.map((offer) => repricedOffer(offer, menu, to));
+}
 
 /** Those whose price guests would see change. */
 export const priceChanges = <Priced extends { priceJpy: number }>(

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
-import { priceChanges } from '../../../domain/menu/pricing';
+import { priceChanges, repricedCellar } from '../../../domain/menu/pricing';
+import { EMPTY_MENU } from '../../../domain/menu/records';
 import { sumOf } from '../../../domain/numbers';
 import { totalsOf } from '../../../domain/orders/totals';
+import { offerIn } from '../../support/orders';
 
 fc.configureGlobal({ seed: 3600 });
 
@@ -29,4 +31,11 @@ test('switching changes only the prices that no whole yen before tax can show, e
       .filter(({ priceJpy }) => !showable.has(priceJpy))
       .map((priced) => ({ priced, beforeJpy: priced.priceJpy, afterJpy: priced.priceJpy - 1 })),
   );
+});
+
+test('switching is refused for more priced sakes than one commit could hold', () => {
+  const switched = (priced: number) =>
+    repricedCellar([offerIn([]), ...Array(priced).fill(offerIn([90]))], EMPTY_MENU, INCLUDED);
+  expect(switched(5000)).toHaveLength(5000);
+  expect(() => switched(5001)).toThrow('too_many_prices');
 });

@@ -7,7 +7,7 @@ import { cancelled } from '../../../domain/orders/transitions';
 import { Refused } from '../../../domain/refusal';
 import { reinstated, voided, withTenders } from '../../../domain/till/corrections';
 import type { Booking, NewEntry } from '../../../domain/till/entries';
-import { COUNTER_METHODS, type Payment } from '../../../domain/till/records';
+import { COUNTER_METHODS, EMPTY_TILL, type Payment } from '../../../domain/till/records';
 import {
   atFullPrice,
   discountOn,
@@ -19,6 +19,7 @@ import { dayReportOf } from '../../../domain/till/report';
 import { paid, refunded, writtenOff, type Settlement } from '../../../domain/till/settlement';
 import { amountOf, sharesOf } from '../../../domain/till/tenders';
 import { HOUR } from '../../../domain/time';
+import { accountantRows } from '../../../functions/src/till/accountantRows';
 import { FRIDAY_EVENING, placedOrder, served } from '../../support/orders';
 import { STAMP } from '../../support/till';
 
@@ -149,12 +150,36 @@ test.each([
           grandTotalOf(opening),
         );
         expect(qtyIn(orders) + returnedQty).toBe(qtyIn(opening));
+
+        const booked = entries.map((entry, serial) => ({ ...entry, id: `${serial}`, serial }));
+        const [header, ...rows] = accountantRows(booked, EMPTY_TILL, 'en');
+        const sums = Object.fromEntries(
+          header!.map((name, at) => [name, sumOf(rows, (row) => Number(row[at]))]),
+        );
+        expect(sums).toMatchObject({
+          Subtotal: sumOf(kept, ({ subtotalJpy }) => subtotalJpy),
+          Tax: report.net.taxJpy,
+          Total: report.net.totalJpy,
+          'Written off': writeOffs.totalJpy,
+          'Given away': comps.totalJpy + discounts.totalJpy,
+          'Taken off': takenOff.totalJpy,
+        });
       }),
       { seed: 20270108, numRuns: 200 },
     );
     expect([...done].sort()).toEqual([...ACTIONS].sort());
   },
 );
+
+test.each([
+  [
+    'en',
+    'Business day,Time,Type,Number,Method,Subtotal,Tax rate (%),Tax,Total,Written off,Reason,Recorded by',
+  ],
+  ['ja', '営業日,日時,区分,伝票番号,支払方法,税抜金額,税率（%）,消費税,税込金額,損失額（税込）,理由,担当者'],
+] as const)('the accounts (%s) begin with the columns that accountants already import', (locale, columns) => {
+  expect(accountantRows([], EMPTY_TILL, locale)[0]!.slice(0, 12).join()).toBe(columns);
+});
 
 test('the day report ranks sakes by servings, and charts every hour in order across midnight', () => {
   const { sellers, byHour } = dayReportOf(

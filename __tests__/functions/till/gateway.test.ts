@@ -1,6 +1,8 @@
+import timers from 'node:timers/promises';
 import { openBar, type Bar, type Member } from '../../../dev/harness';
 import { atOnce, paymentFor, place, serve } from '../../../dev/harness/service';
 import { readDay, refundOf } from '../../../dev/harness/till';
+import { PATIENCE } from '../../../domain/operation';
 import type { Order } from '../../../domain/orders/records';
 import { tillHandlers } from '../../../functions/src/till';
 import { catchLoggedErrors, instanceOn, RecordingGateway } from '../../support/gateway';
@@ -67,6 +69,14 @@ test('a charge whose answer was lost holds the order until the gateway answers, 
   reconnect();
   await expect(writeOff()).rejects.toThrow('already_paid');
   expect([(await stored()).receipt?.methods.join(), gateway.statement.length]).toEqual(['gateway', 1]);
+});
+
+test('a gateway that hangs is given up on while the phone is still waiting', async () => {
+  const waited = jest.spyOn(timers, 'setTimeout').mockResolvedValue(undefined);
+  gateway.beforeAnswering = () => new Promise(() => undefined);
+  await expect(pay()).rejects.toThrow('payment_pending');
+  expect(Math.max(...waited.mock.calls.map(([ms]) => ms!))).toBeLessThan(PATIENCE.api);
+  waited.mockRestore();
 });
 
 test('a lost answer that turns out to be a refusal gives way to cash', async () => {

@@ -1,6 +1,5 @@
 import { CURRENT } from '../../../domain/collections';
-import { offerOn } from '../../../domain/menu/offers';
-import { repricedOffer, withPricing } from '../../../domain/menu/pricing';
+import { repricedCellar, withPricing } from '../../../domain/menu/pricing';
 import { wholeCellar } from '../../../domain/menu/queries';
 import { atomic } from '../core/handler';
 import { readMenu } from './offers';
@@ -10,9 +9,7 @@ export const switchPricing = atomic('switchPricing', async (to, { tx }) => {
   const menu = await readMenu(tx);
   tx.set('menu', CURRENT, withPricing(menu, to));
   if (menu.pricesIncludeTax === to.pricesIncludeTax) return null;
-  for (const offer of await tx.list(wholeCellar({}))) {
-    if (offer.items.length === 0 || offerOn(menu, offer.sakeId)) continue;
-    tx.set('cellar', offer.sakeId, repricedOffer(offer, menu, to));
-  }
+  for (const offer of repricedCellar(await tx.list(wholeCellar({})), menu, to))
+    tx.set('cellar', offer.sakeId, offer);
   return null;
 });

@@ -73,6 +73,8 @@ export const menu = {
     stock_too_low: 'Only {{left}} left, so that much can’t be taken away.',
     stock_too_high: 'Stock can’t be more than {{most}}.',
     menu_full: 'The menu holds up to {{most}} sakes. Take one off first.',
+    too_many_prices:
+      'Prices can be switched for up to {{most}} sakes. First remove the sizes of those you don’t sell.',
     wares_full: 'You can keep up to {{most}} flights, dishes and drinks. Delete one first.',
     categories_full: 'You can have up to {{most}} categories.',
     category_in_use: 'Move or delete what’s in this category first.',

@@ -72,6 +72,8 @@ export const menu: Japanese<typeof english> = {
     stock_too_low: '残りが{{left}}のため、その数は減らせません。',
     stock_too_high: '在庫は{{most}}まで登録できます。',
     menu_full: 'メニューに載せられるのは{{most}}種までです。先にほかのお酒を外してください。',
+    too_many_prices:
+      '価格を換算できるのは{{most}}種までです。先に、扱っていないお酒のサイズを削除してください。',
     wares_full:
       '飲み比べ・料理・ドリンクは合わせて{{most}}品まで登録できます。先に不要なものを削除してください。',
     categories_full: 'カテゴリーは{{most}}個まで登録できます。',

@@ -38,7 +38,7 @@ export const menuWares: Japanese<typeof english> = {
     chargeNow: '{{due}}名分を伝票に追加',
     charge: 'お通し・席料をいただく',
     chargeHint:
-      'チェックイン前にお知らせし、その日の最初の注文に加えます。ご来店中のお客様には加算されません。',
+      'チェックイン前にお知らせし、その日の最初の注文に加えます。すでにご来店中のお客様には加算されません。',
   },
   editor: {
     tab: '飲み比べ・料理・ドリンク',
