@@ -82,6 +82,9 @@ describe('a price', () => {
     ['no_size', '酒名,価格', '雪灯（ボトル）,6000'],
     ['no_size', '酒名,単位,価格', '雪灯,ボトル,6000'],
     ['no_size', '酒名,単位,価格', '雪灯,合,1500'],
+    ['no_size', '酒名,備考,価格', '雪灯,ボトルのみ,6000'],
+    ['no_size', '酒名,備考,価格', '雪灯,60mlでの提供,1500'],
+    ['no_size', 'Name,Variation,Price', 'Snow,Half bottle,3000'],
     ['no_size', '酒名,容器,価格', '雪灯,1800ml,3300'],
     ['no_size', '酒名,提供量,価格', '雪灯,,900'],
     ['low_price', '酒名,価格,No.', '雪灯,1,200'],
@@ -107,9 +110,12 @@ describe('a price', () => {
   test.each(['仕入れ台帳', '北山酒店 卸価格表', 'Wholesale list'])(
     'is asked about under the title %s',
     async (title) => {
-      expect(await pricesIn(title, '酒名,価格', '雪灯,3300')).toMatchObject({ asked: ['価格'] });
-      expect((await pricesIn(title, '酒名,価格', '雪灯,3300')).prices).toEqual({});
-      expect((await pricesIn(title, '酒名,グラス価格', '雪灯,900')).prices).toEqual({ 90: 900 });
+      expect(await pricesIn(title, '酒名,価格', '雪灯,3300')).toEqual({
+        prices: {},
+        asked: ['価格'],
+        problems: [],
+      });
+      expect((await pricesIn(title, '酒名,180ml,グラス売価', '雪灯,330,900')).prices).toEqual({ 90: 900 });
     },
   );
 
@@ -160,6 +166,12 @@ describe('tax', () => {
     }
   });
 
+  test('in a column of its own outranks the answer for the whole sheet', async () => {
+    const list = csv('酒名,価格,税設定', '雪灯,880,内税', '山眠,800,外税（10%）', '花筏,880,');
+    const { listings } = await read(list, { pricesIncludeTax: true });
+    expect(listings.map(({ prices }) => prices[90])).toEqual([800, 800, 800]);
+  });
+
   test('is not settled by another column’s heading', async () => {
     expect(await taxIn('酒名,90ml,仕入価格（税抜）', '雪灯,880,3000')).toBe('asked');
     expect(await taxIn('酒名,90ml,180ml（税抜）', '雪灯,880,1500')).toBe('asked');
@@ -192,6 +204,13 @@ describe('public text', () => {
     },
   );
 
+  test('is not made of a line that signs the list off', async () => {
+    const { listings } = await read(
+      csv('酒名,価格', '作,900', '担当：佐藤 090-0000-0000', '更新日 2027/1/5'),
+    );
+    expect(listings.map(({ nameJa }) => nameJa)).toEqual(['作']);
+  });
+
   test('is read under any heading that staff choose', async () => {
     const columns = (['nameJa', 'notesJa'] as const).map((field): ColumnMatch => ({
       field,
@@ -221,10 +240,13 @@ test.each([
   expect((await readCell(heading, cell)).listings).toEqual((await readCell(heading, '')).listings);
 });
 
-test.each(['掲載', '公開', '販売状況'])('under %s, only what is marked goes on the menu', async (heading) => {
-  const rows = ['○', '販売中', '', '×', '非公開', '入荷待ち'].map(
-    (mark, row) => `雪灯 ${row},900,10,${mark}`,
-  );
-  const { sakes } = await planFile(csv(`酒名,価格,在庫,${heading}`, ...rows));
-  expect(sakes.map(({ after }) => after.offer.onMenu)).toEqual([true, true, false, false, false, false]);
-});
+test.each(['掲載', '公開', '表示/非表示', '販売状況'])(
+  'under %s, only what is marked goes on the menu',
+  async (heading) => {
+    const rows = ['○', '販売中', '', '×', '非公開', '入荷待ち'].map(
+      (mark, row) => `雪灯 ${row},900,10,${mark}`,
+    );
+    const { sakes } = await planFile(csv(`酒名,価格,在庫,${heading}`, ...rows));
+    expect(sakes.map(({ after }) => after.offer.onMenu)).toEqual([true, true, false, false, false, false]);
+  },
+);

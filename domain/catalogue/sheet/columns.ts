@@ -2,13 +2,13 @@ import type { List } from './findList';
 import { matchColumns, recogniseHeadings } from './headings';
 import { columnLetter } from './layout';
 import { isDitto } from './marginalia';
-import { namesServing } from './servingHeadings';
 import { saysTaxIncluded } from './tax';
 import type { Column, ColumnMatch } from './types';
 import { excerpt, isFilled, plain } from './words';
 
-/** Under such a title, a bare 価格 is what the bar pays. */
+/** Under such a title, a price is what the bar pays, unless its heading speaks of selling. */
 const OF_BUYING = /仕入|卸|発注|納品|原価|見積|請求|wholesale|supplier|purchas|invoice|\bcost/;
+const OF_SELLING = /売|提供|メニュー|sell|menu/;
 
 /** Where the names are headed a second time, another list stands beside the first. */
 function ownHeadings(headings: string[]): string[] {
@@ -30,7 +30,7 @@ export function columnsOf(
   const shown = ownHeadings(headings).map((heading, index) => (hiddenColumns.has(index) ? '' : heading));
   const listsPurchases = titles.some((title) => !/^[※*]/.test(title) && OF_BUYING.test(plain(title)));
   const matches = matchColumns(shown, (column) => cellsOf(column).filter(isValue)).map((match, index) =>
-    listsPurchases && match.field === 'price' && !namesServing(shown[index] ?? '')
+    listsPurchases && match.field === 'price' && !OF_SELLING.test(plain(shown[index] ?? ''))
       ? { ...match, field: null, perhaps: match.field }
       : match,
   );

@@ -60,7 +60,7 @@ const LOOSE_HEADINGS: Topics = [
   ['lightRich', /濃淡|ボディ|light(to)?rich|^body$/],
   ['tags', /製法|^造り$|火入|加水|[濾ろ]過|酒母|^タグ$|^(brewing|production)?methods?$|^tags?$/],
   ['pairings', /ペアリング|料理|つまみ|肴|pairing|^foods?$/],
-  ['onMenu', /^((メニュー)?(掲載|公開|表示)|(提供|販売)(中|状況)|on(the)?menu)$/],
+  ['onMenu', /^((メニュー)?(掲載|公開|表示)(非..)?|(提供|販売)(中|状況)|on(the)?menu)$/],
   ['archived', /^(アーカイブ|archived?)$/],
 ];
 

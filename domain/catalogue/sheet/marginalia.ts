@@ -7,6 +7,7 @@ import { isBlank, isFormulaError, squeezed } from './words';
 
 const TOTAL = /^([総合小]*計|(sub|grand)?totals?|sum|平均|average)(\d+(種類?|銘柄|[点件本品]|sakes|items))?$/;
 const MARKED = /^([■□●◆◇▼※#*]|[【《＜<[~～〜=-].*[】》＞>\]~～〜=-]$|[^\p{L}\p{N}]{3,}$)/u;
+const SIGN_OFF = /^(担当|作成|(最終)?更新|連絡先|tel\b|(last )?updated)/i;
 const TAX_NOTE = /税[込抜別を]|(消費|[内外])税|総額表示|\btax\b/i;
 
 /** Lists are often grouped under a designation or a place. */
@@ -20,6 +21,7 @@ export const isCaption = (first: string, rest: string[]): boolean =>
   rest.length === 0 &&
   !isFormulaError(first) &&
   (MARKED.test(first) ||
+    SIGN_OFF.test(first) ||
     TAX_NOTE.test(first) ||
     isSizeCaption(first) ||
     GROUPS.has(squeezed(first).replace(/([酒都府県]|地方|prefecture)$/, '')));

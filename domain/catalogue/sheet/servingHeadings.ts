@@ -27,9 +27,16 @@ const isPriceWording = madeOf(
   JOINER,
   '販売|提供|メニュー|店内|売り?|円|yen|jpy|sell(?:ing)?|menu',
 );
-const isUnitWording = madeOf(VESSEL, '[1一]?本');
 const BOTTLE = 'ボトル|瓶|bottle';
-const isSizeWording = madeOf(GLASS, VESSEL, JOINER, '売り?|メニュー|リスト|e?s|menu|list');
+const isSizeWording = madeOf(
+  GLASS,
+  VESSEL,
+  JOINER,
+  '[1一]?本|のみ|で|提供|販?売り?|ハーフ|フル|メニュー|リスト',
+  'e?s|only|half|full|menu|list',
+);
+const onlyNamesSize = (text: string): boolean => isSizeWording(squeezed(withoutSizes(withoutTaxWords(text))));
+
 const STOCK = '在庫|残|stock|inventory|left|remaining';
 const isStockWording = madeOf(
   GLASS,
@@ -58,21 +65,17 @@ export const namesGlass = (heading: string): boolean => has(GLASS, plain(heading
 
 /** Whether a sake's name, or a cell beside it that says nothing else, speaks of a bottle or a size other than this. */
 export function namesOtherSize(names: string[], cells: string[], ml: number): boolean {
-  const units = cells
-    .map((cell) => cell.replace(/^(?=[合升]$)/, '1'))
-    .filter((cell) => isUnitWording(squeezed(withoutSizes(cell))));
+  const units = cells.map((cell) => cell.replace(/^(?=[合升]$)/, '1')).filter(onlyNamesSize);
   return (
-    units.some((cell) => has(`${VESSEL}|本`, plain(cell))) ||
+    units.some((cell) => has(`${VESSEL}|本`, withoutTaxWords(cell))) ||
     names.some((name) => /(^|[ (])(ボトル(キープ)?|徳利|bottle|carafe)\)?$/.test(plain(name))) ||
     [...names, ...units].flatMap(sizesIn).some((size) => size !== ml)
   );
 }
 
 /** Such as 【ボトル】 or "By the glass (90 ml)", written over a part of the list. */
-export function isSizeCaption(text: string): boolean {
-  const words = squeezed(withoutSizes(withoutTaxWords(text)));
-  return isSizeWording(words) && (sizesIn(text).length > 0 || has(`${GLASS}|${VESSEL}`, words));
-}
+export const isSizeCaption = (text: string): boolean =>
+  onlyNamesSize(text) && (sizesIn(text).length > 0 || has(`${GLASS}|${VESSEL}`, plain(text)));
 
 export function suitsCaption(ml: number, caption: string): boolean {
   const sizes = sizesIn(caption);
@@ -85,8 +88,7 @@ export function sizeInHeading(heading: string): number | null {
   return ml && !another && servingMl().isValidSync(ml) ? ml : null;
 }
 
-export const namesServing = (heading: string): boolean =>
-  sizeInHeading(heading) !== null || namesGlass(heading);
+const namesServing = (heading: string): boolean => sizeInHeading(heading) !== null || namesGlass(heading);
 
 function wordsOf(heading: string): string {
   const words = withoutTaxWords(withoutHints(heading));

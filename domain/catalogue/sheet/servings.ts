@@ -10,7 +10,7 @@ import type { Row } from './Row';
 import { namesGlass, namesOtherSize, suitsCaption } from './servingHeadings';
 import { saysTaxIncluded, withoutTaxWords } from './tax';
 import type { SheetServing } from './types';
-import { plain } from './words';
+import { plain, squeezed } from './words';
 
 function rangeOf(schema: NumberSchema): Range {
   const { tests } = schema.describe();
@@ -61,6 +61,12 @@ const readStock: CellReader<number> = (cell) => {
   return count.problem && count.problem !== 'out_of_range' ? { problem: 'not_count' } : count;
 };
 
+/** A till's export says 内税 or 外税 in a column of its own. Among other sums, that may be about any of them. */
+function taxBeside({ unread, columns }: Row): boolean | null {
+  if (columns.some(({ field, perhaps }) => !field && perhaps === 'price')) return null;
+  return saysTaxIncluded(unread.filter((cell) => !squeezed(withoutTaxWords(cell))).join(' '));
+}
+
 /** A price is for the size in its heading, else the size in its row, else the one that staff chose. */
 function readPrices(row: Row, defaultMl: number) {
   const hasSizes = row.columns.some(({ field }) => field === 'servingMl');
@@ -77,7 +83,7 @@ function readPrices(row: Row, defaultMl: number) {
     if (price === undefined) return [];
     const ml = headingMl ?? (hasSizes ? rowMl : chosenMl(heading));
     if (ml === undefined) row.report(cell, 'no_size');
-    const includesTax = saysTaxIncluded(cell.text) ?? taxOf(cell.column, row.columns);
+    const includesTax = saysTaxIncluded(cell.text) ?? taxOf(cell.column, row.columns) ?? taxBeside(row);
     return ml === undefined ? [] : { cell, servingMl: ml, price, includesTax };
   });
 }
