@@ -18,6 +18,6 @@ jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-html-to-pdf', () => ({ generatePDF: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-audio', () => {
-  const player = { play: jest.fn(), seekTo: async () => undefined };
-  return { useAudioPlayer: () => player, setAudioModeAsync: async () => undefined };
+  const player = { play: jest.fn(), seekTo: jest.fn(async () => undefined) };
+  return { useAudioPlayer: () => player, setAudioModeAsync: jest.fn(async () => undefined) };
 });

@@ -36,8 +36,8 @@ export function createFunctions(adaptersFor: (request: IncomingMessage) => Parti
   // The callable protocol without `onCall`, whose decoder crashes on deep nesting before any check of ours can run.
   const callable = (endpoint: Endpoint, options: HttpsOptions) =>
     onRequest({ region, cors: false, ...options }, async (request, response) => {
-      response.set(CORS_HEADERS);
-      // HEAD is a phone asking whether we can still be reached.
+      response.set({ ...CORS_HEADERS, 'Cache-Control': 'no-store' });
+      // HEAD is a phone asking whether we can still be reached, which its cache must never answer.
       if (request.method === 'OPTIONS' || request.method === 'HEAD') response.sendStatus(204);
       else
         await sendText(

@@ -17,8 +17,9 @@ const isAllowed = ({ authorizationStatus }: NotificationSettings) =>
 export const notificationsAllowed = async (): Promise<boolean> =>
   isAllowed(await notifee.getNotificationSettings());
 
-/** The system shows its prompt only while the person has not decided. */
-export const askToNotify = async (): Promise<boolean> => isAllowed(await notifee.requestPermission());
+/** The system prompts only someone who has not decided, but Android pauses the app at every request, so it looks first. */
+export const askToNotify = async (): Promise<boolean> =>
+  (await notificationsAllowed()) || notifee.requestPermission().then(isAllowed, () => false);
 
 /** Asks at a moment that the app chooses. A browser does nothing, since it may ask only on a tap. */
 export const offerToNotify = (): void => void askToNotify();
@@ -29,14 +30,19 @@ export const needsTapToAsk = (): boolean => false;
 /** Null where the app cannot open the system's settings. */
 export const openNotificationSettings: (() => Promise<void>) | null = () => Linking.openSettings();
 
+/** Android 8 and later read this from the channel, and earlier ones from the message. */
+const urgencyOf = (kind: PushTarget['kind']) => ({
+  importance: kind === 'notice' ? AndroidImportance.DEFAULT : AndroidImportance.HIGH,
+  sound: 'default',
+});
+
 /**
  * An Android channel that names no sound is silent, and stays so under its id even if it is deleted and made again.
  * The bare kind is such an id on phones that ran 1.0.0.
  */
 async function openChannel(kind: PushTarget['kind'], name: string): Promise<string> {
   await notifee.deleteChannel(kind);
-  const importance = kind === 'notice' ? AndroidImportance.DEFAULT : AndroidImportance.HIGH;
-  return notifee.createChannel({ id: `${kind}-audible`, name, importance, sound: 'default' });
+  return notifee.createChannel({ id: `${kind}-audible`, name, ...urgencyOf(kind) });
 }
 
 /** `category` names this kind of message in Android's own notification settings. */
@@ -51,7 +57,13 @@ export async function showNotification(
     title: asPlainText(title),
     body: asPlainText(body),
     data: target,
-    android: { channelId, smallIcon: 'ic_notification', color: colors.brand, pressAction: { id: 'default' } },
+    android: {
+      channelId,
+      ...urgencyOf(target.kind),
+      smallIcon: 'ic_notification',
+      color: colors.brand,
+      pressAction: { id: 'default' },
+    },
     ios: { sound: 'default' },
   });
 }

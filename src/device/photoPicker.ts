@@ -1,5 +1,5 @@
-import { PermissionsAndroid, Platform } from 'react-native';
 import { launchCamera, launchImageLibrary, type OptionsCommon } from 'react-native-image-picker';
+import { VisionCamera } from 'react-native-vision-camera';
 import { PHOTO_LIMITS } from '../../domain/catalogue/operations';
 
 export type PhotoSource = 'camera' | 'library';
@@ -16,9 +16,9 @@ const SHRUNKEN: OptionsCommon = {
 
 /** A shrunken photo in base64, or null if none was chosen. Rejects if the camera or the picture cannot be opened. */
 export async function pickPhoto(source: PhotoSource): Promise<string | null> {
-  // Android lends its camera app only to an app that holds the camera permission, once it has declared it.
-  if (source === 'camera' && Platform.OS === 'android')
-    await PermissionsAndroid.request('android.permission.CAMERA');
+  // The picker never asks. Without the permission, it fails on Android and shows a black viewfinder on iOS.
+  if (source === 'camera' && !(await VisionCamera.requestCameraPermission()))
+    throw new Error('The camera was refused');
   const { didCancel, errorCode, assets } = await (source === 'camera' ? launchCamera : launchImageLibrary)(
     SHRUNKEN,
   );

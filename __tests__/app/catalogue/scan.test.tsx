@@ -6,8 +6,11 @@ import {
   useCameraPermission,
   useObjectOutput,
 } from 'react-native-vision-camera';
+import { devConfig } from '../../../dev/app/config';
+import { passcodeLink } from '../../../domain/visits/links';
 import ScanScreen from '../../../src/screens/ScanScreen';
 import { CATALOGUE } from '../../support/catalogue';
+import { renderApp } from '../../support/renderApp';
 import { memberStore, renderScreen } from '../../support/renderScreen';
 
 // The library ships no stand-in. This one shows how the screen treats each answer, not that a phone gives it.
@@ -22,10 +25,15 @@ jest.mock('react-native-vision-camera', () => ({
 const lastArgumentOf = (mock: unknown) => (mock as jest.Mock).mock.lastCall[0];
 const button = (name: string) => screen.getByRole('button', { name });
 
-async function openScan({ hasCamera = true, allows = true } = {}) {
+function fitCamera({ hasCamera = true, allows = true } = {}) {
   const requestPermission = jest.fn().mockResolvedValue(allows);
   (useCameraPermission as jest.Mock).mockReturnValue({ hasPermission: false, requestPermission });
   (getDefaultCameraDevice as jest.Mock).mockResolvedValue(hasCamera ? { hasTorch: true } : undefined);
+  return requestPermission;
+}
+
+async function openScan(camera = {}) {
+  const requestPermission = fitCamera(camera);
   renderScreen(ScanScreen, { store: memberStore({ catalogue: { 'pack-0': CATALOGUE } }) });
   await act(async () => {});
   return requestPermission;
@@ -57,6 +65,12 @@ test('a camera that fails to start can be tried again', async () => {
   expect(await screen.findByText(/in the frame/)).toBeOnTheScreen();
 });
 
+test('a phone that cannot list its cameras says so', async () => {
+  jest.mocked(getDefaultCameraDevice).mockRejectedValueOnce(new Error('The camera service died'));
+  await openScan();
+  expect(screen.getByText('The camera didn’t start')).toBeOnTheScreen();
+});
+
 test('the torch is left alone until it is asked for, and forgotten when the camera stops', async () => {
   await openScan();
   act(() => lastArgumentOf(Camera).onStarted());
@@ -73,4 +87,17 @@ test('another site’s link is not followed, even with a real token in it', asyn
   act(() => lastArgumentOf(useObjectOutput).onObjectsScanned([{ value }]));
   expect(screen.getByText("This bottle isn't in our list")).toBeOnTheScreen();
   expect(lastArgumentOf(Camera).isActive).toBe(true);
+});
+
+test('the passcode’s QR leads back to check-in once, however many frames show it', async () => {
+  fitCamera();
+  const navigation = renderApp(memberStore({ catalogue: {}, visit: {} }), { name: 'CheckIn' });
+  await act(async () => navigation.navigate('Scan'));
+  const { types, onObjectsScanned } = lastArgumentOf(useObjectOutput);
+  expect(types).toEqual(['qr']);
+
+  const frame = [{ value: passcodeLink(devConfig.siteUrl, '048213') }];
+  await act(async () => [frame, frame, frame].forEach(onObjectsScanned));
+  expect(navigation.getRootState()!.routes.map(({ name }) => name)).toEqual(['Tabs', 'CheckIn']);
+  expect(screen.getByDisplayValue('048213')).toBeOnTheScreen();
 });

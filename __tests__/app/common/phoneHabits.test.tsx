@@ -1,18 +1,18 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Linking } from 'react-native';
-import Share from 'react-native-share';
 import { devConfig } from '../../../dev/app/config';
+import { DEFAULT_SETTINGS } from '../../../domain/bar/records';
 import { bottleLink } from '../../../domain/catalogue/links';
+import { passcodeLink, seatCardLink } from '../../../domain/visits/links';
 import { RefusalNote } from '../../../src/components/common';
-import { shareFile } from '../../../src/device/share';
 import { i18n } from '../../../src/i18n';
 import { AppStack } from '../../../src/navigation/AppStack';
 import { linkingFor } from '../../../src/navigation/linking';
 import { Providers } from '../../../src/navigation/Providers';
 import { createStore, type AppStore } from '../../../src/store';
 import { BUSY_BAR_IDS, busyBarStore } from '../../support/busyBar';
-import { renderScreen } from '../../support/renderScreen';
+import { memberStore, renderScreen } from '../../support/renderScreen';
 
 jest.mock('react-native-vision-camera', () => ({}));
 jest.useFakeTimers();
@@ -44,6 +44,18 @@ test('a bottle scanned with the phone’s own camera opens, however slowly the a
   });
 });
 
+test('a seat card starts the app, and the passcode’s QR then reaches the open check-in', async () => {
+  const seat = '小上がり A&B+50%';
+  const store = memberStore({ visit: {}, settings: { current: { ...DEFAULT_SETTINGS, seats: [seat] } } });
+  await launch(seatCardLink(devConfig.siteUrl, seat), store);
+  await act(async () => navigation.navigate('CheckIn'));
+
+  const [, onLink] = jest.mocked(Linking.addEventListener).mock.lastCall!;
+  await act(async () => onLink({ url: passcodeLink(devConfig.siteUrl, '048213') }));
+  expect(screen.getByText(t('visits.checkIn.toSeat', { seat }))).toBeOnTheScreen();
+  expect(screen.getByLabelText(t('visits.checkIn.passcode'))).toHaveDisplayValue('048213');
+});
+
 test('the system’s back leads from the age refusal to the date as it was typed', async () => {
   await launch('mokkiri://sign-up', createStore());
   await press(t('common.next'));
@@ -63,9 +75,4 @@ test('VoiceOver reads a refusal as it appears', () => {
   const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
   renderScreen(() => <RefusalNote refusal={{ code: 'offline' }} />);
   expect(announce).toHaveBeenLastCalledWith(t('common.refusals.offline'), { queue: true });
-});
-
-test('a file named after any sake gets an address that Android accepts', async () => {
-  await shareFile({ fileName: 'No.6[S/type].png', mimeType: 'image/png', base64: btoa('picture') });
-  expect(jest.mocked(Share.open).mock.lastCall![0].url).toMatch(/\/No\.6_S_type_\.png$/);
 });

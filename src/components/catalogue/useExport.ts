@@ -15,6 +15,6 @@ export function useExport(operation: 'exportCatalogue' | 'exportJournal') {
   return useSharing(async () => {
     const outcome = await dispatch(askServer(operation, { locale }));
     if (outcome.ok) await shareFile(outcome.result);
-    else void inform({ title: t('catalogue.shareFailed'), message: refusalText(t, outcome.refusal) });
+    else void inform({ title: t('common.notShared.title'), message: refusalText(t, outcome.refusal) });
   });
 }

@@ -10,7 +10,9 @@ export function useSharing(makeAndShare: () => Promise<unknown>) {
 
   async function share() {
     setSharing(true);
-    await makeAndShare().catch(() => void inform({ title: t('catalogue.shareFailed') }));
+    await makeAndShare().catch(
+      () => void inform({ title: t('common.notShared.title'), message: t('common.notShared.hint') }),
+    );
     setSharing(false);
   }
   return { share, sharing };

@@ -1,33 +1,24 @@
-import { useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDialogs } from '../../context/dialogs';
 import { sharePdf } from '../../device/pdf';
 import { useLocale } from '../../i18n';
 import { receiptHtml } from '../../utils/receiptHtml';
 import type { ReceiptWords } from '../../utils/receiptText';
 import { Button } from '../common';
+import { useSharing } from '../common/useSharing';
 
 export function ShareReceiptButton({ words, disabled }: { words: ReceiptWords; disabled?: boolean }) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const { inform } = useDialogs();
-  const [sharing, startSharing] = useTransition();
-
-  async function share() {
-    try {
-      await sharePdf({ html: receiptHtml(words, t, locale), fileName: `receipt-${words.number}` });
-    } catch {
-      void inform({ title: t('till.receipt.share'), message: t('till.receipt.shareFailed') });
-    }
-  }
-
+  const { share, sharing } = useSharing(() =>
+    sharePdf({ html: receiptHtml(words, t, locale), fileName: `receipt-${words.number}` }),
+  );
   return (
     <Button
       icon="share-outline"
       label={t('till.receipt.share')}
       busy={sharing}
       disabled={disabled}
-      onPress={() => startSharing(share)}
+      onPress={share}
     />
   );
 }

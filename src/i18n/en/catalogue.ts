@@ -6,7 +6,6 @@ export const catalogue = {
   none: 'None',
   yes: 'Yes',
   no: 'No',
-  shareFailed: 'The file couldn’t be shared',
   fields: {
     nameJa: 'Japanese name',
     nameEn: 'English name',

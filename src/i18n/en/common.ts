@@ -52,6 +52,7 @@ export const common = {
   paymentMethods: { cash: 'Cash', card_terminal: 'Card', e_money: 'E-money', gateway: 'In the app' },
   minutes: '{{minutes}} min',
   notDone: 'That didn’t go through',
+  notShared: { title: 'The file couldn’t be shared', hint: 'Please try again.' },
   timeHint: 'Type 1830 for 18:30.',
   problems: {
     required: 'Please fill this in',

@@ -48,7 +48,6 @@ export const till = {
     to: 'Received from {{name}}',
     thanks: 'Received with thanks.',
     share: 'Share as PDF',
-    shareFailed: 'The PDF couldn’t be made. Please try again.',
     notYet: 'No receipt yet',
     notYetHint: 'A receipt is issued once the order is paid.',
   },
@@ -204,7 +203,6 @@ export const till = {
     quietHint: 'Use the arrows to see another day.',
     csv: 'Share the CSV for {{month}}',
     csvHint: 'The CSV lists every till entry of the month, corrections included, for your accountant.',
-    shareFailed: 'The file couldn’t be shared. Please try again.',
   },
   drawer: {
     open: 'Count the drawer and close',

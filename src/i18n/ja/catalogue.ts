@@ -8,7 +8,6 @@ export const catalogue: Japanese<typeof english> = {
   none: 'なし',
   yes: 'はい',
   no: 'いいえ',
-  shareFailed: 'ファイルを共有できませんでした',
   fields: {
     nameJa: '酒名',
     nameEn: '英語名',

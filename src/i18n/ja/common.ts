@@ -59,6 +59,7 @@ export const common: Japanese<typeof english> = {
   paymentMethods: { cash: '現金', card_terminal: 'カード', e_money: '電子マネー', gateway: 'アプリ決済' },
   minutes: '{{minutes}}分',
   notDone: '操作を完了できませんでした',
+  notShared: { title: 'ファイルを共有できませんでした', hint: 'もう一度お試しください。' },
   timeHint: '18:30は「1830」と入力できます。',
   problems: {
     required: '入力してください',

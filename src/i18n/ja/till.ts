@@ -51,7 +51,6 @@ export const till: Japanese<typeof english> = {
     to: '{{name}} 様',
     thanks: '上記の金額を正に領収いたしました。',
     share: 'PDFで共有',
-    shareFailed: 'PDFを作成できませんでした。もう一度お試しください。',
     notYet: '領収書はまだありません',
     notYetHint: '領収書はお支払いのあとに発行されます。',
   },
@@ -204,7 +203,6 @@ export const till: Japanese<typeof english> = {
     quietHint: '矢印でほかの日に切り替えられます。',
     csv: '{{month}}のCSVを共有',
     csvHint: 'CSVには、1か月分の入金・返金・値引き・訂正などを、経理用にまとめます。',
-    shareFailed: 'ファイルを共有できませんでした。もう一度お試しください。',
   },
   drawer: {
     open: 'レジを締める',

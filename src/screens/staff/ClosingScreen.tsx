@@ -23,6 +23,7 @@ import {
   Text,
   TopBar,
 } from '../../components/common';
+import { useSharing } from '../../components/common/useSharing';
 import { useQuickOperation } from '../../components/orders/board/useQuickOperation';
 import { DayReportView, NetTakings } from '../../components/till/books/DayReportView';
 import { DrawerSheet } from '../../components/till/books/Drawer';
@@ -192,16 +193,11 @@ function ShareMonthButton({ month }: { month: string }) {
   const { t } = useTranslation();
   const locale = useLocale();
   const online = useOnline();
-  const { inform } = useDialogs();
-  const { run, busy, refusal } = useOperation('monthReport');
-
-  async function share() {
+  const { run, refusal } = useOperation('monthReport');
+  const { share, sharing } = useSharing(async () => {
     const outcome = await run({ month, locale });
-    if (!outcome.ok) return;
-    await shareFile(outcome.result).catch(() =>
-      inform({ title: t('common.notDone'), message: t('till.closing.shareFailed') }),
-    );
-  }
+    if (outcome.ok) await shareFile(outcome.result);
+  });
 
   return (
     <Stack gap="sm">
@@ -210,7 +206,7 @@ function ShareMonthButton({ month }: { month: string }) {
         kind="secondary"
         icon="share-outline"
         label={t('till.closing.csv', { month: formatMonth(month, locale) })}
-        busy={busy}
+        busy={sharing}
         disabled={!online}
         onPress={share}
       />

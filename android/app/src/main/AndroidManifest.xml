@@ -51,7 +51,7 @@
         <category android:name="android.intent.category.BROWSABLE" />
         <data android:scheme="mokkiri" />
       </intent-filter>
-      <!-- A bottle's QR code. -->
+      <!-- The QR codes of a bottle, a seat card and the passcode. -->
       <intent-filter android:autoVerify="true">
         <action android:name="android.intent.action.VIEW" />
         <category android:name="android.intent.category.DEFAULT" />
