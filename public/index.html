@@ -47,6 +47,9 @@
       [style*='text-align: center'] {
         text-wrap-style: balance;
       }
+      [data-seen='false'] * {
+        font-family: sans-serif !important;
+      }
       #root {
         display: flex;
       }

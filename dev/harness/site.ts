@@ -2,6 +2,7 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:f
 import { createServer, request as forward } from 'node:http';
 import express, { type RequestHandler } from 'express';
 import { createSite } from '../../functions/src/site';
+import { compressLargeFiles } from '../../scripts/build/site';
 import { PORT_OFFSET } from '../addresses';
 import type { DevOverrides } from '../app/config';
 import { listenOnLoopback } from '../ports';
@@ -72,9 +73,10 @@ export async function serveApp(bar: Bar, folder = WEB_FOLDER) {
 }
 
 /** Serves a copy of the build through the site function, as a release is served. */
-export async function serveRelease(bar: Bar) {
+export async function serveRelease(bar: Bar, { compressed = false } = {}) {
   const folder = mkdtempSync('.cache/site-');
   cpSync(WEB_FOLDER, folder, { recursive: true });
+  if (compressed) await compressLargeFiles(folder);
   const site = await startSite((overrides, url) => {
     // The site's security policy allows no inline script.
     writeFileSync(`${folder}/assets/overrides.js`, overrides);

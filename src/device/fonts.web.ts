@@ -1,7 +1,7 @@
 import allIcons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 import { Asset } from 'expo-asset';
-import iconsInUse from '../assets/fonts/Ionicons-in-use.woff2';
-import { range as rangeInUse } from '../assets/fonts/Ionicons-in-use.json';
+import iconsInUse from '../assets/fonts/slices/icons.woff2';
+import ranges from '../assets/fonts/slices/ranges.json';
 import { fetched, whenLoaded } from '../utils/chunks';
 import type * as native from './fonts';
 import { previewEnded } from './preview';
@@ -18,12 +18,12 @@ const face = (family: string, display: FontDisplay, { asset, range }: { asset: n
 
 declare([
   face('Ionicons', 'block', { asset: allIcons, range: 'U+E000-F8FF' }),
-  face('Ionicons', 'block', { asset: iconsInUse, range: rangeInUse }),
+  face('Ionicons', 'block', { asset: iconsInUse, range: ranges.icons }),
 ]);
 
 // The system's font serves until then, so that on a slow link ours never hold up the first order.
 void previewEnded.then(async () => {
-  const { slicesOf } = await whenLoaded(fetched(() => import('./textFonts')));
+  const { slicesOf } = await whenLoaded(fetched(() => import('./browser/textFonts')));
   for (const weight of [400, 700] as const)
     declare(slicesOf(weight).map((slice) => face(FAMILIES[weight], 'swap', slice)));
 });

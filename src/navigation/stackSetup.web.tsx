@@ -1,10 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type * as native from './stackSetup';
 
 function HiddenWhenCovered({ children }: { children: ReactNode }) {
+  const focused = useIsFocused();
+  // public/index.html fetches no fonts for a screen that has lain beneath another from the start.
+  const [seen, setSeen] = useState(focused);
+  if (focused && !seen) setSeen(true);
   return (
-    <div style={{ display: 'contents', visibility: useIsFocused() ? undefined : 'hidden' }}>{children}</div>
+    <div data-seen={seen} style={{ display: 'contents', visibility: focused ? undefined : 'hidden' }}>
+      {children}
+    </div>
   );
 }
 
