@@ -27,6 +27,7 @@ const SETTINGS = {
   FIREBASE_APP_ID: 'trial-app',
   FUNCTIONS_URL: 'https://functions.invalid',
   SITE_URL: 'https://bar.invalid',
+  SENTRY_DSN: 'https://key@sentry.invalid/1',
   APPLE_TEAM_ID: 'TEAM123456',
   ANDROID_CERT_SHA256,
 };
@@ -144,6 +145,12 @@ describe('the functions package, installed outside the checkout', () => {
     });
   });
 
+  test('sends a sake’s words with its page', async () => {
+    const { sake } = await bar.addSake({ notesJa: '梨と米の香り。' });
+    const page = await (await fetch(`${server.url}/site/s/${sake.qrToken}`)).text();
+    for (const words of [sake.notesJa, '¥880', '税込']) expect(page).toContain(words);
+  });
+
   test.each(['/', '/s/0123456789abcdef', '/delete-account'])('serves the browser app at %s', async (path) => {
     const page = await (await fetch(`${server.url}/site${path}`)).text();
     expect(page).toContain(SETTINGS.FUNCTIONS_URL);
@@ -154,7 +161,7 @@ describe('the functions package, installed outside the checkout', () => {
     expect(await script.text()).toContain('__d');
   });
 
-  test('serves an app that starts in a browser, under the site’s own security policy', async () => {
+  test('serves an app that starts under the site’s own security policy, and fetches Sentry at its first error', async () => {
     const browser = await chromium.launch(launchOptions());
     try {
       const page = await newPhone(browser, SETTINGS.SITE_URL, null);
@@ -169,11 +176,20 @@ describe('the functions package, installed outside the checkout', () => {
         const url = route.request().url().replace(SETTINGS.FUNCTIONS_URL, server.url);
         await route.fulfill({ response: await route.fetch({ url }) });
       });
-      await page.goto('/s/0123456789abcdef');
+      await page.route('https://sentry.invalid/**', (route) => route.fulfill({ json: {} }));
+      const fetched: string[] = [];
+      page.on('request', (request) => fetched.push(request.url()));
+      await Promise.all([page.waitForResponse(/noto-sans-jp-latin-400/), page.goto('/s/0123456789abcdef')]);
       await page.getByRole('button', { name: 'Open menu' }).click();
-      await page.evaluate('document.fonts.ready');
-      await page.unrouteAll({ behavior: 'wait' });
       expect(complaints).toEqual([]);
+      expect(fetched.filter((url) => /sentry|firebase|Chunk|wasm|\.ttf/.test(url))).toEqual([]);
+
+      const [report] = await Promise.all([
+        page.waitForRequest((request) => request.postData()?.includes('"RangeError"') ?? false),
+        page.evaluate('setTimeout(() => { throw new RangeError("typed by a guest") })'),
+      ]);
+      expect(report.postData()).not.toContain('typed by a guest');
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
     } finally {
       await browser.close();
     }

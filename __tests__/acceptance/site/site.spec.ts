@@ -147,6 +147,22 @@ test('the site can be installed, and after one visit opens with no connection', 
   await expect(shown(page, 'Junmai').first()).toBeVisible();
 });
 
+test('the worker hands a tap on a notification to the open tab', async ({ bar, visit }) => {
+  const page = await visit(await bar.member(), '/');
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+  await expect.poll(() => page.context().serviceWorkers()).toHaveLength(1);
+  await page
+    .context()
+    .serviceWorkers()[0]!
+    .evaluate(() => {
+      const notification = { data: { kind: 'menu', id: '' }, close() {} };
+      // Only a real tap may bring a tab to the front.
+      const waitUntil = (work: Promise<void>) => work.catch(() => undefined);
+      dispatchEvent(Object.assign(new Event('notificationclick'), { notification, waitUntil }));
+    });
+  await expect(page).toHaveURL(/\/menu$/);
+});
+
 test('a screen whose code cannot be fetched says so, and opens when it can be', async ({ open }) => {
   const page = await open(null, '/menu');
   await page.route('**/readingChunk-*', (route) => route.abort());

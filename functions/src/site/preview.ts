@@ -47,8 +47,8 @@ export function headOf({ barName, sake, brewery }: Subject, locale: Locale, site
 
 const STYLES = `<style>
   #preview ~ #root { visibility: hidden; background: none }
-  #preview { position: fixed; inset: 0; z-index: 1; display: flex; flex-direction: column; max-width: ${COLUMN_WIDTH}px; margin: auto; padding: env(safe-area-inset-top) 0 env(safe-area-inset-bottom); background: ${colors.page}; color: ${colors.body}; font: 15px/24px sans-serif; overflow-wrap: anywhere }
-  #preview :where(h1, h2, p, ul) { margin: 0; padding: 0; list-style: none }
+  #preview { position: fixed; inset: 0; z-index: 1; display: flex; flex-direction: column; max-width: ${COLUMN_WIDTH}px; margin: auto; padding: env(safe-area-inset-top) 0 env(safe-area-inset-bottom); background: ${colors.page}; color: ${colors.body}; font: 15px/24px sans-serif; word-break: normal; overflow-wrap: anywhere }
+  #preview * { margin: 0; padding: 0; list-style: none }
   #preview :is(h1, h2, b) { color: ${colors.heading} }
   #preview b { font-size: 16px }
   #preview small { display: block; font-size: 12px; line-height: 17px }
