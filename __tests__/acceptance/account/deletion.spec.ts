@@ -47,7 +47,7 @@ test('check 12: after deletion, signing in starts an empty account, and staff se
   expect(await tracesOf(bar, guest.userId, 'Sakura')).toEqual([]);
 
   await expect(board.getByText('Sakura')).toHaveCount(0);
-  await expect(board.getByText('Counter 3', { exact: true })).toHaveCount(1);
+  await expect(board.getByText('Counter 3 · Visit ended')).toHaveCount(1);
 
   await signInFromWelcome(phone, guest.email);
   await button(phone, 'Start a new account').click();

@@ -39,6 +39,8 @@ test('an admin describes a new bar, typing as people really do', async ({ bar, o
     seats: ['カウンター1', 'カウンター3', 'Terrace'],
     weeklyHours: [null, null, null, null, null, late, late],
     dayCutOff: '05:00',
+    lastOrdersMinutes: 0,
+    temperatures: [],
   });
 
   await button(page, 'Bar settings').click();

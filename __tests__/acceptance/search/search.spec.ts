@@ -102,7 +102,7 @@ test('a heart keeps a sake on the want-to-try list, which marks tonight’s menu
   const page = await openSearch(bar, open);
   const heart = (name: string) => page.getByRole('checkbox', { name: `Want to try: ${name}` });
   const saved = async () => (await bar.firestore.collection('lists').get()).docs[0]?.get('wantToTry');
-  for (const name of ['Dassai', 'Kokuryuu']) {
+  for (const name of ['Dassai', 'Kokuryu']) {
     await sakeRow(page, name).click();
     await heart(name).click();
     await button(page, 'Back').click();
@@ -112,8 +112,8 @@ test('a heart keeps a sake on the want-to-try list, which marks tonight’s menu
   await page.goto('/want-to-try');
   await expect(shown(page, '2 sakes · 1 on tonight’s menu')).toBeVisible();
   await expect(sakeRow(page, 'Dassai')).toContainText('On menu');
-  await heart('Kokuryuu').click();
-  await expect(heart('Kokuryuu')).not.toBeChecked();
+  await heart('Kokuryu').click();
+  await expect(heart('Kokuryu')).not.toBeChecked();
   await expect.poll(saved).toEqual(['dassai']);
 });
 
