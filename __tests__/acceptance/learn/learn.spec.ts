@@ -1,4 +1,5 @@
 import { TERMS } from '../../../domain/learn/glossary';
+import { LESSONS } from '../../../domain/learn/lessons';
 import { polishing } from '../../../domain/learn/lessons/polishing';
 import { expect, test } from '../../support/fixtures';
 import { learnerAt } from '../steps/learn';
@@ -48,13 +49,13 @@ test('a lesson is read and finished offline, and follows the account to another 
   await button('Next: Reading a label').click();
   await expect(text('Lesson 4')).toBeVisible();
   await button('Back').click();
-  await expect(text('1 of 10 finished')).toBeVisible();
+  await expect(text(`1 of ${LESSONS.length} finished`)).toBeVisible();
 
   await page.context().setOffline(false);
   await page.goto('/taste-finder');
   await prefer('dry', 'light', 'fruity');
   const second = learnerAt(await open(guest, '/learn'));
-  await expect(second.text('1 of 10 finished')).toBeVisible();
+  await expect(second.text(`1 of ${LESSONS.length} finished`)).toBeVisible();
   await second.page.goto('/taste-finder');
   await expect(second.text(sake.nameEn)).toBeVisible();
 });

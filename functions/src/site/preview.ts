@@ -85,7 +85,8 @@ export function previewOf({ barName, sake, brewery, servings = [] }: Subject, lo
       </li>
     `,
   );
-  const whyNoPrices = t(sake.archived ? 'catalogue.detail.archived' : 'catalogue.detail.offMenu');
+  const offered = t(servings.some(({ inStock }) => inStock) ? 'orders.serving.onItsWay' : 'common.soldOut');
+  const notOffered = t(sake.archived ? 'catalogue.detail.archived' : 'catalogue.detail.offMenu');
   return html`
     <div id="preview">
       ${{ markup: STYLES }}
@@ -109,7 +110,7 @@ export function previewOf({ barName, sake, brewery, servings = [] }: Subject, lo
         ${passage(t('catalogue.detail.notes'), localised(sake, 'notes', locale))}
         ${brewery && passage(breweryName, localised(brewery, 'history', locale))}
       </main>
-      <footer class="dim">${prices.length > 0 ? t('orders.serving.onItsWay') : whyNoPrices}</footer>
+      <footer class="dim">${prices.length > 0 ? offered : notOffered}</footer>
     </div>
   `;
 }
