@@ -30,7 +30,7 @@ export function portionSize(pours: number, ml: number | null, t: TFunction): str
 }
 
 /** A flight's sakes in pouring order. Nothing for a line whose name says it all. */
-export const contentsOf = ({ pours }: OrderLine, locale: Locale): string =>
+const contentsOf = ({ pours }: OrderLine, locale: Locale): string =>
   pours.length > 1 ? joinSakeNames(pours.map((pour) => localised(pour.nameSnapshot, 'name', locale))) : '';
 
 export const describeLine = (line: OrderLine, t: TFunction, locale: Locale) => ({

@@ -23,7 +23,7 @@ test('a lesson offers the bar’s new flight, and its guest rates the three side
     open(staff, '/staff/stock'),
   ]);
 
-  await tap(counter, 'tab', 'Flights, food and drinks');
+  await tap(counter, 'tab', 'Flights and food');
   await tap(counter, 'button', 'Add to Flights');
   await tap(counter, 'button', 'Save');
   await expect(shown(counter, 'Choose at least two sakes')).toBeVisible();
@@ -68,7 +68,7 @@ test('an owner chooses round prices on the first day, adds a dish, and recounts 
   await tap(page, 'radio', 'Tax included');
   await tap(page, 'button', 'Save');
   await button(page, 'Stock').click();
-  await tap(page, 'tab', 'Flights, food and drinks');
+  await tap(page, 'tab', 'Flights and food');
   await tap(page, 'button', 'Add to Food');
   await field(page, 'English name').fill('Oden');
   await field(page, 'Price with tax').fill('600');

@@ -40,7 +40,7 @@ export const menuWares = {
       'Guests are told before they check in, and pay it once a night with their first order. Those already here aren’t charged.',
   },
   editor: {
-    tab: 'Flights, food and drinks',
+    tab: 'Flights and food',
     addTo: 'Add to {{name}}',
     edit: 'Edit {{name}}',
     noFlights: 'Offer a set of your own, or let guests pick any three.',

@@ -41,7 +41,7 @@ export const menuWares: Japanese<typeof english> = {
       'チェックイン前にお知らせし、その日の最初の注文に加えます。すでにご来店中のお客様には加算されません。',
   },
   editor: {
-    tab: '飲み比べ・料理・ドリンク',
+    tab: '飲み比べ・料理',
     addTo: '{{name}}に追加',
     edit: '{{name}}を編集',
     noFlights: 'お店のおすすめセットや、お客様が選べる3種セットを作れます。',

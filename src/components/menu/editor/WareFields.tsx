@@ -56,8 +56,8 @@ export function WareFields() {
         prefix="¥"
         inputMode="numeric"
       />
-      <FormField control={control} name="descriptionJa" label={t('menu.editor.descriptionJa')} />
-      <FormField control={control} name="descriptionEn" label={t('menu.editor.descriptionEn')} />
+      <FormField multiline control={control} name="descriptionJa" label={t('menu.editor.descriptionJa')} />
+      <FormField multiline control={control} name="descriptionEn" label={t('menu.editor.descriptionEn')} />
     </>
   );
 }

@@ -9,7 +9,7 @@ import type { Instant } from '../../../../domain/time';
 import { useLocale } from '../../../i18n';
 import { colors, radius, space, type Color } from '../../../theme';
 import { joinFacts } from '../../../utils/format';
-import { contentsOf, portionSize, temperatureName } from '../../../utils/orderText';
+import { portionSize, temperatureName } from '../../../utils/orderText';
 import { Card, Icon, Row, Tag, Tappable, Text } from '../../common';
 import { guestLabel, placeLabel } from '../../visits/labels';
 import { OrderFlags } from './OrderFlags';
@@ -82,7 +82,6 @@ export function Ticket({ order, now, onOpen, children }: Props) {
 function TicketLine({ line }: { line: OrderLine }) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const contents = contentsOf(line, locale);
   return (
     <Row gap="xs" align="flex-start">
       <Text variant="lead" color={line.qty > 1 ? 'warning' : 'dim'} style={styles.quantity}>
@@ -92,7 +91,12 @@ function TicketLine({ line }: { line: OrderLine }) {
         <Text variant="strong">{localised(line.nameSnapshot, 'name', locale)}</Text>
         {line.servingMl !== null && <Text>{portionSize(line.pours.length, line.servingMl, t)}</Text>}
         {line.temperature && <TemperatureTag temperature={line.temperature} />}
-        {contents ? <Text color="heading">{contents}</Text> : null}
+        {line.kind === 'flight' &&
+          line.pours.map(({ sakeId, nameSnapshot }, place) => (
+            <Text key={sakeId} variant="label" style={styles.pour}>
+              {`${place + 1}. ${localised(nameSnapshot, 'name', locale)}`}
+            </Text>
+          ))}
       </Row>
     </Row>
   );
@@ -124,4 +128,5 @@ const styles = StyleSheet.create({
   spaced: { columnGap: space.sm },
   who: { maxWidth: 110 },
   quantity: { flexShrink: 0 },
+  pour: { width: '100%' },
 });
