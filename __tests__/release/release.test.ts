@@ -141,7 +141,7 @@ describe('the functions package, installed outside the checkout', () => {
     expect(await bar.db.get('orders', order.id)).toMatchObject({
       paymentStatus: 'paid',
       totalJpy: 1760,
-      receipt: { method: 'cash' },
+      receipt: { methods: ['cash'] },
     });
   });
 
