@@ -12,7 +12,7 @@ import { setPasscode } from '../steps/visits';
 
 test.use({ ...FAKE_CAMERA, barOptions: { settings: null } });
 
-const SAKE = { nameJa: '山泉 純米', reading: 'やまいずみ じゅんまい', spoken: 'Yamaizumi Junmai' };
+const SAKE = { nameJa: '山泉 純米', spoken: 'Yamaizumi Junmai' };
 
 test('first day: from an empty database to a served order', async ({ bar, open }, testInfo) => {
   test.slow();
@@ -58,10 +58,11 @@ test('first day: from an empty database to a served order', async ({ bar, open }
   });
 
   await test.step('they fill in a reading', async () => {
-    await owner.getByRole('button', { name: '300 sakes have no reading' }).click();
-    await field(owner, `Reading of ${SAKE.nameJa}`).fill(SAKE.reading);
-    await button(owner, 'Save 1 reading').click();
-    await expect(shown(owner, '299 sakes have no reading')).toBeVisible();
+    await owner.getByRole('button', { name: '300 sakes have words with no reading' }).click();
+    await field(owner, 'Reading of 山泉').fill('やまいずみ');
+    // The other is suggested: 雪鶴 happens to be a real brand.
+    await button(owner, 'Confirm 2 readings').click();
+    await expect(shown(owner, 'Confirmed (2)')).toBeVisible();
     await button(owner, 'Back').click();
   });
 
