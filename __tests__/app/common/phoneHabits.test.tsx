@@ -14,6 +14,10 @@ import { createStore, type AppStore } from '../../../src/store';
 import { BUSY_BAR_IDS, busyBarStore } from '../../support/busyBar';
 import { memberStore, renderScreen } from '../../support/renderScreen';
 
+jest.mock('../../../src/api/operations', () => ({
+  sendRequest: async (name: string) =>
+    name === 'ping' ? { ok: true, result: null, serverTime: Date.now() } : new Promise(() => undefined),
+}));
 jest.mock('react-native-vision-camera', () => ({}));
 jest.useFakeTimers();
 
