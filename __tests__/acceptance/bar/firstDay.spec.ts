@@ -60,9 +60,9 @@ test('first day: from an empty database to a served order', async ({ bar, open }
   await test.step('they fill in a reading', async () => {
     await owner.getByRole('button', { name: '300 sakes have words with no reading' }).click();
     await field(owner, 'Reading of 山泉').fill('やまいずみ');
-    // The other is suggested: 雪鶴 happens to be a real brand.
-    await button(owner, 'Confirm 2 readings').click();
-    await expect(shown(owner, 'Confirmed (2)')).toBeVisible();
+    // Two more are suggested: 雪鶴 and 山鶴 happen to be real brands.
+    await button(owner, 'Confirm 3 readings').click();
+    await expect(shown(owner, 'Confirmed (3)')).toBeVisible();
     await button(owner, 'Back').click();
   });
 
