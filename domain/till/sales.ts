@@ -3,6 +3,8 @@ import { latinName } from '../catalogue/names';
 import type { Sake } from '../catalogue/records';
 import { groupsOf } from '../lists';
 import { flightPour, type Shelves } from '../menu/portions';
+import { millilitresOf } from '../menu/stock';
+import { waresLeft } from '../menu/wares';
 import { sumOf } from '../numbers';
 import { grandTotalOf } from '../orders/tab';
 import { japanDate, type ClockTime } from '../time';
@@ -49,7 +51,7 @@ export function hoursOver(days: readonly SalesDay[], dayCutOff: ClockTime) {
   return night.slice(selling.indexOf(true), selling.lastIndexOf(true) + 1);
 }
 
-/** What is on the menu, least sold first. A sake's pours in flights count, and one listed since has had no chance. */
+/** What is on sale, least sold first. A sake's pours in flights count, and one listed since has had no chance. */
 export function slowestOf(days: readonly SalesDay[], { offers, wares }: Shelves) {
   const sales = [
     ...days.flatMap((day) => day.poured).map(({ sakeId, servings }) => ({ id: sakeId, servings })),
@@ -58,9 +60,13 @@ export function slowestOf(days: readonly SalesDay[], { offers, wares }: Shelves)
   const sold = new Map(
     groupsOf(sales, (sale) => sale.id).map((same) => [same[0].id, sumOf(same, (sale) => sale.servings)]),
   );
-  const wareIds = wares.filter(({ onMenu, kind }) => onMenu && kind !== 'cover').map(({ id }) => id);
+  const wareIds = wares
+    .filter((ware) => ware.onMenu && ware.kind !== 'cover' && waresLeft({ offers, wares }, ware) > 0)
+    .map(({ id }) => id);
   const lastDay = days.at(-1)?.businessDay ?? '';
-  const listed = Object.values(offers).filter(({ listedAt }) => japanDate(listedAt ?? 0) <= lastDay);
+  const listed = Object.values(offers).filter(
+    (offer) => millilitresOf(offer) > 0 && japanDate(offer.listedAt ?? 0) <= lastDay,
+  );
   return [...listed.map(({ sakeId }) => sakeId), ...wareIds]
     .map((id) => ({ id, servings: sold.get(id) ?? 0 }))
     .sort((a, b) => a.servings - b.servings);

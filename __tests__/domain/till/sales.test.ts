@@ -60,8 +60,11 @@ test('what runs out first goes by pace on the nights that traded, not by what is
   ]);
 });
 
-test('a sake listed since those days is not among the slowest', () => {
-  const offers = { ...menu.offers, shy: { ...menu.offers.shy, listedAt: FRIDAY_EVENING + 3 * DAY } };
+test.each([
+  ['listed since those days', { ...menu.offers.shy, listedAt: FRIDAY_EVENING + 3 * DAY }],
+  ['that is sold out', withStock(menu.offers.shy, '90', 0)],
+])('a sake %s is not among the slowest', (_, shy) => {
+  const offers = { ...menu.offers, shy };
   expect(slowestOf(days, { ...menu, offers }).map(({ id }) => id)).toEqual(['rare', 'house']);
 });
 

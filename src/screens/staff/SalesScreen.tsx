@@ -52,7 +52,7 @@ export default function SalesScreen() {
   const header = (
     <>
       <TopBar title={t('bar.routes.Sales')} />
-      <Stack style={{ paddingTop: space.sm }}>
+      <Stack style={{ paddingVertical: space.sm }}>
         <PillFilter
           options={SALES_PERIODS.map((value) => ({ value, label: t('till.sales.period', { days: value }) }))}
           value={period}

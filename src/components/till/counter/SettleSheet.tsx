@@ -85,8 +85,11 @@ export function SettleSheet({ holderId, wholeTable = false, onClose }: Settling 
         {formatYen(dueJpy)}
       </Text>
       <BillParties bill={bill} />
+      {bill.comingJpy > 0 && (
+        <Callout text={t('till.counter.notServed', { amount: formatYen(bill.comingJpy) })} />
+      )}
       <UnchargedCovers bill={bill} />
-      <Row wrap style={{ columnGap: space.sm }}>
+      <Row wrap style={{ columnGap: space.sm, rowGap: space.xs }}>
         <AnotherParty bill={bill} />
         <Discount bill={bill} />
         <Pill
@@ -100,9 +103,6 @@ export function SettleSheet({ holderId, wholeTable = false, onClose }: Settling 
       </Row>
       {dueJpy > 0 && <TenderFields draft={draft} />}
       {draft.cashJpy > 0 && <CashFields draft={draft} />}
-      {bill.comingJpy > 0 && (
-        <Callout text={t('till.counter.notServed', { amount: formatYen(bill.comingJpy) })} />
-      )}
     </FormSheet>
   );
 }

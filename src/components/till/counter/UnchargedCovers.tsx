@@ -35,7 +35,10 @@ export function UnchargedCovers({ bill }: { bill: OpenBill }) {
         detail={formatYen(sumOf(dues, (due) => shown(cover.priceJpy * due)))}
         busy={busy}
         disabled={!online}
-        onPress={async () => (await run({ holderIds })) && bill.include(holderIds)}
+        onPress={() => {
+          bill.awaitCovers(holderIds);
+          return run({ holderIds });
+        }}
       />
     </Card>
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { without } from '../../../../domain/lists';
+import { isCoverAlone } from '../../../../domain/orders/lines';
 import type { Order } from '../../../../domain/orders/records';
 import { grandTotalOf, holderIdOf, tabOf } from '../../../../domain/orders/tab';
 import { discountOn } from '../../../../domain/till/reductions';
@@ -22,8 +23,11 @@ export function useBill(holderId: string, wholeTable: boolean) {
   const [listedIds, setListedIds] = useState(table);
   const [tickedIds, setTickedIds] = useState(wholeTable ? table : [holderId]);
   const [leftOutIds, setLeftOutIds] = useState<string[]>([]);
+  const [awaitedIds, setAwaitedIds] = useState<string[]>([]);
+
   const isTicked = (order: Order) => tickedIds.includes(holderIdOf(order)) && !leftOutIds.includes(order.id);
   const { payable: orders, dueJpy, comingJpy } = tabOf(open.filter(isTicked));
+  const unasked = orders.filter((order) => !(isCoverAlone(order) && awaitedIds.includes(holderIdOf(order))));
   const owing = parties.filter(({ tab }) => tab.payable.length > 0);
 
   /** Leaves just these of the party's orders ticked. */
@@ -39,7 +43,7 @@ export function useBill(holderId: string, wholeTable: boolean) {
     orders,
     dueJpy,
     comingJpy,
-    changed: beforeDiscount(orders) !== beforeDiscount(tabOf(openAtFirst.filter(isTicked)).payable),
+    changed: beforeDiscount(unasked) !== beforeDiscount(tabOf(openAtFirst.filter(isTicked)).payable),
     listed: owing.filter((party) => listedIds.includes(party.holderId)),
     elsewhere: owing.filter((party) => !listedIds.includes(party.holderId)),
     /** Someone who is checked in would owe nothing more. A walk-in's visit ends with their tab anyway. */
@@ -50,9 +54,10 @@ export function useBill(holderId: string, wholeTable: boolean) {
       present.flatMap((party) => (table.includes(party.holderId) && party.visit) || []),
     ),
     tick,
-    /** For parties whose orders are about to arrive. */
-    include(holderIds: string[]) {
-      setTickedIds((ids) => [...ids, ...holderIds]);
+    /** These parties' covers join the bill when they arrive, and are no colleague's change. */
+    awaitCovers(holderIds: string[]) {
+      setAwaitedIds([...awaitedIds, ...holderIds]);
+      setTickedIds([...tickedIds, ...holderIds]);
     },
   };
 }
