@@ -1,5 +1,11 @@
 export const REGION = 'asia-northeast1';
 
+/**
+ * All commits stand in one line, so a second process would only take turns with the first, and spoil its memory.
+ * Two are still safe, as when a deploy overlaps the release before.
+ */
+export const API_INSTANCES = 1;
+
 /** The values of `.env`. */
 export type Settings = Record<string, string | undefined>;
 

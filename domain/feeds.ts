@@ -32,6 +32,10 @@ export interface Feed {
   fetch: 'whole' | 'changes';
   /** Where the phone stores it: once for everyone, per account, or not at all. */
   keep: 'shared' | 'personal' | 'never';
+  /** When it has a listener. With none, it is polled at launch and after each bulletin. */
+  listen: 'always' | 'on_screen' | 'never';
+  /** Its owner writes it directly, unknown to the server. */
+  ownerWrites?: boolean;
   /** Each document holds many records, so few of them are sent or stored together. */
   packed?: boolean;
   source: (reader: FeedReader) => FeedSource;
@@ -46,24 +50,24 @@ const own =
   <Name extends CollectionName>(collection: Name) =>
   ({ userId }: FeedReader) => ({ collection, id: userId });
 
-const shared = { role: 'guest', keep: 'shared' } as const;
-const personal = { role: 'guest', keep: 'personal' } as const;
-const staff = { role: 'staff', keep: 'never' } as const;
+const shared = { role: 'guest', keep: 'shared', listen: 'never' } as const;
+const personal = { role: 'guest', keep: 'personal', listen: 'always' } as const;
+const staff = { role: 'staff', keep: 'never', listen: 'always' } as const;
 
 /** All that a phone watches. The listeners and the polling fallback both read this table. */
 export const FEEDS = {
   // First, so that a phone hears of a new format before any record in it.
-  edition: { ...shared, fetch: 'whole', source: current('edition') },
+  edition: { ...shared, listen: 'always', fetch: 'whole', source: current('edition') },
   settings: { ...shared, fetch: 'whole', source: current('settings') },
-  menu: { ...shared, fetch: 'whole', source: current('menu') },
+  menu: { ...shared, listen: 'on_screen', fetch: 'whole', source: current('menu') },
   badgeDefs: { ...shared, fetch: 'whole', source: current('badgeDefs') },
   catalogue: { ...shared, fetch: 'changes', packed: true, source: () => allCataloguePacks({}) },
-  scores: { ...shared, fetch: 'changes', source: () => allScorePacks({}) },
+  scores: { ...shared, listen: 'on_screen', fetch: 'changes', source: () => allScorePacks({}) },
   notices: { ...shared, fetch: 'changes', source: () => allNotices({}) },
 
-  profile: { ...personal, fetch: 'whole', source: own('users') },
+  profile: { ...personal, ownerWrites: true, fetch: 'whole', source: own('users') },
   visit: { ...personal, fetch: 'whole', source: own('visits') },
-  lists: { ...personal, fetch: 'whole', source: own('lists') },
+  lists: { ...personal, listen: 'on_screen', ownerWrites: true, fetch: 'whole', source: own('lists') },
   orders: {
     ...personal,
     fetch: 'changes',
@@ -75,12 +79,15 @@ export const FEEDS = {
   },
   journal: {
     ...personal,
+    listen: 'on_screen',
     fetch: 'changes',
     packed: true,
     source: ({ userId }) => journalOfGuest({ userId }),
   },
   notebook: {
     ...personal,
+    listen: 'on_screen',
+    ownerWrites: true,
     fetch: 'changes',
     packed: true,
     source: ({ userId }) => notebookOfGuest({ userId }),
@@ -94,7 +101,7 @@ export const FEEDS = {
   },
   floor: { ...staff, fetch: 'whole', source: ({ now }) => visitsByEnd({}, { after: [now] }) },
   passcode: { ...staff, fetch: 'whole', source: current('passcode') },
-  till: { ...staff, fetch: 'whole', source: current('till') },
+  till: { ...staff, listen: 'on_screen', fetch: 'whole', source: current('till') },
   cellar: { ...staff, keep: 'personal', fetch: 'changes', source: () => wholeCellar({}) },
 } satisfies Record<string, Feed>;
 
@@ -118,6 +125,8 @@ export interface FeedPosition {
 
 export interface FeedDelivery extends FeedPosition {
   records: Record<string, object>;
+  /** The phone holds this feed's one document as it is, so it is not sent again. */
+  unchanged?: true;
 }
 
 export function toDelivery({ feed, cursor }: FeedPosition, documents: StoredDocument[]): FeedDelivery {
@@ -139,6 +148,8 @@ export const feedOperations = {
         1,
         FEED_NAMES.length,
       ),
+      /** Marks a routine poll, which most often costs no read: the latest write that the phone knows of. */
+      heard: instant().optional(),
     }),
     result: returns<FeedDelivery[]>(),
   },

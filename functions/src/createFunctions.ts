@@ -3,14 +3,13 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onRequest, type HttpsOptions } from 'firebase-functions/https';
 import type { IncomingMessage } from 'node:http';
+import { API_INSTANCES, REGION as region } from '../../domain/deployment';
 import type { Endpoint } from '../../domain/operation';
 import { answer } from './core/answer';
 import { sendText } from './core/sendText';
 import type { Services } from './core/services';
 import { openDatabase } from './database';
 import { createSite } from './site';
-
-const region = 'asia-northeast1';
 
 /** Any origin may ask, since only the bearer token grants anything. Browsers then need not ask before each call. */
 const CORS_HEADERS = {
@@ -49,7 +48,7 @@ export function createFunctions(adaptersFor: (request: IncomingMessage) => Parti
 
   return {
     // One function for every operation: a bar's traffic keeps one instance warm, where forty would each start cold.
-    api: callable('api', { memory: '512MiB', cpu: 1, concurrency: 250, maxInstances: 3 }),
+    api: callable('api', { memory: '512MiB', cpu: 1, concurrency: 250, maxInstances: API_INSTANCES }),
     imports: callable('imports', { memory: '1GiB', timeoutSeconds: 300, maxInstances: 2 }),
     site: onRequest({ region, maxInstances: 2 }, createSite(servicesFor)),
   };

@@ -1,13 +1,20 @@
-import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfig } from '../context/config';
 import LaunchScreen from '../screens/LaunchScreen';
 import UpdateScreen from '../screens/UpdateScreen';
 import { selectRestored, selectUserId } from '../store/account/session';
-import { useAppSelector } from '../store/hooks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { screenShown } from '../store/sync/device';
 import { selectUpdateNeeded } from '../store/sync/edition';
 import { colors } from '../theme';
+import type { ScreenName } from '../types/routes';
 import { AppStack } from './AppStack';
 import { partIn, useChunk } from './awaited';
 import { MEMBER, READING } from './chunks';
@@ -41,6 +48,10 @@ export function Navigation() {
   const { t } = useTranslation();
   const { siteUrl } = useConfig();
   const linking = useMemo(() => linkingFor(siteUrl), [siteUrl]);
+  const dispatch = useAppDispatch();
+  const navigation = useNavigationContainerRef();
+  const noteScreen = () =>
+    dispatch(screenShown((navigation.getCurrentRoute()?.name ?? null) as ScreenName | null));
   useRefusedEditAlerts();
   const signedIn = useAppSelector(selectUserId) !== null;
   const launched = useLaunched(signedIn);
@@ -48,6 +59,9 @@ export function Navigation() {
   if (!launched) return <LaunchScreen />;
   return (
     <NavigationContainer
+      ref={navigation}
+      onReady={noteScreen}
+      onStateChange={noteScreen}
       theme={THEME}
       linking={linking}
       fallback={<LaunchScreen />}

@@ -7,7 +7,7 @@ import type { Instant } from '../../domain/time';
 import { useSending } from '../context/sending';
 import type { Loading } from '../types/loading';
 import type { RootState } from './reducer';
-import { selectClockOffset, selectOnline } from './sync/device';
+import { feedHidden, feedShown, selectClockOffset, selectOnline } from './sync/device';
 import { askAndRefresh, pollFeeds } from './sync/poll';
 import { selectLoadStatus } from './sync/records';
 import type { AppDispatch, AppThunk } from './types';
@@ -39,6 +39,15 @@ export function useLookupLoading(lookup: {
   if (lookup.currentData !== undefined) return { status: 'ready', retry };
   if (!online) return { status: 'offline', retry };
   return { status: lookup.isError ? 'failed' : 'loading', retry };
+}
+
+/** Keeps a feed live while this part is drawn, on a screen that does not listen to it. */
+export function useListening(feed: FeedName): void {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    dispatch(feedShown(feed));
+    return () => void dispatch(feedHidden(feed));
+  }, [dispatch, feed]);
 }
 
 /**

@@ -86,6 +86,8 @@ export type Routes = {
   Licences: undefined;
 };
 
+export type ScreenName = keyof Routes | keyof TabRoutes;
+
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
 export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<

@@ -9,12 +9,18 @@ import { chooseLanguage } from '../../../src/store/account/profile';
 import { accountChanged, selectIdentity } from '../../../src/store/account/session';
 import { rateSake, selectRating } from '../../../src/store/journal/ratings';
 import { selectMenu } from '../../../src/store/menu/offers';
-import { networkChanged, selectClockOffset } from '../../../src/store/sync/device';
+import {
+  feedHidden,
+  feedShown,
+  networkChanged,
+  screenShown,
+  selectClockOffset,
+} from '../../../src/store/sync/device';
 import { keepFeedsLive } from '../../../src/store/sync/live';
 import { pollFeeds } from '../../../src/store/sync/poll';
 import { askServer } from '../../../src/store/sync/requests';
 import { keepSendingEdits } from '../../../src/store/sync/sendEdits';
-import { memberStore, renderScreen, USER_ID } from '../../support/renderScreen';
+import { EDITION, memberStore, renderScreen, USER_ID } from '../../support/renderScreen';
 
 jest.mock('../../../src/api/feeds');
 jest.mock('../../../src/api/operations');
@@ -44,25 +50,81 @@ test('back from a dead spot, the phone catches up even though its listeners neve
   expect(selectMenu(store.getState()).orderingPaused).toBe(true);
 });
 
-test('a catalogue that is slow to arrive is not fetched a second time, unless its listener drops', async () => {
-  const observers: Parameters<typeof listen>[2][] = [];
-  jest.mocked(listen).mockImplementation((_, __, observer) => {
-    observers.push(observer);
-    return () => undefined;
-  });
-  const polled = new Set<string>();
-  jest.mocked(sendRequest).mockImplementation(async (name, input) => {
-    if (name === 'poll') for (const { feed } of (input as InputOf<'poll'>).positions) polled.add(feed);
-    return TIMEOUT;
-  });
-  const stop = keepFeedsLive(memberStore(), USER_ID, 'guest');
-  await jest.advanceTimersByTimeAsync(MINUTE);
-  expect([polled.has('orders'), polled.has('catalogue')]).toEqual([true, false]);
+describe('with listeners that connect', () => {
+  const listeners = new Map<string, Parameters<typeof listen>[2]>();
+  let polls: InputOf<'poll'>[];
+  let store: ReturnType<typeof memberStore>;
+  let stop: () => void;
 
-  observers.forEach((observer) => observer.onDropped());
-  await jest.advanceTimersByTimeAsync(15 * SECOND);
-  stop();
-  expect(polled).toContain('catalogue');
+  const hear = (collection: string, changedAt: number, record: object) =>
+    listeners.get(collection)!.onDocuments([{ id: 'current', changedAt, record }]);
+  const polledAfter = async (event: () => unknown, wait = SECOND) => {
+    polls = [];
+    event();
+    await jest.advanceTimersByTimeAsync(wait);
+    return polls.flatMap(({ positions }) => positions.map(({ feed }) => feed));
+  };
+
+  beforeEach(async () => {
+    jest.mocked(listen).mockImplementation(({ collection }, _, observer) => {
+      listeners.set(collection, observer);
+      setTimeout(() => (collection === 'edition' ? hear(collection, 1, EDITION) : observer.onDocuments([])));
+      return () => listeners.delete(collection);
+    });
+    jest.mocked(sendRequest).mockImplementation(async (_, input) => {
+      polls.push(input as InputOf<'poll'>);
+      return { ok: true, result: polls.at(-1)!.positions.map((at) => ({ ...at, records: {} })) } as never;
+    });
+    store = memberStore();
+    store.dispatch(screenShown('Home'));
+    await polledAfter(() => (stop = keepFeedsLive(store, USER_ID, 'guest')));
+  });
+  afterEach(() => stop());
+
+  test('Home keeps four listeners, and polls for nothing', async () => {
+    expect([...listeners.keys()].sort()).toEqual(['edition', 'orders', 'users', 'visits']);
+    expect(await polledAfter(() => undefined, MINUTE)).toEqual([]);
+  });
+
+  test('stock is listened to for as long as it can be on screen', () => {
+    const heard = (['Menu', 'Cart', 'OrderStatus', 'WantToTry', 'Home'] as const).map((name) => {
+      store.dispatch(screenShown(name));
+      return listeners.has('menu');
+    });
+    expect(heard).toEqual([true, true, false, true, false]);
+  });
+
+  test('a sheet that shows stock hears it, over a screen that does not', () => {
+    const heard = [screenShown('OrderBoard'), feedShown('menu'), feedHidden('menu')].map((action) => {
+      store.dispatch(action);
+      return listeners.has('menu');
+    });
+    expect(heard).toEqual([false, true, false]);
+  });
+
+  test('a bulletin fetches prices and sakes at least as new as itself', async () => {
+    const at = Date.now() + HOUR;
+    expect(await polledAfter(() => hear('edition', at, EDITION))).toEqual(
+      expect.arrayContaining(['settings', 'menu', 'catalogue', 'notices']),
+    );
+    expect(polls).toMatchObject([{ heard: at }]);
+  });
+
+  test('a bulletin whose fetch fails is fetched again', async () => {
+    jest.mocked(sendRequest).mockResolvedValueOnce(TIMEOUT);
+    expect(await polledAfter(() => hear('edition', Date.now(), EDITION), 15 * SECOND)).toContain('menu');
+  });
+
+  test('a listener that wavers alone is not polled for, until the connection drops', async () => {
+    const drop = (collection: string) => () => listeners.get(collection)!.onDropped();
+    expect(await polledAfter(drop('orders'), 15 * SECOND)).toEqual([]);
+    expect(await polledAfter(drop('edition'), 15 * SECOND)).toContain('orders');
+  });
+
+  test('a served order fetches the journal', async () => {
+    expect(await polledAfter(() => hear('orders', 1, { status: 'ready' }))).toEqual([]);
+    expect(await polledAfter(() => hear('orders', 2, { status: 'served' }))).toEqual(['journal']);
+  });
 });
 
 test('two polls that meet on a long feed fetch only its first page twice', async () => {
@@ -131,4 +193,11 @@ test('a language chosen before the profile has arrived is not taken for the prof
   store.dispatch(chooseLanguage('en'));
   renderScreen(MySakeScreen, { store });
   expect(screen.getByText('Want to try')).toBeOnTheScreen();
+});
+
+test('a poll that finds the edition and the menu unchanged leaves both as they are', async () => {
+  const store = memberStore({ menu: { current: { ...EMPTY_MENU, orderingPaused: true } } });
+  answer(['edition', 'menu'].map((feed) => ({ feed, cursor: Date.now(), records: {}, unchanged: true })));
+  await store.dispatch(pollFeeds(['edition', 'menu']));
+  expect(selectMenu(store.getState()).orderingPaused).toBe(true);
 });

@@ -66,7 +66,7 @@ test.each([
     expect(writeOwnDocument).not.toHaveBeenCalled();
 
     deliver(store, { edition: { current: { ...EDITION, id: 'third' } } });
-    expect(heard).toContain('journals');
+    expect(heard).toContain('visits');
     expect(writeOwnDocument).toHaveBeenCalledTimes(1);
     stops.forEach((stop) => stop());
   },

@@ -1,4 +1,5 @@
 import { openBar, type Bar } from '../../../dev/harness';
+import { spoilLink } from '../../../dev/harness/badLink';
 import { atOnce, place } from '../../../dev/harness/service';
 import { MINUTE } from '../../../domain/time';
 import { browseMenu, browseSake } from '../../../functions/src/bar/browse';
@@ -53,14 +54,16 @@ test('a sale or a new sake shows within a minute, and sakes that the reader hold
 test('a crowd costs no more reads than one visitor, whatever it asks for', async () => {
   await bar.addSake();
   bar.setClock(bar.now(), { frozen: true });
-  const services = { ...instanceOn(bar, new RecordingGateway()), db: bar.db };
-  const spies = [jest.spyOn(bar.db, 'get'), jest.spyOn(bar.db, 'readFeed')];
+  const services = instanceOn(bar, new RecordingGateway());
+  const calls: string[] = [];
+  const mend = spoilLink((kind) => void calls.push(kind));
   await atOnce(100, (index) =>
     Promise.all([
       browseMenu({ heldTag: '' }, null, services),
       browseSake({ key: `guess-${index}` }, null, services),
     ]),
   );
-  // The edition, the settings and the menu; the catalogue and the scores.
-  expect(spies.map((spy) => spy.mock.calls.length)).toEqual([3, 2]);
+  mend();
+  // The head, the menu, and the edition with the settings; the catalogue and the scores.
+  expect(calls.sort()).toEqual(['get', 'get', 'get', 'query', 'query']);
 });

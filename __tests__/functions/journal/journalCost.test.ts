@@ -34,6 +34,7 @@ async function readsOf(act: (services: Services) => Promise<unknown>): Promise<n
   const db: Database = {
     ...bar.db,
     ...counted(bar.db),
+    remembered: async () => db,
     atomically: (work) => bar.db.atomically((tx) => work({ ...tx, ...counted(tx) })),
   };
   await act({ db, clock: bar.now } as Services);

@@ -18,49 +18,32 @@ import { readSettings } from './settings';
 // What anyone may read. The rules stay closed to the signed-out, who are served from memory, so that a crowd of
 // them costs no more reads than one, whatever they ask for.
 
-interface Packs<Pack> {
-  cursor: Instant;
-  byId: Record<string, Pack>;
-}
-
 interface PublicRecords {
-  editionId: string | undefined;
   settings: BarSettings;
-  catalogue: Packs<CataloguePack>;
-  scores: Packs<ScorePack>;
+  /** By pack. */
+  catalogue: Record<string, CataloguePack>;
+  scores: Record<string, ScorePack>;
   /** Each under its id and under its QR token. */
   sakes: Map<string, Sake>;
 }
 
-async function caughtUp<Name extends CollectionName>(
-  db: Database,
-  query: Query<Name>,
-  held: Packs<RecordOf<Name>> = { cursor: 0, byId: {} },
-): Promise<Packs<RecordOf<Name>>> {
-  const changed = await db.readFeed(query, held.cursor);
-  return {
-    cursor: Math.max(held.cursor, ...changed.map(({ changedAt }) => changedAt)),
-    byId: {
-      ...held.byId,
-      ...Object.fromEntries(changed.map(({ id, record }) => [id, record as RecordOf<Name>])),
-    },
-  };
-}
-
 const PUBLIC_RECORDS: Digest<PublicRecords> = {
   lifetime: 30 * SECOND,
-  async read(db, earlier) {
-    const editionId = (await db.get('edition', CURRENT))?.id;
-    const held = earlier?.editionId === editionId ? earlier : undefined;
+  async read(db) {
+    const memory = await db.remembered();
+    const packsOf = async <Name extends CollectionName>(query: Query<Name>) =>
+      Object.fromEntries(
+        (await memory.readFeed(query, 0)).map(({ id, record }) => [id, record as RecordOf<Name>]),
+      );
     const [settings, catalogue, scores] = await Promise.all([
-      readSettings(db),
-      caughtUp(db, allCataloguePacks({}), held?.catalogue),
-      caughtUp(db, allScorePacks({}), held?.scores),
+      readSettings(memory),
+      packsOf(allCataloguePacks({})),
+      packsOf(allScorePacks({})),
     ]);
     const sakes = new Map<string, Sake>();
-    for (const pack of Object.values(catalogue.byId))
+    for (const pack of Object.values(catalogue))
       for (const sake of Object.values(pack.sakes)) sakes.set(sake.id, sake).set(sake.qrToken, sake);
-    return { editionId, settings, catalogue, scores, sakes };
+    return { settings, catalogue, scores, sakes };
   },
 };
 
@@ -77,11 +60,11 @@ function excerpt(records: PublicRecords, keys: string[]): { pack: CataloguePack;
   const find = (key: string | null) => records.sakes.get(key ?? '') ?? [];
   const sakes = keys.flatMap(find).flatMap((sake) => [sake].concat(find(sake.mergedInto)));
   const breweryIds = new Set(sakes.map(({ breweryId }) => breweryId));
-  const breweries = Object.values(records.catalogue.byId)
+  const breweries = Object.values(records.catalogue)
     .flatMap((pack) => Object.values(pack.breweries))
     .filter(({ id }) => breweryIds.has(id));
   const scores = sakes.flatMap(({ id, packId }) => {
-    const score = records.scores.byId[packId]?.sakes[id];
+    const score = records.scores[packId]?.sakes[id];
     return score ? [[id, score] as const] : [];
   });
   return {

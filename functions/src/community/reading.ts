@@ -12,7 +12,7 @@ import {
 import type { Page, Review } from '../../../domain/community/records';
 import type { PlainDate } from '../../../domain/time';
 import { readSettings } from '../bar/settings';
-import { procedure } from '../core/handler';
+import { lookup } from '../core/handler';
 import type { Database } from '../database';
 import { readListed, readPage, toPublicPage } from './pages';
 
@@ -21,7 +21,7 @@ const SAKE_QUERIES = { newest: newestOfSake, highest: highestOfSake, lowest: low
 /** A pack that has lost most of its reviews is passed over. */
 const isAmple = ({ reviews, next }: Page<Review>): boolean => !next || reviews.length >= REVIEWS_PER_PAGE / 2;
 
-export const sakeReviews = procedure('sakeReviews', async ({ sakeId, order, after }, { db, caller, now }) => {
+export const sakeReviews = lookup('sakeReviews', async ({ sakeId, order, after }, { db, caller, now }) => {
   const packed = order === 'newest' && !after;
   const [settings, pack = NO_REVIEWS] = await Promise.all([
     readSettings(db),
@@ -47,7 +47,7 @@ async function firstCommunityPage(db: Database, day: PlainDate): Promise<Page<Re
   });
 }
 
-export const communityFeed = procedure('communityFeed', async ({ authorId, after }, { db, caller, now }) => {
+export const communityFeed = lookup('communityFeed', async ({ authorId, after }, { db, caller, now }) => {
   const query = authorId ? reviewsByAuthor({ authorId, hidden: false }) : newestReviews({ hidden: false });
   const tonight = businessDayOf(now, await readSettings(db));
   // Tonight's reviews would tell who is in the bar, so no cursor can start before the last of them.

@@ -6,7 +6,7 @@ import {
   type ResultOf,
 } from '../../../domain/operations';
 import type { Instant } from '../../../domain/time';
-import type { Transaction } from '../database';
+import type { Database, Transaction } from '../database';
 import { guardedBy } from '../database/guard';
 import { checkRecord, type Caller } from './access';
 import type { Services } from './services';
@@ -53,5 +53,18 @@ export function procedure<Name extends OperationName>(
   return async (input, caller, services) => {
     await checkRecord(services.db, caller, OPERATIONS[name].access);
     return run(input, { ...services, caller, now: services.clock() });
+  };
+}
+
+/** A procedure that is asked for often, and gets its documents from memory. A `lenient` one most often reads nothing. */
+export function lookup<Name extends OperationName>(
+  name: Name,
+  run: Parameters<typeof procedure<Name>>[1],
+  { lenient = false } = {},
+): Handler<Name> {
+  return async (input, caller, services) => {
+    const memory = await services.db.remembered(lenient ? { now: services.clock() } : undefined);
+    const db: Database = { ...services.db, get: (collection, id) => memory.get(collection, id) };
+    return procedure(name, run)(input, caller, { ...services, db });
   };
 }

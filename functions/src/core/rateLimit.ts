@@ -7,7 +7,7 @@ import type { Caller } from './access';
 /** A whole bar shares one Wi-Fi address, so an address gets more than a person. */
 export const CALLS_PER_MINUTE = { account: 300, address: 600 };
 
-// Counted in memory, by each of the few instances: a count in Firestore would cost more than the calls it refuses.
+// Counted in memory: a count in Firestore would cost more than the calls it refuses.
 const byAccount = new RateLimiterMemory({ points: CALLS_PER_MINUTE.account, duration: 60 });
 const byAddress = new RateLimiterMemory({ points: CALLS_PER_MINUTE.address, duration: 60 });
 

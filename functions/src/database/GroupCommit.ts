@@ -1,13 +1,14 @@
 import DataLoader from 'dataloader';
-import { FieldValue, type DocumentSnapshot, type Firestore } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp, type Firestore, type WriteResult } from 'firebase-admin/firestore';
 import { freeze } from 'immer';
-import { CHANGED_AT, type CollectionName, type RecordOf } from '../../../domain/collections';
+import { isBulletin } from '../../../domain/bulletins';
+import { CHANGED_AT, CURRENT, type CollectionName, type RecordOf } from '../../../domain/collections';
 import { toFields } from '../../../domain/documents';
 import type { Head } from '../../../domain/format';
 import type { Query } from '../../../domain/query';
-import { recordIn, toFirestoreQuery } from './documents';
+import { toFirestoreQuery } from './documents';
+import { collectionOf, copyOf, HEAD_PATH, isSameVersion, shapeOf, type Copy, type Memory } from './Memory';
 import type { Transaction, Work } from './types';
-import { HEAD_PATH } from './Writer';
 
 /** Undefined stands for no document. */
 type Content = object | undefined;
@@ -20,6 +21,8 @@ export interface Staged<Result> {
   effects: (() => Promise<unknown>)[];
 }
 
+const EDITION_PATH = `edition/${CURRENT}`;
+
 const LEGAL_ID = /^(?!__.*__$|\.\.?$)[^/\p{Surrogate}]{1,1500}$/u;
 
 /** Firestore would fail the whole group's read over one illegal id, and its library would retry that for seconds. */
@@ -30,18 +33,29 @@ function pathOf(collection: CollectionName, id: string): string {
 
 /** Several actions that share their reads and are stored by one conditional write. */
 export class GroupCommit {
+  /** It began from the remembered head, which another process may have replaced. */
+  readonly presumes: boolean;
+  /** Called when a read has to go to Firestore, in time for others to join it. */
+  onMiss?: () => void;
   private readonly firestore: Firestore;
+  private readonly memory: Memory;
   private readonly fetched = new Map<string, Promise<Content>>();
   private readonly loader = new DataLoader((paths: readonly string[]) => this.fetch(paths), {
     cacheMap: this.fetched,
   });
   private readonly queried = new Map<string, Promise<string[]>>();
   /** Each document as it was first read. */
-  private readonly snapshots = new Map<string, DocumentSnapshot>();
+  private readonly copies = new Map<string, Copy>();
+  /** Taken to be absent, unread. Creating one fails if it is not. */
+  private readonly guessed: string[] = [];
   private readonly writes: Writes = new Map();
 
-  constructor(firestore: Firestore) {
+  constructor(firestore: Firestore, memory: Memory) {
     this.firestore = firestore;
+    this.memory = memory;
+    const head = memory.held(HEAD_PATH);
+    this.presumes = head !== undefined;
+    if (head) this.take(HEAD_PATH, head);
   }
 
   /** Runs the work and drops its writes, only to have its reads fetched alongside the others'. */
@@ -62,20 +76,42 @@ export class GroupCommit {
     return this.writes.size > 0;
   }
 
-  async readHead(): Promise<DocumentSnapshot> {
+  /** Rewrites the edition if what is staged is news for every phone. */
+  async stageBulletin(): Promise<void> {
+    const isNews = [...this.writes].some(([path, record]) =>
+      isBulletin(collectionOf(path), this.copies.get(path)?.record, record),
+    );
+    const edition = isNews && (await this.read(EDITION_PATH));
+    if (edition) this.writes.set(EDITION_PATH, edition);
+  }
+
+  async readHead(): Promise<Copy> {
     await this.loader.load(HEAD_PATH);
-    return this.snapshots.get(HEAD_PATH) as DocumentSnapshot;
+    return this.copies.get(HEAD_PATH) as Copy;
+  }
+
+  /** Reads whatever was taken to be absent and is not about to be created. */
+  async guessedRight(): Promise<boolean> {
+    const unproven = this.guessed.filter((path) => !this.writes.get(path));
+    return unproven.length === 0 || (await this.memory.fetch(unproven)).every(({ record }) => !record);
+  }
+
+  /** Whether what was remembered is still true, for a group that has no commit to show it. */
+  async readTruly(): Promise<boolean> {
+    if (!this.presumes) return true;
+    const [head] = await this.memory.fetch([HEAD_PATH]);
+    return isSameVersion(head as Copy, await this.readHead());
   }
 
   /** Also rewrites the head on condition that nobody else has, which puts all commits in one order and ends any turn. */
   async commit(marks: string[]): Promise<void> {
     const { turn, ...head }: Head = (await this.read(HEAD_PATH)) ?? {};
     const batch = this.firestore.batch();
-    for (const [path, record] of new Map(this.writes).set(HEAD_PATH, { ...head, marks })) {
+    const sent = [...new Map(this.writes).set(HEAD_PATH, { ...head, marks })].map(([path, record]) => {
       const reference = this.firestore.doc(path);
-      const read = this.snapshots.get(path);
+      const read = this.copies.get(path);
       const data = {
-        ...toFields(reference.parent.id, record ?? {}),
+        ...toFields(collectionOf(path), record ?? {}),
         [CHANGED_AT]: FieldValue.serverTimestamp(),
       };
       // Owners write a few documents without passing the head, so each one read carries its own condition too.
@@ -83,15 +119,26 @@ export class GroupCommit {
       else if (!read) batch.set(reference, data);
       else if (!read.updateTime) batch.create(reference, data);
       else batch.update(reference, { ...deletionsOf(read), ...data }, { lastUpdateTime: read.updateTime });
-    }
-    await batch.commit();
+      return { path, record, data };
+    });
+    const results = await batch.commit();
+    const written = sent.map(({ path, record, data }, index): [string, Copy] => {
+      const { writeTime } = results[index] as WriteResult;
+      return [path, { record, updateTime: record && writeTime, readTime: writeTime, ...shapeOf(data) }];
+    });
+    this.memory.learn(new Map(written), await this.readHead());
   }
 
   private transaction(own: Writes, effects: Staged<unknown>['effects']): Transaction {
     const read = (path: string) => (own.has(path) ? Promise.resolve(own.get(path)) : this.read(path));
+    const get = <Name extends CollectionName>(collection: Name, id: string) =>
+      read(pathOf(collection, id)) as Promise<RecordOf<Name> | undefined>;
     return {
-      get: <Name extends CollectionName>(collection: Name, id: string) =>
-        read(pathOf(collection, id)) as Promise<RecordOf<Name> | undefined>,
+      get,
+      getIfRepeated: (collection, id) => {
+        this.guessAbsent(pathOf(collection, id));
+        return get(collection, id);
+      },
       list: async <Name extends CollectionName>(query: Query<Name>) => {
         const stored = await this.pathsMatching(query);
         const written = [...this.writes.keys(), ...own.keys()].filter((path) =>
@@ -109,15 +156,25 @@ export class GroupCommit {
   /** Hands out the promise that it already has: the Functions runtime tracks each new one, and a rush reads thousands. */
   private read(path: string): Promise<Content> {
     if (this.writes.has(path)) return Promise.resolve(this.writes.get(path));
+    const held = this.presumes && !this.fetched.has(path) && this.memory.held(path);
+    if (held) this.take(path, held);
+    else if (!this.fetched.has(path)) this.onMiss?.();
     if (this.fetched.has(HEAD_PATH)) return this.fetched.get(path) ?? this.loader.load(path);
     return Promise.all([this.loader.load(HEAD_PATH), this.loader.load(path)]).then(([, record]) => record);
+  }
+
+  /** A second try has no memory to presume on, so it never guesses. */
+  private guessAbsent(path: string): void {
+    if (!this.presumes || this.fetched.has(path) || this.memory.held(path)) return;
+    this.guessed.push(path);
+    this.take(path, { readTime: Timestamp.now(), ...shapeOf() });
   }
 
   /** Nothing is read before the head, so a commit that the head allows saw no stale record. */
   private async fetch(paths: readonly string[]): Promise<Content[]> {
     if (!paths.includes(HEAD_PATH)) await this.loader.load(HEAD_PATH);
-    const snapshots = await this.firestore.getAll(...paths.map((path) => this.firestore.doc(path)));
-    return snapshots.map((snapshot) => this.remember(snapshot));
+    const copies = await this.memory.fetch(paths);
+    return paths.map((path, index) => this.take(path, copies[index] as Copy));
   }
 
   private async pathsMatching(query: Query): Promise<string[]> {
@@ -132,20 +189,22 @@ export class GroupCommit {
   }
 
   private async runQuery(query: Query): Promise<string[]> {
+    this.onMiss?.();
     const { docs } = await toFirestoreQuery(this.firestore, query).get();
-    docs.forEach((snapshot) => this.loader.prime(snapshot.ref.path, this.remember(snapshot)));
+    docs.forEach((snapshot) => this.take(snapshot.ref.path, copyOf(snapshot)));
     return docs.map((snapshot) => snapshot.ref.path);
   }
 
-  private remember(snapshot: DocumentSnapshot): Content {
-    if (!this.snapshots.has(snapshot.ref.path)) this.snapshots.set(snapshot.ref.path, snapshot);
-    return freeze(recordIn(snapshot), true);
+  private take(path: string, copy: Copy): Content {
+    if (!this.copies.has(path)) this.copies.set(path, copy);
+    this.loader.prime(path, copy.record);
+    return copy.record;
   }
 }
 
 /** Only an update can carry a condition, and by itself it would keep the fields that a record has lost. */
-const deletionsOf = (snapshot: DocumentSnapshot) =>
-  Object.fromEntries(Object.keys(snapshot.data() ?? {}).map((field) => [field, FieldValue.delete()]));
+const deletionsOf = ({ fieldNames }: Copy) =>
+  Object.fromEntries(fieldNames.map((field) => [field, FieldValue.delete()]));
 
 const matches = (record: object, query: Query): boolean =>
   Object.entries(query.where).every(([field, value]) => [value].flat().includes(Reflect.get(record, field)));

@@ -4,6 +4,7 @@ import * as logger from 'firebase-functions/logger';
 import { chunksOf } from '../../../domain/lists';
 import { Refused } from '../../../domain/refusal';
 import { GroupCommit, type Staged } from './GroupCommit';
+import type { Memory } from './Memory';
 import { CALL_PATIENCE, Stalled, within } from './patience';
 import type { Work } from './types';
 import { Writer } from './Writer';
@@ -38,13 +39,19 @@ const isConflict = (error: unknown): boolean =>
 const isAwaited = (job: Job): boolean => Date.now() < job.deadline;
 
 async function decide(group: GroupCommit, jobs: Job[]): Promise<Verdicts> {
-  if (jobs.length > 1)
-    await Promise.allSettled(jobs.filter(isAwaited).map(({ work }) => group.rehearse(work)));
   const verdicts: Verdicts = new Map();
+  let rehearsal: Promise<unknown> | undefined;
+  group.onMiss = () => {
+    group.onMiss = undefined;
+    const behind = jobs.slice(verdicts.size + 1).filter(isAwaited);
+    rehearsal = Promise.allSettled(behind.map(({ work }) => group.rehearse(work)));
+  };
   for (const job of jobs) {
+    if (rehearsal) await rehearsal;
     if (isAwaited(job)) verdicts.set(job, await group.stage(job.work).catch((error: unknown) => ({ error })));
     else verdicts.set(job, { error: new Refused({ code: 'timeout' }) });
   }
+  await group.stageBulletin();
   return verdicts;
 }
 
@@ -63,6 +70,7 @@ async function runLogged(effect: () => Promise<unknown>): Promise<void> {
  */
 export class WriteQueue {
   private readonly firestore: Firestore;
+  private readonly memory: Memory;
   private readonly writer: Writer;
   private readonly waiting: Job[] = [];
   /**
@@ -72,8 +80,9 @@ export class WriteQueue {
   private readonly doubtful = new Map<string | undefined, Verdicts>();
   private draining = false;
 
-  constructor(firestore: Firestore) {
+  constructor(firestore: Firestore, memory: Memory) {
     this.firestore = firestore;
+    this.memory = memory;
     this.writer = new Writer(firestore);
   }
 
@@ -98,6 +107,7 @@ export class WriteQueue {
     try {
       await this.persist(jobs);
     } catch (error) {
+      this.memory.forget();
       const nobodysFault = isConflict(error) || error instanceof Stalled;
       if (jobs.length > 1 && !nobodysFault) {
         for (const half of chunksOf(jobs, Math.ceil(jobs.length / 2))) await this.settle(half);
@@ -113,14 +123,17 @@ export class WriteQueue {
   private async persist(jobs: Job[]): Promise<void> {
     let losses = 0;
     let stalls = 0;
-    for (let done = false; !done;) {
+    // Whatever ends an attempt early also casts doubt on what is remembered.
+    for (; ; this.memory.forget()) {
       const left = jobs.filter(({ answered }) => !answered);
       const began = Date.now();
+      const group = new GroupCommit(this.firestore, this.memory);
       try {
         // Work that is merely large gets longer each time.
-        done = await this.attempt(left, CALL_PATIENCE * (left.some(isAwaited) ? stalls + 1 : 1));
+        if (await this.attempt(group, left, CALL_PATIENCE * (left.some(isAwaited) ? stalls + 1 : 1))) return;
       } catch (error) {
         if (error instanceof Stalled && ++stalls < MAX_STALLS) continue;
+        if (isConflict(error) && group.presumes) continue;
         if (!isConflict(error) || ++losses === MAX_LOSSES) throw error;
         // By racing alone, an import's slow commit would never get in between a rush's quick ones.
         if (losses % LOSSES_PER_TURN > 0) await pause(Math.random() * MAX_BACKOFF_MS);
@@ -130,9 +143,9 @@ export class WriteQueue {
   }
 
   /** False if the decisions were overtaken before they could be sent. */
-  private async attempt(jobs: Job[], patience: number): Promise<boolean> {
-    const group = new GroupCommit(this.firestore);
+  private async attempt(group: GroupCommit, jobs: Job[], patience: number): Promise<boolean> {
     const verdicts = await within(patience, decide(group, jobs));
+    if (!(await within(patience, group.guessedRight()))) return false;
     if (group.hasWrites || this.doubtful.size > 0) {
       const head = await within(patience, group.readHead());
       const stored = this.doubtful.get(this.writer.lastMark(head));
@@ -143,6 +156,8 @@ export class WriteQueue {
       const marks = this.writer.nextMarks(head);
       this.doubtful.set(marks[0], verdicts);
       await within(patience, group.commit(marks));
+    } else if (!(await within(patience, group.readTruly()))) {
+      return false;
     }
     // Refusals wait for the commit too: "sold out" is only true if the sale before it was stored.
     this.conclude(verdicts);

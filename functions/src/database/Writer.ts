@@ -1,20 +1,18 @@
 import { randomBytes } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
-import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
-import { CURRENT, HEAD } from '../../../domain/collections';
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import type { Head } from '../../../domain/format';
 import { clamp } from '../../../domain/numbers';
 import { SECOND } from '../../../domain/time';
+import { copyOf, HEAD_PATH, type Copy } from './Memory';
 import { CALL_PATIENCE, within } from './patience';
-
-export const HEAD_PATH = `${HEAD}/${CURRENT}`;
 
 /** Several times the processes that can run at once. */
 const WRITERS_REMEMBERED = 20;
 const TURN_MS = { least: 200, most: 8 * SECOND };
 const LOOKS_PER_TURN = 10;
 
-const headIn = (snapshot: DocumentSnapshot): Head => snapshot.data() ?? {};
+const headIn = (head: Copy): Head => head.record ?? {};
 
 /** One process's dealings with the head: knowing its own commits there, and taking turns with the others. */
 export class Writer {
@@ -27,13 +25,13 @@ export class Writer {
   }
 
   /** The head's marks after one more commit of ours, whose own mark is first. */
-  nextMarks(head: DocumentSnapshot): [string, ...string[]] {
+  nextMarks(head: Copy): [string, ...string[]] {
     const others = (headIn(head).marks ?? []).filter((mark) => !mark.startsWith(this.name));
     return [`${this.name}:${++this.commits}`, ...others.slice(0, WRITERS_REMEMBERED - 1)];
   }
 
   /** The mark of the latest commit of ours that was stored. */
-  lastMark(head: DocumentSnapshot): string | undefined {
+  lastMark(head: Copy): string | undefined {
     return headIn(head).marks?.find((mark) => mark.startsWith(this.name));
   }
 
@@ -44,12 +42,12 @@ export class Writer {
   }
 
   /** Waits out any other process's turn. True if there was one, so that what was read is stale. */
-  async giveWay(head: DocumentSnapshot): Promise<boolean> {
+  async giveWay(head: Copy): Promise<boolean> {
     const { turn } = headIn(head);
     const age = head.readTime.toMillis() - (head.updateTime?.toMillis() ?? 0);
     if (!turn || turn.writer === this.name || age > turn.ms) return false;
     await pause(turn.ms / LOOKS_PER_TURN);
-    await this.giveWay(await within(CALL_PATIENCE, this.head.get()));
+    await this.giveWay(copyOf(await within(CALL_PATIENCE, this.head.get())));
     return true;
   }
 }

@@ -7,7 +7,7 @@ export function rememberDigests(database: () => Database): Database['recall'] {
   return <Value>(digest: Digest<Value>, now: Instant) => {
     const earlier = kept.get(digest) as { readAt: Instant; value: Promise<Value> } | undefined;
     if (earlier && Math.abs(now - earlier.readAt) < digest.lifetime) return earlier.value;
-    const value = Promise.resolve(earlier?.value).then((held) => digest.read(database(), held));
+    const value = digest.read(database());
     kept.set(digest, { readAt: now, value });
     value.catch(() => kept.delete(digest));
     return value;

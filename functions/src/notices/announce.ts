@@ -7,7 +7,7 @@ import { alertMessage, type Alert } from '../../../domain/notices/alerts';
 import { noticeMessage, orderMessage } from '../../../domain/notices/messages';
 import type { PushMessage, PushSender } from '../../../domain/notices/push';
 import { guestsWantingNotices, tokensOfGuest } from '../../../domain/notices/queries';
-import type { Notice } from '../../../domain/notices/records';
+import type { DeviceToken, Notice } from '../../../domain/notices/records';
 import type { Order } from '../../../domain/orders/records';
 import { MAX_ALTERNATIVES } from '../../../domain/query';
 import { MINUTE, SECOND } from '../../../domain/time';
@@ -84,14 +84,19 @@ export function announceAlert(tx: Transaction, { db, clock, pushSender }: Servic
 /** Pushes an order's status to its guest once it is stored, and a guest's cancellation to the staff. */
 export function announceOrder(tx: Transaction, services: Services, order: Order): void {
   if (order.cancellationUnseenBy === 'staff') announceAlert(tx, services, { kind: 'cancellation', order });
-  const { db, pushSender } = services;
+  const { db, clock, pushSender } = services;
   const { userId } = order;
   if (!pushSender || !userId) return;
   const word: Wording = (locale) => orderMessage(order, locale);
   tx.afterCommit(() =>
     once(word, async () => {
-      const guest = await db.get('users', userId);
-      if (guest?.notifyOrders) await tell(pushSender, await phonesOf(db, [guest]), word);
+      // Most guests use a browser and have no token, which the memory soon knows. The commit has just shown it true.
+      const memory = await db.remembered({ now: clock() });
+      const tokens = await memory.readFeed(tokensOfGuest({ userId }), null);
+      const guest = tokens.length > 0 ? await db.get('users', userId) : undefined;
+      if (!guest?.notifyOrders) return;
+      const phones = tokens.map(({ record }) => ({ ...(record as DeviceToken), locale: guest.locale }));
+      await tell(pushSender, phones, word);
     }),
   );
 }

@@ -27,15 +27,18 @@ async function readCounter(tx: Transaction, now: Instant) {
     tx.get('orderCounters', addDays(today, -1)),
   ]);
   const businessDay = businessDayOf(now, settings);
-  return { businessDay, counter: (businessDay === today ? todays : yesterdays) ?? { lastNumber: 0 } };
+  return {
+    settings,
+    businessDay,
+    counter: (businessDay === today ? todays : yesterdays) ?? { lastNumber: 0 },
+  };
 }
 
 /** All that placing an order needs, in one round of reads. `first` is the order that already has this id. */
 async function readBar(tx: Transaction, { orderId, lines }: OrderRequest, now: Instant) {
-  const [first, menu, settings, { businessDay, counter }, found] = await Promise.all([
-    tx.get('orders', orderId),
+  const [first, menu, { settings, businessDay, counter }, found] = await Promise.all([
+    tx.getIfRepeated('orders', orderId),
     readMenu(tx),
-    readSettings(tx),
     readCounter(tx, now),
     Promise.all([...new Set(lines.flatMap((line) => line.sakeIds))].map((sakeId) => tx.get('sakes', sakeId))),
   ]);

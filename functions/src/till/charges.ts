@@ -11,7 +11,7 @@ import { checkPayable, paid } from '../../../domain/till/settlement';
 import { mergedTenders } from '../../../domain/till/tenders';
 import { SECOND } from '../../../domain/time';
 import { readSettings } from '../bar/settings';
-import { procedure } from '../core/handler';
+import { lookup, procedure } from '../core/handler';
 import type { Services } from '../core/services';
 import type { Reader, Transaction } from '../database';
 import { checkOwner, readOrder } from '../orders/store';
@@ -93,8 +93,10 @@ async function finishCharge(services: Charging, claim: Claim): Promise<PayResult
   return recorded ? { status: 'paid' } : { status: 'failed', reason: 'declined' };
 }
 
-export const paymentOptions = procedure('paymentOptions', (_, { paymentGateway }) =>
-  Promise.resolve({ inApp: paymentGateway !== undefined }),
+export const paymentOptions = lookup(
+  'paymentOptions',
+  (_, { paymentGateway }) => Promise.resolve({ inApp: paymentGateway !== undefined }),
+  { lenient: true },
 );
 
 export const pay = procedure('pay', async ({ orderId }, context) => {

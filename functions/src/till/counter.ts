@@ -37,7 +37,7 @@ export const recordPayment = procedure(
   ({ paymentId, orderIds, tenders, leaving }, context) =>
     clearOfCharges(context, orderIds, async (tx) => {
       const [recorded, orders, issuer, stamp] = await Promise.all([
-        tx.get('payments', paymentId),
+        tx.getIfRepeated('payments', paymentId),
         readOrders(tx, orderIds),
         readSettings(tx),
         signedStamp(tx, context),

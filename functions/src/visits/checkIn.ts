@@ -11,7 +11,7 @@ import { startVisit } from '../../../domain/visits/lifecycle';
 import { admits, afterFailure, isLocked, refusalUnder } from '../../../domain/visits/passcode';
 import { isActive, type Visit } from '../../../domain/visits/records';
 import { readSettings } from '../bar/settings';
-import { atomic, procedure } from '../core/handler';
+import { atomic, type HandlerTable } from '../core/handler';
 import type { Transaction } from '../database';
 import { recordVisit } from '../journal/progress';
 import { readMenu } from '../menu/offers';
@@ -63,9 +63,11 @@ async function tryCode(
   return { ok: true, result: visit };
 }
 
-export const checkIn = procedure('checkIn', async (input, { db, caller, now }) => {
+/** `tryCode` looks at the caller's record itself, inside the commit. */
+export const checkIn: HandlerTable['checkIn'] = async (input, caller, { db, clock }) => {
+  const now = clock();
   // Refused only after the commit, because refusing inside it would drop the count of failures.
   const outcome = await db.atomically((tx) => tryCode(tx, caller.userId, input, now));
   if (!outcome.ok) throw new Refused(outcome.refusal);
   return outcome.result;
-});
+};

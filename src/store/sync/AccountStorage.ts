@@ -6,6 +6,8 @@ import { FeedCache, feedPrefix } from './FeedCache';
 import { editionIn, type StoredFeeds } from './feeds';
 import { watch } from './watch';
 
+const STORED_PARTS = ['records', 'loaded', 'cursor'] as const;
+
 /** What the phone keeps for one account: caches of its feeds, and what exists nowhere else, such as the cart. */
 export class AccountStorage {
   private readonly scope: string;
@@ -52,13 +54,11 @@ export class AccountStorage {
           (value) => void this.saveSlice(name, value),
         ),
       ),
-      ...this.caches.flatMap(([feed, cache]) =>
-        (['records', 'loaded'] as const).map((part) =>
-          watch(
-            store,
-            ({ feeds }) => feeds[feed][part],
-            () => saveFeed(feed, cache),
-          ),
+      ...this.caches.map(([feed, cache]) =>
+        watch(
+          store,
+          ({ feeds }) => feeds[feed],
+          (now, before) => STORED_PARTS.some((part) => now[part] !== before[part]) && saveFeed(feed, cache),
         ),
       ),
     ];

@@ -1,8 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { FeedName } from '../../../domain/feeds';
 import type { Locale } from '../../../domain/language';
 import { SECOND, type Instant } from '../../../domain/time';
 import { newId } from '../../device/ids';
 import { deviceLocale } from '../../i18n/deviceLocale';
+import type { ScreenName } from '../../types/routes';
 import type { RootState } from '../reducer';
 
 /** What belongs to the phone rather than to an account. */
@@ -37,6 +39,9 @@ export const deviceSlice = createSlice({
     silentBeats: 0,
     /** The server no longer takes this build's requests. */
     refusedAsOld: false,
+    screen: null as ScreenName | null,
+    /** By parts that their screen knows nothing of, such as a sheet. Once for each. */
+    feedsShown: [] as FeedName[],
     preferences: firstPreferences(),
   }),
   reducers: {
@@ -49,6 +54,15 @@ export const deviceSlice = createSlice({
     },
     serverHeard(state) {
       state.silentBeats = 0;
+    },
+    screenShown(state, { payload }: PayloadAction<ScreenName | null>) {
+      state.screen = payload;
+    },
+    feedShown(state, { payload }: PayloadAction<FeedName>) {
+      state.feedsShown.push(payload);
+    },
+    feedHidden({ feedsShown }, { payload }: PayloadAction<FeedName>) {
+      feedsShown.splice(feedsShown.indexOf(payload), 1);
     },
     buildRefused(state) {
       state.refusedAsOld = true;
@@ -68,8 +82,17 @@ export const deviceSlice = createSlice({
   },
 });
 
-export const { networkChanged, beatPassed, serverHeard, buildRefused, preferencesChanged, clockMeasured } =
-  deviceSlice.actions;
+export const {
+  networkChanged,
+  beatPassed,
+  serverHeard,
+  screenShown,
+  feedShown,
+  feedHidden,
+  buildRefused,
+  preferencesChanged,
+  clockMeasured,
+} = deviceSlice.actions;
 export const { selectOnline, selectClockOffset } = deviceSlice.selectors;
 
 /** The server's time as this phone best knows it. Not a selector: it differs every time. */

@@ -17,13 +17,11 @@ export type FeedLink = 'waiting' | 'live' | 'polling' | 'down';
 
 interface FeedState extends FeedContent {
   link: FeedLink;
-  /** It is not loaded and its listener has not failed, so all of it may be on its way. */
-  arriving: boolean;
   /** One record that holds the most urgent part, until the feed is loaded. */
   excerpt?: object;
 }
 
-const UNLOADED: FeedState = { records: {}, cursor: 0, loaded: false, link: 'waiting', arriving: true };
+const UNLOADED: FeedState = { records: {}, cursor: 0, loaded: false, link: 'waiting' };
 
 const initialState = Object.fromEntries(FEED_NAMES.map((feed) => [feed, UNLOADED])) as Record<
   FeedName,
@@ -41,20 +39,21 @@ export const feedsSlice = createSlice({
       state,
       { payload }: PayloadAction<{ deliveries: FeedDelivery[]; link: 'live' | 'polling' }>,
     ) {
-      const edition = payload.deliveries.find(({ feed }) => feed === 'edition');
+      const edition = payload.deliveries.find(({ feed, unchanged }) => feed === 'edition' && !unchanged);
       if (edition && state.edition.loaded && editionIn(edition)?.id !== editionIn(state.edition)?.id) {
         // The database was upgraded or restored: nothing held is good, nor anything that follows on from it.
         const { records } = edition;
         const link = state.edition.link === 'live' ? 'live' : payload.link;
         return { ...initialState, edition: { ...UNLOADED, records, loaded: true, link } };
       }
-      for (const { feed, records, cursor, afterId } of payload.deliveries) {
+      for (const { feed, records, cursor, afterId, unchanged } of payload.deliveries) {
         const held = original(state)[feed];
         if (cursor < held.cursor) continue;
-        const merged = FEEDS[feed].fetch === 'changes' ? { ...held.records, ...records } : records;
+        const merged =
+          unchanged || FEEDS[feed].fetch === 'changes' ? { ...held.records, ...records } : records;
         const link = held.link === 'live' ? 'live' : afterId ? 'waiting' : payload.link;
         state[feed] = {
-          ...(afterId ? { ...held, afterId } : { loaded: true, arriving: false }),
+          ...(afterId ? { ...held, afterId } : { loaded: true }),
           link,
           // Unchanged parts keep their identity, so one sale redraws one row. Freezing spares Immer a deep walk.
           records: Object.freeze(copyWithStructuralSharing(held.records, merged)),
@@ -63,9 +62,11 @@ export const feedsSlice = createSlice({
       }
     },
     listenerDropped(state, { payload: feed }: PayloadAction<FeedName>) {
-      // The edition's listener is the first, on the connection that all of them share.
-      for (const name of feed === 'edition' ? FEED_NAMES : [feed]) state[name].arriving = false;
       if (state[feed].link === 'live') state[feed].link = 'waiting';
+    },
+    /** A change of screen has given these feeds a listener, or taken it away. */
+    listenersChanged(state, { payload: feeds }: PayloadAction<FeedName[]>) {
+      for (const feed of feeds) if (state[feed].link !== 'down') state[feed].link = 'waiting';
     },
     excerptDelivered(state, { payload }: PayloadAction<{ feed: FeedName; excerpt: object }>) {
       if (!state[payload.feed].loaded) state[payload.feed].excerpt = payload.excerpt;
@@ -82,10 +83,16 @@ export const feedsSlice = createSlice({
     builder.addCase(accountChanged, (state, { payload }) => {
       for (const feed of FEED_NAMES) {
         const stored = payload.feeds[feed];
-        state[feed] = stored ? { ...UNLOADED, ...stored, arriving: !stored.loaded } : UNLOADED;
+        state[feed] = stored ? { ...UNLOADED, ...stored } : UNLOADED;
       }
     }),
 });
 
-export const { feedsDelivered, excerptDelivered, listenerDropped, pollFailed, recordsFetched } =
-  feedsSlice.actions;
+export const {
+  feedsDelivered,
+  excerptDelivered,
+  listenerDropped,
+  listenersChanged,
+  pollFailed,
+  recordsFetched,
+} = feedsSlice.actions;

@@ -1,27 +1,22 @@
-import { feedsFor, type FeedName } from '../../../domain/feeds';
-import { without } from '../../../domain/lists';
+import type { FeedName } from '../../../domain/feeds';
 import type { InputOf, OperationName, Outcome, ResultOf } from '../../../domain/operations';
 import { selectRole, selectUserId } from '../account/session';
-import type { RootState } from '../reducer';
 import type { AppThunk } from '../types';
 import { browseMenu } from './browse';
 import { excerptDelivered, feedsDelivered, pollFailed } from './feeds';
+import { selectDueFeeds, selectLatestCommit } from './listened';
 import { askServer } from './requests';
 
-function selectUnheardFeeds(state: RootState): FeedName[] {
-  const role = selectRole(state);
-  const unheard = role ? feedsFor(role).filter((feed) => state.feeds[feed].link !== 'live') : [];
-  // On a slow connection, each further copy of the whole catalogue would only starve the first.
-  return state.feeds.catalogue.arriving ? without(unheard, 'catalogue') : unheard;
-}
-
-/** Asks the server for feeds, page after page; by default, those whose listeners are down. False if it could not. */
+/**
+ * Asks the server for feeds, page after page; by default, those that may be behind. False if it could not.
+ * A `routine` poll follows no action of this phone's, so the server's memory will do if it is as new as all that we hold.
+ */
 export const pollFeeds =
-  (wanted?: readonly FeedName[]): AppThunk<Promise<boolean>> =>
+  (wanted?: readonly FeedName[], { routine = false } = {}): AppThunk<Promise<boolean>> =>
   async (dispatch, getState) => {
     const before = getState();
     if (!selectRole(before)) return dispatch(browseMenu());
-    const feeds = wanted ? [...wanted] : selectUnheardFeeds(before);
+    const feeds = wanted ? [...wanted] : selectDueFeeds(before);
     if (feeds.length === 0) return true;
 
     const positions = feeds.map((feed) => ({
@@ -29,7 +24,8 @@ export const pollFeeds =
       cursor: before.feeds[feed].cursor,
       afterId: before.feeds[feed].afterId,
     }));
-    const outcome = await dispatch(askServer('poll', { positions }));
+    const heard = routine ? selectLatestCommit(before) : undefined;
+    const outcome = await dispatch(askServer('poll', { positions, heard }));
     const after = getState();
     if (selectUserId(after) !== selectUserId(before)) return false;
     if (!outcome.ok) {
@@ -49,7 +45,7 @@ export const pollFeeds =
     const deliveries = usable.filter(({ feed, afterId }) => !afterId || unmoved(feed));
     dispatch(feedsDelivered({ deliveries, link: 'polling' }));
     const unfinished = deliveries.flatMap(({ feed, afterId }) => (afterId ? feed : []));
-    return (await dispatch(pollFeeds(unfinished))) && deliveries.length === usable.length;
+    return (await dispatch(pollFeeds(unfinished, { routine }))) && deliveries.length === usable.length;
   };
 
 /** A large catalogue can take a minute to arrive, and ordering needs only the sakes on the menu. */

@@ -1,4 +1,4 @@
-import { FEEDS, type Feed } from '../../../domain/feeds';
+import { FEEDS, type Feed, type FeedName } from '../../../domain/feeds';
 import { isTemporary } from '../../../domain/refusal';
 import { SECOND } from '../../../domain/time';
 import { firebase } from '../../api/firebase';
@@ -8,6 +8,7 @@ import { selectOnline, serverNow } from './device';
 import { selectEditionId } from './edition';
 import { editSettled } from './outbox';
 import { pollFeeds } from './poll';
+import { selectLink } from './records';
 import { askServer } from './requests';
 import { watch } from './watch';
 
@@ -24,7 +25,7 @@ export function keepSendingEdits(store: StoreAccess, userId: string): () => void
   async function send(key: string): Promise<void> {
     const edit = getState().outbox.edits[key];
     if (!edit || stopped) return;
-    const { source }: Feed = FEEDS[edit.feed];
+    const { source, fetch }: Feed = FEEDS[edit.feed];
     const outcome = edit.request
       ? await dispatch(askServer(edit.request.operation, edit.request.input))
       : await firebase().writeOwnDocument(
@@ -37,7 +38,10 @@ export function keepSendingEdits(store: StoreAccess, userId: string): () => void
       return;
 
     // The stored record must be here before the edit stops covering it, or the old value would come back.
-    if (!(await dispatch(pollFeeds([edit.feed]))) || stopped) return;
+    // A listener on one document shows this phone's own write at once. A rating also moves its sake's average.
+    const isHere = !edit.request && fetch === 'whole' && selectLink(getState(), edit.feed) === 'live';
+    const changed: FeedName[] = edit.request ? [edit.feed, 'scores'] : [edit.feed];
+    if (!(await dispatch(pollFeeds(isHere ? [] : changed))) || stopped) return;
     if (getState().outbox.edits[key] !== edit) return send(key);
     dispatch(editSettled({ key, refusal: outcome.ok ? null : outcome.refusal }));
   }

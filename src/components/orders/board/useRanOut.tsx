@@ -9,7 +9,7 @@ import { wareOn, type Shelves } from '../../../../domain/menu/portions';
 import { countsOf, unitOf } from '../../../../domain/menu/recount';
 import type { OrderLine } from '../../../../domain/orders/records';
 import { useLocale } from '../../../i18n';
-import { useAppSelector } from '../../../store/hooks';
+import { useAppSelector, useListening } from '../../../store/hooks';
 import { selectAllOffers, selectMenu } from '../../../store/menu/offers';
 import { formatNumber, joinFacts } from '../../../utils/format';
 import { Row, Stack, Text, Toggle } from '../../common';
@@ -48,6 +48,7 @@ interface Props {
 export function ReturningStock({ lines, returned = false, soldOutIds, onChange }: Props) {
   const { t } = useTranslation();
   const locale = useLocale();
+  useListening('menu');
   const now = { offers: useAppSelector(selectAllOffers), wares: useAppSelector(selectMenu).wares };
   const after = withNoneOf(returned ? now : returnStock(now, lines), soldOutIds);
 
