@@ -15,6 +15,7 @@ import { colors, COLUMN_WIDTH, typography } from '../theme';
 import type { TabRoutes } from '../types/routes';
 import { screenIn } from './awaited';
 import { MEMBER, READING } from './chunks';
+import { stackSetup } from './stackSetup';
 import { useNotificationTaps } from './useNotificationTaps';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -50,6 +51,7 @@ export function Tabs() {
   useNotificationTaps();
   return (
     <Tab.Navigator
+      screenLayout={stackSetup.screenLayout}
       screenOptions={({ route }) => ({
         headerShown: false,
         title: t(`common.tabs.${route.name}`),

@@ -1,6 +1,10 @@
-import type { ComponentProps } from 'react';
-import type { Stack } from './stack';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
 
-type Setup = Pick<ComponentProps<typeof Stack.Navigator>, 'screenOptions' | 'screenLayout'>;
+interface Setup {
+  screenOptions: NativeStackNavigationOptions;
+  /** For the tabs too. */
+  screenLayout?: (screen: { children: ReactElement }) => ReactElement;
+}
 
 export const stackSetup: Setup = { screenOptions: { headerShown: false } };

@@ -2,13 +2,19 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import type * as native from './stackSetup';
 
+const FRAME = { display: 'flex', flexDirection: 'column', flex: 1, contain: 'strict' } as const;
+// `visibility` is inherited, so each change of it restyles the whole screen. Safari before 18 has nothing better.
+const HIDDEN = {
+  [CSS.supports('content-visibility: hidden') ? 'contentVisibility' : 'visibility']: 'hidden',
+};
+
 function HiddenWhenCovered({ children }: { children: ReactNode }) {
   const focused = useIsFocused();
   // public/index.html fetches no fonts for a screen that has lain beneath another from the start.
   const [seen, setSeen] = useState(focused);
   if (focused && !seen) setSeen(true);
   return (
-    <div data-seen={seen} style={{ display: 'contents', visibility: focused ? undefined : 'hidden' }}>
+    <div data-seen={seen} style={{ ...FRAME, ...(!focused && HIDDEN) }}>
       {children}
     </div>
   );
