@@ -53,8 +53,9 @@ export const Bottle = memo(function Bottle({ sake, height }: Props) {
       {letter(sake.nameJa || sake.nameEn, fine).map(({ text, x, y, size, turned }, at) => (
         <Text
           key={at}
-          transform={`translate(${30 + x} ${128 + y}) rotate(${turned ? 90 : 0})`}
-          y={size * BASELINE}
+          x={30 + x}
+          y={128 + y + size * BASELINE}
+          transform={turned ? `rotate(90 ${30 + x} ${128 + y})` : undefined}
           {...FONT}
           fontSize={size}
           textAnchor="middle"

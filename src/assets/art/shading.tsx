@@ -1,8 +1,8 @@
-import { useId, type ReactNode } from 'react';
+import { createContext, use, useId, type ReactNode } from 'react';
 import Svg, { Defs, Ellipse, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
+import { sharedGradientId, type Gradient } from '../../device/gradients';
 
-// Light falls from the upper left. Every shape owns its gradient, because ids are global in a browser
-// and a gradient that is defined on a hidden screen paints nothing.
+// Light falls from the upper left.
 
 /** A material's colours, evenly spaced from its lit side to its shaded side. */
 export type Tones = readonly string[];
@@ -37,32 +37,49 @@ export function Canvas({
   );
 }
 
+/** True around drawings that will be copied out of the page, which must carry their own gradients. */
+export const SelfContained = createContext(false);
+
+function Painted({ children, ...gradient }: Gradient & { children: (fill: string) => ReactNode }) {
+  const ownId = useId();
+  const sharedId = !use(SelfContained) && sharedGradientId(gradient);
+  if (sharedId) return children(`url(#${sharedId})`);
+
+  const { kind, geometry, stops } = gradient;
+  const Blend = kind === 'linear' ? LinearGradient : RadialGradient;
+  return (
+    <>
+      <Defs>
+        <Blend id={ownId} {...geometry}>
+          {stops.map(({ color, opacity }, at) => (
+            <Stop key={at} offset={at / (stops.length - 1)} stopColor={color} stopOpacity={opacity} />
+          ))}
+        </Blend>
+      </Defs>
+      {children(`url(#${ownId})`)}
+    </>
+  );
+}
+
+const TURNS = {
+  round: { kind: 'radial', geometry: { cx: '40%', cy: '42%', fx: '32%', fy: '36%', r: '70%' } },
+  across: { kind: 'linear', geometry: { x2: '100%', y2: '0%' } },
+  down: { kind: 'linear', geometry: { x2: '0%', y2: '100%' } },
+} as const;
+
 interface ShapeProps {
   d: string;
   tones: Tones;
   /** Which way the surface turns from the light: like a ball, a column or a slope. */
-  turn?: 'round' | 'across' | 'down';
+  turn?: keyof typeof TURNS;
   opacity?: number;
 }
 
 export function Shape({ d, tones, turn = 'round', opacity }: ShapeProps) {
-  const id = useId();
-  const stops = tones.map((tone, at) => <Stop key={at} offset={at / (tones.length - 1)} stopColor={tone} />);
   return (
-    <>
-      <Defs>
-        {turn === 'round' ? (
-          <RadialGradient id={id} cx="40%" cy="42%" fx="32%" fy="36%" r="70%">
-            {stops}
-          </RadialGradient>
-        ) : (
-          <LinearGradient id={id} x2={turn === 'across' ? '100%' : '0%'} y2={turn === 'down' ? '100%' : '0%'}>
-            {stops}
-          </LinearGradient>
-        )}
-      </Defs>
-      <Path d={d} fill={`url(#${id})`} opacity={opacity} />
-    </>
+    <Painted {...TURNS[turn]} stops={tones.map((color) => ({ color, opacity: 1 }))}>
+      {(fill) => <Path d={d} fill={fill} opacity={opacity} />}
+    </Painted>
   );
 }
 
@@ -77,17 +94,10 @@ interface HazeProps {
 
 /** A soft shadow, blush or sheen, without the cost of a blur filter. */
 export function Haze({ cx, cy, rx, ry = rx, color = '#000000', opacity = 0.4 }: HazeProps) {
-  const id = useId();
+  const stops = [1, 0.6, 0].map((share) => ({ color, opacity: opacity * share }));
   return (
-    <>
-      <Defs>
-        <RadialGradient id={id}>
-          <Stop offset={0} stopColor={color} stopOpacity={opacity} />
-          <Stop offset={0.5} stopColor={color} stopOpacity={opacity * 0.6} />
-          <Stop offset={1} stopColor={color} stopOpacity={0} />
-        </RadialGradient>
-      </Defs>
-      <Ellipse cx={cx} cy={cy} rx={rx} ry={ry} fill={`url(#${id})`} />
-    </>
+    <Painted kind="radial" geometry={{}} stops={stops}>
+      {(fill) => <Ellipse cx={cx} cy={cy} rx={rx} ry={ry} fill={fill} />}
+    </Painted>
   );
 }

@@ -9,6 +9,7 @@ import { localised } from '../../../domain/language';
 import type { PlainDate } from '../../../domain/time';
 import { Bottle } from '../../assets/art/Bottle';
 import { Masu } from '../../assets/art/Masu';
+import { SelfContained } from '../../assets/art/shading';
 import { useLocale } from '../../i18n';
 import { selectBreweries } from '../../store/catalogue';
 import { useAppSelector } from '../../store/hooks';
@@ -33,39 +34,42 @@ export function TastingPicture({ ref, day, rows, places }: Props) {
   const { t } = useTranslation();
   const locale = useLocale();
   return (
-    <View ref={ref} collapsable={false} style={styles.picture}>
-      <Stack align="center" gap="xs" style={styles.wall}>
-        <Text variant="label" color="gold" align="center">
-          {formatDateWithWeekday(day, locale)}
-        </Text>
-        <Text role="heading" variant="display" align="center">
-          {t('journal.picture.heading')}
-        </Text>
-        <Text color="lavender" align="center">
-          {joinFacts(...places.slice(0, 2))}
-        </Text>
-        <Row gap="sm" align="flex-end" style={styles.bottles}>
-          {rows.slice(0, ON_SHELF).map(({ sake }) => (
-            <Bottle key={sake.id} sake={sake} height={rows.length > 3 ? 138 : 168} />
+    <SelfContained value>
+      {' '}
+      <View ref={ref} collapsable={false} style={styles.picture}>
+        <Stack align="center" gap="xs" style={styles.wall}>
+          <Text variant="label" color="gold" align="center">
+            {formatDateWithWeekday(day, locale)}
+          </Text>
+          <Text role="heading" variant="display" align="center">
+            {t('journal.picture.heading')}
+          </Text>
+          <Text color="lavender" align="center">
+            {joinFacts(...places.slice(0, 2))}
+          </Text>
+          <Row gap="sm" align="flex-end" style={styles.bottles}>
+            {rows.slice(0, ON_SHELF).map(({ sake }) => (
+              <Bottle key={sake.id} sake={sake} height={rows.length > 3 ? 138 : 168} />
+            ))}
+          </Row>
+        </Stack>
+        <Stack gap="md" padding="xl">
+          {rows.slice(0, LISTED).map((row) => (
+            <Tasting key={row.id} row={row} />
           ))}
+          {rows.length > LISTED && (
+            <Text color="dim">{t('journal.picture.more', { count: rows.length - LISTED })}</Text>
+          )}
+        </Stack>
+        <Row gap="sm" style={styles.foot}>
+          <Masu size={28} />
+          <Text variant="label">Mokkiri</Text>
+          <Text variant="caption" align="right" fill>
+            {t('journal.picture.ofAge')}
+          </Text>
         </Row>
-      </Stack>
-      <Stack gap="md" padding="xl">
-        {rows.slice(0, LISTED).map((row) => (
-          <Tasting key={row.id} row={row} />
-        ))}
-        {rows.length > LISTED && (
-          <Text color="dim">{t('journal.picture.more', { count: rows.length - LISTED })}</Text>
-        )}
-      </Stack>
-      <Row gap="sm" style={styles.foot}>
-        <Masu size={28} />
-        <Text variant="label">Mokkiri</Text>
-        <Text variant="caption" align="right" fill>
-          {t('journal.picture.ofAge')}
-        </Text>
-      </Row>
-    </View>
+      </View>
+    </SelfContained>
   );
 }
 
