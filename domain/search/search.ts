@@ -112,6 +112,7 @@ export function search<Item extends Searchable>(
   breweries = NO_BREWERIES,
 ): Found<Item> {
   const typed = text.trim().slice(0, MAX_QUERY_LENGTH);
+  if (!typed) return { matches: items, approximate: false };
   const { words: folded, phrase } = fold(typed);
   // Folding leaves nothing of a name such as ☆.
   if (!phrase) return { matches: items.filter(({ nameJa }) => nameJa.includes(typed)), approximate: false };

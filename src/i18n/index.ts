@@ -1,5 +1,5 @@
 import { createInstance } from 'i18next';
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 import { LOCALES, type Locale } from '../../domain/language';
 import { setPageLanguage } from '../device/pageLanguage';
 import { whenLoaded } from '../utils/chunks';
@@ -29,4 +29,12 @@ export async function speak(locale: Locale): Promise<void> {
   if (locale === wanted) await i18n.changeLanguage(locale);
 }
 
-export const useLocale = (): Locale => (useTranslation().i18n.language === 'ja' ? 'ja' : 'en');
+function onLanguageChanged(listener: () => void) {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
+const spokenLocale = (): Locale => (i18n.language === 'ja' ? 'ja' : 'en');
+
+/** Not through `useTranslation`, which copies the whole of `i18n` for each part that calls it. */
+export const useLocale = (): Locale => useSyncExternalStore(onLanguageChanged, spokenLocale);

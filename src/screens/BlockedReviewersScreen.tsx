@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Loadable, Row, Rule, Screen, Text, TopBar } from '../components/common';
+import { Button, EmptyState, List, Loadable, Row, Rule, Screen, Text, TopBar } from '../components/common';
 import { Monogram } from '../components/community/Monogram';
 import { useBlocking } from '../components/community/useBlocking';
 import { useReviewerQuery } from '../store/community';
@@ -21,7 +20,7 @@ export default function BlockedReviewersScreen() {
             hint={t('community.block.emptyHint')}
           />
         ) : (
-          <FlashList
+          <List
             data={authorIds}
             keyExtractor={(authorId) => authorId}
             renderItem={({ item }) => <BlockedReviewer authorId={item} />}

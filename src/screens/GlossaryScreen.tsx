@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import {
   Button,
   CountLine,
   EmptyState,
+  List,
   PillFilter,
   Row,
   Screen,
@@ -55,9 +55,8 @@ export default function GlossaryScreen() {
         onChange={(chosen) => setQuery({ ...EVERYTHING, group: chosen })}
       />
       <CountLine text={t('learn.glossary.count', { count: terms.length })} />
-      <FlashList
-        // A new search starts again from the top.
-        key={`${group}/${text}`}
+      <List
+        query={`${group}/${text}`}
         data={terms}
         keyExtractor={(term) => term}
         keyboardDismissMode="on-drag"

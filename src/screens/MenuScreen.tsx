@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
@@ -10,6 +9,7 @@ import {
   CountLine,
   EmptyState,
   IconButton,
+  List,
   Loadable,
   PillFilter,
   Screen,
@@ -103,12 +103,9 @@ function MenuList({ onAdd, onBrowse }: { onAdd: (sakeId: string) => void; onBrow
           <FinderLink />
         </Stack>
       )}
-      <FlashList
-        // A new filter or order starts again from the top.
-        key={`${style}/${sort}/${needsTaste}`}
+      <List
+        query={`${style}/${sort}/${needsTaste}`}
         data={sakeIds}
-        // The list would otherwise scroll after a row that sinks.
-        maintainVisibleContentPosition={{ disabled: true }}
         keyExtractor={(sakeId) => sakeId}
         renderItem={({ item }) => <MenuRow sakeId={item} onAdd={onAdd} />}
         ListEmptyComponent={

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,6 +11,7 @@ import { SakeRow } from '../components/catalogue/SakeRow';
 import {
   Button,
   Card,
+  List,
   Loadable,
   Pill,
   Row,
@@ -136,7 +136,7 @@ function TriedSheet({ title, sakes, onClose }: Tried & { onClose: () => void }) 
 
   return (
     <Sheet tall title={title} onClose={onClose}>
-      <FlashList
+      <List
         data={rows}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => {

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,6 +7,7 @@ import {
   Button,
   CountLine,
   EmptyState,
+  List,
   Loadable,
   PillFilter,
   RefusalNote,
@@ -89,11 +89,10 @@ function OrderList({ orders, onOpen }: { orders: Order[]; onOpen: (order: Order)
     <Stack fill style={styles.page}>
       <PillFilter options={options} value={filter} onChange={setFilter} />
       <CountLine text={t(next ? 'orders.list.latest' : 'orders.list.count', { count: shown.length })} />
-      <FlashList
-        key={filter}
+      <List
+        query={filter}
         data={shown}
         keyExtractor={(order) => order.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item, index }) => (
           <Stack gap="sm" style={styles.row}>
             {item.businessDay !== shown[index - 1]?.businessDay && (

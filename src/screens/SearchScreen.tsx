@@ -1,5 +1,5 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type TextInput } from 'react-native';
@@ -11,6 +11,7 @@ import {
   CountLine,
   EmptyState,
   IconButton,
+  List,
   Loadable,
   Row,
   Screen,
@@ -43,9 +44,6 @@ export default function SearchScreen({ navigation, route }: TabProps<'Search'>) 
   const count = results.length;
 
   useScrollToTop(list);
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [text, filters, sort]);
 
   const focusAsked = route.params?.focus;
   useEffect(() => {
@@ -91,15 +89,15 @@ export default function SearchScreen({ navigation, route }: TabProps<'Search'>) 
         ) : (
           <>
             <FilterBar filters={filters} count={count} onChange={setFilters} />
-            <FlashList
+            <List
               ref={list}
+              query={JSON.stringify([text, filters, sort])}
               data={results}
               keyExtractor={({ id }) => id}
               renderItem={({ item }) => <ListedSake sakeId={item.id} onOpen={openSake} />}
               // Not `keyboardDismissMode`: in a browser, the jump to the top would then interrupt typing.
               onScrollBeginDrag={() => Keyboard.dismiss()}
               keyboardShouldPersistTaps="handled"
-              maintainVisibleContentPosition={{ disabled: true }}
               ListHeaderComponent={
                 <>
                   {!text && count === unfilteredCount && <Recents onSearch={setTyped} onOpen={openSake} />}

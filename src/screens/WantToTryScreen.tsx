@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isInStock } from '../../domain/menu/servings';
-import { CountLine, EmptyState, Loadable, Screen, TopBar } from '../components/common';
+import { CountLine, EmptyState, List, Loadable, Screen, TopBar } from '../components/common';
 import { WantToTryHeart } from '../components/journal/WantToTryHeart';
 import { ListedSake } from '../components/search/ListedSake';
 import { SearchButton } from '../components/search/SearchButton';
@@ -40,7 +39,7 @@ export default function WantToTryScreen({ navigation }: ScreenProps<'WantToTry'>
             <SearchButton />
           </EmptyState>
         ) : (
-          <FlashList
+          <List
             data={rows}
             keyExtractor={({ id }) => id}
             ListHeaderComponent={<CountLine text={counts} />}

@@ -3,13 +3,12 @@ import { currentIdOf } from '../../domain/catalogue/merge';
 import { lacksReading } from '../../domain/catalogue/names';
 import { MAX_IMPORT_STEP, MAX_READINGS_AT_ONCE } from '../../domain/catalogue/operations';
 import type { Brewery, CataloguePack, Sake } from '../../domain/catalogue/records';
-import { chunksOf, putFirst, unpack } from '../../domain/lists';
+import { chunksOf, unpack } from '../../domain/lists';
 import { asServed } from '../../domain/menu/servings';
 import { clamp } from '../../domain/numbers';
 import type { InputOf, Outcome, ResultOf } from '../../domain/operations';
 import { sortByName } from '../../domain/search/sorting';
 import { selectSettings } from './bar';
-import { selectMenu } from './menu/offers';
 import type { RootState } from './reducer';
 import { lookups } from './sync/lookups';
 import { askAndRefresh } from './sync/poll';
@@ -27,6 +26,13 @@ export const selectSakes = createSelector([selectPacks], (packs) =>
 );
 export const selectBreweries = createSelector([selectPacks], (packs) =>
   unpack(Object.values(packs).map((pack) => pack.breweries)),
+);
+
+/** Listing a record of thousands of keys is slow, so it is done once. */
+export const selectSakeList = createSelector([selectSakes], (sakes) => Object.values(sakes));
+
+export const selectUnarchivedSakes = createSelector([selectSakeList], (sakes) =>
+  sakes.filter(({ archived }) => !archived),
 );
 
 /** A merged sake's id gives the sake that was kept. */
@@ -48,34 +54,29 @@ export function selectBreweryOf(state: RootState, sakeId: string): Brewery | und
 
 /** Archived sakes are here too: their labels are still on bottles. */
 export const selectSakeIdsByToken = createSelector(
-  [selectSakes],
-  (sakes): ReadonlyMap<string | null, string> =>
-    new Map(Object.values(sakes).map(({ qrToken, id }) => [qrToken, currentIdOf(sakes, id)])),
+  [selectSakes, selectSakeList],
+  (sakes, list): ReadonlyMap<string | null, string> =>
+    new Map(list.map(({ qrToken, id }) => [qrToken, currentIdOf(sakes, id)])),
 );
 
-const inKanaOrder = <Item extends Sake | Brewery>(records: Readonly<Record<string, Item>>): Item[] =>
-  sortByName(Object.values(records), 'ja');
-
-export const selectSakesByName = createSelector([selectSakes], (sakes) =>
-  inKanaOrder(sakes).filter(({ mergedInto }) => !mergedInto),
+export const selectSakesByName = createSelector([selectSakeList], (sakes) =>
+  sortByName(sakes, 'ja').filter(({ mergedInto }) => !mergedInto),
 );
-export const selectBreweriesByName = createSelector([selectBreweries], inKanaOrder<Brewery>);
+export const selectBreweriesByName = createSelector([selectBreweries], (breweries) =>
+  sortByName(Object.values(breweries), 'ja'),
+);
 
 /** By brewery id, archived sakes included. */
-export const selectSakeCounts = createSelector([selectSakes], (sakes) => {
+export const selectSakeCounts = createSelector([selectSakeList], (sakes) => {
   const counts = new Map<string, number>();
-  for (const { breweryId, mergedInto } of Object.values(sakes))
+  for (const { breweryId, mergedInto } of sakes)
     if (!mergedInto) counts.set(breweryId, (counts.get(breweryId) ?? 0) + 1);
   return counts;
 });
 
-/** Those on the menu come first. */
-export const selectSakesWithoutReading = createSelector(
-  [selectSakesByName, selectMenu],
-  (sakes, { offers }) => {
-    const lacking = sakes.filter((sake) => !sake.archived && lacksReading(sake));
-    return putFirst(lacking, ({ id }) => id in offers);
-  },
+export const selectUnreadCount = createSelector(
+  [selectUnarchivedSakes],
+  (sakes) => sakes.filter(lacksReading).length,
 );
 
 export const { useWordQuestionsQuery } = lookups.injectEndpoints({

@@ -1,7 +1,7 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { without } from '../../domain/lists';
 import { usableFilters } from '../../domain/search/filters';
-import { selectBreweries, selectSakes } from './catalogue';
+import { selectBreweries, selectSakeList } from './catalogue';
 
 const KEPT = 10;
 
@@ -37,6 +37,6 @@ export const recentsSlice = createSlice({
 export const { searchMade, searchForgotten, sakeViewed, viewedSakesForgotten } = recentsSlice.actions;
 export const { selectRecentSearches, selectViewedSakeIds } = recentsSlice.selectors;
 
-export const selectUsableFilters = createSelector([selectSakes, selectBreweries], (sakes, breweries) =>
-  usableFilters(Object.values(sakes), Object.values(breweries)),
+export const selectUsableFilters = createSelector([selectSakeList, selectBreweries], (sakes, breweries) =>
+  usableFilters(sakes, Object.values(breweries)),
 );

@@ -6,7 +6,7 @@ import { shallowEqual } from 'react-redux';
 import { Host } from '../../assets/art/Host';
 import { selectRole } from '../../store/account/session';
 import { selectSettings } from '../../store/bar';
-import { selectSakes } from '../../store/catalogue';
+import { selectSakeList } from '../../store/catalogue';
 import { useAppSelector } from '../../store/hooks';
 import { selectMenu } from '../../store/menu/offers';
 import { selectPasscode } from '../../store/visits/floor';
@@ -17,11 +17,11 @@ const STEPS = ['BarSettings', 'Pricing', 'Sakes', 'Stock', 'Passcode'] as const;
 
 /** Whether each step is done, by the screen or sheet where it is done. */
 const selectSetUp = createSelector(
-  [selectSettings, selectSakes, selectMenu, selectPasscode],
+  [selectSettings, selectSakeList, selectMenu, selectPasscode],
   (settings, sakes, menu, passcode) => ({
     BarSettings: settings.name !== '',
     Pricing: menu.pricingChosen,
-    Sakes: Object.keys(sakes).length > 0,
+    Sakes: sakes.length > 0,
     Stock: Object.keys(menu.offers).length > 0,
     Passcode: passcode !== undefined,
   }),

@@ -16,6 +16,7 @@ export * from './Hero';
 export * from './Icon';
 export * from './IconButton';
 export * from './LinkCard';
+export * from './List';
 export * from './Loadable';
 export * from './NumberCircles';
 export * from './OptionSheet';

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTransition, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
@@ -6,7 +5,7 @@ import type { ReviewFace } from '../../../domain/community/records';
 import { useOnline } from '../../context/online';
 import { colors, space } from '../../theme';
 import type { Loading } from '../../types/loading';
-import { Button, Callout, Loadable, Stack } from '../common';
+import { Button, Callout, List, Loadable, Stack } from '../common';
 
 interface NextPage {
   busy: boolean;
@@ -55,7 +54,7 @@ export function PagedReviews<Item extends ReviewFace>({
   const [refreshing, startRefresh] = useTransition();
   return (
     <Loadable {...loading}>
-      <FlashList
+      <List
         data={reviews}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <View style={styles.item}>{renderReview(item)}</View>}
@@ -64,7 +63,6 @@ export function PagedReviews<Item extends ReviewFace>({
         ListEmptyComponent={next ? null : empty}
         ListFooterComponent={next && <MoreReviews {...next} />}
         onEndReached={next && !next.busy && !next.failed ? next.load : undefined}
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={
           <RefreshControl
             tintColor={colors.accentText}

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useMemo, useRef } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { namesOf } from '../../../domain/catalogue/names';
@@ -13,7 +12,7 @@ import { selectRating, selectRatingIsWaiting } from '../../store/journal/ratings
 import { colors, radius, space, TOUCH_TARGET } from '../../theme';
 import { formatDateWithWeekday } from '../../utils/format';
 import { SakeRow } from '../catalogue/SakeRow';
-import { Icon, IconButton, Row, Stack, Tappable, Text } from '../common';
+import { Icon, IconButton, List, Row, Stack, Tappable, Text } from '../common';
 import { WaitingMark } from './RatingStatus';
 import { describeRow } from './rowText';
 import { useOpenRow } from './useOpenRow';
@@ -30,20 +29,14 @@ interface Props extends Actions {
 }
 
 export function HistoryList({ rows, query, ...actions }: Props) {
-  const list = useRef<FlashListRef<string | JournalRow>>(null);
   const items = useMemo(() => withDayHeadings(rows), [rows]);
   const drunk = rows[0]?.type !== 'scanned';
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
   return (
-    <FlashList
-      ref={list}
+    <List
+      query={query}
       data={items}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
       getItemType={(item) => typeof item}
-      // A glass that has just been served should push into view, not arrive above it.
-      maintainVisibleContentPosition={{ disabled: true }}
       onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
       renderItem={({ item }) =>

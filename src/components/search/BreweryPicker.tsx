@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +11,7 @@ import { selectBreweries } from '../../store/catalogue';
 import { useAppSelector } from '../../store/hooks';
 import { colors, space } from '../../theme';
 import { joinFacts } from '../../utils/format';
-import { Icon, SearchField, Stack, Tappable, Text } from '../common';
+import { Icon, List, SearchField, Stack, Tappable, Text } from '../common';
 
 interface Props {
   value: string | null;
@@ -35,9 +34,8 @@ export function BreweryPicker({ value, onChoose }: Props) {
           onChangeText={setText}
         />
       </View>
-      <FlashList
-        // Each search starts at its own top.
-        key={text}
+      <List
+        query={text}
         data={matches}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"

@@ -5,7 +5,7 @@ import { filterSakes, type SakeFilters } from '../../../domain/search/filters';
 import { search } from '../../../domain/search/search';
 import { sortSakes, type SakeSort } from '../../../domain/search/sorting';
 import { useLocale } from '../../i18n';
-import { selectBreweries, selectSakes } from '../../store/catalogue';
+import { selectBreweries, selectUnarchivedSakes } from '../../store/catalogue';
 import { useAppSelector } from '../../store/hooks';
 import { selectScores } from '../../store/journal/ratings';
 import { selectMenu } from '../../store/menu/offers';
@@ -13,16 +13,13 @@ import { selectMenu } from '../../store/menu/offers';
 /** Each step is remembered apart, so a keystroke sorts nothing and a sale recomputes nothing. */
 export function useSakeSearch(text: string, filters: SakeFilters, sort: SakeSort) {
   const locale = useLocale();
-  const sakes = useAppSelector(selectSakes);
+  const sakes = useAppSelector(selectUnarchivedSakes);
   const breweries = useAppSelector(selectBreweries);
   const scores = useAppSelector(selectScores);
   const offered = useAppSelector((state) => Object.keys(selectMenu(state).offers).sort(), shallowEqual);
   const menuSakeIds = useMemo(() => new Set(offered), [offered]);
 
-  const listed = useMemo(() => {
-    const current = Object.values(sakes).filter(({ archived }) => !archived);
-    return putFirst(current, ({ id }) => menuSakeIds.has(id));
-  }, [sakes, menuSakeIds]);
+  const listed = useMemo(() => putFirst(sakes, ({ id }) => menuSakeIds.has(id)), [sakes, menuSakeIds]);
   const sorted = useMemo(
     () => (sort === 'match' ? null : sortSakes(listed, sort, { scores, locale })),
     [listed, sort, scores, locale],

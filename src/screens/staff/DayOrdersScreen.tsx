@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { japanTime } from '../../../domain/time';
 import {
   CountLine,
   EmptyState,
+  List,
   Loadable,
   PillFilter,
   Screen,
@@ -70,8 +70,8 @@ export default function DayOrdersScreen({ route }: ScreenProps<'DayOrders'>) {
             t('orders.list.count', { count: orders.length }),
           )}
         />
-        <FlashList
-          key={filter}
+        <List
+          query={filter}
           data={orders}
           keyExtractor={(order) => order.id}
           renderItem={({ item }) => (

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { localised } from '../../../domain/language';
@@ -7,6 +6,7 @@ import {
   Button,
   EmptyState,
   IconButton,
+  List,
   Loadable,
   RefusalNote,
   Row,
@@ -57,10 +57,9 @@ export default function NoticesScreen({ navigation }: ScreenProps<'Notices'>) {
         {notices.length === 0 ? (
           <EmptyState pose="writing" title={t('notices.empty')} hint={t('notices.emptyHint')} />
         ) : (
-          <FlashList
+          <List
             data={notices}
             keyExtractor={({ id }) => id}
-            maintainVisibleContentPosition={{ disabled: true }}
             ItemSeparatorComponent={Rule}
             renderItem={({ item }) => {
               const title = localised(item, 'title', locale);

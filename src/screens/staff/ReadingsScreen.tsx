@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, type TextInput } from 'react-native';
@@ -11,6 +11,7 @@ import { WordRow } from '../../components/catalogue/editor/WordRow';
 import {
   Button,
   EmptyState,
+  List,
   Loadable,
   RefusalNote,
   Screen,
@@ -113,14 +114,13 @@ export default function ReadingsScreen() {
             onChangeText={setSearched}
           />
         )}
-        <FlashList
+        <List
           key={tab}
           ref={list}
           data={shown}
           keyExtractor={({ word }) => word}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-          maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={
             shown.length > 0 ? (
               <Stack padding="lg">

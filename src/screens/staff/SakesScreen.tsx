@@ -22,7 +22,7 @@ import {
 } from '../../components/common';
 import { useDialogs } from '../../context/dialogs';
 import { useLocale } from '../../i18n';
-import { selectSakesWithoutReading } from '../../store/catalogue';
+import { selectUnreadCount } from '../../store/catalogue';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import { useShownPrice } from '../../store/menu/offers';
 import type { ScreenProps } from '../../types/routes';
@@ -85,7 +85,7 @@ export default function SakesScreen({ navigation }: Props) {
   const locale = useLocale();
   const loading = useFeedLoading('catalogue', 'menu', 'cellar');
   const list = useSakeList(['all', 'onMenu', 'unpriced', 'archived']);
-  const unread = useAppSelector((state) => selectSakesWithoutReading(state).length);
+  const unread = useAppSelector(selectUnreadCount);
 
   const renderSake = ({ item: sake }: { item: Sake }) => (
     <SakeRow

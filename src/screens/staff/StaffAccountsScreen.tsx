@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_PEOPLE_FOUND, type Person } from '../../../domain/account/operations';
@@ -11,6 +10,7 @@ import {
   CountLine,
   EmptyState,
   FormSheet,
+  List,
   Loadable,
   Screen,
   SearchField,
@@ -61,7 +61,7 @@ export default function StaffAccountsScreen() {
       </Stack>
       <Loadable {...useLookupLoading(lookup)}>
         <CountLine text={t(`account.staff.${query ? found : 'team'}`, { count: people.length })} />
-        <FlashList
+        <List
           data={people}
           keyExtractor={({ userId }) => userId}
           keyboardShouldPersistTaps="handled"

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import {
   Button,
   CountLine,
   EmptyState,
+  List,
   Loadable,
   PillFilter,
   Screen,
@@ -22,7 +22,7 @@ import { WareStock } from '../../components/menu/editor/WareStock';
 import { RecountSheet } from '../../components/menu/RecountSheet';
 import { StockRow } from '../../components/menu/StockRow';
 import { NoMatch } from '../../components/search/NoMatch';
-import { selectBreweries, selectSakes } from '../../store/catalogue';
+import { selectBreweries, selectUnarchivedSakes } from '../../store/catalogue';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import { selectAllOffers } from '../../store/menu/offers';
 import { space } from '../../theme';
@@ -33,8 +33,7 @@ import { useSteadyCallback } from '../../utils/useSteadyCallback';
 export default function StockScreen({ navigation }: ScreenProps<'Stock'>) {
   const { t } = useTranslation();
   const loading = useFeedLoading('catalogue', 'menu', 'cellar');
-  const byId = useAppSelector(selectSakes);
-  const sakes = useMemo(() => Object.values(byId).filter((sake) => !sake.archived), [byId]);
+  const sakes = useAppSelector(selectUnarchivedSakes);
   const [tab, setTab] = useState<'sakes' | 'wares'>('sakes');
   const tabs = [
     { value: 'sakes', label: t('menu.wares.sake') },
@@ -100,13 +99,12 @@ function StockList({ sakes }: { sakes: Sake[] }) {
       >
         <Text variant="small">{t('menu.stock.filters.onMenu')}</Text>
       </CountLine>
-      <FlashList
-        key={`${filter}/${text}`}
+      <List
+        query={`${filter}/${text}`}
         data={matches}
         keyExtractor={(sake) => sake.id}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={renderRow}
         ListEmptyComponent={<NoMatch searching={text !== ''} onReset={() => setView(EVERYTHING)} />}
       />

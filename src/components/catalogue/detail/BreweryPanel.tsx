@@ -6,7 +6,7 @@ import { PLACES, REGION_NAMES } from '../../../../domain/catalogue/places';
 import type { Brewery, Sake } from '../../../../domain/catalogue/records';
 import { localised } from '../../../../domain/language';
 import { useLocale } from '../../../i18n';
-import { selectBreweryOf, selectSakes } from '../../../store/catalogue';
+import { selectBreweryOf, selectUnarchivedSakes } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
 import { space } from '../../../theme';
 import { joinFacts } from '../../../utils/format';
@@ -18,14 +18,11 @@ const SAKES_AT_A_TIME = 10;
 
 export function BreweryPanel({ sake, onOpen }: { sake: Sake; onOpen: (sakeId: string) => void }) {
   const { t } = useTranslation();
-  const sakes = useAppSelector(selectSakes);
+  const sakes = useAppSelector(selectUnarchivedSakes);
   const brewery = useAppSelector((state) => selectBreweryOf(state, sake.id));
   const [shown, setShown] = useState(SAKES_AT_A_TIME);
   const others = useMemo(
-    () =>
-      Object.values(sakes).filter(
-        ({ id, breweryId, archived }) => breweryId === sake.breweryId && id !== sake.id && !archived,
-      ),
+    () => sakes.filter(({ id, breweryId }) => breweryId === sake.breweryId && id !== sake.id),
     [sakes, sake],
   );
   return (

@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
@@ -22,7 +22,7 @@ const PHOTO_SIZE = 200;
 /** A drawn bottle says little, so it leaves the room to the flavour. */
 const DRAWING_SIZE = 72;
 
-export function Overview({ sake }: { sake: Sake }) {
+export const Overview = memo(function Overview({ sake }: { sake: Sake }) {
   const { t } = useTranslation();
   const locale = useLocale();
   const brewery = useAppSelector((state) => selectBreweryOf(state, sake.id));
@@ -59,7 +59,7 @@ export function Overview({ sake }: { sake: Sake }) {
       <Band />
     </>
   );
-}
+});
 
 /** The photo, in a soft pool of light. */
 function LitPicture({ sake }: { sake: Sake }) {

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,7 +11,7 @@ import { selectBreweriesByName, selectSakeCounts } from '../../../store/catalogu
 import { useAppSelector } from '../../../store/hooks';
 import { colors, space } from '../../../theme';
 import { joinFacts } from '../../../utils/format';
-import { EmptyState, Icon, Stack, Tappable, Text } from '../../common';
+import { EmptyState, Icon, List, Stack, Tappable, Text } from '../../common';
 import { SearchBar } from './SearchBar';
 
 function BreweryRow({ brewery, onPress }: { brewery: Brewery; onPress: () => void }) {
@@ -50,8 +49,8 @@ export function BreweryList({ text, onChangeText, onChoose }: Props) {
   return (
     <>
       <SearchBar placeholder={t('catalogue.breweries.search')} value={text} onChangeText={onChangeText} />
-      <FlashList
-        key={text}
+      <List
+        query={text}
         data={breweries}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Sake } from '../../../../domain/catalogue/records';
-import { Button, CountLine, EmptyState, PillFilter } from '../../common';
+import { Button, CountLine, EmptyState, List, PillFilter } from '../../common';
 import { SearchBar } from './SearchBar';
 import type { useSakeList } from './useSakeList';
 
@@ -34,12 +34,11 @@ export function SakeList({ list, renderSake, children }: Props) {
       <SearchBar {...list.searchProps} />
       <PillFilter {...list.pillProps} />
       <CountLine text={t('common.sakes', { count: list.sakes.length })}>{children}</CountLine>
-      <FlashList
-        key={list.listKey}
+      <List
+        query={list.listKey}
         data={list.sakes}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={renderSake}
         ListEmptyComponent={
           <EmptyState title={t('catalogue.sakes.noMatch')} hint={t('catalogue.sakes.noMatchHint')} />

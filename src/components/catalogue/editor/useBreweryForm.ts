@@ -11,7 +11,7 @@ import { breweryForm, isSameBrewery } from '../../../../domain/catalogue/forms';
 import type { Brewery } from '../../../../domain/catalogue/records';
 import { HOUR } from '../../../../domain/time';
 import { newId } from '../../../device/ids';
-import { selectBreweriesByName } from '../../../store/catalogue';
+import { selectBreweries } from '../../../store/catalogue';
 import { useAppSelector, useNow, useOperation } from '../../../store/hooks';
 
 /** Edits the brewery, or without one makes a new one. */
@@ -20,7 +20,7 @@ export function useBreweryForm(stored?: Brewery) {
     breweryId: stored?.id ?? newId(),
     opened: sameFieldsOf<BreweryFields>(stored ?? BLANK_BREWERY, BLANK_BREWERY),
   }));
-  const breweries = useAppSelector(selectBreweriesByName);
+  const breweries = useAppSelector(selectBreweries);
   const { run, busy, refusal } = useOperation('saveBrewery');
   const { control, formState, handleSubmit, register, setError, setValue } = useForm<BreweryFields>({
     resolver: yupResolver(breweryForm(useNow(HOUR))),
@@ -30,7 +30,9 @@ export function useBreweryForm(stored?: Brewery) {
 
   const saveThen = (onSaved: (breweryId: string) => void) =>
     handleSubmit(async (values) => {
-      const taken = breweries.some((other) => other.id !== breweryId && isSameBrewery(other, values));
+      const taken = Object.values(breweries).some(
+        (other) => other.id !== breweryId && isSameBrewery(other, values),
+      );
       if (taken)
         return setError('nameJa', { message: 'catalogue.problems.breweryExists' }, { shouldFocus: true });
       const outcome = await run({

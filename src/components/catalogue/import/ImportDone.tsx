@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { ImportPreview } from '../../../../domain/catalogue/import/types';
-import { selectSakesWithoutReading } from '../../../store/catalogue';
+import { selectUnreadCount } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
 import { Button, EmptyState, Screen, SettingsGroup, SettingsRow, TopBar } from '../../common';
 
 export function ImportDone({ preview: { added, changed } }: { preview: ImportPreview }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const unread = useAppSelector((state) => selectSakesWithoutReading(state).length);
+  const unread = useAppSelector(selectUnreadCount);
   return (
     <Screen
       scroll

@@ -132,7 +132,6 @@ export function MatchesStep({ draft, onChoose }: Props) {
   return (
     <FlashList<MatchQuestion | string>
       data={[...putFirst(questions, (question) => !question.answer), ...archivedIds]}
-      maintainVisibleContentPosition={{ disabled: true }}
       getItemType={(item) => typeof item}
       ListHeaderComponent={heading}
       renderItem={({ item }) =>

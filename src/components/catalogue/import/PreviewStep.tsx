@@ -102,7 +102,6 @@ export function PreviewStep({ preview }: { preview: ImportPreview }) {
   return (
     <FlashList<MenuListing | PreviewedChange | Remark>
       data={first}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={summary}
       ListEmptyComponent={ending(t('catalogue.import.preview.empty'))}
       ListFooterComponent={

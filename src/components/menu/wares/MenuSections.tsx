@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
@@ -7,7 +6,7 @@ import { useLocale } from '../../../i18n';
 import { useAppSelector } from '../../../store/hooks';
 import { selectCategories, selectSectionIds, selectWareIdsOnMenu } from '../../../store/menu/wares';
 import { joinFacts } from '../../../utils/format';
-import { CountLine, TextTabs } from '../../common';
+import { CountLine, List, TextTabs } from '../../common';
 import { WareRow } from './WareRow';
 
 const SAKE = '';
@@ -51,7 +50,7 @@ function WareList({ sectionId, onAdd }: Pick<Props, 'onAdd'> & { sectionId: stri
       <CountLine
         text={joinFacts(t('menu.wares.count', { count: wareIds.length }), t('common.taxIncluded'))}
       />
-      <FlashList
+      <List
         data={wareIds}
         keyExtractor={(wareId) => wareId}
         renderItem={({ item }) => <WareRow wareId={item} onAdd={onAdd} />}

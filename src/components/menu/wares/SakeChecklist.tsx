@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,7 +9,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectMenuSakeIds } from '../../../store/menu/sorting';
 import { space } from '../../../theme';
 import { SakeRow } from '../../catalogue/SakeRow';
-import { Icon, SearchField, Stack, Text } from '../../common';
+import { Icon, List, SearchField, Stack, Text } from '../../common';
 import { NoMatch } from '../../search/NoMatch';
 import { PourNumber } from './PourNumber';
 
@@ -48,8 +47,8 @@ export function SakeChecklist({ lead, value, most, offeredIds, onChange }: Props
         <Text>{lead}</Text>
         <SearchField placeholder={t('menu.stock.search')} value={text} onChangeText={setText} />
       </Stack>
-      <FlashList
-        key={text}
+      <List
+        query={text}
         data={matches}
         keyExtractor={(sake) => sake.id}
         keyboardShouldPersistTaps="handled"

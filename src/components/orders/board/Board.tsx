@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +8,7 @@ import type { Party } from '../../../../domain/visits/parties';
 import { hapticTap } from '../../../device/haptics';
 import { useParties } from '../../../store/visits/floor';
 import { colors, radius, space } from '../../../theme';
-import { Stack, Text } from '../../common';
+import { List, Stack, Text } from '../../common';
 import { SettleSheet } from '../../till/counter/SettleSheet';
 import { PartySheet } from '../../visits/PartySheet';
 import { BoardLanes } from './BoardLanes';
@@ -101,7 +100,7 @@ interface CardsProps<Item> {
 function Cards<Item>({ lane, items, keyOf, render }: CardsProps<Item>) {
   const { t } = useTranslation();
   return (
-    <FlashList
+    <List
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item }) => (
@@ -110,8 +109,6 @@ function Cards<Item>({ lane, items, keyOf, render }: CardsProps<Item>) {
           {render(item)}
         </View>
       )}
-      // Otherwise a card that moves to the top would land above what is in view.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.lane}
       ListEmptyComponent={
         <Stack padding="xl" style={styles.empty}>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { putFirst } from '../../../../domain/lists';
@@ -14,7 +13,7 @@ import { selectMenuSakeIds } from '../../../store/menu/sorting';
 import { lineAdded, type CartLine } from '../../../store/orders/cart';
 import { cartLineFor, cartTotals } from '../../../store/orders/checkout';
 import { formatYen } from '../../../utils/format';
-import { Button, EmptyState, SearchField, Stack } from '../../common';
+import { Button, EmptyState, List, SearchField, Stack } from '../../common';
 import { MenuSections } from '../../menu/wares/MenuSections';
 import { NoMatch } from '../../search/NoMatch';
 import { roomFor } from '../cart/choosing';
@@ -102,8 +101,8 @@ function Sakes({ slip, ...handlers }: SakesProps) {
       <Stack padding="lg" style={{ paddingBottom: 0 }}>
         <SearchField placeholder={t('orders.spoken.search')} value={text} onChangeText={setText} />
       </Stack>
-      <FlashList
-        key={text}
+      <List
+        query={text}
         data={search(text, onMenu, breweries).matches}
         keyExtractor={(sake) => sake.id}
         keyboardShouldPersistTaps="handled"
