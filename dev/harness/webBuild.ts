@@ -22,12 +22,15 @@ function hashOfSources(): string {
 }
 
 /** A release build of the app for the browser, wired to the emulators. It is kept until a source changes. */
-export async function exportWeb(folder: string): Promise<void> {
+export async function exportWeb(
+  folder: string,
+  metroConfig = DEV_ENTRY.EXPO_OVERRIDE_METRO_CONFIG,
+): Promise<void> {
   // Taken first, so that an edit made during the build leads to another.
   const stamp = `${folder}/${hashOfSources()}.built`;
   if (existsSync(stamp)) return;
   await run('node_modules/.bin/expo', ['export', '--platform', 'web', '--output-dir', folder], {
-    env: DEV_ENTRY,
+    env: { EXPO_OVERRIDE_METRO_CONFIG: resolve(metroConfig) },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   writeFileSync(stamp, '');
