@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ImportChoices, MatchAnswer, MatchQuestion } from '../../../../domain/catalogue/import/types';
@@ -8,7 +7,7 @@ import { useLocale } from '../../../i18n';
 import { selectBreweries, selectSakes } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
 import { colors, space } from '../../../theme';
-import { Button, Chip, ChipChoice, Question, Row, Stack, Text } from '../../common';
+import { Button, Chip, ChipChoice, List, Question, Row, Stack, Text } from '../../common';
 import { sakeFacts } from '../SakeFacts';
 import { openQuestions, type ImportDraft } from './useImport';
 
@@ -130,7 +129,7 @@ export function MatchesStep({ draft, onChoose }: Props) {
   );
 
   return (
-    <FlashList<MatchQuestion | string>
+    <List<MatchQuestion | string>
       data={[...putFirst(questions, (question) => !question.answer), ...archivedIds]}
       getItemType={(item) => typeof item}
       ListHeaderComponent={heading}

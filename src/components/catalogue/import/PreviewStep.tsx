@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,7 +5,7 @@ import type { ImportPreview, MenuListing, PreviewedChange } from '../../../../do
 import type { Remark } from '../../../../domain/catalogue/sheet/types';
 import { colors, radius, space } from '../../../theme';
 import { formatNumber } from '../../../utils/format';
-import { Callout, Question, Row, Stack, Tappable, Text } from '../../common';
+import { Callout, List, Question, Row, Stack, Tappable, Text } from '../../common';
 import { OfferRow } from '../../menu/MenuRow';
 import { IconLine } from './IconLine';
 import { ChangeRow, RemarkRow } from './PreviewRows';
@@ -100,7 +99,7 @@ export function PreviewStep({ preview }: { preview: ImportPreview }) {
   );
 
   return (
-    <FlashList<MenuListing | PreviewedChange | Remark>
+    <List<MenuListing | PreviewedChange | Remark>
       data={first}
       ListHeaderComponent={summary}
       ListEmptyComponent={ending(t('catalogue.import.preview.empty'))}
