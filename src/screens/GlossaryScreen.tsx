@@ -56,7 +56,8 @@ export default function GlossaryScreen() {
       />
       <CountLine text={t('learn.glossary.count', { count: terms.length })} />
       <List
-        query={`${group}/${text}`}
+        key={group}
+        query={text}
         data={terms}
         keyExtractor={(term) => term}
         keyboardDismissMode="on-drag"

@@ -104,7 +104,8 @@ function MenuList({ onAdd, onBrowse }: { onAdd: (sakeId: string) => void; onBrow
         </Stack>
       )}
       <List
-        query={`${style}/${sort}/${needsTaste}`}
+        // A new filter or order starts again from the top.
+        key={`${style}/${sort}/${needsTaste}`}
         data={sakeIds}
         keyExtractor={(sakeId) => sakeId}
         renderItem={({ item }) => <MenuRow sakeId={item} onAdd={onAdd} />}

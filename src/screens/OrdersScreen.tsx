@@ -90,7 +90,7 @@ function OrderList({ orders, onOpen }: { orders: Order[]; onOpen: (order: Order)
       <PillFilter options={options} value={filter} onChange={setFilter} />
       <CountLine text={t(next ? 'orders.list.latest' : 'orders.list.count', { count: shown.length })} />
       <List
-        query={filter}
+        key={filter}
         data={shown}
         keyExtractor={(order) => order.id}
         renderItem={({ item, index }) => (

@@ -11,7 +11,7 @@ const FIRST_DRAW = { initialDrawBatchSize: 8 };
 interface Props<Item> extends Omit<FlashListProps<Item>, 'onScroll'> {
   ref?: Ref<FlashListRef<Item>>;
   data: readonly Item[];
-  /** The search, filter or order that gave these rows. The list starts from its top when this changes. */
+  /** The search that gave these rows. The list starts from its top when this changes. */
   query?: string;
 }
 

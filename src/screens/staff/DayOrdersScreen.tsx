@@ -71,7 +71,7 @@ export default function DayOrdersScreen({ route }: ScreenProps<'DayOrders'>) {
           )}
         />
         <List
-          query={filter}
+          key={filter}
           data={orders}
           keyExtractor={(order) => order.id}
           renderItem={({ item }) => (

@@ -100,7 +100,8 @@ function StockList({ sakes }: { sakes: Sake[] }) {
         <Text variant="small">{t('menu.stock.filters.onMenu')}</Text>
       </CountLine>
       <List
-        query={`${filter}/${text}`}
+        key={filter}
+        query={text}
         data={matches}
         keyExtractor={(sake) => sake.id}
         keyboardShouldPersistTaps="handled"

@@ -35,7 +35,8 @@ export function SakeList({ list, renderSake, children }: Props) {
       <PillFilter {...list.pillProps} />
       <CountLine text={t('common.sakes', { count: list.sakes.length })}>{children}</CountLine>
       <List
-        query={list.listKey}
+        key={list.pillProps.value}
+        query={list.query}
         data={list.sakes}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"

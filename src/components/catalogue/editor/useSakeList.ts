@@ -36,8 +36,7 @@ export function useSakeList(filters: readonly Filter[]) {
     breweries,
     offers,
     catalogueIsEmpty: all.length === 0,
-    /** Changes with the question, so that a list keyed by it starts from its top. */
-    listKey: `${filter} ${query}`,
+    query,
     searchProps: { placeholder: t('catalogue.sakes.search'), value: text, onChangeText: setText },
     pillProps: {
       options: filters.map((value) => ({ value, label: t(`catalogue.filters.${value}`) })),
