@@ -35,7 +35,6 @@ export function TastingPicture({ ref, day, rows, places }: Props) {
   const locale = useLocale();
   return (
     <SelfContained value>
-      {' '}
       <View ref={ref} collapsable={false} style={styles.picture}>
         <Stack align="center" gap="xs" style={styles.wall}>
           <Text variant="label" color="gold" align="center">
