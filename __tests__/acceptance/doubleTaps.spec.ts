@@ -54,6 +54,7 @@ test('a double tap answers one question of the finder', async ({ bar, open }) =>
   await expect(secondQuestion).toBeVisible();
 });
 
+// Money has a second guard, which is enough by itself: the bill opens with no method chosen.
 test('a double tap on Settle tab opens the bill, and records nothing', async ({ bar, open }) => {
   const [member, staff, { item }] = await Promise.all([bar.member(), bar.member('staff'), bar.addSake()]);
   const { guestName } = await bar.seat(member);

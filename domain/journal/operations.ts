@@ -2,7 +2,6 @@ import { sheetFile } from '../catalogue/operations';
 import { LOCALES } from '../language';
 import { returns, type OperationTable } from '../operation';
 import { choice, flag, id, instant, shape } from '../schema';
-import type { Instant } from '../time';
 import { DATE_ORDERS } from '../writtenDate';
 import { badgeSchema, ratingChangeSchema } from './schemas';
 import type { JournalPreview } from './sheet/types';
@@ -32,12 +31,15 @@ export const journalOperations = {
     result: returns<{ fileName: string; mimeType: string; base64: string }>(),
   },
   previewJournal: { access: 'guest', endpoint: 'imports', input: upload, result: returns<JournalPreview>() },
-  /** Every row becomes an own entry, so nothing is published and no average or badge moves. */
+  /**
+   * Every row becomes an own entry, so nothing is published and no average or badge moves. The phone chooses
+   * `importedAt`, so that an import which took several tries is counted and undone as one.
+   */
   importJournal: {
     access: 'guest',
     endpoint: 'imports',
-    input: upload,
-    result: returns<{ added: number; importedAt: Instant }>(),
+    input: upload.shape({ importedAt: instant() }),
+    result: returns<{ added: number }>(),
   },
   undoJournalImport: {
     access: 'guest',

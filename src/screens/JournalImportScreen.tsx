@@ -12,7 +12,7 @@ import { pickFile } from '../device/filePicker';
 import { useOperation } from '../store/hooks';
 import type { ScreenProps } from '../types/routes';
 
-type Upload = InputOf<'previewJournal'>;
+type Upload = InputOf<'importJournal'>;
 
 export default function JournalImportScreen({ navigation }: ScreenProps<'JournalImport'>) {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export default function JournalImportScreen({ navigation }: ScreenProps<'Journal
   const disabled = !online || reading.busy || adding.busy;
 
   async function read(upload: Upload) {
-    const outcome = await reading.run(upload);
+    const outcome = await reading.run({ file: upload.file, dateOrder: upload.dateOrder });
     setRefusal(outcome.ok ? null : outcome.refusal);
     if (outcome.ok) setDraft({ upload, preview: outcome.result });
   }
@@ -38,7 +38,8 @@ export default function JournalImportScreen({ navigation }: ScreenProps<'Journal
     setDraft(undefined);
     const limit = SHEET_LIMITS.fileMb;
     if (picked.size > limit * MB) return setRefusal({ code: 'file_too_large', details: { limit } });
-    await read({ file: { name: picked.name, base64: await picked.readBase64() }, dateOrder: null });
+    const file = { name: picked.name, base64: await picked.readBase64() };
+    await read({ file, dateOrder: null, importedAt: Date.now() });
   }
 
   async function add(upload: Upload) {
@@ -55,7 +56,7 @@ export default function JournalImportScreen({ navigation }: ScreenProps<'Journal
   }
 
   const header = <TopBar title={t('journal.import.title')} />;
-  if (done) {
+  if (draft && done) {
     return (
       <Screen scroll header={header}>
         <EmptyState
@@ -69,7 +70,7 @@ export default function JournalImportScreen({ navigation }: ScreenProps<'Journal
             label={t('journal.import.undo')}
             busy={undoing.busy}
             disabled={disabled}
-            onPress={() => undo(done.importedAt)}
+            onPress={() => undo(draft.upload.importedAt)}
           />
           <RefusalNote refusal={undoing.refusal} />
         </EmptyState>

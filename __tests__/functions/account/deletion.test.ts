@@ -164,7 +164,11 @@ test('an import that was under way on another phone leaves nothing behind the de
     ...bar.db,
     atomically: (work) => leaver.ok('deleteAccount', {}).then(() => bar.db.atomically(work)),
   });
-  const upload = { file: { name: 'journal.csv', base64: btoa('Name\nJikon') }, dateOrder: null };
+  const upload = {
+    file: { name: 'journal.csv', base64: btoa('Name\nJikon') },
+    dateOrder: null,
+    importedAt: 1,
+  };
   await expect(importJournal(upload, { userId: leaver.userId, role: 'guest' }, overtaken)).rejects.toThrow(
     'no_profile',
   );

@@ -15,6 +15,8 @@ const upload = (text: string | Buffer) => ({
   file: { name: 'journal.csv', base64: Buffer.from(text).toString('base64') },
   dateOrder: null,
 });
+const bringIn = (member: Member, file: ReturnType<typeof upload>, importedAt = 1) =>
+  member.call('importJournal', { ...file, importedAt });
 const exported = async (member: Member, locale: 'ja' | 'en') =>
   Buffer.from((await member.ok('exportJournal', { locale })).base64, 'base64');
 
@@ -30,10 +32,7 @@ test.each(['ja', 'en'] as const)(
     await journal.serve(staff, guest, [glass]);
     await journal.rate(guest, glass.sake, 4, '=Melon, "and" snow\nin two lines');
     await journal.rate(guest, unserved, 2);
-    await guest.ok(
-      'importJournal',
-      upload('Name,Brewery,Prefecture,Place,Stars\n而今,木屋正酒造,Mie,Kyoto,5'),
-    );
+    await bringIn(guest, upload('Name,Brewery,Prefecture,Place,Stars\n而今,木屋正酒造,Mie,Kyoto,5'));
 
     const file = upload(await exported(guest, locale));
     expect(await guest.ok('previewJournal', file)).toMatchObject({
@@ -42,7 +41,7 @@ test.each(['ja', 'en'] as const)(
       remarks: [],
       ignoredHeadings: [],
     });
-    await Promise.all([heir.ok('importJournal', file), heir.ok('importJournal', file)]);
+    await Promise.all([bringIn(heir, file), bringIn(heir, file)]);
     expect((await journal.ownEntriesOf(heir)).sort((a, b) => a.stars! - b.stars!)).toMatchObject([
       { sakeId: unserved.id, stars: 2 },
       { sakeId: glass.sake.id, stars: 4, note: '=Melon, "and" snow\nin two lines' },
@@ -55,7 +54,7 @@ test.each(['ja', 'en'] as const)(
 );
 
 test('no text in an export can run as a formula', async () => {
-  await guest.ok('importJournal', upload('Name,Note\n@risk,=1+1'));
+  await bringIn(guest, upload('Name,Note\n@risk,=1+1'));
   const { data } = Papa.parse((await exported(guest, 'en')).toString(), { header: true });
   expect(data).toMatchObject([{ Name: "'@risk", Note: "'=1+1" }]);
 });
@@ -80,10 +79,15 @@ test('of an Untappd export only the sakes are taken, and a listed one is recogni
 });
 
 test('3,000 rows are imported once, two glasses of one sake stay two, and undoing keeps what was there before', async () => {
-  await guest.ok('importJournal', upload('Name\nTwice\nTwice'));
+  await bringIn(guest, upload('Name\nTwice\nTwice'));
   const file = upload(['Name', ...Array.from({ length: 3000 }, (_, row) => `Sake ${row}`)].join('\n'));
-  const { importedAt } = await guest.ok('importJournal', file);
-  expect(await guest.ok('importJournal', file)).toMatchObject({ added: 0 });
+  const importedAt = 2;
+  await bringIn(guest, file, importedAt);
+  // As after a lost reply, and then as on another day.
+  expect([await bringIn(guest, file, importedAt), await bringIn(guest, file, 3)]).toMatchObject([
+    { result: { added: 3000 } },
+    { result: { added: 0 } },
+  ]);
   expect(await journal.ownEntriesOf(guest)).toHaveLength(3002);
   await guest.ok('undoJournalImport', { importedAt });
   expect(await journal.ownEntriesOf(guest)).toMatchObject([{ name: 'Twice' }, { name: 'Twice' }]);
@@ -91,8 +95,8 @@ test('3,000 rows are imported once, two glasses of one sake stay two, and undoin
 
 test('nothing is imported past the limit, or while a date can be read two ways', async () => {
   const tooMany = upload(['Name', ...Array.from({ length: 10_001 }, (_, row) => `Sake ${row}`)].join('\n'));
-  expect(await guest.call('importJournal', tooMany)).toMatchObject({ refusal: { code: 'notebook_full' } });
-  expect(await guest.call('importJournal', upload('Name,Date\nDassai,3/4/2026'))).toMatchObject({
+  expect(await bringIn(guest, tooMany)).toMatchObject({ refusal: { code: 'notebook_full' } });
+  expect(await bringIn(guest, upload('Name,Date\nDassai,3/4/2026'))).toMatchObject({
     refusal: { code: 'sheet_unanswered' },
   });
   expect(await journal.ownEntriesOf(guest)).toEqual([]);

@@ -70,11 +70,11 @@ async function planFile(
   const written = Object.keys({ ...journal.ownEntries, ...journal.notes }).length;
   if (toAdd.length > 0 && written + toAdd.length > NOTEBOOK_SIZE)
     refuse('notebook_full', { limit: NOTEBOOK_SIZE });
-  return { ...sheet, toAdd };
+  return { ...sheet, toAdd, held: journal.ownEntries };
 }
 
 export const previewJournal = procedure('previewJournal', async (input, { db, caller, now }) => {
-  const { entries, toAdd, remarks, ...sheet } = await planFile(db, caller.userId, input, now);
+  const { entries, toAdd, held, remarks, ...sheet } = await planFile(db, caller.userId, input, now);
   return {
     ...sheet,
     toAdd: toAdd.length,
@@ -108,19 +108,21 @@ async function changeNotebook(
 }
 
 export const importJournal = procedure('importJournal', async (input, { db, caller: { userId }, now }) => {
-  const { toAdd, dateQuestion } = await planFile(db, userId, input, now);
+  const { importedAt } = input;
+  const { toAdd, held, dateQuestion } = await planFile(db, userId, input, now);
   if (dateQuestion && !input.dateOrder) refuse('sheet_unanswered');
   const add = (pages: Record<string, NotebookPage>, { id, fields }: SheetEntry) => {
     const pageId = notebookPageFor(userId, pages, id) ?? refuse('notebook_full', { limit: NOTEBOOK_SIZE });
     pages[pageId] = {
       ...pages[pageId],
       userId,
-      entries: { ...pages[pageId]?.entries, [id]: { ...fields, createdAt: now } },
+      entries: { ...pages[pageId]?.entries, [id]: { ...fields, createdAt: importedAt } },
     };
   };
   for (const entries of chunksOf(toAdd, ENTRIES_PER_COMMIT))
     await changeNotebook(db, userId, (pages) => entries.forEach((entry) => add(pages, entry)));
-  return { added: toAdd.length, importedAt: now };
+  const fromEarlierTries = Object.values(held).filter((entry) => entry?.createdAt === importedAt);
+  return { added: fromEarlierTries.length + toAdd.length };
 });
 
 export const undoJournalImport = procedure('undoJournalImport', async ({ importedAt }, { db, caller }) => {
