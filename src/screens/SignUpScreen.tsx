@@ -76,19 +76,25 @@ export default function SignUpScreen() {
   );
   const withTyped = (screen: 'SignIn' | 'ResetPassword') => () =>
     handOver(screen, { credentials: form.getValues() });
+  const taken = actions[ending].refusal?.code === 'email_taken';
+  const remedy = taken && (
+    <Button
+      kind="secondary"
+      size="small"
+      label={t('account.signUp.email.signIn')}
+      onPress={withTyped('SignIn')}
+    />
+  );
   const closing = ending !== 'halfway' && (
     <Stack gap="sm">
       {passkeyAtOnce && <Callout text={t('account.signUp.passkey.next')} />}
-      {actions[ending].refusal?.code === 'email_taken' && (
-        <>
-          <Button kind="secondary" label={t('account.signUp.email.signIn')} onPress={withTyped('SignIn')} />
-          <Button
-            kind="plain"
-            size="small"
-            label={t('account.signIn.forgot')}
-            onPress={withTyped('ResetPassword')}
-          />
-        </>
+      {taken && (
+        <Button
+          kind="plain"
+          size="small"
+          label={t('account.signIn.forgot')}
+          onPress={withTyped('ResetPassword')}
+        />
       )}
       {supportsPasskeys() && (
         <Button
@@ -106,6 +112,7 @@ export default function SignUpScreen() {
       opening={opening}
       lastStep={passkeyAtOnce ? undefined : lastStep}
       closing={closing}
+      remedy={remedy}
       finishLabel={t(`account.signUp.${ending}.action`)}
       onFinish={finish}
       busy={actions[ending].busy}

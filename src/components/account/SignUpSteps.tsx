@@ -30,6 +30,8 @@ interface Props {
   lastStep?: (finish: () => void) => ReactNode;
   /** Beneath whichever step is the last. */
   closing?: ReactNode;
+  /** The way on from a refusal, pinned with it. */
+  remedy?: ReactNode;
   finishLabel: string;
   /** Resolves to null if the last step is not filled in properly. */
   onFinish: (profile: NewProfile) => Promise<Outcome<unknown> | null>;
@@ -40,7 +42,16 @@ interface Props {
 /** Each has a page of its own, or is shown beside its field. */
 const TOLD_ELSEWHERE: (RefusalCode | undefined)[] = ['under_age', 'born_in_future', 'name_not_allowed'];
 
-export function SignUpSteps({ opening, lastStep, closing, finishLabel, onFinish, busy, refusal }: Props) {
+export function SignUpSteps({
+  opening,
+  lastStep,
+  closing,
+  remedy,
+  finishLabel,
+  onFinish,
+  busy,
+  refusal,
+}: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const locale = useLocale();
@@ -106,6 +117,7 @@ export function SignUpSteps({ opening, lastStep, closing, finishLabel, onFinish,
       footer={
         <>
           {!TOLD_ELSEWHERE.includes(standing?.code) && <RefusalNote refusal={standing} />}
+          {isLast && remedy}
           <Button
             size="large"
             label={isLast ? finishLabel : t('common.next')}

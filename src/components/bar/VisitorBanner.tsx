@@ -16,7 +16,7 @@ function VisitorBanner() {
   return (
     <Stack style={styles.banner}>
       <Row gap="sm">
-        <Row fill gap="sm">
+        <Row fill wrap style={styles.names}>
           <Text variant="strong" numberOfLines={1}>
             {name || t('common.appName')}
           </Text>
@@ -49,6 +49,7 @@ export const underBarName = <Props extends object>(Page: ComponentType<Props>) =
 
 const styles = StyleSheet.create({
   banner: { paddingLeft: space.xl, backgroundColor: colors.selected },
-  seat: { maxWidth: '45%' },
+  names: { columnGap: space.sm, paddingVertical: space.sm },
+  seat: { maxWidth: '100%' },
   warning: { marginTop: -space.sm, paddingRight: space.xl, paddingBottom: space.sm, pointerEvents: 'none' },
 });
