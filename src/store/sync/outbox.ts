@@ -17,7 +17,7 @@ interface Sending {
 }
 
 /** A change to one record that shows at once, survives a restart and is sent when it can be. */
-export type Edit = Sending &
+type Edit = Sending &
   { [Name in FeedName]: { feed: Name; id: string; fields: Partial<FeedRecord<Name>> } }[FeedName];
 
 interface QueuedEdit extends Sending {
