@@ -45,24 +45,24 @@ export function headOf({ barName, sake, brewery }: Subject, locale: Locale, site
   `;
 }
 
+// Few sizes of type, since setting up each one is much of the time to the first paint.
 const STYLES = `<style>
   #preview ~ #root { visibility: hidden; background: none }
   #preview { position: fixed; inset: 0; z-index: 1; display: flex; flex-direction: column; max-width: ${COLUMN_WIDTH}px; margin: auto; padding: env(safe-area-inset-top) 0 env(safe-area-inset-bottom); background: ${colors.page}; color: ${colors.body}; font: 15px/24px sans-serif; word-break: normal; overflow-wrap: anywhere }
   #preview * { margin: 0; padding: 0; list-style: none }
-  #preview :is(h1, h2, b) { color: ${colors.heading} }
-  #preview b { font-size: 16px }
-  #preview small { display: block; font-size: 12px; line-height: 17px }
+  #preview :is(h1, h2, b) { color: ${colors.heading}; font-size: 16px }
+  #preview small { display: block; font-size: 13px; line-height: 18px }
   #preview header { padding: 10px 20px; background: ${colors.selected} }
   #preview main { flex: 1; padding: 24px 20px; overflow-y: auto }
   #preview h1 { margin-bottom: 4px; font-size: 24px; line-height: 32px }
-  #preview h2 { margin: 24px 0 8px; font-size: 18px }
+  #preview h2 { margin: 24px 0 8px }
   #preview h2 + p { white-space: pre-line }
   #preview ul { display: flex; flex-wrap: wrap; gap: 8px; margin-top: 16px }
-  #preview .dim { color: ${colors.dim}; font-size: 14px }
+  #preview .dim { color: ${colors.dim} }
   #preview .facts li { padding: 3px 10px; border: 1px solid ${colors.rule}; border-radius: 8px; background: ${colors.card}; font-size: 13px }
   #preview .prices { align-items: center; padding: 8px; border-radius: 12px; background: ${colors.tile}; text-align: center }
   #preview .prices li { flex-grow: 1 }
-  #preview .prices li:first-child b { color: ${colors.accentText}; font-size: 14px }
+  #preview .prices li:first-child b { color: ${colors.accentText} }
   #preview footer { padding: 28px 16px; border-top: 1px solid ${colors.rule}; text-align: center }
 </style>`;
 
