@@ -15,6 +15,7 @@ export const PORTS = {
   metro: 8081 + PORT_OFFSET,
   hub: 4400 + PORT_OFFSET,
   // The CLI opens these unasked. Its own numbers are whole hundreds from Auth's, where a second bar would meet them.
+  logging: 14_281 + PORT_OFFSET,
   websocket: 14_517 + PORT_OFFSET,
   eventarc: 14_734 + PORT_OFFSET,
   tasks: 14_963 + PORT_OFFSET,

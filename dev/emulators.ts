@@ -48,6 +48,7 @@ function writeCliFiles(): void {
       firestore: { ...at(PORTS.firestore), websocketPort: PORTS.websocket },
       functions: at(PORTS.functions),
       hub: at(PORTS.hub),
+      logging: at(PORTS.logging),
       eventarc: at(PORTS.eventarc),
       tasks: at(PORTS.tasks),
       ui: { enabled: false },
