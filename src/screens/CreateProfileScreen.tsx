@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { NewProfile } from '../../domain/account/profile';
+import { SECOND } from '../../domain/time';
 import { HostMessage } from '../components/account/HostMessage';
 import { SignOutButton } from '../components/account/SignOut';
 import { SignUpSteps } from '../components/account/SignUpSteps';
@@ -45,6 +46,8 @@ export default function CreateProfileScreen() {
 function UnfinishedDeletion() {
   const { t } = useTranslation();
   const { erase, busy, refusal } = useDeletion();
+  // It may only be under way on another phone, and then this one leaves as soon as it ends.
+  useStandingQuery(undefined, { pollingInterval: 3 * SECOND, skip: busy });
   const footer = (
     <>
       <RefusalNote refusal={refusal} />
