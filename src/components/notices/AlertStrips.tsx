@@ -11,7 +11,7 @@ import type { OpenCall } from '../../../domain/visits/calls';
 import type { CallReason } from '../../../domain/visits/records';
 import { useSoundSwitch } from '../../device/chime';
 import { useLocale } from '../../i18n';
-import { useAppDispatch, useAppSelector, useNow } from '../../store/hooks';
+import { useAppDispatch, useAppSelector, useListening, useNow } from '../../store/hooks';
 import { selectMenu } from '../../store/menu/offers';
 import { noteOrdersSeen, selectBoardLink } from '../../store/orders/board';
 import { dismissCancellation } from '../../store/orders/ownOrders';
@@ -89,6 +89,7 @@ function CancellationStrip({ order }: { order: Order }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { title, body } = alertMessage({ kind: 'cancellation', order }, useLocale());
+  useListening('menu');
   const inDoubt = useAppSelector((state) => isAllThatIsLeft(selectMenu(state), order.lines));
   const [checking, setChecking] = useState(false);
   const dismiss = () => dispatch(dismissCancellation(order.id, 'staff'));
