@@ -1,3 +1,5 @@
+import { REGION } from '../domain/deployment';
+
 /** Firebase never lets a `demo-` project reach a real service. */
 export const PROJECT_ID = 'demo-mokkiri';
 /** The local push channel's mailboxes, kept apart from any bar's data. */
@@ -23,7 +25,7 @@ export const PORTS = {
 
 export const AUTH_URL = `http://${HOST}:${PORTS.auth}`;
 export const FIRESTORE_URL = `http://${HOST}:${PORTS.firestore}`;
-export const FUNCTIONS_URL = `http://${HOST}:${PORTS.functions}/${PROJECT_ID}/asia-northeast1`;
+export const FUNCTIONS_URL = `http://${HOST}:${PORTS.functions}/${PROJECT_ID}/${REGION}`;
 export const HUB_URL = `http://${HOST}:${PORTS.hub}`;
 /** By name, because passkeys refuse a bare IP address. */
 export const APP_URL = `http://localhost:${PORTS.metro}`;

@@ -3,7 +3,7 @@ import { offerOn } from './offers';
 import { FLIGHT_PICKS, type Flight, type Menu, type Ware } from './records';
 
 /** The part of the menu that says what there is, and how much. */
-export type Shelves = Pick<Menu, 'offers' | 'wares'>;
+export type Goods = Pick<Menu, 'offers' | 'wares'>;
 
 /** Names anything that the bar sells. */
 export interface MenuChoice {
@@ -40,8 +40,8 @@ export const wareOn = ({ wares }: Pick<Menu, 'wares'>, wareId: string): Ware | u
   wares.find(({ id }) => id === wareId);
 
 /** From a sake that is counted in servings, a flight uses up one of the smallest size that holds its pour. */
-export function flightPour(shelves: Shelves, { pourMl }: Pick<Flight, 'pourMl'>, sakeId: string): Pour {
-  const size = offerOn(shelves, sakeId)?.items.find(({ servingMl }) => servingMl >= pourMl);
+export function flightPour(goods: Goods, { pourMl }: Pick<Flight, 'pourMl'>, sakeId: string): Pour {
+  const size = offerOn(goods, sakeId)?.items.find(({ servingMl }) => servingMl >= pourMl);
   return { sakeId, menuItemId: size?.id ?? null, servingMl: pourMl };
 }
 
@@ -51,11 +51,11 @@ const makeUp = (flight: Flight, sakeIds: readonly string[]): boolean =>
     : sakeIds.length === FLIGHT_PICKS && !hasRepeats([...sakeIds, ...flight.excludedIds]);
 
 /** At the menu's present price. Nothing if the bar no longer sells it; whether any is left is another question. */
-export function portionOf(shelves: Shelves, choice: MenuChoice): Portion | undefined {
+export function portionOf(goods: Goods, choice: MenuChoice): Portion | undefined {
   const { menuItemId, sakeIds } = choice;
-  const ware = wareOn(shelves, menuItemId);
+  const ware = wareOn(goods, menuItemId);
   if (!ware) {
-    const size = offerOn(shelves, glassOf(choice) ?? '')?.items.find(({ id }) => id === menuItemId);
+    const size = offerOn(goods, glassOf(choice) ?? '')?.items.find(({ id }) => id === menuItemId);
     if (!size) return undefined;
     const { sakeId, servingMl, priceJpy } = size;
     const pours = [{ sakeId, menuItemId, servingMl }];
@@ -67,6 +67,6 @@ export function portionOf(shelves: Shelves, choice: MenuChoice): Portion | undef
     return { ...priced, servingMl: null, pours: [], counted: ware.kind === 'item' && ware.stock !== null };
   }
   if (!makeUp(ware, sakeIds)) return undefined;
-  const pours = sakeIds.map((sakeId) => flightPour(shelves, ware, sakeId));
+  const pours = sakeIds.map((sakeId) => flightPour(goods, ware, sakeId));
   return { ...priced, servingMl: ware.pourMl, pours, counted: false };
 }

@@ -1,6 +1,6 @@
 import { refuse } from '../refusal';
 import { portionsLeft, yieldOf } from './draws';
-import { flightPour, wareOn, type Shelves } from './portions';
+import { flightPour, wareOn, type Goods } from './portions';
 import { COVER_ID, FLIGHT_PICKS, type Category, type Flight, type Menu, type Ware } from './records';
 
 const MAX_WARES = 80;
@@ -14,30 +14,30 @@ export function coverOn(menu: Pick<Menu, 'wares'>): Ware | undefined {
 
 export const guestPicks = (ware: Ware): boolean => ware.kind === 'flight' && ware.sakeIds.length === 0;
 
-export const poursLeft = (shelves: Shelves, flight: Pick<Flight, 'pourMl'>, sakeId: string): number =>
-  yieldOf(shelves, flightPour(shelves, flight, sakeId)) ?? 0;
+export const poursLeft = (goods: Goods, flight: Pick<Flight, 'pourMl'>, sakeId: string): number =>
+  yieldOf(goods, flightPour(goods, flight, sakeId)) ?? 0;
 
 /** The sakes that a guest could put in this flight right now. */
-export const pickableIds = (shelves: Shelves, flight: Flight): string[] =>
-  Object.keys(shelves.offers).filter(
-    (sakeId) => !flight.excludedIds.includes(sakeId) && poursLeft(shelves, flight, sakeId) > 0,
+export const pickableIds = (goods: Goods, flight: Flight): string[] =>
+  Object.keys(goods.offers).filter(
+    (sakeId) => !flight.excludedIds.includes(sakeId) && poursLeft(goods, flight, sakeId) > 0,
   );
 
 /** Infinity where no one count says how many. */
-export function waresLeft(shelves: Shelves, ware: Ware): number {
-  if (ware.kind !== 'flight') return portionsLeft(shelves, { menuItemId: ware.id, pours: [] });
-  if (guestPicks(ware)) return pickableIds(shelves, ware).length < FLIGHT_PICKS ? 0 : Infinity;
-  return Math.min(...ware.sakeIds.map((sakeId) => poursLeft(shelves, ware, sakeId)));
+export function waresLeft(goods: Goods, ware: Ware): number {
+  if (ware.kind !== 'flight') return portionsLeft(goods, { menuItemId: ware.id, pours: [] });
+  if (guestPicks(ware)) return pickableIds(goods, ware).length < FLIGHT_PICKS ? 0 : Infinity;
+  return Math.min(...ware.sakeIds.map((sakeId) => poursLeft(goods, ware, sakeId)));
 }
 
 /** The flight that pours most of these sakes, and which of them. Nothing unless it lets a guest compare two. */
-export function flightFor(shelves: Shelves, wanted: readonly string[]) {
+export function flightFor(goods: Goods, wanted: readonly string[]) {
   const among = (flight: Flight) => {
-    const poured = guestPicks(flight) ? pickableIds(shelves, flight) : flight.sakeIds;
+    const poured = guestPicks(flight) ? pickableIds(goods, flight) : flight.sakeIds;
     return wanted.filter((sakeId) => poured.includes(sakeId)).slice(0, flight.sakeIds.length || FLIGHT_PICKS);
   };
-  return shelves.wares
-    .flatMap((ware) => (ware.kind === 'flight' && ware.onMenu && waresLeft(shelves, ware) > 0 ? ware : []))
+  return goods.wares
+    .flatMap((ware) => (ware.kind === 'flight' && ware.onMenu && waresLeft(goods, ware) > 0 ? ware : []))
     .map((flight) => ({ flight, sakeIds: among(flight) }))
     .sort((a, b) => b.sakeIds.length - a.sakeIds.length || a.flight.priceJpy - b.flight.priceJpy)
     .find(({ sakeIds }) => sakeIds.length > 1);

@@ -1,5 +1,5 @@
 import { localised, type Locale } from '../language';
-import { portionOf, type MenuChoice, type Portion, type Shelves } from '../menu/portions';
+import { portionOf, type MenuChoice, type Portion, type Goods } from '../menu/portions';
 import { COVER_ID } from '../menu/records';
 import { sumOf } from '../numbers';
 import type { Covers } from '../visits/records';
@@ -14,9 +14,9 @@ export const sakeIdsOf = (lines: readonly Pick<Portion, 'pours'>[]): string[] =>
 ];
 
 /** The line that a party's next order gains, if any of them has yet to be charged the cover. */
-export function coverDue(shelves: Shelves, { heads, charged }: Covers): (RequestedLine & Portion)[] {
+export function coverDue(goods: Goods, { heads, charged }: Covers): (RequestedLine & Portion)[] {
   const line = { menuItemId: COVER_ID, sakeIds: [], qty: heads - charged, temperature: null };
-  const portion = portionOf(shelves, line);
+  const portion = portionOf(goods, line);
   return portion && line.qty > 0 ? [{ ...line, ...portion }] : [];
 }
 

@@ -2,7 +2,7 @@ import { currentIdOf } from '../catalogue/merge';
 import { latinName } from '../catalogue/names';
 import type { Sake } from '../catalogue/records';
 import { groupsOf } from '../lists';
-import { flightPour, type Shelves } from '../menu/portions';
+import { flightPour, type Goods } from '../menu/portions';
 import { millilitresOf } from '../menu/stock';
 import { waresLeft } from '../menu/wares';
 import { sumOf } from '../numbers';
@@ -52,7 +52,7 @@ export function hoursOver(days: readonly SalesDay[], dayCutOff: ClockTime) {
 }
 
 /** What is on sale, least sold first. A sake's pours in flights count, and one listed since has had no chance. */
-export function slowestOf(days: readonly SalesDay[], { offers, wares }: Shelves) {
+export function slowestOf(days: readonly SalesDay[], { offers, wares }: Goods) {
   const sales = [
     ...days.flatMap((day) => day.poured).map(({ sakeId, servings }) => ({ id: sakeId, servings })),
     ...days.flatMap((day) => day.sellers).filter(({ sakeId }) => sakeId === null),
@@ -83,7 +83,7 @@ interface Count {
 }
 
 /** The counts that are being drawn on, by how many nights of trade each would last at this pace. */
-export function runningOut(days: readonly SalesDay[], { offers, wares }: Shelves) {
+export function runningOut(days: readonly SalesDay[], { offers, wares }: Goods) {
   const poured = new Map(
     groupsOf(
       days.flatMap((day) => day.poured),

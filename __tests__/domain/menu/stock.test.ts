@@ -15,7 +15,7 @@ const glassesOf = (...counts: number[]) =>
   counts.reduce((offer, count, index) => withStock(offer, String(SIZES[index]), count), offerIn(SIZES));
 const servingsOf = (offer: Offer) => offer.items.map((item) => item.stockServings);
 
-const shelvesOf = (kawakaze: Offer) => ({ offers: { kawakaze }, wares: [] });
+const goodsOf = (kawakaze: Offer) => ({ offers: { kawakaze }, wares: [] });
 
 const pours = fc.array(
   fc.tuple(fc.constantFrom(...SIZES), fc.integer({ min: 1, max: 5 })).map(([servingMl, qty]) => {
@@ -32,9 +32,9 @@ describe('stock', () => {
     fc.assert(
       fc.property(bottles, pours, (offer, wanted) => {
         const left = offer.stockMl! - sumOf(wanted, (pour) => pour.servingMl * pour.qty);
-        expect(shortOf(shelvesOf(offer), wanted)).toEqual(left < 0 ? wanted : []);
+        expect(shortOf(goodsOf(offer), wanted)).toEqual(left < 0 ? wanted : []);
         if (left >= 0)
-          expect(servingsOf(takeStock(shelvesOf(offer), wanted).offers.kawakaze)).toEqual(
+          expect(servingsOf(takeStock(goodsOf(offer), wanted).offers.kawakaze)).toEqual(
             SIZES.map((ml) => Math.floor(left / ml)),
           );
       }),
@@ -46,7 +46,7 @@ describe('stock', () => {
       fc.property(glasses, pours, (offer, wanted) => {
         const asked = (id: string) => sumOf(wanted, (pour) => (pour.menuItemId === id ? pour.qty : 0));
         const short = offer.items.filter((item) => asked(item.id) > item.stockServings).map(({ id }) => id);
-        expect(shortOf(shelvesOf(offer), wanted)).toEqual(
+        expect(shortOf(goodsOf(offer), wanted)).toEqual(
           wanted.filter((pour) => short.includes(pour.menuItemId)),
         );
       }),
@@ -56,7 +56,7 @@ describe('stock', () => {
   test('is as it was once what was taken is returned', () => {
     fc.assert(
       fc.property(fc.oneof(bottles, glasses), pours, (offer, wanted) => {
-        expect(returnStock(takeStock(shelvesOf(offer), wanted), wanted)).toEqual(shelvesOf(offer));
+        expect(returnStock(takeStock(goodsOf(offer), wanted), wanted)).toEqual(goodsOf(offer));
       }),
     );
   });

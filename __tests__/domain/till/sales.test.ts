@@ -76,8 +76,8 @@ test('what a duplicate sold counts towards the sake that it was merged into, und
   const sakes = byId(drafts.map((draft) => sakeFrom(draftSake({ breweryId: 'brewery', ...draft }), 'pack')));
   const merged = days.map((day) => afterMerges(day, sakes));
   const items = [{ id: 'kept', sakeId: 'rare', servingMl: 90, priceJpy: 800, stockServings: 20 }];
-  const shelves = { wares: [], offers: { rare: { ...offerIn([90], 800, 'rare'), items } } };
+  const goods = { wares: [], offers: { rare: { ...offerIn([90], 800, 'rare'), items } } };
   expect(sellersOver(merged)).toMatchObject([{ id: 'rare', servings: 10, nameSnapshot: { nameJa: '雪灯' } }]);
-  expect(slowestOf(merged, shelves)).toEqual([{ id: 'rare', servings: 10 }]);
-  expect(runningOut(merged, shelves)).toMatchObject([{ id: 'rare', nights: 4 }]);
+  expect(slowestOf(merged, goods)).toEqual([{ id: 'rare', servings: 10 }]);
+  expect(runningOut(merged, goods)).toMatchObject([{ id: 'rare', nights: 4 }]);
 });

@@ -27,9 +27,9 @@ export function WareStock() {
   const [editing, setEditing] = useState<{ category?: Category }>();
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
-      <Shelf />
+      <WareGroup />
       {categories.map((category) => (
-        <Shelf key={category.id} category={category} onEdit={() => setEditing({ category })} />
+        <WareGroup key={category.id} category={category} onEdit={() => setEditing({ category })} />
       ))}
       <Stack padding="lg">
         <Button
@@ -45,7 +45,7 @@ export function WareStock() {
 }
 
 /** A category's items, or with none, the flights. */
-function Shelf({ category, onEdit }: { category?: Category; onEdit?: () => void }) {
+function WareGroup({ category, onEdit }: { category?: Category; onEdit?: () => void }) {
   const { t } = useTranslation();
   const locale = useLocale();
   const navigation = useNavigation();

@@ -5,7 +5,7 @@ import { localised } from '../../../../domain/language';
 import { byId, without } from '../../../../domain/lists';
 import { returnStock, withNoneOf } from '../../../../domain/menu/draws';
 import { offerOn } from '../../../../domain/menu/offers';
-import { wareOn, type Shelves } from '../../../../domain/menu/portions';
+import { wareOn, type Goods } from '../../../../domain/menu/portions';
 import { countsOf, unitOf } from '../../../../domain/menu/recount';
 import type { OrderLine } from '../../../../domain/orders/records';
 import { useLocale } from '../../../i18n';
@@ -27,8 +27,8 @@ const suppliesOf = (lines: readonly OrderLine[]) =>
   );
 
 /** Each figure that is kept for a sake or an item. */
-function figuresOf(shelves: Shelves, id: string, t: TFunction): { size?: string; left: string }[] {
-  const [offer, ware] = [offerOn(shelves, id), wareOn(shelves, id)];
+function figuresOf(goods: Goods, id: string, t: TFunction): { size?: string; left: string }[] {
+  const [offer, ware] = [offerOn(goods, id), wareOn(goods, id)];
   if (ware?.kind === 'item') return ware.stock === null ? [] : [{ left: String(ware.stock) }];
   return (offer ? countsOf(offer, unitOf(offer)) : []).map(({ size, left }) =>
     size
