@@ -19,22 +19,27 @@ const SWITCHES = {
   notice: 'notifyContent',
 } as const;
 
-/** Reports records that change after the feed has caught up. What changed while the app was closed is old news. */
+/**
+ * Reports records that change after the feed has caught up, which it does anew in each edition. What changed while the
+ * app was closed is old news. A record is `asked` if it came in a reply to this phone, as earlier orders do.
+ */
 function watchNews<Name extends 'orders' | 'notices'>(
   store: StoreAccess,
   feed: Name,
-  onNews: (record: FeedRecord<Name>, before: FeedRecord<Name> | undefined) => void,
+  onNews: (record: FeedRecord<Name>, before: FeedRecord<Name> | undefined, asked: boolean) => void,
 ): () => void {
   let caughtUp = false;
   return watch(
     store,
     ({ feeds }) => feeds[feed],
-    ({ records }, previous) => {
-      caughtUp ||= previous.link === 'live' || previous.link === 'polling';
+    ({ records, cursor, loaded }, previous) => {
+      caughtUp = loaded && (caughtUp || previous.link === 'live' || previous.link === 'polling');
       if (!caughtUp) return;
+      const asked = cursor === previous.cursor;
       for (const [id, record] of Object.entries(records)) {
         const before = previous.records[id];
-        if (record !== before) onNews(record as FeedRecord<Name>, before as FeedRecord<Name> | undefined);
+        if (record !== before)
+          onNews(record as FeedRecord<Name>, before as FeedRecord<Name> | undefined, asked);
       }
     },
   );
@@ -63,8 +68,8 @@ export function keepNotifying(store: StoreAccess): () => void {
   const stops = [
     () => clearInterval(clock),
     dispatch(listenToPush(tell)),
-    watchNews(store, 'orders', (order, before) => {
-      if (order.status === before?.status) return;
+    watchNews(store, 'orders', (order, before, asked) => {
+      if (order.status === before?.status || (asked && order.status !== 'in_preparation')) return;
       if (order.status !== 'in_preparation') tell(orderMessage(order, selectLocale(getState())));
       // Just after ordering is when the system's question makes sense.
       else if (wants('order')) offerToNotify();
