@@ -20,7 +20,7 @@ import { keepFeedsLive } from '../../../src/store/sync/live';
 import { pollFeeds } from '../../../src/store/sync/poll';
 import { askServer } from '../../../src/store/sync/requests';
 import { keepSendingEdits } from '../../../src/store/sync/sendEdits';
-import { EDITION, memberStore, renderScreen, USER_ID } from '../../support/renderScreen';
+import { deliver, EDITION, memberStore, renderScreen, USER_ID } from '../../support/renderScreen';
 
 jest.mock('../../../src/api/feeds');
 jest.mock('../../../src/api/operations');
@@ -110,6 +110,26 @@ describe('with listeners that connect', () => {
     expect(polls).toMatchObject([{ heard: at }]);
   });
 
+  test('a new edition is not filled from what the server remembers of the old one', async () => {
+    const at = Date.now() + HOUR;
+    expect(await polledAfter(() => hear('edition', at, { ...EDITION, id: 'restored' }))).toContain(
+      'catalogue',
+    );
+    expect(polls.filter(({ heard }) => heard !== at)).toEqual([]);
+  });
+
+  test('a bulletin whose fetch fails is fetched again, though an earlier poll is answered after it', async () => {
+    const answerAtOnce = jest.mocked(sendRequest).getMockImplementation()!;
+    jest.mocked(sendRequest).mockImplementationOnce(async (...request) => {
+      const reply = answerAtOnce(...request);
+      return new Promise((resolve) => setTimeout(resolve, 6 * SECOND, reply));
+    });
+    void store.dispatch(pollFeeds(['settings']));
+    await jest.advanceTimersByTimeAsync(4 * SECOND);
+    jest.mocked(sendRequest).mockResolvedValueOnce(TIMEOUT);
+    expect(await polledAfter(() => hear('edition', Date.now(), EDITION), MINUTE)).toContain('settings');
+  });
+
   test('a bulletin whose fetch fails is fetched again', async () => {
     jest.mocked(sendRequest).mockResolvedValueOnce(TIMEOUT);
     expect(await polledAfter(() => hear('edition', Date.now(), EDITION), 15 * SECOND)).toContain('menu');
@@ -157,6 +177,21 @@ test('a poll from before signing out and in again does not pass an emptied Histo
   store.dispatch(accountChanged({ identity: selectIdentity(store.getState()), feeds: {}, slices: {} }));
   await polling;
   expect(store.getState().feeds.journal).toMatchObject({ loaded: false, cursor: 0 });
+});
+
+test('a poll from before a restore brings nothing into the new edition', async () => {
+  const store = memberStore();
+  answer([
+    { feed: 'edition', cursor: Date.now(), records: { current: EDITION } },
+    { feed: 'notices', cursor: Date.now(), records: { undone: {} } },
+  ]);
+  const polling = store.dispatch(pollFeeds(['edition', 'notices']));
+  deliver(store, { edition: { current: { ...EDITION, id: 'restored' } } });
+  await polling;
+  expect(store.getState().feeds).toMatchObject({
+    edition: { records: { current: { id: 'restored' } } },
+    notices: { loaded: false },
+  });
 });
 
 test('a review stays on the phone when the signal goes just after it was sent', async () => {

@@ -42,9 +42,9 @@ export const feedsSlice = createSlice({
       const edition = payload.deliveries.find(({ feed, unchanged }) => feed === 'edition' && !unchanged);
       if (edition && state.edition.loaded && editionIn(edition)?.id !== editionIn(state.edition)?.id) {
         // The database was upgraded or restored: nothing held is good, nor anything that follows on from it.
-        const { records } = edition;
+        const { records, cursor } = edition;
         const link = state.edition.link === 'live' ? 'live' : payload.link;
-        return { ...initialState, edition: { ...UNLOADED, records, loaded: true, link } };
+        return { ...initialState, edition: { ...UNLOADED, records, cursor, loaded: true, link } };
       }
       for (const { feed, records, cursor, afterId, unchanged } of payload.deliveries) {
         const held = original(state)[feed];

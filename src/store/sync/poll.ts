@@ -3,7 +3,7 @@ import type { InputOf, OperationName, Outcome, ResultOf } from '../../../domain/
 import { selectRole, selectUserId } from '../account/session';
 import type { AppThunk } from '../types';
 import { browseMenu } from './browse';
-import { excerptDelivered, feedsDelivered, pollFailed } from './feeds';
+import { editionIn, excerptDelivered, feedsDelivered, pollFailed } from './feeds';
 import { selectDueFeeds, selectLatestCommit } from './listened';
 import { askServer } from './requests';
 
@@ -27,7 +27,8 @@ export const pollFeeds =
     const heard = routine ? selectLatestCommit(before) : undefined;
     const outcome = await dispatch(askServer('poll', { positions, heard }));
     const after = getState();
-    if (selectUserId(after) !== selectUserId(before)) return false;
+    const [askedIn, answeredIn] = [before, after].map((state) => editionIn(state.feeds.edition)?.id);
+    if (selectUserId(after) !== selectUserId(before) || (askedIn && askedIn !== answeredIn)) return false;
     if (!outcome.ok) {
       dispatch(pollFailed(feeds));
       return false;
@@ -44,6 +45,11 @@ export const pollFeeds =
       after.feeds[feed].afterId === before.feeds[feed].afterId;
     const deliveries = usable.filter(({ feed, afterId }) => !afterId || unmoved(feed));
     dispatch(feedsDelivered({ deliveries, link: 'polling' }));
+    // A later poll that failed may have been for news that this reply is too old to hold.
+    const failedSince = feeds.filter(
+      (feed) => after.feeds[feed].link === 'down' && before.feeds[feed].link !== 'down',
+    );
+    if (failedSince.length > 0) dispatch(pollFailed(failedSince));
     const unfinished = deliveries.flatMap(({ feed, afterId }) => (afterId ? feed : []));
     return (await dispatch(pollFeeds(unfinished, { routine }))) && deliveries.length === usable.length;
   };
