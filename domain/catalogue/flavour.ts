@@ -16,9 +16,12 @@ const MIDDLE = 3;
 const SWEETNESS_STEPS = [0.1, -0.25, -0.55, -1.0];
 const RICHNESS_STEPS = [-0.9, -0.5, -0.1, 0.4];
 
+/** The index suits ordinary sake. Carried past this acidity, it would call the sweetest sparkling ones dry. */
+const MOST_DRYING_ACIDITY = 3;
+
 /** The National Tax Agency's sweetness (甘辛度) and richness (濃淡度) indices, as levels. */
 function estimate(smv: number, acidity: number) {
-  const sweetness = 193593 / (1443 + smv) - 1.16 * acidity - 132.57;
+  const sweetness = 193593 / (1443 + smv) - 1.16 * Math.min(acidity, MOST_DRYING_ACIDITY) - 132.57;
   const richness = 94545 / (1443 + smv) + 1.88 * acidity - 68.54;
   return {
     sweetDry: 1 + SWEETNESS_STEPS.filter((step) => sweetness <= step).length,

@@ -40,16 +40,16 @@ const SPELLINGS: Partial<Record<Meaning, string>> = {
   namachozo: '生貯蔵 namachozo 生貯 namacho',
   namazume: '生詰 namazume 生詰me',
   genshu: '原酒 genshu undiluted',
-  muroka: '無濾過 muroka 無ro過',
-  nigori: 'nigori cloudy 濁ri',
+  muroka: '無濾過 muroka 無ro過 unfiltered',
+  nigori: 'nigori cloudy 濁ri 濁酒',
   kimoto: '生moto kimoto',
   yamahai: '山廃 yamahai',
-  sparkling: '発泡 sparkling supakuringu happo 発泡性 活性 kassei fizzy bubbly',
+  sparkling: '発泡 sparkling supakuringu happo 発泡性 発泡清酒 微発泡 bihappo 活性 kassei fizzy bubbly',
   koshu: '古酒 koshu aged 熟成 jukusei',
   taru: '樽酒 taruzake 樽 taru cask barrel',
   kijoshu: '貴醸酒 kijoshu',
   shiboritate: 'shiboritate 搾ritate 搾ri立te',
-  hiyaoroshi: 'hiyaoroshi 冷yaoroshi 冷卸',
+  hiyaoroshi: 'hiyaoroshi 冷yaoroshi 冷卸 冷卸shi',
 
   sweet: '甘口 sweet amakuchi 甘i 甘me amai amame suito',
   dry: '辛口 dry karakuchi 辛i 辛me karai karame dorai chokara',
@@ -64,9 +64,10 @@ const SHORT_FORMS: Record<string, Meaning[]> = {
   '特純 tokujun': ['tokubetsu', 'junmai'],
 };
 
-/** These add nothing to a meaning beside them, as in 新潟県の日本酒 or "sweet sake". */
+/** These add nothing to a meaning beside them, as in 新潟県の日本酒, 山廃仕込み or "sweet sake". */
 const FILLERS =
-  '酒 shu sake zake o酒 osake 日本酒 nihonshu no na yaya 県 府 都 ken fu to 産 地方 prefecture from';
+  '酒 shu sake zake o酒 osake 日本酒 nihonshu no na yaya 県 府 都 ken fu to 産 地方 prefecture from very extra ' +
+  '造ri zukuri 仕込 仕込mi jikomi shikomi';
 
 const spelt = (list: string): string[] => list.split(' ').map(plainRomaji);
 

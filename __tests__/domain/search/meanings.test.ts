@@ -34,12 +34,13 @@ test.each([
   ['純米吟醸,純吟,junmai ginjo,じゅんまいぎんじょう', 'ginjo'],
   ['生,生酒,なまざけ,namazake,nama zake,unpasteurized,unpasteurised sake', 'ginjo tagged'],
   ['生貯蔵酒,nama chozo', 'kimoto'],
-  ['スパークリング,発泡,sparkling,ｽﾊﾟｰｸﾘﾝｸﾞ日本酒', 'fizzy tagged'],
-  ['にごり酒,濁り,cloudy', 'fizzy'],
+  ['スパークリング,発泡,sparkling,ｽﾊﾟｰｸﾘﾝｸﾞ日本酒,微発泡,発泡清酒', 'fizzy tagged'],
+  ['にごり酒,濁り,濁酒,cloudy', 'fizzy'],
+  ['生酛,生酛造り,生もと仕込,生酛仕込み,kimoto-zukuri,きもとづくり,kimoto jikomi', 'kimoto'],
   ['沖縄,沖縄県,Okinawa,おきなわ,Okinawa prefecture,Okinawa-ken,沖縄の日本酒,sake from Okinawa', 'sweet'],
   ['九州,Kyushu', 'boneDry estimated sweet'],
   ['甘口,あまくち,甘いお酒,やや甘口,sweet,sweet sake', 'sweet'],
-  ['辛口,ドライ,dry,佐賀 辛口', 'boneDry estimated'],
+  ['辛口,ドライ,dry,佐賀 辛口,very dry,extra dry', 'boneDry estimated'],
   ['フルーティー,フルーティな日本酒,fruity', 'ginjo graded'],
   ['nara,奈良', 'naraman'],
   ['秋田,Akita prefecture,貴醸酒,西風 甘口', ''],
@@ -54,6 +55,11 @@ test.each([
 test.each(['甘口', 'sweet', '超甘口', '西風 甘口', '西風超甘口'])('%s never finds a dry sake', (text) => {
   const dry = sakes.filter(({ id }) => ['boneDry', 'estimated'].includes(id));
   expect(search(text, dry, pack.breweries).matches).toEqual([]);
+});
+
+test('a very sweet sake is not taken for a dry one because it is also tart', () => {
+  const tart = Object.values(packOf([sake('tart', '春泡', { smv: -35, acidity: 6 })], []).sakes);
+  expect(['sweet', 'dry'].map((text) => idsOf(search(text, tart).matches))).toEqual([['tart'], []]);
 });
 
 test('the flavour filter asks for every flavour chosen', () => {
