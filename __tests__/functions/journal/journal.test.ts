@@ -137,3 +137,14 @@ test('a new badge reaches everyone who already qualifies, once, and raising its 
     regulars.flatMap(({ visitDays, userId }) => (visitDays >= 40 ? userId : [])).sort(),
   );
 });
+
+test('a new badge’s bulletin comes after its awards, so that a phone on Home fetches them', async () => {
+  const { item } = await bar.addSake();
+  await journal.serve(admin, guest, [{ item }]);
+  await defineBadge('distinct_sakes', 1);
+  const [[bulletin], [page]] = await Promise.all([
+    bar.db.readFeed({ collection: 'edition', id: 'current' }, null),
+    bar.db.readFeed({ collection: 'journals', id: guest.userId }, null),
+  ]);
+  expect(bulletin!.changedAt).toBeGreaterThanOrEqual(page!.changedAt);
+});

@@ -33,6 +33,8 @@ async function awardToQualified(db: Database, badge: BadgeDef, now: Instant): Pr
     await db.atomically((tx) => Promise.all(qualified.map(({ userId }) => reassess(tx, userId, now))));
     lastUserId = round[PAGES_PER_ROUND - 1]?.userId;
   }
+  // A second bulletin, since phones fetched their journals at the badge's own, before it was awarded.
+  await db.atomically(async (tx) => tx.set('badgeDefs', CURRENT, { badges: [...(await readBadges(tx))] }));
 }
 
 export const saveBadge = procedure('saveBadge', async (input, { db, now }) => {
