@@ -63,3 +63,40 @@ test.each([
 ])('tax may be stated in %s', async (_, lines) => {
   expect((await read(csv(...lines))).listings).toMatchObject([{ prices: { 90: 800, 180: 1500 } }]);
 });
+
+describe('food and other drinks', () => {
+  test.each<[string, string[], number[]]>([
+    [
+      'name',
+      ['品名,価格', '雪灯 純米,800', '枝豆,500', '鶏の唐揚げ（5個）,700', '生ビール 中,600'],
+      [3, 4, 5],
+    ],
+    ['English name', ['Name,Price', 'Yukiakari Junmai,800', 'Edamame,500', 'Oolong tea,300'], [3, 4]],
+    ['caption', ['品名,価格', '【おつまみ】,', 'ばくらい,600', '【日本酒】,', '雪灯,800'], [3]],
+    ['bare caption', ['品名,価格', 'お料理,', 'ばくらい,600', '純米,', '雪灯,800'], [3]],
+    ['category', ['品名,分類,価格', '雪灯,日本酒,800', 'ばくらい,フード,600', '山猫,焼酎,600'], [3, 4]],
+  ])('known by their %s are left out and reported', async (_, lines, rows) => {
+    const { listings, problems } = await read(csv(...lines));
+    expect(listings).toHaveLength(1);
+    expect(problems.filter(({ code }) => code !== 'not_a_sake')).toMatchObject(
+      rows.map((row) => ({ code: 'other_ware', row })),
+    );
+  });
+
+  test('cast doubt on the rows that nothing shows to be sake', async () => {
+    const { listings, problems } = await read(csv('品名,価格', '雪灯 吟醸,800', '枝豆,500', 'ばくらい,600'));
+    expect(listings).toHaveLength(2);
+    expect(problems).toMatchObject([{ code: 'other_ware' }, { code: 'perhaps_ware', value: 'ばくらい' }]);
+  });
+
+  test('take no sake with them that is named after one', async () => {
+    const lines = [
+      '酒名,価格,特定名称',
+      'Cheese,800,純米',
+      '枝豆,800,普通酒',
+      'チーズに合う酒,800,',
+      'Chestnut,800,',
+    ];
+    expect(await read(csv(...lines))).toMatchObject({ listings: { length: 4 }, problems: [] });
+  });
+});

@@ -115,7 +115,7 @@ test.each([
   ['創業', '令和99年', 'out_of_range'],
   ['度数', '43', 'out_of_range'],
   ['産地', '東北', 'not_prefecture'],
-  ['種類', '芋焼酎', 'not_designation'],
+  ['種類', '季節限定', 'not_designation'],
   ['Type', 'Non-junmai', 'not_designation'],
   ['甘辛', '+3', 'not_level'],
   ['甘辛', '辛口ではない', 'not_level'],

@@ -2,6 +2,7 @@ import type { Instant } from '../../time';
 import { readEntry } from './entry';
 import type { List } from './findList';
 import { isCaption, isDitto, isTotal } from './marginalia';
+import { kindNamed, kindOf, type Kind } from './otherWares';
 import { Row } from './Row';
 import { isSizeCaption } from './servingHeadings';
 import { namesSakes, SHEET_LIMITS, type Column, type ProblemCode, type Sheet } from './types';
@@ -40,6 +41,8 @@ export function readBody(
   const nameColumn = columns.findIndex(namesSakes);
   const above: string[] = [];
   let sizeCaption = '';
+  let kindAbove: Kind = null;
+  const unproven: Sheet['problems'] = [];
   // A hidden row may hold the cell that a merge or a ditto mark repeats.
   const body = [...lines, ...hiddenLines].sort((a, b) => a.number - b.number);
   const hidden = new Set(hiddenLines.map(({ number }) => number));
@@ -49,8 +52,13 @@ export function readBody(
       .filter((cell) => cell && !isDitto(cell))
       .map(tidy)
       .filter(Boolean);
-    const leaveOut = (code: ProblemCode, text = first) =>
-      result.problems.push({ code, row: number, column: '', value: excerpt(text) });
+    const remark = (code: ProblemCode, text: string) => ({
+      code,
+      row: number,
+      column: '',
+      value: excerpt(text),
+    });
+    const leaveOut = (code: ProblemCode, text = first) => result.problems.push(remark(code, text));
     if (isTotal(first, rest) || headers.has(wordingOf(written)) || isSpare(written, columns)) continue;
     if (rest.length > 0 && headings.has(written[nameColumn] ?? '')) {
       leaveOut('second_list');
@@ -59,17 +67,25 @@ export function readBody(
 
     const cells = written.map((cell, column) => (isDitto(cell) ? (above[column] ?? '') : cell));
     const caption = isCaption(first, rest) && !written.some(isDitto);
+    if (rest.length === 0) kindAbove = caption ? kindNamed(first) : null;
     if (caption && isSizeCaption(first)) sizeCaption = first;
     cells.forEach((cell, column) => (above[column] = caption ? cell || (above[column] ?? '') : cell));
 
-    if (hidden.has(number)) leaveOut('hidden_row', cells[nameColumn] || first);
+    const name = cells[nameColumn] || first;
+    if (hidden.has(number)) leaveOut('hidden_row', name);
     else if (caption) leaveOut('not_a_sake');
     else if (cells.slice(columns.length, SHEET_LIMITS.columns).some(isFilled)) leaveOut('extra_cells');
     else {
-      const entry = readEntry(new Row(number, cells, columns, sizeCaption, result), defaultMl, now);
+      const row = new Row(number, cells, columns, sizeCaption, result);
+      const kind = kindOf(row, kindAbove);
+      const entry = kind === 'other' ? null : readEntry(row, defaultMl, now);
       if (entry) result.entries.push(entry);
+      else if (kind === 'other') leaveOut('other_ware', name);
       else leaveOut('no_name');
+      if (entry && !kind) unproven.push(remark('perhaps_ware', name));
     }
   }
+  // No list of dishes is complete, so where there are some, there may be more.
+  if (result.problems.some(({ code }) => code === 'other_ware')) result.problems.push(...unproven);
   return result;
 }

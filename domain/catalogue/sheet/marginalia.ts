@@ -1,5 +1,6 @@
 import { PLACES, REGION_NAMES } from '../places';
 import { DESIGNATION_TERMS } from '../vocabulary';
+import { isKindName } from './otherWares';
 import { isSizeCaption } from './servingHeadings';
 import { isBlank, isFormulaError, squeezed } from './words';
 
@@ -24,6 +25,7 @@ export const isCaption = (first: string, rest: string[]): boolean =>
     SIGN_OFF.test(first) ||
     TAX_NOTE.test(first) ||
     isSizeCaption(first) ||
+    isKindName(first) ||
     GROUPS.has(squeezed(first).replace(/([酒都府県]|地方|prefecture)$/, '')));
 
 export const isTotal = (first: string, rest: string[]): boolean =>

@@ -89,6 +89,7 @@ type RowProblem =
   | 'no_name'
   | 'hidden_row'
   | 'not_a_sake'
+  | 'other_ware'
   | 'extra_cells'
   | 'second_list'
   | 'taken_as_header'
@@ -121,7 +122,7 @@ type CellProblem =
   | 'too_many_sizes'
   | 'menu_full';
 /** It is imported as written, which may not be what was meant. */
-type Doubt = 'name_only' | 'blank_under' | 'lost_character' | 'archived';
+type Doubt = 'name_only' | 'perhaps_ware' | 'blank_under' | 'lost_character' | 'archived';
 export type ProblemCode = RowProblem | CellProblem | Doubt;
 
 /** The cell is imported, but not quite as it was written. */

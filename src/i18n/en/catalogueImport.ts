@@ -109,6 +109,8 @@ export const catalogueImport = {
     no_name: 'This row has no sake name, so it is left out.',
     hidden_row: '“{{value}}” is in a row that is hidden or filtered away, so it is left out.',
     not_a_sake: '“{{value}}” looks like a caption rather than a sake, so it is left out.',
+    other_ware:
+      '“{{value}}” looks like food or another drink, so it is left out. Add those in Stock, under Flights and food. If it is a sake, give it a designation, or “futsushu”.',
     extra_cells:
       'This row has more cells than the header, so it is left out. Put text with a comma in quotation marks.',
     clash:
@@ -123,6 +125,8 @@ export const catalogueImport = {
     taken_as_header: 'This row is taken as the header. If “{{value}}” is a sake, add a header row above it.',
     low_price:
       '“{{value}}” is very little for a price in yen, so it is left out. If it is right, enter it in the sake’s editor.',
+    perhaps_ware:
+      '“{{value}}” is imported as a sake, though this list has food or other drinks too. If it is one of those, delete the row.',
     name_only:
       '“{{value}}” stands alone in its row, and is imported as a sake. If it is a caption, delete the row.',
     blank_under:
