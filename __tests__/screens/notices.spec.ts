@@ -38,4 +38,14 @@ scenes('notices', async ({ bar, open, t, shot }) => {
   await desk.getByRole('button', { name: /参加者|Who is coming/ }).click();
   await desk.getByText(/^1\. /).waitFor();
   await shot(desk, 'notice-event-guests');
+
+  await desk.keyboard.press('Escape');
+  await desk.getByRole('button', { name: /燗酒.*掲載を終了|Take down.*warm sake/i }).click();
+  await button(desk, t('notices.withdraw.confirm')).click();
+  await button(phone, t('common.back')).click();
+  await phone
+    .getByText(/中止になりました|called off/)
+    .first()
+    .scrollIntoViewIfNeeded();
+  await shot(phone, 'home-called-off');
 });

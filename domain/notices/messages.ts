@@ -3,7 +3,7 @@ import { sakeIdsOf } from '../orders/lines';
 import type { Order } from '../orders/records';
 import { japanTime, type Instant } from '../time';
 import type { PushMessage } from './push';
-import type { Notice } from './records';
+import type { CalledOffEvent, Notice } from './records';
 
 // The server and the phone word a message alike, so it reads the same whichever of them tells the guest first.
 
@@ -55,6 +55,16 @@ export const noticeMessage = (notice: Notice, locale: Locale): PushMessage => ({
   body: localised(notice, 'body', locale),
   target: { kind: 'notice', id: notice.id },
 });
+
+const CALLED_OFF_WORDING: Record<Locale, (event: string) => [title: string, body: string]> = {
+  en: (event) => [`“${event}” has been called off`, 'We’re sorry. We hope to see you another time.'],
+  ja: (event) => [`「${event}」は中止になりました`, 'ご参加を予定いただいていたところ、申し訳ございません。'],
+};
+
+export function calledOffMessage(event: CalledOffEvent, locale: Locale): PushMessage {
+  const [title, body] = CALLED_OFF_WORDING[locale](localised(event, 'title', locale));
+  return { key: `called-off-${event.id}`, title, body, target: { kind: 'event', id: event.id } };
+}
 
 const LAST_ORDERS_WORDING: Record<Locale, (time: string) => [title: string, body: string]> = {
   en: (time) => [`Last orders are at ${time}`, 'After that, the app takes no more orders tonight.'],

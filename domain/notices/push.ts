@@ -1,4 +1,4 @@
-export type PushTarget = { kind: 'order' | 'notice' | 'menu' | 'board'; id: string };
+export type PushTarget = { kind: 'order' | 'notice' | 'event' | 'menu' | 'board'; id: string };
 
 export interface PushMessage {
   /** The same for one event however it arrives, so that the guest is told once. */

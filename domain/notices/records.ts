@@ -26,6 +26,8 @@ export interface Notice {
   withdrawn: false;
 }
 
+export type CalledOffEvent = Pick<Notice, 'id' | 'titleJa' | 'titleEn'> & Pick<NoticeEvent, 'date'>;
+
 /** All that is left of a notice once it is taken down: enough for phones to drop their copies. */
 interface WithdrawnNotice {
   id: string;

@@ -10,6 +10,7 @@ export function useNotificationTaps(): void {
         if (kind === 'order') navigation.navigate('OrderStatus', { orderId: id });
         else if (kind === 'notice') navigation.navigate('Notice', { noticeId: id });
         else if (kind === 'menu') navigation.navigate('Tabs', { screen: 'Menu' }, { pop: true });
+        else if (kind === 'event') navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
         else navigation.navigate('OrderBoard', undefined, { pop: true });
       }),
     [navigation],

@@ -55,10 +55,11 @@ test('an event takes names until its night ends', async () => {
   expect(await come(staff)).toMatchObject({ ok: true });
 });
 
-test('a deleted account frees its place, and a withdrawn notice keeps no list', async () => {
+test('a deleted account frees its place, and an event withdrawn once it is over keeps no list and tells nobody', async () => {
   await come(staff);
   await guest.ok('deleteAccount', {});
   expect(await staff.ok('attendance', { noticeId })).toMatchObject({ taken: 1 });
+  bar.setClock(japanInstant('2027-01-16', '05:00'));
   await staff.ok('withdrawNotice', { id: noticeId });
   expect(await tracesOf(bar, noticeId, guest.userId)).toEqual(['notices']);
 });

@@ -5,7 +5,7 @@ import { mailboxOf } from '../../../dev/server/adapters';
 import type { User } from '../../../domain/account/records';
 import type { PushSender } from '../../../domain/notices/push';
 import { tokensOfGuest } from '../../../domain/notices/queries';
-import { DAY, HOUR } from '../../../domain/time';
+import { addDays, DAY, HOUR, japanDate } from '../../../domain/time';
 import { HANDLERS } from '../../../functions/src/handlers';
 import { MAX_DEVICES } from '../../../functions/src/notices/devices';
 import { catchLoggedErrors } from '../../support/gateway';
@@ -104,6 +104,22 @@ test('a withdrawn notice keeps none of its words, even if it is sent again late'
   await staff.ok('withdrawNotice', { id: notice.id });
   await staff.ok('publishNotice', notice);
   expect(await bar.db.get('notices', notice.id)).toEqual({ id: notice.id, withdrawn: true });
+});
+
+test('an event that is called off tells those who were coming, once, though they want no news', async () => {
+  const guests = await Promise.all([guestWithPhone({ locale: 'ja' }), guestWithPhone(), guestWithPhone()]);
+  const event = { date: addDays(japanDate(bar.now()), 7), places: null };
+  const notice = { id: randomUUID(), titleJa: '蔵元の夜', titleEn: 'Tasting', bodyJa: '7時から', bodyEn: '' };
+  await staff.ok('publishNotice', { ...notice, event });
+  for (const guest of guests.slice(0, 2)) await guest.ok('setComing', { noticeId: notice.id, coming: true });
+  await atOnce(2, () => staff.ok('withdrawNotice', { id: notice.id }));
+  expect(await Promise.all(guests.map(({ pushed }) => pushed()))).toEqual([
+    ['「蔵元の夜」は中止になりました'],
+    ['“Tasting” has been called off'],
+    [],
+  ]);
+  const profiles = await Promise.all(guests.map(({ userId }) => bar.db.get('users', userId)));
+  expect(profiles.map((profile) => profile!.calledOff?.length)).toEqual([1, 1, undefined]);
 });
 
 test('a push names its guest, and stops once their phone has withdrawn, signed out as it is', async () => {

@@ -4,10 +4,10 @@ import type { User } from '../../../domain/account/records';
 import type { Locale } from '../../../domain/language';
 import { chunksOf } from '../../../domain/lists';
 import { alertMessage, type Alert } from '../../../domain/notices/alerts';
-import { noticeMessage, orderMessage } from '../../../domain/notices/messages';
+import { calledOffMessage, noticeMessage, orderMessage } from '../../../domain/notices/messages';
 import type { PushMessage, PushSender } from '../../../domain/notices/push';
 import { guestsWantingNotices, tokensOfGuest } from '../../../domain/notices/queries';
-import type { DeviceToken, Notice } from '../../../domain/notices/records';
+import type { CalledOffEvent, DeviceToken, Notice } from '../../../domain/notices/records';
 import type { Order } from '../../../domain/orders/records';
 import { MAX_ALTERNATIVES } from '../../../domain/query';
 import { MINUTE, SECOND } from '../../../domain/time';
@@ -98,6 +98,20 @@ export function announceOrder(tx: Transaction, services: Services, order: Order)
       const phones = tokens.map(({ record }) => ({ ...(record as DeviceToken), locale: guest.locale }));
       await tell(pushSender, phones, word);
     }),
+  );
+}
+
+/** They asked for their places, so this is no news that they must opt in to. */
+export function announceCalledOff(
+  tx: Transaction,
+  { db, pushSender }: Services,
+  event: CalledOffEvent,
+  guests: User[],
+): void {
+  if (!pushSender) return;
+  const wanting = guests.filter(({ notifyOrders }) => notifyOrders);
+  tx.afterCommit(async () =>
+    tell(pushSender, await phonesOf(db, wanting), (locale) => calledOffMessage(event, locale)),
   );
 }
 

@@ -1,11 +1,14 @@
+import { isMember } from '../../../domain/account/records';
 import { businessDayOf } from '../../../domain/bar/businessDay';
 import { MAX_PLACES } from '../../../domain/notices/operations';
 import { placesAtEvent } from '../../../domain/notices/queries';
-import type { EventPlace } from '../../../domain/notices/records';
+import type { EventPlace, Notice } from '../../../domain/notices/records';
 import { refuse } from '../../../domain/refusal';
 import { readSettings } from '../bar/settings';
 import { atomic, procedure } from '../core/handler';
 import type { Reader, Transaction } from '../database';
+import type { Context } from '../orders/transitions';
+import { announceCalledOff } from './announce';
 
 export const placesTaken = async (reader: Reader, noticeId: string): Promise<number> =>
   (await reader.get('eventCounts', noticeId))?.taken ?? 0;
@@ -60,6 +63,24 @@ export const eventGuests = procedure('eventGuests', async ({ noticeId }, { db })
 
 export async function freePlace(tx: Transaction, { noticeId }: EventPlace): Promise<void> {
   tx.set('eventCounts', noticeId, { taken: (await placesTaken(tx, noticeId)) - 1 });
+}
+
+/** Tells those who were coming, unless it is over. */
+export async function callOff(
+  { id, titleJa, titleEn, event }: Notice,
+  { tx, services, now }: Context,
+): Promise<void> {
+  if (!event) return;
+  const today = businessDayOf(now, await readSettings(tx));
+  if (event.date < today) return;
+  const places = await tx.list(placesAtEvent({ noticeId: id }));
+  const guests = (await Promise.all(places.map(({ userId }) => tx.get('users', userId)))).filter(isMember);
+  const news = { id, titleJa, titleEn, date: event.date };
+  for (const guest of guests) {
+    const calledOff = [...(guest.calledOff ?? []), news].filter(({ date }) => date >= today);
+    tx.set('users', guest.id, { ...guest, calledOff });
+  }
+  announceCalledOff(tx, services, news, guests);
 }
 
 export async function eraseEvent(tx: Transaction, noticeId: string): Promise<void> {

@@ -5,7 +5,7 @@ import { readSettings } from '../bar/settings';
 import { atomic } from '../core/handler';
 import { announceNotice } from './announce';
 import { registerDevice, withdrawDevice } from './devices';
-import { attendance, eraseEvent, eventGuests, placesTaken, setComing } from './events';
+import { attendance, callOff, eraseEvent, eventGuests, placesTaken, setComing } from './events';
 
 export const noticeHandlers = {
   publishNotice: atomic('publishNotice', async ({ event = null, quiet, ...input }, { tx, services, now }) => {
@@ -24,8 +24,11 @@ export const noticeHandlers = {
     return null;
   }),
 
-  withdrawNotice: atomic('withdrawNotice', async ({ id }, { tx }) => {
-    if (!(await tx.get('notices', id))) refuse('not_found');
+  withdrawNotice: atomic('withdrawNotice', async ({ id }, context) => {
+    const { tx } = context;
+    const notice = (await tx.get('notices', id)) ?? refuse('not_found');
+    if (notice.withdrawn) return null;
+    await callOff(notice, context);
     tx.set('notices', id, { id, withdrawn: true });
     await eraseEvent(tx, id);
     return null;

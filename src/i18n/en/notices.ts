@@ -13,6 +13,7 @@ export const notices = {
     label: 'Take down “{{title}}”',
     question: 'Take down “{{title}}”?',
     effect: 'It leaves every guest’s Home.',
+    callsOff: 'It leaves every guest’s Home, and those who are coming are told that it is called off.',
     confirm: 'Take down',
   },
   editor: {
@@ -59,6 +60,7 @@ export const notices = {
     withdrawQuestion: 'Give up your place?',
     giveUp: 'Give it up',
     keep: 'Keep it',
+    calledOff: '“{{title}}” on {{date}} has been called off. We’re sorry.',
     privacy: 'Only staff see who is coming.',
     guests: 'Who is coming to “{{title}}”',
   },
@@ -69,6 +71,7 @@ export const notices = {
     orderHint: 'When your glass is ready',
     notice: 'News from the bar',
     noticeHint: 'New sakes and events',
+    event: 'Events that you are coming to',
     menu: 'Last orders',
     board: 'New orders and calls',
     off: 'Notifications are off',

@@ -16,6 +16,7 @@ export const notices: Japanese<typeof english> = {
     label: '「{{title}}」の掲載を終了',
     question: '「{{title}}」の掲載を終了しますか？',
     effect: 'お客様のホームに表示されなくなります。',
+    callsOff: 'お客様のホームに表示されなくなり、参加予定の方には中止をお知らせします。',
     confirm: '終了する',
   },
   editor: {
@@ -61,6 +62,7 @@ export const notices: Japanese<typeof english> = {
     withdrawQuestion: '参加を取り消しますか？',
     giveUp: '取り消す',
     keep: 'そのままにする',
+    calledOff: '申し訳ございません。{{date}}の「{{title}}」は中止になりました。',
     privacy: '参加される方のお名前は、スタッフにだけ表示されます。',
     guests: '「{{title}}」の参加者',
   },
@@ -71,6 +73,7 @@ export const notices: Japanese<typeof english> = {
     orderHint: 'お酒のご用意ができたときなど',
     notice: 'お店からのお知らせ',
     noticeHint: '新入荷やイベントのご案内',
+    event: '参加予定のイベント',
     menu: 'ラストオーダー',
     board: '新しい注文・呼び出し',
     off: '通知がオフになっています',

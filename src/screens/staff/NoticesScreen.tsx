@@ -19,6 +19,7 @@ import {
 import { EventGuestsSheet } from '../../components/notices/EventGuestsSheet';
 import { useDialogs } from '../../context/dialogs';
 import { useLocale } from '../../i18n';
+import { useBusinessDay } from '../../store/bar';
 import { useAppSelector, useFeedLoading, useOperation } from '../../store/hooks';
 import { selectNotices } from '../../store/notices/published';
 import { space } from '../../theme';
@@ -31,13 +32,14 @@ export default function NoticesScreen({ navigation }: ScreenProps<'Notices'>) {
   const { confirm } = useDialogs();
   const loading = useFeedLoading('notices');
   const notices = useAppSelector(selectNotices);
+  const today = useBusinessDay();
   const [listed, setListed] = useState<Notice>();
   const withdrawal = useOperation('withdrawNotice');
 
   async function withdraw(notice: Notice) {
     const question = {
       title: t('notices.withdraw.question', { title: localised(notice, 'title', locale) }),
-      message: t('notices.withdraw.effect'),
+      message: t(`notices.withdraw.${notice.event && notice.event.date >= today ? 'callsOff' : 'effect'}`),
     };
     if (await confirm({ ...question, confirmLabel: t('notices.withdraw.confirm'), destructive: true }))
       await withdrawal.run({ id: notice.id });

@@ -1,5 +1,11 @@
 import type { FeedRecord } from '../../../domain/feeds';
-import { lastOrdersMessage, noticeKey, noticeMessage, orderMessage } from '../../../domain/notices/messages';
+import {
+  calledOffMessage,
+  lastOrdersMessage,
+  noticeKey,
+  noticeMessage,
+  orderMessage,
+} from '../../../domain/notices/messages';
 import type { PushMessage } from '../../../domain/notices/push';
 import { SECOND } from '../../../domain/time';
 import { offerToNotify, clearNotifications, showNotification } from '../../device/notifications';
@@ -16,6 +22,7 @@ const SWITCHES = {
   order: 'notifyOrders',
   menu: 'notifyOrders',
   board: 'notifyOrders',
+  event: 'notifyOrders',
   notice: 'notifyContent',
 } as const;
 
@@ -23,7 +30,7 @@ const SWITCHES = {
  * Reports records that change after the feed has caught up, which it does anew in each edition. What changed while the
  * app was closed is old news. A record is `asked` if it came in a reply to this phone, as earlier orders do.
  */
-function watchNews<Name extends 'orders' | 'notices'>(
+function watchNews<Name extends 'orders' | 'notices' | 'profile'>(
   store: StoreAccess,
   feed: Name,
   onNews: (record: FeedRecord<Name>, before: FeedRecord<Name> | undefined, asked: boolean) => void,
@@ -77,6 +84,12 @@ export function keepNotifying(store: StoreAccess): () => void {
     watchNews(store, 'notices', (notice, before) => {
       if (notice.withdrawn) clearNotifications(noticeKey(notice.id)).catch(() => undefined);
       else if (!before) tell(noticeMessage(notice, selectLocale(getState())));
+    }),
+    watchNews(store, 'profile', ({ calledOff = [] }, before) => {
+      for (const event of calledOff) {
+        if (!before?.calledOff?.some(({ id }) => id === event.id))
+          tell(calledOffMessage(event, selectLocale(getState())));
+      }
     }),
   ];
   return () => stops.forEach((stop) => stop?.());

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { localised } from '../../../domain/language';
+import { useLocale } from '../../i18n';
+import { selectProfile } from '../../store/account/profile';
+import { useBusinessDay } from '../../store/bar';
+import { useAppSelector } from '../../store/hooks';
+import { formatDateWithWeekday } from '../../utils/format';
+import { Callout } from '../common';
+
+/** For a guest who was coming, until its day has passed. */
+export function CalledOffEvents() {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const today = useBusinessDay();
+  const events = useAppSelector((state) => selectProfile(state)?.calledOff) ?? [];
+  return events
+    .filter(({ date }) => date >= today)
+    .map((event) => (
+      <Callout
+        key={event.id}
+        tone="warning"
+        text={t('notices.event.calledOff', {
+          title: localised(event, 'title', locale),
+          date: formatDateWithWeekday(event.date, locale),
+        })}
+      />
+    ));
+}
