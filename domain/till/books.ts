@@ -3,7 +3,7 @@ import type { Order } from '../orders/records';
 import type { Instant, PlainDate } from '../time';
 import { inBookedOrder } from './entries';
 import type { DaySummary, TillEntry } from './records';
-import { dayReportOf, tallyOf } from './report';
+import { dayReportOf, tallyOf, withLateSales } from './report';
 
 /** A day's records. A phone fetches them once and then only what has changed, so live figures cost few reads. */
 export interface DayBooks {
@@ -28,7 +28,7 @@ export function dayOf({ businessDay, summary, ...records }: DayBooks) {
   const settledAfter = ({ receipt, writeOff }: Order) =>
     ((receipt ?? writeOff)?.businessDay ?? '') > businessDay;
   return {
-    report: summary?.report ?? dayReportOf(businessDay, entries, placed),
+    report: summary ? withLateSales(summary, placed) : dayReportOf(businessDay, entries, placed),
     summary,
     entries,
     /** Placed that day or in its books, newest first, as they stand now. */

@@ -110,6 +110,8 @@ export interface DrawerCount extends TillStamp {
 export interface DaySummary {
   report: DayReport;
   frozenAt: Instant;
+  /** The last order that its sales count, while more may follow. Null once the cut-off has fixed them. */
+  lastNumber: number | null;
   /** The last one stands. None if nobody closed the day. */
   counts: DrawerCount[];
 }

@@ -4,7 +4,13 @@ import type { Order } from '../orders/records';
 import { grandTotalOf } from '../orders/tab';
 import { HOUR, japanTime, type PlainDate } from '../time';
 import { movesMoney, type NewEntry } from './entries';
-import { PAYMENT_METHODS, type DrawerCount, type EntryKind, type PaymentMethod } from './records';
+import {
+  PAYMENT_METHODS,
+  type DaySummary,
+  type DrawerCount,
+  type EntryKind,
+  type PaymentMethod,
+} from './records';
 import { pouredOf, sellersOf, type Poured, type Seller } from './sellers';
 
 export interface Tally {
@@ -63,6 +69,19 @@ function hoursOf(sold: readonly Order[]): DayReport['byHour'] {
   }));
 }
 
+function salesOf(orders: readonly Order[]): Pick<DayReport, 'sellers' | 'poured' | 'byHour'> {
+  const sold = orders.filter((order) => order.open || order.paymentStatus === 'paid');
+  return {
+    sellers: sellersOf(sold),
+    poured: pouredOf(orders.filter((order) => order.status !== 'cancelled')),
+    byHour: hoursOf(sold),
+  };
+}
+
+/** Closing fixes the day's money, but whatever is ordered before the cut-off still counts in its sales. */
+export const withLateSales = ({ report, lastNumber }: DaySummary, orders: readonly Order[]): DayReport =>
+  orders.some(({ number }) => number > (lastNumber ?? Infinity)) ? { ...report, ...salesOf(orders) } : report;
+
 /** Takes the day's till entries and the orders placed that day. */
 export function dayReportOf(
   businessDay: PlainDate,
@@ -73,7 +92,6 @@ export function dayReportOf(
   const payments = ofKind('payment');
   const { count, ...net } = tallyOf(entries.filter(movesMoney));
   const cash = entries.filter((entry) => entry.method === 'cash');
-  const sold = orders.filter((order) => order.open || order.paymentStatus === 'paid');
   return {
     businessDay,
     takings: tallyOfEntries(payments),
@@ -91,9 +109,7 @@ export function dayReportOf(
     unpaid: tallyOf(orders.filter((order) => order.open)),
     cancelled: tallyOf(orders.filter((order) => order.status === 'cancelled')),
     takenOff: tallyOfEntries(ofKind('taken_off')),
-    sellers: sellersOf(sold),
-    poured: pouredOf(orders.filter((order) => order.status !== 'cancelled')),
-    byHour: hoursOf(sold),
+    ...salesOf(orders),
   };
 }
 

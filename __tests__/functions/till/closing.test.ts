@@ -7,6 +7,7 @@ import { openOrders } from '../../../domain/orders/queries';
 import { dayOf, withChanges } from '../../../domain/till/books';
 import { HOUR, japanInstant } from '../../../domain/time';
 import { partiesOf } from '../../../domain/visits/parties';
+import type { Services } from '../../../functions/src/core/services';
 import { forgetInOrders } from '../../../functions/src/orders/forget';
 import { forgetInTill } from '../../../functions/src/till/forget';
 import { forgetInVisits } from '../../../functions/src/visits/forget';
@@ -101,7 +102,7 @@ describe('a night across the end of a month', () => {
 
 describe('a forgotten account', () => {
   async function forget({ userId }: Member): Promise<void> {
-    await forgetInOrders({ db: bar.db, clock: bar.now }, userId);
+    await forgetInOrders({ db: bar.db, clock: bar.now } as Services, userId);
     await forgetInVisits(bar, userId);
     await forgetInTill(bar, userId);
   }
@@ -218,9 +219,11 @@ describe('closing the day', () => {
     at('2027-05-01', '19:30');
     await staff.ok('setDiscount', { orderIds: [late.id], discountJpy: 50, reason: 'Rounded' });
     await staff.ok('recordPayment', paymentFor([{ ...late, totalJpy: 500 }]));
+    expect((await readDay(staff, '2027-05-01')).report).toEqual(report);
     await drink(guest, 100);
+    const { sellers, poured, byHour, ...money } = report;
     expect(await readDay(staff, '2027-05-01')).toMatchObject({
-      report,
+      report: money,
       settledLater: { count: 1, totalJpy: 500 },
       orderedLater: { count: 1, totalJpy: 110 },
     });
@@ -291,5 +294,26 @@ describe('closing the day', () => {
       entries: (await readDay(staff, '2027-05-10')).entries,
       report: { net: { totalJpy: 110 }, refunds: { totalJpy: -880 } },
     });
+  });
+
+  test('leaves what is ordered afterwards in its best sellers and hours, until the cut-off', async () => {
+    await openOn('2027-05-12');
+    await staff.ok('closeDay', count('2027-05-12', 880));
+    at('2027-05-12', '20:30');
+    const late = await drink(guest, 100);
+    const reports = async () => [
+      (await readDay(staff, '2027-05-12')).report,
+      (await staff.ok('salesReport', { days: 7 })).at(-1),
+    ];
+    const whole = {
+      net: { totalJpy: 880 },
+      sellers: [{ subtotalJpy: 800 }, { subtotalJpy: 100 }],
+      poured: [{ servings: 1 }, { servings: 1 }],
+      byHour: [{ totalJpy: 880 }, { hour: 20, totalJpy: 110 }],
+    };
+    expect(await reports()).toMatchObject([whole, whole]);
+    at('2027-05-13', '19:00');
+    await staff.ok('writeOff', { orderId: late.id, reason: 'Left' });
+    expect(await reports()).toMatchObject([whole, whole]);
   });
 });

@@ -1,4 +1,5 @@
 import { isMember } from '../../../domain/account/records';
+import { businessDayOf } from '../../../domain/bar/businessDay';
 import { CURRENT } from '../../../domain/collections';
 import { ordersOfDay } from '../../../domain/orders/queries';
 import type { Order } from '../../../domain/orders/records';
@@ -7,7 +8,7 @@ import type { Booking } from '../../../domain/till/entries';
 import { tillEntriesOfDay } from '../../../domain/till/queries';
 import { EMPTY_TILL, type DaySummary, type Till, type TillStamp } from '../../../domain/till/records';
 import { atFullPrice } from '../../../domain/till/reductions';
-import { dayReportOf } from '../../../domain/till/report';
+import { dayReportOf, withLateSales, type DayReport } from '../../../domain/till/report';
 import type { Bill, Settlement } from '../../../domain/till/settlement';
 import { signatureOf, staffNumberOf, tillDayOf, withSigner } from '../../../domain/till/stamps';
 import type { Instant, PlainDate } from '../../../domain/time';
@@ -57,19 +58,43 @@ export async function refuseAsDone(
   return refuse(code, { name: signatureOf(await readTill(reader), stamp) || '–' });
 }
 
+/** Reads the day's orders only if some were placed after it was closed. */
+export async function readReport(reader: Reader, summary: DaySummary): Promise<DayReport> {
+  const { report, lastNumber } = summary;
+  const { businessDay } = report;
+  if (lastNumber === null) return report;
+  const placed = (await reader.get('orderCounters', businessDay))?.lastNumber ?? 0;
+  return placed > lastNumber
+    ? withLateSales(summary, await reader.list(ordersOfDay({ businessDay })))
+    : report;
+}
+
 /**
  * No job runs at the cut-off. A day that is over is frozen before any of its orders changes, or when it is first looked
  * at, which comes to the same figures.
  */
 export async function freezeDay(tx: Transaction, businessDay: PlainDate, now: Instant): Promise<DaySummary> {
   const frozen = await tx.get('daySummaries', businessDay);
-  if (frozen) return frozen;
+  if (frozen?.lastNumber === null) return frozen;
+  const isOver = businessDay < businessDayOf(now, await readSettings(tx));
+  if (frozen) {
+    if (!isOver) return frozen;
+    const final = { ...frozen, report: await readReport(tx, frozen), lastNumber: null };
+    tx.set('daySummaries', businessDay, final);
+    return final;
+  }
   const [till, entries, orders] = await Promise.all([
     readTill(tx),
     tx.list(tillEntriesOfDay({ businessDay })),
     tx.list(ordersOfDay({ businessDay })),
   ]);
-  const summary = { report: dayReportOf(businessDay, entries, orders), frozenAt: now, counts: [] };
+  const lastNumber = isOver ? null : Math.max(0, ...orders.map(({ number }) => number));
+  const summary = {
+    report: dayReportOf(businessDay, entries, orders),
+    frozenAt: now,
+    lastNumber,
+    counts: [],
+  };
   tx.set('daySummaries', businessDay, summary);
   if (businessDay > (till.frozenThrough ?? ''))
     tx.set('till', CURRENT, { ...till, frozenThrough: businessDay });

@@ -11,7 +11,7 @@ import { csvFile } from '../csv';
 import type { Database } from '../database';
 import { readOrders } from '../orders/store';
 import { accountantRows } from './accountantRows';
-import { freezeDay, readTill, unsignedStamp } from './books';
+import { freezeDay, readReport, readTill, unsignedStamp } from './books';
 
 /** Further back, what has changed since could be more than the day itself. */
 const OLDEST_CURSOR_MS = 12 * HOUR;
@@ -59,11 +59,12 @@ export const salesReport = procedure('salesReport', async ({ days }, { db, now }
   const dates = Array.from({ length: days }, (_, index) => addDays(today.businessDay, index - days));
   const stored = await Promise.all(dates.map((date) => db.get('daySummaries', date)));
   const sales: SalesDay[] = [];
-  // Days that nobody closed are frozen one at a time, so that tonight's orders get their turn in between.
+  // Days that are not yet final are frozen one at a time, so that tonight's orders get their turn in between.
   for (const [index, date] of dates.entries()) {
-    const { businessDay, net, byHour, sellers, poured } = (
-      stored[index] ?? (await db.atomically((tx) => freezeDay(tx, date, now)))
-    ).report;
+    const known = stored[index];
+    const summary =
+      known?.lastNumber === null ? known : await db.atomically((tx) => freezeDay(tx, date, now));
+    const { businessDay, net, byHour, sellers, poured } = await readReport(db, summary);
     sales.push({ businessDay, net, byHour, sellers, poured });
   }
   return sales;
