@@ -57,6 +57,12 @@ scenes('flights, food and the cover', async ({ bar, open, t, locale, shot }) => 
   const counter = await open(admin, '/staff/board');
   await counter.getByRole('article').waitFor();
   await shot(counter, 'board-flight');
+  await button(counter, t('common.orderStatus.ready')).click();
+  await counter.getByRole('tab', { name: t('common.orderStatus.ready') }).click();
+  await button(counter, t('till.writeOff.title', { number: 1 })).click();
+  await counter.getByRole('radio', { name: t('orders.reasons.spilt') }).click();
+  await counter.getByRole('switch', { name: t('till.writeOff.keepCover'), checked: true }).waitFor();
+  await shot(counter, 'write-off-cover');
   await serve(admin, (await ordersOf(bar, member))[0]!);
   await page.getByText(t('orders.status.headlines.served')).waitFor();
   await shot(page, 'order-flight');

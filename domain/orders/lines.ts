@@ -2,8 +2,10 @@ import { localised, type Locale } from '../language';
 import { portionOf, type MenuChoice, type Portion, type Goods } from '../menu/portions';
 import { COVER_ID } from '../menu/records';
 import { sumOf } from '../numbers';
+import type { PlainDate } from '../time';
 import type { Covers } from '../visits/records';
 import type { Order, OrderLine } from './records';
+import { canWriteOff } from './tab';
 
 /** All that the server accepts of a line: it does the pricing itself. */
 export interface RequestedLine extends MenuChoice, Pick<OrderLine, 'qty' | 'temperature'> {}
@@ -25,6 +27,15 @@ export const coversIn = (lines: readonly OrderLine[]): number =>
 
 /** Nobody chose anything in it. */
 export const isCoverAlone = ({ lines }: Order): boolean => lines.every(({ kind }) => kind === 'cover');
+
+export const guestMayCancel = (order: Order): boolean =>
+  order.status === 'in_preparation' && !isCoverAlone(order);
+
+/** The cover that could stay on the bill if the rest were written off: today's, of a party that still has a tab. */
+export const coverToKeep = (order: Order, today: PlainDate): OrderLine | undefined =>
+  canWriteOff(order) && order.businessDay === today && (order.walkIn || order.userId) && !isCoverAlone(order)
+    ? order.lines.find(({ kind, qty, compedQty }) => kind === 'cover' && qty > compedQty)
+    : undefined;
 
 export const flightsOf = ({ lines, status }: Order): OrderLine[] =>
   status === 'cancelled' ? [] : lines.filter(({ kind }) => kind === 'flight');

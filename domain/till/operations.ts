@@ -70,10 +70,19 @@ export const tillOperations = {
     result: returns<{ paid: boolean }>(),
   },
 
-  /** A repeat returns the payment as it was recorded. `leaving` ends the visits of those who then owe nothing. */
+  /**
+   * A repeat returns the payment as it was recorded. `leaving` ends the visits of those who then owe nothing, of the
+   * payers and of their companions.
+   */
   recordPayment: {
     access: 'staff',
-    input: shape({ paymentId: id(), orderIds, tenders, leaving: flag() }),
+    input: shape({
+      paymentId: id(),
+      orderIds,
+      tenders,
+      leaving: flag(),
+      companionIds: list(id(), 0, MAX_BILL_ORDERS).optional(),
+    }),
     result: returns<Payment>(),
   },
   /** A guest may see, and address, only a payment of their own orders. */
@@ -92,7 +101,12 @@ export const tillOperations = {
     result: returns(),
   },
   setDiscount: { access: 'staff', input: shape({ orderIds, discountJpy: yen, reason }), result: returns() },
-  writeOff: { access: 'staff', input: writeOffInput, result: returns() },
+  /** `keepCover` first moves the order's cover to an order of its own. */
+  writeOff: {
+    access: 'staff',
+    input: writeOffInput.shape({ keepCover: flag().optional() }),
+    result: returns(),
+  },
   refund: { access: 'admin', input: shape({ refundId: id(), orderId: id(), reason }), result: returns() },
 
   /** `revision` is the one that was on the screen, so that a late repeat cannot undo a newer correction. */

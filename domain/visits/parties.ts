@@ -61,3 +61,11 @@ export type Table = [Party, ...Party[]];
 /** Parties that share a seat now. Anyone who has none, or has left, is a table alone. */
 export const tablesOf = (parties: readonly Party[]): Table[] =>
   groupsOf(parties, (party) => party.visit?.seat ?? party);
+
+/** Those with nothing to pay, at the tables that these orders settle in full. They leave with whoever pays. */
+export const companionsOf = (present: readonly Party[], settled: readonly Order[]): Party[] =>
+  tablesOf(present).flatMap((table) => {
+    const open = table.flatMap((party) => party.orders);
+    const isSettled = open.length > 0 && open.every((order) => settled.includes(order));
+    return isSettled ? table.filter((party) => party.orders.length === 0) : [];
+  });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { guestMayCancel } from '../../domain/orders/lines';
 import { grandTotalOf } from '../../domain/orders/tab';
 import { HostMessage } from '../components/account/HostMessage';
 import { DeletionPoints } from '../components/account/Points';
@@ -17,15 +18,12 @@ function LooseEnds() {
   const { t } = useTranslation();
   const orders = useAppSelector(selectOpenOrders);
   const visit = useActiveVisit();
-  const poured = orders.filter((order) => order.status !== 'in_preparation');
-  const preparing = orders.length - poured.length;
+  const owed = orders.filter((order) => !guestMayCancel(order));
+  const preparing = orders.length - owed.length;
   return (
     <>
-      {poured.length > 0 && (
-        <Callout
-          tone="warning"
-          text={t('account.deletion.due', { amount: formatYen(grandTotalOf(poured)) })}
-        />
+      {owed.length > 0 && (
+        <Callout tone="warning" text={t('account.deletion.due', { amount: formatYen(grandTotalOf(owed)) })} />
       )}
       {preparing > 0 && <Callout text={t('account.deletion.preparing', { count: preparing })} />}
       {visit && <Callout text={t('account.deletion.visit')} />}

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { flightsOf, isCoverAlone, sakeIdsOf } from '../../domain/orders/lines';
+import { flightsOf, guestMayCancel, sakeIdsOf } from '../../domain/orders/lines';
 import type { Order } from '../../domain/orders/records';
 import { Host, type HostPose } from '../assets/art/Host';
 import { WarePicture } from '../assets/art/WarePicture';
@@ -67,7 +67,7 @@ export default function OrderStatusScreen({ navigation, route }: ScreenProps<'Or
       <OrderSummary order={order}>
         {order.note ? <Text variant="small">{t('orders.status.note', { note: order.note })}</Text> : null}
       </OrderSummary>
-      {order.status === 'in_preparation' && !isCoverAlone(order) && <CancelOrderButton order={order} />}
+      {guestMayCancel(order) && <CancelOrderButton order={order} />}
       {calling && <CallStaffSheet onClose={() => setCalling(false)} />}
     </Screen>
   );

@@ -115,6 +115,16 @@ test('freeing the seat ends the visits of only those who owe nothing more', asyn
   expect(visits).toMatchObject([{ status: 'ended' }, { status: 'active' }]);
 });
 
+test('freeing the seat ends the visits of companions too, unless one has just ordered', async () => {
+  const friends = await Promise.all([bar.member(), bar.member()]);
+  await Promise.all(friends.map((friend) => bar.seat(friend)));
+  await place(friends[1], item);
+  const companionIds = friends.map(({ userId }) => userId);
+  await staff.ok('recordPayment', { ...paymentFor([order]), leaving: true, companionIds });
+  const visits = await Promise.all(companionIds.map((id) => bar.db.get('visits', id)));
+  expect(visits).toMatchObject([{ status: 'ended' }, { status: 'active' }]);
+});
+
 test('a guest sees and addresses a payment only if all of its orders are theirs', async () => {
   const [friend, stranger] = await Promise.all([bar.member(), bar.member()]);
   await bar.seat(friend);

@@ -4,8 +4,9 @@ import { atOnce, cartOf, serve, verdictOf } from '../../../dev/harness/service';
 import { addWares, cartFor, draftCover, lineOf } from '../../../dev/harness/wares';
 import type { MenuItem } from '../../../domain/menu/records';
 import { coversIn, isCoverAlone } from '../../../domain/orders/lines';
-import { ordersOfGuest } from '../../../domain/orders/queries';
+import { openOrdersOfVisit, ordersOfGuest } from '../../../domain/orders/queries';
 import { DAY, japanInstant } from '../../../domain/time';
+import { tracesOf } from '../../support/traces';
 
 const FRIDAY = japanInstant('2027-01-08', '19:00');
 const code = '482913';
@@ -34,7 +35,7 @@ const count = (heads: number) => staff.call('setHeadCount', { holderId: guest.us
 /** How many covers each of the guest's standing orders carries. */
 const covers = async () =>
   (await bar.db.list(ordersOfGuest({ userId: guest.userId })))
-    .filter(({ status }) => status !== 'cancelled')
+    .filter(({ status, writeOff }) => status !== 'cancelled' && !writeOff)
     .sort((a, b) => a.createdAt - b.createdAt || a.number - b.number)
     .map(({ lines }) => coversIn(lines));
 
@@ -106,6 +107,64 @@ test.each(['open', 'paid'])(
     expect(await covers()).toEqual([0, 0]);
   },
 );
+
+describe('writing off the order that carried it', () => {
+  const writeOff = (orderId: string, keepCover: boolean) =>
+    staff.ok('writeOff', { orderId, reason: 'Lost', keepCover });
+  const undo = (orderId: string) => staff.ok('reinstateOrder', { orderId, reason: 'Mistake' });
+  beforeEach(checkIn);
+
+  test('for a spill keeps the cover on the bill, and only once if that is undone', async () => {
+    const { id } = await serve(staff, await order());
+    await atOnce(2, () => writeOff(id, true));
+    await order();
+    expect(await covers()).toEqual([1, 0]);
+    expect(await bar.db.get('orders', id)).toMatchObject({ totalJpy: 880 });
+    await undo(id);
+    expect(await covers()).toEqual([0, 1, 0]);
+  });
+
+  test('for a walk-out loses the cover, until that is undone', async () => {
+    const { id } = await serve(staff, await order());
+    await writeOff(id, false);
+    await order();
+    expect(await covers()).toEqual([0]);
+    await undo(id);
+    expect(await covers()).toEqual([1, 0]);
+  });
+
+  test('never charges a cover that was on the house', async () => {
+    await count(3);
+    const { id, lines } = await serve(staff, await order());
+    await staff.ok('setComp', { orderId: id, lineId: lines[1]!.id, compedQty: 1, reason: 'Regular' });
+    await writeOff(id, true);
+    expect(await covers()).toEqual([2]);
+  });
+
+  test('for a spill leaves a walk-in seated, for the glass to be poured again', async () => {
+    const walkIn = { ...cartOf(glass), expectedTotalJpy: 1430, seat: null, served: true };
+    const { id, visitId } = (await staff.ok('placeWalkInOrder', walkIn)).order;
+    await writeOff(id, true);
+    const again = await staff.ok('placeTabOrder', { ...cartOf(glass), holderId: visitId });
+    expect(again.order.totalJpy).toBe(880);
+  });
+});
+
+test.each<[string, number, () => Promise<unknown>, number]>([
+  ['alone, before anything came, owes none', 1, async () => null, 0],
+  ['after another glass came still owes their own', 1, async () => serve(staff, await order()), 1],
+  ['leaves those of the friends who were counted with them', 3, async () => null, 2],
+  ['leaves those of latecomers too', 1, () => count(3), 2],
+])('of the covers, a guest who deletes their account %s', async (_, heads, meanwhile, owed) => {
+  const { id: visitId } = await checkIn();
+  await count(heads);
+  await order();
+  await meanwhile();
+  await guest.ok('deleteAccount', {});
+  const left = await bar.db.list(openOrdersOfVisit({ visitId, open: true }));
+  expect(coversIn(left.flatMap(({ lines }) => lines))).toBe(owed);
+  expect(await tracesOf(bar, guest.userId)).toEqual([]);
+});
 
 test('a guest whose friend did the ordering is billed it once, ready to pay', async () => {
   await checkIn();

@@ -1,25 +1,32 @@
+import { guestMayCancel } from '../../../domain/orders/lines';
 import { openOrdersOfGuest, ordersOfGuest } from '../../../domain/orders/queries';
 import { cancelled } from '../../../domain/orders/transitions';
-import type { Instant } from '../../../domain/time';
 import type { Services } from '../core/services';
 import type { Transaction } from '../database';
 import { storeCancelled } from '../till/books';
 import { forgetAddressees } from '../till/forget';
+import { leaveCovers } from './covers';
 import { readOrders, restock } from './store';
+import type { Context } from './transitions';
 
 const PAGE = { limit: 100 };
 
 /** Cancels what is not poured. With no account, a tab goes by its visit, so what is left moves to the latest. */
-async function gatherTab(tx: Transaction, userId: string, now: Instant): Promise<void> {
-  const open = await tx.list(openOrdersOfGuest({ userId, open: true }));
-  const [latest] = open.sort((a, b) => b.createdAt - a.createdAt);
-  for (const order of open) {
-    if (order.status === 'in_preparation') {
-      await storeCancelled(tx, cancelled(order, null, now), now);
-      await restock(tx, order.lines);
-    } else if (latest && order.visitId !== latest.visitId) {
+async function gatherTab(userId: string, context: Context): Promise<void> {
+  const { tx, now } = context;
+  const tab = openOrdersOfGuest({ userId, open: true });
+  const unpoured = (await tx.list(tab)).filter(guestMayCancel);
+  for (const order of unpoured) {
+    await storeCancelled(tx, cancelled(order, null, now), now);
+    await restock(tx, order.lines);
+  }
+  await leaveCovers(userId, unpoured, context);
+
+  const left = await tx.list(tab);
+  const [latest] = [...unpoured, ...left].sort((a, b) => b.createdAt - a.createdAt);
+  for (const order of left) {
+    if (latest && order.visitId !== latest.visitId)
       tx.set('orders', order.id, { ...order, visitId: latest.visitId, seat: latest.seat });
-    }
   }
 }
 
@@ -33,11 +40,9 @@ async function anonymise(tx: Transaction, orderIds: string[]): Promise<void> {
 }
 
 /** Orders are kept for the accounts, with no trace of who ordered them. */
-export async function forgetInOrders(
-  { db, clock }: Pick<Services, 'db' | 'clock'>,
-  userId: string,
-): Promise<void> {
-  await db.atomically((tx) => gatherTab(tx, userId, clock()));
+export async function forgetInOrders(services: Services, userId: string): Promise<void> {
+  const { db, clock } = services;
+  await db.atomically((tx) => gatherTab(userId, { tx, services, now: clock() }));
   for (;;) {
     const orderIds = (await db.list(ordersOfGuest({ userId }, PAGE))).map(({ id }) => id);
     if (orderIds.length === 0) return;

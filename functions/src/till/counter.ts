@@ -1,4 +1,3 @@
-import type { Order } from '../../../domain/orders/records';
 import { holderIdOf } from '../../../domain/orders/tab';
 import { refuse } from '../../../domain/refusal';
 import { checkPayable, paid, refunded, writtenOff } from '../../../domain/till/settlement';
@@ -7,6 +6,7 @@ import { ended } from '../../../domain/visits/lifecycle';
 import { readSettings } from '../bar/settings';
 import { atomic, procedure } from '../core/handler';
 import type { Transaction } from '../database';
+import { splitOffCover } from '../orders/covers';
 import { checkOwner, flagForCounter, readOrder, readOrders } from '../orders/store';
 import { readTab } from '../visits/tabs';
 import { readBill, refuseAsDone, signedStamp, storeBookings, storeSettlement } from './books';
@@ -22,19 +22,19 @@ export const payAtCounter = atomic('payAtCounter', async ({ orderIds }, { tx, ca
 });
 
 /** Whoever still has something open keeps their seat. */
-async function freeSeats(tx: Transaction, settled: readonly Order[], now: Instant): Promise<void> {
+async function freeSeats(tx: Transaction, holderIds: readonly string[], now: Instant): Promise<void> {
   const free = async (holderId: string) => {
     const visit = await tx.get('visits', holderId);
     if (visit?.status !== 'active' || (await readTab(tx, visit)).length > 0) return;
     tx.set('visits', holderId, ended(visit, now));
   };
-  await Promise.all([...new Set(settled.map(holderIdOf))].map(free));
+  await Promise.all([...new Set(holderIds)].map(free));
 }
 
 /** `paymentId` tells a repeat from a colleague taking the same money again. */
 export const recordPayment = procedure(
   'recordPayment',
-  ({ paymentId, orderIds, tenders, leaving }, context) =>
+  ({ paymentId, orderIds, tenders, leaving, companionIds = [] }, context) =>
     clearOfCharges(context, orderIds, async (tx) => {
       const [recorded, orders, issuer, stamp] = await Promise.all([
         tx.getIfRepeated('payments', paymentId),
@@ -45,17 +45,21 @@ export const recordPayment = procedure(
       if (recorded) return recorded.voided ? refuse('payment_voided') : recorded;
       const settlement = paid(orders, { id: paymentId, tenders, issuer }, { ...stamp, reason: '' });
       await storeSettlement(tx, settlement, context.now);
-      if (leaving) await freeSeats(tx, orders, context.now);
+      if (leaving) await freeSeats(tx, [...orders.map(holderIdOf), ...companionIds], context.now);
       return settlement.payment;
     }),
 );
 
-export const writeOff = procedure('writeOff', ({ orderId, reinstatements = 0, reason }, context) =>
+export const writeOff = procedure('writeOff', ({ orderId, reinstatements = 0, reason, keepCover }, context) =>
   clearOfCharges(context, [orderId], async (tx) => {
     const [order, stamp] = await Promise.all([readOrder(tx, orderId), signedStamp(tx, context)]);
     if (order.reinstatements !== reinstatements) refuse('bill_changed');
-    if (!order.writeOff) return storeBookings(tx, [writtenOff(order, { ...stamp, reason })], context.now);
-    return order.writeOff.by === stamp.by ? null : refuseAsDone(tx, 'already_written_off', order.writeOff);
+    if (order.writeOff)
+      return order.writeOff.by === stamp.by ? null : refuseAsDone(tx, 'already_written_off', order.writeOff);
+    const { now } = context;
+    const adjustment = { ...stamp, reason };
+    const lost = keepCover ? await splitOffCover(order, adjustment, { tx, services: context, now }) : order;
+    return storeBookings(tx, [writtenOff(lost, adjustment)], now);
   }),
 );
 

@@ -155,6 +155,7 @@ export const till = {
     title: 'Write off order {{number}}',
     effect:
       'It leaves the board and the guest’s tab unpaid. No stock comes back. It can be undone from Closing.',
+    keepCover: 'Keep the cover charge on the bill',
     confirm: 'Write off {{amount}}',
     done: 'Order {{number}} written off',
   },

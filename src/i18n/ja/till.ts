@@ -156,6 +156,7 @@ export const till: Japanese<typeof english> = {
     title: '注文{{number}}番を損失処理',
     effect:
       '代金をいただかずに、ボードとお客様の伝票から外します。在庫は戻りません。「レジ締め」の画面から取り消せます。',
+    keepCover: 'お通し・席料は伝票に残す',
     confirm: '{{amount}}を損失処理する',
     done: '注文{{number}}番を損失処理しました',
   },

@@ -6,6 +6,7 @@ import { useOperation } from '../../../store/hooks';
 import { formatYen, joinFacts } from '../../../utils/format';
 import { ReasonForm, Stack, Text } from '../../common';
 import { guestLabel } from '../../visits/labels';
+import { useKeptCover } from './useKeptCover';
 import { useRanOut } from './useRanOut';
 
 const USUAL_REASONS = {
@@ -35,13 +36,16 @@ export function ReasonSheet({ operation, order, onClose }: Reversal & { onClose:
   const { toast } = useDialogs();
   const { run, busy, refusal } = useOperation(operation);
   const { soldOutIds, renderQuestion } = useRanOut(operation === 'cancelOrder' ? order.lines : []);
+  const cover = useKeptCover(order);
   const facts = { number: order.number, amount: formatYen(order.totalJpy) };
+  // With a cover, the sum that is lost depends on the answer.
+  const label = t(cover ? 'till.writeOff.title' : `${REVERSAL_TEXTS[operation]}.confirm`, facts);
 
   async function confirm(reason: string) {
     const particulars =
       operation === 'cancelOrder'
         ? { soldOutIds: soldOutIds(reason) }
-        : { reinstatements: order.reinstatements };
+        : { reinstatements: order.reinstatements, keepCover: cover?.isKept(reason) ?? false };
     if (!(await run({ orderId: order.id, reason, ...particulars })).ok) return;
     onClose();
     toast(t(`${REVERSAL_TEXTS[operation]}.done`, facts));
@@ -51,8 +55,8 @@ export function ReasonSheet({ operation, order, onClose }: Reversal & { onClose:
     <ReasonForm
       title={t(`${REVERSAL_TEXTS[operation]}.title`, facts)}
       usual={USUAL_REASONS[operation].map((reason) => t(`orders.reasons.${reason}`))}
-      action={{ kind: 'danger', label: t(`${REVERSAL_TEXTS[operation]}.confirm`, facts), busy }}
-      renderQuestion={renderQuestion}
+      action={{ kind: 'danger', label, busy }}
+      renderQuestion={cover?.renderQuestion ?? renderQuestion}
       refusal={refusal}
       onConfirm={confirm}
       onClose={onClose}

@@ -33,7 +33,7 @@ export function SettleSheet({ holderId, wholeTable = false, onClose }: Settling 
   const { inform, toast } = useDialogs();
   const online = useOnline();
   const bill = useBill(holderId, wholeTable);
-  const { orders, dueJpy } = bill;
+  const { orders, dueJpy, companionIds } = bill;
   const draft = useTenders(dueJpy);
   const [wantsReceipt, setWantsReceipt] = useState(false);
 
@@ -51,7 +51,8 @@ export function SettleSheet({ holderId, wholeTable = false, onClose }: Settling 
   const tooMany = orders.length > MAX_BILL_ORDERS;
   const recording = (leaving: boolean) => ({
     disabled: !online || busy || !tenders || orders.length === 0 || tooMany,
-    onPress: () => tenders && record({ orderIds: orders.map(({ id }) => id), tenders, leaving }),
+    onPress: () =>
+      tenders && record({ orderIds: orders.map(({ id }) => id), tenders, leaving, companionIds }),
   });
   const action = (
     <>

@@ -5,7 +5,7 @@ import type { Order } from '../../../../domain/orders/records';
 import { grandTotalOf, holderIdOf, tabOf } from '../../../../domain/orders/tab';
 import { discountOn } from '../../../../domain/till/reductions';
 import { yetToBeCharged } from '../../../../domain/visits/covers';
-import { tablesOf, type Party } from '../../../../domain/visits/parties';
+import { companionsOf, tablesOf, type Party } from '../../../../domain/visits/parties';
 import { useParties } from '../../../store/visits/floor';
 
 const beforeDiscount = (orders: readonly Order[]): number => grandTotalOf(orders) + discountOn(orders);
@@ -29,6 +29,7 @@ export function useBill(holderId: string, wholeTable: boolean) {
   const { payable: orders, dueJpy, comingJpy } = tabOf(open.filter(isTicked));
   const unasked = orders.filter((order) => !(isCoverAlone(order) && awaitedIds.includes(holderIdOf(order))));
   const owing = parties.filter(({ tab }) => tab.payable.length > 0);
+  const companionIds = companionsOf(present, orders).map((party) => party.holderId);
 
   /** Leaves just these of the party's orders ticked. */
   function tick(party: Party, wanted: readonly Order[]) {
@@ -47,9 +48,12 @@ export function useBill(holderId: string, wholeTable: boolean) {
     listed: owing.filter((party) => listedIds.includes(party.holderId)),
     elsewhere: owing.filter((party) => !listedIds.includes(party.holderId)),
     /** Someone who is checked in would owe nothing more. A walk-in's visit ends with their tab anyway. */
-    freesSeat: owing.some(
-      (party) => party.visit && !party.walkIn && party.orders.every((order) => orders.includes(order)),
-    ),
+    freesSeat:
+      companionIds.length > 0 ||
+      owing.some(
+        (party) => party.visit && !party.walkIn && party.orders.every((order) => orders.includes(order)),
+      ),
+    companionIds,
     uncharged: yetToBeCharged(
       present.flatMap((party) => (table.includes(party.holderId) && party.visit) || []),
     ),
