@@ -40,12 +40,60 @@
           display: none !important;
         }
       }
-      /* Japanese breaks between phrases, unless one phrase is longer than its line. */
-      :where([dir]) {
-        max-width: 100%;
+      /* For src/device/elements.web.tsx. Any style of the app's own wins over these. */
+      :where(.box, .words) {
+        position: relative;
+        box-sizing: border-box;
+        margin: 0;
+        padding: 0;
+        border: 0 solid;
       }
-      [style*='text-align: center'] {
+      :where(.box) {
+        z-index: 0;
+        display: flex;
+        flex: none;
+        flex-direction: column;
+        align-content: flex-start;
+        align-items: stretch;
+        min-width: 0;
+        min-height: 0;
+        background: none;
+        list-style: none;
+      }
+      button.box:enabled {
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      button.box:enabled:active {
+        opacity: 0.7;
+      }
+      :where(.words) {
+        /* Japanese breaks between phrases, unless one phrase is longer than its line. */
+        max-width: 100%;
+        font-weight: normal;
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+        unicode-bidi: plaintext;
+      }
+      .balanced {
         text-wrap-style: balance;
+      }
+      .one-line {
+        overflow: hidden;
+        text-overflow: ellipsis;
+        white-space: nowrap;
+      }
+      .few-lines {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
+        overflow: clip;
+        text-overflow: ellipsis;
+      }
+      .glyph {
+        font-family: Ionicons;
+        -webkit-user-select: none;
+        user-select: none;
       }
       [data-seen='false'] * {
         font-family: sans-serif !important;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BADGE_RULES } from '../../domain/journal/records';
 import type { Standing } from '../../domain/journal/standings';
 import {
@@ -79,9 +79,9 @@ function BadgeGrid({ standings, onOpen }: GridProps) {
   return (
     <Row wrap align="stretch" style={styles.grid}>
       {standings.map((standing) => (
-        <View key={standing.badge.id} style={[styles.cell, cramped && styles.half]}>
+        <Stack key={standing.badge.id} style={[styles.cell, cramped && styles.half]}>
           <BadgeTile standing={standing} onPress={() => onOpen(standing.badge.id)} />
-        </View>
+        </Stack>
       ))}
     </Row>
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { TERM_GROUP_IDS, TERM_GROUPS, TERMS, type TermGroup, type TermId } from '../../domain/learn/glossary';
 import { findTerms } from '../../domain/learn/glossary/findTerms';
 import {
@@ -12,6 +12,7 @@ import {
   Row,
   Screen,
   SearchField,
+  Stack,
   Tappable,
   Text,
   TopBar,
@@ -42,13 +43,13 @@ export default function GlossaryScreen() {
 
   return (
     <Screen header={<TopBar title={t('learn.glossary.title')} />}>
-      <View style={styles.search}>
+      <Stack style={styles.search}>
         <SearchField
           placeholder={t('learn.glossary.search')}
           value={text}
           onChangeText={(typed) => setQuery({ ...EVERYTHING, text: typed })}
         />
-      </View>
+      </Stack>
       <PillFilter
         options={groups}
         value={group}

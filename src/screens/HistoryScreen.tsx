@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { HISTORY_VIEWS, searchRows, type HistoryView } from '../../domain/journal/history';
 import { onePerSake, type JournalRow } from '../../domain/journal/rows';
 import { useExport } from '../components/catalogue/useExport';
@@ -16,6 +16,7 @@ import {
   Screen,
   SearchField,
   Sheet,
+  Stack,
   TopBar,
 } from '../components/common';
 import { HistoryList } from '../components/journal/HistoryList';
@@ -56,17 +57,17 @@ export default function HistoryScreen({ navigation, route }: ScreenProps<'Histor
     <Screen header={<TopBar title={t('journal.history.title')} right={<JournalActions />} />}>
       <Loadable {...loading}>
         {searchable && (
-          <View style={styles.search}>
+          <Stack style={styles.search}>
             <SearchField placeholder={t('journal.history.search')} value={typed} onChangeText={setTyped} />
-          </View>
+          </Stack>
         )}
-        <View style={styles.pills}>
+        <Stack style={styles.pills}>
           <PillFilter
             options={HISTORY_VIEWS.map((value) => ({ value, label: t(`journal.history.views.${value}`) }))}
             value={view}
             onChange={setView}
           />
-        </View>
+        </Stack>
         {rows.length > 0 ? (
           <>
             <CountLine text={t('common.sakes', { count })} />

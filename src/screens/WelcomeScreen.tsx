@@ -1,7 +1,7 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { clamp } from '../../domain/numbers';
 import { Host } from '../assets/art/Host';
 import { Logo } from '../assets/art/Logo';
@@ -143,11 +143,11 @@ const CIRCLES = [
 function DriftingCircles() {
   const still = useReducedMotion();
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
+    <Stack aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
       {CIRCLES.map(({ place, motion }) => (
         <MovingView key={place.width} style={[styles.circle, place, !still && motion]} />
       ))}
-    </View>
+    </Stack>
   );
 }
 

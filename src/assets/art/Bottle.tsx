@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Platform } from 'react-native';
-import Svg, { Path, Rect, Text } from 'react-native-svg';
 import type { Sake } from '../../../domain/catalogue/records';
+import { Path, Rect, Svg, Text } from '../../device/svg';
 import { typography } from '../../theme';
 import { letter } from './bottle/lettering';
 import { lookOf } from './bottle/looks';

@@ -1,4 +1,4 @@
-import { Path } from 'react-native-svg';
+import { Path } from '../../device/svg';
 import { Canvas } from './shading';
 
 const FLASK =

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { G } from 'react-native-svg';
+import { G } from '../../device/svg';
 import { Arms, Body, Hand } from './host/Body';
 import { Face } from './host/Face';
 import { POSES, type Pose } from './host/poses';

@@ -1,4 +1,4 @@
-import { G } from 'react-native-svg';
+import { G } from '../../device/svg';
 import { colors } from '../../theme/colors';
 import { MasuDrawing } from './Masu';
 import { Canvas, Haze, Shape } from './shading';

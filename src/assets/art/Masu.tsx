@@ -1,4 +1,4 @@
-import { G, Path } from 'react-native-svg';
+import { G, Path } from '../../device/svg';
 import { Canvas, Haze, oval, ROUND_STROKE, Shape } from './shading';
 
 const GLASS = ['#ffffff', '#dcecf7', '#b4cde6', '#a9c3e0', '#c5d9ee', '#ffffff'];

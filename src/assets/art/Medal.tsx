@@ -1,5 +1,5 @@
-import { Circle, G, Path } from 'react-native-svg';
 import type { BadgeRule } from '../../../domain/journal/records';
+import { Circle, G, Path } from '../../device/svg';
 import { Canvas, GOLD, oval, ROUND_STROKE, Shape, type Tones } from './shading';
 
 /** A rim of `lobes` petals. */

@@ -1,4 +1,4 @@
-import { G, Path, Rect } from 'react-native-svg';
+import { G, Path, Rect } from '../../device/svg';
 import { Canvas, Haze, INDIGO, INK, PAPER, ROUND_STROKE, Shape, VERMILION } from './shading';
 
 export function NotebookDrawing() {

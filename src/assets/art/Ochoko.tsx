@@ -1,4 +1,4 @@
-import { Path } from 'react-native-svg';
+import { Path } from '../../device/svg';
 import { Canvas, Haze, oval, ROUND_STROKE, SAKE, Shape } from './shading';
 
 const PORCELAIN = ['#e4e6ec', '#ffffff', '#f1f1f2', '#d3d6df', '#a9afc0'];

@@ -1,4 +1,4 @@
-import { G, Path } from 'react-native-svg';
+import { G, Path } from '../../device/svg';
 import { GRAIN, scaled, WHITE_RICE, WhiteHeart } from './pictures/ingredients';
 import { Canvas, oval, Shape } from './shading';
 

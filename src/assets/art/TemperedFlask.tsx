@@ -1,4 +1,4 @@
-import { G } from 'react-native-svg';
+import { G } from '../../device/svg';
 import { Steam } from './pictures/brewery';
 import { Snowflake } from './pictures/seasons';
 import { Canvas, Haze } from './shading';

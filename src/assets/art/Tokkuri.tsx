@@ -1,4 +1,4 @@
-import { Path } from 'react-native-svg';
+import { Path } from '../../device/svg';
 import { Canvas, CLAY, Haze, INDIGO, oval, Shape } from './shading';
 
 export function TokkuriDrawing() {

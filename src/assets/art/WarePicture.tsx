@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
-import { G, Path } from 'react-native-svg';
 import type { ItemPicture } from '../../../domain/menu/records';
+import { G, Path } from '../../device/svg';
 import { Bubbles, Ice, Tumbler, WineGlass } from './pictures/cups';
 import {
   Bowl,

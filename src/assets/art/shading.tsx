@@ -1,6 +1,6 @@
 import { createContext, use, useId, type ReactNode } from 'react';
-import Svg, { Defs, Ellipse, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
 import { sharedGradientId, type Gradient } from '../../device/gradients';
+import { Defs, Ellipse, LinearGradient, Path, RadialGradient, Stop, Svg } from '../../device/svg';
 
 // Light falls from the upper left.
 

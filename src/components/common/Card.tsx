@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radius, space, type Color } from '../../theme';
 import { Stack, type StackProps } from './Stack';
 
@@ -9,12 +9,12 @@ export function Card({ color = 'card', padding = 'lg', style, ...rest }: StackPr
 }
 
 export function Rule({ color = 'rule' }: { color?: Color }) {
-  return <View style={{ height: 1, backgroundColor: colors[color] }} />;
+  return <Stack style={{ height: 1, backgroundColor: colors[color] }} />;
 }
 
 /** The dark strip between the sections of a long page. */
 export function Band() {
-  return <View style={styles.band} />;
+  return <Stack style={styles.band} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDialogOutlet, type OpenQuestion } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
@@ -7,7 +7,7 @@ import { colors, radius, space } from '../../theme';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Overlay } from './Overlay';
-import { Row } from './Stack';
+import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
 const TOP_BAR_HEIGHT = 60;
@@ -71,13 +71,13 @@ function Toast({ text }: { text: string }) {
   const { fontScale } = useWindowDimensions();
   const banner = useOnline() ? 0 : OFFLINE_BANNER_HEIGHT * fontScale;
   return (
-    <View style={[styles.toastLane, { top: top + banner + TOP_BAR_HEIGHT }]}>
-      <View role="status" style={styles.toast}>
+    <Stack style={[styles.toastLane, { top: top + banner + TOP_BAR_HEIGHT }]}>
+      <Stack role="status" style={styles.toast}>
         <Text variant="label" color="ink" align="center">
           {text}
         </Text>
-      </View>
-    </View>
+      </Stack>
+    </Stack>
   );
 }
 

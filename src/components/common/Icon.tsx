@@ -1,4 +1,5 @@
-import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
+import type { IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
+import { glyph } from '../../device/elements';
 import { colors, type Color } from '../../theme';
 
 export type IconName = IoniconsIconName;
@@ -11,5 +12,5 @@ interface Props {
 
 /** Decoration only: whatever holds the icon carries the label. */
 export function Icon({ name, size = 20, color = 'heading' }: Props) {
-  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+  return glyph(name, size, colors[color]);
 }

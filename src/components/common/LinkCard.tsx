@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
@@ -23,9 +23,9 @@ interface Props {
 export function LinkCard({ title, line, icon, picture, right, children, disabled, onPress }: Props) {
   return (
     <Tappable disabled={disabled} onPress={onPress} style={styles.card}>
-      <View aria-hidden style={[styles.picture, icon && styles.disc]}>
+      <Stack aria-hidden style={[styles.picture, icon && styles.disc]}>
         {icon ? <Icon name={icon} color="lavender" /> : picture}
-      </View>
+      </Stack>
       <Stack fill gap="xxs">
         <Text variant="strong">{title}</Text>
         {line ? (

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useState, type Ref } from 'react';
+import { Cell } from '../../device/elements';
 
 /** FlashList lays out every row that it is handed, so it gets a page at a time. */
 const PAGE = 200;
@@ -28,6 +29,7 @@ export function List<Item>({ data, query, onEndReached, ListFooterComponent, ...
     <FlashList
       key={view.restarts}
       data={handed}
+      CellRendererComponent={Cell}
       // It would scroll after a row that sinks, and hide one that arrives at the top.
       maintainVisibleContentPosition={{ disabled: true }}
       drawDistance={DRAW_DISTANCE}

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, space } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import type { Option } from './option';
 import { Sheet } from './Sheet';
+import { Stack } from './Stack';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -19,7 +20,7 @@ interface Props<Value> {
 export function OptionSheet<Value>({ title, options, value, onChoose, onClose }: Props<Value>) {
   return (
     <Sheet title={title} onClose={onClose}>
-      <View>
+      <Stack>
         {options.map((option, position) => {
           const chosen = option.value === value;
           const color = option.destructive ? 'dangerText' : 'heading';
@@ -41,7 +42,7 @@ export function OptionSheet<Value>({ title, options, value, onChoose, onClose }:
             </Tappable>
           );
         })}
-      </View>
+      </Stack>
     </Sheet>
   );
 }

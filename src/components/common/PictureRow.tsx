@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../theme';
 import { Row, Stack } from './Stack';
 import { Tappable } from './Tappable';
 
 export function Thumbnail({ size, children }: { size: number; children: ReactNode }) {
   return (
-    <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
+    <Stack aria-hidden style={[styles.frame, { width: size, height: size }]}>
       {children}
-    </View>
+    </Stack>
   );
 }
 
@@ -37,7 +37,7 @@ export function PictureRow({
 }: PictureRowProps & { picture: ReactNode; children: ReactNode }) {
   const content = (
     <>
-      <View style={muted && styles.muted}>{picture}</View>
+      <Stack style={muted && styles.muted}>{picture}</Stack>
       <Stack fill gap="xxs">
         {children}
       </Stack>
@@ -57,7 +57,7 @@ export function PictureRow({
           {content}
         </Tappable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <Stack style={styles.main}>{content}</Stack>
       )}
       {action}
     </Row>

@@ -1,14 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { MovingView } from '../../device/motion';
 import { colors, radius } from '../../theme';
-import { Row } from './Stack';
+import { Row, Stack } from './Stack';
 import { useGlide } from './useGlide';
 
 export function ProgressBar({ label, done, total }: { label: string; done: number; total: number }) {
   const percent = total === 0 ? 0 : (100 * done) / total;
   const glide = useGlide();
   return (
-    <View
+    <Stack
       accessible
       role="progressbar"
       aria-label={label}
@@ -18,7 +18,7 @@ export function ProgressBar({ label, done, total }: { label: string; done: numbe
       style={styles.track}
     >
       <MovingView style={[styles.bar, glide, { width: `${percent}%` }]} />
-    </View>
+    </Stack>
   );
 }
 
@@ -27,7 +27,7 @@ export function PageDots({ count, current, size = 8 }: { count: number; current:
   return (
     <Row aria-hidden justify="center" style={{ gap: size }}>
       {Array.from({ length: count }, (_, index) => (
-        <View
+        <Stack
           key={index}
           style={[
             styles.dot,

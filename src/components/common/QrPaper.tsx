@@ -20,11 +20,11 @@ interface Props {
 /** Black on white, for another phone's camera. Not in the index, so that only the console loads the encoder. */
 export function QrPaper({ link, label, title, line, ref }: Props) {
   return (
-    <View style={styles.frame}>
+    <Stack style={styles.frame}>
       <View ref={ref} collapsable={false} style={styles.paper}>
-        <View accessible role="img" aria-label={label}>
+        <Stack accessible role="img" aria-label={label}>
           <QRCode value={link} size={CODE_SIZE} />
-        </View>
+        </Stack>
         <Stack gap="xxs">
           <Text variant="heading" color="ink" align="center">
             {title}
@@ -36,7 +36,7 @@ export function QrPaper({ link, label, title, line, ref }: Props) {
           ) : null}
         </Stack>
       </View>
-    </View>
+    </Stack>
   );
 }
 

@@ -1,12 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '../../context/online';
 import { colors, COLUMN_WIDTH, space, type Color, type Space } from '../../theme';
 import { Icon } from './Icon';
-import { Row } from './Stack';
+import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
 interface Props {
@@ -43,7 +43,7 @@ export function Screen({ header, footer, children, scroll, padding, gap, color =
   };
   const content = { padding: padding && space[padding], gap: gap && space[gap] };
   return (
-    <View style={[styles.fill, frame]}>
+    <Stack style={[styles.fill, frame]}>
       <OfflineBanner />
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, !wide && styles.column]}>
         {use(ScreenBannerContext)}
@@ -57,12 +57,12 @@ export function Screen({ header, footer, children, scroll, padding, gap, color =
             {children}
           </ScrollView>
         ) : (
-          <View style={[styles.fill, content]}>{children}</View>
+          <Stack style={[styles.fill, content]}>{children}</Stack>
         )}
         {strip}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <Stack style={styles.footer}>{footer}</Stack> : null}
       </KeyboardAvoidingView>
-    </View>
+    </Stack>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, type Color } from '../../theme';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -17,7 +17,7 @@ export function Section({
   return (
     <Stack gap="lg">
       <Row gap="sm">
-        <View style={styles.bar} />
+        <Stack style={styles.bar} />
         <Text role="heading" variant="heading" fill>
           {title}
         </Text>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, space } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
@@ -9,14 +9,14 @@ import { ToggleTrack } from './Toggle';
 
 export function SettingsGroup({ title, children }: { title?: string; children: ReactNode }) {
   return (
-    <View style={styles.group}>
+    <Stack style={styles.group}>
       {title ? (
         <Text role="heading" color="dim" style={styles.caption}>
           {title}
         </Text>
       ) : null}
       {children}
-    </View>
+    </Stack>
   );
 }
 
@@ -66,7 +66,7 @@ export function SettingsRow({ value, right, disabled, onPress, ...label }: RowPr
       {content}
     </Tappable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <Stack style={styles.row}>{content}</Stack>
   );
 }
 

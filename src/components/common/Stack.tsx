@@ -1,8 +1,9 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { box, type BoxProps } from '../../device/elements';
 import { space, type Space } from '../../theme';
 import { stylesOf } from './stylesOf';
 
-export interface StackProps extends ViewProps {
+export interface StackProps extends BoxProps {
   gap?: Space;
   padding?: Space;
   align?: keyof typeof alignments;
@@ -19,7 +20,7 @@ function laidOut({ gap, padding, align, justify, fill, style, ...rest }: StackPr
     fill && styles.fill,
     style,
   ];
-  return <View style={layout} {...rest} />;
+  return box({ style: layout, ...rest });
 }
 
 export const Stack = (props: StackProps) => laidOut(props);

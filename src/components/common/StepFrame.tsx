@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { animation, MovingView, useReducedMotion } from '../../device/motion';
 import { space } from '../../theme';
 import { ProgressBar } from './Progress';
 import { Screen } from './Screen';
+import { Stack } from './Stack';
 import { TopBar } from './TopBar';
 
 const slideFrom = (translateX: number) =>
@@ -37,9 +38,9 @@ export function StepFrame({ position: { index, heading }, total, onBack, footer,
   const header = (
     <>
       <TopBar onBack={onBack} />
-      <View style={styles.progress}>
+      <Stack style={styles.progress}>
         <ProgressBar label={t('common.step', { step, total })} done={step} total={total} />
-      </View>
+      </Stack>
     </>
   );
   return (

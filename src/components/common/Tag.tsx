@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radius, space, type Color } from '../../theme';
+import { Stack } from './Stack';
 import { Text } from './Text';
 
 interface Props {
@@ -10,11 +11,11 @@ interface Props {
 
 export function Tag({ label, color, textColor = 'ink' }: Props) {
   return (
-    <View style={[styles.tag, { backgroundColor: colors[color] }]}>
+    <Stack style={[styles.tag, { backgroundColor: colors[color] }]}>
       <Text variant="tag" color={textColor} numberOfLines={1}>
         {label}
       </Text>
-    </View>
+    </Stack>
   );
 }
 

@@ -1,11 +1,12 @@
-import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { words, type WordsProps } from '../../device/elements';
 import { colors, typography, type Color, type TextVariant } from '../../theme';
 import { stylesOf } from './stylesOf';
 
-interface Props extends TextProps {
+interface Props extends WordsProps {
   variant?: TextVariant;
   color?: Color;
-  align?: 'left' | 'center' | 'right';
+  align?: keyof typeof alignments;
   /** Takes the room left in a row, and wraps inside it. */
   fill?: boolean;
 }
@@ -22,29 +23,25 @@ export const MAX_FONT_SCALE = 2;
 const LARGEST_TYPE = 38;
 
 export function Text({ variant = 'body', color, align, fill, style, ...rest }: Props) {
-  const { fontSize, lineHeight } = typography[variant];
-  return (
-    <NativeText
-      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, LARGEST_TYPE / fontSize)}
-      lineBreakStrategyIOS="standard"
-      textBreakStrategy={align === 'center' ? 'balanced' : 'highQuality'}
-      // Unlike a View, a Text passes no `aria-live` on to Android.
-      accessibilityLiveRegion={rest['aria-live'] || rest.role === 'alert' ? 'polite' : undefined}
-      style={[
-        faces[variant],
-        inks[color ?? DEFAULT_COLORS[variant] ?? 'heading'],
-        fill ? styles.fill : styles.shrink,
-        { fontSize, lineHeight, textAlign: align },
-        style,
-      ]}
-      {...rest}
-    />
-  );
+  return words({
+    maxFontSizeMultiplier: Math.min(MAX_FONT_SCALE, LARGEST_TYPE / typography[variant].fontSize),
+    textBreakStrategy: align === 'center' ? 'balanced' : 'highQuality',
+    style: [
+      faces[variant],
+      inks[color ?? DEFAULT_COLORS[variant] ?? 'heading'],
+      fill ? styles.fill : styles.shrink,
+      align && alignments[align],
+      style,
+    ],
+    ...rest,
+  });
 }
 
-const faces = stylesOf(typography, ({ fontFamily, includeFontPadding }) => ({
-  fontFamily,
-  includeFontPadding,
-}));
+const faces = stylesOf(typography, (face) => ({ ...face }));
+const alignments = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
 const inks = stylesOf(colors, (color) => ({ color }));
 const styles = StyleSheet.create({ fill: { flex: 1 }, shrink: { flexShrink: 1 } });

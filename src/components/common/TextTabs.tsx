@@ -1,7 +1,7 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { colors, space } from '../../theme';
 import type { Option } from './option';
-import { Row } from './Stack';
+import { Row, Stack } from './Stack';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -16,7 +16,7 @@ const ANYWHERE_BELOW = { bottom: Infinity };
 
 export function TextTabs<Value extends string>({ tabs, value, onChange }: Props<Value>) {
   return (
-    <View style={styles.bar}>
+    <Stack style={styles.bar}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         <Row role="tablist">
           {tabs.map((tab) => (
@@ -35,7 +35,7 @@ export function TextTabs<Value extends string>({ tabs, value, onChange }: Props<
           ))}
         </Row>
       </ScrollView>
-    </View>
+    </Stack>
   );
 }
 

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { MovingView } from '../../device/motion';
 import { colors, radius } from '../../theme';
+import { Stack } from './Stack';
 import { Tappable } from './Tappable';
 import { useGlide } from './useGlide';
 
@@ -11,9 +12,9 @@ const TRAVEL = 20;
 export function ToggleTrack({ on }: { on: boolean }) {
   const glide = useGlide(150);
   return (
-    <View style={[styles.track, on && styles.on]}>
+    <Stack style={[styles.track, on && styles.on]}>
       <MovingView style={[styles.knob, glide, { transform: [{ translateX: on ? TRAVEL : 0 }] }]} />
-    </View>
+    </Stack>
   );
 }
 

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radius } from '../../theme';
-import { Icon, Text } from '../common';
+import { Icon, Stack, Text } from '../common';
 
 const SIZES = {
   small: { diameter: 36, variant: 'label' },
@@ -11,7 +11,7 @@ const SIZES = {
 export function Monogram({ name, size = 'small' }: { name?: string | null; size?: keyof typeof SIZES }) {
   const { diameter, variant } = SIZES[size];
   return (
-    <View aria-hidden style={[styles.disc, { width: diameter, height: diameter }]}>
+    <Stack aria-hidden style={[styles.disc, { width: diameter, height: diameter }]}>
       {name ? (
         <Text variant={variant} color="lavender" allowFontScaling={false}>
           {Array.from(name)[0]?.toUpperCase()}
@@ -19,7 +19,7 @@ export function Monogram({ name, size = 'small' }: { name?: string | null; size?
       ) : (
         <Icon name="person" size={diameter / 2} color="lavender" />
       )}
-    </View>
+    </Stack>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useTransition, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 import type { ReviewFace } from '../../../domain/community/records';
 import { useOnline } from '../../context/online';
 import { colors, space } from '../../theme';
@@ -57,7 +57,7 @@ export function PagedReviews<Item extends ReviewFace>({
       <List
         data={reviews}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <View style={styles.item}>{renderReview(item)}</View>}
+        renderItem={({ item }) => <Stack style={styles.item}>{renderReview(item)}</Stack>}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={header && styles.header}
         ListEmptyComponent={next ? null : empty}

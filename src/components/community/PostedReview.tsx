@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { ReviewFace } from '../../../domain/community/records';
 import { useLocale } from '../../i18n';
 import { selectSake } from '../../store/catalogue';
@@ -52,7 +52,7 @@ export function PostedReview({ review, on, children }: Props) {
             {byline}
           </Tappable>
         ) : (
-          <View style={styles.byline}>{byline}</View>
+          <Stack style={styles.byline}>{byline}</Stack>
         )}
         {sakeId ? (
           <Stars stars={review.stars} size={16} />

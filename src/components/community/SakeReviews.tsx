@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { REVIEW_ORDERS, type ReviewOrder } from '../../../domain/community/operations';
 import { STAR_STEPS } from '../../../domain/journal/ratings';
 import type { Score } from '../../../domain/journal/records';
@@ -79,9 +79,9 @@ function StarSpread({ score: { ratingAvg, ratingCount, spread } }: { score: Scor
         gap="xxs"
       >
         <Text variant="display">{average}</Text>
-        <View aria-hidden>
+        <Stack aria-hidden>
           <Stars stars={ratingAvg} />
-        </View>
+        </Stack>
         <Text variant="caption">{ratings}</Text>
       </Stack>
       <Stack fill gap="xxs">
@@ -98,9 +98,9 @@ function SpreadBar({ stars, count, total }: { stars: number; count: number; tota
   return (
     <Row accessible role="img" aria-label={t('community.spreadBar', { stars, count })} gap="sm">
       <Text variant="caption">{stars}</Text>
-      <View style={styles.track}>
-        <View style={[styles.bar, { width: `${(100 * count) / total}%` }]} />
-      </View>
+      <Stack style={styles.track}>
+        <Stack style={[styles.bar, { width: `${(100 * count) / total}%` }]} />
+      </Stack>
       <Text variant="caption" align="right" style={styles.count}>
         {formatNumber(count)}
       </Text>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { BadgeDef } from '../../../domain/journal/records';
 import { SECOND } from '../../../domain/time';
@@ -90,7 +90,7 @@ function Celebration({ badge, onSeen }: { badge: BadgeDef; onSeen: () => void })
     navigation.navigate('Badges');
   };
   return (
-    <View style={[styles.lane, { bottom: bottom + LIFT }]}>
+    <Stack style={[styles.lane, { bottom: bottom + LIFT }]}>
       <MovingView role="status" style={[styles.card, moving && RISE]}>
         <Tappable onPress={open} style={styles.main}>
           <Stack align="center" justify="center">
@@ -112,7 +112,7 @@ function Celebration({ badge, onSeen }: { badge: BadgeDef; onSeen: () => void })
         </Tappable>
         <IconButton icon="close" size={20} label={t('journal.badges.dismiss')} onPress={onSeen} />
       </MovingView>
-    </View>
+    </Stack>
   );
 }
 

@@ -1,9 +1,10 @@
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import { StyleSheet } from 'react-native';
 import type { BadgeDef } from '../../../domain/journal/records';
 import { tierOf, type Standing } from '../../../domain/journal/standings';
 import { Medal } from '../../assets/art/Medal';
+import { Circle, Svg } from '../../device/svg';
 import { colors } from '../../theme';
+import { Stack } from '../common';
 
 interface Props {
   badge: Pick<BadgeDef, 'rule' | 'threshold'>;
@@ -28,7 +29,7 @@ export function StandingMedal({
 }) {
   if (earnedAt !== null) return <BadgeMedal badge={badge} size={size} />;
   return (
-    <View style={[styles.ring, { width: size, height: size }]}>
+    <Stack style={[styles.ring, { width: size, height: size }]}>
       <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden style={StyleSheet.absoluteFill}>
         <Circle {...RING} stroke={colors.strongRule} />
         {count > 0 && (
@@ -42,7 +43,7 @@ export function StandingMedal({
         )}
       </Svg>
       <BadgeMedal badge={badge} size={Math.round(size * 0.68)} earned={false} />
-    </View>
+    </Stack>
   );
 }
 

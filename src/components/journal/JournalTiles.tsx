@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { nearestLocked } from '../../../domain/journal/standings';
 import { Notebook } from '../../assets/art/Notebook';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import { selectEarned, selectStandings } from '../../store/journal/badges';
 import { selectTasted } from '../../store/journal/history';
 import { colors, radius, space } from '../../theme';
-import { Icon, Row, Tappable, Text } from '../common';
+import { Icon, Row, Stack, Tappable, Text } from '../common';
 import { StandingMedal } from './BadgeMedal';
 import { useBadgeWords } from './useBadgeWords';
 
@@ -64,7 +64,7 @@ function JournalTile({ caption, value, picture, onPress }: TileProps) {
       <Text variant="heading" numberOfLines={2}>
         {value}
       </Text>
-      <View style={styles.picture}>{picture}</View>
+      <Stack style={styles.picture}>{picture}</Stack>
     </Tappable>
   );
 }

@@ -91,7 +91,7 @@ function Tasting({ row }: { row: JournalRow }) {
           </Text>
         )}
       </Stack>
-      <View style={styles.stars}>{row.stars && <Stars stars={row.stars} />}</View>
+      <Stack style={styles.stars}>{row.stars && <Stars stars={row.stars} />}</Stack>
     </Row>
   );
 }

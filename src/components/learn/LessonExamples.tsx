@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { examplesAmong } from '../../../domain/learn/lessons';
 import type { Lesson } from '../../../domain/learn/lessons/lesson';
 import { useLocale } from '../../i18n';
@@ -8,7 +8,7 @@ import { selectBreweries } from '../../store/catalogue';
 import { useAppSelector, useMenuLoading } from '../../store/hooks';
 import { selectPourableSakes } from '../../store/taste';
 import { space } from '../../theme';
-import { Loadable, Section, Text } from '../common';
+import { Loadable, Section, Stack, Text } from '../common';
 import { MenuRow } from '../menu/MenuRow';
 import { FlightOffer } from '../menu/wares/FlightOffer';
 import { AddToCartSheet } from '../orders/cart/AddToCartSheet';
@@ -30,14 +30,14 @@ export function LessonExamples({ lesson }: { lesson: Lesson }) {
       <Loadable {...useMenuLoading()}>
         {examples.length === 0 && <Text color="dim">{t('learn.lesson.noExamples')}</Text>}
         {examples.map(({ sake, why }) => (
-          <View key={sake.id}>
+          <Stack key={sake.id}>
             <Text variant="label" color="lavender">
               {why[locale]}
             </Text>
-            <View style={styles.flush}>
+            <Stack style={styles.flush}>
               <MenuRow sakeId={sake.id} onAdd={setAddingId} />
-            </View>
-          </View>
+            </Stack>
+          </Stack>
         ))}
         <FlightOffer sakeIds={examples.map(({ sake }) => sake.id)} />
       </Loadable>

@@ -21,8 +21,7 @@ export function NoticeBanners() {
   if (notices.length === 0) return null;
 
   return (
-    <Stack
-      gap="md"
+    <View
       style={styles.bleed}
       onLayout={({ nativeEvent }) => setPageWidth((known) => nativeEvent.layout.width || known)}
     >
@@ -35,7 +34,7 @@ export function NoticeBanners() {
           onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / pageWidth))}
         >
           {notices.map((notice, position) => (
-            <View key={notice.id} style={styles.page}>
+            <Stack key={notice.id} style={styles.page}>
               <NoticeCard
                 notice={notice}
                 position={position}
@@ -43,16 +42,16 @@ export function NoticeBanners() {
                 width={pageWidth - GAP}
                 onPress={() => navigation.navigate('Notice', { noticeId: notice.id })}
               />
-            </View>
+            </Stack>
           ))}
         </ScrollView>
       )}
       {notices.length > 1 && <PageDots count={notices.length} current={page} size={6} />}
-    </Stack>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bleed: { marginHorizontal: -GAP / 2 },
+  bleed: { gap: space.md, marginHorizontal: -GAP / 2 },
   page: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: GAP / 2 },
 });

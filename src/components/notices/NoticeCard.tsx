@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { localised } from '../../../domain/language';
 import type { Notice } from '../../../domain/notices/records';
 import { DAY, japanDate, type Instant } from '../../../domain/time';
@@ -52,9 +52,9 @@ export function NoticeCard({ notice, position, now, width, onPress }: Props) {
           {localised(notice, 'body', locale)}
         </Text>
       </Stack>
-      <View style={styles.art}>
+      <Stack style={styles.art}>
         <Art size={cramped ? 56 : 116} />
-      </View>
+      </Stack>
     </Tappable>
   );
 }

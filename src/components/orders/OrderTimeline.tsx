@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Order, OrderStatus } from '../../../domain/orders/records';
 import { japanTime, type Instant } from '../../../domain/time';
 import { MovingView } from '../../device/motion';
 import { colors, radius, space, type Color } from '../../theme';
-import { Card, Icon, Row, Text, useGlide, type IconName } from '../common';
+import { Card, Icon, Row, Stack, Text, useGlide, type IconName } from '../common';
 
 interface Step {
   status: OrderStatus;
@@ -35,8 +35,8 @@ export function OrderTimeline({ order }: { order: Order }) {
   return (
     <Card role="list" aria-label={t('orders.status.timeline')} padding="xl">
       {stepsOf(order).map((step, index) => (
-        <View key={step.status} role="listitem" accessible>
-          {index > 0 && <View style={[styles.link, step.at !== null && styles.travelled]} />}
+        <Stack key={step.status} role="listitem" accessible>
+          {index > 0 && <Stack style={[styles.link, step.at !== null && styles.travelled]} />}
           <Row gap="md">
             <Mark number={index + 1} {...MARKS[markOf(step, order)]} />
             <Text variant="strong" color={step.at === null ? 'dim' : 'heading'} fill>
@@ -44,7 +44,7 @@ export function OrderTimeline({ order }: { order: Order }) {
             </Text>
             {step.at !== null && <Text color="dim">{japanTime(step.at)}</Text>}
           </Row>
-        </View>
+        </Stack>
       ))}
     </Card>
   );

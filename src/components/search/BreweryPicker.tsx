@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { namesOf } from '../../../domain/catalogue/names';
 import { PLACES } from '../../../domain/catalogue/places';
 import { localised } from '../../../domain/language';
@@ -27,13 +27,13 @@ export function BreweryPicker({ value, onChoose }: Props) {
   const { matches } = useMemo(() => search(text, sorted), [text, sorted]);
   return (
     <>
-      <View style={styles.field}>
+      <Stack style={styles.field}>
         <SearchField
           placeholder={t('search.filters.breweryPlaceholder')}
           value={text}
           onChangeText={setText}
         />
-      </View>
+      </Stack>
       <List
         query={text}
         data={matches}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import type { Cluster } from '../../../domain/taste/explored';
 import type { Spot } from '../../../domain/taste/flavourMap';
 import { colors, radius, space } from '../../theme';
@@ -40,10 +40,10 @@ export function FlavourMap({ clusters, taste, isEnjoyed, onOpen }: Props) {
   return (
     <Stack gap="sm" style={styles.figure}>
       {corners('rich')}
-      <View style={styles.map}>
-        <View style={[styles.axis, styles.across]} />
-        <View style={[styles.axis, styles.down]} />
-        {taste && <View style={[around(taste, 1.6), styles.round, marks.taste]} />}
+      <Stack style={styles.map}>
+        <Stack style={[styles.axis, styles.across]} />
+        <Stack style={[styles.axis, styles.down]} />
+        {taste && <Stack style={[around(taste, 1.6), styles.round, marks.taste]} />}
         {clusters.map((cluster) => (
           <Bubble
             key={`${cluster.spot.sweetDry}/${cluster.spot.lightRich}`}
@@ -52,12 +52,12 @@ export function FlavourMap({ clusters, taste, isEnjoyed, onOpen }: Props) {
             onPress={() => onOpen(cluster)}
           />
         ))}
-      </View>
+      </Stack>
       {corners('light')}
       <Row aria-hidden wrap gap="md" justify="center" padding="xs">
         {(['enjoyed', 'tried', 'taste'] as const).map((mark) => (
           <Row key={mark} gap="xs">
-            <View style={[styles.swatch, styles.round, marks[mark]]} />
+            <Stack style={[styles.swatch, styles.round, marks[mark]]} />
             <Text variant="caption">{t(`taste.mine.legend.${mark}`)}</Text>
           </Row>
         ))}
@@ -84,11 +84,11 @@ function Bubble({
   );
   return (
     <Tappable aria-label={label} onPress={onPress} style={[around(spot, 1), styles.round]}>
-      <View style={[styles.round, marks[mark], { width: size, height: size }]}>
+      <Stack style={[styles.round, marks[mark], { width: size, height: size }]}>
         <Text variant="label" color="ink" allowFontScaling={false}>
           {sakes.length}
         </Text>
-      </View>
+      </Stack>
     </Tappable>
   );
 }

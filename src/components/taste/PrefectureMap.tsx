@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import type { Prefecture } from '../../../domain/catalogue/places';
 import { useLocale } from '../../i18n';
 import { colors, radius } from '../../theme';
-import { Row, Text } from '../common';
+import { Row, Stack, Text } from '../common';
 import { TILE_COLUMNS, TILE_ROWS, tileLabel } from './prefectureTiles';
 
 function Tile({ prefecture, lit, size }: { prefecture: Prefecture; lit: boolean; size: number }) {
   const name = tileLabel(prefecture, useLocale());
   const fontSize = size * (name.length > 2 ? 0.29 : 0.38);
   return (
-    <View style={[styles.tile, lit && styles.lit]}>
+    <Stack style={[styles.tile, lit && styles.lit]}>
       <Text
         color={lit ? 'heading' : 'dim'}
         align="center"
@@ -19,7 +19,7 @@ function Tile({ prefecture, lit, size }: { prefecture: Prefecture; lit: boolean;
       >
         {name}
       </Text>
-    </View>
+    </Stack>
   );
 }
 
@@ -36,9 +36,9 @@ export function PrefectureMap({ lit }: { lit: readonly Prefecture[] }) {
         TILE_ROWS.map((tiles, row) => (
           <Row key={row} justify="flex-end">
             {tiles.map((prefecture, column) => (
-              <View key={column} style={{ width: size, height: size }}>
+              <Stack key={column} style={{ width: size, height: size }}>
                 {prefecture && <Tile prefecture={prefecture} lit={lit.includes(prefecture)} size={size} />}
-              </View>
+              </Stack>
             ))}
           </Row>
         ))}

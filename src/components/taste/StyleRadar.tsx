@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Circle, Line, Polygon } from 'react-native-svg';
+import { StyleSheet } from 'react-native';
 import { STYLES, type Style } from '../../../domain/catalogue/vocabulary';
 import { Canvas } from '../../assets/art/shading';
+import { Circle, Line, Polygon } from '../../device/svg';
 import { colors } from '../../theme';
 import { Stack, Text } from '../common';
 
@@ -70,7 +70,7 @@ const LABEL = { width: 72, height: 38, distance: 106 };
 export function StyleRadar({ counts }: { counts: Counts }) {
   const { t } = useTranslation();
   return (
-    <View style={styles.frame}>
+    <Stack style={styles.frame}>
       <RadarShape counts={counts} size={SIZE} />
       {STYLES.map((style, spoke) => {
         const { x, y } = along(spoke, LABEL.distance);
@@ -90,7 +90,7 @@ export function StyleRadar({ counts }: { counts: Counts }) {
           </Stack>
         );
       })}
-    </View>
+    </Stack>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { grandTotalOf, tabOf } from '../../../domain/orders/tab';
 import type { Instant } from '../../../domain/time';
 import type { Party, Table } from '../../../domain/visits/parties';
@@ -26,9 +26,12 @@ export function PartyCards({ tables, ...props }: Props & { tables: readonly Tabl
   return (
     <Row wrap align="stretch" style={styles.grid}>
       {tables.map((table) => (
-        <View key={table[0].holderId} style={[styles.cell, { width: `${Math.floor(1000 / columns) / 10}%` }]}>
+        <Stack
+          key={table[0].holderId}
+          style={[styles.cell, { width: `${Math.floor(1000 / columns) / 10}%` }]}
+        >
           <TableCard table={table} {...props} />
-        </View>
+        </Stack>
       ))}
     </Row>
   );

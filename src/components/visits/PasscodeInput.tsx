@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { StyleSheet, type TextInputProps } from 'react-native';
 import { toHalfWidth } from '../../../domain/text';
 import { colors, radius } from '../../theme';
 import { BareInput, Row, Stack, Text } from '../common';
@@ -20,7 +20,7 @@ export function PasscodeInput({ label, value, wrong, locked, ...input }: Props) 
   // One box too many shows that there is something to delete.
   const boxes = typed.length > DIGITS ? DIGITS + 1 : DIGITS;
   return (
-    <View>
+    <Stack>
       <BareInput
         autoFocus
         caretHidden
@@ -53,7 +53,7 @@ export function PasscodeInput({ label, value, wrong, locked, ...input }: Props) 
           </Stack>
         ))}
       </Row>
-    </View>
+    </Stack>
   );
 }
 

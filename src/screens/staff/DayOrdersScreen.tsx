@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Order } from '../../../domain/orders/records';
 import { holderIdOf } from '../../../domain/orders/tab';
 import { japanTime } from '../../../domain/time';
@@ -57,13 +57,13 @@ export default function DayOrdersScreen({ route }: ScreenProps<'DayOrders'>) {
   return (
     <Screen header={<TopBar title={t('bar.routes.DayOrders')} />}>
       <Loadable {...loading}>
-        <View style={styles.filters}>
+        <Stack style={styles.filters}>
           <PillFilter
             options={FILTERS.map((value) => ({ value, label: t(`till.dayOrders.filters.${value}`) }))}
             value={filter}
             onChange={setFilter}
           />
-        </View>
+        </Stack>
         <CountLine
           text={joinFacts(
             formatDateWithWeekday(businessDay, locale),

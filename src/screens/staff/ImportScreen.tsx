@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { taxOf, unansweredIn } from '../../../domain/catalogue/sheet/priceColumns';
 import { namesSakes, SHEET_LIMITS } from '../../../domain/catalogue/sheet/types';
 import { hasRepeats } from '../../../domain/lists';
@@ -111,13 +111,13 @@ function Questions({ flow, draft }: { flow: Flow; draft: ImportDraft }) {
       header={
         <>
           <TopBar title={file.name} onBack={flow.back} />
-          <View style={styles.progress}>
+          <Stack style={styles.progress}>
             <ProgressBar
               label={t('catalogue.import.title')}
               done={steps.indexOf(step) + 1}
               total={steps.length}
             />
-          </View>
+          </Stack>
         </>
       }
       footer={

@@ -1,6 +1,6 @@
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Sake } from '../../../domain/catalogue/records';
 import type { Offer } from '../../../domain/menu/records';
 import { STOCK_FILTERS, stockListOf, type StockFilter } from '../../../domain/menu/stockList';
@@ -14,6 +14,7 @@ import {
   PillFilter,
   Screen,
   SearchField,
+  Stack,
   Text,
   TextTabs,
   TopBar,
@@ -82,13 +83,13 @@ function StockList({ sakes }: { sakes: Sake[] }) {
 
   return (
     <>
-      <View style={styles.search}>
+      <Stack style={styles.search}>
         <SearchField
           placeholder={t('menu.stock.search')}
           value={view.text}
           onChangeText={(typed) => setView({ text: typed, filter: view.filter })}
         />
-      </View>
+      </Stack>
       <PillFilter
         options={STOCK_FILTERS.map((value) => ({ value, label: t(`menu.stock.filters.${value}`) }))}
         value={view.filter}

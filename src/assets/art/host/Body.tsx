@@ -1,4 +1,4 @@
-import { Path } from 'react-native-svg';
+import { Path } from '../../../device/svg';
 import { CLAY, Haze, INDIGO, oval, ROUND_STROKE, Shape, VERMILION } from '../shading';
 
 const FLASK =

@@ -1,4 +1,4 @@
-import { G, Path } from 'react-native-svg';
+import { G, Path } from '../../../device/svg';
 import { Haze, INK, oval, ROUND_STROKE, Shape } from '../shading';
 import { CLAY_SHADOW } from './Body';
 

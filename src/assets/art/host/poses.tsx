@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { G, Path } from 'react-native-svg';
+import { G, Path } from '../../../device/svg';
 import { BROWN_GLASS, GREEN_GLASS } from '../bottle/looks';
 import { MasuDrawing } from '../Masu';
 import { NotebookDrawing } from '../Notebook';

@@ -1,4 +1,4 @@
-import { Path, Rect } from 'react-native-svg';
+import { Path, Rect } from '../../../device/svg';
 import { CREAM_PAPER, GOLD_FOIL, SLOPING_BOTTLE } from '../bottle/looks';
 import {
   GOLD,

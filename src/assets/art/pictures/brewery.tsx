@@ -1,4 +1,4 @@
-import { Path } from 'react-native-svg';
+import { Path } from '../../../device/svg';
 import { CLAY, Haze, INDIGO, INK, oval, PAPER, ROUND_STROKE, SAKE, Shape, VERMILION } from '../shading';
 
 export const CEDAR = ['#f0c88e', '#d6a05e', '#a06a33'];

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Path } from 'react-native-svg';
+import { Path } from '../../../device/svg';
 import { Haze, oval, ROUND_STROKE, SAKE, Shape, type Tones } from '../shading';
 
 const CLEAR = { fill: '#dcecf7', fillOpacity: 0.14, stroke: '#e8f2fa', strokeWidth: 1.3 };

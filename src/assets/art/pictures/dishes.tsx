@@ -1,4 +1,4 @@
-import { G, Path } from 'react-native-svg';
+import { G, Path } from '../../../device/svg';
 import { CLAY, Haze, INDIGO, INK, oval, PAPER, ROUND_STROKE, Shape, VERMILION, type Tones } from '../shading';
 
 const GREENS: Tones = ['#c6e58a', '#7fb547', '#47792c'];

@@ -1,4 +1,4 @@
-import { G, Path } from 'react-native-svg';
+import { G, Path } from '../../../device/svg';
 import { ROUND_STROKE, Shape } from '../shading';
 
 export function Melon() {

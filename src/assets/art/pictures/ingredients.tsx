@@ -1,4 +1,4 @@
-import { G, Path } from 'react-native-svg';
+import { G, Path } from '../../../device/svg';
 import { CLAY, GOLD, Haze, oval, ROUND_STROKE, Shape, type Tones } from '../shading';
 import { CEDAR } from './brewery';
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { G, Path } from 'react-native-svg';
+import { G, Path } from '../../../device/svg';
 import { INDIGO, oval, ROUND_STROKE, Shape } from '../shading';
 
 /** Repeats its children evenly around the middle of the picture. */

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { namesOf } from '../../../../domain/catalogue/names';
 import { PLACES, REGION_NAMES } from '../../../../domain/catalogue/places';
 import type { Brewery, Sake } from '../../../../domain/catalogue/records';
@@ -30,11 +30,11 @@ export function BreweryPanel({ sake, onOpen }: { sake: Sake; onOpen: (sakeId: st
       {brewery && <BreweryStory brewery={brewery} />}
       {others.length > 0 && (
         <Section title={t('catalogue.brewery.others')}>
-          <View style={styles.rows}>
+          <Stack style={styles.rows}>
             {others.slice(0, shown).map(({ id }) => (
               <ListedSake key={id} sakeId={id} onOpen={onOpen} />
             ))}
-          </View>
+          </Stack>
           {others.length > shown && (
             <Button
               kind="secondary"

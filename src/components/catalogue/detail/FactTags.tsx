@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../../theme';
 import type { SakeFact } from '../../../utils/sakeText';
-import { Row, Text } from '../../common';
+import { Row, Stack, Text } from '../../common';
 import { TermButton } from '../../learn/TermButton';
 
 export function FactTags({ facts }: { facts: readonly SakeFact[] }) {
@@ -18,9 +18,9 @@ export function FactTags({ facts }: { facts: readonly SakeFact[] }) {
             {words}
           </TermButton>
         ) : (
-          <View key={index} style={styles.tag}>
+          <Stack key={index} style={styles.tag}>
             {words}
-          </View>
+          </Stack>
         );
       })}
     </Row>

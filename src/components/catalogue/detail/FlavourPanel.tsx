@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   FLAVOUR_ENDS,
   flavourOf,
@@ -81,7 +81,7 @@ function Gauge({ axis, reading }: { axis: keyof Flavour; reading: FlavourReading
           {low}
         </Text>
         {LEVELS.map((step) => (
-          <View
+          <Stack
             key={step}
             style={[styles.segment, step === level && (estimate ? styles.hollow : styles.lit)]}
           />

@@ -1,10 +1,10 @@
 import { memo, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+import { StyleSheet } from 'react-native';
 import { namesOf } from '../../../../domain/catalogue/names';
 import type { Sake } from '../../../../domain/catalogue/records';
 import type { MenuItem } from '../../../../domain/menu/records';
+import { Defs, RadialGradient, Rect, Stop, Svg } from '../../../device/svg';
 import { useLocale } from '../../../i18n';
 import { selectBreweryOf } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
@@ -65,7 +65,7 @@ export const Overview = memo(function Overview({ sake }: { sake: Sake }) {
 function LitPicture({ sake }: { sake: Sake }) {
   const light = useId();
   return (
-    <View aria-hidden style={styles.stage}>
+    <Stack aria-hidden style={styles.stage}>
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <RadialGradient id={light}>
@@ -75,10 +75,10 @@ function LitPicture({ sake }: { sake: Sake }) {
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${light})`} />
       </Svg>
-      <View style={styles.picture}>
+      <Stack style={styles.picture}>
         <SakePicture sake={sake} size={PHOTO_SIZE} />
-      </View>
-    </View>
+      </Stack>
+    </Stack>
   );
 }
 

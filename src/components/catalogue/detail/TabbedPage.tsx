@@ -2,7 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from '../../../device/motion';
 import { space, TOUCH_TARGET } from '../../../theme';
-import { TextTabs, type Option } from '../../common';
+import { Stack, TextTabs, type Option } from '../../common';
 
 interface Props<Tab> {
   /** Scrolls away above the tabs. */
@@ -48,9 +48,9 @@ export function TabbedPage<Tab extends string>({
       <View onLayout={({ nativeEvent }) => (topHeight.current = nativeEvent.layout.height)}>{top}</View>
       <TextTabs tabs={tabs} value={value} onChange={choose} />
       {/* Even a short panel fills the page, so the tabs stay where they were tapped. */}
-      <View role="tabpanel" style={{ minHeight: pageHeight - TOUCH_TARGET, padding: space.xl }}>
+      <Stack role="tabpanel" style={{ minHeight: pageHeight - TOUCH_TARGET, padding: space.xl }}>
         {children}
-      </View>
+      </Stack>
     </ScrollView>
   );
 }

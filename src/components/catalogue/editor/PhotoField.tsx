@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { SakeForm } from '../../../../domain/catalogue/forms';
 import { PHOTO_LIMITS } from '../../../../domain/catalogue/operations';
 import { pickPhoto, type PhotoSource } from '../../../device/photoPicker';
@@ -39,7 +39,7 @@ export function PhotoField({ control, sakeId, storedPhotoId }: Props) {
   return (
     <Card color="stage" gap="md">
       <Row gap="md">
-        <View aria-hidden style={styles.stage}>
+        <Stack aria-hidden style={styles.stage}>
           {picked ? (
             <Image
               source={`data:image/jpeg;base64,${picked}`}
@@ -53,7 +53,7 @@ export function PhotoField({ control, sakeId, storedPhotoId }: Props) {
               size={photoId ? STAGE.width : STAGE.height}
             />
           )}
-        </View>
+        </Stack>
         <Stack fill gap="sm">
           <Row>
             <Text variant="strong" fill>

@@ -1,14 +1,14 @@
 import type { ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../../theme';
-import { SearchField } from '../../common';
+import { SearchField, Stack } from '../../common';
 
 /** A search field with the margins of the list beneath it. */
 export function SearchBar(props: ComponentProps<typeof SearchField>) {
   return (
-    <View style={styles.margins}>
+    <Stack style={styles.margins}>
       <SearchField {...props} />
-    </View>
+    </Stack>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   COLUMN_FIELDS,
   isDoubtful,
@@ -155,11 +155,11 @@ export function ColumnsStep({ draft, onChoose, onChooseTable }: Props) {
             <ColumnQuestion key={index} column={column} onAnswer={(use) => answer(index, column, use)} />
           ),
       )}
-      <View>
+      <Stack>
         {columns.map((column, index) => (
           <ColumnRow key={index} column={column} onPress={() => setOpened({ index, startsAtSize: false })} />
         ))}
-      </View>
+      </Stack>
       {open && (
         <ColumnSheet
           column={open}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Torch } from '../../../device/camera/types';
 import { colors, radius, space } from '../../../theme';
 import { IconButton, Stack, Text } from '../../common';
@@ -19,10 +19,10 @@ interface Props {
 export function Viewfinder({ preview, torch, children }: Props) {
   const { t } = useTranslation();
   return (
-    <View style={styles.camera}>
+    <Stack style={styles.camera}>
       {preview}
       <Stack fill align="center" justify="center" gap="xxl" style={styles.guide}>
-        <View style={styles.frame} />
+        <Stack style={styles.frame} />
         <Text variant="label" align="center">
           {t('catalogue.scan.aim')}
         </Text>
@@ -38,8 +38,8 @@ export function Viewfinder({ preview, torch, children }: Props) {
           style={styles.torch}
         />
       )}
-      <View style={styles.foot}>{children}</View>
-    </View>
+      <Stack style={styles.foot}>{children}</Stack>
+    </Stack>
   );
 }
 

@@ -5,7 +5,7 @@ import { clamp } from '../../../../domain/numbers';
 import { SlideArea } from '../../../device/gestures';
 import { hapticTap } from '../../../device/haptics';
 import { colors, radius, space, TOUCH_TARGET, type Color } from '../../../theme';
-import { IconButton, Row } from '../../common';
+import { IconButton, Row, Stack } from '../../common';
 
 interface Props<Stop> {
   name: string;
@@ -49,9 +49,9 @@ export function Scale<Stop>({ name, stops, value, colorOf, onChange }: Props<Sto
           style={styles.track}
         >
           {stops.map((stop, index) => (
-            <View key={index} style={[styles.notch, { backgroundColor: colors[colorOf(stop)] }]} />
+            <Stack key={index} style={[styles.notch, { backgroundColor: colors[colorOf(stop)] }]} />
           ))}
-          <View style={[styles.thumb, { left: `${(100 * (at + 0.5)) / stops.length}%` }]} />
+          <Stack style={[styles.thumb, { left: `${(100 * (at + 0.5)) / stops.length}%` }]} />
         </View>
       </SlideArea>
       {stepButton(1)}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { lanesOf, partiesToPay, type Lane } from '../../../../domain/orders/board';
 import type { Order } from '../../../../domain/orders/records';
 import { holderIdOf } from '../../../../domain/orders/tab';
@@ -105,9 +105,9 @@ function Cards<Item>({ lane, items, keyOf, render }: CardsProps<Item>) {
       keyExtractor={keyOf}
       renderItem={({ item }) => (
         // Keyed, so that a recycled card never inherits another order's busy button.
-        <View key={keyOf(item)} style={styles.card}>
+        <Stack key={keyOf(item)} style={styles.card}>
           {render(item)}
-        </View>
+        </Stack>
       )}
       contentContainerStyle={styles.lane}
       ListEmptyComponent={

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { LANES, type Lane } from '../../../../domain/orders/board';
 import { colors, space, type Color } from '../../../theme';
 import { joinFacts } from '../../../utils/format';
@@ -78,9 +78,9 @@ function Pages({ countOf, renderLane, width }: Props & { width: number }) {
         tabIndex={0}
       >
         {LANES.map((lane) => (
-          <View key={lane} style={[styles.gutter, styles.page, { width }]}>
+          <Stack key={lane} style={[styles.gutter, styles.page, { width }]}>
             {renderLane(lane)}
-          </View>
+          </Stack>
         ))}
       </ScrollView>
     </>

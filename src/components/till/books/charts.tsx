@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { colors, radius, space } from '../../../theme';
 import { formatYen } from '../../../utils/format';
 import { Card, Row, Stack, Text } from '../../common';
@@ -22,9 +22,9 @@ export function BarChart({ bars, labelWidth }: { bars: readonly Bar[]; labelWidt
           <Text variant="small" align="right" style={{ minWidth, flexShrink: 0 }}>
             {bar.label}
           </Text>
-          <View style={styles.track}>
-            <View style={[styles.bar, { width: shareOfPeak(bars, bar) }]} />
-          </View>
+          <Stack style={styles.track}>
+            <Stack style={[styles.bar, { width: shareOfPeak(bars, bar) }]} />
+          </Stack>
           <Text
             variant="small"
             color={bar.totalJpy > 0 ? 'heading' : 'dim'}
