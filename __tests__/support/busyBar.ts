@@ -7,7 +7,7 @@ import { dayReportOf } from '../../domain/till/report';
 import { HOUR } from '../../domain/time';
 import { identityRenewed } from '../../src/store/account/session';
 import { selectVisit } from '../../src/store/visits/ownVisit';
-import { CATALOGUE } from './catalogue';
+import { CATALOGUE, SAKES } from './catalogue';
 import { addToCart, storeAtBar } from './menu';
 import { FRIDAY_EVENING as at, placedOrder, served } from './orders';
 import { deliver, USER_ID as userId } from './renderScreen';
@@ -48,7 +48,7 @@ const review = {
 export const BUSY_BAR_IDS = {
   sakeId,
   businessDay,
-  qrToken: CATALOGUE.sakes[sakeId]!.qrToken,
+  qrToken: SAKES[sakeId]!.qrToken,
   breweryId: 'yamaguchi',
   orderId: orders[0]!.id,
   paymentId: bill.payment.id,

@@ -2,6 +2,7 @@ import { packOf } from '../../dev/harness/packs';
 import { draftBrewery, draftSake } from '../../dev/harness/sakes';
 import type { SakeDraft } from '../../domain/catalogue/drafts';
 import type { Prefecture } from '../../domain/catalogue/places';
+import { byId } from '../../domain/lists';
 
 const brewery = (id: Prefecture, nameJa: string, reading: string) =>
   draftBrewery({ id, nameJa, nameEn: '', reading, prefecture: id });
@@ -49,3 +50,5 @@ export const CATALOGUE = packOf(
     brewery('kyoto', '久保田商店', 'くぼたしょうてん'),
   ],
 );
+
+export const [SAKES, BREWERIES] = [byId(CATALOGUE.sakes), byId(CATALOGUE.breweries)];

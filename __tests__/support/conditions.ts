@@ -9,22 +9,25 @@ const FONT_SCALE = 1.35;
 /** A browser reports no font scale, so only a narrow phone takes the layouts that large text calls for. */
 const NARROW_PHONE = { width: 356, height: 780 };
 const KEYBOARD_HEIGHT = 336;
-/** From the smallest type to the tallest line. Anything smaller is lettering in a picture. */
-const TYPE_SIZES = Array.from({ length: 28 }, (_, step) => 11 + step);
 
-/** On a phone, icons, pictures and the tab bar keep their size. */
-const SCALING_TEXT = ':not([style*=Ionicons], a[role=tab] *, svg *)';
-
-const scaled = (property: string) =>
-  TYPE_SIZES.map(
-    (px) => `[style*="${property}: ${px}px"]${SCALING_TEXT} { ${property}: ${px * FONT_SCALE}px !important }`,
-  );
-
-const LARGE_TEXT = [
-  ...scaled('font-size'),
-  ...scaled('line-height'),
-  `input, textarea { font-size: ${FONT_SCALE}rem !important; line-height: 1.5 !important }`,
-].join('\n');
+/** Scales the app's words and fields. On a phone, icons, pictures and the tab bar keep their size. */
+function largeTextStyles(scale: number): string {
+  const rules = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]);
+  const scaled = rules
+    .filter((rule) => rule instanceof CSSStyleRule)
+    .flatMap(({ selectorText, style }) =>
+      ['font-size', 'line-height']
+        .filter((name) => style.getPropertyValue(name).endsWith('px'))
+        .map(
+          (name) =>
+            `.words:is(${selectorText}) { ${name}: calc(${style.getPropertyValue(name)} * ${scale}) }`,
+        ),
+    );
+  return [
+    ...scaled,
+    `input, textarea { font-size: ${scale}rem !important; line-height: 1.5 !important }`,
+  ].join('\n');
+}
 
 const sized =
   (viewport: ViewportSize): Condition =>
@@ -34,7 +37,7 @@ const sized =
   };
 
 const largeText: Condition = async (page, look) => {
-  const style = await page.addStyleTag({ content: LARGE_TEXT });
+  const style = await page.addStyleTag({ content: await page.evaluate(largeTextStyles, FONT_SCALE) });
   await sized(NARROW_PHONE)(page, look);
   await style.evaluate((tag: Element) => tag.remove());
 };

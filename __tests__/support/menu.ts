@@ -1,7 +1,6 @@
 import { draftOffer, draftSake, type SakeOptions } from '../../dev/harness/sakes';
 import { DEFAULT_SETTINGS } from '../../domain/bar/records';
 import { sakeFrom } from '../../domain/catalogue/drafts';
-import type { Sake } from '../../domain/catalogue/records';
 import { EMPTY_MENU, type MenuItem } from '../../domain/menu/records';
 import { decideOrder, type OrderRequest } from '../../domain/orders/placement';
 import { HOUR } from '../../domain/time';
@@ -17,14 +16,13 @@ import { deliver, memberStore, USER_ID } from './renderScreen';
 /** The store of a checked-in guest. Each key is both the English name and the id of a sake on the menu. */
 export function storeAtBar(menu: Record<string, SakeOptions>): AppStore {
   const entries = Object.entries(menu);
-  const sakes = entries.map(([id, { items, stockMl, ...fields }]): [string, Sake] => {
-    const draft = draftSake({ id, breweryId: 'brewery', nameJa: '', nameEn: id, ...fields });
-    return [id, sakeFrom(draft, 'pack')];
-  });
+  const sakes = entries.map(([id, { items, stockMl, ...fields }]) =>
+    sakeFrom(draftSake({ id, breweryId: 'brewery', nameJa: '', nameEn: id, ...fields }), 'pack'),
+  );
   const offers = entries.map(([id, options]) => [id, draftOffer(id, options)]);
   const arrival = { id: 'visit', userId: USER_ID, guestName: 'Aoi', seat: null, firstVisit: false };
   return memberStore({
-    catalogue: { pack: { sakes: Object.fromEntries(sakes), breweries: {} } },
+    catalogue: { pack: { sakes, breweries: [] } },
     menu: { current: { ...EMPTY_MENU, offers: Object.fromEntries(offers) } },
     visit: { [USER_ID]: { ...startVisit(arrival, DEFAULT_SETTINGS, Date.now()), endsAt: Date.now() + HOUR } },
     orders: {},

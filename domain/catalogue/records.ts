@@ -54,8 +54,8 @@ export interface Brewery extends Catalogued {
 
 /** Phones read the catalogue in packs, because Firestore bills by the document. */
 export interface CataloguePack {
-  sakes: Record<string, Sake>;
-  breweries: Record<string, Brewery>;
+  sakes: Sake[];
+  breweries: Brewery[];
 }
 
 /** Kept apart from its sake, so that only a phone that shows it fetches it. */

@@ -7,13 +7,15 @@ export interface Searchable {
   breweryId?: string;
 }
 
+const RECENT_CLUES = 8;
+
 /** All the keys as one text, which the engine searches natively far faster than a loop can visit them. */
 export class Scan<Item extends Searchable> {
   private readonly text: string;
   /** Where each item's key ends. */
   private readonly ends: number[];
-  /** One search asks for the same text several times running. */
-  private latest: { clue: string; places: number[] } | undefined;
+  /** A search asks for the same text several times, and the next keystroke for much of it again. */
+  private readonly recent = new Map<string, number[]>();
   private byBrewery: Map<string | undefined, number[]> | undefined;
 
   constructor(readonly items: readonly Item[]) {
@@ -25,13 +27,20 @@ export class Scan<Item extends Searchable> {
 
   /** The items that hold any of the clues or come from any of the breweries, in their order. */
   select(clues: string[], breweryIds: string[] = []): Item[] {
-    const found = [...clues.map((clue) => this.holding(clue)), ...breweryIds.map((id) => this.brewedBy(id))];
-    const places = Uint32Array.from(new Set(found.flat())).sort();
-    return Array.from(places, (place) => this.items[place] as Item);
+    const found = ([] as number[]).concat(
+      ...clues.map((clue) => this.holding(clue)),
+      ...breweryIds.map((id) => this.brewedBy(id)),
+    );
+    const selected: Item[] = [];
+    new Uint32Array(found).sort().forEach((place, at, places) => {
+      if (at === 0 || place !== places[at - 1]) selected.push(this.items[place] as Item);
+    });
+    return selected;
   }
 
   private holding(clue: string): number[] {
-    if (this.latest?.clue === clue) return this.latest.places;
+    const known = this.recent.get(clue);
+    if (known) return known;
     const { text, ends } = this;
     const places: number[] = [];
     for (
@@ -46,7 +55,8 @@ export class Scan<Item extends Searchable> {
       }
       places.push(low);
     }
-    this.latest = { clue, places };
+    if (this.recent.size === RECENT_CLUES) this.recent.clear();
+    this.recent.set(clue, places);
     return places;
   }
 

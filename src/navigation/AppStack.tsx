@@ -3,6 +3,8 @@ import { hasRole } from '../../domain/account/records';
 import { selectHalfDeleted } from '../store/account/profile';
 import { selectRole, selectUserId } from '../store/account/session';
 import { useAppSelector } from '../store/hooks';
+import { useChunk } from './awaited';
+import { STAFF } from './chunks';
 import { consoleLayout } from './consoleLayout';
 import { memberScreens } from './memberScreens';
 import { Stack } from './stack';
@@ -36,6 +38,8 @@ export function AppStack() {
   const signedIn = useAppSelector(selectUserId) !== null;
   const role = useAppSelector((state) => (selectHalfDeleted(state) ? null : selectRole(state)));
   const isStaff = role !== null && hasRole(role, 'staff');
+  // At launch, so that the console opens at once, even if the connection has dropped by then.
+  useChunk(STAFF, isStaff);
   return (
     <Stack.Navigator
       {...stackSetup}

@@ -5,8 +5,8 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useConfig } from '../context/config';
+import { useTranslation } from '../i18n';
 import LaunchScreen from '../screens/LaunchScreen';
 import UpdateScreen from '../screens/UpdateScreen';
 import { selectRestored, selectUserId } from '../store/account/session';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { DialogOutlet } from '../components/common';
@@ -8,7 +7,7 @@ import { ConfigContext } from '../context/config';
 import { DialogProvider } from '../context/dialogs';
 import { OnlineContext } from '../context/online';
 import { GestureRoot } from '../device/gestures';
-import { i18n } from '../i18n';
+import { TranslationProvider } from '../i18n';
 import type { AppStore } from '../store';
 import { useAppSelector } from '../store/hooks';
 import { selectOnline } from '../store/sync/device';
@@ -38,12 +37,12 @@ export function Providers({
         <Provider store={store}>
           <ConfigContext value={config}>
             <OnlineProvider>
-              <I18nextProvider i18n={i18n}>
+              <TranslationProvider>
                 <DialogProvider>
                   <LessonLinkContext value={LessonLink}>{children}</LessonLinkContext>
                   <DialogOutlet />
                 </DialogProvider>
-              </I18nextProvider>
+              </TranslationProvider>
             </OnlineProvider>
           </ConfigContext>
         </Provider>

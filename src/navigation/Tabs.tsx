@@ -1,12 +1,13 @@
 import { createBottomTabNavigator, type BottomTabBarButtonProps } from '@react-navigation/bottom-tabs';
 import { PlatformPressable } from '@react-navigation/elements';
-import { useTranslation } from 'react-i18next';
+import type { ComponentProps } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FlaskIcon } from '../assets/art/FlaskIcon';
 import { underBarName } from '../components/bar/VisitorBanner';
 import { Icon } from '../components/common';
 import { useSingleTap } from '../components/common/useSingleTap';
+import { useTranslation } from '../i18n';
 import MenuScreen from '../screens/MenuScreen';
 import WelcomeScreen from '../screens/WelcomeScreen';
 import { selectRole } from '../store/account/session';
@@ -15,7 +16,8 @@ import { colors, COLUMN_WIDTH, typography } from '../theme';
 import type { TabRoutes } from '../types/routes';
 import { screenIn } from './awaited';
 import { MEMBER, READING } from './chunks';
-import { stackSetup } from './stackSetup';
+import { Preloading, Unhurried } from './preloading';
+import { HiddenWhenCovered } from './stackSetup';
 import { useNotificationTaps } from './useNotificationTaps';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -43,6 +45,13 @@ function TabButton({ onPress, ...rest }: BottomTabBarButtonProps) {
   return <PlatformPressable {...rest} onPress={useSingleTap(onPress)} />;
 }
 
+const tabLayout: ComponentProps<typeof Tab.Navigator>['screenLayout'] = ({ route, children }) => (
+  <HiddenWhenCovered>
+    <Unhurried>{children}</Unhurried>
+    {route.name === 'Home' && <Preloading />}
+  </HiddenWhenCovered>
+);
+
 export function Tabs() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
@@ -51,7 +60,7 @@ export function Tabs() {
   useNotificationTaps();
   return (
     <Tab.Navigator
-      screenLayout={stackSetup.screenLayout}
+      screenLayout={tabLayout}
       screenOptions={({ route }) => ({
         headerShown: false,
         title: t(`common.tabs.${route.name}`),

@@ -1,10 +1,11 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { Fragment, type ComponentType, type ReactElement, type ReactNode } from 'react';
 
 interface Setup {
   screenOptions: NativeStackNavigationOptions;
-  /** For the tabs too. */
   screenLayout?: (screen: { children: ReactElement }) => ReactElement;
 }
+
+export const HiddenWhenCovered: ComponentType<{ children: ReactNode }> = Fragment;
 
 export const stackSetup: Setup = { screenOptions: { headerShown: false } };

@@ -8,16 +8,16 @@ const HIDDEN = {
   [CSS.supports('content-visibility: hidden') ? 'contentVisibility' : 'visibility']: 'hidden',
 };
 
-function HiddenWhenCovered({ children }: { children: ReactNode }) {
+export function HiddenWhenCovered(props: { children: ReactNode }) {
+  return <div {...props} style={{ ...FRAME, ...(!useIsFocused() && HIDDEN) }} />;
+}
+
+/** public/index.html fetches no fonts for a screen that has lain beneath another from the start. */
+function StackedScreen({ children }: { children: ReactNode }) {
   const focused = useIsFocused();
-  // public/index.html fetches no fonts for a screen that has lain beneath another from the start.
   const [seen, setSeen] = useState(focused);
   if (focused && !seen) setSeen(true);
-  return (
-    <div data-seen={seen} style={{ ...FRAME, ...(!focused && HIDDEN) }}>
-      {children}
-    </div>
-  );
+  return <HiddenWhenCovered data-seen={seen}>{children}</HiddenWhenCovered>;
 }
 
 /**
@@ -26,5 +26,5 @@ function HiddenWhenCovered({ children }: { children: ReactNode }) {
  */
 export const stackSetup: typeof native.stackSetup = {
   screenOptions: { headerShown: false, presentation: 'transparentModal' },
-  screenLayout: ({ children }) => <HiddenWhenCovered>{children}</HiddenWhenCovered>,
+  screenLayout: ({ children }) => <StackedScreen>{children}</StackedScreen>,
 };

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../context/dialogs';
+import { useTranslation } from '../i18n';
 import { refusalText } from '../i18n/messages';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { refusalShown, selectEditRefusal } from '../store/sync/outbox';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { version } from '../assets/about.json';
 import { Logo } from '../assets/art/Logo';
 import { AgeWarning } from '../components/bar/AgeWarning';
 import { BarContact } from '../components/bar/BarContact';
 import { Rule, Screen, SettingsGroup, SettingsRow, Stack, Text, TopBar } from '../components/common';
+import { useTranslation } from '../i18n';
 import type { ScreenProps } from '../types/routes';
 
 const PAGES = [

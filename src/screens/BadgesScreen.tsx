@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BADGE_RULES } from '../../domain/journal/records';
 import type { Standing } from '../../domain/journal/standings';
@@ -19,6 +18,7 @@ import {
 } from '../components/common';
 import { StandingMedal } from '../components/journal/BadgeMedal';
 import { useBadgeWords } from '../components/journal/useBadgeWords';
+import { useTranslation } from '../i18n';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
 import { selectEarned, selectStandings } from '../store/journal/badges';
 import { colors, radius, space } from '../theme';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, List, Loadable, Row, Rule, Screen, Text, TopBar } from '../components/common';
 import { Monogram } from '../components/community/Monogram';
 import { useBlocking } from '../components/community/useBlocking';
+import { useTranslation } from '../i18n';
 import { useReviewerQuery } from '../store/community';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
 import { selectList } from '../store/journal/lists';

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, Loadable, Screen, Spinner, TopBar } from '../components/common';
 import { SearchButton } from '../components/search/SearchButton';
 import { useOnline } from '../context/online';
+import { useTranslation } from '../i18n';
 import { selectRole } from '../store/account/session';
 import { selectSakeIdsByToken } from '../store/catalogue';
 import { useAppDispatch, useAppSelector } from '../store/hooks';

@@ -2,7 +2,6 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { orderNoteForm } from '../../domain/orders/operations';
 import { isTemporary, type Refusal } from '../../domain/refusal';
 import {
@@ -28,6 +27,7 @@ import { CoverNote } from '../components/visits/CoverNote';
 import { SeatLink } from '../components/visits/SeatLink';
 import { useOnline } from '../context/online';
 import { hapticSuccess } from '../device/haptics';
+import { useTranslation } from '../i18n';
 import { useAction, useAppDispatch, useAppSelector, useMenuLoading } from '../store/hooks';
 import {
   keyOfLine,

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   ChipGrid,
@@ -12,6 +11,7 @@ import {
 } from '../components/common';
 import { CheckInButton } from '../components/visits/CheckInButton';
 import { useOnline } from '../context/online';
+import { useTranslation } from '../i18n';
 import { selectSettings } from '../store/bar';
 import { useAppSelector, useFeedLoading, useOperation } from '../store/hooks';
 import { useActiveVisit } from '../store/visits/ownVisit';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   Button,
@@ -18,6 +17,7 @@ import { GuestReview } from '../components/community/GuestReview';
 import { HouseRulesSheet } from '../components/community/HouseRulesSheet';
 import { PagedReviews } from '../components/community/PagedReviews';
 import { usePublicReviews } from '../components/community/useReviewPages';
+import { useTranslation } from '../i18n';
 import { selectFollowed, useFollowedReviewersQuery } from '../store/community';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
 import { space } from '../theme';

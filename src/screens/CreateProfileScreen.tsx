@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { NewProfile } from '../../domain/account/profile';
 import { SECOND } from '../../domain/time';
 import { HostMessage } from '../components/account/HostMessage';
@@ -7,6 +6,7 @@ import { SignUpSteps } from '../components/account/SignUpSteps';
 import { useDeletion } from '../components/account/useDeletion';
 import { Button, Loadable, RefusalNote, Screen, Spinner } from '../components/common';
 import { useDialogs } from '../context/dialogs';
+import { useTranslation } from '../i18n';
 import { useStandingQuery } from '../store/account/lookups';
 import { createProfile } from '../store/account/signUp';
 import { useAction, useLookupLoading } from '../store/hooks';

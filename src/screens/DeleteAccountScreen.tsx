@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { guestMayCancel } from '../../domain/orders/lines';
 import { grandTotalOf } from '../../domain/orders/tab';
 import { HostMessage } from '../components/account/HostMessage';
@@ -7,6 +6,7 @@ import { useDeletion } from '../components/account/useDeletion';
 import { Button, Callout, RefusalNote, Screen, Stack, TopBar } from '../components/common';
 import { ExportButton } from '../components/journal/ExportButton';
 import { useDialogs } from '../context/dialogs';
+import { useTranslation } from '../i18n';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
 import { selectOpenOrders } from '../store/orders/ownOrders';
 import { useActiveVisit } from '../store/visits/ownVisit';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { flightsOf, sakeIdsOf } from '../../domain/orders/lines';
 import { AwaitedRecord, Loadable, Screen, Text, TopBar } from '../components/common';
 import { QuickRating } from '../components/journal/QuickRating';
 import { FlightTasting } from '../components/orders/FlightTasting';
 import { MissingOrder } from '../components/orders/MissingOrder';
+import { useTranslation } from '../i18n';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
 import { selectOrder } from '../store/orders/ownOrders';
 import type { ScreenProps } from '../types/routes';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { TERM_GROUP_IDS, TERM_GROUPS, TERMS, type TermGroup, type TermId } from '../../domain/learn/glossary';
 import { findTerms } from '../../domain/learn/glossary/findTerms';
@@ -18,7 +17,7 @@ import {
   TopBar,
 } from '../components/common';
 import { TermSheet } from '../components/learn/TermSheet';
-import { useLocale } from '../i18n';
+import { useLocale, useTranslation } from '../i18n';
 import { colors, space } from '../theme';
 import { joinFacts } from '../utils/format';
 
@@ -26,8 +25,7 @@ import { joinFacts } from '../utils/format';
 const EVERYTHING: { text: string; group: TermGroup | null } = { text: '', group: null };
 
 export default function GlossaryScreen() {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const [{ text, group }, setQuery] = useState(EVERYTHING);
   const [opened, setOpened] = useState<TermId | null>(null);
   const terms = findTerms(text, locale).filter((term) => !group || term in TERM_GROUPS[group]);

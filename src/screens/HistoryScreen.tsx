@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { HISTORY_VIEWS, searchRows, type HistoryView } from '../../domain/journal/history';
 import { onePerSake, type JournalRow } from '../../domain/journal/rows';
@@ -23,6 +22,7 @@ import { HistoryList } from '../components/journal/HistoryList';
 import { NoteSheet } from '../components/journal/NoteSheet';
 import { QuickRating } from '../components/journal/QuickRating';
 import { useOpenMenu } from '../components/menu/useOpenMenu';
+import { useTranslation } from '../i18n';
 import { selectBreweries } from '../store/catalogue';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
 import { selectHistory } from '../store/journal/history';

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { hasRole } from '../../domain/account/records';
 import { VerifyEmailNote } from '../components/account/VerifyEmailNote';
@@ -15,6 +14,7 @@ import { FinderLink } from '../components/taste/FinderLink';
 import { OwnCalls } from '../components/visits/OwnCalls';
 import { TabLink } from '../components/visits/TabLink';
 import { VisitHero } from '../components/visits/VisitHero';
+import { useTranslation } from '../i18n';
 import { selectRole } from '../store/account/session';
 import { useAppSelector } from '../store/hooks';
 import { colors, radius, space } from '../theme';

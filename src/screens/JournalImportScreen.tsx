@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MB, SHEET_LIMITS } from '../../domain/catalogue/sheet/types';
 import type { JournalPreview } from '../../domain/journal/sheet/types';
 import type { InputOf, ResultOf } from '../../domain/operations';
@@ -9,6 +8,7 @@ import { ImportPreview } from '../components/journal/ImportPreview';
 import { useDialogs } from '../context/dialogs';
 import { useOnline } from '../context/online';
 import { pickFile } from '../device/filePicker';
+import { useTranslation } from '../i18n';
 import { useOperation } from '../store/hooks';
 import type { ScreenProps } from '../types/routes';
 

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LAUNCH_MARK, LogoMark } from '../assets/art/Logo';
 import { Canvas } from '../assets/art/shading';
 import { Stack } from '../components/common';
+import { useTranslation } from '../i18n';
 import { colors } from '../theme';
 
 /** Continues the native launch screen while the session is read from the phone's storage. */

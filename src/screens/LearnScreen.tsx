@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TERM_IDS } from '../../domain/learn/glossary';
 import { LESSONS, nextLesson, numberOf } from '../../domain/learn/lessons';
@@ -19,7 +18,7 @@ import {
   Text,
 } from '../components/common';
 import { FinderLink } from '../components/taste/FinderLink';
-import { useLocale } from '../i18n';
+import { useTranslation } from '../i18n';
 import { useAppSelector } from '../store/hooks';
 import { selectFinishedLessons } from '../store/learn';
 import { space } from '../theme';
@@ -68,8 +67,7 @@ export default function LearnScreen({ navigation }: TabProps<'Learn'>) {
 
 /** Leads to the next lesson, and after the last to the taste finder. */
 function CourseHero() {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const navigation = useNavigation();
   const finished = useAppSelector(selectFinishedLessons);
   const lesson = nextLesson(finished);
@@ -93,8 +91,7 @@ function CourseHero() {
 }
 
 function LessonRow({ lesson, finished }: { lesson: Lesson; finished: boolean }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const navigation = useNavigation();
   return (
     <Tappable onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}>

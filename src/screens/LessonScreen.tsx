@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { localised } from '../../domain/language';
 import { TERMS } from '../../domain/learn/glossary';
 import { LESSONS, nextLesson, numberOf } from '../../domain/learn/lessons';
@@ -8,14 +7,13 @@ import { AllLessonsButton } from '../components/learn/AllLessonsButton';
 import { LessonExamples } from '../components/learn/LessonExamples';
 import { LessonQuizzes } from '../components/learn/LessonQuizzes';
 import { LessonText } from '../components/learn/LessonText';
-import { useLocale } from '../i18n';
+import { useTranslation } from '../i18n';
 import { useAppSelector } from '../store/hooks';
 import { selectFinishedLessons } from '../store/learn';
 import type { ScreenProps } from '../types/routes';
 
 export default function LessonScreen({ navigation, route }: ScreenProps<'Lesson'>) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const finishedIds = useAppSelector(selectFinishedLessons);
   const lesson = LESSONS.find(({ id }) => id === route.params.lessonId);
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { licences } from '../assets/about.json';
 import { Rule, Screen, SettingsGroup, SettingsRow, Sheet, Stack, Text, TopBar } from '../components/common';
+import { useTranslation } from '../i18n';
 
 const WORKS = licences.flatMap(({ works, ...licence }) => works.map((work) => ({ ...work, licence })));
 

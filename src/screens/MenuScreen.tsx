@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { STYLES, type Style } from '../../domain/catalogue/vocabulary';
 import { putFirst } from '../../domain/lists';
@@ -24,6 +23,7 @@ import { CartButton } from '../components/orders/cart/CartButton';
 import { OrderingNote } from '../components/orders/OrderingNote';
 import { FinderLink } from '../components/taste/FinderLink';
 import { CheckInButton } from '../components/visits/CheckInButton';
+import { useTranslation } from '../i18n';
 import { useAppSelector, useMenuLoading } from '../store/hooks';
 import { selectSoldOutIds } from '../store/menu/offers';
 import { MENU_SORTS, selectMenuSakeIds, type MenuSort } from '../store/menu/sorting';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { countsOf } from '../../domain/journal/badges';
 import { japanDate } from '../../domain/time';
@@ -18,7 +17,7 @@ import { PersonHeading } from '../components/community/PersonHeading';
 import { JournalTiles } from '../components/journal/JournalTiles';
 import { RecentGlasses } from '../components/journal/RecentGlasses';
 import { TastePreview } from '../components/taste/TastePreview';
-import { useLocale } from '../i18n';
+import { useTranslation } from '../i18n';
 import { selectProfile } from '../store/account/profile';
 import { selectRole } from '../store/account/session';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
@@ -31,8 +30,7 @@ import { formatMonth, formatNumber } from '../utils/format';
 const TALLIED = ['visits', 'regions_tried', 'styles_tried', 'reviews_written'] as const;
 
 export default function MySakeScreen({ navigation }: TabProps<'MySake'>) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const profile = useAppSelector(selectProfile);
   const isStaff = useAppSelector(selectRole) !== 'guest';
   const wanted = useAppSelector((state) => selectWantToTry(state).length);

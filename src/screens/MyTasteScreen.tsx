@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PLACES, PREFECTURES } from '../../domain/catalogue/places';
 import type { Sake } from '../../domain/catalogue/records';
@@ -30,7 +29,7 @@ import { PrefectureMap } from '../components/taste/PrefectureMap';
 import { StyleRadar } from '../components/taste/StyleRadar';
 import { TasteHeading } from '../components/taste/TasteHeading';
 import { leaningText, prefecturesText } from '../components/taste/tasteWords';
-import { useLocale } from '../i18n';
+import { useTranslation } from '../i18n';
 import { selectBreweries } from '../store/catalogue';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
 import { selectTasted } from '../store/journal/history';
@@ -95,8 +94,7 @@ export default function MyTasteScreen({ navigation }: ScreenProps<'MyTaste'>) {
 }
 
 function PrefectureCard({ explored, onOpen }: { explored: Explored; onOpen: (tried: Tried) => void }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const visited = PREFECTURES.filter((prefecture) => explored.prefectures[prefecture]);
   return (
     <Card color="stage" gap="sm">

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { localised } from '../../domain/language';
 import { japanDate } from '../../domain/time';
 import { Button, EmptyState, Loadable, Screen, Stack, Text, TopBar } from '../components/common';
 import { EventCard, OwnPlace } from '../components/notices/EventCard';
 import { noticeLook } from '../components/notices/NoticeCard';
-import { useLocale } from '../i18n';
+import { useTranslation } from '../i18n';
 import { useBusinessDay } from '../store/bar';
 import { useFeedLoading } from '../store/hooks';
 import { useNotices } from '../store/notices/published';
@@ -12,8 +11,7 @@ import type { ScreenProps } from '../types/routes';
 import { formatDateWithWeekday } from '../utils/format';
 
 export default function NoticeScreen({ navigation, route }: ScreenProps<'Notice'>) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const loading = useFeedLoading('notices');
   const today = useBusinessDay();
   const notices = useNotices();

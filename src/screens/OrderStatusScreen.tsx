@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { flightsOf, guestMayCancel, sakeIdsOf } from '../../domain/orders/lines';
 import type { Order } from '../../domain/orders/records';
 import { Host, type HostPose } from '../assets/art/Host';
@@ -18,6 +17,7 @@ import { CallStaffSheet } from '../components/visits/CallStaffSheet';
 import { OwnCalls } from '../components/visits/OwnCalls';
 import { useDialogs } from '../context/dialogs';
 import { useOnline } from '../context/online';
+import { useTranslation } from '../i18n';
 import { refusalText } from '../i18n/messages';
 import { useAppSelector, useOperation } from '../store/hooks';
 import { selectOrder } from '../store/orders/ownOrders';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ORDERS_PER_PAGE } from '../../domain/orders/operations';
 import type { Order } from '../../domain/orders/records';
@@ -19,7 +18,7 @@ import {
 import { useOpenMenu } from '../components/menu/useOpenMenu';
 import { OrderCard } from '../components/orders/OrderCard';
 import { useOnline } from '../context/online';
-import { useLocale } from '../i18n';
+import { useTranslation } from '../i18n';
 import { useAction, useAppSelector, useFeedLoading } from '../store/hooks';
 import { selectOrders } from '../store/orders/ownOrders';
 import { fetchOrdersBefore } from '../store/orders/past';
@@ -77,8 +76,7 @@ function usePages(orders: Order[]) {
 }
 
 function OrderList({ orders, onOpen }: { orders: Order[]; onOpen: (order: Order) => void }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const [filter, setFilter] = useState<Filter>('all');
   const pages = usePages(orders);
   // The phone holds every open order, however old.

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BLANK_ENTRY } from '../../domain/journal/schemas';
 import { AwaitedRecord } from '../components/common';
 import { EntryForm } from '../components/journal/EntryForm';
+import { useTranslation } from '../i18n';
 import { selectSettings, useBusinessDay } from '../store/bar';
 import { selectSake } from '../store/catalogue';
 import { useAppSelector, useFeedLoading } from '../store/hooks';

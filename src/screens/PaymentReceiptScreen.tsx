@@ -1,14 +1,13 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { addresseeForm } from '../../domain/till/operations';
 import type { Payment } from '../../domain/till/records';
 import { Button, EmptyState, FormField, FormSheet, Loadable, Screen, TopBar } from '../components/common';
 import { ReceiptView } from '../components/till/ReceiptView';
 import { ShareReceiptButton } from '../components/till/ShareReceiptButton';
 import { useOnline } from '../context/online';
-import { useLocale } from '../i18n';
+import { useTranslation } from '../i18n';
 import { refusalText } from '../i18n/messages';
 import { useLookupLoading, useOperation } from '../store/hooks';
 import { usePaymentReceiptQuery } from '../store/till/payments';
@@ -17,8 +16,7 @@ import { describePayment } from '../utils/receiptText';
 
 /** One receipt for all that a payment settled. */
 export default function PaymentReceiptScreen({ route }: ScreenProps<'PaymentReceipt'>) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const [addressing, setAddressing] = useState(false);
   const { currentData, error, isError, isFetching, refetch } = usePaymentReceiptQuery(route.params.paymentId);
   const bill = isError ? undefined : currentData;

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { BarContact } from '../components/bar/BarContact';
 import { Clauses } from '../components/bar/Clauses';
 import { Button, Screen, TopBar } from '../components/common';
+import { useTranslation } from '../i18n';
 import { selectRole } from '../store/account/session';
 import { useAppSelector } from '../store/hooks';
 import type { ScreenProps } from '../types/routes';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { AwaitedRecord } from '../components/common';
 import { RatingForm } from '../components/journal/RatingForm';
+import { useTranslation } from '../i18n';
 import { selectSake } from '../store/catalogue';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
 import type { ScreenProps } from '../types/routes';

@@ -1,18 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { latestReceipt } from '../../domain/till/corrections';
 import { Button, EmptyState, Screen, TopBar } from '../components/common';
 import { MissingOrder } from '../components/orders/MissingOrder';
 import { ReceiptView } from '../components/till/ReceiptView';
 import { ShareReceiptButton } from '../components/till/ShareReceiptButton';
-import { useLocale } from '../i18n';
+import { useTranslation } from '../i18n';
 import { useAppSelector } from '../store/hooks';
 import { selectOrder } from '../store/orders/ownOrders';
 import type { ScreenProps } from '../types/routes';
 import { describeReceipt } from '../utils/receiptText';
 
 export default function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const order = useAppSelector((state) => selectOrder(state, route.params.orderId));
   if (!order) return <MissingOrder orderId={route.params.orderId} />;
 

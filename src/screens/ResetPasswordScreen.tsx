@@ -1,12 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { addressSchema } from '../../domain/account/credentials';
 import { EMAIL_INPUT } from '../components/account/CredentialFields';
 import { useHandedOver } from '../components/account/handover';
 import { HostMessage } from '../components/account/HostMessage';
 import { Button, FormField, Question, RefusalNote, Screen, TopBar } from '../components/common';
+import { useTranslation } from '../i18n';
 import { sendPasswordReset } from '../store/account/email';
 import { useAction } from '../store/hooks';
 import type { ScreenProps } from '../types/routes';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, IconButton, Loadable, Screen, Stack, TopBar } from '../components/common';
 import { FollowButton } from '../components/community/FollowButton';
 import { GuestReview } from '../components/community/GuestReview';
@@ -7,6 +6,7 @@ import { PersonHeading } from '../components/community/PersonHeading';
 import { OwnLine, ReviewerLine } from '../components/community/ReviewerLine';
 import { useBlocking } from '../components/community/useBlocking';
 import { usePublicReviews } from '../components/community/useReviewPages';
+import { useTranslation } from '../i18n';
 import { selectProfile } from '../store/account/profile';
 import { selectFollowed, useReviewerQuery } from '../store/community';
 import { useAppSelector, useLookupLoading } from '../store/hooks';

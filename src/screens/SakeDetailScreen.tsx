@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { namesOf } from '../../domain/catalogue/names';
 import type { Sake } from '../../domain/catalogue/records';
 import { SignUpToRead } from '../components/account/SignUpToRead';
@@ -13,7 +12,7 @@ import { SakeReviews } from '../components/community/SakeReviews';
 import { WantToTryHeart } from '../components/journal/WantToTryHeart';
 import { SearchButton } from '../components/search/SearchButton';
 import { endPreview } from '../device/preview';
-import { useLocale } from '../i18n';
+import { useLocale, useTranslation } from '../i18n';
 import { selectRole } from '../store/account/session';
 import { selectSake } from '../store/catalogue';
 import { useAppDispatch, useAppSelector } from '../store/hooks';

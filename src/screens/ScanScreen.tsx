@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useBottleScans } from '../components/catalogue/scan/useBottleScans';
 import { Viewfinder } from '../components/catalogue/scan/Viewfinder';
@@ -18,6 +17,7 @@ import { ListedSake } from '../components/search/ListedSake';
 import { SearchButton } from '../components/search/SearchButton';
 import type { CameraTrouble } from '../device/camera/types';
 import { useQrCamera } from '../device/camera/useQrCamera';
+import { useTranslation } from '../i18n';
 import { useFeedLoading } from '../store/hooks';
 
 export default function ScanScreen() {

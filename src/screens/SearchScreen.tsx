@@ -1,7 +1,6 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useDeferredValue, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 import type { Sake } from '../../domain/catalogue/records';
 import { NO_FILTERS } from '../../domain/search/filters';
@@ -23,6 +22,7 @@ import { FilterBar } from '../components/search/FilterBar';
 import { ListedSake } from '../components/search/ListedSake';
 import { Recents } from '../components/search/Recents';
 import { useSakeSearch } from '../components/search/useSakeSearch';
+import { useTranslation } from '../i18n';
 import { selectRole } from '../store/account/session';
 import { useAppDispatch, useAppSelector, useFeedLoading } from '../store/hooks';
 import { searchMade } from '../store/search';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { LOCALES } from '../../domain/language';
 import { AccountGroup } from '../components/account/AccountGroup';
@@ -8,7 +7,7 @@ import { SignOutRow } from '../components/account/SignOut';
 import { OptionSheet, Screen, SettingsGroup, SettingsRow, TopBar } from '../components/common';
 import { NotificationSettings } from '../components/notices/NotificationSettings';
 import { useDialogs } from '../context/dialogs';
-import { useLocale } from '../i18n';
+import { useLocale, useTranslation } from '../i18n';
 import { chooseLanguage } from '../store/account/profile';
 import { selectSettings } from '../store/bar';
 import { useAppDispatch, useAppSelector } from '../store/hooks';

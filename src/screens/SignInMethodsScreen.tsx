@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { EmailGroup } from '../components/account/EmailGroup';
 import { PasskeyGroup } from '../components/account/PasskeyGroup';
 import { Loadable, Screen, TopBar } from '../components/common';
+import { useTranslation } from '../i18n';
 import { usePasskeysQuery } from '../store/account/lookups';
 import { useLookupLoading } from '../store/hooks';
 

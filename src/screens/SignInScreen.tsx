@@ -1,7 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { credentialsSchema } from '../../domain/account/credentials';
 import { CredentialFields } from '../components/account/CredentialFields';
@@ -9,6 +8,7 @@ import { useHandedOver, useHandOver, type SignUpMethod } from '../components/acc
 import { LineNote } from '../components/account/LineNote';
 import { Button, Question, RefusalNote, Row, Rule, Screen, Stack, Text, TopBar } from '../components/common';
 import { supportsPasskeys } from '../device/passkey';
+import { useTranslation } from '../i18n';
 import { signInWithEmail } from '../store/account/email';
 import { signInWithPasskey } from '../store/account/passkeys';
 import { useAction } from '../store/hooks';

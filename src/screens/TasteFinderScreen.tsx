@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { tasteOf, type Answers } from '../../domain/taste/taste';
 import { Button, EmptyState, Loadable, Screen, TopBar } from '../components/common';
 import { AllLessonsButton } from '../components/learn/AllLessonsButton';
 import { CartButton } from '../components/orders/cart/CartButton';
 import { FinderQuestions } from '../components/taste/FinderQuestions';
 import { Suggestions } from '../components/taste/Suggestions';
+import { useTranslation } from '../i18n';
 import { useAppDispatch, useAppSelector, useFeedLoading } from '../store/hooks';
 import { selectCartSize } from '../store/orders/cart';
 import { saveFinderAnswers, selectPourableSakes, selectTaste } from '../store/taste';

@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { onePerSake } from '../../domain/journal/rows';
 import { Button, EmptyState, Loadable, Screen, SettingsSwitch, Stack, TopBar } from '../components/common';
 import { useSharing } from '../components/common/useSharing';
 import { TastingPicture } from '../components/journal/TastingPicture';
 import { shareSnapshot } from '../device/snapshot';
+import { useTranslation } from '../i18n';
 import { selectSettings } from '../store/bar';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
 import { selectHistory } from '../store/journal/history';

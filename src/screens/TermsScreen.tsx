@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { AgeWarning } from '../components/bar/AgeWarning';
 import { BarContact } from '../components/bar/BarContact';
 import { Clauses } from '../components/bar/Clauses';
 import { Screen, TopBar } from '../components/common';
+import { useTranslation } from '../i18n';
 
 export default function TermsScreen() {
   const { t } = useTranslation();

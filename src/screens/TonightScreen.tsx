@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { HOUR, MINUTE } from '../../domain/time';
 import { Masu } from '../assets/art/Masu';
 import {
@@ -29,6 +28,7 @@ import { CheckOutButton } from '../components/visits/CheckOutButton';
 import { SeatLink } from '../components/visits/SeatLink';
 import { OwnCalls } from '../components/visits/OwnCalls';
 import { useOnline } from '../context/online';
+import { useTranslation } from '../i18n';
 import { useAppSelector, useFeedLoading, useNow, useOperation } from '../store/hooks';
 import { selectAlcoholTonight, selectOrders, selectTab, selectTabOrders } from '../store/orders/ownOrders';
 import { useActiveVisit } from '../store/visits/ownVisit';

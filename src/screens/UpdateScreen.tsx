@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { SECOND } from '../../domain/time';
 import { Button, EmptyState, Screen } from '../components/common';
 import { useConfig } from '../context/config';
 import { useDialogs } from '../context/dialogs';
 import { openUpdate, updateUnasked } from '../device/update';
+import { useTranslation } from '../i18n';
 
 const RETRY_INTERVAL = 15 * SECOND;
 

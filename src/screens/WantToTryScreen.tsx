@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isInStock } from '../../domain/menu/servings';
 import { CountLine, EmptyState, List, Loadable, Screen, TopBar } from '../components/common';
 import { WantToTryHeart } from '../components/journal/WantToTryHeart';
 import { ListedSake } from '../components/search/ListedSake';
 import { SearchButton } from '../components/search/SearchButton';
+import { useTranslation } from '../i18n';
 import { selectSakes } from '../store/catalogue';
 import { useAppSelector, useFeedLoading } from '../store/hooks';
 import { selectWantToTry } from '../store/journal/lists';

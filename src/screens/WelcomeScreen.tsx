@@ -1,6 +1,5 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { clamp } from '../../domain/numbers';
 import { Host } from '../assets/art/Host';
@@ -12,6 +11,7 @@ import { LineNote } from '../components/account/LineNote';
 import { Button, Callout, IconButton, PageDots, Row, Screen, Stack, Text } from '../components/common';
 import { animation, MovingView, useReducedMotion } from '../device/motion';
 import { supportsPasskeys } from '../device/passkey';
+import { useTranslation } from '../i18n';
 import { selectSettings } from '../store/bar';
 import { useAppSelector } from '../store/hooks';
 import { colors, COLUMN_WIDTH, radius, space } from '../theme';

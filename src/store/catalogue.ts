@@ -3,7 +3,7 @@ import { currentIdOf } from '../../domain/catalogue/merge';
 import { lacksReading } from '../../domain/catalogue/names';
 import { MAX_IMPORT_STEP, MAX_READINGS_AT_ONCE } from '../../domain/catalogue/operations';
 import type { Brewery, CataloguePack, Sake } from '../../domain/catalogue/records';
-import { chunksOf, unpack } from '../../domain/lists';
+import { byId, chunksOf } from '../../domain/lists';
 import { asServed } from '../../domain/menu/servings';
 import { clamp } from '../../domain/numbers';
 import type { InputOf, Outcome, ResultOf } from '../../domain/operations';
@@ -22,10 +22,10 @@ const selectPacks = createSelector(
 
 /** By id, archived and merged ones included. */
 export const selectSakes = createSelector([selectPacks], (packs) =>
-  unpack(Object.values(packs).map((pack) => pack.sakes)),
+  byId(Object.values(packs).flatMap((pack) => pack.sakes)),
 );
 export const selectBreweries = createSelector([selectPacks], (packs) =>
-  unpack(Object.values(packs).map((pack) => pack.breweries)),
+  byId(Object.values(packs).flatMap((pack) => pack.breweries)),
 );
 
 /** Listing a record of thousands of keys is slow, so it is done once. */

@@ -9,8 +9,8 @@ import { button, heading, sakeRow, shown } from '../../support/locators';
 async function openSearch(bar: Bar, open: Open) {
   await bar.db.atomically(async (tx) => {
     await saveToCatalogue(tx, {
-      sakes: Object.values(CATALOGUE.sakes),
-      breweries: Object.values(CATALOGUE.breweries),
+      sakes: CATALOGUE.sakes,
+      breweries: CATALOGUE.breweries,
     });
     await writeOffers(tx, [draftOffer('dassai')]);
   });

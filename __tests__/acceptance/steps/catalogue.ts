@@ -10,7 +10,7 @@ import { button, field } from '../../support/locators';
 import { savePrinted } from './phone';
 
 export const storedSakes = async (bar: Bar): Promise<Sake[]> =>
-  (await bar.db.list(allCataloguePacks({}))).flatMap((pack) => Object.values(pack.sakes));
+  (await bar.db.list(allCataloguePacks({}))).flatMap((pack) => pack.sakes);
 
 /** Taps a button that opens the file chooser, and answers it. */
 export async function chooseFile(opener: Locator, name: string, content: string | Buffer): Promise<void> {

@@ -9,7 +9,7 @@ import {
 import { devConfig } from '../../../dev/app/config';
 import { passcodeLink } from '../../../domain/visits/links';
 import ScanScreen from '../../../src/screens/ScanScreen';
-import { CATALOGUE } from '../../support/catalogue';
+import { CATALOGUE, SAKES } from '../../support/catalogue';
 import { renderApp } from '../../support/renderApp';
 import { memberStore, renderScreen } from '../../support/renderScreen';
 
@@ -83,7 +83,7 @@ test('the torch is left alone until it is asked for, and forgotten when the came
 
 test('another site’s link is not followed, even with a real token in it', async () => {
   await openScan();
-  const value = `https://other.example/s/${CATALOGUE.sakes.dassai!.qrToken}`;
+  const value = `https://other.example/s/${SAKES.dassai!.qrToken}`;
   act(() => lastArgumentOf(useObjectOutput).onObjectsScanned([{ value }]));
   expect(screen.getByText("This bottle isn't in our list")).toBeOnTheScreen();
   expect(lastArgumentOf(Camera).isActive).toBe(true);

@@ -1,6 +1,6 @@
 import { selectNotes, writeNote } from '../../../src/store/journal/notebook';
 import { rateSake, selectRating, selectRatings } from '../../../src/store/journal/ratings';
-import { CATALOGUE } from '../../support/catalogue';
+import { CATALOGUE, SAKES } from '../../support/catalogue';
 import { memberStore, USER_ID } from '../../support/renderScreen';
 
 const page = (id: string, glass: string) => [id, { userId: USER_ID, notes: { glass } }] as const;
@@ -17,7 +17,7 @@ test.each([
 });
 
 test('a merged sake’s id, as an old order has it, shows and changes the one rating', () => {
-  const sakes = { ...CATALOGUE.sakes, kubota: { ...CATALOGUE.sakes.kubota!, mergedInto: 'manju' } };
+  const sakes = Object.values({ ...SAKES, kubota: { ...SAKES.kubota!, mergedInto: 'manju' } });
   const store = memberStore({ catalogue: { pack: { ...CATALOGUE, sakes } } });
   store.dispatch(rateSake('manju', { stars: 3, text: 'Melon' }));
   expect(selectRating(store.getState(), 'kubota')).toMatchObject({ stars: 3 });

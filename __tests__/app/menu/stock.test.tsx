@@ -28,7 +28,7 @@ function storeWith(left: number, feeds: Parameters<typeof memberStore>[0] = {}) 
       { id: 'twin', designation: 'ginjo' },
     ] as const
   ).map((fields) => sakeFrom(draftSake({ breweryId: brewery.id, nameEn: 'Kawakaze', ...fields }), 'pack'));
-  const catalogue = { pack: { sakes: byId(sakes), breweries: byId([brewery]) } };
+  const catalogue = { pack: { sakes, breweries: [brewery] } };
   const menu = { current: { ...EMPTY_MENU, offers: { kawakaze: withStock(offerIn([90]), '90', left) } } };
   return memberStore({ catalogue, menu, cellar: {}, board: {}, floor: {}, ...feeds }, 'staff');
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Sake } from '../../../domain/catalogue/records';
 import { FORMAT } from '../../../domain/format';
 import { createStore } from '../../../src/store';
 import { accountChanged } from '../../../src/store/account/session';
@@ -14,12 +15,9 @@ const settled = () => new Promise((resolve) => setTimeout(resolve));
 
 function packs(count: number, notesJa = '') {
   const sakesOf = (pack: number) =>
-    Array.from({ length: 50 }, (_, index) => [`${pack}-${index}`, { notesJa }]);
+    Array.from({ length: 50 }, (_, index) => ({ id: `${pack}-${index}`, notesJa }) as Sake);
   return Object.fromEntries(
-    Array.from({ length: count }, (_, pack) => [
-      `pack-${pack}`,
-      { sakes: Object.fromEntries(sakesOf(pack)), breweries: {} },
-    ]),
+    Array.from({ length: count }, (_, pack) => [`pack-${pack}`, { sakes: sakesOf(pack), breweries: [] }]),
   );
 }
 

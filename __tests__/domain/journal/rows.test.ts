@@ -5,7 +5,7 @@ import { applyEdit } from '../../../domain/journal/ratings';
 import { rowsOf } from '../../../domain/journal/rows';
 import { BLANK_ENTRY, type EntryFields } from '../../../domain/journal/schemas';
 import { japanInstant } from '../../../domain/time';
-import { CATALOGUE } from '../../support/catalogue';
+import { BREWERIES, SAKES } from '../../support/catalogue';
 
 const at = japanInstant('2027-01-09', '01:00');
 const entry = (fields: Partial<EntryFields>) => ({ ...BLANK_ENTRY, createdAt: at, ...fields });
@@ -21,7 +21,7 @@ const ownEntries = {
   jikon: entry({ name: 'ジコン', place: 'Kyoto Station', prefecture: 'mie', stars: 4 }),
   gone: null,
 };
-const rows = rowsOf({ history: {}, notes: {}, ratings, ownEntries }, CATALOGUE.sakes, DEFAULT_SETTINGS);
+const rows = rowsOf({ history: {}, notes: {}, ratings, ownEntries }, SAKES, DEFAULT_SETTINGS);
 
 test('Rated holds every rating, served or not, and entries with no date come last', () => {
   expect(rows.map(({ id, businessDay }) => [id, businessDay])).toEqual([
@@ -39,7 +39,7 @@ test.each([
   ['jikon', 'jikon'],
   ['三重 ｓｔａｔｉｏｎ', 'jikon'],
 ])('searching for %s finds only %s', (text, id) => {
-  expect(searchRows(text, rows, ratings, CATALOGUE.breweries)).toMatchObject([{ id }]);
+  expect(searchRows(text, rows, ratings, BREWERIES)).toMatchObject([{ id }]);
 });
 
 test('an item stays on its page, a new one opens the next, and a full notebook takes none', () => {

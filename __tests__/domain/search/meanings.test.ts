@@ -1,6 +1,7 @@
 import { packOf } from '../../../dev/harness/packs';
 import { draftBrewery, draftSake } from '../../../dev/harness/sakes';
 import type { SakeDraft } from '../../../domain/catalogue/drafts';
+import { byId } from '../../../domain/lists';
 import { filterSakes, NO_FILTERS, usableFilters } from '../../../domain/search/filters';
 import { search } from '../../../domain/search/search';
 
@@ -26,7 +27,7 @@ const pack = packOf(
     draftBrewery({ ...BARE, id, nameJa: '架空酒造', prefecture: id }),
   ),
 );
-const sakes = Object.values(pack.sakes);
+const [sakes, breweries] = [pack.sakes, byId(pack.breweries)];
 const idsOf = (found: readonly { id: string }[]) => found.map(({ id }) => id).sort();
 
 test.each([
@@ -47,23 +48,23 @@ test.each([
 ])('each of %s finds the same sakes', (spellings, ids) => {
   const expected = ids.split(' ').filter(Boolean);
   for (const text of spellings.split(',')) {
-    const { matches, approximate } = search(text, sakes, pack.breweries);
+    const { matches, approximate } = search(text, sakes, breweries);
     expect([text, approximate ? [] : idsOf(matches)]).toEqual([text, expected]);
   }
 });
 
 test.each(['甘口', 'sweet', '超甘口', '西風 甘口', '西風超甘口'])('%s never finds a dry sake', (text) => {
   const dry = sakes.filter(({ id }) => ['boneDry', 'estimated'].includes(id));
-  expect(search(text, dry, pack.breweries).matches).toEqual([]);
+  expect(search(text, dry, breweries).matches).toEqual([]);
 });
 
 test('a very sweet sake is not taken for a dry one because it is also tart', () => {
-  const tart = Object.values(packOf([sake('tart', '春泡', { smv: -35, acidity: 6 })], []).sakes);
+  const tart = packOf([sake('tart', '春泡', { smv: -35, acidity: 6 })], []).sakes;
   expect(['sweet', 'dry'].map((text) => idsOf(search(text, tart).matches))).toEqual([['tart'], []]);
 });
 
 test('the flavour filter asks for every flavour chosen', () => {
-  const bar = { breweries: pack.breweries, menuSakeIds: new Set<string>() };
+  const bar = { breweries, menuSakeIds: new Set<string>() };
   expect(idsOf(filterSakes(sakes, { ...NO_FILTERS, flavours: ['dry'] }, bar))).toEqual([
     'boneDry',
     'estimated',
@@ -73,12 +74,12 @@ test('the flavour filter asks for every flavour chosen', () => {
 });
 
 test('a filter with no data behind it is not offered', () => {
-  expect(usableFilters([pack.sakes.naraman!], [])).toMatchObject({
+  expect(usableFilters([byId(sakes).naraman!], [])).toMatchObject({
     flavours: false,
     styles: false,
     polishing: false,
   });
-  expect(usableFilters(sakes, Object.values(pack.breweries))).toMatchObject({
+  expect(usableFilters(sakes, pack.breweries)).toMatchObject({
     flavours: true,
     prefectures: true,
   });

@@ -7,10 +7,9 @@ import { filterSakes, NO_FILTERS, type SakeFilters } from '../../../domain/searc
 import { fold } from '../../../domain/search/fold';
 import { search } from '../../../domain/search/search';
 import { sortSakes } from '../../../domain/search/sorting';
-import { CATALOGUE } from '../../support/catalogue';
+import { BREWERIES, CATALOGUE } from '../../support/catalogue';
 
-const { breweries } = CATALOGUE;
-const sakes = Object.values(CATALOGUE.sakes);
+const [sakes, breweries] = [CATALOGUE.sakes, BREWERIES];
 const idsOf = (found: readonly { id: string }[]) => found.map(({ id }) => id);
 
 function find(text: string) {
@@ -93,7 +92,7 @@ test('a sake’s key holds nothing of its brewery', () => {
 test('any name finds itself, whatever characters it holds', () => {
   const name = fc.string({ unit: 'grapheme', minLength: 1 });
   const findsItself = fc.property(name, (nameJa) => {
-    const named = Object.values(packOf([draftSake({ id: 'named', nameJa, breweryId: '' })], []).sakes);
+    const named = packOf([draftSake({ id: 'named', nameJa, breweryId: '' })], []).sakes;
     expect(idsOf(search(nameJa, [...sakes, ...named], breweries).matches)).toContain('named');
   });
   fc.assert(findsItself, { seed: 1, numRuns: 500 });

@@ -21,15 +21,15 @@ test('a visitor reads the menu with its sakes and averages, and no review', asyn
 
   const shown = await bar.visitor.ok('browseMenu', { heldTag: '' });
   expect(shown.settings.name).toBe('酒亭 もっきり');
-  expect(Object.keys(shown.pack!.sakes)).toEqual([sake.id]);
-  expect(Object.keys(shown.pack!.breweries)).toEqual([sake.breweryId]);
+  expect(shown.pack).toMatchObject({ sakes: [{ id: sake.id }], breweries: [{ id: sake.breweryId }] });
   expect(shown.scores.sakes[sake.id]).toMatchObject({ ratingAvg: 4, ratingCount: 1 });
   expect(JSON.stringify(shown)).not.toMatch(new RegExp(`Melon\\.|${guest.userId}`));
 });
 
 test('any sake opens by its id or its QR token, on the menu or not', async () => {
   const { sake } = await bar.addSake({ onMenu: false });
-  const found = async (key: string) => Object.keys((await bar.visitor.ok('browseSake', { key })).pack.sakes);
+  const found = async (key: string) =>
+    (await bar.visitor.ok('browseSake', { key })).pack.sakes.map(({ id }) => id);
   expect([await found(sake.id), await found(sake.qrToken), await found('__proto__')]).toEqual([
     [sake.id],
     [sake.id],
@@ -48,7 +48,7 @@ test('a sale or a new sake shows within a minute, and sakes that the reader hold
   expect([menu.offers[sake.id]!.items[0]!.stockServings, pack]).toEqual([item.stockServings - 1, null]);
 
   await bar.addSake();
-  expect(Object.keys((await aMinuteOn()).pack!.sakes)).toHaveLength(2);
+  expect((await aMinuteOn()).pack!.sakes).toHaveLength(2);
 });
 
 test('a crowd costs no more reads than one visitor, whatever it asks for', async () => {

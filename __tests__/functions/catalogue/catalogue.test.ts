@@ -82,7 +82,9 @@ test('a new sake, sent twice, is made once with one QR token and one opening sto
     sweetDry: null,
     qrToken: expect.stringMatching(/^[\w-]{16}$/),
   });
-  expect((await bar.db.get('catalogue', sake!.packId))!.sakes[sakeId]).toEqual(sake);
+  expect((await bar.db.get('catalogue', sake!.packId))!.sakes.filter(({ id }) => id === sakeId)).toEqual([
+    sake,
+  ]);
   expect(await readOffer(bar.db, sakeId)).toMatchObject({ onMenu: true, items: [{ stockServings: 5 }] });
 });
 
@@ -147,7 +149,7 @@ test('only a brewery without sakes can be deleted', async () => {
   const { packId, region } = (await bar.db.get('breweries', breweryId))!;
   expect(region).toBe('tohoku');
   await staff.ok('deleteBrewery', { breweryId });
-  expect((await bar.db.get('catalogue', packId))!.breweries).not.toHaveProperty(breweryId);
+  expect((await bar.db.get('catalogue', packId))!.breweries.map(({ id }) => id)).not.toContain(breweryId);
 });
 
 describe('a label photo', () => {

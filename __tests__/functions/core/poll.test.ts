@@ -23,7 +23,7 @@ test('a later poll brings only what changed', async () => {
 
   const { sake } = await bar.addSake();
   const [later] = await guest.ok('poll', from(first!.cursor, 'catalogue'));
-  expect(later?.records).toMatchObject({ [sake.packId]: { sakes: { [sake.id]: sake } } });
+  expect(later?.records).toMatchObject({ [sake.packId]: { sakes: expect.arrayContaining([sake]) } });
 });
 
 test('staff feeds are withheld from guests and from demoted staff', async () => {

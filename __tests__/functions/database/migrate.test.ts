@@ -110,6 +110,6 @@ test('the rebuild command remakes packs and search keys from the records, and st
     bar.projectId,
   ]);
   expect(stdout).toContain('Rebuilt the catalogue');
-  expect((await bar.db.get('catalogue', sake.packId))?.sakes).toEqual({ [sake.id]: { ...sake, abv: 17 } });
+  expect((await bar.db.get('catalogue', sake.packId))?.sakes).toEqual([{ ...sake, abv: 17 }]);
   expect((await edition())?.id).not.toBe(before?.id);
 });

@@ -4,7 +4,6 @@ import type { Brewery, CataloguePack, Sake } from '../../../domain/catalogue/rec
 import { CURRENT, type CollectionName, type RecordOf } from '../../../domain/collections';
 import { allScorePacks } from '../../../domain/journal/queries';
 import type { ScorePack } from '../../../domain/journal/records';
-import { byId } from '../../../domain/lists';
 import { EMPTY_MENU, type Menu } from '../../../domain/menu/records';
 import { isInStock } from '../../../domain/menu/servings';
 import { shownPrice } from '../../../domain/orders/totals';
@@ -42,7 +41,7 @@ const PUBLIC_RECORDS: Digest<PublicRecords> = {
     ]);
     const sakes = new Map<string, Sake>();
     for (const pack of Object.values(catalogue))
-      for (const sake of Object.values(pack.sakes)) sakes.set(sake.id, sake).set(sake.qrToken, sake);
+      for (const sake of pack.sakes) sakes.set(sake.id, sake).set(sake.qrToken, sake);
     return { settings, catalogue, scores, sakes };
   },
 };
@@ -61,14 +60,14 @@ function excerpt(records: PublicRecords, keys: string[]): { pack: CataloguePack;
   const sakes = keys.flatMap(find).flatMap((sake) => [sake].concat(find(sake.mergedInto)));
   const breweryIds = new Set(sakes.map(({ breweryId }) => breweryId));
   const breweries = Object.values(records.catalogue)
-    .flatMap((pack) => Object.values(pack.breweries))
+    .flatMap((pack) => pack.breweries)
     .filter(({ id }) => breweryIds.has(id));
   const scores = sakes.flatMap(({ id, packId }) => {
     const score = records.scores[packId]?.sakes[id];
     return score ? [[id, score] as const] : [];
   });
   return {
-    pack: { sakes: byId(sakes), breweries: byId(breweries) },
+    pack: { sakes, breweries },
     scores: { sakes: Object.fromEntries(scores) },
   };
 }
@@ -95,11 +94,12 @@ export interface PublicSake {
 export async function publicSake(db: Database, key: string, now: Instant): Promise<PublicSake> {
   const [records, menu] = await Promise.all([db.recall(PUBLIC_RECORDS, now), db.recall(MENU, now)]);
   const { sakes, breweries } = excerpt(records, [key]).pack;
-  const sake = Object.values(sakes).find(({ mergedInto }) => !mergedInto);
+  const sake = sakes.find(({ mergedInto }) => !mergedInto);
   const servings = (menu.offers[sake?.id ?? '']?.items ?? []).map((item) => ({
     servingMl: item.servingMl,
     shownJpy: shownPrice(item.priceJpy, menu),
     inStock: isInStock(item),
   }));
-  return { barName: records.settings.name, sake, brewery: sake && breweries[sake.breweryId], servings };
+  const brewery = breweries.find(({ id }) => id === sake?.breweryId);
+  return { barName: records.settings.name, sake, brewery, servings };
 }

@@ -37,7 +37,7 @@ export const deleteBrewery = atomic('deleteBrewery', async ({ breweryId }, { tx 
   const pack = brewery && (await tx.get('catalogue', brewery.packId));
   if (!brewery || !pack) return null;
 
-  const { [breweryId]: deleted, ...breweries } = pack.breweries;
+  const breweries = pack.breweries.filter(({ id }) => id !== breweryId);
   tx.set('catalogue', brewery.packId, { ...pack, breweries });
   tx.delete('breweries', breweryId);
   return null;

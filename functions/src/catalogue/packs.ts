@@ -43,12 +43,12 @@ async function repack(tx: Transaction, sakes: Sake[], breweries: Brewery[]): Pro
   const packIds = new Set([...sakes, ...breweries].map(({ packId }) => packId));
   await Promise.all(
     [...packIds].map(async (packId) => {
-      const inPack = <Item extends Sake | Brewery>(items: Item[]) =>
-        byId(items.filter((item) => item.packId === packId));
+      const updated = <Item extends Sake | Brewery>(held: Item[] = [], saved: Item[]) =>
+        Object.values(byId([...held, ...saved.filter((item) => item.packId === packId)]));
       const stored = await tx.get('catalogue', packId);
       const pack: CataloguePack = {
-        sakes: { ...stored?.sakes, ...inPack(sakes) },
-        breweries: { ...stored?.breweries, ...inPack(breweries) },
+        sakes: updated(stored?.sakes, sakes),
+        breweries: updated(stored?.breweries, breweries),
       };
       tx.set('catalogue', packId, pack);
     }),
@@ -61,7 +61,7 @@ export async function rebuildPack(tx: Transaction, packId: string): Promise<void
     tx.list(sakesInPack({ packId })),
     tx.list(breweriesInPack({ packId })),
   ]);
-  tx.set('catalogue', packId, { sakes: {}, breweries: {} });
+  tx.set('catalogue', packId, { sakes: [], breweries: [] });
   await saveToCatalogue(tx, { sakes, breweries });
 }
 

@@ -10,11 +10,11 @@ export async function readCatalogue(db: Reader): Promise<Catalogue> {
     db.list(wholeCellar({})),
     readMenu(db),
   ]);
-  const sakes = packs.flatMap((pack) => Object.values(pack.sakes));
+  const sakes = packs.flatMap((pack) => pack.sakes);
   return {
     sakes: new Map(sakes.filter(({ mergedInto }) => !mergedInto).map((sake) => [sake.id, sake])),
     merged: sakes.filter(({ mergedInto }) => mergedInto),
-    breweries: new Map(packs.flatMap((pack) => Object.entries(pack.breweries))),
+    breweries: new Map(packs.flatMap((pack) => pack.breweries).map((brewery) => [brewery.id, brewery])),
     offers: new Map([...cellar, ...Object.values(menu.offers)].map((offer) => [offer.sakeId, offer])),
     pricesIncludeTax: menu.pricesIncludeTax,
   };

@@ -8,7 +8,7 @@ import { rowsOf, type Journal } from '../../../domain/journal/rows';
 import { journalSheet } from '../../../domain/journal/sheet/export';
 import { groupedRemarks, newEntries } from '../../../domain/journal/sheet/plan';
 import { readEntries, type SheetEntry } from '../../../domain/journal/sheet/readEntries';
-import { chunksOf, unpack } from '../../../domain/lists';
+import { byId, chunksOf, unpack } from '../../../domain/lists';
 import type { InputOf } from '../../../domain/operations';
 import { refuse } from '../../../domain/refusal';
 import { japanDate, type Instant } from '../../../domain/time';
@@ -36,8 +36,8 @@ async function readEverything(db: Database, userId: string) {
   };
   return {
     journal,
-    sakes: unpack(packs.map(({ sakes }) => sakes)),
-    breweries: unpack(packs.map(({ breweries }) => breweries)),
+    sakes: byId(packs.flatMap(({ sakes }) => sakes)),
+    breweries: byId(packs.flatMap(({ breweries }) => breweries)),
   };
 }
 

@@ -2,11 +2,10 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { memberCodeOf, nameSchema } from '../../../domain/account/profile';
 import type { User } from '../../../domain/account/records';
 import { useDialogs } from '../../context/dialogs';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { selectProfile } from '../../store/account/profile';
 import { useAppSelector, useFeedLoading, useOperation } from '../../store/hooks';
 import { formatDate } from '../../utils/format';
@@ -14,8 +13,7 @@ import { Button, FormSheet, Loadable, SettingsGroup, SettingsRow, Text } from '.
 import { NameField } from './ProfileFields';
 
 function ProfileRows({ profile }: { profile: User }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const [renaming, setRenaming] = useState(false);
   return (
     <>

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MIN_PASSWORD, type Credentials } from '../../../domain/account/credentials';
+import { useTranslation } from '../../i18n';
 import { space } from '../../theme';
 import { FormField, Icon, Stack, Tappable, Text, type FieldProps } from '../common';
 

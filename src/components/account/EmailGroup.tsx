@@ -1,9 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { credentialsSchema, newCredentialsSchema, NO_CREDENTIALS } from '../../../domain/account/credentials';
 import { useDialogs } from '../../context/dialogs';
+import { useTranslation } from '../../i18n';
 import { refusalText } from '../../i18n/messages';
 import { addEmail, changeEmail, selectNextEmail, sendPasswordReset } from '../../store/account/email';
 import { selectIdentity } from '../../store/account/session';

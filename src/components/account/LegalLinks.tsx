@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../i18n';
 import { Row, Stack, Tappable, Text } from '../common';
 
 /** The small print at the foot of a page: one line, and the documents behind it. */

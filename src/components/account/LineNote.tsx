@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { leaveLineBrowser } from '../../device/lineBrowser';
+import { useTranslation } from '../../i18n';
 import { Button, Callout, Stack } from '../common';
 
 /** Stands where a passkey would be offered, inside LINE's browser. */

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import type { PasskeySummary } from '../../../domain/account/passkeys';
 import type { Outcome } from '../../../domain/operations';
 import { useDialogs } from '../../context/dialogs';
 import { supportsPasskeys } from '../../device/passkey';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { refusalText } from '../../i18n/messages';
 import { addPasskey } from '../../store/account/passkeys';
 import { selectIdentity } from '../../store/account/session';
@@ -18,8 +17,7 @@ interface Props {
 }
 
 export function PasskeyGroup({ passkeys, onChanged }: Props) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const { confirm, inform, toast } = useDialogs();
   const hasEmail = Boolean(useAppSelector(selectIdentity)?.email);
   const adding = useAction(addPasskey);

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Person } from '../../../domain/account/operations';
 import { staffNumberOf } from '../../../domain/till/stamps';
+import { useTranslation } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 import { selectTill } from '../../store/till/books';
 import { colors, radius, space, TOUCH_TARGET } from '../../theme';

@@ -1,10 +1,10 @@
 import type { UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { DATE_PARTS, isFullPart, NAME_LENGTH, type TypedDate } from '../../../domain/account/profile';
 import { LOCALES, type Locale } from '../../../domain/language';
 import { Masu } from '../../assets/art/Masu';
 import { Ochoko } from '../../assets/art/Ochoko';
+import { useTranslation } from '../../i18n';
 import { ChoiceCard, FormField, Row, Stack } from '../common';
 import { GREETINGS, LANGUAGE_NAMES } from './languages';
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../context/dialogs';
+import { useTranslation } from '../../i18n';
 import { signOut } from '../../store/account/leave';
 import { useAction, useAppSelector } from '../../store/hooks';
 import { Button, SettingsRow } from '../common';

@@ -1,7 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import {
   nameSchema,
   toPlainDate,
@@ -10,7 +9,7 @@ import {
 } from '../../../domain/account/profile';
 import type { Outcome } from '../../../domain/operations';
 import type { Refusal, RefusalCode } from '../../../domain/refusal';
-import { useLocale } from '../../i18n';
+import { useLocale, useTranslation } from '../../i18n';
 import { chooseLanguage } from '../../store/account/profile';
 import { checkBirthDate } from '../../store/account/signUp';
 import { useAction, useAppDispatch } from '../../store/hooks';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../context/dialogs';
+import { useTranslation } from '../../i18n';
 import { refreshIdentity, selectNextEmail, sendVerification } from '../../store/account/email';
 import { selectIdentity } from '../../store/account/session';
 import { useAction, useAppSelector } from '../../store/hooks';

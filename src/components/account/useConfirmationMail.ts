@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../context/dialogs';
+import { useTranslation } from '../../i18n';
 import { sendFirstVerification } from '../../store/account/email';
 import { useAppDispatch } from '../../store/hooks';
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../context/dialogs';
+import { useTranslation } from '../../i18n';
 import { deleteAccount } from '../../store/account/leave';
 import { useAction } from '../../store/hooks';
 import { useRecentSignIn } from './useRecentSignIn';

@@ -1,11 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { passwordSchema } from '../../../domain/account/credentials';
 import type { Outcome } from '../../../domain/operations';
 import type { Refusal } from '../../../domain/refusal';
 import { supportsPasskeys } from '../../device/passkey';
+import { useTranslation } from '../../i18n';
 import { confirmWithPassword } from '../../store/account/email';
 import { usePasskeysQuery } from '../../store/account/lookups';
 import { signInWithPasskey } from '../../store/account/passkeys';

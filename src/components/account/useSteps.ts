@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../context/dialogs';
+import { useTranslation } from '../../i18n';
 import { selectUserId } from '../../store/account/session';
 import { abandonSignUp } from '../../store/account/signUp';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n';
 import { Card, Icon, Row, Text } from '../common';
 
 export function AgeWarning() {

@@ -1,7 +1,7 @@
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { BarSettings, OpeningHours } from '../../../domain/bar/records';
+import { useTranslation } from '../../i18n';
 import { space } from '../../theme';
 import { Button, FormField, Row, Rule, Stack, Text, Toggle } from '../common';
 

@@ -1,8 +1,8 @@
 import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { BarSettings } from '../../../domain/bar/records';
 import { without } from '../../../domain/lists';
+import { useTranslation } from '../../i18n';
 import { problemText } from '../../i18n/messages';
 import { space } from '../../theme';
 import { Button, Field, Pill, Row, Stack, Text } from '../common';

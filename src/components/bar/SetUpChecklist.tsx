@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { createSelector } from '@reduxjs/toolkit';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { Host } from '../../assets/art/Host';
+import { useTranslation } from '../../i18n';
 import { selectRole } from '../../store/account/session';
 import { selectSettings } from '../../store/bar';
 import { selectSakeList } from '../../store/catalogue';

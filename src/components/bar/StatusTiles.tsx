@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { grandTotalOf } from '../../../domain/orders/tab';
 import { SECOND } from '../../../domain/time';
 import { openCallsOf } from '../../../domain/visits/calls';
 import { isActive } from '../../../domain/visits/records';
+import { useTranslation } from '../../i18n';
 import { useAppSelector, useFeedLoading, useNow } from '../../store/hooks';
 import { selectOrderingPaused } from '../../store/menu/offers';
 import { selectLanes } from '../../store/orders/board';

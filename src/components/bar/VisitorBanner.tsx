@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../i18n';
 import { selectRole } from '../../store/account/session';
 import { selectSettings } from '../../store/bar';
 import { useAppSelector } from '../../store/hooks';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { FLAVOUR_ENDS } from '../../../domain/catalogue/flavour';
+import { useTranslation } from '../../i18n';
 import { NumberCircles, Row, Stack, Text } from '../common';
 
 interface Props {

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
+import { useTranslation } from '../../i18n';
 import { colors, radius, space } from '../../theme';
 import { Icon, Stack, Tappable, Text } from '../common';
 

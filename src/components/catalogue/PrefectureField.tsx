@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   PLACES,
   prefecturesIn,
@@ -8,7 +7,7 @@ import {
   type Prefecture,
 } from '../../../domain/catalogue/places';
 import { localised } from '../../../domain/language';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { Card, ChipChoice, Rule, Stack } from '../common';
 import { PickerField } from './PickerField';
 import { termOptions } from './termOptions';
@@ -21,8 +20,7 @@ interface Props {
 
 /** Unfolds in place, because the form may itself be in a sheet: first a region, then its prefectures. */
 export function PrefectureField({ value, onChange }: Props) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const [open, setOpen] = useState(false);
   const [region, setRegion] = useState(value && PLACES[value].region);
 

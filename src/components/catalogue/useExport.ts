@@ -1,15 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../context/dialogs';
 import { shareFile } from '../../device/share';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { refusalText } from '../../i18n/messages';
 import { useAppDispatch } from '../../store/hooks';
 import { askServer } from '../../store/sync/requests';
 import { useSharing } from '../common/useSharing';
 
 export function useExport(operation: 'exportCatalogue' | 'exportJournal') {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const dispatch = useAppDispatch();
   const { inform } = useDialogs();
   return useSharing(async () => {

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n';
 import type { Loading } from '../../types/loading';
 import { EmptyState } from './EmptyState';
 import { Loadable } from './Loadable';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Refusal } from '../../../domain/refusal';
+import { useTranslation } from '../../i18n';
 import { refusalText } from '../../i18n/messages';
 import { colors, radius } from '../../theme';
 import { Icon } from './Icon';

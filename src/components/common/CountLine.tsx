@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../i18n';
 import { space, TOUCH_TARGET } from '../../theme';
 import { Icon } from './Icon';
 import type { Option } from './option';

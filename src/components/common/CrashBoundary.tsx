@@ -1,6 +1,6 @@
 import { Component, type ErrorInfo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { reportCrash } from '../../device/crashReports';
+import { useTranslation } from '../../i18n';
 import { Button, EmptyState, Screen } from '.';
 
 /** The store lives above this, so the cart and unsent edits survive a restart from here. */

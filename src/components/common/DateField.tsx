@@ -1,8 +1,7 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { addDays, type PlainDate } from '../../../domain/time';
 import { readDate } from '../../../domain/writtenDate';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { formatDateWithWeekday } from '../../utils/format';
 import { FormField } from './FormField';
 import { IconButton } from './IconButton';
@@ -18,8 +17,7 @@ interface Props<Values extends FieldValues, Output> {
 
 /** A date that is typed, or stepped a day at a time, and spelt out beneath. */
 export function DateField<Values extends FieldValues, Output>({ today, ...props }: Props<Values, Output>) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const { field } = useController(props);
   const date = readDate(field.value ?? '');
   const step = (days: number) => field.onChange(date ? addDays(date, days) : today);

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDialogOutlet, type OpenQuestion } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
+import { useTranslation } from '../../i18n';
 import { colors, radius, space } from '../../theme';
 import { Button } from './Button';
 import { Card } from './Card';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { toHalfWidth } from '../../../domain/text';
+import { useTranslation } from '../../i18n';
 import { problemText } from '../../i18n/messages';
 import { Field, type FieldProps } from './Field';
 

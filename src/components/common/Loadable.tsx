@@ -1,6 +1,6 @@
 import { useTransition, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useTranslation } from '../../i18n';
 import { colors, space } from '../../theme';
 import type { Loading } from '../../types/loading';
 import { Button } from './Button';

@@ -1,10 +1,10 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ComponentProps, ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { reasonForm } from '../../../domain/orders/operations';
 import type { Refusal } from '../../../domain/refusal';
 import { useOnline } from '../../context/online';
+import { useTranslation } from '../../i18n';
 import { Button } from './Button';
 import { ChipChoice } from './Chips';
 import { FormField } from './FormField';

@@ -1,9 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, use, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '../../context/online';
+import { useTranslation } from '../../i18n';
 import { colors, COLUMN_WIDTH, space, type Color, type Space } from '../../theme';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';

@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
+import { useTranslation } from '../../i18n';
 import { colors, radius, space, TOUCH_TARGET } from '../../theme';
 import { BareInput } from './Field';
 import { Icon } from './Icon';

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { animation, MovingView, useReducedMotion } from '../../device/motion';
+import { useTranslation } from '../../i18n';
 import { colors, COLUMN_WIDTH, radius, space } from '../../theme';
 import { DialogOutlet } from './DialogOutlet';
 import { IconButton } from './IconButton';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { STAR_STEPS } from '../../../domain/journal/ratings';
 import type { Score } from '../../../domain/journal/records';
 import { clamp } from '../../../domain/numbers';
+import { useTranslation } from '../../i18n';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { animation, MovingView, useReducedMotion } from '../../device/motion';
+import { useTranslation } from '../../i18n';
 import { space } from '../../theme';
 import { ProgressBar } from './Progress';
 import { Screen } from './Screen';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../i18n';
 import { colors, radius } from '../../theme';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';

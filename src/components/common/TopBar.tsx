@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../i18n';
 import { colors, space, TOUCH_TARGET } from '../../theme';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';

@@ -20,6 +20,7 @@ export * from './List';
 export * from './Loadable';
 export * from './NumberCircles';
 export * from './OptionSheet';
+export * from './OutOfSight';
 export * from './PictureRow';
 export * from './Pill';
 export * from './Progress';

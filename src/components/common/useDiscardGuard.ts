@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../context/dialogs';
 import { useSending } from '../../context/sending';
+import { useTranslation } from '../../i18n';
 
 /** A request cannot be called back, so Discard is not offered while one is on its way. */
 function useDiscardQuestion(): (discard: () => void) => void {

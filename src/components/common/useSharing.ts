@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../context/dialogs';
+import { useTranslation } from '../../i18n';
 
 /** Makes a file and hands it to the share sheet, saying so if either fails. */
 export function useSharing(makeAndShare: () => Promise<unknown>) {

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { MAX_FOLLOWED } from '../../../domain/community/operations';
 import { useDialogs } from '../../context/dialogs';
+import { useTranslation } from '../../i18n';
 import { selectFollowed } from '../../store/community';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { setListed } from '../../store/journal/lists';

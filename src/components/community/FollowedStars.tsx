@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../i18n';
 import { selectFollowed, useFollowedReviewersQuery } from '../../store/community';
 import { useAppSelector } from '../../store/hooks';
 import { joinFacts } from '../../utils/format';

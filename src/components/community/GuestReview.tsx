@@ -1,9 +1,9 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PublicReview } from '../../../domain/community/records';
 import { useDialogs } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
 import { hapticTap } from '../../device/haptics';
+import { useTranslation } from '../../i18n';
 import { refusalText } from '../../i18n/messages';
 import { selectProfile } from '../../store/account/profile';
 import { toggleKanpai } from '../../store/community';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n';
 import { Button, Icon, Row, Sheet, Stack, Text } from '../common';
 import { ContactLine } from './ContactLine';
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Ochoko } from '../../assets/art/Ochoko';
 import { MovingView } from '../../device/motion';
+import { useTranslation } from '../../i18n';
 import { colors, radius, space } from '../../theme';
 import { Row, Tappable, Text, useGlide } from '../common';
 

@@ -1,8 +1,8 @@
 import { useTransition, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';
 import type { ReviewFace } from '../../../domain/community/records';
 import { useOnline } from '../../context/online';
+import { useTranslation } from '../../i18n';
 import { colors, space } from '../../theme';
 import type { Loading } from '../../types/loading';
 import { Button, Callout, List, Loadable, Stack } from '../common';

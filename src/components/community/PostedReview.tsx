@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ReviewFace } from '../../../domain/community/records';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { selectSake } from '../../store/catalogue';
 import { useAppSelector } from '../../store/hooks';
 import { colors, radius, space } from '../../theme';
@@ -23,8 +22,7 @@ interface Props {
 }
 
 export function PostedReview({ review, on, children }: Props) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const navigation = useNavigation();
   const { sakeId, author } = review;
   const sake = useAppSelector((state) => selectSake(state, sakeId ?? ''));

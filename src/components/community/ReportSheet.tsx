@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   REPORT_REASONS,
   type Author,
@@ -7,6 +6,7 @@ import {
   type ReviewFace,
 } from '../../../domain/community/records';
 import { useDialogs } from '../../context/dialogs';
+import { useTranslation } from '../../i18n';
 import { selectRole } from '../../store/account/session';
 import { ruleOnReview } from '../../store/community';
 import { useAction, useAppSelector, useOperation } from '../../store/hooks';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../i18n';
 import { Stack, Tappable, Text } from '../common';
 
 const EXCERPT_LENGTH = 240;

@@ -1,11 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { lineSchema } from '../../../domain/community/operations';
 import type { Author } from '../../../domain/community/records';
 import type { ResultOf } from '../../../domain/operations';
 import { useOnline } from '../../context/online';
+import { useTranslation } from '../../i18n';
 import { saveLine } from '../../store/community';
 import { useAction } from '../../store/hooks';
 import { Button, Callout, FormField, FormSheet, IconButton, Row, Text } from '../common';

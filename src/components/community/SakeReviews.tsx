@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { REVIEW_ORDERS, type ReviewOrder } from '../../../domain/community/operations';
 import { STAR_STEPS } from '../../../domain/journal/ratings';
 import type { Score } from '../../../domain/journal/records';
 import { without } from '../../../domain/lists';
+import { useTranslation } from '../../i18n';
 import { selectProfile } from '../../store/account/profile';
 import { useAppSelector } from '../../store/hooks';
 import { selectRating, selectRatingIsWaiting, selectScore } from '../../store/journal/ratings';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../context/dialogs';
+import { useTranslation } from '../../i18n';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectList, setListed } from '../../store/journal/lists';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { REVIEWS_PER_PAGE } from '../../../domain/community/operations';
 import { awaitsRuling } from '../../../domain/community/reviews';
+import { useTranslation } from '../../i18n';
 import { useModerationInfiniteQuery } from '../../store/community';
 
 /** How many reviews await a ruling, in words, if any do. They sort first, so one page tells. */

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { BadgeDef } from '../../../domain/journal/records';
 import { SECOND } from '../../../domain/time';
 import { hapticSuccess } from '../../device/haptics';
 import { animation, MovingView, useReducedMotion } from '../../device/motion';
+import { useTranslation } from '../../i18n';
 import { selectUserId } from '../../store/account/session';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import { selectEarned } from '../../store/journal/badges';

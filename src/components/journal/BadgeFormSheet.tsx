@@ -1,12 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useState } from 'react';
 import { useController, useForm, useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { InferType } from 'yup';
 import { BADGE_RULES, type BadgeDef } from '../../../domain/journal/records';
 import { badgeSchema } from '../../../domain/journal/schemas';
 import { useDialogs } from '../../context/dialogs';
 import { newId } from '../../device/ids';
+import { useTranslation } from '../../i18n';
 import { useOperation } from '../../store/hooks';
 import {
   Button,

@@ -1,12 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { changesIn } from '../../../domain/catalogue/fields';
 import type { OwnEntry } from '../../../domain/journal/records';
 import { entrySchema, type EntryFields } from '../../../domain/journal/schemas';
 import { addDays, type PlainDate } from '../../../domain/time';
 import { useDialogs } from '../../context/dialogs';
 import { newId } from '../../device/ids';
+import { useTranslation } from '../../i18n';
 import { refusalText } from '../../i18n/messages';
 import { selectSake } from '../../store/catalogue';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

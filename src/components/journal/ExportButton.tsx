@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n';
 import { useExport } from '../catalogue/useExport';
 import { Button } from '../common';
 

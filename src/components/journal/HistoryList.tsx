@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { namesOf } from '../../../domain/catalogue/names';
 import { UNDATED, withDayHeadings } from '../../../domain/journal/history';
 import type { JournalRow } from '../../../domain/journal/rows';
-import { useLocale } from '../../i18n';
+import { useLocale, useTranslation } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 import { selectEntryIsWaiting } from '../../store/journal/notebook';
 import { selectRating, selectRatingIsWaiting } from '../../store/journal/ratings';
@@ -51,8 +50,7 @@ export function HistoryList({ rows, query, ...actions }: Props) {
 }
 
 function DayHeading({ day, drunk }: { day: string; drunk: boolean }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const navigation = useNavigation();
   const date = day === UNDATED ? null : formatDateWithWeekday(day, locale);
   return (

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { EntryFields } from '../../../domain/journal/schemas';
 import type { JournalPreview } from '../../../domain/journal/sheet/types';
 import type { DateOrder } from '../../../domain/writtenDate';
-import { useLocale } from '../../i18n';
+import { useLocale, useTranslation } from '../../i18n';
 import { formatDate, formatNumber, joinFacts } from '../../utils/format';
 import { Card, ChipChoice, FactRow, Row, Section, Stack, Stars, Text } from '../common';
 
@@ -14,8 +13,7 @@ interface Props extends JournalPreview {
 /** What a file would add to the journal, and all that would be left out or altered. */
 export function ImportPreview({ dateOrder, onDateOrder, ...preview }: Props) {
   const { toAdd, first, remarks, ignoredHeadings, dateQuestion } = preview;
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   return (
     <>
       <Card gap="sm">

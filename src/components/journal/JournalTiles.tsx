@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { nearestLocked } from '../../../domain/journal/standings';
 import { Notebook } from '../../assets/art/Notebook';
+import { useTranslation } from '../../i18n';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import { selectEarned, selectStandings } from '../../store/journal/badges';
 import { selectTasted } from '../../store/journal/history';

@@ -1,9 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { JournalRow } from '../../../domain/journal/rows';
 import { noteSchema } from '../../../domain/journal/schemas';
 import { useDialogs } from '../../context/dialogs';
+import { useTranslation } from '../../i18n';
 import { refusalText } from '../../i18n/messages';
 import { useAppDispatch } from '../../store/hooks';
 import { writeNote } from '../../store/journal/notebook';

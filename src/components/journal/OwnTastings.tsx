@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { namesOf } from '../../../domain/catalogue/names';
 import type { Sake } from '../../../domain/catalogue/records';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { selectRole } from '../../store/account/session';
 import { useAppSelector } from '../../store/hooks';
 import { selectHistory } from '../../store/journal/history';
@@ -14,8 +13,7 @@ const SHOWN = 3;
 
 /** When the guest has had a sake, and the way to record a glass that they did not order themselves. */
 export function OwnTastings({ sake }: { sake: Sake }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const navigation = useNavigation();
   const rows = useAppSelector((state) => selectHistory(state, 'all')).filter(
     (row) => row.sake.id === sake.id && row.type !== 'rated',

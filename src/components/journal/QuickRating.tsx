@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { namesOf } from '../../../domain/catalogue/names';
 import { useDialogs } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { selectSake } from '../../store/catalogue';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { rateSake, selectRating, selectRatingIsWaiting } from '../../store/journal/ratings';
@@ -19,8 +18,7 @@ interface Props {
 
 /** Five stars that save as they are tapped, keeping any review already written. */
 export function QuickRating({ sakeId, onDone }: Props) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { toast } = useDialogs();

@@ -1,7 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useRef, useState } from 'react';
 import { useController, useForm, useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Sake } from '../../../domain/catalogue/records';
 import type { RatingParts } from '../../../domain/journal/records';
@@ -10,6 +9,7 @@ import type { Refusal } from '../../../domain/refusal';
 import { lengthOf } from '../../../domain/text';
 import { useDialogs } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
+import { useTranslation } from '../../i18n';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   rateSake,

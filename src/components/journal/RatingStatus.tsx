@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Rating } from '../../../domain/journal/records';
+import { useTranslation } from '../../i18n';
 import { Callout, Icon, Row, Text } from '../common';
 
 export function WaitingMark() {

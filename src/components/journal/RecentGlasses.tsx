@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { namesOf } from '../../../domain/catalogue/names';
 import type { JournalRow } from '../../../domain/journal/rows';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 import { selectTasted } from '../../store/journal/history';
 import { space } from '../../theme';
@@ -36,8 +35,7 @@ export function RecentGlasses() {
 }
 
 function Glass({ row }: { row: JournalRow }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const open = useOpenRow();
   const { sake, stars } = row;
   return (

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { STAR_STEPS } from '../../../domain/journal/ratings';
 import { hapticTap } from '../../device/haptics';
+import { useTranslation } from '../../i18n';
 import { IconButton, Row, Stack, Text } from '../common';
 
 const VERDICTS = ['poor', 'fair', 'good', 'great', 'superb'] as const;

@@ -1,5 +1,4 @@
 import type { Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { namesOf } from '../../../domain/catalogue/names';
 import { PLACES } from '../../../domain/catalogue/places';
@@ -10,7 +9,7 @@ import type { PlainDate } from '../../../domain/time';
 import { Bottle } from '../../assets/art/Bottle';
 import { Masu } from '../../assets/art/Masu';
 import { SelfContained } from '../../assets/art/shading';
-import { useLocale } from '../../i18n';
+import { useLocale, useTranslation } from '../../i18n';
 import { selectBreweries } from '../../store/catalogue';
 import { useAppSelector } from '../../store/hooks';
 import { selectRating } from '../../store/journal/ratings';
@@ -31,8 +30,7 @@ interface Props {
 
 /** A day's sakes on a shelf, for sharing. It leaves out private notes, and how much was drunk. */
 export function TastingPicture({ ref, day, rows, places }: Props) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   return (
     <SelfContained value>
       <View ref={ref} collapsable={false} style={styles.picture}>

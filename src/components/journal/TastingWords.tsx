@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   MAX_TASTING_WORDS,
   mostChosenWords,
@@ -9,7 +8,7 @@ import {
 } from '../../../domain/journal/tastingWords';
 import { localised } from '../../../domain/language';
 import { without } from '../../../domain/lists';
-import { useLocale } from '../../i18n';
+import { useLocale, useTranslation } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 import { selectScore } from '../../store/journal/ratings';
 import { Chip, IconButton, Row, Section, Sheet, Stack, Tag, Text } from '../common';
@@ -23,8 +22,7 @@ interface PickerProps {
 
 /** Each word is explained as it is chosen, beneath its group. */
 export function TastingWordPicker({ value: chosen, onChange }: PickerProps) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   return (
     <Section title={t('journal.words.title')} right={<ExplainButton words={TASTING_WORDS} />}>
       <Text variant="small">{t('journal.words.lead', { limit: MAX_TASTING_WORDS })}</Text>
@@ -93,8 +91,7 @@ export function GuestsWords({ sakeId }: { sakeId: string }) {
 }
 
 function ExplainButton({ words }: { words: TastingWord[] }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const [open, setOpen] = useState(false);
   const title = t('journal.words.explain');
   return (

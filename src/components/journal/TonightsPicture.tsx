@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n';
 import { useBusinessDay } from '../../store/bar';
 import { useAppSelector } from '../../store/hooks';
 import { selectHistory } from '../../store/journal/history';

@@ -1,9 +1,9 @@
 import { useDeferredValue, useMemo } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { EntryFields } from '../../../domain/journal/schemas';
 import { search } from '../../../domain/search/search';
 import { lengthOf } from '../../../domain/text';
+import { useTranslation } from '../../i18n';
 import { selectBreweries, selectSakes } from '../../store/catalogue';
 import { useAppSelector } from '../../store/hooks';
 import { FlavourScale } from '../catalogue/FlavourScale';

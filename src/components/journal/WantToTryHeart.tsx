@@ -1,15 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { namesOf } from '../../../domain/catalogue/names';
 import type { Sake } from '../../../domain/catalogue/records';
 import { hapticTap } from '../../device/haptics';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useAppDispatch, useAppSelector, useFeedLoading } from '../../store/hooks';
 import { selectWantToTry, setWantToTry } from '../../store/journal/lists';
 import { IconButton } from '../common';
 
 export function WantToTryHeart({ sake }: { sake: Sake }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const dispatch = useAppDispatch();
   const { status } = useFeedLoading('lists');
   const wanted = useAppSelector((state) => selectWantToTry(state).includes(sake.id));

@@ -1,14 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import type { BadgeDef } from '../../../domain/journal/records';
 import type { Standing } from '../../../domain/journal/standings';
 import { localised } from '../../../domain/language';
 import { japanDate } from '../../../domain/time';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { formatDate } from '../../utils/format';
 
 export function useBadgeWords() {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   return {
     titleOf: (badge: BadgeDef) => localised(badge, 'title', locale),
     goalOf: ({ rule, threshold }: Pick<BadgeDef, 'rule' | 'threshold'>) =>

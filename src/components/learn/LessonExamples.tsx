@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { examplesAmong } from '../../../domain/learn/lessons';
 import type { Lesson } from '../../../domain/learn/lessons/lesson';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { selectBreweries } from '../../store/catalogue';
 import { useAppSelector, useMenuLoading } from '../../store/hooks';
 import { selectPourableSakes } from '../../store/taste';
@@ -16,8 +15,7 @@ import { CartButton } from '../orders/cart/CartButton';
 
 /** Sakes in stock tonight that show the lesson's point. */
 export function LessonExamples({ lesson }: { lesson: Lesson }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const examples = examplesAmong(
     useAppSelector(selectPourableSakes),
     useAppSelector(selectBreweries),

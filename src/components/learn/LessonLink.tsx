@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import type { TermId } from '../../../domain/learn/glossary';
 import { lessonOn, numberOf } from '../../../domain/learn/lessons';
 import { Picture } from '../../assets/art/Picture';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { joinFacts } from '../../utils/format';
 import { LinkCard } from '../common';
 
 /** Leads to the lesson that teaches a term, if one does. */
 export function LessonLink({ term, onLeave }: { term: TermId; onLeave: () => void }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const navigation = useNavigation();
   const lesson = lessonOn(term);
   if (!lesson) return null;

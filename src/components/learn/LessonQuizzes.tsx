@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Lesson, Quiz } from '../../../domain/learn/lessons/lesson';
 import { Host } from '../../assets/art/Host';
 import { hapticSuccess } from '../../device/haptics';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useAppDispatch } from '../../store/hooks';
 import { finishLesson } from '../../store/learn';
 import { Callout, Card, Chip, Row, Section, Stack, Text } from '../common';
@@ -44,8 +43,7 @@ export function LessonQuizzes({ lesson, finished }: { lesson: Lesson; finished: 
 
 /** A wrong choice can be changed; the right one stays. */
 function QuizCard({ quiz, onSolved }: { quiz: Quiz; onSolved: () => void }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const [chosen, setChosen] = useState<number | null>(null);
   const solved = chosen === quiz.answer;
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { TermId } from '../../../domain/learn/glossary';
+import { useTranslation } from '../../i18n';
 import { Icon, Row, Tappable } from '../common';
 import { TermSheet } from './TermSheet';
 

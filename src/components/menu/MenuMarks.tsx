@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { flavourOf, flavourWordOf } from '../../../domain/catalogue/flavour';
 import type { Sake } from '../../../domain/catalogue/records';
+import { useTranslation } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 import { selectScore } from '../../store/journal/ratings';
 import { selectIsNew } from '../../store/menu/offers';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Bottle } from '../../assets/art/Bottle';
+import { useTranslation } from '../../i18n';
 import { selectSakes } from '../../store/catalogue';
 import { useAppSelector } from '../../store/hooks';
 import { selectMenuSakeIds } from '../../store/menu/sorting';

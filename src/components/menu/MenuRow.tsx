@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { namesOf } from '../../../domain/catalogue/names';
 import { without } from '../../../domain/lists';
 import type { MenuItem, Offer } from '../../../domain/menu/records';
 import { isInStock, leadItem } from '../../../domain/menu/servings';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { selectBreweryOf, selectSake } from '../../store/catalogue';
 import { useAppSelector } from '../../store/hooks';
 import { selectMenuOffer, useShownPrice } from '../../store/menu/offers';
@@ -27,8 +26,7 @@ interface Props {
 
 /** A sake on the menu. Each row watches its own offer, so that a sale redraws this row and nothing else. */
 export const MenuRow = memo(function MenuRow({ sakeId, onAdd }: Props) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const navigation = useNavigation();
   const sake = useAppSelector((state) => selectSake(state, sakeId));
   const brewery = useAppSelector((state) => selectBreweryOf(state, sakeId));

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { priceChanges } from '../../../domain/menu/pricing';
 import type { MenuItem, Pricing, Ware } from '../../../domain/menu/records';
 import { useDialogs } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
+import { useTranslation } from '../../i18n';
 import { useAppSelector, useFeedLoading, useOperation } from '../../store/hooks';
 import { selectAllOffers, selectMenu } from '../../store/menu/offers';
 import { formatYen, joinFacts } from '../../utils/format';

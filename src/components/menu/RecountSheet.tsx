@@ -1,7 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { namesOf } from '../../../domain/catalogue/names';
 import type { Sake } from '../../../domain/catalogue/records';
 import type { Offer } from '../../../domain/menu/records';
@@ -10,7 +9,7 @@ import { sumOf } from '../../../domain/numbers';
 import { pouredOf } from '../../../domain/till/sellers';
 import { useDialogs } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useAction, useAppSelector } from '../../store/hooks';
 import { recountStock } from '../../store/menu/stock';
 import { selectLanes } from '../../store/orders/board';
@@ -24,8 +23,7 @@ interface Props {
 }
 
 export function RecountSheet({ sake, offer, onClose }: Props) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const online = useOnline();
   const { toast } = useDialogs();
   const { run, busy, refusal } = useAction(recountStock);

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Offer } from '../../../domain/menu/records';
 import { usualItem } from '../../../domain/menu/servings';
+import { useTranslation } from '../../i18n';
 import { formatNumber } from '../../utils/format';
 import { Button, Row, Stack, Stepper, Text } from '../common';
 

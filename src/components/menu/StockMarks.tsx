@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { daysOpen } from '../../../domain/menu/newness';
 import type { Offer } from '../../../domain/menu/records';
@@ -6,6 +5,7 @@ import { isInStock } from '../../../domain/menu/servings';
 import { useDialogs } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
 import { newId } from '../../device/ids';
+import { useTranslation } from '../../i18n';
 import { selectSettings } from '../../store/bar';
 import { useAppSelector } from '../../store/hooks';
 import { serverNow } from '../../store/sync/device';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { namesOf } from '../../../domain/catalogue/names';
 import type { Sake } from '../../../domain/catalogue/records';
@@ -9,7 +8,7 @@ import { isInStock } from '../../../domain/menu/servings';
 import { isRunningLow } from '../../../domain/menu/stockList';
 import { useOnline } from '../../context/online';
 import { newId } from '../../device/ids';
-import { useLocale } from '../../i18n';
+import { useLocale, useTranslation } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 import { selectAllOffers } from '../../store/menu/offers';
 import { colors, space } from '../../theme';

@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { alertMessage } from '../../../domain/notices/alerts';
 import { SECOND } from '../../../domain/time';
@@ -7,7 +6,7 @@ import { useChime } from '../../device/chime';
 import { hapticAttention } from '../../device/haptics';
 import { useScreenAwake } from '../../device/keepAwake';
 import { offerToNotify, showNotification } from '../../device/notifications';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { soundingChanged } from '../../store/notices/alerts';
 import { selectBoardLink } from '../../store/orders/board';
@@ -17,8 +16,7 @@ const REPEAT_AFTER = 12 * SECOND;
 
 /** Chimes for each alert as it comes, and again until all are dealt with. Losing the connection chimes once. */
 export function Alarm() {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const dispatch = useAppDispatch();
   const messages = useAlerts().map((alert) => alertMessage(alert, locale));
   const down = useAppSelector(selectBoardLink) === 'down';

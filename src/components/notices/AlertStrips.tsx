@@ -1,6 +1,5 @@
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { isAllThatIsLeft } from '../../../domain/menu/draws';
 import { alertMessage } from '../../../domain/notices/alerts';
@@ -10,7 +9,7 @@ import { SECOND } from '../../../domain/time';
 import type { OpenCall } from '../../../domain/visits/calls';
 import type { CallReason } from '../../../domain/visits/records';
 import { useSoundSwitch } from '../../device/chime';
-import { useLocale } from '../../i18n';
+import { useLocale, useTranslation } from '../../i18n';
 import { useAppDispatch, useAppSelector, useListening, useNow } from '../../store/hooks';
 import { selectMenu } from '../../store/menu/offers';
 import { noteOrdersSeen, selectBoardLink } from '../../store/orders/board';
@@ -31,8 +30,7 @@ export function AlertStrips() {
 }
 
 function Strips() {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const alerts = useAlerts();
   const turnSoundOn = useSoundSwitch();
   const newOrders = alerts.flatMap((alert) => (alert.kind === 'order' ? alert.order : []));
@@ -110,8 +108,7 @@ function CancellationStrip({ order }: { order: Order }) {
 
 /** New orders share one strip, since the board lists them anyway. */
 function NewOrdersStrip({ orders }: { orders: Order[] }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const onBoard = useRoute().name === 'OrderBoard';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { localised } from '../../../domain/language';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { selectProfile } from '../../store/account/profile';
 import { useBusinessDay } from '../../store/bar';
 import { useAppSelector } from '../../store/hooks';
@@ -9,8 +8,7 @@ import { Callout } from '../common';
 
 /** For a guest who was coming, until its day has passed. */
 export function CalledOffEvents() {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const today = useBusinessDay();
   const events = useAppSelector((state) => selectProfile(state)?.calledOff) ?? [];
   return events

@@ -1,9 +1,8 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import type { NoticeEvent } from '../../../domain/notices/records';
 import { useDialogs } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useBusinessDay } from '../../store/bar';
 import { useAction, useLookupLoading } from '../../store/hooks';
 import { setComing, useAttendanceQuery } from '../../store/notices/events';
@@ -17,8 +16,7 @@ interface Props {
 
 /** An event's day, and how many are coming. */
 export function EventCard({ noticeId, event }: Props) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const over = event.date < useBusinessDay();
   return (
     <Card gap="md">

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { localised } from '../../../domain/language';
 import type { Notice } from '../../../domain/notices/records';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useLookupLoading } from '../../store/hooks';
 import { useEventGuestsQuery } from '../../store/notices/events';
 import { formatDateTime } from '../../utils/format';
@@ -10,8 +9,7 @@ import { describePlaces } from './EventCard';
 
 /** For staff: who is coming, in the order that they said so. */
 export function EventGuestsSheet({ notice, onClose }: { notice: Notice; onClose: () => void }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const lookup = useEventGuestsQuery(notice.id);
   const guests = lookup.currentData ?? [];
   return (

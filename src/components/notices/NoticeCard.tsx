@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { localised } from '../../../domain/language';
 import type { Notice } from '../../../domain/notices/records';
@@ -6,7 +5,7 @@ import { DAY, japanDate, type Instant } from '../../../domain/time';
 import { Masu } from '../../assets/art/Masu';
 import { Ochoko } from '../../assets/art/Ochoko';
 import { Tokkuri } from '../../assets/art/Tokkuri';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { colors, radius, space } from '../../theme';
 import { formatDate, formatDateWithWeekday } from '../../utils/format';
 import { Stack, Tag, Tappable, Text, useCramped } from '../common';
@@ -31,8 +30,7 @@ interface Props {
 }
 
 export function NoticeCard({ notice, position, now, width, onPress }: Props) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const cramped = useCramped();
   const { backgroundColor, Art } = noticeLook(position);
   const when =

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../context/dialogs';
 import { openNotificationSettings } from '../../device/notifications';
+import { useTranslation } from '../../i18n';
 import { editProfile, selectProfile } from '../../store/account/profile';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { SettingsGroup, SettingsRow, SettingsSwitch } from '../common';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n';
 import { selectProfile } from '../../store/account/profile';
 import { useAppSelector } from '../../store/hooks';
 import { Button, Row, Text } from '../common';

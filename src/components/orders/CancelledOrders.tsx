@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { orderMessage } from '../../../domain/notices/messages';
 import { linesInBrief } from '../../../domain/orders/lines';
 import type { Order } from '../../../domain/orders/records';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { dismissCancellation, selectCancelledByBar } from '../../store/orders/ownOrders';
 import { Card, Icon, IconButton, Row, Stack, Text } from '../common';
@@ -30,8 +29,7 @@ export function CancelledOrders() {
 }
 
 function Whole({ order }: { order: Order }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   return (
     <>
       <Text variant="label">{orderMessage(order, locale).title}</Text>
@@ -44,8 +42,7 @@ function Whole({ order }: { order: Order }) {
 }
 
 function Part({ order }: { order: Order }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   return (
     <>
       <Text variant="label">{t('orders.status.partCancelled', { number: order.number })}</Text>

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { flavourOf, type Flavour } from '../../../domain/catalogue/flavour';
@@ -10,7 +9,7 @@ import type { Brewery, Sake } from '../../../domain/catalogue/records';
 import { DESIGNATION_TERMS } from '../../../domain/catalogue/vocabulary';
 import { localised, type Locale } from '../../../domain/language';
 import type { OrderLine } from '../../../domain/orders/records';
-import { useLocale } from '../../i18n';
+import { useLocale, useTranslation } from '../../i18n';
 import { selectBreweries, selectSake } from '../../store/catalogue';
 import { useAppSelector } from '../../store/hooks';
 import { selectRating } from '../../store/journal/ratings';
@@ -49,8 +48,7 @@ interface Props {
 
 /** A flight's sakes side by side, as they stand on the tray, and more about whichever is in hand. */
 export function FlightTasting({ line, inHandId, onPickUp }: Props) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
   const column = Math.min(ROOMY_COLUMN, (width - 2 * space.lg) / COLUMNS_IN_VIEW) * fontScale;
@@ -121,8 +119,7 @@ function Glass({
 
 /** Leaves out whatever is recorded for none of them. */
 function Comparison({ sakes }: { sakes: Sake[] }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const breweries = useAppSelector(selectBreweries);
   const columns = sakes.map((sake) => factsOf(sake, breweries[sake.breweryId], t, locale));
   return FACTS.filter((fact) => columns.some((facts) => facts[fact])).map((fact) => (

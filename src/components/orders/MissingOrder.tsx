@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n';
 import { useAppDispatch, useLookupLoading } from '../../store/hooks';
 import { keepOrders, useOwnOrderQuery } from '../../store/orders/past';
 import { Button, EmptyState, Loadable, Screen, TopBar } from '../common';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isCoverAlone, sakeIdsOf } from '../../../domain/orders/lines';
 import type { Order } from '../../../domain/orders/records';
 import { isPayable } from '../../../domain/orders/tab';
 import { useOnline } from '../../context/online';
 import { hapticSuccess } from '../../device/haptics';
+import { useTranslation } from '../../i18n';
 import { useAppDispatch } from '../../store/hooks';
 import { refillCart } from '../../store/orders/checkout';
 import { usePaymentOptionsQuery } from '../../store/till/payments';

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { localised } from '../../../domain/language';
 import type { Order } from '../../../domain/orders/records';
 import { japanTime } from '../../../domain/time';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { formatYen, joinFacts } from '../../utils/format';
 import { LinkCard, Row, Stack, Text, useCramped } from '../common';
 import { PaymentTag } from '../till/PaymentTag';
@@ -10,8 +9,7 @@ import { LinePicture } from './LinePicture';
 import { StatusChip } from './StatusChip';
 
 export function OrderCard({ order, onPress }: { order: Order; onPress: () => void }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const cramped = useCramped();
   const [first, ...others] = order.lines;
   if (!first) return null;

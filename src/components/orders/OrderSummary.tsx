@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { localised } from '../../../domain/language';
 import type { Order } from '../../../domain/orders/records';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { describeLine, describeTotals } from '../../utils/orderText';
 import { Card, Row, Rule, Stack, Text } from '../common';
 import { TotalRows } from './OrderTotals';
 
 export function OrderSummary({ order, children }: { order: Order; children?: ReactNode }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   return (
     <ChargesCard
       lines={order.lines.map((line) => describeLine(line, t, locale))}

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Order, OrderStatus } from '../../../domain/orders/records';
 import { japanTime, type Instant } from '../../../domain/time';
 import { MovingView } from '../../device/motion';
+import { useTranslation } from '../../i18n';
 import { colors, radius, space, type Color } from '../../theme';
 import { Card, Icon, Row, Stack, Text, useGlide, type IconName } from '../common';
 

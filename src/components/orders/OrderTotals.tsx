@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Pricing } from '../../../domain/menu/records';
 import type { Totals } from '../../../domain/orders/records';
+import { useTranslation } from '../../i18n';
 import { describeTotals } from '../../utils/orderText';
 import { FactRow, Rule, Stack } from '../common';
 

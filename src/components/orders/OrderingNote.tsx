@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { lastOrdersMessage } from '../../../domain/notices/messages';
-import { useLocale } from '../../i18n';
+import { useLocale, useTranslation } from '../../i18n';
 import { useOrderingHours } from '../../store/orders/lastOrders';
 import { Callout } from '../common';
 

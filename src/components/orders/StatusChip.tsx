@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { OrderStatus } from '../../../domain/orders/records';
 import { MovingView } from '../../device/motion';
+import { useTranslation } from '../../i18n';
 import { colors, radius, space, type Color } from '../../theme';
 import { Text, useGlide } from '../common';
 

@@ -1,12 +1,11 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { namesOf } from '../../../domain/catalogue/names';
 import { PLACES } from '../../../domain/catalogue/places';
 import { localised } from '../../../domain/language';
 import { search } from '../../../domain/search/search';
 import { sortByName } from '../../../domain/search/sorting';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { selectBreweries } from '../../store/catalogue';
 import { useAppSelector } from '../../store/hooks';
 import { colors, space } from '../../theme';
@@ -19,8 +18,7 @@ interface Props {
 }
 
 export function BreweryPicker({ value, onChoose }: Props) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const breweries = useAppSelector(selectBreweries);
   const [text, setText] = useState('');
   const sorted = useMemo(() => sortByName(Object.values(breweries), locale), [breweries, locale]);

@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { namesOf } from '../../../domain/catalogue/names';
 import { STYLES } from '../../../domain/catalogue/vocabulary';
 import { NO_FILTERS, type SakeFilters } from '../../../domain/search/filters';
 import { FLAVOURS, OPPOSITES } from '../../../domain/search/meanings';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { selectBreweries } from '../../store/catalogue';
 import { useAppSelector } from '../../store/hooks';
 import { selectUsableFilters } from '../../store/search';
@@ -28,8 +27,7 @@ interface Props {
 /** One pill for each filter, which shows the choice once there is one. */
 export function FilterBar(props: Props) {
   const { filters, onChange } = props;
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const breweries = useAppSelector(selectBreweries);
   const usable = useAppSelector(selectUsableFilters);
   const [open, setOpen] = useState<SheetFilter | null>(null);

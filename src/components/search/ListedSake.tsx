@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isInStock } from '../../../domain/menu/servings';
+import { useTranslation } from '../../i18n';
 import { selectBreweryOf, selectSake } from '../../store/catalogue';
 import { useAppSelector } from '../../store/hooks';
 import { selectScore } from '../../store/journal/ratings';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n';
 import { Button, EmptyState } from '../common';
 
 export function NoMatch({ searching, onReset }: { searching: boolean; onReset: () => void }) {

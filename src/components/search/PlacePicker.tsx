@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import {
   PLACES,
@@ -10,7 +9,7 @@ import {
   type Region,
 } from '../../../domain/catalogue/places';
 import { localised } from '../../../domain/language';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { colors, space } from '../../theme';
 import { termOptions } from '../catalogue/termOptions';
 import { Chip, ChipChecklist, Row, Stack, Tag, Tappable, Text } from '../common';
@@ -22,8 +21,7 @@ interface Props {
 
 /** Regions on a side rail, and the open region's prefectures beside it. */
 export function PlacePicker({ value, onChange }: Props) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const [open, setOpen] = useState<Region>(value[0] ? PLACES[value[0]].region : 'tohoku');
   const chosenIn = (region: Region) => value.filter((code) => PLACES[code].region === region).length;
   const here = prefecturesIn(open);

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { ANY_POLISHING, type PolishingRange } from '../../../domain/search/filters';
+import { useTranslation } from '../../i18n';
 import { ChipChoice, Row, Stepper, Text } from '../common';
 import { polishingLabel } from './filterLabels';
 

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { currentIdsOf } from '../../../domain/catalogue/merge';
 import { namesOf } from '../../../domain/catalogue/names';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { selectSakes } from '../../store/catalogue';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
@@ -23,8 +22,7 @@ interface Props {
 }
 
 export function Recents({ onSearch, onOpen }: Props) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const dispatch = useAppDispatch();
   const sakes = useAppSelector(selectSakes);
   const searches = useAppSelector(selectRecentSearches);

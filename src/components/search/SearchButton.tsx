@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n';
 import { selectRole } from '../../store/account/session';
 import { useAppSelector } from '../../store/hooks';
 import { Button } from '../common';

@@ -1,12 +1,12 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PictureName } from '../../../domain/learn/lessons/pictures';
 import { CHARACTERS } from '../../../domain/taste/character';
 import { BODIES, SWEETNESSES } from '../../../domain/taste/flavourMap';
 import type { Answers } from '../../../domain/taste/taste';
 import { Picture } from '../../assets/art/Picture';
 import { hapticTap } from '../../device/haptics';
+import { useTranslation } from '../../i18n';
 import { ChoiceCard, Question, Stack, StepFrame, type StepPosition } from '../common';
 
 const TOPICS = ['sweetness', 'body', 'character'] as const;

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import type { Cluster } from '../../../domain/taste/explored';
 import type { Spot } from '../../../domain/taste/flavourMap';
+import { useTranslation } from '../../i18n';
 import { colors, radius, space } from '../../theme';
 import { joinFacts } from '../../utils/format';
 import { Row, Stack, Tappable, Text } from '../common';

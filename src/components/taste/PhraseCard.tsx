@@ -1,12 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { leaningOf, type Spot } from '../../../domain/taste/flavourMap';
 import { phraseFor } from '../../../domain/taste/phrases';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { Card, Text } from '../common';
 
 export function PhraseCard({ taste }: { taste: Spot }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const { written, spoken } = phraseFor(leaningOf(taste));
   return (
     <Card color="selected" gap="xs">

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { STYLES, type Style } from '../../../domain/catalogue/vocabulary';
 import { Canvas } from '../../assets/art/shading';
 import { Circle, Line, Polygon } from '../../device/svg';
+import { useTranslation } from '../../i18n';
 import { colors } from '../../theme';
 import { Stack, Text } from '../common';
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { namesOf } from '../../../domain/catalogue/names';
 import { FOOD_TERMS, FOODS, type Food } from '../../../domain/catalogue/vocabulary';
@@ -9,7 +8,7 @@ import type { MenuItem } from '../../../domain/menu/records';
 import { leadItem } from '../../../domain/menu/servings';
 import { suggest, type Reason, type Suggestion } from '../../../domain/taste/suggest';
 import type { Taste } from '../../../domain/taste/taste';
-import { useLocale } from '../../i18n';
+import { useLocale, useTranslation } from '../../i18n';
 import { selectSakes } from '../../store/catalogue';
 import { useAppSelector } from '../../store/hooks';
 import { selectMenu, useShownPrice } from '../../store/menu/offers';
@@ -37,8 +36,7 @@ const ICONS: Record<Reason['kind'], IconName> = {
 };
 
 export function Suggestions({ taste, onAsk }: { taste: Taste; onAsk: () => void }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const menu = useAppSelector(selectMenu);
   const sakes = useAppSelector(selectSakes);
   const verdicts = useAppSelector(selectVerdicts);

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { RATINGS_TO_TELL, type Taste } from '../../../domain/taste/taste';
+import { useTranslation } from '../../i18n';
 import { Stack, Text } from '../common';
 import { basisText, leaningText } from './tasteWords';
 

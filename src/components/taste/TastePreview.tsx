@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 import { selectExplored, selectTaste } from '../../store/taste';
 import { LinkCard, Text, useCramped } from '../common';

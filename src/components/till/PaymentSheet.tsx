@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Order } from '../../../domain/orders/records';
 import { Host } from '../../assets/art/Host';
 import { useOnline } from '../../context/online';
+import { useTranslation } from '../../i18n';
 import { useOperation } from '../../store/hooks';
 import { formatYen, joinFacts } from '../../utils/format';
 import { Button, Callout, RefusalNote, Sheet, Stack, Text } from '../common';

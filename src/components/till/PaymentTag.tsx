@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Order } from '../../../domain/orders/records';
+import { useTranslation } from '../../i18n';
 import type { Color } from '../../theme';
 import { Tag } from '../common';
 

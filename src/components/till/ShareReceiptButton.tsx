@@ -1,14 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { sharePdf } from '../../device/pdf';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { receiptHtml } from '../../utils/receiptHtml';
 import type { ReceiptWords } from '../../utils/receiptText';
 import { Button } from '../common';
 import { useSharing } from '../common/useSharing';
 
 export function ShareReceiptButton({ words, disabled }: { words: ReceiptWords; disabled?: boolean }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const { share, sharing } = useSharing(() =>
     sharePdf({ html: receiptHtml(words, t, locale), fileName: `receipt-${words.number}` }),
   );

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { CALL_REASONS, type CallReason } from '../../../domain/visits/records';
 import { hapticTap } from '../../device/haptics';
+import { useTranslation } from '../../i18n';
 import { useOperation } from '../../store/hooks';
 import { LinkCard, RefusalNote, Sheet, Stack, type IconName } from '../common';
 

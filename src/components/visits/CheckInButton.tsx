@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../context/online';
+import { useTranslation } from '../../i18n';
 import { Button } from '../common';
 
 export function CheckInButton() {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useDialogs, type Question } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
+import { useTranslation } from '../../i18n';
 import { useAppSelector, useOperation } from '../../store/hooks';
 import { selectTab } from '../../store/orders/ownOrders';
 import { formatYen } from '../../utils/format';

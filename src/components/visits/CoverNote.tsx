@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { localised } from '../../../domain/language';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 import { useShownPrice } from '../../store/menu/offers';
 import { selectCover } from '../../store/menu/wares';
@@ -9,8 +8,7 @@ import { Row, Stack, Text } from '../common';
 import { WareThumbnail } from '../menu/wares/WareThumbnail';
 
 function useCoverWords() {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const shown = useShownPrice();
   const cover = useAppSelector(selectCover);
   return (

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { namesOf } from '../../../domain/catalogue/names';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { selectSakes } from '../../store/catalogue';
 import { useAppSelector, useLookupLoading } from '../../store/hooks';
 import { useGuestRecordQuery } from '../../store/orders/board';
@@ -11,8 +10,7 @@ import { Button, Card, Stack, Text } from '../common';
 
 /** How often a guest has come, and what the bar last served them. */
 export function GuestRecord({ holderId }: { holderId: string }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const sakes = useAppSelector(selectSakes);
   const lookup = useGuestRecordQuery(holderId);
   const { status, retry } = useLookupLoading(lookup);

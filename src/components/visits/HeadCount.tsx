@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { hasOrdered, MAX_HEADS } from '../../../domain/visits/covers';
 import type { Party } from '../../../domain/visits/parties';
 import { useOnline } from '../../context/online';
+import { useTranslation } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 import { useShownPrice } from '../../store/menu/offers';
 import { selectCover } from '../../store/menu/wares';

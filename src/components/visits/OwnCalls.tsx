@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../i18n';
 import { useOperation } from '../../store/hooks';
 import { useLiveCalls } from '../../store/visits/ownVisit';
 import { colors, radius, space } from '../../theme';

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { grandTotalOf, tabOf } from '../../../domain/orders/tab';
 import type { Instant } from '../../../domain/time';
 import type { Party, Table } from '../../../domain/visits/parties';
 import { useOnline } from '../../context/online';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { space } from '../../theme';
 import { formatYen, joinFacts } from '../../utils/format';
 import { Button, Card, Icon, Row, Stack, Tappable, Text, useWideScreen } from '../common';
@@ -38,8 +37,7 @@ export function PartyCards({ tables, ...props }: Props & { tables: readonly Tabl
 }
 
 function TableCard({ table, now, onOpen, onSettle }: Props & { table: Table }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const online = useOnline();
   const [first] = table;
   const shared = table.length > 1;

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Order } from '../../../domain/orders/records';
 import { grandTotalOf } from '../../../domain/orders/tab';
 import type { Party } from '../../../domain/visits/parties';
 import type { Visit } from '../../../domain/visits/records';
 import { useDialogs } from '../../context/dialogs';
+import { useTranslation } from '../../i18n';
 import { selectSettings } from '../../store/bar';
 import { useAppSelector } from '../../store/hooks';
 import { formatYen, joinFacts } from '../../utils/format';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n';
 import { selectSettings } from '../../store/bar';
 import { useAppSelector } from '../../store/hooks';
 import { useParties } from '../../store/visits/floor';

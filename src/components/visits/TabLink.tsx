@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 import { selectTab } from '../../store/orders/ownOrders';
 import { useActiveVisit } from '../../store/visits/ownVisit';

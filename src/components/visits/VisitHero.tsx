@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { japanTime } from '../../../domain/time';
+import { useTranslation } from '../../i18n';
 import { selectSettings } from '../../store/bar';
 import { useAppSelector } from '../../store/hooks';
 import { useActiveVisit } from '../../store/visits/ownVisit';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BADGE_RULES, type BadgeDef } from '../../../domain/journal/records';
 import {
   Button,
@@ -18,6 +17,7 @@ import {
 import { BadgeFormSheet } from '../../components/journal/BadgeFormSheet';
 import { BadgeMedal } from '../../components/journal/BadgeMedal';
 import { useBadgeWords } from '../../components/journal/useBadgeWords';
+import { useTranslation } from '../../i18n';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import { selectBadges } from '../../store/journal/badges';
 

@@ -1,7 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { settingsForm } from '../../../domain/bar/forms';
 import type { BarSettings } from '../../../domain/bar/records';
 import { withSeats } from '../../../domain/bar/seatRuns';
@@ -16,6 +15,7 @@ import {
   FormField,
   FormNumberField,
   Loadable,
+  OutOfSight,
   RefusalNote,
   Screen,
   Section,
@@ -26,7 +26,7 @@ import {
 import { PriceSettings } from '../../components/menu/editor/PriceSettings';
 import { useDialogs } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
-import { useLocale } from '../../i18n';
+import { useLocale, useTranslation } from '../../i18n';
 import { selectSettings } from '../../store/bar';
 import { useAppSelector, useFeedLoading, useOperation } from '../../store/hooks';
 
@@ -122,29 +122,31 @@ export default function BarSettingsScreen() {
             )}
           />
         </Section>
-        <Section title={t('bar.settings.seats')}>
-          <SeatsEditor control={control} typed={typedSeat} onType={setTypedSeat} onAdd={addSeats} />
-        </Section>
-        <Section title={t('bar.settings.hours')}>
-          <Text variant="small">{`${t('bar.settings.hoursHint')} ${t('common.timeHint')}`}</Text>
-          <HoursEditor form={form} />
-          <FormNumberField
-            control={control}
-            name="lastOrdersMinutes"
-            label={t('bar.settings.lastOrders')}
-            hint={t('bar.settings.lastOrdersHint')}
-            inputMode="numeric"
-            selectTextOnFocus
-          />
-          <FormField
-            control={control}
-            name="dayCutOff"
-            label={t('bar.settings.cutOff')}
-            hint={t('bar.settings.cutOffHint')}
-            inputMode="numeric"
-            selectTextOnFocus
-          />
-        </Section>
+        <OutOfSight>
+          <Section title={t('bar.settings.seats')}>
+            <SeatsEditor control={control} typed={typedSeat} onType={setTypedSeat} onAdd={addSeats} />
+          </Section>
+          <Section title={t('bar.settings.hours')}>
+            <Text variant="small">{`${t('bar.settings.hoursHint')} ${t('common.timeHint')}`}</Text>
+            <HoursEditor form={form} />
+            <FormNumberField
+              control={control}
+              name="lastOrdersMinutes"
+              label={t('bar.settings.lastOrders')}
+              hint={t('bar.settings.lastOrdersHint')}
+              inputMode="numeric"
+              selectTextOnFocus
+            />
+            <FormField
+              control={control}
+              name="dayCutOff"
+              label={t('bar.settings.cutOff')}
+              hint={t('bar.settings.cutOffHint')}
+              inputMode="numeric"
+              selectTextOnFocus
+            />
+          </Section>
+        </OutOfSight>
       </Loadable>
     </Screen>
   );

@@ -1,5 +1,4 @@
 import { useRef, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type View } from 'react-native';
 import { bottleLink } from '../../../domain/catalogue/links';
 import { namesOf } from '../../../domain/catalogue/names';
@@ -9,14 +8,13 @@ import { AwaitedRecord, Button, Screen, Stack, Text, TopBar } from '../../compon
 import { QrPaper } from '../../components/common/QrPaper';
 import { useConfig } from '../../context/config';
 import { shareSnapshot } from '../../device/snapshot';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { selectSake } from '../../store/catalogue';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import type { ScreenProps } from '../../types/routes';
 
 export default function BottleQrScreen({ navigation, route }: ScreenProps<'BottleQr'>) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const loading = useFeedLoading('catalogue');
   const sake = useAppSelector((state) => selectSake(state, route.params.sakeId));
   const card = useRef<View>(null);

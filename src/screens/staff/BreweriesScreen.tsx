@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BreweryList } from '../../components/catalogue/editor/BreweryList';
 import { Button, Loadable, Screen, TopBar } from '../../components/common';
+import { useTranslation } from '../../i18n';
 import { useFeedLoading } from '../../store/hooks';
 import type { ScreenProps } from '../../types/routes';
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { namesOf } from '../../../domain/catalogue/names';
 import type { Brewery } from '../../../domain/catalogue/records';
 import { BreweryIdentityFields } from '../../components/catalogue/editor/BreweryIdentityFields';
@@ -18,15 +17,14 @@ import {
   useDiscardGuard,
 } from '../../components/common';
 import { useDialogs } from '../../context/dialogs';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { selectBreweries, selectSakeCounts } from '../../store/catalogue';
 import { useAppSelector, useFeedLoading, useOperation } from '../../store/hooks';
 import type { ScreenProps } from '../../types/routes';
 
 /** Only a brewery with no sakes can go. */
 function DeleteButton({ brewery, onDeleted }: { brewery: Brewery; onDeleted: () => void }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const { confirm } = useDialogs();
   const { run, busy, refusal } = useOperation('deleteBrewery');
   const hasSakes = useAppSelector((state) => selectSakeCounts(state).has(brewery.id));

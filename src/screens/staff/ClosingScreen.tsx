@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { businessDayOf } from '../../../domain/bar/businessDay';
 import { grandTotalOf } from '../../../domain/orders/tab';
@@ -31,7 +30,7 @@ import { useDay } from '../../components/till/books/useDay';
 import { useDialogs } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
 import { shareFile } from '../../device/share';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { selectRole } from '../../store/account/session';
 import { selectSettings } from '../../store/bar';
 import { useAppSelector, useNow, useOperation } from '../../store/hooks';
@@ -152,8 +151,7 @@ interface DayPickerProps {
 }
 
 function DayPicker({ value, today, onChange }: DayPickerProps) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const [choosing, setChoosing] = useState(false);
   const days = new Set([today, ...Array.from({ length: DAYS_OFFERED }, (_, back) => addDays(value, -back))]);
   return (
@@ -190,8 +188,7 @@ function DayPicker({ value, today, onChange }: DayPickerProps) {
 
 /** `month` is `YYYY-MM`. */
 function ShareMonthButton({ month }: { month: string }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const online = useOnline();
   const { run, refusal } = useOperation('monthReport');
   const { share, sharing } = useSharing(async () => {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { isRunningLow } from '../../../domain/menu/stockList';
 import { SECOND } from '../../../domain/time';
 import { passcodeStateOf } from '../../../domain/visits/passcodeWindow';
@@ -6,6 +5,7 @@ import { StatusTiles } from '../../components/bar/StatusTiles';
 import { SetUpChecklist } from '../../components/bar/SetUpChecklist';
 import { Screen, SettingsGroup, SettingsRow, TopBar, type IconName } from '../../components/common';
 import { useReportedLine } from '../../components/community/useReportedLine';
+import { useTranslation } from '../../i18n';
 import { selectRole } from '../../store/account/session';
 import { useAppSelector, useFeedLoading, useNow } from '../../store/hooks';
 import { selectMenu } from '../../store/menu/offers';

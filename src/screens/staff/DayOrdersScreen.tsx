@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Order } from '../../../domain/orders/records';
 import { holderIdOf } from '../../../domain/orders/tab';
@@ -21,7 +20,7 @@ import { PastOrderSheet } from '../../components/till/books/PastOrderSheet';
 import { useDay } from '../../components/till/books/useDay';
 import { SettleSheet } from '../../components/till/counter/SettleSheet';
 import { guestLabel } from '../../components/visits/labels';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { colors, space } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
 import { formatDateTime, formatDateWithWeekday, formatYen, joinFacts } from '../../utils/format';
@@ -45,8 +44,7 @@ function fateOf({ open, refund, receipt, writeOff }: Order): keyof typeof FATE_C
 
 export default function DayOrdersScreen({ route }: ScreenProps<'DayOrders'>) {
   const { businessDay } = route.params;
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const { day, loading } = useDay(businessDay);
   const [filter, setFilter] = useState<Filter>('all');
   const [openId, setOpenId] = useState<string>();
@@ -109,8 +107,7 @@ function OrderRow({
   carriedOver: boolean;
   onPress: () => void;
 }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   return (
     <Tappable onPress={onPress} style={styles.row}>
       <Stack fill gap="xxs">

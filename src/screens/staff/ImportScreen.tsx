@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { taxOf, unansweredIn } from '../../../domain/catalogue/sheet/priceColumns';
 import { namesSakes, SHEET_LIMITS } from '../../../domain/catalogue/sheet/types';
@@ -32,6 +31,7 @@ import {
   TopBar,
   useDiscardGuard,
 } from '../../components/common';
+import { useTranslation } from '../../i18n';
 import { space } from '../../theme';
 import { formatNumber } from '../../utils/format';
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Sake } from '../../../domain/catalogue/records';
 import { SakeList } from '../../components/catalogue/editor/SakeList';
 import { TextLink } from '../../components/catalogue/editor/TextLink';
@@ -9,6 +8,7 @@ import { useSharing } from '../../components/common/useSharing';
 import { Button, Loadable, Screen, Text, TopBar } from '../../components/common';
 import { useConfig } from '../../context/config';
 import { sharePdf } from '../../device/pdf';
+import { useTranslation } from '../../i18n';
 import { selectSakesByName } from '../../store/catalogue';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import { LABELS_PER_PAGE, labelsHtml, MAX_LABELS } from '../../utils/labelsHtml';

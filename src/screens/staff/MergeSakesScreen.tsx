@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { namesOf } from '../../../domain/catalogue/names';
 import type { Sake } from '../../../domain/catalogue/records';
 import { MergeSheet } from '../../components/catalogue/editor/MergeSheet';
@@ -7,12 +6,11 @@ import { SakeList } from '../../components/catalogue/editor/SakeList';
 import { TickedSake } from '../../components/catalogue/editor/TickedSake';
 import { useSakeList } from '../../components/catalogue/editor/useSakeList';
 import { Button, Loadable, Screen, Text, TopBar } from '../../components/common';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useFeedLoading } from '../../store/hooks';
 
 export default function MergeSakesScreen() {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const loading = useFeedLoading('catalogue', 'menu', 'cellar');
   const list = useSakeList(['all', 'onMenu', 'archived']);
   const [chosen, setChosen] = useState<Sake[]>([]);

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MODERATION_VIEWS, type ModerationView } from '../../../domain/community/operations';
 import { REPORT_REASONS, type ModeratedReview } from '../../../domain/community/records';
 import { NO_REPORTS } from '../../../domain/community/reviews';
@@ -19,6 +18,7 @@ import {
 import { PagedReviews } from '../../components/community/PagedReviews';
 import { PostedReview } from '../../components/community/PostedReview';
 import { useReviewPages } from '../../components/community/useReviewPages';
+import { useTranslation } from '../../i18n';
 import { ruleOnReview, useModerationInfiniteQuery } from '../../store/community';
 import { useAction } from '../../store/hooks';
 import type { ScreenProps } from '../../types/routes';

@@ -1,7 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { noticeForm } from '../../../domain/notices/operations';
 import type { Notice } from '../../../domain/notices/records';
 import {
@@ -20,6 +19,7 @@ import {
 import { useDialogs } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
 import { newId } from '../../device/ids';
+import { useTranslation } from '../../i18n';
 import { useBusinessDay } from '../../store/bar';
 import { useAppSelector, useFeedLoading, useOperation } from '../../store/hooks';
 import { selectNotices } from '../../store/notices/published';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { localised } from '../../../domain/language';
 import type { Notice } from '../../../domain/notices/records';
 import {
@@ -18,7 +17,7 @@ import {
 } from '../../components/common';
 import { EventGuestsSheet } from '../../components/notices/EventGuestsSheet';
 import { useDialogs } from '../../context/dialogs';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useBusinessDay } from '../../store/bar';
 import { useAppSelector, useFeedLoading, useOperation } from '../../store/hooks';
 import { selectNotices } from '../../store/notices/published';
@@ -27,8 +26,7 @@ import type { ScreenProps } from '../../types/routes';
 import { formatDateTime, formatDateWithWeekday } from '../../utils/format';
 
 export default function NoticesScreen({ navigation }: ScreenProps<'Notices'>) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const { confirm } = useDialogs();
   const loading = useFeedLoading('notices');
   const notices = useAppSelector(selectNotices);

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { lastOrdersMessage } from '../../../domain/notices/messages';
 import { Icon, IconButton, Loadable, Row, Screen, Tag, Text } from '../../components/common';
 import { Board } from '../../components/orders/board/Board';
-import { useLocale } from '../../i18n';
+import { useLocale, useTranslation } from '../../i18n';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import { selectBoardLink } from '../../store/orders/board';
 import { useOrderingHours } from '../../store/orders/lastOrders';

@@ -1,7 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useController, useForm, useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import type { InferType } from 'yup';
 import { SECOND, type Instant } from '../../../domain/time';
@@ -36,7 +35,7 @@ import { useConfig } from '../../context/config';
 import { useDialogs } from '../../context/dialogs';
 import { useOnline } from '../../context/online';
 import { randomDigits } from '../../device/randomDigits';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { selectSettings } from '../../store/bar';
 import { useAction, useAppSelector, useFeedLoading, useNow } from '../../store/hooks';
 import { changePasscode, selectPasscode } from '../../store/visits/floor';
@@ -45,8 +44,7 @@ import type { ScreenProps } from '../../types/routes';
 import { formatDateTime } from '../../utils/format';
 
 export default function PasscodeScreen({ navigation }: ScreenProps<'Passcode'>) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const online = useOnline();
   const { toast } = useDialogs();
   const now = useNow(10 * SECOND);
@@ -136,8 +134,7 @@ export default function PasscodeScreen({ navigation }: ScreenProps<'Passcode'>) 
 const TAG_COLORS = { valid: 'paper', upcoming: 'warning', expired: 'slate' } as const;
 
 function PasscodeCard({ now }: { now: Instant }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const passcode = useAppSelector(selectPasscode);
   if (!passcode) return <Callout tone="warning" text={t('visits.passcode.none')} />;
   const state = passcodeStateOf(passcode, now);

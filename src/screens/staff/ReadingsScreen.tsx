@@ -1,6 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, useTransition } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, type TextInput } from 'react-native';
 import { reading } from '../../../domain/catalogue/fields';
 import { MAX_READINGS_AT_ONCE } from '../../../domain/catalogue/operations';
@@ -22,6 +21,7 @@ import {
   useDiscardGuard,
 } from '../../components/common';
 import { useDialogs } from '../../context/dialogs';
+import { useTranslation } from '../../i18n';
 import { saveReadings, useWordQuestionsQuery } from '../../store/catalogue';
 import { useAction, useLookupLoading } from '../../store/hooks';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ArchiveButton } from '../../components/catalogue/editor/ArchiveButton';
 import { BreweryField } from '../../components/catalogue/editor/BreweryField';
 import { PhotoField } from '../../components/catalogue/editor/PhotoField';
@@ -15,10 +14,12 @@ import {
   Button,
   Callout,
   IconButton,
+  OutOfSight,
   RefusalNote,
   Screen,
   TopBar,
 } from '../../components/common';
+import { useTranslation } from '../../i18n';
 import { selectSake } from '../../store/catalogue';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import type { ScreenProps } from '../../types/routes';
@@ -61,10 +62,12 @@ function SakeEditor({ navigation, route }: Props) {
         <BreweryField control={control} />
       </NameSection>
       <ServingsSection control={control} offer={offer} archived={sake?.archived ?? false} />
-      <BrewingSection control={control} />
-      <TasteSection control={control} />
-      <EnjoyingSection control={control} />
-      {sake && !sake.archived && <ArchiveButton sake={sake} onArchived={form.leaveIfUntouched} />}
+      <OutOfSight>
+        <BrewingSection control={control} />
+        <TasteSection control={control} />
+        <EnjoyingSection control={control} />
+        {sake && !sake.archived && <ArchiveButton sake={sake} onArchived={form.leaveIfUntouched} />}
+      </OutOfSight>
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { namesOf } from '../../../domain/catalogue/names';
 import type { Sake } from '../../../domain/catalogue/records';
 import type { Offer } from '../../../domain/menu/records';
@@ -21,7 +20,7 @@ import {
   TopBar,
 } from '../../components/common';
 import { useDialogs } from '../../context/dialogs';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { selectUnreadCount } from '../../store/catalogue';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import { useShownPrice } from '../../store/menu/offers';
@@ -81,8 +80,7 @@ function SaleFacts({ sake, offer }: { sake: Sake; offer: Offer | undefined }) {
 }
 
 export default function SakesScreen({ navigation }: Props) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const loading = useFeedLoading('catalogue', 'menu', 'cellar');
   const list = useSakeList(['all', 'onMenu', 'unpriced', 'archived']);
   const unread = useAppSelector(selectUnreadCount);

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { latinName } from '../../../domain/catalogue/names';
 import { wareOn } from '../../../domain/menu/portions';
 import { sumOf } from '../../../domain/numbers';
@@ -17,6 +16,7 @@ import {
   Button,
   EmptyState,
   Loadable,
+  OutOfSight,
   PillFilter,
   Screen,
   Section,
@@ -27,7 +27,7 @@ import {
 import { BarChart, ColumnChart, HourChart } from '../../components/till/books/charts';
 import { NetTakings } from '../../components/till/books/DayReportView';
 import { BestSellers, SellerRow } from '../../components/till/books/SellerRow';
-import { useLocale } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { selectSettings } from '../../store/bar';
 import { selectSakes } from '../../store/catalogue';
 import { useAppSelector, useLookupLoading } from '../../store/hooks';
@@ -81,7 +81,9 @@ export default function SalesScreen() {
               <HourChart hours={hoursOver(days, dayCutOff)} />
             </Section>
             <BestSellers sellers={sellersOver(days)} />
-            <MenuPace days={days} />
+            <OutOfSight>
+              <MenuPace days={days} />
+            </OutOfSight>
           </>
         ) : (
           <EmptyState title={t('till.sales.empty')} hint={t('till.sales.hint')} />
@@ -92,8 +94,7 @@ export default function SalesScreen() {
 }
 
 function ByDay({ days }: { days: SalesDay[] }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const [inFull, setInFull] = useState(days.length <= WEEK);
   const bars = days.map(({ businessDay, net }) => ({ label: formatShortDate(businessDay, locale), ...net }));
   const showAll = (

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { seatCardLink } from '../../../domain/visits/links';
 import { useSharing } from '../../components/common/useSharing';
 import { Button, EmptyState, Loadable, Screen, Stack, Text, TopBar } from '../../components/common';
 import { QrPaper } from '../../components/common/QrPaper';
 import { useConfig } from '../../context/config';
 import { sharePdf } from '../../device/pdf';
+import { useTranslation } from '../../i18n';
 import { selectRole } from '../../store/account/session';
 import { selectSettings } from '../../store/bar';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { tablesOf, type Party } from '../../../domain/visits/parties';
 import {
   EmptyState,
@@ -19,6 +18,7 @@ import { useQuickOperation } from '../../components/orders/board/useQuickOperati
 import { SettleSheet, type Settling } from '../../components/till/counter/SettleSheet';
 import { PartyCards } from '../../components/visits/PartyCards';
 import { PartySheet } from '../../components/visits/PartySheet';
+import { useTranslation } from '../../i18n';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import { selectOrderingPaused } from '../../store/menu/offers';
 import { useParties } from '../../store/visits/floor';

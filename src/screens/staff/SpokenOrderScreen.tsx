@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import {
   Callout,
@@ -18,6 +17,7 @@ import { SlipButtons, SlipContents, SlipSummary } from '../../components/orders/
 import { SpokenMenu } from '../../components/orders/spoken/SpokenMenu';
 import { useSlip, type Slip } from '../../components/orders/spoken/useSlip';
 import { guestLabel } from '../../components/visits/labels';
+import { useTranslation } from '../../i18n';
 import { useAppSelector, useMenuLoading } from '../../store/hooks';
 import { selectBoardOrders } from '../../store/orders/board';
 import { reorderOf } from '../../store/orders/cart';

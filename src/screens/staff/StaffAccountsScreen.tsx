@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MAX_PEOPLE_FOUND, type Person } from '../../../domain/account/operations';
 import { ROLES } from '../../../domain/account/records';
 import { PersonFacts, PersonRow } from '../../components/account/PersonRow';
@@ -19,6 +18,7 @@ import {
   TopBar,
 } from '../../components/common';
 import { useDialogs } from '../../context/dialogs';
+import { useTranslation } from '../../i18n';
 import { usePeopleQuery } from '../../store/account/lookups';
 import { selectUserId } from '../../store/account/session';
 import { useAppSelector, useLookupLoading, useOperation } from '../../store/hooks';

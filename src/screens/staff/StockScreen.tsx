@@ -1,5 +1,4 @@
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Sake } from '../../../domain/catalogue/records';
 import type { Offer } from '../../../domain/menu/records';
@@ -23,6 +22,7 @@ import { WareStock } from '../../components/menu/editor/WareStock';
 import { RecountSheet } from '../../components/menu/RecountSheet';
 import { StockRow } from '../../components/menu/StockRow';
 import { NoMatch } from '../../components/search/NoMatch';
+import { useTranslation } from '../../i18n';
 import { selectBreweries, selectUnarchivedSakes } from '../../store/catalogue';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import { selectAllOffers } from '../../store/menu/offers';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FLIGHTS } from '../../../domain/menu/wares';
 import { AwaitedRecord } from '../../components/common';
 import { FlightEditor } from '../../components/menu/editor/FlightEditor';
 import { ItemEditor } from '../../components/menu/editor/ItemEditor';
 import { newId } from '../../device/ids';
+import { useTranslation } from '../../i18n';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
 import { selectWare } from '../../store/menu/wares';
 import type { ScreenProps } from '../../types/routes';

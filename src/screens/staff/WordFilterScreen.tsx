@@ -1,6 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { wordsForm } from '../../../domain/community/operations';
 import { itemsIn } from '../../../domain/text';
 import {
@@ -17,6 +16,7 @@ import {
   TopBar,
 } from '../../components/common';
 import { useDialogs } from '../../context/dialogs';
+import { useTranslation } from '../../i18n';
 import { refusalText } from '../../i18n/messages';
 import { filterWord, useFilteredWordsQuery } from '../../store/community';
 import { useAction, useLookupLoading } from '../../store/hooks';

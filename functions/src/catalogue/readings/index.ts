@@ -8,17 +8,20 @@ import { CURRENT } from '../../../../domain/collections';
 import { refuse } from '../../../../domain/refusal';
 import { procedure } from '../../core/handler';
 import { readMenu } from '../../menu/offers';
+import type { Database } from '../../database';
 import { saveToCatalogue } from '../packs';
 import { readLexicon } from './lexicon';
 
+/** Staff answer a few words at a time, so only the packs that have changed since are read again. */
+async function readPacks(db: Database): Promise<CataloguePack[]> {
+  const packs = await (await db.remembered()).readFeed(allCataloguePacks({}), 0);
+  return packs.map(({ record }) => record as CataloguePack);
+}
+
 export const wordQuestions = procedure('wordQuestions', async (_, { db }) => {
-  const [packs, { offers }, lexicon] = await Promise.all([
-    db.list(allCataloguePacks({})),
-    readMenu(db),
-    readLexicon(db),
-  ]);
-  const sakes = packs.flatMap((pack) => Object.values(pack.sakes)).filter(({ archived }) => !archived);
-  const breweries = packs.flatMap((pack) => Object.values(pack.breweries));
+  const [packs, { offers }, lexicon] = await Promise.all([readPacks(db), readMenu(db), readLexicon(db)]);
+  const sakes = packs.flatMap((pack) => pack.sakes).filter(({ archived }) => !archived);
+  const breweries = packs.flatMap((pack) => pack.breweries);
   const menuIds = new Set(sakes.flatMap(({ id, breweryId }) => (id in offers ? [id, breweryId] : [])));
   return questionsAbout({ sakes, breweries, menuIds }, lexicon);
 });
@@ -26,8 +29,8 @@ export const wordQuestions = procedure('wordQuestions', async (_, { db }) => {
 function misreadIn(pack: CataloguePack | undefined, lexicon: Lexicon) {
   const isMisread = (record: Sake | Brewery) => readOut(record, lexicon).wordReading !== record.wordReading;
   return {
-    sakes: Object.values(pack?.sakes ?? {}).filter(isMisread),
-    breweries: Object.values(pack?.breweries ?? {}).filter(isMisread),
+    sakes: pack?.sakes.filter(isMisread) ?? [],
+    breweries: pack?.breweries.filter(isMisread) ?? [],
   };
 }
 
@@ -44,7 +47,7 @@ export const saveReadings = procedure('saveReadings', async ({ readings }, { db 
     tx.set('readings', CURRENT, { words: [...words] });
   });
 
-  const [packs, lexicon] = await Promise.all([db.list(allCataloguePacks({})), readLexicon(db)]);
+  const [packs, lexicon] = await Promise.all([readPacks(db), readLexicon(db)]);
   const misread = packs.flatMap((pack) => Object.values(misreadIn(pack, lexicon)).flat());
   for (const packId of new Set(misread.map((record) => record.packId))) {
     await db.atomically(async (tx) => {

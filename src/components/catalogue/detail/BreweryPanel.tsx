@@ -1,11 +1,10 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { namesOf } from '../../../../domain/catalogue/names';
 import { PLACES, REGION_NAMES } from '../../../../domain/catalogue/places';
 import type { Brewery, Sake } from '../../../../domain/catalogue/records';
 import { localised } from '../../../../domain/language';
-import { useLocale } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { selectBreweryOf, selectUnarchivedSakes } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
 import { space } from '../../../theme';
@@ -49,8 +48,7 @@ export function BreweryPanel({ sake, onOpen }: { sake: Sake; onOpen: (sakeId: st
 }
 
 function BreweryStory({ brewery }: { brewery: Brewery }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const { primary, secondary } = namesOf(brewery, locale);
   const history = localised(brewery, 'history', locale);
   const place = brewery.prefecture && PLACES[brewery.prefecture];

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   FLAVOUR_ENDS,
@@ -12,7 +11,7 @@ import { ricesOf } from '../../../../domain/catalogue/rice';
 import { DESIGNATION_TERMS, FOOD_TERMS, TEMPERATURE_TERMS } from '../../../../domain/catalogue/vocabulary';
 import { localised } from '../../../../domain/language';
 import { asServed } from '../../../../domain/menu/servings';
-import { useLocale } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { selectSettings } from '../../../store/bar';
 import { useAppSelector } from '../../../store/hooks';
 import { colors, radius, space } from '../../../theme';
@@ -28,8 +27,7 @@ const percent = (value: number | null) => (value === null ? null : `${value}%`);
 const signed = (value: number | null) => (value === null ? null : `${value > 0 ? '+' : ''}${value}`);
 
 export function FlavourPanel({ sake }: { sake: Sake }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const flavour = flavourOf(sake);
   const notes = localised(sake, 'notes', locale);
   const temperatures = asServed(sake, useAppSelector(selectSettings)).temperatures.map((term) => {
@@ -101,8 +99,7 @@ function Gauge({ axis, reading }: { axis: keyof Flavour; reading: FlavourReading
 }
 
 function LabelFigures({ sake }: { sake: Sake }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const designation = sake.designation && localised(DESIGNATION_TERMS[sake.designation], 'name', locale);
   const figures = [
     ['style', designation ?? t(`common.styles.${sake.style}`)],

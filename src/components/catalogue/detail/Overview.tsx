@@ -1,11 +1,10 @@
 import { memo, useId } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { namesOf } from '../../../../domain/catalogue/names';
 import type { Sake } from '../../../../domain/catalogue/records';
 import type { MenuItem } from '../../../../domain/menu/records';
 import { Defs, RadialGradient, Rect, Stop, Svg } from '../../../device/svg';
-import { useLocale } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { selectBreweryOf } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
 import { selectScore } from '../../../store/journal/ratings';
@@ -23,8 +22,7 @@ const PHOTO_SIZE = 200;
 const DRAWING_SIZE = 72;
 
 export const Overview = memo(function Overview({ sake }: { sake: Sake }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const brewery = useAppSelector((state) => selectBreweryOf(state, sake.id));
   const score = useAppSelector((state) => selectScore(state, sake.id));
   const offer = useAppSelector((state) => selectMenuOffer(state, sake.id));

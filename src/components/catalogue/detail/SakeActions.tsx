@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Sake } from '../../../../domain/catalogue/records';
 import { isInStock, leadItem } from '../../../../domain/menu/servings';
+import { useTranslation } from '../../../i18n';
 import { useAppSelector } from '../../../store/hooks';
 import { selectRating } from '../../../store/journal/ratings';
 import { selectMenuOffer, useShownPrice } from '../../../store/menu/offers';

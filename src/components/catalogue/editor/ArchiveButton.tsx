@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { NO_OFFER_EDIT } from '../../../../domain/catalogue/edits';
 import { namesOf } from '../../../../domain/catalogue/names';
 import type { Sake } from '../../../../domain/catalogue/records';
 import { useDialogs } from '../../../context/dialogs';
-import { useLocale } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { selectBreweryOf } from '../../../store/catalogue';
 import { useAppSelector, useOperation } from '../../../store/hooks';
 import { Button, Callout, RefusalNote, Stack } from '../../common';
@@ -11,8 +10,7 @@ import { sakeFacts } from '../SakeFacts';
 
 /** Archives the sake, or restores an archived one. Either takes effect at once and leaves the form as it is. */
 export function ArchiveButton({ sake, onArchived }: { sake: Sake; onArchived?: () => void }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const brewery = useAppSelector((state) => selectBreweryOf(state, sake.id));
   const { confirm, toast } = useDialogs();
   const { run, busy, refusal } = useOperation('saveSake');

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { isRomaji } from 'wanakana';
 import type { SakeForm } from '../../../../domain/catalogue/forms';
 import { namesOf } from '../../../../domain/catalogue/names';
-import { useLocale } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { selectBreweries } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
 import { Button, RefusalNote, Sheet, Stack, useSheetGuard } from '../../common';
@@ -56,8 +55,7 @@ function BrewerySheet({ onChoose, onClose }: { onChoose: (breweryId: string) => 
 }
 
 export function BreweryField({ control }: { control: Control<SakeForm> }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'breweryId' });
   const brewery = useAppSelector((state) => selectBreweries(state)[field.value]);
   const [open, setOpen] = useState(false);

@@ -1,6 +1,6 @@
 import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { BreweryFields } from '../../../../domain/catalogue/fields';
+import { useTranslation } from '../../../i18n';
 import { FormField } from '../../common';
 import { PrefectureField } from '../PrefectureField';
 

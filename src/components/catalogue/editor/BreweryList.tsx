@@ -1,12 +1,11 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { namesOf } from '../../../../domain/catalogue/names';
 import { PLACES } from '../../../../domain/catalogue/places';
 import type { Brewery } from '../../../../domain/catalogue/records';
 import { localised } from '../../../../domain/language';
 import { search } from '../../../../domain/search/search';
-import { useLocale } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { selectBreweriesByName, selectSakeCounts } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
 import { colors, space } from '../../../theme';
@@ -15,8 +14,7 @@ import { EmptyState, Icon, List, Stack, Tappable, Text } from '../../common';
 import { SearchBar } from './SearchBar';
 
 function BreweryRow({ brewery, onPress }: { brewery: Brewery; onPress: () => void }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const count = useAppSelector((state) => selectSakeCounts(state).get(brewery.id) ?? 0);
   const { primary, secondary } = namesOf(brewery, locale);
   const facts = joinFacts(

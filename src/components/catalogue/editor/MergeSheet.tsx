@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { namesOf } from '../../../../domain/catalogue/names';
 import type { Sake } from '../../../../domain/catalogue/records';
 import { mergedOffer } from '../../../../domain/menu/merge';
@@ -7,7 +6,7 @@ import { emptyOffer } from '../../../../domain/menu/offers';
 import { isInStock } from '../../../../domain/menu/servings';
 import { useDialogs } from '../../../context/dialogs';
 import { useOnline } from '../../../context/online';
-import { useLocale } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { selectBreweries } from '../../../store/catalogue';
 import { useAppSelector, useOperation } from '../../../store/hooks';
 import { selectAllOffers } from '../../../store/menu/offers';
@@ -22,8 +21,7 @@ interface Props {
 }
 
 export function MergeSheet({ pair, onMerged, onClose }: Props) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const online = useOnline();
   const { toast } = useDialogs();
   const breweries = useAppSelector(selectBreweries);

@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { SakeForm } from '../../../../domain/catalogue/forms';
 import { PHOTO_LIMITS } from '../../../../domain/catalogue/operations';
 import { pickPhoto, type PhotoSource } from '../../../device/photoPicker';
+import { useTranslation } from '../../../i18n';
 import { Button, Callout, Card, IconButton, Row, Stack, Text, useCramped } from '../../common';
 import { SakePicture } from '../SakePicture';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ListRenderItem } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Sake } from '../../../../domain/catalogue/records';
+import { useTranslation } from '../../../i18n';
 import { Button, CountLine, EmptyState, List, PillFilter } from '../../common';
 import { SearchBar } from './SearchBar';
 import type { useSakeList } from './useSakeList';

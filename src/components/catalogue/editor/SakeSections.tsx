@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { flavourOf, type Flavour } from '../../../../domain/catalogue/flavour';
 import type { SakeForm } from '../../../../domain/catalogue/forms';
@@ -12,7 +11,7 @@ import {
   METHOD_TAGS,
   METHOD_TERMS,
 } from '../../../../domain/catalogue/vocabulary';
-import { useLocale } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import {
   ChipChecklist,
   ChipChoice,
@@ -97,8 +96,7 @@ export function NameSection({ control, children }: Props & { children: ReactNode
 const KEYPAD_WITH_MINUS = Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
 
 export function BrewingSection({ control }: Props) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const { field: designation } = useController({ control, name: 'designation' });
   const measure = (name: 'polishingRatio' | 'abv' | 'smv' | 'acidity') => ({
     control,
@@ -145,8 +143,7 @@ export function TasteSection({ control }: Props) {
 }
 
 export function EnjoyingSection({ control }: Props) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   return (
     <Section title={t('catalogue.editor.enjoying')}>
       <Checklist control={control} name="temperatures" options={temperatureOptions(locale)} />

@@ -1,10 +1,10 @@
 import { useController, useFieldArray, useFormState, useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { USUAL_SIZES, type SakeForm } from '../../../../domain/catalogue/forms';
 import { hasRepeats } from '../../../../domain/lists';
 import { MAX_SERVING_SIZES, priceJpy } from '../../../../domain/menu/offers';
 import type { Offer } from '../../../../domain/menu/records';
 import { newId } from '../../../device/ids';
+import { useTranslation } from '../../../i18n';
 import { problemText } from '../../../i18n/messages';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPricing, useShownPrice } from '../../../store/menu/offers';

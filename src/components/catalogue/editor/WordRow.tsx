@@ -1,10 +1,10 @@
 import type { Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { ValidationError } from 'yup';
 import { reading } from '../../../../domain/catalogue/fields';
 import { romanise } from '../../../../domain/catalogue/names';
 import type { WordQuestion } from '../../../../domain/catalogue/readings/questions';
+import { useTranslation } from '../../../i18n';
 import { problemText } from '../../../i18n/messages';
 import { colors, radius, space } from '../../../theme';
 import { BareInput, Row, Stack, Text } from '../../common';

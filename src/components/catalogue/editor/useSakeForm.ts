@@ -1,7 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import {
   isSameSake,
   sakeEditOf,
@@ -11,6 +10,7 @@ import {
 } from '../../../../domain/catalogue/forms';
 import { useDialogs } from '../../../context/dialogs';
 import { newId } from '../../../device/ids';
+import { useTranslation } from '../../../i18n';
 import { selectSakes } from '../../../store/catalogue';
 import { useAppSelector, useOperation } from '../../../store/hooks';
 import { selectAllOffers } from '../../../store/menu/offers';

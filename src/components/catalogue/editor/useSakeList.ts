@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Offer } from '../../../../domain/menu/records';
 import { search } from '../../../../domain/search/search';
+import { useTranslation } from '../../../i18n';
 import { selectBreweries, selectSakesByName } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
 import { selectAllOffers } from '../../../store/menu/offers';
@@ -24,12 +24,12 @@ export function useSakeList(filters: readonly Filter[]) {
   const [text, setText] = useState('');
   const query = useDeferredValue(text);
 
-  const sakes = useMemo(() => {
-    const admitted = all.filter(
-      ({ id, archived }) => archived === (filter === 'archived') && FILTERS[filter](offers[id]),
-    );
-    return search(query, admitted, breweries).matches;
-  }, [all, breweries, offers, query, filter]);
+  const admitted = useMemo(
+    () =>
+      all.filter(({ id, archived }) => archived === (filter === 'archived') && FILTERS[filter](offers[id])),
+    [all, offers, filter],
+  );
+  const sakes = useMemo(() => search(query, admitted, breweries).matches, [query, admitted, breweries]);
 
   return {
     sakes,

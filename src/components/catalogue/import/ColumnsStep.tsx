@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   COLUMN_FIELDS,
@@ -11,6 +10,7 @@ import {
   type DoubtfulColumn,
   type SheetChoices,
 } from '../../../../domain/catalogue/sheet/types';
+import { useTranslation } from '../../../i18n';
 import { colors, space } from '../../../theme';
 import { joinFacts } from '../../../utils/format';
 import { columnQuestion } from '../../../utils/importRemarks';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import type { ImportPreview } from '../../../../domain/catalogue/import/types';
+import { useTranslation } from '../../../i18n';
 import { selectUnreadCount } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
 import { Button, EmptyState, Screen, SettingsGroup, SettingsRow, TopBar } from '../../common';

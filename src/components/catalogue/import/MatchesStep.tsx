@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ImportChoices, MatchAnswer, MatchQuestion } from '../../../../domain/catalogue/import/types';
 import { localised } from '../../../../domain/language';
 import { putFirst, without } from '../../../../domain/lists';
-import { useLocale } from '../../../i18n';
+import { useLocale, useTranslation } from '../../../i18n';
 import { selectBreweries, selectSakes } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
 import { colors, space } from '../../../theme';
@@ -31,8 +30,7 @@ interface MatchProps {
 }
 
 function SameOrNew({ question: { row, sake, brewery, sakeIds }, answer, onAnswer }: MatchProps) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const wordsFor = useStoredSakeWords();
   const name = localised(sake, 'name', locale);
   const choice = (sakeId: string | null) => ({

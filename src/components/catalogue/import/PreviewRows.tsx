@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ListingParts, PreviewedChange } from '../../../../domain/catalogue/import/types';
 import { PLACES } from '../../../../domain/catalogue/places';
@@ -12,7 +11,7 @@ import {
   TEMPERATURE_TERMS,
 } from '../../../../domain/catalogue/vocabulary';
 import { localised, type Bilingual, type Locale } from '../../../../domain/language';
-import { useLocale } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { useShownPrice } from '../../../store/menu/offers';
 import { colors, space } from '../../../theme';
 import { formatYen } from '../../../utils/format';
@@ -32,8 +31,7 @@ function Fact({ label, children }: { label: string; children: ReactNode }) {
 
 /** All that was read for a new sake, or what changes in one of the bar's sakes or breweries. */
 export function ChangeRow({ change }: { change: PreviewedChange }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const shown = useShownPrice();
   const name = localised(change, 'name', locale);
   const after = describeParts(change.after, t, locale, shown);

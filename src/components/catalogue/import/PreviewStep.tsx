@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ImportPreview, MenuListing, PreviewedChange } from '../../../../domain/catalogue/import/types';
 import type { Remark } from '../../../../domain/catalogue/sheet/types';
+import { useTranslation } from '../../../i18n';
 import { colors, radius, space } from '../../../theme';
 import { formatNumber } from '../../../utils/format';
 import { Callout, List, Question, Row, Stack, Tappable, Text } from '../../common';

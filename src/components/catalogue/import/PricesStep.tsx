@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { priceQuestionsOf } from '../../../../domain/catalogue/sheet/priceColumns';
 import type { SheetChoices } from '../../../../domain/catalogue/sheet/types';
+import { useTranslation } from '../../../i18n';
 import { selectRole } from '../../../store/account/session';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPricing } from '../../../store/menu/offers';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { USUAL_SIZES } from '../../../../domain/catalogue/forms';
 import { servingMl } from '../../../../domain/menu/offers';
 import { toHalfWidth } from '../../../../domain/text';
+import { useTranslation } from '../../../i18n';
 import { ChipChoice, Field, Stack } from '../../common';
 
 /** One of the usual sizes, or any other that is typed. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Torch } from '../../../device/camera/types';
+import { useTranslation } from '../../../i18n';
 import { colors, radius, space } from '../../../theme';
 import { IconButton, Stack, Text } from '../../common';
 

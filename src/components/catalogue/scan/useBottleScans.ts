@@ -1,11 +1,11 @@
 import { useLinkTo, useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { qrTokenIn } from '../../../../domain/catalogue/links';
 import { arrivalPathIn } from '../../../../domain/visits/links';
 import { useConfig } from '../../../context/config';
 import { hapticAttention, hapticSuccess } from '../../../device/haptics';
+import { useTranslation } from '../../../i18n';
 import { selectSakeIdsByToken } from '../../../store/catalogue';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { recordScan } from '../../../store/journal/scans';

@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { FigureOf, LabelPart } from '../../../../domain/learn/lessons/lesson';
 import { INK, PAPER, VERMILION } from '../../../assets/art/shading';
-import { useLocale } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { colors, radius, space } from '../../../theme';
 import { joinFacts } from '../../../utils/format';
 import { Row, Stack, Tappable, Text } from '../../common';
@@ -13,8 +12,7 @@ const UPRIGHT = ['method', 'brand', 'designation'] as const;
 const SMALL_PRINT = ['polishing', 'smv', 'abv', 'maker'] as const;
 
 export function LabelFigure({ parts }: FigureOf<'label'>) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const [shown, setShown] = useState<LabelPart>('designation');
   const controlOf = (part: LabelPart) => ({
     role: 'radio' as const,

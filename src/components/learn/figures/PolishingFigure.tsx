@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styleOf, type Designation } from '../../../../domain/catalogue/vocabulary';
 import { localised } from '../../../../domain/language';
 import { TERMS } from '../../../../domain/learn/glossary';
 import { PolishedGrain } from '../../../assets/art/PolishedGrain';
-import { useLocale } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { STYLE_COLORS } from '../../catalogue/DesignationTag';
 import { Card, Row, Rule, Stack, Tag, Text } from '../../common';
 import { Scale } from './Scale';
@@ -19,8 +18,7 @@ function gradesAt(ratio: number): { pureRice: Designation; withAlcohol: Designat
 }
 
 export function PolishingFigure() {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const [ratio, setRatio] = useState(60);
   return (
     <Card color="stage" gap="md">

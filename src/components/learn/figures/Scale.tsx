@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { clamp } from '../../../../domain/numbers';
 import { SlideArea } from '../../../device/gestures';
 import { hapticTap } from '../../../device/haptics';
+import { useTranslation } from '../../../i18n';
 import { colors, radius, space, TOUCH_TARGET, type Color } from '../../../theme';
 import { IconButton, Row, Stack } from '../../common';
 

@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TERMS } from '../../../../domain/learn/glossary';
 import type { FigureOf } from '../../../../domain/learn/lessons/lesson';
 import { ROOM_CELSIUS, TemperedFlask } from '../../../assets/art/TemperedFlask';
-import { useLocale } from '../../../i18n';
+import { useLocale, useTranslation } from '../../../i18n';
 import type { Color } from '../../../theme';
 import { Row, Stack, Text } from '../../common';
 import { FigureCard } from './FigureCard';

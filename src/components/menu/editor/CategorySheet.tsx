@@ -1,11 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { Category } from '../../../../domain/menu/records';
 import { categoryForm } from '../../../../domain/menu/wareForms';
 import type { Outcome } from '../../../../domain/operations';
 import { newId } from '../../../device/ids';
+import { useTranslation } from '../../../i18n';
 import { useAppSelector, useOperation } from '../../../store/hooks';
 import { selectCategories } from '../../../store/menu/wares';
 import { Button, FormSheet, Row, Stepper, Text } from '../../common';

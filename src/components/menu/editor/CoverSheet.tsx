@@ -1,10 +1,10 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { FormProvider, useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { InferType } from 'yup';
 import { COVER_ID } from '../../../../domain/menu/records';
 import { coverForm } from '../../../../domain/menu/wareForms';
 import { useDialogs } from '../../../context/dialogs';
+import { useTranslation } from '../../../i18n';
 import { useAppSelector, useOperation } from '../../../store/hooks';
 import { selectWare } from '../../../store/menu/wares';
 import { Button, FormSheet, Row, Stack, Text, Toggle } from '../../common';

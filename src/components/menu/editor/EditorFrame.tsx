@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { localised } from '../../../../domain/language';
 import type { Ware } from '../../../../domain/menu/records';
 import type { Outcome } from '../../../../domain/operations';
 import type { Refusal } from '../../../../domain/refusal';
 import { useDialogs } from '../../../context/dialogs';
 import { useOnline } from '../../../context/online';
-import { useLocale } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { useOperation } from '../../../store/hooks';
 import { Button, Callout, RefusalNote, Screen, TopBar, useDiscardGuard } from '../../common';
 
@@ -30,8 +29,7 @@ export function EditorFrame<Values extends FieldValues>({
   onSave,
   children,
 }: Props<Values>) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const { confirm, toast } = useDialogs();
   const online = useOnline();
   const deletion = useOperation('deleteWare');

@@ -1,11 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useController, useForm, useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { InferType } from 'yup';
 import { MAX_FLIGHT_SAKES, type Flight } from '../../../../domain/menu/records';
 import { flightForm } from '../../../../domain/menu/wareForms';
 import { guestPicks } from '../../../../domain/menu/wares';
+import { useTranslation } from '../../../i18n';
 import { problemText } from '../../../i18n/messages';
 import { useOperation } from '../../../store/hooks';
 import { Button, Callout, ChoiceCard, FormNumberField, Section, Sheet, Stack, Text } from '../../common';

@@ -1,7 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { InferType } from 'yup';
 import { localised } from '../../../../domain/language';
@@ -9,7 +8,7 @@ import { ITEM_PICTURES, type Item } from '../../../../domain/menu/records';
 import { itemForm } from '../../../../domain/menu/wareForms';
 import { WarePicture } from '../../../assets/art/WarePicture';
 import { newId } from '../../../device/ids';
-import { useLocale } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { useAppSelector, useOperation } from '../../../store/hooks';
 import { selectCategories } from '../../../store/menu/wares';
 import { colors, radius, space } from '../../../theme';
@@ -77,8 +76,7 @@ export function ItemEditor({ id, categoryId, stored }: { id: string; categoryId:
 }
 
 function CategoryChoice() {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const { field } = useController<Values, 'categoryId'>({ name: 'categoryId' });
   const options = useAppSelector(selectCategories).map((category) => ({
     value: category.id,

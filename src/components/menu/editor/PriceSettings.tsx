@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shownPrice } from '../../../../domain/orders/totals';
+import { useTranslation } from '../../../i18n';
 import { useAppSelector, useFeedLoading } from '../../../store/hooks';
 import { selectPricing } from '../../../store/menu/offers';
 import { selectCover } from '../../../store/menu/wares';

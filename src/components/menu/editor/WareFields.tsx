@@ -1,8 +1,8 @@
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { priceJpy } from '../../../../domain/menu/offers';
 import type { Ware } from '../../../../domain/menu/records';
 import { shownPrice } from '../../../../domain/orders/totals';
+import { useTranslation } from '../../../i18n';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPricing } from '../../../store/menu/offers';
 import { formatYen } from '../../../utils/format';

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { localised } from '../../../../domain/language';
 import type { Category, Ware } from '../../../../domain/menu/records';
 import { FLIGHTS, waresIn } from '../../../../domain/menu/wares';
 import { useOnline } from '../../../context/online';
-import { useLocale } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMenu, useShownPrice } from '../../../store/menu/offers';
 import { selectCategories } from '../../../store/menu/wares';
@@ -46,8 +45,7 @@ export function WareStock() {
 
 /** A category's items, or with none, the flights. */
 function WareGroup({ category, onEdit }: { category?: Category; onEdit?: () => void }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const navigation = useNavigation();
   const sectionId = category?.id ?? FLIGHTS;
   const wares = useAppSelector((state) => waresIn(selectMenu(state), sectionId), shallowEqual);

@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { localised } from '../../../../domain/language';
 import { flightFor } from '../../../../domain/menu/wares';
 import { WarePicture } from '../../../assets/art/WarePicture';
-import { useLocale } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMenu, useShownPrice } from '../../../store/menu/offers';
 import { formatYen, joinFacts } from '../../../utils/format';
@@ -12,8 +11,7 @@ import { AddToCartSheet } from '../../orders/cart/AddToCartSheet';
 
 /** Offers suggested sakes as a flight. Nothing unless the bar has one that pours them. */
 export function FlightOffer({ sakeIds }: { sakeIds: readonly string[] }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const shown = useShownPrice();
   const match = flightFor(useAppSelector(selectMenu), sakeIds);
   // Held, so that a sale which changes the suggestions leaves an open sheet alone.

@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { localised } from '../../../../domain/language';
-import { useLocale } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { useAppSelector } from '../../../store/hooks';
 import { selectCategories, selectSectionIds, selectWareIdsOnMenu } from '../../../store/menu/wares';
 import { joinFacts } from '../../../utils/format';
@@ -18,8 +17,7 @@ interface Props {
 }
 
 export function MenuSections({ onAdd, children }: Props) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const categories = useAppSelector(selectCategories);
   const sectionIds = useAppSelector(selectSectionIds, shallowEqual);
   const [chosen, setChosen] = useState(SAKE);

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Flight } from '../../../../domain/menu/records';
 import { poursLeft } from '../../../../domain/menu/wares';
+import { useTranslation } from '../../../i18n';
 import { selectBreweries, selectSakes } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMenu } from '../../../store/menu/offers';

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { without } from '../../../../domain/lists';
 import { search } from '../../../../domain/search/search';
+import { useTranslation } from '../../../i18n';
 import { selectBreweries, selectSakes } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMenuSakeIds } from '../../../store/menu/sorting';

@@ -1,8 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { namesOf } from '../../../../domain/catalogue/names';
 import type { Ware } from '../../../../domain/menu/records';
-import { useLocale } from '../../../i18n';
+import { useLocale, useTranslation } from '../../../i18n';
 import { useAppSelector } from '../../../store/hooks';
 import { useShownPrice } from '../../../store/menu/offers';
 import { selectWare, selectWaresLeft } from '../../../store/menu/wares';

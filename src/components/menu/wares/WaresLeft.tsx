@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { LOW_SERVINGS } from '../../../../domain/menu/stockList';
+import { useTranslation } from '../../../i18n';
 import { useAppSelector } from '../../../store/hooks';
 import { selectWaresLeft } from '../../../store/menu/wares';
 import { Text } from '../../common';

@@ -1,14 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { localised } from '../../../../domain/language';
 import { FLIGHT_PICKS, type Ware } from '../../../../domain/menu/records';
-import { useLocale } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { portionSize } from '../../../utils/orderText';
 import { useLineName } from '../../orders/cart/useLineName';
 
 /** What guests are told of a ware. Whatever does not apply to it is empty. */
 export function useWareWords(ware: Ware) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const flight = ware.kind === 'flight' ? ware : undefined;
   const allergens = ware.kind === 'item' ? localised(ware, 'allergens', locale) : '';
   return {

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { lanesOf, partiesToPay, type Lane } from '../../../../domain/orders/board';
 import type { Order } from '../../../../domain/orders/records';
 import { holderIdOf } from '../../../../domain/orders/tab';
 import type { Party } from '../../../../domain/visits/parties';
 import { hapticTap } from '../../../device/haptics';
+import { useTranslation } from '../../../i18n';
 import { useParties } from '../../../store/visits/floor';
 import { colors, radius, space } from '../../../theme';
 import { List, Stack, Text } from '../../common';

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { LANES, type Lane } from '../../../../domain/orders/board';
+import { useTranslation } from '../../../i18n';
 import { colors, space, type Color } from '../../../theme';
 import { joinFacts } from '../../../utils/format';
-import { Icon, Row, Stack, Tappable, Text, useWideScreen } from '../../common';
+import { Icon, OutOfSight, Row, Stack, Tappable, Text, useWideScreen } from '../../common';
 
 const LANE_COLORS: Record<Lane, Color> = { in_preparation: 'warning', ready: 'success', served: 'info' };
 /** Pouring gets the room to lay each ticket's buttons beside it. */
@@ -77,9 +77,9 @@ function Pages({ countOf, renderLane, width }: Props & { width: number }) {
         onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / width))}
         tabIndex={0}
       >
-        {LANES.map((lane) => (
+        {LANES.map((lane, index) => (
           <Stack key={lane} style={[styles.gutter, styles.page, { width }]}>
-            {renderLane(lane)}
+            {index === 0 ? renderLane(lane) : <OutOfSight>{renderLane(lane)}</OutOfSight>}
           </Stack>
         ))}
       </ScrollView>

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Order } from '../../../../domain/orders/records';
 import { useOnline } from '../../../context/online';
+import { useTranslation } from '../../../i18n';
 import { useAppDispatch } from '../../../store/hooks';
 import { noteOrdersSeen } from '../../../store/orders/board';
 import { colors, space } from '../../../theme';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { Order } from '../../../../domain/orders/records';
 import { canWriteOff } from '../../../../domain/orders/tab';
 import { useDialogs } from '../../../context/dialogs';
+import { useTranslation } from '../../../i18n';
 import { useOperation } from '../../../store/hooks';
 import { formatYen, joinFacts } from '../../../utils/format';
 import { ReasonForm, Stack, Text } from '../../common';

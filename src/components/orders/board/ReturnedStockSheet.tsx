@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Order } from '../../../../domain/orders/records';
+import { useTranslation } from '../../../i18n';
 import { useOperation } from '../../../store/hooks';
 import { Button, FormSheet, Text } from '../../common';
 import { ReturningStock } from './useRanOut';

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { localised } from '../../../../domain/language';
 import { wantsToPay } from '../../../../domain/orders/board';
 import type { Party } from '../../../../domain/visits/parties';
 import { useOnline } from '../../../context/online';
-import { useLocale } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { colors, radius, space } from '../../../theme';
 import { formatYen, joinFacts } from '../../../utils/format';
 import { Button, Card, IconButton, Row, Tappable, Text } from '../../common';
@@ -20,8 +19,7 @@ interface Props {
 
 /** All that a party has been served and not yet paid for. */
 export function ServedCard({ party, onOpen, onSettle }: Props) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const online = useOnline();
   const { again, another } = useOrderingFor(party);
   const { payable, dueJpy } = party.tab;

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TEMPERATURE_TERMS, type Temperature } from '../../../../domain/catalogue/vocabulary';
 import { localised } from '../../../../domain/language';
 import { minutesSince, urgencyOf, waitingSince, type Urgency } from '../../../../domain/orders/board';
 import type { Order, OrderLine } from '../../../../domain/orders/records';
 import type { Instant } from '../../../../domain/time';
-import { useLocale } from '../../../i18n';
+import { useLocale, useTranslation } from '../../../i18n';
 import { colors, radius, space, type Color } from '../../../theme';
 import { joinFacts } from '../../../utils/format';
 import { portionSize, temperatureName } from '../../../utils/orderText';
@@ -80,8 +79,7 @@ export function Ticket({ order, now, onOpen, children }: Props) {
 }
 
 function TicketLine({ line }: { line: OrderLine }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   return (
     <Row gap="xs" align="flex-start">
       <Text variant="lead" color={line.qty > 1 ? 'warning' : 'dim'} style={styles.quantity}>

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SECOND } from '../../../../domain/time';
 import { animation, MovingView, useReducedMotion } from '../../../device/motion';
+import { useTranslation } from '../../../i18n';
 import { colors, radius, space } from '../../../theme';
 import { Button, Icon, Row, Text } from '../../common';
 

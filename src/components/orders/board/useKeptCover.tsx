@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { coverToKeep } from '../../../../domain/orders/lines';
 import type { Order } from '../../../../domain/orders/records';
+import { useTranslation } from '../../../i18n';
 import { useBusinessDay } from '../../../store/bar';
 import { Row, Text, Toggle } from '../../common';
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { InputOf, OperationName } from '../../../../domain/operations';
 import { useDialogs } from '../../../context/dialogs';
 import { hapticTap } from '../../../device/haptics';
+import { useTranslation } from '../../../i18n';
 import { refusalText } from '../../../i18n/messages';
 import { useOperation } from '../../../store/hooks';
 

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { localised } from '../../../../domain/language';
 import { byId, without } from '../../../../domain/lists';
 import { returnStock, withNoneOf } from '../../../../domain/menu/draws';
@@ -8,7 +7,7 @@ import { offerOn } from '../../../../domain/menu/offers';
 import { wareOn, type Goods } from '../../../../domain/menu/portions';
 import { countsOf, unitOf } from '../../../../domain/menu/recount';
 import type { OrderLine } from '../../../../domain/orders/records';
-import { useLocale } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { useAppSelector, useListening } from '../../../store/hooks';
 import { selectAllOffers, selectMenu } from '../../../store/menu/offers';
 import { formatNumber, joinFacts } from '../../../utils/format';
@@ -46,8 +45,7 @@ interface Props {
 }
 
 export function ReturningStock({ lines, returned = false, soldOutIds, onChange }: Props) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   useListening('menu');
   const now = { offers: useAppSelector(selectAllOffers), wares: useAppSelector(selectMenu).wares };
   const after = withNoneOf(returned ? now : returnStock(now, lines), soldOutIds);

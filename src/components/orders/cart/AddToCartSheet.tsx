@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../../context/dialogs';
 import { hapticTap } from '../../../device/haptics';
+import { useTranslation } from '../../../i18n';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectMenu } from '../../../store/menu/offers';
 import { lineAdded, selectCartLines, type CartLine } from '../../../store/orders/cart';

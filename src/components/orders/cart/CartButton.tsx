@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { glassOf } from '../../../../domain/menu/portions';
+import { useTranslation } from '../../../i18n';
 import { useAppSelector } from '../../../store/hooks';
 import { selectCartLines, selectCartSize } from '../../../store/orders/cart';
 import { selectCartTotals } from '../../../store/orders/checkout';

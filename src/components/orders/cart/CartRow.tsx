@@ -1,10 +1,9 @@
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { glassOf } from '../../../../domain/menu/portions';
 import { MAX_QTY } from '../../../../domain/orders/records';
 import { shownPrice } from '../../../../domain/orders/totals';
-import { useLocale } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { selectSakeAsServed } from '../../../store/catalogue';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { quantityChanged, temperatureChanged } from '../../../store/orders/cart';
@@ -28,8 +27,7 @@ function warningsAbout({ line, current, left, short }: CheckedLine, t: TFunction
 
 export function CartRow({ checked, placing }: { checked: CheckedLine; placing: boolean }) {
   const { line, current } = checked;
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const dispatch = useAppDispatch();
   const sakeId = glassOf(line);
   const { name, contents } = useLineName(line);

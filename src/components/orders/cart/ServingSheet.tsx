@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { namesOf } from '../../../../domain/catalogue/names';
 import type { Sake } from '../../../../domain/catalogue/records';
@@ -7,7 +6,7 @@ import { TEMPERATURES, type Temperature } from '../../../../domain/catalogue/voc
 import type { Offer } from '../../../../domain/menu/records';
 import { firstServing, isInStock, type ServingChoice } from '../../../../domain/menu/servings';
 import { guestPicks } from '../../../../domain/menu/wares';
-import { useLocale } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { selectSakeAsServed } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMenuOffer, useShownPrice } from '../../../store/menu/offers';
@@ -39,8 +38,7 @@ export function ServingSheet({ id, picked, ...props }: Props & Choosable) {
 }
 
 function GlassSheet({ sakeId, onClose, ...basket }: Props & { sakeId: string }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const sake = useAppSelector((state) => selectSakeAsServed(state, sakeId));
   const offer = useAppSelector((state) => selectMenuOffer(state, sakeId));
   const [serving, setServing] = useState(() => sake && offer && firstServing(sake, offer));
@@ -127,8 +125,7 @@ interface TemperaturePickerProps {
 
 /** The temperatures offered, coldest first, and what the chosen one's traditional name means. */
 function TemperaturePicker({ offered, value, onChange }: TemperaturePickerProps) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const options = TEMPERATURES.filter((temperature) => offered.includes(temperature)).map((temperature) => ({
     value: temperature,
     label: temperatureName(temperature, locale),

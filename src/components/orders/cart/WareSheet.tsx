@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { FLIGHT_PICKS, type Flight, type Ware } from '../../../../domain/menu/records';
 import { pickableIds } from '../../../../domain/menu/wares';
+import { useTranslation } from '../../../i18n';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMenu, useShownPrice } from '../../../store/menu/offers';
 import { selectWaresLeft } from '../../../store/menu/wares';

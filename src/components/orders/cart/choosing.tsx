@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { RequestedLine } from '../../../../domain/orders/lines';
 import { MAX_LINES, MAX_QTY } from '../../../../domain/orders/records';
+import { useTranslation } from '../../../i18n';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMenu } from '../../../store/menu/offers';
 import { findLine, type CartLine } from '../../../store/orders/cart';

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { namesOf } from '../../../../domain/catalogue/names';
 import { localised } from '../../../../domain/language';
 import type { MenuChoice } from '../../../../domain/menu/portions';
-import { useLocale } from '../../../i18n';
+import { useLocale, useTranslation } from '../../../i18n';
 import { selectSakes } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
 import { selectWare } from '../../../store/menu/wares';
@@ -18,8 +17,7 @@ export function useSakeNames(sakeIds: readonly string[]): string {
 
 /** What a line that is not yet ordered is called, and for a flight, what is in it. */
 export function useLineName({ menuItemId, sakeIds }: MenuChoice): { name: string; contents: string } {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const ware = useAppSelector((state) => selectWare(state, menuItemId));
   const poured = useSakeNames(sakeIds);
   if (ware) return { name: localised(ware, 'name', locale), contents: poured };

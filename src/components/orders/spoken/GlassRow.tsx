@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { namesOf } from '../../../../domain/catalogue/names';
 import type { Sake } from '../../../../domain/catalogue/records';
 import { isInStock } from '../../../../domain/menu/servings';
 import { sumOf } from '../../../../domain/numbers';
-import { useLocale } from '../../../i18n';
+import { useLocale, useTranslation } from '../../../i18n';
 import { selectSakeAsServed } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMenuOffer, useShownPrice } from '../../../store/menu/offers';

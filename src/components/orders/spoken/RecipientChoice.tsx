@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { grandTotalOf } from '../../../../domain/orders/tab';
-import { useLocale } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { selectSettings } from '../../../store/bar';
 import { useAppSelector } from '../../../store/hooks';
 import { useParties } from '../../../store/visits/floor';
@@ -12,8 +11,7 @@ import type { Recipient } from './useSlip';
 
 /** A seat alone always means newcomers, so nobody lands on another party's tab. */
 export function RecipientChoice({ onChoose }: { onChoose: (recipient: Recipient) => void }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const { seats } = useAppSelector(selectSettings);
   const { present, gone, now } = useParties();
   const tabs = [...present, ...gone].map((party) => {

@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MAX_QTY } from '../../../../domain/orders/records';
 import { MAX_HEADS } from '../../../../domain/visits/covers';
 import { useOnline } from '../../../context/online';
-import { useLocale } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { keyOfLine, quantityChanged, type CartLine } from '../../../store/orders/cart';
 import { space } from '../../../theme';
 import { formatYen, joinFacts } from '../../../utils/format';
@@ -48,8 +47,7 @@ export function SlipContents({ slip }: Props) {
 }
 
 function SlipLine({ line, slip }: Props & { line: CartLine }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const { name, contents } = useLineName(line);
   return (
     <Row gap="md">

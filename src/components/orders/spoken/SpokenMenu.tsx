@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { putFirst } from '../../../../domain/lists';
 import { wareOn, type MenuChoice } from '../../../../domain/menu/portions';
 import { sakeIdsOf } from '../../../../domain/orders/lines';
 import { search } from '../../../../domain/search/search';
 import { hapticTap } from '../../../device/haptics';
+import { useTranslation } from '../../../i18n';
 import { selectBreweries, selectSakes } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMenu } from '../../../store/menu/offers';

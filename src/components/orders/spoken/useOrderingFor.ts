@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { isCoverAlone } from '../../../../domain/orders/lines';
 import type { Party } from '../../../../domain/visits/parties';
+import { useTranslation } from '../../../i18n';
 
 /** The two buttons that add to a party's tab. `again` needs an order to repeat. */
 export function useOrderingFor({ holderId, orders }: Party, onLeave?: () => void) {

@@ -1,7 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useMemo, useReducer, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { InputOf } from '../../../../domain/operations';
 import { orderNoteForm } from '../../../../domain/orders/operations';
 import type { Order } from '../../../../domain/orders/records';
@@ -9,6 +8,7 @@ import { holderIdOf } from '../../../../domain/orders/tab';
 import { useDialogs } from '../../../context/dialogs';
 import { hapticSuccess } from '../../../device/haptics';
 import { newId } from '../../../device/ids';
+import { useTranslation } from '../../../i18n';
 import { selectSettings } from '../../../store/bar';
 import { useAction, useAppSelector } from '../../../store/hooks';
 import { selectMenu } from '../../../store/menu/offers';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Outcome } from '../../../../domain/operations';
 import type { Order } from '../../../../domain/orders/records';
 import type { Payment } from '../../../../domain/till/records';
@@ -7,6 +6,7 @@ import type { Bill } from '../../../../domain/till/settlement';
 import { amountOf, partsOf } from '../../../../domain/till/tenders';
 import { useDialogs } from '../../../context/dialogs';
 import { newId } from '../../../device/ids';
+import { useTranslation } from '../../../i18n';
 import { useOperation } from '../../../store/hooks';
 import { formatYen, joinFacts } from '../../../utils/format';
 import { describeTenders } from '../../../utils/receiptText';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import type { Day } from '../../../../domain/till/books';
 import type { Tally } from '../../../../domain/till/report';
+import { useTranslation } from '../../../i18n';
 import { formatYen } from '../../../utils/format';
-import { Card, FactRow, Rule, Section, Text } from '../../common';
+import { Card, FactRow, OutOfSight, Rule, Section, Text } from '../../common';
 import { HourChart } from './charts';
 import { DrawerCard } from './Drawer';
 import { BestSellers } from './SellerRow';
@@ -41,29 +41,31 @@ export function DayReportView({ day }: { day: Day }) {
         </Card>
         <DrawerCard day={day} />
       </Section>
-      <Section title={t('till.closing.notTaken')}>
-        <Card gap="md" padding="xl">
-          {(['unpaid', 'writeOffs', 'cancelled', ...reductions] as const).map((kind) => (
-            <TallyRow key={kind} label={t(`till.closing.${kind}`)} tally={report[kind]} />
-          ))}
-        </Card>
-        {afterwards.length > 0 && (
+      <OutOfSight>
+        <Section title={t('till.closing.notTaken')}>
           <Card gap="md" padding="xl">
-            {afterwards.map((kind) => (
-              <TallyRow key={kind} label={t(`till.closing.${kind}`)} tally={day[kind]} />
+            {(['unpaid', 'writeOffs', 'cancelled', ...reductions] as const).map((kind) => (
+              <TallyRow key={kind} label={t(`till.closing.${kind}`)} tally={report[kind]} />
             ))}
-            <Text variant="small">{t('till.closing.laterHint')}</Text>
           </Card>
+          {afterwards.length > 0 && (
+            <Card gap="md" padding="xl">
+              {afterwards.map((kind) => (
+                <TallyRow key={kind} label={t(`till.closing.${kind}`)} tally={day[kind]} />
+              ))}
+              <Text variant="small">{t('till.closing.laterHint')}</Text>
+            </Card>
+          )}
+        </Section>
+        {report.byHour.length > 0 && (
+          <>
+            <Section title={t('till.closing.byHour')}>
+              <HourChart hours={report.byHour} />
+            </Section>
+            <BestSellers sellers={report.sellers} />
+          </>
         )}
-      </Section>
-      {report.byHour.length > 0 && (
-        <>
-          <Section title={t('till.closing.byHour')}>
-            <HourChart hours={report.byHour} />
-          </Section>
-          <BestSellers sellers={report.sellers} />
-        </>
-      )}
+      </OutOfSight>
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { Day } from '../../../../domain/till/books';
 import { drawerForm } from '../../../../domain/till/operations';
 import { drawerDifference } from '../../../../domain/till/report';
@@ -8,7 +7,7 @@ import { signatureOf } from '../../../../domain/till/stamps';
 import { useDialogs } from '../../../context/dialogs';
 import { useOnline } from '../../../context/online';
 import { hapticSuccess } from '../../../device/haptics';
-import { useLocale } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { useAppSelector, useOperation } from '../../../store/hooks';
 import { selectTill } from '../../../store/till/books';
 import { formatDateTime, formatYen, joinFacts } from '../../../utils/format';
@@ -26,8 +25,7 @@ import {
 } from '../../common';
 
 export function DrawerCard({ day: { report, summary } }: { day: Day }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const till = useAppSelector(selectTill);
   const count = summary?.counts.at(-1);
   return (

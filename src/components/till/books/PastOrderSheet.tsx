@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Order } from '../../../../domain/orders/records';
 import { isPayable } from '../../../../domain/orders/tab';
 import { isCorrectable, latestReceipt } from '../../../../domain/till/corrections';
 import type { Adjustment, Receipt, TillEntry } from '../../../../domain/till/records';
 import { signatureOf } from '../../../../domain/till/stamps';
-import { useLocale } from '../../../i18n';
+import { useLocale, useTranslation } from '../../../i18n';
 import { selectRole } from '../../../store/account/session';
 import { useAppSelector, useLookupLoading } from '../../../store/hooks';
 import { selectTill, useMayCorrect } from '../../../store/till/books';
@@ -186,8 +185,7 @@ function WriteOffActions({
 
 /** What became of an order, and which member of staff recorded it. */
 function OrderEvents({ order, entries }: Pick<Props, 'order' | 'entries'>) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const till = useAppSelector(selectTill);
   const { createdAt, cancelledAt, receipt, writeOff, refund } = order;
   const inOtherBooks = [

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { localised, type Bilingual } from '../../../../domain/language';
 import type { Seller } from '../../../../domain/till/sellers';
-import { useLocale } from '../../../i18n';
+import { useLocale, useTranslation } from '../../../i18n';
 import { useAppSelector } from '../../../store/hooks';
 import { selectWare } from '../../../store/menu/wares';
 import { formatNumber, formatYen, joinFacts } from '../../../utils/format';

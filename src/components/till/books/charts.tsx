@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useTranslation } from '../../../i18n';
 import { colors, radius, space } from '../../../theme';
 import { formatYen } from '../../../utils/format';
 import { Card, Row, Stack, Text } from '../../common';

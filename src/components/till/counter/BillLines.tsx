@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Order } from '../../../../domain/orders/records';
-import { useLocale } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { space } from '../../../theme';
 import { formatYen } from '../../../utils/format';
 import { describeLine } from '../../../utils/orderText';
@@ -11,8 +10,7 @@ import { LineSheet } from './LineSheet';
 
 /** An open order's lines, each of which staff can tap to change. */
 export function BillLines({ order }: { order: Order }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const [changingId, setChangingId] = useState<string>();
   const changing = order.lines.find(({ id }) => id === changingId);
   return (

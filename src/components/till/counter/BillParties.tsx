@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { without } from '../../../../domain/lists';
 import { grandTotalOf } from '../../../../domain/orders/tab';
 import type { Party } from '../../../../domain/visits/parties';
-import { useLocale } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { space, TOUCH_TARGET } from '../../../theme';
 import { formatYen, joinFacts } from '../../../utils/format';
 import { listLines } from '../../../utils/orderText';
@@ -24,8 +23,7 @@ export function BillParties({ bill }: { bill: OpenBill }) {
 }
 
 function PartyTicks({ party, bill }: { party: Party; bill: OpenBill }) {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, locale } = useTranslation();
   const [unfolded, setUnfolded] = useState(false);
   const { payable } = party.tab;
   const ticked = payable.filter((order) => bill.orders.includes(order));

@@ -1,10 +1,10 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { Order } from '../../../../domain/orders/records';
 import { grandTotalOf } from '../../../../domain/orders/tab';
 import { discountForm } from '../../../../domain/till/operations';
 import { discountOn } from '../../../../domain/till/reductions';
+import { useTranslation } from '../../../i18n';
 import { useOperation } from '../../../store/hooks';
 import { formatYen } from '../../../utils/format';
 import { FactRow, FormNumberField, ReasonForm } from '../../common';

@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { clamp } from '../../../../domain/numbers';
 import type { Order, OrderLine } from '../../../../domain/orders/records';
 import { canTakeOff, fewestKept } from '../../../../domain/till/reductions';
 import { useDialogs } from '../../../context/dialogs';
-import { useLocale } from '../../../i18n';
+import { useLocale, useTranslation } from '../../../i18n';
 import { useOperation } from '../../../store/hooks';
 import { joinFacts } from '../../../utils/format';
 import { describeLine } from '../../../utils/orderText';

@@ -1,11 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { Order } from '../../../../domain/orders/records';
 import type { Refusal } from '../../../../domain/refusal';
 import { gatewayReferenceForm } from '../../../../domain/till/operations';
 import { useDialogs } from '../../../context/dialogs';
+import { useTranslation } from '../../../i18n';
 import { selectRole } from '../../../store/account/session';
 import { useAppSelector, useOperation } from '../../../store/hooks';
 import { formatYen } from '../../../utils/format';

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MAX_BILL_ORDERS } from '../../../../domain/till/operations';
 import { discountOn } from '../../../../domain/till/reductions';
 import { amountOf } from '../../../../domain/till/tenders';
 import { useDialogs } from '../../../context/dialogs';
 import { useOnline } from '../../../context/online';
 import { hapticSuccess } from '../../../device/haptics';
+import { useTranslation } from '../../../i18n';
 import { space } from '../../../theme';
 import { formatYen, joinFacts } from '../../../utils/format';
 import { describeTenders } from '../../../utils/receiptText';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MAX_TENDERS } from '../../../../domain/till/operations';
 import { COUNTER_METHODS } from '../../../../domain/till/records';
 import { amountOf } from '../../../../domain/till/tenders';
+import { useTranslation } from '../../../i18n';
 import { colors, space } from '../../../theme';
 import { formatNumber, formatYen, joinFacts } from '../../../utils/format';
 import { Button, Callout, Chip, FormNumberField, OptionSheet, Row, Stack, Text } from '../../common';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { sumOf } from '../../../../domain/numbers';
 import { useOnline } from '../../../context/online';
+import { useTranslation } from '../../../i18n';
 import { useAppSelector } from '../../../store/hooks';
 import { useShownPrice } from '../../../store/menu/offers';
 import { selectCover } from '../../../store/menu/wares';

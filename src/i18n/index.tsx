@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next';
-import { useSyncExternalStore } from 'react';
+import { createContext, use, useMemo, type ReactNode } from 'react';
+import { useTranslation as useI18next } from 'react-i18next';
 import { LOCALES, type Locale } from '../../domain/language';
 import { setPageLanguage } from '../device/pageLanguage';
 import { whenLoaded } from '../utils/chunks';
@@ -29,12 +30,15 @@ export async function speak(locale: Locale): Promise<void> {
   if (locale === wanted) await i18n.changeLanguage(locale);
 }
 
-function onLanguageChanged(listener: () => void) {
-  i18n.on('languageChanged', listener);
-  return () => i18n.off('languageChanged', listener);
+const Spoken = createContext({ t: i18n.t, locale: deviceLocale() });
+
+/** The library's hook copies the whole of `i18n` for each part that calls it, so it is called once, for all of them. */
+export function TranslationProvider({ children }: { children: ReactNode }) {
+  const { t } = useI18next(undefined, { i18n });
+  const locale: Locale = i18n.language === 'ja' ? 'ja' : 'en';
+  return <Spoken value={useMemo(() => ({ t, locale }), [t, locale])}>{children}</Spoken>;
 }
 
-const spokenLocale = (): Locale => (i18n.language === 'ja' ? 'ja' : 'en');
+export const useTranslation = () => use(Spoken);
 
-/** Not through `useTranslation`, which copies the whole of `i18n` for each part that calls it. */
-export const useLocale = (): Locale => useSyncExternalStore(onLanguageChanged, spokenLocale);
+export const useLocale = (): Locale => use(Spoken).locale;
