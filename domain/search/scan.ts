@@ -16,7 +16,7 @@ export class Scan<Item extends Searchable> {
   private readonly ends: number[];
   /** A search asks for the same text several times, and the next keystroke for much of it again. */
   private readonly recent = new Map<string, number[]>();
-  private byBrewery: Map<string | undefined, number[]> | undefined;
+  private groups: Map<string | undefined, number[]> | undefined;
 
   constructor(readonly items: readonly Item[]) {
     const keys = items.map(({ searchKey }) => searchKey);
@@ -29,13 +29,23 @@ export class Scan<Item extends Searchable> {
   select(clues: string[], breweryIds: string[] = []): Item[] {
     const found = ([] as number[]).concat(
       ...clues.map((clue) => this.holding(clue)),
-      ...breweryIds.map((id) => this.brewedBy(id)),
+      ...breweryIds.map((id) => this.byBrewery().get(id) ?? []),
     );
     const selected: Item[] = [];
     new Uint32Array(found).sort().forEach((place, at, places) => {
       if (at === 0 || place !== places[at - 1]) selected.push(this.items[place] as Item);
     });
     return selected;
+  }
+
+  /** The places of each brewery's items. */
+  byBrewery(): ReadonlyMap<string | undefined, number[]> {
+    if (this.groups) return this.groups;
+    const groups = (this.groups = new Map<string | undefined, number[]>());
+    this.items.forEach(
+      ({ breweryId }, place) => groups.get(breweryId)?.push(place) ?? groups.set(breweryId, [place]),
+    );
+    return groups;
   }
 
   private holding(clue: string): number[] {
@@ -58,16 +68,6 @@ export class Scan<Item extends Searchable> {
     if (this.recent.size === RECENT_CLUES) this.recent.clear();
     this.recent.set(clue, places);
     return places;
-  }
-
-  private brewedBy(breweryId: string): number[] {
-    if (!this.byBrewery) {
-      const groups = (this.byBrewery = new Map<string | undefined, number[]>());
-      this.items.forEach(
-        (item, place) => groups.get(item.breweryId)?.push(place) ?? groups.set(item.breweryId, [place]),
-      );
-    }
-    return this.byBrewery.get(breweryId) ?? [];
   }
 }
 

@@ -13,6 +13,7 @@ import { selectRestored, selectUserId } from '../store/account/session';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { screenShown } from '../store/sync/device';
 import { selectUpdateNeeded } from '../store/sync/edition';
+import { SIDE_SCREENS } from '../store/sync/listened';
 import { colors } from '../theme';
 import type { ScreenName } from '../types/routes';
 import { AppStack } from './AppStack';
@@ -50,8 +51,10 @@ export function Navigation() {
   const linking = useMemo(() => linkingFor(siteUrl), [siteUrl]);
   const dispatch = useAppDispatch();
   const navigation = useNavigationContainerRef();
-  const noteScreen = () =>
-    dispatch(screenShown((navigation.getCurrentRoute()?.name ?? null) as ScreenName | null));
+  function noteScreen(): void {
+    const screen = navigation.getCurrentRoute()?.name as ScreenName | undefined;
+    if (screen && !SIDE_SCREENS.includes(screen)) dispatch(screenShown(screen));
+  }
   useRefusedEditAlerts();
   const signedIn = useAppSelector(selectUserId) !== null;
   const launched = useLaunched(signedIn);

@@ -2,7 +2,7 @@ import { localised } from '../../domain/language';
 import { TERMS } from '../../domain/learn/glossary';
 import { LESSONS, nextLesson, numberOf } from '../../domain/learn/lessons';
 import { FactTags } from '../components/catalogue/detail/FactTags';
-import { Button, EmptyState, Screen, Section, TopBar } from '../components/common';
+import { Button, EmptyState, OutOfSight, Screen, Section, TopBar } from '../components/common';
 import { AllLessonsButton } from '../components/learn/AllLessonsButton';
 import { LessonExamples } from '../components/learn/LessonExamples';
 import { LessonQuizzes } from '../components/learn/LessonQuizzes';
@@ -48,11 +48,13 @@ export default function LessonScreen({ navigation, route }: ScreenProps<'Lesson'
       footer={finished && onward}
     >
       <LessonText lesson={lesson} />
-      <LessonQuizzes lesson={lesson} finished={finished} />
-      <LessonExamples lesson={lesson} />
-      <Section title={t('learn.lesson.terms')}>
-        <FactTags facts={terms} />
-      </Section>
+      <OutOfSight>
+        <LessonQuizzes lesson={lesson} finished={finished} />
+        <LessonExamples lesson={lesson} />
+        <Section title={t('learn.lesson.terms')}>
+          <FactTags facts={terms} />
+        </Section>
+      </OutOfSight>
     </Screen>
   );
 }

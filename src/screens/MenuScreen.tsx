@@ -126,8 +126,9 @@ function MenuList({ onAdd, onBrowse }: { onAdd: (sakeId: string) => void; onBrow
 function useSortedMenu(style: Style | null, sort: MenuSort): string[] {
   const sakeIds = useAppSelector((state) => selectMenuSakeIds(state, style, sort), shallowEqual);
   const soldOut = useAppSelector(selectSoldOutIds, shallowEqual);
-  const stale = useAppSelector((state) => selectLink(state, 'menu') === 'waiting');
-  const occasion = [style, sort, stale, useIsFocused()].join();
+  const focused = useIsFocused();
+  const stale = useAppSelector((state) => focused && selectLink(state, 'menu') === 'waiting');
+  const occasion = [style, sort, stale, focused].join();
 
   const [seen, setSeen] = useState({ occasion, soldOut });
   if (seen.occasion !== occasion) setSeen({ occasion, soldOut });

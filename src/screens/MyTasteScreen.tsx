@@ -12,6 +12,7 @@ import {
   Card,
   List,
   Loadable,
+  OutOfSight,
   Pill,
   Row,
   Screen,
@@ -84,9 +85,11 @@ export default function MyTasteScreen({ navigation }: ScreenProps<'MyTaste'>) {
             <StyleRadar counts={explored.styles} />
           </Card>
         </Section>
-        <Section title={t('taste.mine.prefectures')}>
-          <PrefectureCard explored={explored} onOpen={setOpened} />
-        </Section>
+        <OutOfSight>
+          <Section title={t('taste.mine.prefectures')}>
+            <PrefectureCard explored={explored} onOpen={setOpened} />
+          </Section>
+        </OutOfSight>
       </Loadable>
       {opened && <TriedSheet {...opened} onClose={() => setOpened(null)} />}
     </Screen>

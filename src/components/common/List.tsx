@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useState, type Ref } from 'react';
 import { Cell } from '../../device/elements';
@@ -16,8 +17,14 @@ interface Props<Item> extends Omit<FlashListProps<Item>, 'onScroll'> {
   query?: string;
 }
 
-/** The app's one long list. */
-export function List<Item>({ data, query, onEndReached, ListFooterComponent, ...rest }: Props<Item>) {
+/** The app's one long list. It measures its rows whenever it is drawn, so it holds still while its screen is covered. */
+export function List<Item>(props: Props<Item>) {
+  const [shown, setShown] = useState(props);
+  if (useIsFocused() && shown !== props) setShown(props);
+  return useMemo(() => <PagedList {...shown} />, [shown]);
+}
+
+function PagedList<Item>({ data, query, onEndReached, ListFooterComponent, ...rest }: Props<Item>) {
   const [view, setView] = useState({ query, length: PAGE, scrolled: false, restarts: 0 });
   // At its top a list reuses its rows. Further down it would draw new ones there, and then again at the top.
   if (view.query !== query)

@@ -1,15 +1,15 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import type { EntryFields } from '../../../domain/journal/schemas';
-import { search } from '../../../domain/search/search';
 import { lengthOf } from '../../../domain/text';
 import { useTranslation } from '../../i18n';
-import { selectBreweries, selectSakes } from '../../store/catalogue';
+import { selectBreweries, selectUnarchivedSakes } from '../../store/catalogue';
 import { useAppSelector } from '../../store/hooks';
 import { FlavourScale } from '../catalogue/FlavourScale';
 import { PrefectureField } from '../catalogue/PrefectureField';
 import { SakeSummary } from '../catalogue/SakeSummary';
 import { Card, FormField, Section, Tappable, Text } from '../common';
+import { useSearch } from '../search/useSearch';
 
 const SUGGESTED = 3;
 
@@ -41,13 +41,10 @@ function Namesakes({ control }: Props) {
   const { t } = useTranslation();
   const { field: sakeId } = useController({ control, name: 'sakeId' });
   const name = useDeferredValue(useWatch({ control, name: 'name' }).trim());
-  const sakes = useAppSelector(selectSakes);
   const breweries = useAppSelector(selectBreweries);
-  const found = useMemo(
-    () => (lengthOf(name) < 2 ? null : search(name, Object.values(sakes), breweries)),
-    [name, sakes, breweries],
-  );
-  const offered = found && !found.approximate ? found.matches.filter(({ archived }) => !archived) : [];
+  const sought = lengthOf(name) < 2 ? '' : name;
+  const { matches, approximate } = useSearch(sought, useAppSelector(selectUnarchivedSakes), breweries);
+  const offered = sought && !approximate ? matches : [];
   if (offered.length === 0) return null;
   return (
     <Card color="stage" padding="md" gap="sm">

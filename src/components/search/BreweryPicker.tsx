@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { namesOf } from '../../../domain/catalogue/names';
 import { PLACES } from '../../../domain/catalogue/places';
 import { localised } from '../../../domain/language';
-import { search } from '../../../domain/search/search';
 import { sortByName } from '../../../domain/search/sorting';
 import { useTranslation } from '../../i18n';
 import { selectBreweries } from '../../store/catalogue';
@@ -11,6 +10,7 @@ import { useAppSelector } from '../../store/hooks';
 import { colors, space } from '../../theme';
 import { joinFacts } from '../../utils/format';
 import { Icon, List, SearchField, Stack, Tappable, Text } from '../common';
+import { useSearch } from './useSearch';
 
 interface Props {
   value: string | null;
@@ -22,7 +22,7 @@ export function BreweryPicker({ value, onChoose }: Props) {
   const breweries = useAppSelector(selectBreweries);
   const [text, setText] = useState('');
   const sorted = useMemo(() => sortByName(Object.values(breweries), locale), [breweries, locale]);
-  const { matches } = useMemo(() => search(text, sorted), [text, sorted]);
+  const { matches } = useSearch(text, sorted);
   return (
     <>
       <Stack style={styles.field}>

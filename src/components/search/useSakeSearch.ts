@@ -2,13 +2,13 @@ import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { putFirst } from '../../../domain/lists';
 import { filterSakes, type SakeFilters } from '../../../domain/search/filters';
-import { search } from '../../../domain/search/search';
 import { sortSakes, type SakeSort } from '../../../domain/search/sorting';
 import { useLocale } from '../../i18n';
 import { selectBreweries, selectUnarchivedSakes } from '../../store/catalogue';
 import { useAppSelector } from '../../store/hooks';
 import { selectScores } from '../../store/journal/ratings';
 import { selectMenu } from '../../store/menu/offers';
+import { useSearch } from './useSearch';
 
 /** Each step is remembered apart, so a keystroke sorts nothing and a sale recomputes nothing. */
 export function useSakeSearch(text: string, filters: SakeFilters, sort: SakeSort) {
@@ -24,7 +24,7 @@ export function useSakeSearch(text: string, filters: SakeFilters, sort: SakeSort
     () => (sort === 'match' ? null : sortSakes(listed, sort, { scores, locale })),
     [listed, sort, scores, locale],
   );
-  const { matches, approximate } = useMemo(() => search(text, listed, breweries), [text, listed, breweries]);
+  const { matches, approximate } = useSearch(text, listed, breweries);
   const results = useMemo(() => {
     const passing = filterSakes(matches, filters, { breweries, menuSakeIds });
     if (!sorted) return passing;

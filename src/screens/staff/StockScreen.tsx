@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import type { Sake } from '../../../domain/catalogue/records';
 import type { Offer } from '../../../domain/menu/records';
 import { STOCK_FILTERS, stockListOf, type StockFilter } from '../../../domain/menu/stockList';
-import { search } from '../../../domain/search/search';
 import {
   Button,
   CountLine,
@@ -22,6 +21,7 @@ import { WareStock } from '../../components/menu/editor/WareStock';
 import { RecountSheet } from '../../components/menu/RecountSheet';
 import { StockRow } from '../../components/menu/StockRow';
 import { NoMatch } from '../../components/search/NoMatch';
+import { useSearch } from '../../components/search/useSearch';
 import { useTranslation } from '../../i18n';
 import { selectBreweries, selectUnarchivedSakes } from '../../store/catalogue';
 import { useAppSelector, useFeedLoading } from '../../store/hooks';
@@ -73,7 +73,7 @@ function StockList({ sakes }: { sakes: Sake[] }) {
   const [counting, setCounting] = useState<Sake>();
   const { text, filter, pinned = offers } = useDeferredValue(view);
   const listed = useMemo(() => stockListOf(sakes, pinned, filter), [sakes, pinned, filter]);
-  const { matches } = useMemo(() => search(text, listed, breweries), [text, listed, breweries]);
+  const { matches } = useSearch(text, listed, breweries);
   const countedOffer = counting && offers[counting.id];
   const pin = useSteadyCallback(() => setView({ pinned: offers, ...view }));
   const renderRow = useCallback(

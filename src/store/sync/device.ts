@@ -55,7 +55,7 @@ export const deviceSlice = createSlice({
     serverHeard(state) {
       state.silentBeats = 0;
     },
-    screenShown(state, { payload }: PayloadAction<ScreenName | null>) {
+    screenShown(state, { payload }: PayloadAction<ScreenName>) {
       state.screen = payload;
     },
     feedShown(state, { payload }: PayloadAction<FeedName>) {

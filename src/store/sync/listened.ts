@@ -22,6 +22,21 @@ const HEARD_ON: Partial<Record<ScreenName, FeedName[]>> = {
   CommunityFeed: ['scores', 'lists'],
 };
 
+/** These show none of them, and lead back to where they were opened. So they start no listener, and stop none. */
+export const SIDE_SCREENS: readonly ScreenName[] = [
+  'About',
+  'ChooseSeat',
+  'Glossary',
+  'Licences',
+  'Notice',
+  'PaymentReceipt',
+  'Privacy',
+  'Receipt',
+  'Settings',
+  'SignInMethods',
+  'Terms',
+];
+
 const ownerWrites = (feed: FeedName): boolean => 'ownerWrites' in FEEDS[feed];
 
 export function selectListened({ device: { screen, feedsShown } }: RootState, feed: FeedName): boolean {

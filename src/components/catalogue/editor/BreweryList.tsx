@@ -1,16 +1,15 @@
-import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { namesOf } from '../../../../domain/catalogue/names';
 import { PLACES } from '../../../../domain/catalogue/places';
 import type { Brewery } from '../../../../domain/catalogue/records';
 import { localised } from '../../../../domain/language';
-import { search } from '../../../../domain/search/search';
 import { useTranslation } from '../../../i18n';
 import { selectBreweriesByName, selectSakeCounts } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
 import { colors, space } from '../../../theme';
 import { joinFacts } from '../../../utils/format';
 import { EmptyState, Icon, List, Stack, Tappable, Text } from '../../common';
+import { useSearch } from '../../search/useSearch';
 import { SearchBar } from './SearchBar';
 
 function BreweryRow({ brewery, onPress }: { brewery: Brewery; onPress: () => void }) {
@@ -42,7 +41,7 @@ interface Props {
 export function BreweryList({ text, onChangeText, onChoose }: Props) {
   const { t } = useTranslation();
   const all = useAppSelector(selectBreweriesByName);
-  const breweries = useMemo(() => search(text, all).matches, [text, all]);
+  const breweries = useSearch(text, all).matches;
   const emptiness = all.length === 0 ? 'none' : 'noMatch';
   return (
     <>

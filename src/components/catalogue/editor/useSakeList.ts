@@ -1,10 +1,10 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import type { Offer } from '../../../../domain/menu/records';
-import { search } from '../../../../domain/search/search';
 import { useTranslation } from '../../../i18n';
 import { selectBreweries, selectSakesByName } from '../../../store/catalogue';
 import { useAppSelector } from '../../../store/hooks';
 import { selectAllOffers } from '../../../store/menu/offers';
+import { useSearch } from '../../search/useSearch';
 
 const FILTERS = {
   all: () => true,
@@ -29,7 +29,7 @@ export function useSakeList(filters: readonly Filter[]) {
       all.filter(({ id, archived }) => archived === (filter === 'archived') && FILTERS[filter](offers[id])),
     [all, offers, filter],
   );
-  const sakes = useMemo(() => search(query, admitted, breweries).matches, [query, admitted, breweries]);
+  const sakes = useSearch(query, admitted, breweries).matches;
 
   return {
     sakes,
