@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { draftOffer } from '../../../dev/harness/sakes';
 import type { Sake } from '../../../domain/catalogue/records';
 import { FORMAT } from '../../../domain/format';
+import { EMPTY_MENU } from '../../../domain/menu/records';
 import { createStore } from '../../../src/store';
 import { accountChanged } from '../../../src/store/account/session';
 import { selectSakes } from '../../../src/store/catalogue';
@@ -126,4 +128,22 @@ test('10,000 sakes are stored in entries that Android can read, and an edit rewr
     `${CATALOGUE_KEY}manifest`,
   ]);
   expect([Object.keys(sakes).length, sakes['0-0']?.notesJa]).toEqual([10_000, 'Edited']);
+});
+
+test('a run of sales is saved once, as the last of them left the menu', async () => {
+  const store = await launchWithData();
+  const offer = draftOffer('dassai', {});
+  const menuWith = (stockMl: number) => ({ ...EMPTY_MENU, offers: { dassai: { ...offer, stockMl } } });
+  const sell = (left: number) => deliver(store, { menu: { current: menuWith(left) } });
+  sell(9);
+  await settled();
+  jest.useFakeTimers();
+  jest.mocked(AsyncStorage.setItem).mockClear();
+  [8, 7, 6].forEach(sell);
+  await jest.advanceTimersByTimeAsync(5000);
+  jest.useRealTimers();
+
+  const written = jest.mocked(AsyncStorage.setItem).mock.calls.map(([key]) => key);
+  expect(written.filter((key) => key.endsWith('menu/0'))).toHaveLength(1);
+  expect((await launch()).getState().feeds.menu.records).toEqual({ current: menuWith(6) });
 });

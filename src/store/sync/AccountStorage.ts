@@ -1,4 +1,5 @@
 import { FEED_NAMES, FEEDS, type FeedName } from '../../../domain/feeds';
+import { SECOND } from '../../../domain/time';
 import { STORED_SLICES, type RootState } from '../reducer';
 import type { StoreAccess } from '../types';
 import { accountScope, readEntry, removeEntries, SHARED_SCOPE, VISITOR_SCOPE, writeEntry } from './entries';
@@ -7,6 +8,7 @@ import { editionIn, type StoredFeeds } from './feeds';
 import { watch } from './watch';
 
 const STORED_PARTS = ['records', 'loaded', 'cursor'] as const;
+const MENU_SAVE_DELAY = 5 * SECOND;
 
 /** What the phone keeps for one account: caches of its feeds, and what exists nowhere else, such as the cart. */
 export class AccountStorage {
@@ -46,7 +48,15 @@ export class AccountStorage {
       const content = { ...feeds[feed], editionId: editionIn(feeds.edition)?.id };
       this.cacheWrites = this.cacheWrites.then(() => cache.write(content)).catch(() => undefined);
     };
+    // Every sale in the bar changes the menu, so those of a few seconds are saved together.
+    let menuTimer: ReturnType<typeof setTimeout> | undefined;
+    const saveMenuSoon = (cache: FeedCache) =>
+      (menuTimer ??= setTimeout(() => {
+        menuTimer = undefined;
+        saveFeed('menu', cache);
+      }, MENU_SAVE_DELAY));
     this.stops = [
+      () => clearTimeout(menuTimer),
       ...STORED_SLICES.map((name) =>
         watch(
           store,
@@ -58,7 +68,11 @@ export class AccountStorage {
         watch(
           store,
           ({ feeds }) => feeds[feed],
-          (now, before) => STORED_PARTS.some((part) => now[part] !== before[part]) && saveFeed(feed, cache),
+          (now, before) => {
+            if (STORED_PARTS.every((part) => now[part] === before[part])) return;
+            if (feed === 'menu' && before.link === 'live') saveMenuSoon(cache);
+            else saveFeed(feed, cache);
+          },
         ),
       ),
     ];
