@@ -88,6 +88,16 @@ export function nearly(word: string): Matcher {
   const end = word.slice(start.length + tolerance - 1);
   const lengths = Array.from({ length: 2 * tolerance + 1 }, (_, extra) => word.length - tolerance + extra);
 
+  // Thousands of keys hold the same words, so each stretch is tried at every length only once.
+  const bestFits = new Map<string, number>();
+  function bestFitFrom(stretch: string): number {
+    const best =
+      bestFits.get(stretch) ??
+      Math.min(...lengths.map((length) => misfit(word, tolerance, stretch, 1, 1 + length)));
+    bestFits.set(stretch, best);
+    return best;
+  }
+
   // Each reads on to the slip, and gives up cheaply unless the key also holds what lies beyond it. Where that is long
   // enough to be sure of, it also tells how long a stretch of the key to compare.
   function startingAt(key: SearchKey, from: number): number {
@@ -97,7 +107,7 @@ export function nearly(word: string): Matcher {
     const beyond = key.indexOf(rest, from + slip);
     if (beyond < 0 || beyond > from + slip + 2 * tolerance) return Infinity;
     if (rest.length > tolerance) return misfit(word, tolerance, key, from, beyond + rest.length);
-    return Math.min(...lengths.map((length) => misfit(word, tolerance, key, from, from + length)));
+    return bestFitFrom(key.slice(from - 1, from + word.length + tolerance + 1));
   }
   function endingAt(key: SearchKey, to: number): number {
     const from = to - word.length;
