@@ -19,7 +19,7 @@ runCommand(async () => {
       { ...jestStage('rules'), prepare },
       { name: 'browser', command: 'playwright test', after: 'web', prepare },
       { ...jestStage('release'), after: 'web', prepare },
-      ...quickStages({ cachedLint: false }),
+      ...quickStages(),
       { ...jestStage('functions'), prepare },
       jestStage('dev'),
       jestStage('native'),

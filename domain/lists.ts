@@ -12,11 +12,8 @@ export const chunksOf = <Item>(items: readonly Item[], size: number): Item[][] =
     items.slice(index * size, (index + 1) * size),
   );
 
-export function byId<Item extends { id: string }>(items: readonly Item[]): Record<string, Item> {
-  const all: Record<string, Item> = {};
-  for (const item of items) all[item.id] = item;
-  return all;
-}
+export const byId = <Item extends { id: string }>(items: readonly Item[]): Record<string, Item> =>
+  Object.fromEntries(items.map((item) => [item.id, item]));
 
 /** Gathers the items that share a key, in order of first appearance. */
 export function groupsOf<Item>(items: readonly Item[], keyOf: (item: Item) => unknown): [Item, ...Item[]][] {

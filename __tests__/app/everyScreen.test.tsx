@@ -66,6 +66,17 @@ test.each(['Home', 'Menu', 'Search', 'Learn', 'MySake'])('the %s tab loads on a 
   expect(await open('Tabs', { screen: tab })).toBe(tab);
 });
 
+test.each([
+  ['Tabs', 1],
+  ['Cart', 0],
+])('opened at %s, the app has drawn %i Menu and Search ahead, out of sight', async (name, drawn) => {
+  await open(name, {});
+  for (const words of ['Tonight’s menu', 'On menu now']) {
+    const all = screen.queryAllByText(words, { includeHiddenElements: true });
+    expect(all.length - screen.queryAllByText(words).length).toBe(drawn);
+  }
+});
+
 test.each(Object.keys(PATHS).filter((name) => name !== 'Lesson'))('%s loads on a phone', async (name) => {
   expect(await open(name, BUSY_BAR_IDS)).toBe({ BottleLink: 'SakeDetail', SeatCard: 'Menu' }[name] ?? name);
 });

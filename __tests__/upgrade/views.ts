@@ -89,7 +89,7 @@ export async function sakeViews(staff: TestCaller) {
   ]);
   const scores = Object.assign({}, ...scorePacks.map(({ sakes }) => sakes));
   const views = packs
-    .flatMap(({ sakes }) => Object.values(sakes))
+    .flatMap(({ sakes }) => sakes)
     .map(({ id, nameJa, nameEn, archived, qrToken, photoId }) => {
       const offer = menu!.offers[id] ?? cellar[id];
       return {

@@ -1,6 +1,6 @@
 import glyphs from '@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json';
 import { useEffect, useEffectEvent, type RefObject } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import type { GestureResponderEvent, LayoutChangeEvent } from 'react-native';
 import { unstable_createElement as element } from 'react-native-web';
 import type * as native from './elements';
 
@@ -45,7 +45,14 @@ export const control: typeof native.control = ({
   disabled,
   style,
   ...rest
-}) => element('button', { ...rest, 'aria-disabled': disabled, onClick: onPress, style: [BOX, style] });
+}) => {
+  function onClick(event: GestureResponderEvent): void {
+    // On a phone a tap belongs to one control, whatever holds it.
+    event.stopPropagation();
+    onPress?.(event);
+  }
+  return element('button', { ...rest, 'aria-disabled': disabled, onClick, style: [BOX, style] });
+};
 
 /** A View reports its size only after adding up the offsets of all its ancestors. */
 export const Cell: typeof native.Cell = function Cell({ ref, onLayout, style, children }) {

@@ -19,9 +19,9 @@ const CSS = `
   .page + .page { break-before: page; }
   .label { position: relative; width: 33.33%; aspect-ratio: 66 / 33.9; overflow: hidden; }
   .label svg { position: absolute; top: 4%; left: 1%; width: 47%; height: 92%; }
-  .words { position: absolute; inset: 6% 4% 6% 48%; display: flex; flex-direction: column; justify-content: center; gap: 2pt; }
-  .words p { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; flex: none; overflow: hidden; overflow-wrap: anywhere; font-size: 6.5pt; line-height: 1.25; }
-  .words .name { -webkit-line-clamp: 4; font-size: 9pt; font-weight: bold; }
+  .wording { position: absolute; inset: 6% 4% 6% 48%; display: flex; flex-direction: column; justify-content: center; gap: 2pt; }
+  .wording p { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; flex: none; overflow: hidden; overflow-wrap: anywhere; font-size: 6.5pt; line-height: 1.25; }
+  .wording .name { -webkit-line-clamp: 4; font-size: 9pt; font-weight: bold; }
 `;
 
 async function label(sake: Sake, siteUrl: string): Promise<Html> {
@@ -34,7 +34,7 @@ async function label(sake: Sake, siteUrl: string): Promise<Html> {
   );
   return html`<div class="label">
     ${{ markup: code }}
-    <div class="words">
+    <div class="wording">
       <p class="name">${primary}</p>
       <p>${secondary}</p>
       <p>${facts}</p>

@@ -1,18 +1,23 @@
+import { NavigationContext } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { ScrollView, Text } from 'react-native';
 import { List } from '../../../src/components/common/List';
+
+jest.useFakeTimers();
 
 /** As FlashList's own set-up for Jest measures them. */
 const [ROW, WINDOW] = [100, { width: 400, height: 900 }];
 const ROWS = Array.from({ length: 500 }, (_, index) => `Row ${index + 1}`);
 
-const listOf = (props: { query?: string; onEndReached?: () => void }) => (
-  <List
-    data={ROWS}
-    renderItem={({ item }) => <Text>{item}</Text>}
-    ListFooterComponent={<Text>The end</Text>}
-    {...props}
-  />
+const listOf = (props: { data?: string[]; query?: string; onEndReached?: () => void }, focused = true) => (
+  <NavigationContext value={{ isFocused: () => focused, addListener: () => jest.fn() } as never}>
+    <List
+      data={ROWS}
+      renderItem={({ item }) => <Text>{item}</Text>}
+      ListFooterComponent={<Text>The end</Text>}
+      {...props}
+    />
+  </NavigationContext>
 );
 
 function scrollTo(row: number) {
@@ -47,4 +52,13 @@ test('a list keeps its place until its query changes', () => {
   expect(screen.queryByText('Row 1')).toBeNull();
   screen.rerender(listOf({ query: 'sweet' }));
   expect(screen.getByText('Row 1')).toBeTruthy();
+});
+
+test('a covered list holds still, and catches up when its screen returns', () => {
+  render(listOf({ data: ['Before'] }));
+  screen.rerender(listOf({ data: ['After'] }, false));
+  expect(screen.queryByText('After')).toBeNull();
+  screen.rerender(listOf({ data: ['After'] }));
+  expect(screen.getByText('After')).toBeTruthy();
+  expect(screen.queryByText('Before')).toBeNull();
 });

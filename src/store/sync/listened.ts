@@ -20,6 +20,8 @@ const HEARD_ON: Partial<Record<ScreenName, FeedName[]>> = {
   // It is opened from a sake's page and goes back there, so stopping these would only mean paying to start them.
   Rate: ['scores', 'lists'],
   CommunityFeed: ['scores', 'lists'],
+  Reviewer: ['scores', 'lists'],
+  BlockedReviewers: ['lists'],
 };
 
 /** These show none of them, and lead back to where they were opened. So they start no listener, and stop none. */
