@@ -40,7 +40,7 @@
           display: none !important;
         }
       }
-      /* For src/device/elements.web.tsx. Any style of the app's own wins over these. */
+      /* For src/device/elements.web.tsx. The app's own styles win over :where(). */
       :where(.box, .words) {
         position: relative;
         box-sizing: border-box;

@@ -55,6 +55,19 @@ test('first glass: in WebKit, from a bottle through sign-up by e-mail, passcode 
       await tap('This is my seat');
       await tap('Place order');
       await shown('//*[text()="Order 1"]');
+
+      // The Menu is drawn ahead while hidden, and must still have measured its rows.
+      await bar.addSake({ nameEn: 'Second' });
+      await browser.get(site.url);
+      const adding = By.xpath('//*[starts-with(@aria-label, "Add ")]');
+      await browser.wait(async () => (await browser.findElements(adding)).length === 2, 30_000);
+      await (await shown('//*[@role="tab"][contains(., "Menu")]')).click();
+      await shown('//*[starts-with(@aria-label, "Add Second")]');
+      const [upper, lower] = await Promise.all(
+        (await browser.findElements(adding)).map((button) => button.getRect()),
+      );
+      expect(Math.abs(lower!.y - upper!.y)).toBeGreaterThan(80);
+      expect(Math.abs(lower!.y - upper!.y)).toBeLessThan(160);
     } finally {
       writeFileSync('.cache/webkit.png', await browser.takeScreenshot(), 'base64');
     }

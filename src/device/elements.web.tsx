@@ -51,7 +51,8 @@ export const control: typeof native.control = ({
     event.stopPropagation();
     onPress?.(event);
   }
-  return element('button', { ...rest, 'aria-disabled': disabled, onClick, style: [BOX, style] });
+  // Safari's Tab key passes over a button that has no index.
+  return element('button', { ...rest, 'aria-disabled': disabled, tabIndex: 0, onClick, style: [BOX, style] });
 };
 
 /** A View reports its size only after adding up the offsets of all its ancestors. */

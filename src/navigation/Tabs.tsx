@@ -16,7 +16,7 @@ import { colors, COLUMN_WIDTH, typography } from '../theme';
 import type { TabRoutes } from '../types/routes';
 import { screenIn } from './awaited';
 import { MEMBER, READING } from './chunks';
-import { Preloading, Unhurried } from './preloading';
+import { PreloadableTab, Preloading } from './preloading';
 import { HiddenWhenCovered } from './stackSetup';
 import { useNotificationTaps } from './useNotificationTaps';
 
@@ -47,7 +47,7 @@ function TabButton({ onPress, ...rest }: BottomTabBarButtonProps) {
 
 const tabLayout: ComponentProps<typeof Tab.Navigator>['screenLayout'] = ({ route, children }) => (
   <HiddenWhenCovered>
-    <Unhurried>{children}</Unhurried>
+    <PreloadableTab>{children}</PreloadableTab>
     {route.name === 'Home' && <Preloading />}
   </HiddenWhenCovered>
 );

@@ -25,7 +25,7 @@ export function Preloading() {
 }
 
 /** A preloaded tab is drawn in the background, where it holds up no touch. */
-export function Unhurried({ children }: { children: ReactNode }) {
+export function PreloadableTab({ children }: { children: ReactNode }) {
   const focused = useIsFocused();
   return (useDeferredValue(true, focused) || focused) && children;
 }

@@ -1,9 +1,10 @@
 import { NavigationContext } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { ScrollView, Text } from 'react-native';
+import { Platform, ScrollView, Text } from 'react-native';
 import { List } from '../../../src/components/common/List';
 
 jest.useFakeTimers();
+afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
 
 /** As FlashList's own set-up for Jest measures them. */
 const [ROW, WINDOW] = [100, { width: 400, height: 900 }];
@@ -54,7 +55,8 @@ test('a list keeps its place until its query changes', () => {
   expect(screen.getByText('Row 1')).toBeTruthy();
 });
 
-test('a covered list holds still, and catches up when its screen returns', () => {
+test('in a browser a covered list holds still, and catches up when its screen returns', () => {
+  jest.replaceProperty(Platform, 'OS', 'web');
   render(listOf({ data: ['Before'] }));
   screen.rerender(listOf({ data: ['After'] }, false));
   expect(screen.queryByText('After')).toBeNull();

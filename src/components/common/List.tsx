@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useState, type Ref } from 'react';
+import { Platform } from 'react-native';
 import { Cell } from '../../device/elements';
 
 /** FlashList lays out every row that it is handed, so it gets a page at a time. */
@@ -17,10 +18,12 @@ interface Props<Item> extends Omit<FlashListProps<Item>, 'onScroll'> {
   query?: string;
 }
 
-/** The app's one long list. It measures its rows whenever it is drawn, so it holds still while its screen is covered. */
+/** The app's one long list. */
 export function List<Item>(props: Props<Item>) {
   const [shown, setShown] = useState(props);
-  if (useIsFocused() && shown !== props) setShown(props);
+  // Each drawing measures the rows, which in a browser is slow while they are hidden. A phone shows them in a swipe back.
+  const held = !useIsFocused() && Platform.OS === 'web';
+  if (!held && shown !== props) setShown(props);
   return useMemo(() => <PagedList {...shown} />, [shown]);
 }
 

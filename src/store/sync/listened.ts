@@ -24,7 +24,7 @@ const HEARD_ON: Partial<Record<ScreenName, FeedName[]>> = {
   BlockedReviewers: ['lists'],
 };
 
-/** These show none of them, and lead back to where they were opened. So they start no listener, and stop none. */
+/** These show no `on_screen` feed, and lead back to where they were opened. So they leave the listeners alone. */
 export const SIDE_SCREENS: readonly ScreenName[] = [
   'About',
   'ChooseSeat',
