@@ -1,5 +1,5 @@
 import type { Locale } from '../language';
-import type { CalledOffEvent } from '../notices/records';
+import type { EventChange } from '../notices/records';
 import type { Instant, PlainDate } from '../time';
 
 export const ROLES = ['guest', 'staff', 'admin'] as const;
@@ -22,8 +22,8 @@ export interface User {
   locale: Locale;
   notifyOrders: boolean;
   notifyContent: boolean;
-  /** Events that they were coming to. Kept here because a phone always hears its profile. */
-  calledOff?: CalledOffEvent[];
+  /** Of events that they were coming to. Kept here because a phone always hears its profile. */
+  eventChanges?: EventChange[];
   /** When the guest accepted the rules for posting reviews. */
   termsAcceptedAt: Instant | null;
   createdAt: Instant;

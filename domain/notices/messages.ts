@@ -3,7 +3,7 @@ import { sakeIdsOf } from '../orders/lines';
 import type { Order } from '../orders/records';
 import { japanTime, type Instant } from '../time';
 import type { PushMessage } from './push';
-import type { CalledOffEvent, Notice } from './records';
+import type { EventChange, Notice } from './records';
 
 // The server and the phone word a message alike, so it reads the same whichever of them tells the guest first.
 
@@ -56,14 +56,33 @@ export const noticeMessage = (notice: Notice, locale: Locale): PushMessage => ({
   target: { kind: 'notice', id: notice.id },
 });
 
-const CALLED_OFF_WORDING: Record<Locale, (event: string) => [title: string, body: string]> = {
-  en: (event) => [`“${event}” has been called off`, 'We’re sorry. We hope to see you another time.'],
-  ja: (event) => [`「${event}」は中止になりました`, 'ご参加を予定いただいていたところ、申し訳ございません。'],
+const EVENT_WORDING: Record<
+  Locale,
+  Record<EventChange['kind'], (event: string) => [title: string, body: string]>
+> = {
+  en: {
+    calledOff: (event) => [`“${event}” has been called off`, 'We’re sorry. We hope to see you another time.'],
+    moved: (event) => [
+      `“${event}” has moved to another day`,
+      'We’ve kept your place. Tap to see the new date.',
+    ],
+  },
+  ja: {
+    calledOff: (event) => [
+      `「${event}」は中止になりました`,
+      'ご参加を予定いただいていたところ、申し訳ございません。',
+    ],
+    moved: (event) => [
+      `「${event}」の開催日が変わりました`,
+      '参加予定はそのままです。新しい日程をご確認ください。',
+    ],
+  },
 };
 
-export function calledOffMessage(event: CalledOffEvent, locale: Locale): PushMessage {
-  const [title, body] = CALLED_OFF_WORDING[locale](localised(event, 'title', locale));
-  return { key: `called-off-${event.id}`, title, body, target: { kind: 'event', id: event.id } };
+export function eventChangeMessage(change: EventChange, locale: Locale): PushMessage {
+  const { id, kind, date } = change;
+  const [title, body] = EVENT_WORDING[locale][kind](localised(change, 'title', locale));
+  return { key: `event-${id}-${kind}-${date}`, title, body, target: { kind: 'event', id } };
 }
 
 const LAST_ORDERS_WORDING: Record<Locale, (time: string) => [title: string, body: string]> = {

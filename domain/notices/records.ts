@@ -26,7 +26,11 @@ export interface Notice {
   withdrawn: false;
 }
 
-export type CalledOffEvent = Pick<Notice, 'id' | 'titleJa' | 'titleEn'> & Pick<NoticeEvent, 'date'>;
+export interface EventChange extends Pick<Notice, 'id' | 'titleJa' | 'titleEn'> {
+  kind: 'calledOff' | 'moved';
+  /** The new day, if it has moved. */
+  date: PlainDate;
+}
 
 /** All that is left of a notice once it is taken down: enough for phones to drop their copies. */
 interface WithdrawnNotice {

@@ -5,7 +5,7 @@ import { VerifyEmailNote } from '../components/account/VerifyEmailNote';
 import { Icon, IconButton, LinkCard, Row, Screen, Stack, Tappable, Text } from '../components/common';
 import { JournalTiles } from '../components/journal/JournalTiles';
 import { MenuPreview } from '../components/menu/MenuPreview';
-import { CalledOffEvents } from '../components/notices/CalledOffEvents';
+import { EventChanges } from '../components/notices/EventChanges';
 import { NoticeBanners } from '../components/notices/NoticeBanners';
 import { ActiveOrders } from '../components/orders/ActiveOrders';
 import { CancelledOrders } from '../components/orders/CancelledOrders';
@@ -32,7 +32,7 @@ export default function HomeScreen() {
         <ActiveOrders />
         <TabLink />
         <FinderLink />
-        <CalledOffEvents />
+        <EventChanges />
         <NoticeBanners />
         <MenuPreview />
         <JournalTiles />

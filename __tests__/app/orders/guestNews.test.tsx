@@ -63,23 +63,27 @@ test('a seated guest is told of last orders a quarter of an hour ahead, once', a
   stop();
 });
 
-test('an event that is called off notifies a guest who was coming, and stays on Home until its day is over', async () => {
-  const store = renderScreen(HomeScreen, { store: barClosingAt23() });
-  const stop = keepNotifying(store);
-  const hear = (...dates: string[]) => {
-    const calledOff = dates.map((date) => ({ id: date, titleJa: '', titleEn: 'Tasting', date }));
-    const profile = { id: USER_ID, locale: 'en', notifyOrders: true, calledOff } as User;
-    return act(async () => deliver(store, { profile: { [USER_ID]: profile } }));
-  };
-  await hear('2027-01-07');
-  jest.mocked(notifee.displayNotification).mockClear();
-  await hear('2027-01-07', '2027-01-08');
-  expect(screen.getByText(/called off/)).toHaveTextContent(/“Tasting” on Fri 8 Jan/);
-  expect(jest.mocked(notifee.displayNotification).mock.calls).toMatchObject([
-    [{ title: '“Tasting” has been called off' }],
-  ]);
-  stop();
-});
+test.each([
+  ['calledOff', '“Tasting” has been called off', /“Tasting” on Fri 8 Jan.*called off/],
+  ['moved', '“Tasting” has moved to another day', /“Tasting” has moved to Fri 8 Jan/],
+])(
+  'an event that is %s notifies a guest who was coming, and stays on Home until its day is over',
+  async (kind, title, note) => {
+    const store = renderScreen(HomeScreen, { store: barClosingAt23() });
+    const stop = keepNotifying(store);
+    const hear = (...dates: string[]) => {
+      const eventChanges = dates.map((date) => ({ id: date, titleJa: '', titleEn: 'Tasting', kind, date }));
+      const profile = { id: USER_ID, locale: 'en', notifyOrders: true, eventChanges } as User;
+      return act(async () => deliver(store, { profile: { [USER_ID]: profile } }));
+    };
+    await hear('2027-01-07');
+    jest.mocked(notifee.displayNotification).mockClear();
+    await hear('2027-01-07', '2027-01-08');
+    expect(screen.getByText(/“Tasting”/)).toHaveTextContent(note);
+    expect(jest.mocked(notifee.displayNotification).mock.calls).toMatchObject([[{ title }]]);
+    stop();
+  },
+);
 
 test('at last orders the cart stops, and says why', async () => {
   const store = barClosingAt23();

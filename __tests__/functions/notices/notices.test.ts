@@ -106,20 +106,28 @@ test('a withdrawn notice keeps none of its words, even if it is sent again late'
   expect(await bar.db.get('notices', notice.id)).toEqual({ id: notice.id, withdrawn: true });
 });
 
-test('an event that is called off tells those who were coming, once, though they want no news', async () => {
+test('an event that is moved or called off tells those who were coming, once each, though they want no news', async () => {
   const guests = await Promise.all([guestWithPhone({ locale: 'ja' }), guestWithPhone(), guestWithPhone()]);
   const event = { date: addDays(japanDate(bar.now()), 7), places: null };
   const notice = { id: randomUUID(), titleJa: '蔵元の夜', titleEn: 'Tasting', bodyJa: '7時から', bodyEn: '' };
   await staff.ok('publishNotice', { ...notice, event });
   for (const guest of guests.slice(0, 2)) await guest.ok('setComing', { noticeId: notice.id, coming: true });
+  await staff.ok('publishNotice', { ...notice, bodyJa: '8時から', event });
+  await atOnce(2, () =>
+    staff.ok('publishNotice', { ...notice, event: { ...event, date: addDays(event.date, 1) } }),
+  );
   await atOnce(2, () => staff.ok('withdrawNotice', { id: notice.id }));
   expect(await Promise.all(guests.map(({ pushed }) => pushed()))).toEqual([
-    ['「蔵元の夜」は中止になりました'],
-    ['“Tasting” has been called off'],
+    ['「蔵元の夜」の開催日が変わりました', '「蔵元の夜」は中止になりました'],
+    ['“Tasting” has moved to another day', '“Tasting” has been called off'],
     [],
   ]);
   const profiles = await Promise.all(guests.map(({ userId }) => bar.db.get('users', userId)));
-  expect(profiles.map((profile) => profile!.calledOff?.length)).toEqual([1, 1, undefined]);
+  expect(profiles.map((profile) => profile!.eventChanges?.map(({ kind }) => kind))).toEqual([
+    ['calledOff'],
+    ['calledOff'],
+    undefined,
+  ]);
 });
 
 test('a push names its guest, and stops once their phone has withdrawn, signed out as it is', async () => {

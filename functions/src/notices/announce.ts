@@ -4,10 +4,10 @@ import type { User } from '../../../domain/account/records';
 import type { Locale } from '../../../domain/language';
 import { chunksOf } from '../../../domain/lists';
 import { alertMessage, type Alert } from '../../../domain/notices/alerts';
-import { calledOffMessage, noticeMessage, orderMessage } from '../../../domain/notices/messages';
+import { eventChangeMessage, noticeMessage, orderMessage } from '../../../domain/notices/messages';
 import type { PushMessage, PushSender } from '../../../domain/notices/push';
 import { guestsWantingNotices, tokensOfGuest } from '../../../domain/notices/queries';
-import type { CalledOffEvent, DeviceToken, Notice } from '../../../domain/notices/records';
+import type { EventChange, DeviceToken, Notice } from '../../../domain/notices/records';
 import type { Order } from '../../../domain/orders/records';
 import { MAX_ALTERNATIVES } from '../../../domain/query';
 import { MINUTE, SECOND } from '../../../domain/time';
@@ -102,16 +102,16 @@ export function announceOrder(tx: Transaction, services: Services, order: Order)
 }
 
 /** They asked for their places, so this is no news that they must opt in to. */
-export function announceCalledOff(
+export function announceEventChange(
   tx: Transaction,
   { db, pushSender }: Services,
-  event: CalledOffEvent,
+  change: EventChange,
   guests: User[],
 ): void {
   if (!pushSender) return;
   const wanting = guests.filter(({ notifyOrders }) => notifyOrders);
   tx.afterCommit(async () =>
-    tell(pushSender, await phonesOf(db, wanting), (locale) => calledOffMessage(event, locale)),
+    tell(pushSender, await phonesOf(db, wanting), (locale) => eventChangeMessage(change, locale)),
   );
 }
 

@@ -2,13 +2,14 @@ import { isMember } from '../../../domain/account/records';
 import { businessDayOf } from '../../../domain/bar/businessDay';
 import { MAX_PLACES } from '../../../domain/notices/operations';
 import { placesAtEvent } from '../../../domain/notices/queries';
-import type { EventPlace, Notice } from '../../../domain/notices/records';
+import type { EventChange, EventPlace, Notice } from '../../../domain/notices/records';
 import { refuse } from '../../../domain/refusal';
+import type { PlainDate } from '../../../domain/time';
 import { readSettings } from '../bar/settings';
 import { atomic, procedure } from '../core/handler';
 import type { Reader, Transaction } from '../database';
 import type { Context } from '../orders/transitions';
-import { announceCalledOff } from './announce';
+import { announceEventChange } from './announce';
 
 export const placesTaken = async (reader: Reader, noticeId: string): Promise<number> =>
   (await reader.get('eventCounts', noticeId))?.taken ?? 0;
@@ -65,22 +66,24 @@ export async function freePlace(tx: Transaction, { noticeId }: EventPlace): Prom
   tx.set('eventCounts', noticeId, { taken: (await placesTaken(tx, noticeId)) - 1 });
 }
 
-/** Tells those who were coming, unless it is over. */
-export async function callOff(
+/** Tells those who were coming that it has moved, or with no new day that it is called off, unless it is over. */
+export async function tellOfChange(
   { id, titleJa, titleEn, event }: Notice,
+  newDate: PlainDate | null,
   { tx, services, now }: Context,
 ): Promise<void> {
-  if (!event) return;
+  if (!event || event.date === newDate) return;
   const today = businessDayOf(now, await readSettings(tx));
   if (event.date < today) return;
   const places = await tx.list(placesAtEvent({ noticeId: id }));
   const guests = (await Promise.all(places.map(({ userId }) => tx.get('users', userId)))).filter(isMember);
-  const news = { id, titleJa, titleEn, date: event.date };
+  const kind = newDate ? 'moved' : 'calledOff';
+  const change: EventChange = { id, titleJa, titleEn, kind, date: newDate ?? event.date };
   for (const guest of guests) {
-    const calledOff = [...(guest.calledOff ?? []), news].filter(({ date }) => date >= today);
-    tx.set('users', guest.id, { ...guest, calledOff });
+    const others = (guest.eventChanges ?? []).filter((other) => other.id !== id && other.date >= today);
+    tx.set('users', guest.id, { ...guest, eventChanges: [...others, change] });
   }
-  announceCalledOff(tx, services, news, guests);
+  announceEventChange(tx, services, change, guests);
 }
 
 export async function eraseEvent(tx: Transaction, noticeId: string): Promise<void> {

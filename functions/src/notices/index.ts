@@ -5,10 +5,11 @@ import { readSettings } from '../bar/settings';
 import { atomic } from '../core/handler';
 import { announceNotice } from './announce';
 import { registerDevice, withdrawDevice } from './devices';
-import { attendance, callOff, eraseEvent, eventGuests, placesTaken, setComing } from './events';
+import { attendance, eraseEvent, eventGuests, placesTaken, setComing, tellOfChange } from './events';
 
 export const noticeHandlers = {
-  publishNotice: atomic('publishNotice', async ({ event = null, quiet, ...input }, { tx, services, now }) => {
+  publishNotice: atomic('publishNotice', async ({ event = null, quiet, ...input }, context) => {
+    const { tx, services, now } = context;
     const [earlier, taken, settings] = await Promise.all([
       tx.get('notices', input.id),
       placesTaken(tx, input.id),
@@ -20,6 +21,7 @@ export const noticeHandlers = {
       refuse('event_in_past');
     const notice: Notice = { publishedAt: now, withdrawn: false, ...earlier, ...input, event };
     tx.set('notices', notice.id, notice);
+    if (earlier && event) await tellOfChange(earlier, event.date, context);
     if (!quiet) announceNotice(tx, services, notice);
     return null;
   }),
@@ -28,7 +30,7 @@ export const noticeHandlers = {
     const { tx } = context;
     const notice = (await tx.get('notices', id)) ?? refuse('not_found');
     if (notice.withdrawn) return null;
-    await callOff(notice, context);
+    await tellOfChange(notice, null, context);
     tx.set('notices', id, { id, withdrawn: true });
     await eraseEvent(tx, id);
     return null;

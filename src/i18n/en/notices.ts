@@ -61,6 +61,7 @@ export const notices = {
     giveUp: 'Give it up',
     keep: 'Keep it',
     calledOff: '“{{title}}” on {{date}} has been called off. We’re sorry.',
+    moved: '“{{title}}” has moved to {{date}}.',
     privacy: 'Only staff see who is coming.',
     guests: 'Who is coming to “{{title}}”',
   },

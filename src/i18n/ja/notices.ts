@@ -63,6 +63,7 @@ export const notices: Japanese<typeof english> = {
     giveUp: '取り消す',
     keep: 'そのままにする',
     calledOff: '申し訳ございません。{{date}}の「{{title}}」は中止になりました。',
+    moved: '「{{title}}」の開催日が{{date}}に変わりました。',
     privacy: '参加される方のお名前は、スタッフにだけ表示されます。',
     guests: '「{{title}}」の参加者',
   },

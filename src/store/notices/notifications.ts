@@ -1,6 +1,7 @@
+import { shallowEqual } from 'react-redux';
 import type { FeedRecord } from '../../../domain/feeds';
 import {
-  calledOffMessage,
+  eventChangeMessage,
   lastOrdersMessage,
   noticeKey,
   noticeMessage,
@@ -85,10 +86,10 @@ export function keepNotifying(store: StoreAccess): () => void {
       if (notice.withdrawn) clearNotifications(noticeKey(notice.id)).catch(() => undefined);
       else if (!before) tell(noticeMessage(notice, selectLocale(getState())));
     }),
-    watchNews(store, 'profile', ({ calledOff = [] }, before) => {
-      for (const event of calledOff) {
-        if (!before?.calledOff?.some(({ id }) => id === event.id))
-          tell(calledOffMessage(event, selectLocale(getState())));
+    watchNews(store, 'profile', ({ eventChanges = [] }, before) => {
+      for (const change of eventChanges) {
+        if (!before?.eventChanges?.some((known) => shallowEqual(known, change)))
+          tell(eventChangeMessage(change, selectLocale(getState())));
       }
     }),
   ];

@@ -7,17 +7,17 @@ import { formatDateWithWeekday } from '../../utils/format';
 import { Callout } from '../common';
 
 /** For a guest who was coming, until its day has passed. */
-export function CalledOffEvents() {
+export function EventChanges() {
   const { t, locale } = useTranslation();
   const today = useBusinessDay();
-  const events = useAppSelector((state) => selectProfile(state)?.calledOff) ?? [];
+  const events = useAppSelector((state) => selectProfile(state)?.eventChanges) ?? [];
   return events
     .filter(({ date }) => date >= today)
     .map((event) => (
       <Callout
         key={event.id}
         tone="warning"
-        text={t('notices.event.calledOff', {
+        text={t(`notices.event.${event.kind}`, {
           title: localised(event, 'title', locale),
           date: formatDateWithWeekday(event.date, locale),
         })}
