@@ -119,7 +119,7 @@ test('an event that is moved or called off tells those who were coming, once eac
   await atOnce(2, () => staff.ok('withdrawNotice', { id: notice.id }));
   expect(await Promise.all(guests.map(({ pushed }) => pushed()))).toEqual([
     ['「蔵元の夜」の開催日が変わりました', '「蔵元の夜」は中止になりました'],
-    ['“Tasting” has moved to another day', '“Tasting” has been called off'],
+    ['“Tasting” has been called off', '“Tasting” has moved to another day'],
     [],
   ]);
   const profiles = await Promise.all(guests.map(({ userId }) => bar.db.get('users', userId)));
