@@ -9,8 +9,10 @@ test('a list beneath another screen is hidden, renders no more rows and keeps it
   await stockSampleBar(bar.db);
   const page = await open(await bar.member(), '/menu');
   const rows = page.getByRole('button', { name: /\d+ left/, includeHidden: true });
-  const name = await rows.nth(8).textContent();
+  // Below the fold, and well within what a list draws ahead.
+  const name = await rows.nth(6).textContent();
   const row = rows.filter({ hasText: name! });
+  await expect(row).not.toBeInViewport();
   await row.scrollIntoViewIfNeeded();
   await row.hover();
   const [count, place] = [await rows.count(), await row.boundingBox()];
