@@ -1,15 +1,15 @@
 import { createHash } from 'node:crypto';
 import { allCataloguePacks } from '../../../domain/catalogue/queries';
 import type { Brewery, CataloguePack, Sake } from '../../../domain/catalogue/records';
-import { CURRENT, type CollectionName, type RecordOf } from '../../../domain/collections';
+import { CURRENT } from '../../../domain/collections';
 import { allScorePacks } from '../../../domain/journal/queries';
 import type { ScorePack } from '../../../domain/journal/records';
 import { EMPTY_MENU, type Menu } from '../../../domain/menu/records';
 import { isInStock } from '../../../domain/menu/servings';
 import { shownPrice } from '../../../domain/orders/totals';
-import type { Query } from '../../../domain/query';
 import { SECOND, type Instant } from '../../../domain/time';
 import type { BarSettings } from '../../../domain/bar/records';
+import { packsOf } from '../catalogue/packs';
 import { procedure } from '../core/handler';
 import type { Database, Digest } from '../database';
 import { readSettings } from './settings';
@@ -30,14 +30,10 @@ const PUBLIC_RECORDS: Digest<PublicRecords> = {
   lifetime: 30 * SECOND,
   async read(db) {
     const memory = await db.remembered();
-    const packsOf = async <Name extends CollectionName>(query: Query<Name>) =>
-      Object.fromEntries(
-        (await memory.readFeed(query, 0)).map(({ id, record }) => [id, record as RecordOf<Name>]),
-      );
     const [settings, catalogue, scores] = await Promise.all([
       readSettings(memory),
-      packsOf(allCataloguePacks({})),
-      packsOf(allScorePacks({})),
+      packsOf(memory, allCataloguePacks({})),
+      packsOf(memory, allScorePacks({})),
     ]);
     const sakes = new Map<string, Sake>();
     for (const pack of Object.values(catalogue))

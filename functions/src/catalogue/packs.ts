@@ -1,9 +1,10 @@
 import { breweryFrom, sakeFrom, type BreweryDraft, type SakeDraft } from '../../../domain/catalogue/drafts';
 import { breweriesInPack, sakesInPack } from '../../../domain/catalogue/queries';
 import type { Brewery, CataloguePack, Sake } from '../../../domain/catalogue/records';
-import { CURRENT } from '../../../domain/collections';
+import { CURRENT, type RecordOf } from '../../../domain/collections';
 import { byId } from '../../../domain/lists';
-import type { Database, Transaction } from '../database';
+import type { Query } from '../../../domain/query';
+import type { Database, FeedsReader, Transaction } from '../database';
 import { startEdition } from '../database/format';
 import { readLexicon } from './readings/lexicon';
 
@@ -11,6 +12,12 @@ import { readLexicon } from './readings/lexicon';
 export const PACK_SIZE = 50;
 
 const packIdAt = (place: number): string => `pack-${Math.floor(place / PACK_SIZE)}`;
+
+/** By pack id. A reader that remembers asks Firestore only for the packs that have changed. */
+export async function packsOf<Name extends 'catalogue' | 'scores'>(reader: FeedsReader, query: Query<Name>) {
+  const packs = await reader.readFeed(query, 0);
+  return Object.fromEntries(packs.map(({ id, record }) => [id, record as RecordOf<Name>]));
+}
 
 /** Saves sakes and breweries together with the packs that carry them to phones. */
 export async function saveToCatalogue(

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useState, type Ref } from 'react';
+import { memo, useMemo, useState, type ReactNode, type Ref } from 'react';
 import { Platform } from 'react-native';
 import { Cell } from '../../device/elements';
 
@@ -20,12 +20,18 @@ interface Props<Item> extends Omit<FlashListProps<Item>, 'onScroll'> {
 
 /** The app's one long list. */
 export function List<Item>(props: Props<Item>) {
-  const [shown, setShown] = useState(props);
   // Each drawing measures the rows, which in a browser is slow while they are hidden. A phone shows them in a swipe back.
   const held = !useIsFocused() && Platform.OS === 'web';
-  if (!held && shown !== props) setShown(props);
-  return useMemo(() => <PagedList {...shown} />, [shown]);
+  const list = useMemo(() => <PagedList {...props} />, [props]);
+  return <Holdable held={held}>{list}</Holdable>;
 }
+
+const Holdable = memo(
+  function Holdable({ children }: { held: boolean; children: ReactNode }) {
+    return children;
+  },
+  (_, { held }) => held,
+);
 
 function PagedList<Item>({ data, query, onEndReached, ListFooterComponent, ...rest }: Props<Item>) {
   const [view, setView] = useState({ query, length: PAGE, scrolled: false, restarts: 0 });

@@ -9,14 +9,12 @@ import { refuse } from '../../../../domain/refusal';
 import { procedure } from '../../core/handler';
 import { readMenu } from '../../menu/offers';
 import type { Database } from '../../database';
-import { saveToCatalogue } from '../packs';
+import { packsOf, saveToCatalogue } from '../packs';
 import { readLexicon } from './lexicon';
 
 /** Staff answer a few words at a time, so only the packs that have changed since are read again. */
-async function readPacks(db: Database): Promise<CataloguePack[]> {
-  const packs = await (await db.remembered()).readFeed(allCataloguePacks({}), 0);
-  return packs.map(({ record }) => record as CataloguePack);
-}
+const readPacks = async (db: Database) =>
+  Object.values(await packsOf(await db.remembered(), allCataloguePacks({})));
 
 export const wordQuestions = procedure('wordQuestions', async (_, { db }) => {
   const [packs, { offers }, lexicon] = await Promise.all([readPacks(db), readMenu(db), readLexicon(db)]);
