@@ -1,5 +1,7 @@
 import { stockSampleBar } from '../../dev/harness';
 import { addRegulars } from '../../dev/sample/regulars';
+import { allNotices } from '../../domain/notices/queries';
+import { addDays } from '../../domain/time';
 import { button } from '../support/locators';
 import { scenes } from '../support/scenes';
 
@@ -39,10 +41,17 @@ scenes('notices', async ({ bar, open, t, shot }) => {
   await desk.getByText(/^1\. /).waitFor();
   await shot(desk, 'notice-event-guests');
 
+  const notices = (await bar.db.list(allNotices({}))).flatMap((notice) => (notice.withdrawn ? [] : notice));
+  const { publishedAt, withdrawn, event, ...words } = notices.find((notice) => notice.event)!;
+  const weekLater = { ...event!, date: addDays(event!.date, 7) };
+  await (await bar.member('staff')).ok('publishNotice', { ...words, event: weekLater });
+  await button(phone, t('common.back')).click();
+  await phone.getByText(/に変わりました|has moved to \w+ \d/).scrollIntoViewIfNeeded();
+  await shot(phone, 'home-moved');
+
   await desk.keyboard.press('Escape');
   await desk.getByRole('button', { name: /燗酒.*掲載を終了|Take down.*warm sake/i }).click();
   await button(desk, t('notices.withdraw.confirm')).click();
-  await button(phone, t('common.back')).click();
   await phone
     .getByText(/中止になりました|called off/)
     .first()
